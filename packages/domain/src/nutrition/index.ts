@@ -1,0 +1,2 @@
+export * from './foodTraits';
+export * from './recipe';

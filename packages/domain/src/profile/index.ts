@@ -1,0 +1,3 @@
+export * from './impliedPrecautions';
+export * from './profile';
+export * from './vocabulary';

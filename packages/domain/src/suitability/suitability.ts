@@ -1,0 +1,81 @@
+import type { Exercise } from '../exercise/exercise';
+import type { MovementTrait } from '../exercise/movementTraits';
+import type { MindSession } from '../mind/mindSession';
+import type { FoodTrait } from '../nutrition/foodTraits';
+import type { Recipe } from '../nutrition/recipe';
+import { listTherapies } from '../profile/impliedPrecautions';
+import type { HealthProfile } from '../profile/profile';
+import type { Diet } from '../profile/vocabulary';
+import {
+  FOOD_EXCLUSIONS,
+  GENERAL_MOVEMENT_TRAITS,
+  MOVEMENT_EXCLUSIONS,
+  type ExclusionTable,
+  type ProfileFact,
+} from './exclusions';
+
+/** One reason why an item does not suit a profile. */
+export type Conflict =
+  | { kind: 'trait'; trait: FoodTrait | MovementTrait; fact: ProfileFact }
+  | { kind: 'diet'; diet: Diet }
+  | { kind: 'level' }
+  | { kind: 'therapy' }
+  | { kind: 'untagged' };
+
+type RecipeTags = Pick<Recipe, 'diets' | 'traits'>;
+type ExerciseTags = Pick<Exercise, 'level' | 'traits'>;
+type MindSessionTags = Pick<MindSession, 'type' | 'therapyTags'>;
+export type TaggedItem = RecipeTags | ExerciseTags | MindSessionTags;
+
+function findTraitConflicts<Trait extends FoodTrait | MovementTrait>(
+  traits: readonly Trait[],
+  exclusions: ExclusionTable<Trait>,
+  profile: HealthProfile,
+): Conflict[] {
+  const facts: ProfileFact[] = [
+    'everyone',
+    ...listTherapies(profile),
+    ...profile.precautions,
+    ...profile.sideEffects,
+  ];
+  return facts.flatMap(fact =>
+    traits.filter(trait => exclusions[fact]?.includes(trait)).map(trait => ({ kind: 'trait', trait, fact })),
+  );
+}
+
+function findRecipeConflicts(recipe: RecipeTags, profile: HealthProfile): Conflict[] {
+  const dietConflicts = profile.diets
+    .filter(diet => !recipe.diets.includes(diet))
+    .map((diet): Conflict => ({ kind: 'diet', diet }));
+  return [...dietConflicts, ...findTraitConflicts(recipe.traits, FOOD_EXCLUSIONS, profile)];
+}
+
+function findExerciseConflicts(exercise: ExerciseTags, profile: HealthProfile): Conflict[] {
+  if (exercise.traits === null) {
+    return [{ kind: 'untagged' }];
+  }
+  const traits = new Set(exercise.traits.flatMap(trait => [trait, GENERAL_MOVEMENT_TRAITS[trait] ?? trait]));
+  const traitConflicts = findTraitConflicts([...traits], MOVEMENT_EXCLUSIONS, profile);
+  return exercise.level > profile.fitnessLevel ? [...traitConflicts, { kind: 'level' }] : traitConflicts;
+}
+
+function findMindSessionConflicts(session: MindSessionTags, profile: HealthProfile): Conflict[] {
+  const isForAllTherapies = session.therapyTags.length === 0;
+  const isForOwnTherapy = listTherapies(profile).some(therapy => session.therapyTags.includes(therapy));
+  return isForAllTherapies || isForOwnTherapy ? [] : [{ kind: 'therapy' }];
+}
+
+/** The single rule for what suits a profile. Goals, lists and warnings all call it. */
+export function findConflicts(item: TaggedItem, profile: HealthProfile): Conflict[] {
+  if ('diets' in item) {
+    return findRecipeConflicts(item, profile);
+  }
+  if ('level' in item) {
+    return findExerciseConflicts(item, profile);
+  }
+  return findMindSessionConflicts(item, profile);
+}
+
+export function isSuitable(item: TaggedItem, profile: HealthProfile): boolean {
+  return findConflicts(item, profile).length === 0;
+}
