@@ -1,3 +1,4 @@
+export * from './chat';
 export * from './exercise';
 export * from './library';
 export * from './mind';

@@ -1,0 +1,2 @@
+export * from './chatTopic';
+export * from './helpline';

@@ -1,0 +1,7 @@
+import { helplineSchema, type Helpline } from '@sorrel/domain';
+
+import { loadYamlEntries } from '../contentFiles';
+
+export function loadHelplines(): Helpline[] {
+  return loadYamlEntries('helplines', helplineSchema);
+}
