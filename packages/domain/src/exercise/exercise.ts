@@ -57,6 +57,8 @@ export const exerciseSchema = object({
   commonMistake: string().required(),
   safetyNote: string().required(),
   doseUnit: createEnumField(['repetitions', 'seconds'] as const),
+  /** The pace of the guided view. Null when `doseUnit` is `seconds`. */
+  secondsPerRepetition: createIntegerField(1, 30).nullable(),
   isPerSide: boolean().required(),
   /** One dose per fitness level, in ascending order. */
   doses: array(doseSchema).required().length(FITNESS_LEVELS.length),

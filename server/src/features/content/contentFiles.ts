@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { parse } from 'yaml';
@@ -51,4 +51,10 @@ export function loadMarkdownEntries<Entry>(directoryName: string, schema: Schema
     const entry = { id: path.basename(filePath, '.md'), ...(parse(frontMatter) as object), body: body.trim() };
     return validateEntry(entry, schema, filePath);
   });
+}
+
+/** The address of `media/<filePath>`, or null when that file does not exist in `contentDirectory`. */
+export function findMediaUrl(filePath: string, contentDirectory: string = CONTENT_DIRECTORY): string | null {
+  const url = `/media/${filePath}`;
+  return existsSync(path.join(contentDirectory, url)) ? url : null;
 }
