@@ -31,7 +31,7 @@ export const EQUIPMENT = [
 ] as const;
 export type Equipment = (typeof EQUIPMENT)[number];
 
-const doseSchema = object({
+export const doseSchema = object({
   sets: createIntegerField(1, 6),
   /** Repetitions or seconds per set, as `doseUnit` says; per side when `isPerSide` is true. */
   amount: createIntegerField(1, 600),
@@ -45,6 +45,7 @@ export const exerciseSchema = object({
   category: createEnumField(EXERCISE_CATEGORIES),
   symptoms: createEnumListField(SIDE_EFFECTS),
   level: number<FitnessLevel>().required().oneOf(FITNESS_LEVELS),
+  /** The rounded duration of the guided view, with the dose for `level`. */
   minutes: createIntegerField(1, 60),
   position: createEnumField(POSITIONS),
   /** The body parts it works, as shown on its card: "chest, arms". */

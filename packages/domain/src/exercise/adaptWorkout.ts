@@ -1,0 +1,44 @@
+import without from 'lodash/without';
+
+import type { Exercise } from './exercise';
+import { getNextDose } from './nextDose';
+import type { PersonalCatalog } from './personalCatalog';
+import { findReplacement, listReplacementCandidates } from './replacements';
+import type { DosedExercise } from './timeline';
+import type { Workout } from './workout';
+
+export interface AdaptedItem extends DosedExercise {
+  /** The workout's own exercise when `exercise` replaces it, otherwise null. */
+  replacedExercise: Exercise | null;
+}
+
+/**
+ * Replaces each exercise that `catalog` does not allow and sets the user's doses.
+ * An item is omitted when its exercise is retired or no replacement remains; exclusions are never relaxed.
+ */
+export function adaptWorkout(workout: Workout, catalog: PersonalCatalog): AdaptedItem[] {
+  const items = workout.items.flatMap(({ exerciseId, sets }) => {
+    const original = catalog.exercisesById.get(exerciseId);
+    return original ? [{ original, sets }] : [];
+  });
+  const originals = items.map(item => item.original);
+  const doseLevel = workout.level < catalog.doseLevel ? workout.level : catalog.doseLevel;
+
+  let candidates = listReplacementCandidates(originals, workout.level, catalog);
+  const adaptedItems: AdaptedItem[] = [];
+  for (const { original, sets } of items) {
+    const isAllowed = catalog.allowedExercises.includes(original);
+    const exercise = isAllowed ? original : findReplacement(original, candidates, catalog);
+    if (!exercise) {
+      continue;
+    }
+    candidates = without(candidates, exercise);
+    const dose = getNextDose(exercise, doseLevel, catalog.feedbackById.get(exercise.id) ?? []);
+    adaptedItems.push({
+      exercise,
+      dose: { sets: Math.min(sets, dose.sets), amount: dose.amount },
+      replacedExercise: isAllowed ? null : original,
+    });
+  }
+  return adaptedItems;
+}

@@ -1,0 +1,35 @@
+import type { HealthProfile } from '../profile/profile';
+import type { FitnessLevel } from '../profile/vocabulary';
+import { isSuitable } from '../suitability/suitability';
+import type { Exercise } from './exercise';
+import { getDoseLevel, type ExerciseFeedback } from './nextDose';
+
+export interface ExerciseHistory {
+  /** Exercises that hurt and that the user has not restored. */
+  hurtIds: ReadonlySet<string>;
+  /** Feedback by exercise id, oldest first. */
+  feedbackById: ReadonlyMap<string, readonly ExerciseFeedback[]>;
+}
+
+/** The exercises as they apply to one user. Create it once and adapt any number of workouts with it. */
+export interface PersonalCatalog extends ExerciseHistory {
+  exercisesById: ReadonlyMap<string, Exercise>;
+  /** The exercises that suit the profile and are not in `hurtIds`. */
+  allowedExercises: readonly Exercise[];
+  doseLevel: FitnessLevel;
+}
+
+export function createPersonalCatalog(
+  exercises: readonly Exercise[],
+  profile: HealthProfile,
+  history: ExerciseHistory,
+): PersonalCatalog {
+  return {
+    ...history,
+    exercisesById: new Map(exercises.map(exercise => [exercise.id, exercise])),
+    allowedExercises: exercises.filter(
+      exercise => !history.hurtIds.has(exercise.id) && isSuitable(exercise, profile),
+    ),
+    doseLevel: getDoseLevel(profile),
+  };
+}

@@ -1,0 +1,79 @@
+import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
+import maxBy from 'lodash/maxBy';
+
+import type { FitnessLevel } from '../profile/vocabulary';
+import type { Exercise, Position } from './exercise';
+import type { PersonalCatalog } from './personalCatalog';
+
+const LOW_EFFORT_POSITIONS: Position[] = ['seated', 'lying'];
+
+const SIMILARITY_WEIGHTS = { bodyPart: 4, position: 3, category: 2, symptom: 1, extraEquipment: -1 };
+
+/** The exercises reached by following `link` from `exerciseId`, nearest first. */
+function listNeighbours(
+  exerciseId: string,
+  link: 'easierId' | 'harderId',
+  { exercisesById }: PersonalCatalog,
+): Exercise[] {
+  const neighbours: Exercise[] = [];
+  let nextId = exercisesById.get(exerciseId)?.[link];
+  while (nextId) {
+    const neighbour = exercisesById.get(nextId);
+    // Editors can retire a neighbour or create a cycle in the database.
+    if (!neighbour || neighbours.includes(neighbour)) {
+      break;
+    }
+    neighbours.push(neighbour);
+    nextId = neighbour[link];
+  }
+  return neighbours;
+}
+
+function scoreSimilarity(original: Exercise, candidate: Exercise): number {
+  const sharedBodyParts = intersection(original.focus.split(', '), candidate.focus.split(', '));
+  return (
+    SIMILARITY_WEIGHTS.bodyPart * sharedBodyParts.length +
+    SIMILARITY_WEIGHTS.position * Number(original.position === candidate.position) +
+    SIMILARITY_WEIGHTS.category * Number(original.category === candidate.category) +
+    SIMILARITY_WEIGHTS.symptom * intersection(original.symptoms, candidate.symptoms).length +
+    SIMILARITY_WEIGHTS.extraEquipment * difference(candidate.equipment, original.equipment).length
+  );
+}
+
+/**
+ * The allowed exercises that may be added to a workout of `level` that consists of `originals`.
+ * A candidate demands nothing that the workout does not: an early recovery stage never gains an overhead
+ * movement and a seated workout never gains a standing one, even when the profile permits both.
+ */
+export function listReplacementCandidates(
+  originals: Exercise[],
+  level: FitnessLevel,
+  catalog: PersonalCatalog,
+): Exercise[] {
+  const traits = new Set(originals.flatMap(original => original.traits ?? []));
+  const positions = new Set([...LOW_EFFORT_POSITIONS, ...originals.map(original => original.position)]);
+  const harderThanHurt = [...catalog.hurtIds].flatMap(hurtId => listNeighbours(hurtId, 'harderId', catalog));
+  return difference(catalog.allowedExercises, originals, harderThanHurt).filter(
+    candidate =>
+      candidate.level <= level &&
+      positions.has(candidate.position) &&
+      candidate.traits?.every(trait => traits.has(trait)),
+  );
+}
+
+/** Prefers an easier neighbour, then a harder one, then the most similar of `candidates`. */
+export function findReplacement(
+  original: Exercise,
+  candidates: Exercise[],
+  catalog: PersonalCatalog,
+): Exercise | undefined {
+  const neighbours = [
+    ...listNeighbours(original.id, 'easierId', catalog),
+    ...listNeighbours(original.id, 'harderId', catalog),
+  ];
+  return (
+    neighbours.find(neighbour => candidates.includes(neighbour)) ??
+    maxBy(candidates, candidate => scoreSimilarity(original, candidate))
+  );
+}
