@@ -8,7 +8,10 @@ import {
   createIntegerField,
   createTextListField,
 } from '../schemaFields';
+import { CUISINES } from './dishVocabulary';
 import { FOOD_TRAITS } from './foodTraits';
+import { AISLES } from './ingredient';
+import { nutrientsSchema } from './nutrients';
 
 export const MEALS = [
   'breakfast',
@@ -28,8 +31,9 @@ export type Unit = (typeof UNITS)[number];
 
 export const MIN_SERVINGS = 1;
 export const MAX_SERVINGS = 12;
+export const MAX_RECIPE_MINUTES = 600;
 
-const recipeIngredientSchema = object({
+export const recipeIngredientSchema = object({
   ingredientId: createContentIdField(),
   /** Singular for the unit `piece` ("onion"), otherwise as it reads after a quantity ("red lentils"). */
   name: string().required(),
@@ -39,25 +43,11 @@ const recipeIngredientSchema = object({
   unit: createEnumField(UNITS),
   /** Preparation, such as "finely chopped". */
   note: string().optional(),
+  aisle: createEnumField(AISLES),
+  /** What this recipe's steps call the ingredient, where that differs from `name` and `pluralName`. */
+  terms: createTextListField().optional(),
 });
 export type RecipeIngredient = InferType<typeof recipeIngredientSchema>;
-
-const amountField = number().required().min(0);
-
-/** Per serving. Grams, except `kcal` and the fields whose name ends in `Mg`. */
-const nutrientsSchema = object({
-  kcal: amountField,
-  protein: amountField,
-  fat: amountField,
-  saturatedFat: amountField,
-  carbohydrate: amountField,
-  sugars: amountField,
-  fibre: amountField,
-  salt: amountField,
-  calciumMg: amountField,
-  ironMg: amountField,
-});
-export type Nutrients = InferType<typeof nutrientsSchema>;
 
 /** A recipe as `GET /content/recipes` returns it, including the fields derived from its ingredients. */
 export const recipeSchema = object({
@@ -65,8 +55,12 @@ export const recipeSchema = object({
   title: string().required(),
   introduction: string().required(),
   meal: createEnumField(MEALS),
+  cuisine: createEnumField(CUISINES),
   servings: createIntegerField(MIN_SERVINGS, MAX_SERVINGS),
-  minutes: createIntegerField(1, 600),
+  /** From start to table, including chilling, freezing and rising. */
+  minutes: createIntegerField(1, MAX_RECIPE_MINUTES),
+  /** The hands-on part of `minutes`. */
+  activeMinutes: createIntegerField(1, MAX_RECIPE_MINUTES),
   ingredients: array(recipeIngredientSchema).required().min(1),
   steps: createTextListField().min(1),
   imageUrl: string().nullable().defined(),

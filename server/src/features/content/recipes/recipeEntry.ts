@@ -1,0 +1,42 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { recipeSourceSchema, UNITS, type IngredientLine, type RecipeSource } from '@sorrel/domain';
+import kebabCase from 'lodash/kebabCase';
+import { array, string, type InferType } from 'yup';
+
+import { CONTENT_DIRECTORY } from '../contentFiles';
+
+const INGREDIENT_LINE_PATTERN = new RegExp(
+  String.raw`^(?<qty>\d+(?:\.\d+)?) (?:(?<unit>${UNITS.join('|')}) )?(?<ingredientId>[a-z0-9-]+)(?:, (?<note>.+))?$`,
+);
+
+/** A recipe as the YAML files hold it. `id` defaults to the title in kebab case. */
+export const recipeEntrySchema = recipeSourceSchema
+  .omit(['id', 'ingredients', 'imageUrl'])
+  .shape({
+    id: string().optional(),
+    ingredients: array(
+      string()
+        .required()
+        .matches(INGREDIENT_LINE_PATTERN, '${path} must read "QTY [UNIT] INGREDIENT-ID[, NOTE]", but is "${value}"'),
+    ).required(),
+  })
+  .exact();
+type RecipeEntry = InferType<typeof recipeEntrySchema>;
+
+function parseIngredientLine(text: string): Record<keyof IngredientLine, string | undefined> {
+  const { qty, unit = 'piece', ingredientId, note } = INGREDIENT_LINE_PATTERN.exec(text)?.groups ?? {};
+  return { ingredientId, qty, unit, note };
+}
+
+export function createRecipeSource(entry: RecipeEntry): RecipeSource {
+  const id = entry.id ?? kebabCase(entry.title);
+  const imageUrl = `/media/recipes/${id}.webp`;
+  return recipeSourceSchema.validateSync({
+    ...entry,
+    id,
+    ingredients: entry.ingredients.map(parseIngredientLine),
+    imageUrl: existsSync(path.join(CONTENT_DIRECTORY, imageUrl)) ? imageUrl : null,
+  });
+}
