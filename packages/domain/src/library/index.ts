@@ -1,1 +1,2 @@
 export * from './libraryItem';
+export * from './readingLink';
