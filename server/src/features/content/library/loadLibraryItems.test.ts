@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { libraryItemSchema } from '@sorrel/domain';
+import { libraryItemSchema, THERAPY_PHASES, type LibraryTopic } from '@sorrel/domain';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createLibraryItem, libraryEntrySchema, loadLibraryItems } from './loadLibraryItems';
@@ -73,8 +73,31 @@ describe('createLibraryItem', () => {
 });
 
 describe('loadLibraryItems', () => {
+  const items = loadLibraryItems();
+
+  function listItemsByTopic(topic: LibraryTopic) {
+    return items.filter(item => item.topic === topic).sort((first, second) => first.sortIndex - second.sortIndex);
+  }
+
   it('returns rows that satisfy libraryItemSchema', () => {
-    const invalidItems = loadLibraryItems().filter(item => !libraryItemSchema.isValidSync(item, { strict: true }));
-    expect(invalidItems).toEqual([]);
+    expect(items.filter(item => !libraryItemSchema.isValidSync(item, { strict: true }))).toEqual([]);
+  });
+
+  it('orders the plate chapters by sortIndex', () => {
+    expect(listItemsByTopic('plate').map(item => item.id)).toEqual([
+      'plate-at-a-glance',
+      'plate-vegetables-and-fruit',
+      'plate-protein',
+      'plate-wholegrains-and-fibre',
+      'plate-fats',
+      'plate-drinks',
+      'plate-bones',
+      'plate-on-hard-days',
+    ]);
+  });
+
+  it.each(['eating_in_therapy', 'movement'] as const)('covers every therapy phase in topic %s', topic => {
+    const taggedPhases = listItemsByTopic(topic).flatMap(item => item.therapyTags);
+    expect(new Set(taggedPhases)).toEqual(new Set(THERAPY_PHASES));
   });
 });

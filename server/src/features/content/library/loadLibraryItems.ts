@@ -35,7 +35,7 @@ export const libraryEntrySchema = libraryItemSchema.omit(['minutes', 'mediaUrl',
 type LibraryEntry = InferType<typeof libraryEntrySchema>;
 
 /** Markdown markers such as `##` and `-` do not count as words. */
-export function countWords(markdown: string): number {
+function countWords(markdown: string): number {
   return markdown.split(/\s+/).filter(token => /[\p{L}\p{N}]/u.test(token)).length;
 }
 
