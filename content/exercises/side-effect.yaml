@@ -343,7 +343,7 @@
   position: lying
   focus: tummy
   equipment: [cushion]
-  traits: []
+  traits: [core_load]
   steps:
     - Lie on your back with your head on a cushion and your knees bent.
     - Lay one hand flat, low on the right of your tummy.

@@ -890,7 +890,7 @@
   position: standing
   focus: back, arms
   equipment: [chair, weights]
-  traits: [arm_load, free_weights, arm_weight_bearing, sustained_arm_weight_bearing, core_load, leg_load]
+  traits: [arm_load, free_weights, arm_weight_bearing, sustained_arm_weight_bearing, core_load, leg_load, arm_above_90]
   steps:
     - Face a chair, step one foot back and put one hand on the seat.
     - Keep your back straight and let the weight hang from your other hand.
@@ -994,7 +994,7 @@
   position: floor
   focus: chest, arms, trunk
   equipment: [mat]
-  traits: [arm_load, arm_weight_bearing, sustained_arm_weight_bearing, core_load, chest_stretch, prone]
+  traits: [arm_load, arm_weight_bearing, sustained_arm_weight_bearing, core_load, chest_stretch, prone, arm_above_90]
   steps:
     - Kneel with your hands on the mat, a little wider than your shoulders.
     - Move your knees back until your body slopes in one line.
@@ -1046,7 +1046,7 @@
   position: standing
   focus: shoulders
   equipment: [weights]
-  traits: [arm_load, free_weights]
+  traits: [arm_load, free_weights, chest_stretch]
   steps:
     - Stand with a light weight in each hand, by your sides.
     - Keep your elbows soft and lift your arms out sideways.
@@ -1072,7 +1072,7 @@
   position: standing
   focus: shoulders, arms
   equipment: [weights]
-  traits: [arm_above_90, arm_load, free_weights, heavy_load, core_load]
+  traits: [arm_above_90, arm_load, free_weights, heavy_load, core_load, chest_stretch]
   steps:
     - Stand with a weight in each hand at shoulder height.
     - Tighten your tummy a little.
@@ -1176,7 +1176,7 @@
   position: floor
   focus: back, buttocks, trunk
   equipment: [mat]
-  traits: [arm_above_90, arm_load, arm_weight_bearing, sustained_arm_weight_bearing, core_load, leg_load]
+  traits: [arm_above_90, arm_load, arm_weight_bearing, sustained_arm_weight_bearing, core_load, leg_load, chest_stretch]
   steps:
     - Kneel on all fours, with hands under shoulders and knees under hips.
     - Reach one arm forwards and the opposite leg back.
@@ -1202,7 +1202,7 @@
   position: floor
   focus: trunk, shoulders
   equipment: [mat]
-  traits: [arm_load, arm_weight_bearing, sustained_arm_weight_bearing, core_load, leg_load, prone]
+  traits: [arm_load, arm_weight_bearing, sustained_arm_weight_bearing, core_load, leg_load, prone, arm_above_90]
   steps:
     - Rest on your forearms and knees, with your elbows under your shoulders.
     - Tuck your toes under and lift your knees.

@@ -891,7 +891,7 @@
   position: standing
   focus: waist, ribs, armpits
   equipment: []
-  traits: [arm_above_90, chest_stretch, spinal_flexion]
+  traits: [arm_above_90, chest_stretch, spinal_flexion, unsupported_balance]
   steps:
     - Stand with your feet hip-width apart.
     - Lift one arm out to the side and overhead.

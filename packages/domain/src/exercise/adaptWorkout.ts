@@ -1,9 +1,7 @@
-import without from 'lodash/without';
-
 import type { Exercise } from './exercise';
 import { getNextDose } from './nextDose';
 import type { PersonalCatalog } from './personalCatalog';
-import { findReplacement, listReplacementCandidates } from './replacements';
+import { assignReplacements } from './replacements';
 import type { DosedExercise } from './timeline';
 import type { Workout } from './workout';
 
@@ -23,22 +21,16 @@ export function adaptWorkout(workout: Workout, catalog: PersonalCatalog): Adapte
   });
   const originals = items.map(item => item.original);
   const doseLevel = workout.level < catalog.doseLevel ? workout.level : catalog.doseLevel;
+  const replacements = assignReplacements(originals, workout.level, catalog);
 
-  let candidates = listReplacementCandidates(originals, workout.level, catalog);
-  const adaptedItems: AdaptedItem[] = [];
-  for (const { original, sets } of items) {
+  return items.flatMap(({ original, sets }) => {
     const isAllowed = catalog.allowedExercises.includes(original);
-    const exercise = isAllowed ? original : findReplacement(original, candidates, catalog);
+    const exercise = isAllowed ? original : replacements.get(original);
     if (!exercise) {
-      continue;
+      return [];
     }
-    candidates = without(candidates, exercise);
-    const dose = getNextDose(exercise, doseLevel, catalog.feedbackById.get(exercise.id) ?? []);
-    adaptedItems.push({
-      exercise,
-      dose: { sets: Math.min(sets, dose.sets), amount: dose.amount },
-      replacedExercise: isAllowed ? null : original,
-    });
-  }
-  return adaptedItems;
+    const nextDose = getNextDose(exercise, doseLevel, catalog.feedbackById.get(exercise.id) ?? []);
+    const dose = { sets: Math.min(sets, nextDose.sets), amount: nextDose.amount };
+    return [{ exercise, dose, replacedExercise: isAllowed ? null : original }];
+  });
 }

@@ -23,7 +23,7 @@ const planStageSchema = object({
 });
 export type PlanStage = InferType<typeof planStageSchema>;
 
-/** `level` is the highest workout level in the first stage. Later workouts are adapted to the user's level. */
+/** `level` is the level that the first stage requires. Later workouts are adapted to the user's level. */
 export const planSchema = exerciseSchema
   .pick(['id', 'title', 'introduction', 'category', 'level'])
   .shape({ stages: array(planStageSchema).required().min(2) });

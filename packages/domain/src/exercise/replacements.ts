@@ -30,8 +30,13 @@ function listNeighbours(
   return neighbours;
 }
 
+/** The last word of each part of `focus`, so that "upper arms" matches "arms". */
+function listBodyParts({ focus }: Exercise): string[] {
+  return focus.match(/\w+(?=,|$)/g) ?? [];
+}
+
 function scoreSimilarity(original: Exercise, candidate: Exercise): number {
-  const sharedBodyParts = intersection(original.focus.split(', '), candidate.focus.split(', '));
+  const sharedBodyParts = intersection(listBodyParts(original), listBodyParts(candidate));
   return (
     SIMILARITY_WEIGHTS.bodyPart * sharedBodyParts.length +
     SIMILARITY_WEIGHTS.position * Number(original.position === candidate.position) +
@@ -46,7 +51,7 @@ function scoreSimilarity(original: Exercise, candidate: Exercise): number {
  * A candidate demands nothing that the workout does not: an early recovery stage never gains an overhead
  * movement and a seated workout never gains a standing one, even when the profile permits both.
  */
-export function listReplacementCandidates(
+function listReplacementCandidates(
   originals: Exercise[],
   level: FitnessLevel,
   catalog: PersonalCatalog,
@@ -62,18 +67,38 @@ export function listReplacementCandidates(
   );
 }
 
-/** Prefers an easier neighbour, then a harder one, then the most similar of `candidates`. */
-export function findReplacement(
-  original: Exercise,
-  candidates: Exercise[],
+/**
+ * Maps each of `originals` that `catalog` does not allow to a distinct replacement, while candidates remain.
+ * The order of preference is an easier neighbour, a harder neighbour, then the most similar candidate.
+ */
+export function assignReplacements(
+  originals: Exercise[],
+  level: FitnessLevel,
   catalog: PersonalCatalog,
-): Exercise | undefined {
-  const neighbours = [
-    ...listNeighbours(original.id, 'easierId', catalog),
-    ...listNeighbours(original.id, 'harderId', catalog),
-  ];
-  return (
-    neighbours.find(neighbour => candidates.includes(neighbour)) ??
-    maxBy(candidates, candidate => scoreSimilarity(original, candidate))
-  );
+): Map<Exercise, Exercise> {
+  const excludedExercises = difference(originals, catalog.allowedExercises);
+  const candidates = new Set(listReplacementCandidates(originals, level, catalog));
+  const replacements = new Map<Exercise, Exercise>();
+
+  function assignReplacement(original: Exercise, replacement: Exercise | undefined): void {
+    if (replacement) {
+      replacements.set(original, replacement);
+      candidates.delete(replacement);
+    }
+  }
+
+  // Neighbours are assigned first, so that a similarity match cannot take the neighbour of a later item.
+  for (const original of excludedExercises) {
+    const neighbours = [
+      ...listNeighbours(original.id, 'easierId', catalog),
+      ...listNeighbours(original.id, 'harderId', catalog),
+    ];
+    const nearestNeighbour = neighbours.find(neighbour => candidates.has(neighbour));
+    assignReplacement(original, nearestNeighbour);
+  }
+  for (const original of excludedExercises.filter(exercise => !replacements.has(exercise))) {
+    const mostSimilar = maxBy([...candidates], candidate => scoreSimilarity(original, candidate));
+    assignReplacement(original, mostSimilar);
+  }
+  return replacements;
 }
