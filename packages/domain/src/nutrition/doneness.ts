@@ -28,12 +28,17 @@ const UNDERCOOKED_PATTERNS: Partial<Record<UncookedTrait, RegExp>> = {
   rare_meat: /\b(rare|still pink|slightly pink)\b/i,
 };
 
+/** "Chill until set" describes a mousse that was never cooked. */
+const CHILLING_CLAUSE_PATTERN = /\b(chill|refrigerate|freeze|fridge|freezer)\b[^.]*/gi;
+
 function hasDonenessCue(text: string, trait: UncookedTrait): boolean {
   const cuePattern = new RegExp(
-    String.raw`\b(until|when)\b[^.]*\b(${DONENESS_CUES[trait].join('|')})\b(?! (\w+ )?aside| tofu)`,
+    String.raw`\b(until|when)\b[^.]*\b(${DONENESS_CUES[trait].join('|')})\b(?! (\w+ )?aside| tofu| peaks)`,
     'i',
   );
-  return cuePattern.test(text) && !UNDERCOOKED_PATTERNS[trait]?.test(text);
+  return (
+    cuePattern.test(text.replace(CHILLING_CLAUSE_PATTERN, '')) && !UNDERCOOKED_PATTERNS[trait]?.test(text)
+  );
 }
 
 /**

@@ -1,12 +1,20 @@
+import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 
-import type { RecipeIngredient, Unit } from './recipe';
+import { MAX_SERVINGS, MIN_SERVINGS, type RecipeIngredient, type Unit } from './recipe';
 
 const QUANTITY_PRECISION = 1;
 
+/** Rounding here first removes floating-point error: 0.3 × 3 ÷ 2 evaluates to 0.4499…, not 0.45. */
+const INTERMEDIATE_PRECISION = 9;
+
+export function clampServings(servings: number): number {
+  return clamp(servings, MIN_SERVINGS, MAX_SERVINGS);
+}
+
 /** `baseQty` must be the recipe's own quantity: scaling a scaled value compounds the rounding error. */
 export function scaleQuantity(baseQty: number, baseServings: number, servings: number): number {
-  return round((baseQty * servings) / baseServings, QUANTITY_PRECISION);
+  return round(round((baseQty * servings) / baseServings, INTERMEDIATE_PRECISION), QUANTITY_PRECISION);
 }
 
 /** Returns, for example, "450 g", "2 pinches", "< 0.1 tsp", or "3" for the unit `piece`. */

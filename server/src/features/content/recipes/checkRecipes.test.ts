@@ -1,0 +1,95 @@
+import { describe, expect, it } from 'vitest';
+
+import { loadIngredients } from '../ingredients/loadIngredients';
+import { checkRecipes } from './checkRecipes';
+import { loadRecipes } from './loadRecipes';
+import { createRecipeSource, recipeEntrySchema } from './recipeEntry';
+
+const ingredients = loadIngredients();
+
+const LINES = ['3 egg, beaten', '5 g butter'];
+const STEP = 'Cook the eggs in the butter for 4 minutes, until set.';
+const ENTRY = {
+  title: 'Plain omelette', introduction: 'Quick and soft.', meal: 'breakfast', cuisine: 'french', method: 'pan_cook', texture: 'soft',
+  temperature: 'hot', form: 'omelette', servings: 1, minutes: 8, activeMinutes: 5, ingredients: LINES, steps: [STEP],
+};
+
+function createRecipe(overrides: object = {}) {
+  return createRecipeSource(recipeEntrySchema.validateSync({ ...ENTRY, ...overrides }));
+}
+
+describe('createRecipeSource', () => {
+  it('parses ingredient lines', () => {
+    expect(createRecipe().ingredients).toEqual([
+      { ingredientId: 'egg', qty: 3, unit: 'piece', note: 'beaten' },
+      { ingredientId: 'butter', qty: 5, unit: 'g' },
+    ]);
+  });
+
+  it('derives the id from the title', () => {
+    expect(createRecipe({ title: "Goat's cheese soufflé" }).id).toBe('goats-cheese-souffle');
+  });
+
+  it('sets imageUrl to null when the file is missing', () => {
+    expect(createRecipe({ id: 'recipe-without-picture' }).imageUrl).toBeNull();
+  });
+
+  it('rejects a malformed ingredient line', () => {
+    expect(() => createRecipe({ ingredients: ['some butter'] })).toThrow('but is "some butter"');
+  });
+
+  it('rejects a derived field typed into an entry', () => {
+    expect(() => createRecipe({ diets: ['vegan'] })).toThrow('diets');
+  });
+});
+
+describe('checkRecipes', () => {
+  it('accepts the shipped catalogue', () => {
+    expect(checkRecipes(loadRecipes(), ingredients)).toEqual([]);
+  });
+
+  it('accepts times, temperatures and sizes in a step', () => {
+    const recipe = createRecipe({ steps: ['Warm a 20 cm plate at 80 °C for 1 to 2 minutes.', STEP] });
+    expect(checkRecipes([recipe], ingredients)).toEqual([]);
+  });
+
+  it('does not add the duration of a parallel step', () => {
+    const recipe = createRecipe({ steps: [STEP, 'Meanwhile, warm a plate for 4 minutes.'] });
+    expect(checkRecipes([recipe], ingredients)).toEqual([]);
+  });
+
+  it.each([
+    ['unknown ingredient truffle', { ingredients: [...LINES, '5 g truffle'] }],
+    ['butter has no weight for unit piece', { ingredients: ['3 egg', '1 butter'] }],
+    ['qty 0.25 of butter', { ingredients: ['3 egg', '0.25 tsp butter'] }],
+    ['topping chives', { toppings: ['chives'] }],
+    ['no step uses chives', { ingredients: [...LINES, '5 g chives'] }],
+    ['mentions "parsley"', { steps: [STEP, 'Add the parsley.'] }],
+    ['mentions "peanut butter"', { steps: [STEP, 'Add the peanut butter.'] }],
+    ['fixed amount "5 g"', { steps: [STEP, 'Add 5 g butter.'] }],
+    ['fixed amount "four"', { steps: [STEP, 'Cut into four wedges.'] }],
+    ['fixed amount "teaspoon of"', { steps: [STEP, 'Add a teaspoon of butter.'] }],
+    ['minutes is 5', { minutes: 5 }],
+    ['minutes is 90', { minutes: 90 }],
+    ['activeMinutes 9 exceeds', { activeMinutes: 9 }],
+    ['doneness cue', { steps: ['Cook the eggs in the butter for 4 minutes.'] }],
+    ['needs a cooking time', { steps: ['Cook the eggs in the butter until set.'] }],
+    ['needs an oven temperature', { method: 'bake' }],
+    ['temperature warm needs', { temperature: 'warm' }],
+    ['grams per serving', { servings: 12 }],
+    ['kcal per serving', { ingredients: ['3 egg', '100 g butter'] }],
+    ['salt per serving', { ingredients: [...LINES, '1 tsp salt'], steps: [STEP, 'Add the salt.'] }],
+  ])('reports %s', (expectedFault, overrides) => {
+    expect(checkRecipes([createRecipe(overrides)], ingredients)).toContainEqual(expect.stringContaining(expectedFault));
+  });
+
+  it.each([
+    ['duplicate id', { id: 'plain-omelette', title: 'Folded eggs' }],
+    ['duplicate title words', { title: 'Omelettes, plain' }],
+    ['near-duplicates', { title: 'Folded eggs' }],
+    ['2 % or more of the recipes', { title: 'Scrambled eggs', form: 'plate' }],
+    ['fewer than 85 % of the step texts', { title: 'Folded eggs' }],
+  ])('reports %s across recipes', (expectedFault, overrides) => {
+    expect(checkRecipes([createRecipe(), createRecipe(overrides)], ingredients)).toContainEqual(expect.stringContaining(expectedFault));
+  });
+});
