@@ -1,0 +1,318 @@
+- id: neuropathy
+  sideEffect: Tingling or numb hands and feet
+  therapyTags: [chemotherapy, aftercare]
+  profileSideEffect: polyneuropathy
+  linkedSideEffects: [polyneuropathy]
+  explanation: Some chemotherapy affects the nerves of the hands and feet, causing tingling, numbness or burning. This is called neuropathy. Tell your team before your next treatment, because they may adjust it to protect your nerves.
+  selfHelp:
+    - Wear supportive shoes, indoors too.
+    - Check your feet each day for cuts you may not feel.
+    - Test bath water with your elbow, and use oven gloves.
+  homeRemedies:
+    - Keep hands and feet warm with soft gloves and socks.
+    - Massage them gently with plain moisturiser.
+    - Roll a soft ball under each foot while you sit.
+  behaviour:
+    - Clear loose rugs and leave a night light on.
+    - Practise balance beside a worktop you can hold.
+    - Do not drive if you cannot feel the pedals well.
+  callTeamIf:
+    - The tingling is new, spreading or painful.
+    - Buttons, writing or walking are getting harder.
+    - You have tripped or fallen.
+  followUp:
+    question: Which is closest to what you feel?
+    answers:
+      - label: Tingling or numbness in fingers or toes
+        redFlagTopicId: null
+      - label: New weakness in my legs, or trouble walking
+        redFlagTopicId: spinal-cord-signs
+      - label: Sudden numbness on one side
+        redFlagTopicId: stroke-signs
+  keywords:
+    - neuropathy/polyneuropathy/cipn
+    - $numb
+    - $numb + $hands_or_feet
+    - $hands_or_feet + burning/buzzing/fizzing/dead/electric/asleep/fire/freezing/cold/fuzzy/$pain
+    - nerve damage
+    - $cannot/fumbling ... buttons/zips
+    - keep dropping
+    - dropping things
+    - walking on ... cotton/pebbles/glass/sand/sponge/gravel/marbles
+    - =feet/=toes/=fingers/fingertip ?
+    - $hands_or_feet + wool/cardboard/wood/sponge/ice/needles/ants/crawling/clumsy/socks/wrapped/zaps/shocks/shooting/$odd
+    - clumsy
+    - $cannot ... hold/grip/pick/fasten/write + pen/cup/things/coins/needle/jar
+    - cant feel ... floor/ground/pedals
+    - $numb + hands and feet
+  sources:
+    - 'American Cancer Society: Peripheral neuropathy. https://www.cancer.org/treatment/treatments-and-side-effects/physical-side-effects/nervous-system/peripheral-neuropathy/what-is-peripherial-neuropathy.html'
+
+- id: infection-risk
+  sideEffect: Avoiding infections
+  therapyTags: [chemotherapy, targeted]
+  explanation: Chemotherapy and some targeted treatments lower your white blood cells, often most in the second week. An infection can then become serious within hours, so knowing when to call matters most.
+  selfHelp:
+    - Wash your hands before eating and after the toilet.
+    - Check your temperature whenever you feel off colour.
+    - Clean and cover small cuts straight away.
+  homeRemedies:
+    - Moisturise so your skin does not crack.
+    - Rinse your mouth with lightly salted water after meals.
+    - Wash fruit and salad well, and cook eggs, meat and fish through.
+  behaviour:
+    - Ask people who are ill to visit another time.
+    - Wear gloves in the garden, and leave pet litter to someone else.
+    - Keep a thermometer and your team’s number where you can find them at night.
+  callTeamIf:
+    - Your temperature is 37.5 °C (99.5 °F) or more, or below 36 °C (96.8 °F).
+    - You feel shivery or unwell, whatever your temperature.
+    - You have been near someone with chickenpox, shingles or measles.
+  followUp:
+    question: How do you feel right now?
+    answers:
+      - label: Well, I just want to be careful
+        redFlagTopicId: null
+      - label: I have a temperature
+        redFlagTopicId: fever
+      - label: Shivery or unwell
+        redFlagTopicId: chills
+  keywords:
+    - infection/germ/bug/=colds/flu/covid + risk/avoid/prevent/catch/protect/prone/$afraid/picking
+    - =infections
+    - neutropenia/neutropenic/neutrophil/immunocompromised/immunity/wbc
+    - immune system
+    - white blood/cell/count
+    - white blood cell/count
+    - catch/catching cold/something/everything
+    - crowds
+    - has/have a cold
+    - safe + crowd/people/grandchildren/visitors/bus/pool/restaurant
+    - mask/masks + wear
+    - counts + low/down/dropped
+    - grandson/granddaughter/kids/child/son/daughter/husband + cold/bug/sniffles/virus
+  sources:
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+    - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'
+
+- id: anaemia
+  sideEffect: Anaemia
+  therapyTags: [chemotherapy, targeted]
+  linkedSideEffects: [fatigue]
+  explanation: Anaemia means having too few red blood cells to carry oxygen. It can leave you pale, tired and light-headed. Only a blood test can show it, and your team can treat it.
+  selfHelp:
+    - Spread jobs through the day, with rests between.
+    - Stand up in stages.
+    - Eat foods with iron, such as lentils, eggs and leafy greens.
+  homeRemedies:
+    - Have peppers, berries or broccoli with meals to help absorb iron from food.
+    - Drink tea and coffee between meals instead of with them.
+    - Wear warm layers if you feel the cold.
+  behaviour:
+    - Keep your blood test appointments.
+    - Keep exercise gentle until your count recovers.
+    - Ask your team before starting any supplement.
+  callTeamIf:
+    - You get out of breath more easily.
+    - Your heart races or pounds.
+    - You feel dizzy or much more tired than before.
+  followUp:
+    question: How is your breathing?
+    answers:
+      - label: As usual
+        redFlagTopicId: null
+      - label: I get breathless more easily
+        redFlagTopicId: cough-or-breathlessness
+      - label: I am breathless at rest
+        redFlagTopicId: breathing-difficulty
+  keywords:
+    - anaemia/anemia/anaemic/anemic/haemoglobin/hemoglobin/hb/ferritin
+    - iron + low/deficiency/level
+    - red blood cell/count
+    - red cell/count
+    - blood transfusion
+    - pale/paler/pasty
+    - pale/paler/pasty + $tired/look
+    - white as sheet/ghost
+    - low + blood count
+    - low blood ! pressure/sugar
+    - blood + low + iron/red
+    - no colour/color + face/cheeks
+  sources:
+    - 'National Cancer Institute: Anemia and bleeding. https://survivorship.cancer.gov/springboard/symptoms/anemia-and-bleeding'
+
+- id: bruising
+  sideEffect: Bruising easily
+  therapyTags: [chemotherapy, targeted]
+  explanation: Treatment can lower your platelets, which help blood to clot, so small knocks leave bigger marks. Bruises that appear for no reason need a blood test, so call your team about those today.
+  selfHelp:
+    - Brush with a soft toothbrush.
+    - Shave with an electric razor.
+    - Press firmly on a cut with a clean cloth until it stops.
+  homeRemedies:
+    - Hold a wrapped cold pack on a fresh knock for ten minutes.
+    - Raise a bruised arm or leg on a cushion.
+    - Use balm and moisturiser so lips and skin do not crack.
+  behaviour:
+    - Wear shoes indoors and gloves in the garden.
+    - Blow your nose gently.
+    - Check with your pharmacist before buying any medicine, as some increase bleeding.
+  callTeamIf:
+    - Bruises appear without a knock.
+    - Your gums or nose bleed.
+    - You see tiny red or purple dots on your skin.
+  followUp:
+    question: Is there any bleeding?
+    answers:
+      - label: No, only a bruise from a knock
+        redFlagTopicId: null
+      - label: Unexplained bruises, tiny dots or some bleeding
+        redFlagTopicId: bleeding
+      - label: Bleeding that is heavy or will not stop
+        redFlagTopicId: heavy-bleeding
+  keywords:
+    - bruise/bruising
+    - bruise + easily/$arm/$leg
+    - platelet/thrombocytopenia
+    - black and blue
+    - bleed + easily
+    - purple/blue marks
+    - marks + knock/bump/slightest
+  sources:
+    - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
+    - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
+
+- id: fluid-retention
+  sideEffect: Fluid retention
+  therapyTags: [chemotherapy, antihormonal]
+  linkedSideEffects: [weight_gain]
+  explanation: Some treatments make your body hold on to water, so your fingers, face or feet look puffy. It usually fades after treatment. Tell your team about any new swelling, as it can also come from the heart or a clot.
+  selfHelp:
+    - Circle your ankles and flex your feet when you sit.
+    - Cook with less salt.
+    - Keep drinking as usual, unless your team has set a limit.
+  homeRemedies:
+    - Put your feet up on cushions.
+    - Flavour food with herbs and lemon in place of salt.
+    - Wear soft socks that leave no mark.
+  behaviour:
+    - Weigh yourself at the same time each morning.
+    - Get up and move every hour.
+    - Slip off rings before they get tight.
+  callTeamIf:
+    - Your ankles swell, or your weight jumps within a few days.
+    - One arm or leg is more swollen than the other.
+    - You are short of breath.
+  followUp:
+    question: Where is the swelling?
+    answers:
+      - label: Slight puffiness in my fingers or face
+        redFlagTopicId: null
+      - label: Both ankles, or my weight has jumped
+        redFlagTopicId: heart-symptoms
+      - label: One arm or leg
+        redFlagTopicId: swollen-limb
+  keywords:
+    - fluid/water retention
+    - retaining/holding ... water/fluid
+    - oedema/edema/waterlogged/cankles
+    - puffy/puffiness
+    - puffy/puffiness + face/ankle/=feet/=legs/=hands/=fingers
+    - =fingers/=hands + $swollen
+    - moon face
+    - face + $swollen/round & $steroid
+    - shoes/=rings + $tight
+    - socks + marks/dents
+    - $swollen
+    - =fingers + sausages
+    - feel + puffed up
+  sources:
+    - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
+    - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
+
+- id: dizziness
+  sideEffect: Dizziness
+  linkedSideEffects: [fatigue]
+  explanation: Feeling light-headed can come from drinking too little, low blood counts, blood pressure or a medicine. It is worth telling your team, because the cause can often be put right.
+  selfHelp:
+    - Sit or lie down as soon as it starts.
+    - Sit on the edge of the bed for a minute before standing.
+    - Eat regularly, so you are not running on empty.
+  homeRemedies:
+    - Drink a glass of water before you get up.
+    - Flex your feet a few times before standing.
+    - Open a window and rest your eyes on something still.
+  behaviour:
+    - Hold the rail on stairs.
+    - Do not drive or climb while you feel dizzy.
+    - Keep showers warm instead of hot, and sit if you need to.
+  callTeamIf:
+    - It lasts more than a day or two.
+    - It comes with sickness, diarrhoea or a temperature.
+    - You have fallen.
+  followUp:
+    question: Has anything else happened?
+    answers:
+      - label: No, it passes quickly
+        redFlagTopicId: null
+      - label: I fainted, or nearly did
+        redFlagTopicId: collapse
+      - label: My heart is racing
+        redFlagTopicId: heart-symptoms
+      - label: My speech, sight or balance changed suddenly
+        redFlagTopicId: stroke-signs
+  keywords:
+    - $dizzy
+    - $dizzy + stand/standing
+    - unsteady/wobbly/swimmy
+    - off/losing/poor balance
+    - balance off/bad
+    - head + swim/swimming/floaty/light
+    - like ... boat/ship/drunk + stand/walk/floor
+    - seeing stars
+    - spinning ! class
+    - funny turn
+  sources:
+    - 'Cancer.Net: Dizziness or lightheadedness. https://www.cancer.net/coping-with-cancer/physical-emotional-and-social-effects-cancer/managing-physical-side-effects/dizziness-or-lightheadedness'
+
+- id: headache
+  sideEffect: Headaches
+  therapyTags: [antihormonal, chemotherapy, targeted]
+  linkedSideEffects: [anxiety, sleep_disorders]
+  explanation: Headaches can come with treatment, poor sleep, tension or too little to drink. Most are mild and pass. One that is sudden, severe or unlike your usual headaches needs help quickly.
+  selfHelp:
+    - Check your temperature first.
+    - Drink a large glass of water and have something to eat.
+    - Rest somewhere dim and quiet.
+  homeRemedies:
+    - Lay a cool cloth across your forehead.
+    - Rub your temples and the base of your skull in small circles.
+    - Let your jaw and shoulders drop, and breathe out slowly.
+  behaviour:
+    - Keep meals, sleep and coffee to a steady pattern.
+    - Have regular breaks from screens.
+    - Note when headaches come and how long they last.
+  callTeamIf:
+    - Headaches keep returning, or are worse when you wake.
+    - You are also sick or your sight changes.
+    - You have had immunotherapy.
+  followUp:
+    question: What is this headache like?
+    answers:
+      - label: Mild and familiar
+        redFlagTopicId: null
+      - label: Sudden or severe
+        redFlagTopicId: stroke-signs
+      - label: I have had immunotherapy
+        redFlagTopicId: severe-weakness
+      - label: It comes with a temperature
+        redFlagTopicId: fever
+  keywords:
+    - $headache
+    - head + pressure/$tight/throbbing
+    - temples + $pain
+    - head + vice/vise/band/heavy
+  sources:
+    - 'Macmillan Cancer Support: G-CSF. https://www.macmillan.org.uk/information-and-support/treating/supportive-and-other-treatments/supportive-therapies/g-csf.html'
+    - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
+    - 'Society for Immunotherapy of Cancer: Side effects. https://www.sitcancer.org/connectedold/p/patient/resources/side-effects'

@@ -1,0 +1,375 @@
+- id: lymphoedema
+  sideEffect: Lymphoedema
+  therapyTags: [surgery_recovery, radiotherapy, aftercare]
+  profileSideEffect: lymphoedema
+  linkedSideEffects: [lymphoedema]
+  explanation: When lymph nodes are removed or treated, fluid can gather in the arm, hand or chest, even years later. It may start as heaviness or a tight ring. It responds best to early care, so have any new swelling checked.
+  selfHelp:
+    - Keep using the arm, and build up activity gradually.
+    - Wear your compression garment as you were shown, if you have one.
+    - Clean and cover cuts and bites promptly.
+  homeRemedies:
+    - Rest the arm on pillows when you sit.
+    - Moisturise it every day.
+    - Slowly open and close your hand while breathing deeply.
+  behaviour:
+    - Wear gloves for gardening, and avoid sunburn.
+    - Avoid saunas, very hot baths and tight straps.
+    - Ask for a referral to a lymphoedema specialist.
+  callTeamIf:
+    - The swelling is new or increasing.
+    - The skin is red, hot or painful.
+    - Your garment no longer fits.
+  followUp:
+    question: How is the arm today?
+    answers:
+      - label: Heavy or puffy, much as before
+        redFlagTopicId: null
+      - label: Newly swollen or painful
+        redFlagTopicId: swollen-limb
+      - label: Red or hot
+        redFlagTopicId: wound-or-line-infection
+  keywords:
+    - lymphoedema/lymphedema
+    - $arm/=hand + heavy/heaviness/heavier/puffy/fuller/bigger/fat
+    - $arm/=hand/wrist + $swollen
+    - $arm/$hands_or_feet + $swollen/puffy/$tight & $lymph_nodes/$surgery
+    - compression sleeve/garment/glove
+    - sleeve/watch/bracelet/=ring + $tight
+    - =rings + $tight + side/$surgery/$lymph_nodes
+    - lymph/lymphatic drainage/fluid
+    - $arm/$lymph_nodes ?
+    - =one =hand/$arm + puffy/heavy/$tight/fuller
+    - =fingers + sausages + side/$surgery/$lymph_nodes
+    - $arm + fluid/full/$tight ! string/cord/band/rope
+  sources:
+    - 'Breast Cancer Now: Lymphoedema. https://breastcancernow.org/about-breast-cancer/treatment/lymphoedema/'
+
+- id: seroma
+  sideEffect: Fluid under the wound (seroma)
+  therapyTags: [surgery_recovery]
+  explanation: A seroma is a pocket of clear fluid under the wound or in the armpit. It can feel like a small water balloon. The body usually absorbs it over some weeks, and your nurse can drain it if it is tight.
+  selfHelp:
+    - Wear a soft, supportive bra or top.
+    - Keep the wound clean and dry.
+    - Leave the swelling alone, without pressing or squeezing.
+  homeRemedies:
+    - Tuck a small cushion under your arm.
+    - Sleep slightly propped up.
+    - Pad the seat belt with a folded towel.
+  behaviour:
+    - Look at the area once a day in good light.
+    - Avoid heavy lifting.
+    - Ask your team which arm exercises to do until it settles.
+  callTeamIf:
+    - The swelling is new, growing or tight.
+    - It limits how you move your arm.
+    - The skin is red or hot, or fluid leaks.
+  followUp:
+    question: How does the area look?
+    answers:
+      - label: Soft, with normal skin
+        redFlagTopicId: null
+      - label: Red, hot or leaking
+        redFlagTopicId: wound-or-line-infection
+      - label: The wound has opened
+        redFlagTopicId: open-wound
+  keywords:
+    - seroma
+    - fluid/liquid + $armpit/scar/$wound/$breast/$surgery/$chest/pocket
+    - fluid build/building/collecting up
+    - slosh/sloshing/sloshy/squishy/squelchy
+    - water balloon/bed/bag
+    - $armpit + $swollen/ball/egg
+  sources:
+    - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
+    - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
+
+- id: cording
+  sideEffect: Cording
+  therapyTags: [surgery_recovery]
+  linkedSideEffects: [stiff_shoulder]
+  explanation: After armpit surgery, tight bands can form under the skin and run down the inner arm. They pull when you reach. Cording usually eases with stretching and physiotherapy.
+  selfHelp:
+    - Do the stretches you were given, little and often.
+    - Stretch to a gentle pull, short of pain.
+    - Keep using the arm for light tasks.
+  homeRemedies:
+    - Stretch after a warm shower.
+    - Rest your arm on a pillow with the elbow long.
+    - Stroke plain moisturiser lightly along the arm, once the wound has healed.
+  behaviour:
+    - Ask to see a physiotherapist.
+    - Avoid sudden reaching and heavy lifting.
+    - Note each week how far you can reach.
+  callTeamIf:
+    - Your reach is getting shorter.
+    - The arm or hand swells.
+    - You cannot lie in position for radiotherapy.
+  followUp:
+    question: Is the arm swollen or red?
+    answers:
+      - label: No, just tight
+        redFlagTopicId: null
+      - label: Swollen
+        redFlagTopicId: swollen-limb
+      - label: Red or hot
+        redFlagTopicId: wound-or-line-infection
+  keywords:
+    - cording/=cord/=cords
+    - axillary web
+    - string/rope/band/wire/cord/tendon + $arm/$armpit/elbow
+    - $tight/guitar string/rope/band/cord
+    - pulling + $armpit/$arm/elbow
+    - $armpit + $tight/ridge/pulls
+    - $pain/pull/$tight + straighten/stretch/extend + $arm/elbow
+  sources:
+    - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
+
+- id: stiff-shoulder
+  sideEffect: Stiff shoulder
+  therapyTags: [surgery_recovery, radiotherapy]
+  profileSideEffect: stiff_shoulder
+  linkedSideEffects: [stiff_shoulder]
+  explanation: Surgery and radiotherapy can tighten the chest and armpit, and guarding the arm adds to it. Gentle daily movement brings most of your reach back. Your surgeon’s limits come first.
+  selfHelp:
+    - Roll and shrug your shoulders a few times a day.
+    - Follow the exercise sheet from your hospital.
+    - Keep your elbow below shoulder height in the first week, or while a drain is in.
+  homeRemedies:
+    - Loosen up under a warm shower, once you may get the wound wet.
+    - Support the arm on a pillow at night.
+    - Breathe slowly into your lower ribs as you stretch.
+  behaviour:
+    - Put the stiff arm into sleeves first.
+    - Keep everyday things within easy reach.
+    - Carry on stretching during and after radiotherapy.
+  callTeamIf:
+    - Movement is not improving after a few weeks.
+    - Pain gets worse with the exercises.
+    - Fluid builds up near the wound.
+  followUp:
+    question: Is there anything besides stiffness?
+    answers:
+      - label: 'No'
+        redFlagTopicId: null
+      - label: The arm is swollen or warm
+        redFlagTopicId: swollen-limb
+      - label: The arm suddenly went weak
+        redFlagTopicId: stroke-signs
+  keywords:
+    - shoulder + $stiff/$pain/$tight/frozen/stuck/movement/mobility/move/locked
+    - $cannot/wont/not lift/raise/move/straighten ... $arm
+    - $cannot reach ! team/nurse/doctor/anyone
+    - $arm + $stiff
+    - $arm + above/over head
+    - $arm wont/not go up
+    - range of motion/movement
+    - $cannot ... bra/shelf
+    - shoulder ?
+    - $cannot ... brush/wash/comb hair
+    - $cannot ... coat/jumper/top on/off
+    - $arm + behind back
+    - $arm + reach/mobility/movement
+    - $cannot ... get $arm up
+  sources:
+    - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
+
+- id: scars
+  sideEffect: Scars
+  therapyTags: [surgery_recovery, aftercare]
+  linkedSideEffects: [stiff_shoulder]
+  explanation: New scars are often raised, firm and itchy. They soften and fade over a year or two. Getting used to how they look and feel can take time as well.
+  selfHelp:
+    - Once it has fully healed and your team agrees, massage the scar in small circles.
+    - Keep up your stretches, so it moves freely.
+    - Let scabs come away by themselves.
+  homeRemedies:
+    - Rub in a plain, unperfumed moisturiser.
+    - Press a cool cloth on an itch.
+    - Wear soft, seamless fabric over it.
+  behaviour:
+    - Keep the scar out of the sun.
+    - Get to know how it feels, so you would notice a change.
+    - Look at it when you are ready, with someone beside you if that helps.
+  callTeamIf:
+    - The scar keeps thickening or limits movement.
+    - You find a new lump in or near it.
+    - It becomes hot, red or wet.
+  followUp:
+    question: How is the scar now?
+    answers:
+      - label: Closed, but tight or itchy
+        redFlagTopicId: null
+      - label: Hot, red or oozing
+        redFlagTopicId: wound-or-line-infection
+      - label: It has opened
+        redFlagTopicId: open-wound
+      - label: There is a new lump
+        redFlagTopicId: new-lump
+  keywords:
+    - scar/scarring/keloid
+    - scar + $itchy/$tight/raised/thick/lumpy/massage/red/hard/fade/heal/tissue/care/bumpy/ugly/cream
+    - $wound + $itchy/healing/$tight
+    - =scar + pulling/puckered/ropey/dark
+  sources:
+    - 'Breast Cancer Now: Caring for scars after breast cancer surgery. https://breastcancernow.org/about-us/blogs/caring-for-scars-after-breast-cancer-surgery/'
+    - 'Leeds Teaching Hospitals NHS Trust: Scar care. https://www.leedsth.nhs.uk/patients/resources/occupational-therapy-scar-care/'
+
+- id: numbness-after-surgery
+  sideEffect: Numbness after surgery
+  therapyTags: [surgery_recovery]
+  linkedSideEffects: [stiff_shoulder]
+  explanation: Small nerves are disturbed during surgery, so the chest, armpit or upper arm may feel numb or strange. Feeling often creeps back over months, though some patches may stay numb.
+  selfHelp:
+    - Check numb skin each day for rubbing or cuts.
+    - Use an electric razor and a mirror for your armpit.
+    - Make sure your bra does not dig in.
+  homeRemedies:
+    - Stroke healed skin with different fabrics, from silk to towelling.
+    - Massage in plain moisturiser with a light touch.
+    - Tuck a soft pad under your arm if it feels odd.
+  behaviour:
+    - Keep hot water bottles and ice off numb skin.
+    - Test the shower with your other hand.
+    - Cover the area in the sun.
+  callTeamIf:
+    - The numbness spreads.
+    - Your hand or arm becomes weak.
+    - It turns into burning or shooting pain.
+  followUp:
+    question: Where is the numbness?
+    answers:
+      - label: Around the scar, armpit or upper arm
+        redFlagTopicId: null
+      - label: It came suddenly, in my face or down one side
+        redFlagTopicId: stroke-signs
+      - label: In my legs or between them
+        redFlagTopicId: spinal-cord-signs
+  keywords:
+    - $numb/dead + $armpit/$breast/$chest/scar/$wound/$arm
+    - $numb + $surgery
+    - $numb + upper/inner/back of/arm
+    - $armpit/$breast/scar + $odd/rubber/cardboard/anaesthetic + feel/touch
+    - deodorant/shave + cant feel
+  sources:
+    - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
+
+- id: persistent-pain
+  sideEffect: Lasting pain after surgery
+  therapyTags: [surgery_recovery, aftercare]
+  linkedSideEffects: [stiff_shoulder, anxiety]
+  explanation: Healing nerves can send shooting, burning or aching feelings through the breast, scar or armpit, sometimes for months. This pain is real and can be treated, so do tell your team.
+  selfHelp:
+    - Keep your shoulder moving gently each day.
+    - Wear a soft, well-fitted bra or top.
+    - Break jobs into short spells, and pause before pain builds.
+  homeRemedies:
+    - Hug a cushion when you cough or travel.
+    - Relax tight muscles under a warm shower.
+    - Follow a relaxation session when it flares.
+  behaviour:
+    - Keep a note of what the pain is like and what sets it off.
+    - Ask about physiotherapy or a pain clinic.
+    - Do about the same amount on good days and bad.
+  callTeamIf:
+    - The pain is new, or getting worse.
+    - It disturbs your sleep.
+    - You notice a lump or a skin change.
+  followUp:
+    question: Which is closest to your pain?
+    answers:
+      - label: Familiar twinges or aching near the scar
+        redFlagTopicId: null
+      - label: Pressure in my chest, or pain on breathing
+        redFlagTopicId: chest-pain
+      - label: Severe, and nothing helps
+        redFlagTopicId: severe-pain
+  keywords:
+    - $breast/scar/$armpit/$wound + $pain/shooting/zaps/burning/zingers
+    - $pain/shooting/zaps + $surgery
+    - $pain + still/months/year + $surgery
+    - nerve/phantom/shooting/chronic pain
+    - chest wall + $pain
+    - pmps
+  sources:
+    - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
+    - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
+
+- id: breast-swelling
+  sideEffect: Breast swelling
+  therapyTags: [radiotherapy, surgery_recovery]
+  linkedSideEffects: [lymphoedema]
+  explanation: Surgery and radiotherapy can slow the drainage of fluid from the breast or chest, leaving it heavy and puffy. It often goes down in the weeks after treatment. If it stays, a lymphoedema specialist can help.
+  selfHelp:
+    - Wear a soft, supportive bra with wide straps.
+    - Keep up your arm and shoulder exercises.
+    - Moisturise the skin gently.
+  homeRemedies:
+    - Support the breast with a small pillow when lying on your side.
+    - Breathe slowly into your tummy a few times a day.
+    - Wear a soft crop top at night if it feels better.
+  behaviour:
+    - Avoid seams and wires that leave marks.
+    - Keep away from saunas and very hot baths.
+    - Show your nurse or radiographer at your next visit.
+  callTeamIf:
+    - The swelling comes on quickly or is hard and painful.
+    - It has not eased a few weeks after treatment.
+    - The skin is hot, red or dimpled.
+  followUp:
+    question: How does the breast look and feel?
+    answers:
+      - label: A little swollen or heavy
+        redFlagTopicId: null
+      - label: Hot, red or quickly getting bigger
+        redFlagTopicId: wound-or-line-infection
+      - label: There is a lump or dimpling
+        redFlagTopicId: new-lump
+  keywords:
+    - $breast + $swollen/puffy/heavy/heavier/bigger/larger/fuller/oedema/edema
+    - $breast + $swollen/puffy/heavy/bigger + $radiotherapy/$surgery/$pain
+    - $chest + $swollen/puffy
+  sources:
+    - 'Cancer Research UK: Side effects of radiotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/breast-cancer/treatment/radiotherapy/side-effects'
+    - 'Breast Cancer Now: Lymphoedema. https://breastcancernow.org/about-breast-cancer/treatment/lymphoedema/'
+
+- id: tissue-tightening
+  sideEffect: Firm or tight tissue after radiotherapy
+  therapyTags: [radiotherapy, aftercare]
+  linkedSideEffects: [stiff_shoulder]
+  explanation: Months or years after radiotherapy, the treated area can become firmer, smaller or tighter. This is called fibrosis. Regular stretching helps to keep your chest and shoulder moving.
+  selfHelp:
+    - Stretch your chest and shoulder gently each day.
+    - Massage healed skin as your physiotherapist shows you.
+    - Sit tall and draw your shoulder blades back now and then.
+  homeRemedies:
+    - Stretch after a warm shower.
+    - Moisturise the area daily.
+    - Lie with your arms resting out on pillows and breathe into your ribs.
+  behaviour:
+    - Make stretching a lasting habit.
+    - Have your bra refitted if your shape has changed.
+    - Check the area monthly, so you know what is usual for you.
+  callTeamIf:
+    - You find a new lump or thickened patch.
+    - Tightness limits your arm.
+    - An implant feels hard or changes shape.
+  followUp:
+    question: Which is closest?
+    answers:
+      - label: Gradual firmness across the treated area
+        redFlagTopicId: null
+      - label: A distinct new lump
+        redFlagTopicId: new-lump
+      - label: Tightness or pressure inside my chest
+        redFlagTopicId: chest-pain
+  keywords:
+    - fibrosis/contracture
+    - $breast/tissue + hard/harder/firm/firmer/hardened/shrunk/shrinking/smaller/$tight/woody
+    - $breast/tissue/skin/$chest/area/muscle + hard/harder/firm/firmer/hardened/shrunk/smaller/$tight/leathery/thick & $radiotherapy
+    - $tight/firm/hardened + $radiotherapy
+    - chest wall + $tight
+    - $breast + rock/solid/wooden/higher/shrivelled ! $red/$hot
+  sources:
+    - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'

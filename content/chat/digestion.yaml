@@ -1,0 +1,344 @@
+- id: nausea
+  sideEffect: Nausea
+  therapyTags: [chemotherapy, targeted]
+  profileSideEffect: nausea
+  linkedSideEffects: [nausea, anxiety]
+  explanation: Feeling sick is common in the hours and days after treatment, and worry or smells can set it off too. It is easier to prevent than to settle, so tell your team early. They have several ways to help.
+  selfHelp:
+    - Eat a few mouthfuls every two or three hours, as an empty stomach makes it worse.
+    - Choose plain, cool food such as toast, rice or yoghurt.
+    - Sip drinks between meals instead of with them.
+  homeRemedies:
+    - Steep a few slices of fresh ginger in hot water and sip it slowly.
+    - Keep dry crackers by the bed to nibble before you get up.
+    - Suck an ice lolly or a peppermint.
+  behaviour:
+    - Stay sitting up for an hour after eating.
+    - Open a window, and let someone else cook if you can.
+    - Note when the sickness comes, so your team can see the pattern.
+  callTeamIf:
+    - You still feel sick despite what your team gave you.
+    - You are eating or drinking much less than usual.
+    - You cannot keep your usual medicines down.
+  followUp:
+    question: Are you able to drink?
+    answers:
+      - label: Yes, drinks stay down
+        redFlagTopicId: null
+      - label: I have been sick twice or more today
+        redFlagTopicId: repeated-vomiting
+      - label: I can hardly drink
+        redFlagTopicId: dehydration
+  keywords:
+    - nausea/nauseous/nauseated/nautious/queasy/queasiness/bilious/retching/heaving/gagging
+    - sick/sickly/sickness ! $vomit
+    - feel/felt sick/sickly
+    - sick to stomach
+    - want/wanna/going/about/might/could/need/urge/gonna $vomit
+    - feel like $vomit
+    - $belly + churning/turning/unsettled/upset/rolling/funny/flipping
+    - seasick/carsick
+    - green around gills
+    - turn/turns/turning stomach
+    - pukey/vomity/icky/yucky/queazy/squeamish
+    - =might/=could/nearly/almost $vomit
+    - =off/funny/dodgy + $belly
+    - $belly + somersaults/knots/sour/queasy/lurching
+    - morning/motion/sea/car/travel sick/sickness
+    - smell + sick/heave/gag/retch/nausea
+    - hungover/hangover
+    - feel/felt green
+  sources:
+    - 'National Cancer Institute: Nausea and vomiting. https://www.cancer.gov/about-cancer/treatment/side-effects/nausea-vomiting'
+    - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'
+
+- id: vomiting
+  sideEffect: Being sick (once)
+  therapyTags: [chemotherapy, targeted]
+  linkedSideEffects: [nausea]
+  explanation: Treatment can trigger the part of the brain that makes you sick. If it has happened once and you can drink, you can usually look after yourself at home. Twice or more in a day needs a call to your team.
+  selfHelp:
+    - Let your stomach settle, then start with a sip of water every few minutes.
+    - When drinks stay down, move on to toast, crackers or plain rice.
+    - Rinse your mouth with water afterwards, and wait a while before brushing.
+  homeRemedies:
+    - Suck ice chips if sipping feels like too much.
+    - Sip clear broth to replace some salt.
+    - Lay a cool, damp flannel on your forehead or neck.
+  behaviour:
+    - Rest propped up or on your side.
+    - Count how often you are sick and how often you pass urine.
+    - Ask your team what to do if you were sick soon after a medicine.
+  callTeamIf:
+    - You are sick twice or more in 24 hours.
+    - You pass less urine than usual.
+    - You are also constipated or have tummy pain.
+  followUp:
+    question: How have the last 24 hours been?
+    answers:
+      - label: Sick once, and I can drink
+        redFlagTopicId: null
+      - label: Sick twice or more
+        redFlagTopicId: repeated-vomiting
+      - label: I cannot keep drinks down
+        redFlagTopicId: dehydration
+      - label: There was blood, or it looked like coffee grounds
+        redFlagTopicId: coughing-or-vomiting-blood
+  keywords:
+    - $vomit
+    - $vomit + once
+    - sick once
+    - breakfast/lunch/dinner/food came ... up
+  sources:
+    - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
+    - 'National Cancer Institute: Nausea and vomiting. https://www.cancer.gov/about-cancer/treatment/side-effects/nausea-vomiting'
+
+- id: diarrhoea
+  sideEffect: Diarrhoea
+  therapyTags: [chemotherapy, targeted]
+  profileSideEffect: diarrhoea
+  linkedSideEffects: [diarrhoea]
+  explanation: Chemotherapy and some targeted treatments irritate the lining of the bowel. The main risk is losing too much water and salt. With immunotherapy, any diarrhoea needs a call straight away.
+  selfHelp:
+    - Drink a glass of something after every loose stool.
+    - Eat small, plain meals such as white rice, pasta or toast.
+    - Leave out fried, spicy and high-fibre food until it settles.
+  homeRemedies:
+    - Eat a ripe banana or some stewed apple.
+    - Sip salty broth at room temperature.
+    - Wash with warm water and pat dry to protect sore skin.
+  behaviour:
+    - Give coffee, alcohol and sugar-free sweets a miss for now.
+    - Keep a tally of how many times you go each day.
+    - Wash your hands well and keep a towel just for you.
+  callTeamIf:
+    - You have four or more loose stools in 24 hours.
+    - It lasts longer than a day, or wakes you at night.
+    - You see blood, have a temperature or have had immunotherapy.
+  followUp:
+    question: How many loose stools have you had in 24 hours?
+    answers:
+      - label: Up to three
+        redFlagTopicId: null
+      - label: Four or more
+        redFlagTopicId: severe-diarrhoea
+      - label: Any, with blood or after immunotherapy
+        redFlagTopicId: severe-diarrhoea
+  keywords:
+    - $diarrhoea
+    - upset/dodgy/runny tummy/bowel/gut
+    - running/rushing/dashing to $toilet ! $urine
+    - $stool + soft/sloppy/mushy/urgent
+    - $stool + keep/frequent/often/more/lot/squirting
+    - delhi belly
+    - =loose + $belly/$toilet
+    - cant ... far from $toilet
+    - near/close ... $toilet
+    - the =runs
+  sources:
+    - 'Rogel Cancer Center: Diarrhea. https://www.rogelcancercenter.org/support/symptoms-and-side-effects/cancer-nutrition-services/managing-eating-problems/diarrhea'
+    - 'National Cancer Institute: Action cards, diarrhea. https://survivorship.cancer.gov/springboard/symptoms/diarrhea-card'
+    - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
+
+- id: constipation
+  sideEffect: Constipation
+  therapyTags: [chemotherapy, surgery_recovery]
+  profileSideEffect: constipation
+  linkedSideEffects: [constipation]
+  explanation: Medicines for sickness and pain often slow the bowel, and so does moving, eating or drinking less. It is much easier to put right early.
+  selfHelp:
+    - Drink regularly, aiming for about eight glasses a day unless you have been given a limit.
+    - Add fibre a little at a time with oats, fruit, vegetables and beans.
+    - Rest your feet on a low stool when you sit on the toilet.
+  homeRemedies:
+    - Eat a few prunes or a kiwi fruit at breakfast.
+    - Start the day with a warm drink.
+    - Stroke your tummy in slow clockwise circles, away from any wound.
+  behaviour:
+    - Walk a little each day, even just around your home.
+    - Go as soon as you feel the urge, and try not to strain.
+    - Check with your team before using anything from the pharmacy.
+  callTeamIf:
+    - You have not opened your bowels for two days longer than usual, or three days in all.
+    - Your tummy is painful or swollen, or you are being sick.
+    - You see blood when you go.
+  followUp:
+    question: Is anything else going on with it?
+    answers:
+      - label: No, I am just uncomfortable
+        redFlagTopicId: null
+      - label: I am being sick, or cannot pass wind
+        redFlagTopicId: blocked-bowel
+      - label: I have severe tummy pain
+        redFlagTopicId: severe-pain
+  keywords:
+    - $constipated
+    - $stool + hard/pellets/straining/rocks/stuck/sluggish/droppings/$cannot
+    - not been/gone for/in ... days
+    - straining + $toilet
+    - cant go + days/$toilet
+    - days since ... $stool
+    - $stool ?
+    - nothing moved/moving/happening/happened + days/$stool/$toilet
+    - passing/pushing ... brick/rocks/stones/pebbles/concrete/glass ! $urine
+    - straining/impacted
+    - not/no regular + $stool/$toilet
+    - $cannot go/going + $toilet
+    - not been/gone since
+    - not ... $stool + days/week/since
+    - piles/haemorrhoids/hemorrhoids
+    - pellets/droppings
+    - last $stool + days/ago
+  sources:
+    - 'American Cancer Society: Constipation. https://www.cancer.org/cancer/managing-cancer/side-effects/stool-or-urine-changes/constipation.html'
+    - 'BayCare: Controlling constipation. https://baycare.org/health-library/cancer-care-controlling-constipation'
+
+- id: appetite-loss
+  sideEffect: Loss of appetite
+  therapyTags: [chemotherapy, targeted]
+  profileSideEffect: appetite_loss
+  linkedSideEffects: [appetite_loss]
+  explanation: Sickness, tiredness, taste changes and worry can all switch hunger off. Your body still needs energy and protein to repair itself, so every small snack counts.
+  selfHelp:
+    - Eat by the clock, every two or three hours, instead of waiting for hunger.
+    - Start with the protein on your plate, such as egg, fish, beans or yoghurt.
+    - Stir olive oil, nut butter or cheese into what you already eat.
+  homeRemedies:
+    - Blend a smoothie when chewing feels like work.
+    - Keep small snacks within reach of your chair.
+    - Sip a creamy soup from a mug.
+  behaviour:
+    - Have your main meal at the time of day you feel best.
+    - Get a little fresh air before eating.
+    - Use a small plate, and eat with company or music.
+  callTeamIf:
+    - You are losing weight without meaning to.
+    - You have eaten almost nothing for a day or two.
+    - Pain or sickness stops you eating.
+  followUp:
+    question: Are you managing to drink?
+    answers:
+      - label: Yes, about as usual
+        redFlagTopicId: null
+      - label: Hardly at all
+        redFlagTopicId: dehydration
+  keywords:
+    - appetite ! huge/bigger/increased
+    - no/lost/losing/loss/poor/zero appetite
+    - not/never ... hungry
+    - off food
+    - not feel like eating/food
+    - not/no ... want/fancy/interest/interested/desire ... eat/food
+    - $cannot/not eat/eaten/eating
+    - cant face/stomach/finish ... food/eating/meal/dinner/breakfast
+    - force ... eat
+    - losing/lost/loosing/dropping ... weight
+    - weight loss/dropping/falling
+    - full after ... bites/mouthfuls
+    - food ... not/no appeal
+    - nothing appeals
+    - picking at food
+    - =eating/hunger ?
+    - food + not interest/tempt/bothered/enjoy
+    - bites/mouthfuls/spoonfuls + full/manage/only
+    - not fancy anything
+    - full + quickly/fast/easily/soon
+    - skipping/missing meals
+    - forget to eat
+    - eating + chore/less/bird/nothing/little/effort/struggle
+    - food + chore/repulsive/puts/nothing
+    - not ... eating/eaten/eat much/enough/anything
+    - wasting away
+    - clothes + loose/hanging/baggy
+    - thought/sight of food
+    - no hunger
+  sources:
+    - 'National Cancer Institute: Appetite loss, weight loss and cancer. https://cancer.gov/node/901854/syndication'
+    - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'
+
+- id: heartburn
+  sideEffect: Heartburn
+  therapyTags: [chemotherapy]
+  linkedSideEffects: [nausea]
+  explanation: Heartburn is stomach acid rising into the gullet, and some treatments make it more likely. It tends to come after meals or when you lie down. Pressure or tightness in the chest is different and needs emergency help.
+  selfHelp:
+    - Have smaller meals, more often.
+    - 'Notice your triggers: fatty food, tomato, citrus, chocolate and mint are common ones.'
+    - Cut back on coffee, alcohol and fizzy drinks.
+  homeRemedies:
+    - Raise the head of your bed on sturdy blocks.
+    - Sip plain water when you feel the burn.
+    - Chew gum after meals, choosing one without mint.
+  behaviour:
+    - Finish eating three hours before bed.
+    - Wear something loose around your waist.
+    - Stay upright after meals, or go for a slow stroll.
+  callTeamIf:
+    - It happens most days or disturbs your sleep.
+    - Food sticks, or it hurts to swallow.
+    - Your stools turn black.
+  followUp:
+    question: Which is closest to how it feels?
+    answers:
+      - label: Burning after food or lying down
+        redFlagTopicId: null
+      - label: Pressure, or pain spreading to my arm or jaw
+        redFlagTopicId: chest-pain
+      - label: It comes with black stools
+        redFlagTopicId: bleeding
+  keywords:
+    - heartburn/reflux/indigestion/gerd/gord/dyspepsia
+    - heart burn
+    - acid/acidic ! zoledronic/folic/alendronic
+    - burning + after eating/meal/food/dinner
+    - burning + gullet/oesophagus/esophagus/$belly/throat
+    - food + repeating
+    - burning/burn/fire + $chest + acid/eating/meal/food/dinner/lie/lying
+    - sour/bile + throat/coming
+    - regurgitate/regurgitation
+  sources:
+    - 'St Mark’s Hospital: Heartburn tips. https://stmarkshospital.com/blog/entry/battle-heartburn-more-effectively'
+
+- id: bloating
+  sideEffect: Bloating and wind
+  therapyTags: [chemotherapy]
+  linkedSideEffects: [constipation]
+  explanation: Treatment can slow digestion and change how much gas your bowel makes. A full, tight tummy that comes and goes is common, especially with constipation.
+  selfHelp:
+    - Eat slowly and chew well, so you swallow less air.
+    - Go easy on onions, cabbage and beans for a few days.
+    - Swap fizzy drinks for still ones.
+  homeRemedies:
+    - Sip fennel or ginger tea after a meal.
+    - Rest a warm, wrapped bottle on your tummy, if the skin there has normal feeling.
+    - Rub your tummy gently in clockwise circles.
+  behaviour:
+    - Stroll for ten minutes after eating.
+    - Do without straws and chewing gum.
+    - Jot down meals and symptoms for a week to find your triggers.
+  callTeamIf:
+    - The swelling does not go down, or keeps growing.
+    - You feel full after only a few mouthfuls.
+    - You have tummy pain that is new or getting worse.
+  followUp:
+    question: Can you pass wind and open your bowels?
+    answers:
+      - label: 'Yes'
+        redFlagTopicId: null
+      - label: No, or I am being sick too
+        redFlagTopicId: blocked-bowel
+      - label: I am in severe pain
+        redFlagTopicId: severe-pain
+  keywords:
+    - bloat/bloated/bloating/gassy/flatulence/fart/burp/belch
+    - gas ! bill/station/cooker/price
+    - =wind/=windy ! weather/outside/rain
+    - $belly + $swollen/distended/puffy/balloon/$tight/full/gurgling/drum/$pain/cramp
+    - stomachache
+    - $belly ?
+    - look/looking ... pregnant + $belly/months
+    - $belly + blown/inflated/rumbling/noisy/huge
+    - trumping/tooting
+    - full of air
+  sources:
+    - 'Roswell Park Comprehensive Cancer Center: Bloating and cancer treatment. https://www.roswellpark.org/cancertalk/202201/bloating-cancer-treatment'

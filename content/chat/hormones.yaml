@@ -1,0 +1,563 @@
+- id: hot-flushes
+  sideEffect: Hot flushes
+  therapyTags: [antihormonal, chemotherapy, aftercare]
+  profileSideEffect: hot_flushes
+  linkedSideEffects: [hot_flushes]
+  explanation: When treatment lowers or blocks hormones, your body’s thermostat becomes jumpy. Waves of heat can come many times a day. They often ease with time, and your team can help if they wear you down.
+  selfHelp:
+    - Wear thin layers that come off easily.
+    - When one starts, drop your shoulders and breathe slowly until it passes.
+    - Carry a small fan.
+  homeRemedies:
+    - Run cool water over your wrists.
+    - Mist your face from a spray bottle.
+    - Keep a cold drink close by.
+  behaviour:
+    - Keep a diary to spot triggers such as coffee, alcohol or spice.
+    - Stay active most days.
+    - Ask your team before trying herbal products, as some interfere with treatment.
+  callTeamIf:
+    - Flushes spoil your sleep or your days.
+    - They make you think of stopping treatment.
+    - You feel hot and also shivery or unwell.
+  followUp:
+    question: Could it be a fever?
+    answers:
+      - label: No, it passes and my temperature is normal
+        redFlagTopicId: null
+      - label: My temperature is 37.5 °C (99.5 °F) or more
+        redFlagTopicId: fever
+      - label: I feel shivery or unwell
+        redFlagTopicId: chills
+  keywords:
+    - $flush
+    - =flush/=flushed ! toilet/$line
+    - wave/surge/rush of heat
+    - $sudden + $hot
+    - overheating/sweating/sweaty/sweat/boiling/roasting/furnace
+    - keep/feel/get/go/so/always hot
+    - power surge
+    - tropical moment
+    - heat + rising/face/neck/attack/waves
+    - menopausal/menopause symptom
+    - $hot ! weather/outside/today/oven/up ?
+    - on fire + inside/within/face/minute/body
+    - internal/inner + heat/furnace/thermostat/fire
+    - thermostat + my/body
+    - face + $red/burning/beetroot/$hot ! $rash
+    - strip/stripping/rip/ripping/throwing ... layers/clothes/cardigan
+    - melting/combust/sweltering
+    - burning up + $flush
+    - fan + need/everywhere/carry
+    - $flush + awake/sleep/wake/night
+  sources:
+    - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
+    - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
+
+- id: night-sweats
+  sideEffect: Night sweats
+  therapyTags: [antihormonal, aftercare]
+  linkedSideEffects: [hot_flushes, sleep_disorders]
+  explanation: Night sweats are hot flushes that come while you sleep. They are common with hormone therapy. During chemotherapy, check your temperature, because a fever can make you sweat too.
+  selfHelp:
+    - Sleep in loose cotton or sports fabric.
+    - Use two thin covers in place of one thick duvet.
+    - Keep dry nightwear beside the bed.
+  homeRemedies:
+    - Lie on a towel you can whisk away.
+    - Tuck a cool pack under your pillow and turn the pillow when you wake.
+    - Have cold water within reach.
+  behaviour:
+    - Keep the bedroom cool and aired.
+    - Leave out alcohol and spicy food in the evening.
+    - Have a lukewarm shower before bed.
+  callTeamIf:
+    - Sweats are new and drench the bed.
+    - You are losing weight as well.
+    - Broken nights are wearing you out.
+  followUp:
+    question: What does the thermometer say?
+    answers:
+      - label: Normal, and I feel well
+        redFlagTopicId: null
+      - label: 37.5 °C (99.5 °F) or more
+        redFlagTopicId: fever
+      - label: Normal, but I am shivery or unwell
+        redFlagTopicId: chills
+  keywords:
+    - night sweat
+    - nightsweats
+    - sweat/sweaty/drenched/soaked/soaking/dripping + night/bed/sheet/pyjamas/pajamas/nightie/nightgown/wake/woke/sleep/pjs/bedding
+    - wake/woke up ... drenched/soaked/soaking/dripping/wet/sweat/sweaty
+    - sheet/pyjamas/pajamas/nightie + wet/damp/change
+    - sweat + through + sheet/bed/pyjamas/pajamas
+    - bed/mattress/pillow + soaked/drenched/wet/soaking
+    - pool/puddle of sweat
+    - covers/duvet + on and off
+    - night sweat + awake/sleep/wake
+  sources:
+    - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
+    - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
+
+- id: joint-pain
+  sideEffect: Joint and muscle pain
+  therapyTags: [antihormonal, chemotherapy, aftercare]
+  profileSideEffect: joint_pain
+  linkedSideEffects: [joint_pain]
+  explanation: Stiff, aching joints are common with hormone therapy, especially first thing, and chemotherapy can make muscles ache. Regular movement is one of the things that helps most.
+  selfHelp:
+    - Loosen your hands, knees and ankles before getting out of bed.
+    - Walk, cycle or do gentle yoga on most days.
+    - Add light strength work twice a week, if your team agrees.
+  homeRemedies:
+    - Start the day with a warm shower.
+    - Open and close your hands in a bowl of warm water.
+    - Hold a wrapped heat pack on a stiff joint, away from numb or swollen areas.
+  behaviour:
+    - Get up and move every half hour.
+    - Wear cushioned shoes.
+    - Talk to your team if pain makes treatment hard to keep up, as they have options.
+  callTeamIf:
+    - One joint is hot, red or swollen.
+    - Pain stays in one place or is worse at night.
+    - It limits your everyday life.
+  followUp:
+    question: Which is closest to your pain?
+    answers:
+      - label: Stiffness that eases as I move
+        redFlagTopicId: null
+      - label: Back pain that is new, worsening or wakes me
+        redFlagTopicId: back-pain
+      - label: One limb is swollen, warm or painful
+        redFlagTopicId: swollen-limb
+  keywords:
+    - $joint/muscle/body/=legs/$back + $pain/$stiff
+    - $hands_or_feet + $stiff
+    - =hands/=fingers/thumb + ache/achy/achey
+    - arthralgia/arthritis/myalgia/backache
+    - =back pain/ache/hurt
+    - =joints
+    - achy/achey/=aches/=aching
+    - $stiff
+    - $stiff + morning
+    - $pain all over
+    - everything $pain
+    - trigger finger/thumb
+    - feel ... 80/90/ninety/eighty
+    - $joint/muscle ?
+    - $pain ?
+    - like ... old woman/lady/man/person/granny
+    - like ... year old
+    - hobble/hobbling/creak/creaking/creaky
+    - tin man
+    - thumb/finger/$joint + click/clicking/lock/grinding
+    - $joint + $pain/$stiff + $cancer_drug
+    - cant open jars
+    - $cannot ... make/making fist
+    - aged ... years
+  sources:
+    - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
+    - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
+
+- id: bone-loss
+  sideEffect: Bone thinning
+  therapyTags: [antihormonal, aftercare]
+  profileSideEffect: osteoporosis
+  linkedSideEffects: [osteoporosis]
+  explanation: Oestrogen helps keep bones strong, so some hormone therapies and an early menopause can thin them. You cannot feel this happening. A bone density scan shows whether you need extra care.
+  selfHelp:
+    - Walk or climb stairs on most days.
+    - Do strength and balance exercises that suit your bones.
+    - Have calcium-rich food daily, such as yoghurt, tofu or fortified plant drinks.
+  homeRemedies:
+    - Mash tinned sardines, soft bones and all, on toast.
+    - Add kale, almonds or sesame to meals.
+    - Spend a little time outdoors each day, without burning.
+  behaviour:
+    - Clear things you could trip over, and light the stairs.
+    - Bend your knees and keep your back long when lifting.
+    - Keep alcohol low, and ask for help to stop if you smoke.
+  callTeamIf:
+    - You have pain after a small fall or knock.
+    - You have lost height or become more stooped.
+    - You are unsure when your bone scan is due.
+  followUp:
+    question: Do you have any new pain?
+    answers:
+      - label: 'No'
+        redFlagTopicId: null
+      - label: Yes, in my back
+        redFlagTopicId: back-pain
+      - label: Yes, after a fall
+        redFlagTopicId: severe-pain
+  keywords:
+    - osteoporosis/osteopenia/dexa/dxa
+    - bone + thin/thinner/density/loss/weak/weaker/weaken/brittle/strong/strength/health/fragile/protect/losing/breaking
+    - fracture + risk/$afraid
+    - =bones ?
+  sources:
+    - 'Breast Cancer Network Australia: Bone health and early breast cancer treatment. https://bcna.org.au/resource-hub/treatments/early-breast-cancer-treatment/bone-health-and-early-breast-cancer-treatment'
+    - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
+
+- id: vaginal-dryness
+  sideEffect: Vaginal dryness
+  therapyTags: [antihormonal, aftercare]
+  explanation: With less oestrogen, the vagina and vulva can become dry, itchy or sore, and sex may hurt. It is very common and can be treated. Your nurse will be used to talking about it.
+  selfHelp:
+    - Use a hormone-free vaginal moisturiser regularly.
+    - Use plenty of lubricant for sex.
+    - Wash the outside only, with plain water.
+  homeRemedies:
+    - Hold a cool, damp cloth against sore skin.
+    - Wear cotton underwear, and none at night.
+    - Rinse underwear well and leave out fabric softener.
+  behaviour:
+    - Go slowly with intimacy, and stop if it hurts.
+    - Practise tightening and fully relaxing your pelvic floor.
+    - Ask your team before using any product that contains hormones.
+  callTeamIf:
+    - You have any bleeding, including after sex.
+    - There is a new or smelly discharge.
+    - It stings when you pass urine.
+  followUp:
+    question: Have you noticed anything else?
+    answers:
+      - label: 'No'
+        redFlagTopicId: null
+      - label: Bleeding or spotting
+        redFlagTopicId: vaginal-bleeding
+      - label: Burning when I pass urine
+        redFlagTopicId: infection-signs
+  keywords:
+    - $vagina
+    - $vagina + dry/dryness/$itchy/$pain/burning/irritated
+    - sex/intercourse/penetration/intimacy + $pain/dry/sandpaper/burn
+    - lubricant/lube/atrophy/lubrication
+    - $pain + make/making love
+    - $pain + smear/tampon
+    - sex + razor/glass/tear/impossible
+  sources:
+    - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
+    - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
+
+- id: low-libido
+  sideEffect: Less interest in sex
+  therapyTags: [antihormonal, aftercare]
+  linkedSideEffects: [low_mood, fatigue]
+  explanation: Hormone changes, tiredness, soreness and feeling different in your body can all quieten desire. There is no right amount to want. Interest often returns gently, with time and without pressure.
+  selfHelp:
+    - Tell your partner, if you have one, what feels good and what does not.
+    - Enjoy touch that does not have to lead anywhere.
+    - Get to know your body again in private, at your own pace.
+  homeRemedies:
+    - Swap a foot or shoulder massage.
+    - Unwind first with a warm bath or music.
+    - Keep lubricant and spare pillows to hand for comfort.
+  behaviour:
+    - Choose a time of day when you have some energy.
+    - Make time together that has nothing to do with cancer.
+    - Ask your nurse about a counsellor who works with intimacy.
+  callTeamIf:
+    - Sex is painful.
+    - It is upsetting you or your relationship.
+    - You have lost interest in most other things too.
+  followUp:
+    question: Is there any bleeding with sex?
+    answers:
+      - label: 'No'
+        redFlagTopicId: null
+      - label: 'Yes'
+        redFlagTopicId: vaginal-bleeding
+  keywords:
+    - libido/intimacy/intimate/sex/sexual/orgasm/aroused/arousal
+    - sex drive/life
+    - no/not/lost/zero/never ... libido/sex/intimacy/intimate/desire ! eat/food
+    - never/not in the mood
+    - not want ... touched/touch
+    - off sex
+    - no/not/lost ... interest/interested + sex/bedroom/husband/partner
+    - mojo
+    - love life
+    - make/making love
+    - not fancy ... husband/partner/wife
+    - bedroom + spark/dead/nothing
+  sources:
+    - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
+    - 'Breast Cancer Care: Body image and breast cancer. https://www.breastcancercare.org.uk/get-involved/campaign-us/body-image-breast-cancer'
+
+- id: weight-gain
+  sideEffect: Weight gain
+  therapyTags: [antihormonal, chemotherapy, aftercare]
+  profileSideEffect: weight_gain
+  linkedSideEffects: [weight_gain]
+  explanation: Many people gain weight with breast cancer treatment. Hormone changes, steroids and tiredness all play a part, and it is not your fault. Steady habits serve you better than dieting during treatment.
+  selfHelp:
+    - Fill half your plate with vegetables.
+    - Include beans, fish, eggs or yoghurt to stay full for longer.
+    - Build up walking and light strength work.
+  homeRemedies:
+    - Start a meal with vegetable soup.
+    - Keep washed fruit where you can see it.
+    - Swap sweet drinks for water with mint or berries.
+  behaviour:
+    - Eat at regular times, sitting down.
+    - Steer clear of fasting and crash diets.
+    - Ask to see a dietitian if you would like a plan.
+  callTeamIf:
+    - Your weight jumps within a few days.
+    - Your ankles or tummy swell.
+    - Your weight is getting you down.
+  followUp:
+    question: How quickly has it come on?
+    answers:
+      - label: Over weeks or months
+        redFlagTopicId: null
+      - label: In a few days, or with swollen ankles
+        redFlagTopicId: heart-symptoms
+  keywords:
+    - gain/gained/gaining + weight/kg/kilo/lb/lbs/pound/stone/weigh
+    - put/putting/piling/piled/packing on + weight/kg/kilo/lb/lbs/pound/stone
+    - weight/scales + up/creeping/climbing/increase/ballooned
+    - cant/not lose/shift ... weight/pounds
+    - getting/got/feel/so/belly fat/fatter/heavier/chubby
+    - overweight
+    - clothes/jeans/trousers/pants + $tight
+    - clothes/jeans/trousers/pants/nothing ... fit
+    - keep gaining
+    - =weight ?
+    - stone/pounds/kg/kilos/lbs heavier
+    - up ... size/sizes + dress/clothes/jeans
+    - up ... dress/clothes size
+    - muffin top
+    - spare tyre/tire
+    - waist/middle/waistline + thicker/bigger/expanding/spread/gone
+    - heaviest
+    - cant stop eating
+    - always/constantly hungry
+    - lose/shift + weight + how/want/trying/help
+    - weight + wont/not shift/budge/come
+  sources:
+    - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'
+    - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
+
+- id: mood-swings
+  sideEffect: Mood swings
+  therapyTags: [antihormonal]
+  linkedSideEffects: [low_mood, anxiety]
+  explanation: Sudden hormone changes, poor sleep and everything you are carrying can make feelings swing fast. Being tearful or short-tempered does not mean you are coping badly.
+  selfHelp:
+    - Name the feeling to yourself before you act on it.
+    - Step out of the room for a few slow breaths.
+    - Eat regularly, as hunger shortens anyone’s fuse.
+  homeRemedies:
+    - Walk round the block.
+    - Write it all down for five minutes, just for you.
+    - Put on music that settles you.
+  behaviour:
+    - Tell the people close to you what is going on and what helps.
+    - Keep regular times for sleep.
+    - Track your mood for two weeks to show your team.
+  callTeamIf:
+    - The swings are straining your work or relationships.
+    - You feel low on most days for two weeks.
+    - They make you think of stopping treatment.
+  followUp:
+    question: At the worst moments, do you think of harming yourself?
+    answers:
+      - label: 'No'
+        redFlagTopicId: null
+      - label: Sometimes
+        redFlagTopicId: suicidal-thoughts
+      - label: Yes, and I might act on it
+        redFlagTopicId: suicide-plan
+  keywords:
+    - mood swing
+    - moody/irritable/snappy/snapping/ratty/grumpy/cranky/rage/=angry/anger/hormonal/tetchy/irritability
+    - short fuse/tempered/temper
+    - lose/losing/lost temper
+    - mood/emotion + all over the place
+    - mood/emotion + up and down
+    - mood + change
+    - rollercoaster
+    - roller coaster
+    - =emotional
+    - one minute + next + crying/tears/furious/happy/laughing
+    - shouting/yelling at
+    - fly/flying off handle
+    - bite/biting/bit ... head off
+    - no patience
+    - furious/irritated/annoyed/snappish/stroppy/pms/pmt
+    - lash/lashing out
+    - jekyll
+    - up and down + emotionally/feel
+    - cry/crying + at/over nothing/adverts/anything/commercials
+    - laughing + crying
+    - horrible/nasty/mean to ... husband/family/kids/everyone/partner
+  sources:
+    - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
+    - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
+
+- id: muscle-cramps
+  sideEffect: Muscle cramps
+  therapyTags: [antihormonal]
+  linkedSideEffects: [joint_pain]
+  explanation: Cramps in the legs and feet are common with hormone therapy, often at night. A cramp lets go within minutes. Pain that stays in one calf could be a clot and needs a call.
+  selfHelp:
+    - Straighten your leg and pull your toes towards you.
+    - Stand and walk a few steps, holding on to something.
+    - Drink regularly through the day.
+  homeRemedies:
+    - Have a warm bath before bed.
+    - Loosen the bedclothes over your feet.
+    - Wear warm socks at night.
+  behaviour:
+    - Stretch your calves each evening.
+    - Avoid sitting for long with crossed legs.
+    - Do not rub a calf that is swollen or warm.
+  callTeamIf:
+    - Cramps often wake you.
+    - You have also had sickness or diarrhoea.
+    - One leg is swollen, red or warm.
+  followUp:
+    question: Does the pain go once the cramp lets go?
+    answers:
+      - label: 'Yes'
+        redFlagTopicId: null
+      - label: No, or one leg is swollen or warm
+        redFlagTopicId: swollen-limb
+  keywords:
+    - cramp/cramping/spasm
+    - cramp/spasm/knot + $leg/$hands_or_feet/muscle/night
+    - charley/charlie horse
+    - $leg/muscle + seize/seizing/twitching
+    - toes/foot/calf + curl/lock/locking/knots/seize
+  sources:
+    - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
+    - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'
+
+- id: bladder-symptoms
+  sideEffect: Bladder changes
+  therapyTags: [antihormonal, aftercare]
+  explanation: Lower oestrogen and some chemotherapy can make the bladder more sensitive. You may need to go more often or leak a little when you laugh or sneeze. Burning can mean an infection.
+  selfHelp:
+    - Squeeze and release your pelvic floor a few times a day.
+    - Keep drinking, as strong urine irritates the bladder.
+    - Give yourself time to empty fully.
+  homeRemedies:
+    - Swap coffee and cola for water or rooibos tea.
+    - Use pads made for leaks, and change them often.
+    - Eat oats and fruit, since constipation presses on the bladder.
+  behaviour:
+    - Have most of your drinks before the evening.
+    - Wipe from front to back.
+    - Ask about a pelvic health physiotherapist.
+  callTeamIf:
+    - It burns, or your urine is cloudy or smelly.
+    - You see blood.
+    - You suddenly cannot hold or pass urine.
+  followUp:
+    question: Which is closest?
+    answers:
+      - label: Going often, or small leaks
+        redFlagTopicId: null
+      - label: Burning, or cloudy urine
+        redFlagTopicId: infection-signs
+      - label: Blood in my urine
+        redFlagTopicId: bleeding
+      - label: I have lost control, or cannot go
+        redFlagTopicId: spinal-cord-signs
+  keywords:
+    - bladder/incontinence/urinary
+    - $urine
+    - $urine + often/frequent/leak/urgency/lot/night/keep/need/more
+    - leak/leaking/wet/dribble + sneeze/laugh/cough/jump
+    - pelvic floor
+    - $toilet + night/often
+    - $toilet + urgency/bursting/desperate
+    - waterworks
+    - pads + leak
+    - dribbling/leaks ! roof/tap/pipe/$wound/$line ?
+  sources:
+    - 'Canadian Cancer Society: Bladder problems. https://www.cancer.ca/en/cancer-information/diagnosis-and-treatment/managing-side-effects/bladder-problems/?region=ns'
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+
+- id: period-changes
+  sideEffect: Changes to periods
+  therapyTags: [antihormonal, chemotherapy]
+  linkedSideEffects: [hot_flushes]
+  explanation: Treatment can make periods lighter, irregular or stop. They may return, more often in younger people, or the menopause may come early. You can still become pregnant without periods.
+  selfHelp:
+    - Note the dates of any bleeding.
+    - Carry a pad, in case one comes unexpectedly.
+    - Use contraception without hormones, such as condoms.
+  homeRemedies:
+    - Ease cramps with a warm, wrapped bottle.
+    - Go for a gentle walk or stretch.
+    - Wear layers if flushes have started too.
+  behaviour:
+    - Ask your team what to expect at your age.
+    - Raise any hopes of pregnancy early.
+    - Give yourself room for whatever you feel about it.
+  callTeamIf:
+    - You bleed after your periods had stopped.
+    - Bleeding is heavy or comes between periods.
+    - You think you could be pregnant.
+  followUp:
+    question: Is there any unexpected bleeding?
+    answers:
+      - label: 'No'
+        redFlagTopicId: null
+      - label: Yes, some
+        redFlagTopicId: vaginal-bleeding
+      - label: Yes, soaking a pad every hour
+        redFlagTopicId: heavy-bleeding
+  keywords:
+    - =period/=periods/menstrual/menstruation/menses/amenorrhoea/monthlies
+    - no/not ... =period/=periods
+    - =period/=periods + stopped/irregular/missed/late/lighter/back/gone
+    - cycle + irregular/stopped/monthly
+    - menopause
+    - time of the month
+    - =cycle/=cycles + not ... back/returned
+  sources:
+    - 'Cancer Research UK: Women’s fertility and chemotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/treatment/chemotherapy/fertility/women'
+    - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
+
+- id: fertility
+  sideEffect: Fertility
+  linkedSideEffects: [anxiety]
+  explanation: Chemotherapy can affect fertility for a while or for good, and hormone therapy means waiting before a pregnancy. Your age and treatment make a big difference, so your own team’s advice matters most.
+  selfHelp:
+    - Ask to see a fertility specialist, before treatment if you can.
+    - Write your questions down beforehand.
+    - Bring someone along to listen with you.
+  homeRemedies:
+    - Put your hopes and worries on paper.
+    - Set aside a quiet time to talk with someone close.
+    - Plan something kind for days when baby news is hard.
+  behaviour:
+    - Use contraception without hormones during treatment.
+    - Talk to your team before trying for a baby.
+    - Ask about fertility counselling.
+  callTeamIf:
+    - You think you could be pregnant.
+    - Treatment starts soon and nobody has discussed fertility.
+    - Grief about it is hard to carry.
+  followUp:
+    question: How are you coping with this?
+    answers:
+      - label: It is on my mind, but I am managing
+        redFlagTopicId: null
+      - label: I feel life is not worth living
+        redFlagTopicId: suicidal-thoughts
+  keywords:
+    - fertility/infertile/infertility/fertile/pregnant/pregnancy/conceive/ivf/embryo
+    - can/could/able/want/still/never/cant ... have/having baby/babies/children/kids/child
+    - want/try/trying/another ... baby
+    - want children/kids
+    - egg + freeze/freezing/frozen/harvest
+    - start a family
+    - become/be a mum/mom/mother/parent
+  sources:
+    - 'Macmillan Cancer Support: Fertility in women. https://www.macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/fertility-in-women'
+    - 'Cancer Research UK: Women’s fertility and chemotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/treatment/chemotherapy/fertility/women'

@@ -1,0 +1,278 @@
+- id: bone-pain
+  sideEffect: Bone aches after injections
+  therapyTags: [chemotherapy]
+  linkedSideEffects: [joint_pain]
+  explanation: Injections that boost white blood cells make your bone marrow work hard. That can bring a deep ache in the hips, back, arms or legs, which usually eases within days of the last injection.
+  selfHelp:
+    - Change position often and move about gently.
+    - Support your hips and knees with pillows.
+    - Check your temperature, as infection can ache too.
+  homeRemedies:
+    - Soak in a warm bath.
+    - Hold a wrapped heat pack on the ache, away from numb or treated skin.
+    - Listen to a relaxation session while you rest.
+  behaviour:
+    - Plan quiet days after your injections.
+    - Note when the ache starts and ends.
+    - Ask your team for a pain plan before the next cycle.
+  callTeamIf:
+    - The pain stops you sleeping or moving about.
+    - It carries on after the injections have finished.
+    - You have pain under your left ribs or at the tip of your left shoulder.
+  followUp:
+    question: How bad is the ache?
+    answers:
+      - label: I can manage
+        redFlagTopicId: null
+      - label: It is severe
+        redFlagTopicId: severe-pain
+      - label: It is in my back and getting worse
+        redFlagTopicId: back-pain
+  keywords:
+    - bone + $pain
+    - bone/hip/pelvis/$leg/$back + $pain & $growth_factor
+    - $pain & filgrastim/pegfilgrastim/neulasta/neupogen/zarzio/gcsf
+    - $pain + after/from/since ... $growth_factor
+    - white ... injection/jab/shot/booster + $pain
+  sources:
+    - 'Macmillan Cancer Support: G-CSF. https://www.macmillan.org.uk/information-and-support/treating/supportive-and-other-treatments/supportive-therapies/g-csf.html'
+
+- id: steroid-restlessness
+  sideEffect: Restlessness on steroids
+  therapyTags: [chemotherapy]
+  linkedSideEffects: [sleep_disorders, anxiety]
+  explanation: Steroids given around chemotherapy can leave you wide awake, hungry, flushed or on edge. A dip in mood and energy often follows. Both usually pass in a few days.
+  selfHelp:
+    - Spend the extra energy on a gentle walk.
+    - Leave out coffee and cola on these days.
+    - Write racing thoughts down before bed.
+  homeRemedies:
+    - Have a warm bath or shower in the evening.
+    - Make a warm, milky drink.
+    - Breathe out slowly, a little longer than you breathe in.
+  behaviour:
+    - Ask your team whether the timing could suit your sleep better, and change nothing by yourself.
+    - Let people at home know you may be snappy.
+    - Keep the days afterwards free for rest.
+  callTeamIf:
+    - You hardly sleep for several nights.
+    - Your mood is very high or very low.
+    - You are very thirsty or passing a lot of urine.
+  followUp:
+    question: How are you feeling in yourself?
+    answers:
+      - label: Restless, but myself
+        redFlagTopicId: null
+      - label: Confused, or seeing things
+        redFlagTopicId: sepsis-signs
+      - label: Extremely thirsty
+        redFlagTopicId: extreme-thirst
+      - label: I have thoughts of harming myself
+        redFlagTopicId: suicidal-thoughts
+  keywords:
+    - $steroid
+    - wired/jittery/hyper/restless/restlessness/agitated
+    - $steroid & awake/buzzing/insomnia/manic/jumpy/crash/bouncing/rage/irritable/night
+    - $steroid & cant/not/no sleep
+    - $steroid & keep/kept/wide ... awake/up
+    - $steroid & up all night
+    - cant sit/keep still
+    - bouncing off ... walls
+    - buzzing + chemo/night/awake
+  sources:
+    - 'Macmillan Cancer Support: Steroids. https://www.macmillan.org.uk/cancer-information-and-support/treatments-and-drugs/steroids'
+    - 'Cancer.Net: Sleeping problems, insomnia. https://www.cancer.net/coping-with-cancer/physical-emotional-and-social-effects-cancer/managing-physical-side-effects/sleeping-problems-insomnia'
+
+- id: heart-strain
+  sideEffect: Looking after your heart
+  therapyTags: [targeted, chemotherapy, aftercare]
+  linkedSideEffects: [fatigue]
+  explanation: A few treatments can weaken the heart’s pumping, which is why you may have regular heart scans. Most people have no trouble, and changes found early often recover.
+  selfHelp:
+    - Walk most days at a pace that lets you talk.
+    - Build meals around vegetables, pulses and wholegrains.
+    - Know your usual weight, so you notice a quick rise.
+  homeRemedies:
+    - Season with herbs, garlic and lemon instead of salt.
+    - Cook with olive or rapeseed oil.
+    - Unwind with a few minutes of slow breathing.
+  behaviour:
+    - Go to every heart scan.
+    - Have your blood pressure checked.
+    - If you smoke, ask for support to stop.
+  callTeamIf:
+    - You are more breathless on stairs or lying flat.
+    - Your ankles swell or your weight rises quickly.
+    - Your heart races or skips.
+  followUp:
+    question: Do you have any of these now?
+    answers:
+      - label: No, none of them
+        redFlagTopicId: null
+      - label: Palpitations or swollen ankles
+        redFlagTopicId: heart-symptoms
+      - label: New breathlessness
+        redFlagTopicId: cough-or-breathlessness
+      - label: Chest pain or pressure
+        redFlagTopicId: chest-pain
+  keywords:
+    - heart + damage/scan/function/check/affect/health/strain/protect/problem/weaken/muscle/monitor/failure/harm/test/bad
+    - heart + $afraid
+    - heart & $cancer_drug/$therapy
+    - echo/echocardiogram/muga/cardiotoxicity/cardiac/lvef
+    - ejection fraction
+    - heart ?
+  sources:
+    - 'Macmillan Cancer Support: Effects on the heart. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/effects-on-the-heart.html'
+    - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
+
+- id: infusion-reactions
+  sideEffect: Preparing for infusion reactions
+  therapyTags: [targeted, chemotherapy]
+  linkedSideEffects: [anxiety]
+  explanation: Some people react to a drip with flushing, itching, chills or backache, most often during the first or second treatment. Your nurses watch for this and can act at once. A reaction can also start later at home.
+  selfHelp:
+    - Tell your nurse the moment anything feels odd.
+    - Mention every allergy and past reaction beforehand.
+    - Keep the call bell within reach.
+  homeRemedies:
+    - Have a light meal and a drink before you go.
+    - Wear layers you can slip on and off.
+    - Bring music or a relaxation session for the wait.
+  behaviour:
+    - Allow extra time for your first infusions.
+    - Arrange for someone to bring you home.
+    - Ask which signs to watch for that evening.
+  callTeamIf:
+    - A rash, flushing or chills start after you get home.
+    - The place where the drip went in is sore, red or swollen.
+    - You feel unwell in any way after an infusion.
+  followUp:
+    question: Are you having a reaction now?
+    answers:
+      - label: No, I want to be prepared
+        redFlagTopicId: null
+      - label: Chills, flushing or feeling unwell
+        redFlagTopicId: chills
+      - label: Swelling, wheezing or feeling faint
+        redFlagTopicId: severe-allergy
+  keywords:
+    - reaction/react/allergic + infusion/drip/chemo/$cancer_drug
+    - flushed/flushing/$itchy/$hot/funny + during ... infusion/drip/chemo
+    - hypersensitivity
+  sources:
+    - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'
+
+- id: high-blood-sugar
+  sideEffect: Raised blood sugar
+  therapyTags: [targeted, chemotherapy]
+  linkedSideEffects: [weight_gain]
+  explanation: Steroids and some targeted treatments can raise blood sugar, even if you do not have diabetes. Your team checks for it with blood tests and will tell you if you need to test at home.
+  selfHelp:
+    - Choose water over juice and sweet drinks.
+    - Have wholegrains and pulses in place of white bread and sweets.
+    - Spread starchy food evenly through the day.
+  homeRemedies:
+    - Stroll for ten minutes after meals.
+    - Flavour water with cucumber or mint.
+    - Snack on nuts or plain yoghurt.
+  behaviour:
+    - Keep a record of any readings you were asked for.
+    - If you have diabetes, tell that team about your cancer treatment.
+    - Ask for a dietitian before cutting out foods.
+  callTeamIf:
+    - Your readings are above the limit your team set.
+    - You are thirstier or passing more urine.
+    - Your sight is blurred, or you feel drowsy.
+  followUp:
+    question: How do you feel?
+    answers:
+      - label: Much as usual
+        redFlagTopicId: null
+      - label: Very thirsty, or passing lots of urine
+        redFlagTopicId: extreme-thirst
+      - label: Confused or very drowsy
+        redFlagTopicId: sepsis-signs
+  keywords:
+    - blood sugar/glucose
+    - glucose/diabetes/diabetic/hyperglycaemia/hyperglycemia/prediabetes
+    - sugar + high/level/raised/up/spike/reading
+  sources:
+    - 'The Breast: A multidisciplinary approach to optimizing care of patients treated with alpelisib. https://pmc.ncbi.nlm.nih.gov/articles/PMC8749445'
+
+- id: thyroid-changes
+  sideEffect: Thyroid changes
+  therapyTags: [targeted]
+  linkedSideEffects: [fatigue]
+  explanation: Immunotherapy can make the thyroid gland slow down or speed up, even months later. You might feel cold and sluggish, or hot and shaky. A blood test shows it, and it can be treated.
+  selfHelp:
+    - Note changes in your energy, weight and bowels.
+    - Pace your day while you wait for results.
+    - Avoid kelp and other iodine products unless your team agrees.
+  homeRemedies:
+    - Dress in layers to suit your temperature.
+    - Moisturise dry skin after washing.
+    - Have porridge or prunes if your bowels are slow.
+  behaviour:
+    - Keep your blood test appointments.
+    - Carry your immunotherapy alert card.
+    - Tell your team about any supplements, as some affect the test.
+  callTeamIf:
+    - You feel unusually cold, hot or tired.
+    - Your weight changes for no clear reason.
+    - The front of your neck is swollen or tender.
+  followUp:
+    question: Do you have any of these?
+    answers:
+      - label: No, none of them
+        redFlagTopicId: null
+      - label: A racing or uneven heartbeat
+        redFlagTopicId: heart-symptoms
+      - label: Severe weakness or a lasting headache
+        redFlagTopicId: severe-weakness
+  keywords:
+    - thyroid/hypothyroid/hyperthyroid/hypothyroidism/hyperthyroidism/tsh/underactive/overactive ! bladder
+    - thyroid + $tired/cold/low/level/slow
+    - cold + sluggish/always & $immunotherapy
+  sources:
+    - 'Society for Immunotherapy of Cancer: Side effects. https://www.sitcancer.org/connectedold/p/patient/resources/side-effects'
+
+- id: flu-like-symptoms
+  sideEffect: Aches after an infusion
+  therapyTags: [targeted]
+  linkedSideEffects: [joint_pain, fatigue]
+  explanation: Bone-strengthening drips and some antibody treatments can leave you achy for a day or two, mostly the first time. An infection can feel just the same, so a temperature, chills or feeling ill always needs a call.
+  selfHelp:
+    - Check your temperature before anything else.
+    - Drink a little more than usual.
+    - Rest, and get up to stretch now and then.
+  homeRemedies:
+    - Ease aching muscles in a warm bath.
+    - Have a bowl of soup or a hot drink.
+    - Settle under a light blanket with a pillow beneath your knees.
+  behaviour:
+    - Keep the day after an infusion free.
+    - Ask someone to check in on you.
+    - Speak to your team before using cold or pain remedies, as they can hide a fever.
+  callTeamIf:
+    - Your temperature is 37.5 °C (99.5 °F) or more, or you are shivery.
+    - You have had chemotherapy in the last six weeks.
+    - The aches last more than three days.
+  followUp:
+    question: Is it more than aching?
+    answers:
+      - label: No, and my temperature is normal
+        redFlagTopicId: null
+      - label: I have a temperature
+        redFlagTopicId: fever
+      - label: I am shivery, feel ill or had chemotherapy lately
+        redFlagTopicId: chills
+  keywords:
+    - flu/fluey/fluish & $bone_infusion
+    - flu/fluey/fluish + $pain & $bone_infusion
+    - $pain + after/since/from ... $bone_infusion
+    - $pain all over & $bone_infusion
+    - hit by bus/truck & $bone_infusion
+  sources:
+    - 'University Hospitals Birmingham NHS Foundation Trust: Acute Oncology Service. https://www.uhb.nhs.uk/services/cancer/patients-and-visitors/acute-oncology-service-aos'
+    - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'

@@ -1,0 +1,68 @@
+- id: vaginal-bleeding
+  sideEffect: Unexpected vaginal bleeding
+  redFlag: true
+  urgency: care_team
+  explanation: Some hormone therapy thickens the lining of the womb. Bleeding after the menopause or between periods often has a harmless cause, but it always needs checking.
+  behaviour:
+    - Note when it started and how much there is.
+    - Use pads instead of tampons.
+    - Call the emergency services if you soak a pad every hour or feel faint.
+  keywords:
+    - $vagina + $blood
+    - =spotting
+    - $blood + menopause/postmenopausal/knickers/pants/underwear/sex/tamoxifen
+    - $blood + between periods
+    - period + came/come/started back/again + tamoxifen/years/letrozole/anastrozole/menopause
+    - period + after ... years
+    - brown/pink/bloody discharge ! nipple/$wound
+    - $blood + womb/uterus/pad/liner
+    - period + years + again/back/started
+  sources:
+    - 'Mayo Clinic: Tamoxifen side effects. https://www.mayoclinic.org/drugs-supplements/tamoxifen-oral-route/side-effects/drg-20066208'
+    - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'
+
+- id: new-lump
+  sideEffect: A new lump or breast change
+  redFlag: true
+  urgency: care_team
+  explanation: Many new lumps turn out to be scar tissue, fluid or a cyst. A lump, dimpled skin or a change in the nipple still needs to be examined, without waiting for your next check-up.
+  behaviour:
+    - Note where it is and when you first noticed it.
+    - Try not to keep pressing it.
+    - Ask someone to come with you to the appointment.
+  keywords:
+    - lump/nodule ! fluid/seroma/removed/squishy
+    - =mass/=bump/knot/thickening/pea + $breast/$armpit/neck/collarbone/scar
+    - nipple + discharge/leaking/inverted/inward/pulled/$blood/crusty/fluid/oozing/sunken/retracted
+    - dimpling/dimpled/puckered/puckering
+    - orange peel + skin/$breast
+    - gland/node $swollen/enlarged/hard ! $arm
+    - $swollen/enlarged/hard ... gland/node ! $arm/=hand/removed/since/after
+    - felt/feel/found/noticed something + $breast/$armpit/scar/neck/collarbone
+    - hard ... spot/area/bit/patch/thing/ball/marble + $breast/$armpit/neck/collarbone
+    - nipple + $odd/changed/retracting
+    - nipple + =turned/=turning/=gone/=going in
+    - dent/dip/indent + $breast
+  sources:
+    - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
+    - 'Breast Cancer Care: Worries about breast cancer coming back. https://www.breastcancercare.org.uk/information-support/facing-breast-cancer/living-beyond-breast-cancer/coping-emotionally/worries-about-breast-cancer-coming-back'
+
+- id: jaw-problems
+  sideEffect: Jaw pain or loose teeth
+  redFlag: true
+  urgency: care_team
+  explanation: Bone-strengthening treatment can, rarely, stop the jawbone healing. Jaw pain, loose teeth or bone showing through the gum need checking early.
+  behaviour:
+    - Tell your dentist too, and mention any bone treatment.
+    - Keep your mouth clean with a soft brush.
+    - Speak to your team before having a tooth out.
+  keywords:
+    - jaw/jawbone + $pain/$swollen/$numb/heavy/exposed/problem
+    - tooth/teeth + loose/wobbly/wobbling/fell/falling/$pain
+    - toothache
+    - bone + gum/exposed/socket
+    - socket/gum/extraction + not/wont heal/healing
+    - osteonecrosis/onj
+    - jaw/jawbone ! $fine ?
+  sources:
+    - 'Cancer Research UK: Jaw problems (osteonecrosis) and cancer treatment. https://www.cancerresearchuk.org/about-cancer/treatment/bisphosphonates/side-effects/jaw-problems'

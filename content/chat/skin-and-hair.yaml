@@ -1,0 +1,251 @@
+- id: hair-loss
+  sideEffect: Hair loss
+  therapyTags: [chemotherapy, antihormonal]
+  linkedSideEffects: [low_mood]
+  explanation: With many kinds of chemotherapy, hair starts to fall after two or three weeks, and brows and lashes may follow. It usually grows back. Hormone therapy can thin it more slowly. It is natural to feel this deeply.
+  selfHelp:
+    - Wash with a mild shampoo and pat dry.
+    - Use a soft brush or a wide-toothed comb.
+    - Cover your head in the sun and the cold.
+  homeRemedies:
+    - Smooth an unperfumed moisturiser over a tender scalp.
+    - Sleep on a satin pillowcase.
+    - Wear a soft cotton cap at night to catch loose hair.
+  behaviour:
+    - Leave dyes, straighteners and hot dryers aside for now.
+    - If you would like a wig or scarves, choose them before your hair falls.
+    - Ask your team whether scalp cooling is an option for you.
+  callTeamIf:
+    - Your scalp has spots, sores or broken skin.
+    - There is no regrowth some months after chemotherapy.
+    - Hair loss is stopping you from seeing people.
+  followUp:
+    question: How is your scalp?
+    answers:
+      - label: Fine, or a little tender
+        redFlagTopicId: null
+      - label: Hot, red or oozing
+        redFlagTopicId: infection-signs
+  keywords:
+    - hair + fall/fell/fallen/loss/lose/losing/loosing/lost/thin/thinner/shed/clump/handful/grow/regrow/pillow/gone/out/patchy/plughole
+    - bald/alopecia/wig/headscarf/regrowth
+    - bald patch/spot
+    - eyebrow/eyelash/=brows/=lashes
+    - no hair
+    - cold cap
+    - scalp + $pain/cooling/tingle/see
+    - shave head
+    - hair/scalp ?
+    - =shedding/moulting/molting
+    - thin/thinning on top
+    - parting + wider/wide
+    - turban/headwear/stubble/ponytail
+    - hair + curly/wispy/brush/drain/shower/back/coming
+    - chemo curls
+  sources:
+    - 'National Cancer Institute: Hair loss (alopecia) and cancer treatment. https://www.cancer.gov/node/903737/syndication'
+    - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
+
+- id: nail-changes
+  sideEffect: Nail changes
+  therapyTags: [chemotherapy, targeted]
+  explanation: Nails may become ridged, dark or brittle, and sometimes lift. The changes grow out slowly, over about six months for fingers and longer for toes.
+  selfHelp:
+    - Keep nails short, and file them instead of cutting.
+    - Wear gloves for washing up and gardening.
+    - Leave a loose nail in place and cover it lightly.
+  homeRemedies:
+    - Rub a little olive oil into nails and cuticles.
+    - Put on hand cream after every wash.
+    - Wear cotton gloves over moisturiser at night.
+  behaviour:
+    - Avoid gel and false nails.
+    - Choose shoes with room for your toes.
+    - Leave cuticles alone, and try not to pick or bite.
+  callTeamIf:
+    - The skin around a nail is red, hot or swollen.
+    - A nail is lifting or painful.
+    - There is fluid or a smell from under a nail.
+  followUp:
+    question: How does the skin around your nails look?
+    answers:
+      - label: As usual
+        redFlagTopicId: null
+      - label: Red, swollen or oozing
+        redFlagTopicId: infection-signs
+  keywords:
+    - nail/fingernail/toenail/cuticle ! salon/hammer
+    - nail/fingernail/toenail + brittle/ridge/lifting/black/dark/split/falling/$pain/yellow/breaking/peeling/lines/loose/off
+    - finger/toe nail + $pain/peeling
+    - lost/losing ... nail/toenail/fingernail
+    - nail bed
+  sources:
+    - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
+
+- id: hand-foot-syndrome
+  sideEffect: Sore, red palms and soles
+  therapyTags: [chemotherapy, targeted]
+  linkedSideEffects: [polyneuropathy]
+  explanation: Some chemotherapy makes the palms and soles red or darker, tight and sore. This is called hand-foot syndrome. Tell your team at the first signs, because acting early keeps it milder.
+  selfHelp:
+    - Pat on a thick, unperfumed moisturiser several times a day.
+    - Wear soft socks and cushioned, roomy shoes.
+    - Wash in lukewarm water.
+  homeRemedies:
+    - Rest your hands or feet in cool water for a few minutes.
+    - Put your feet up on a cushion when you sit.
+    - Wear cotton socks over moisturiser in bed.
+  behaviour:
+    - Avoid long walks and gripping tools while the skin is sore.
+    - Keep away from hot baths, saunas and strong sun.
+    - Check your palms and soles each evening.
+  callTeamIf:
+    - You notice redness or soreness for the first time.
+    - The skin peels, cracks or blisters.
+    - It hurts to walk or hold things.
+  followUp:
+    question: How is the skin today?
+    answers:
+      - label: Dry or a little red
+        redFlagTopicId: null
+      - label: Blistered, or too sore to use
+        redFlagTopicId: blistering-rash
+      - label: Cracked and oozing
+        redFlagTopicId: infection-signs
+  keywords:
+    - hand foot
+    - hand and foot syndrome
+    - palmar/plantar
+    - palm/sole + $pain/burning/$swollen/$hot/dry/fire
+    - $hands_or_feet + $red/peeling/cracked/cracking/raw/splitting/shiny
+    - $hands_or_feet + $red/peeling/cracked/raw + $pain/burning
+    - hands and feet + $red/peeling/cracked/raw
+    - $hands_or_feet + $pain/burning & capecitabine/xeloda
+    - walking on ... coals/fire
+    - fingerprints
+    - $hands_or_feet + sunburnt/sunburn/scalded/flaking
+  sources:
+    - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
+    - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
+
+- id: rash
+  sideEffect: Rash
+  therapyTags: [targeted, chemotherapy]
+  explanation: Many treatments can cause a mild rash or spots that look like acne. Your team will want to hear about any new rash, and straight away if you have had immunotherapy.
+  selfHelp:
+    - Wash with lukewarm water and a soap-free cleanser.
+    - Moisturise twice a day with something unperfumed.
+    - Leave acne products and scrubs alone.
+  homeRemedies:
+    - Lay a cool, damp cloth on the area.
+    - Wear loose, soft cotton.
+    - Wash clothes in a fragrance-free detergent.
+  behaviour:
+    - Photograph the rash each day to show your team.
+    - Cover up in the sun.
+    - Hold off on new cosmetics until it clears.
+  callTeamIf:
+    - The rash is new, or you have had immunotherapy.
+    - It spreads, hurts or blisters.
+    - You also have a temperature or a sore mouth.
+  followUp:
+    question: What is the rash like?
+    answers:
+      - label: Mild, in a small area
+        redFlagTopicId: null
+      - label: Spreading fast, blistering or peeling
+        redFlagTopicId: blistering-rash
+      - label: Tiny dots that do not fade when pressed
+        redFlagTopicId: bleeding
+      - label: It comes with swollen lips or wheezing
+        redFlagTopicId: severe-allergy
+  keywords:
+    - $rash
+    - $rash + $itchy/$red/face/skin
+    - breaking/broken/broke out
+    - breakout/eczema
+    - skin + bumpy/erupted/flared/$red
+    - zits/pustules/whiteheads
+  sources:
+    - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
+    - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
+
+- id: itching
+  sideEffect: Dry, itchy skin
+  therapyTags: [targeted, chemotherapy, antihormonal]
+  linkedSideEffects: [sleep_disorders]
+  explanation: Treatment and lower hormone levels can both dry the skin, and dry skin itches. It is often worst in the evening or when you are warm.
+  selfHelp:
+    - Moisturise while your skin is still damp from washing.
+    - Keep showers short and lukewarm.
+    - Press or pat an itch instead of scratching.
+  homeRemedies:
+    - Keep your moisturiser in the fridge.
+    - Soak in a lukewarm bath with a handful of oats tied in a cloth.
+    - Hold a cool, damp flannel on the worst patch.
+  behaviour:
+    - Keep your nails short and smooth.
+    - Choose cotton over wool next to your skin.
+    - Keep your bedroom cool.
+  callTeamIf:
+    - Itching keeps you awake or covers your whole body.
+    - Scratched skin looks infected.
+    - Your skin or eyes look yellow.
+  followUp:
+    question: Have you noticed anything else?
+    answers:
+      - label: No, just itching or dryness
+        redFlagTopicId: null
+      - label: Yellow skin or eyes
+        redFlagTopicId: jaundice
+      - label: Swollen lips, tongue or throat
+        redFlagTopicId: severe-allergy
+  keywords:
+    - $itchy
+    - $itchy + skin/everywhere/over/night
+    - skin + dry/flaky/flaking/scaly/rough/crawling/papery/sensitive
+    - pruritus
+    - skin ?
+    - crawling/ants + skin
+    - skin + lizard/crocodile/sandpaper/parchment/cracking
+  sources:
+    - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
+
+- id: radiotherapy-skin
+  sideEffect: Skin reaction to radiotherapy
+  therapyTags: [radiotherapy]
+  explanation: Skin in the treated area may turn pink or darker and feel dry, itchy or tender. It often peaks a week or two after your last session, then heals over about a month.
+  selfHelp:
+    - Wash gently with warm water and pat dry.
+    - Smooth on the moisturiser your radiographers have agreed, but not on broken skin.
+    - Wear a soft bra without wires, or go without.
+  homeRemedies:
+    - Let cool air reach the skin when you are at home.
+    - Put a soft cotton layer between your skin and any straps.
+    - Rest your arm on a pillow so skin does not rub on skin.
+  behaviour:
+    - Keep ice packs and hot water bottles off the area.
+    - Cover it in the sun.
+    - Ask before you swim, and avoid sticky tape and wet shaving there.
+  callTeamIf:
+    - The skin blisters, peels or turns moist.
+    - Soreness stops you sleeping.
+    - Redness spreads beyond the treated area.
+  followUp:
+    question: How does the skin look?
+    answers:
+      - label: Pink, darker or dry
+        redFlagTopicId: null
+      - label: Blistered or broken
+        redFlagTopicId: blistering-rash
+      - label: Hot and oozing, or the redness is spreading
+        redFlagTopicId: wound-or-line-infection
+  keywords:
+    - skin/$breast/$chest/$armpit + $red/burn/burnt/$itchy/peeling/pink/dark/darker/raw/$rash/dry/sunburn/sunburnt & $radiotherapy
+    - skin + $pain & $radiotherapy
+    - skin & $radiotherapy
+    - $radiotherapy + burn/burnt/sunburn/sunburnt/dermatitis/$red/$rash/peeling/$itchy/raw/pink
+    - $radiotherapy + cream/moisturiser/moisturizer/tan/tanned/$pain
+  sources:
+    - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'
+    - 'Guy’s and St Thomas’ NHS Foundation Trust: Radiotherapy for breast cancer, side effects. https://guysandstthomas.nhs.uk/health-information/radiotherapy-breast-cancer/side-effects'

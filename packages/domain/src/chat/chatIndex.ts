@@ -1,0 +1,67 @@
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+
+import type { ChatTopic } from './chatTopic';
+import type { ParsedVocabulary } from './keywords/analyseMessage';
+import { parseKeyword, parsePhrase, splitList, type Keyword } from './keywords/parseKeyword';
+import { createSpellingIndex, type SpellingIndex } from './text/correctSpelling';
+import { FILLER_WORDS } from './text/functionWords';
+import { splitWords } from './text/splitWords';
+import { DRUG_AND_SUPPLEMENT_NAMES } from './vocabulary/drugNames';
+import { DRUG_QUESTION_KEYWORDS, MEDICINE_KEYWORD } from './vocabulary/drugQuestions';
+import { FIXED_EXPRESSIONS } from './vocabulary/fixedExpressions';
+import { WORD_GROUPS } from './vocabulary/wordGroups';
+
+interface ChatIndexEntry {
+  topic: ChatTopic;
+  keywords: Keyword[];
+  fallbackKeywords: Keyword[];
+}
+
+export interface ChatIndex extends ParsedVocabulary {
+  entries: ChatIndexEntry[];
+  drugQuestionKeywords: Keyword[];
+  medicineKeyword: Keyword;
+  spelling: SpellingIndex;
+}
+
+/** A topic's title is always one of its keywords. */
+function listKeywords(topic: ChatTopic): string[] {
+  return [splitWords(topic.sideEffect).join(' '), ...topic.keywords];
+}
+
+function createEntry(topic: ChatTopic): ChatIndexEntry {
+  const [fallbackKeywords, keywords] = partition(
+    listKeywords(topic).map(parseKeyword),
+    keyword => keyword.isFallback,
+  );
+  return { topic, keywords, fallbackKeywords };
+}
+
+/** Symptom words come first, so that they win when a misspelling has several corrections. */
+function listVocabulary(topics: readonly ChatTopic[]): string[] {
+  const texts = [
+    ...Object.values(WORD_GROUPS),
+    ...sortBy(topics, topic => !topic.redFlag).flatMap(listKeywords),
+    ...DRUG_AND_SUPPLEMENT_NAMES,
+    ...DRUG_QUESTION_KEYWORDS,
+    ...FIXED_EXPRESSIONS,
+    ...FILLER_WORDS,
+  ];
+  return splitWords(texts.join(',').replace(/\$\w+/g, ''));
+}
+
+/** Parses the keywords of `topics`. Call it once for each version of the content, not for each message. */
+export function createChatIndex(topics: readonly ChatTopic[]): ChatIndex {
+  return {
+    entries: topics.map(createEntry),
+    wordGroups: Object.entries(WORD_GROUPS).map(([name, list]) => ({
+      name,
+      phrases: splitList(list).map(parsePhrase),
+    })),
+    fixedExpressions: FIXED_EXPRESSIONS.map(parsePhrase),
+    drugQuestionKeywords: DRUG_QUESTION_KEYWORDS.map(parseKeyword),
+    medicineKeyword: parseKeyword(MEDICINE_KEYWORD),
+    spelling: createSpellingIndex(listVocabulary(topics)),
+  };
+}

@@ -1,0 +1,87 @@
+import range from 'lodash/range';
+import { stemmer } from 'stemmer';
+
+import { findNegations } from '../text/findNegations';
+import { CLAUSE_BREAKS, FILLER_WORDS } from '../text/functionWords';
+import { COMPUTED_GROUPS } from '../vocabulary/computedGroups';
+import { addOccurrence, findPhrase, type IndexedWords, type Span } from './findPhrase';
+import type { Phrase } from './parseKeyword';
+
+export interface ParsedVocabulary {
+  wordGroups: { name: string; phrases: Phrase[] }[];
+  fixedExpressions: Phrase[];
+}
+
+export interface AnalysedMessage extends IndexedWords {
+  /** For each word, the number of content words up to and including it. Distances use this scale. */
+  positions: number[];
+  clauseIndexes: number[];
+  /** Clauses with both a body part and a complaint, which need no word of another clause. */
+  completeClauseIndexes: ReadonlySet<number>;
+  deniedIndexes: ReadonlySet<number>;
+  expressionByWordIndex: ReadonlyMap<number, Span>;
+}
+
+function indexWords(words: string[], { wordGroups }: ParsedVocabulary): IndexedWords {
+  const message: IndexedWords = { words, occurrences: new Map() };
+  const computedGroups = Object.entries(COMPUTED_GROUPS);
+  words.forEach((word, index) => {
+    const span = { start: index, end: index + 1 };
+    addOccurrence(message, stemmer(word), span);
+    addOccurrence(message, `=${word}`, span);
+    for (const [name, isMember] of computedGroups) {
+      if (isMember(words, index)) {
+        addOccurrence(message, name, span);
+      }
+    }
+  });
+  for (const { name, phrases } of wordGroups) {
+    phrases
+      .flatMap(phrase => findPhrase(phrase, message))
+      .forEach(span => addOccurrence(message, name, span));
+  }
+  return message;
+}
+
+function countCumulatively(words: string[], isCounted: (word: string) => boolean): number[] {
+  let count = 0;
+  return words.map(word => (isCounted(word) ? ++count : count));
+}
+
+function listStartIndexes(groupName: string, { occurrences }: IndexedWords): number[] {
+  return [...(occurrences.get(groupName)?.keys() ?? [])];
+}
+
+function findCompleteClauses(message: IndexedWords, clauseIndexes: number[]): Set<number> {
+  const listClauses = (groupName: string): number[] =>
+    listStartIndexes(groupName, message).map(start => clauseIndexes[start] ?? 0);
+  const clausesWithComplaint = new Set(listClauses('$complaint'));
+  return new Set(listClauses('$body_part').filter(clauseIndex => clausesWithComplaint.has(clauseIndex)));
+}
+
+/** In "no chest pain" the denial of the body part also covers the complaint that follows it. */
+function findDeniedWords(message: IndexedWords): Set<number> {
+  const deniedIndexes = findNegations(message.words);
+  message.occurrences.get('$body_part')?.forEach((end, start) => {
+    if (deniedIndexes.has(start) && message.occurrences.get('$complaint')?.has(end)) {
+      deniedIndexes.add(end);
+    }
+  });
+  return deniedIndexes;
+}
+
+export function analyseMessage(words: string[], vocabulary: ParsedVocabulary): AnalysedMessage {
+  const message = indexWords(words, vocabulary);
+  const clauseIndexes = countCumulatively(words, word => CLAUSE_BREAKS.has(word));
+  const expressions = vocabulary.fixedExpressions.flatMap(phrase => findPhrase(phrase, message));
+  return {
+    ...message,
+    positions: countCumulatively(words, word => !FILLER_WORDS.has(word)),
+    clauseIndexes,
+    completeClauseIndexes: findCompleteClauses(message, clauseIndexes),
+    deniedIndexes: findDeniedWords(message),
+    expressionByWordIndex: new Map(
+      expressions.flatMap(span => range(span.start, span.end).map(index => [index, span])),
+    ),
+  };
+}

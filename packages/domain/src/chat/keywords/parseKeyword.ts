@@ -1,0 +1,60 @@
+import { stemmer } from 'stemmer';
+
+import { splitWords } from '../text/splitWords';
+
+/** One position in a phrase. */
+export interface Slot {
+  /** The alternatives: a stem, `=word` for an exact word, or `$name` for a word group. */
+  terms: string[];
+  followsGap: boolean;
+}
+
+export type Phrase = Slot[];
+
+export interface Keyword {
+  phrase: Phrase;
+  /** Phrases after `+`, which must be near `phrase`. */
+  nearbyPhrases: Phrase[];
+  /** Phrases after `&`, which must be anywhere in the message. */
+  contextPhrases: Phrase[];
+  /** Phrases after `!`, which must not be near `phrase`. */
+  excludedPhrases: Phrase[];
+  /** True for a keyword that ends in `?`. It counts only in a clause where no other keyword has a hit. */
+  isFallback: boolean;
+}
+
+const GAP = '...';
+const FALLBACK_SUFFIX = / \?$/;
+
+function parseTerm(text: string): string {
+  return text.startsWith('$') || text.startsWith('=') ? text : stemmer(splitWords(text).join(''));
+}
+
+export function parsePhrase(text: string): Phrase {
+  const parts = text.trim().split(/[\s-]+/);
+  return parts.flatMap((part, index) =>
+    part === GAP ? [] : [{ terms: part.split('/').map(parseTerm), followsGap: parts[index - 1] === GAP }],
+  );
+}
+
+/** Never throws: a malformed keyword matches nothing, so one editing mistake cannot disable the chatbot. */
+export function parseKeyword(text: string): Keyword {
+  const [firstPart = '', ...otherParts] = text
+    .toLowerCase()
+    .replace(FALLBACK_SUFFIX, '')
+    .split(/(?=[+&!])/);
+  const parseParts = (operator: string): Phrase[] =>
+    otherParts.filter(part => part.startsWith(operator)).map(part => parsePhrase(part.slice(1)));
+  return {
+    phrase: parsePhrase(firstPart),
+    nearbyPhrases: parseParts('+'),
+    contextPhrases: parseParts('&'),
+    excludedPhrases: parseParts('!'),
+    isFallback: FALLBACK_SUFFIX.test(text),
+  };
+}
+
+/** Splits a comma-separated list of keywords or phrases. */
+export function splitList(text: string): string[] {
+  return text.split(',').map(entry => entry.trim());
+}

@@ -1,0 +1,67 @@
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+
+import type { ChatIndex } from './chatIndex';
+import { URGENCY_LEVELS, type ChatTopic } from './chatTopic';
+import type { AnalysedMessage } from './keywords/analyseMessage';
+import type { Span } from './keywords/findPhrase';
+import { matchKeyword } from './keywords/matchKeyword';
+import { FILLER_WORDS } from './text/functionWords';
+
+interface TopicHit {
+  topic: ChatTopic;
+  /** The content words that the topic's keywords hit. Their number is the topic's score. */
+  wordIndexes: number[];
+}
+
+function listContentWordIndexes(spans: Span[], message: AnalysedMessage): number[] {
+  const wordIndexes = uniq(spans.flatMap(span => range(span.start, span.end)));
+  return wordIndexes.filter(index => !FILLER_WORDS.has(message.words[index] ?? ''));
+}
+
+function listDeniedComplaints({ occurrences, deniedIndexes }: AnalysedMessage): Span[] {
+  const complaints = Array.from(occurrences.get('$complaint') ?? [], ([start, end]) => ({ start, end }));
+  return complaints.filter(span => deniedIndexes.has(span.start));
+}
+
+function findTopicHits(message: AnalysedMessage, index: ChatIndex): TopicHit[] {
+  const matches = index.entries.map(({ topic, keywords, fallbackKeywords }) => ({
+    topic,
+    spans: keywords.flatMap(keyword => matchKeyword(keyword, message)),
+    fallbackSpans: fallbackKeywords.flatMap(keyword => matchKeyword(keyword, message)),
+  }));
+  const getClauseIndex = (span: Span): number | undefined => message.clauseIndexes[span.start];
+  // A denied complaint also accounts for its clause: "no pain in my chest" must not fall back to "chest".
+  const explainedSpans = [...matches.flatMap(match => match.spans), ...listDeniedComplaints(message)];
+  const explainedClauseIndexes = new Set(explainedSpans.map(getClauseIndex));
+  return matches
+    .map(({ topic, spans, fallbackSpans }) => {
+      const countedFallbackSpans = fallbackSpans.filter(
+        span => !explainedClauseIndexes.has(getClauseIndex(span)),
+      );
+      return { topic, wordIndexes: listContentWordIndexes([...spans, ...countedFallbackSpans], message) };
+    })
+    .filter(hit => hit.wordIndexes.length > 0);
+}
+
+/** True if another topic hit the same words and more, as "night sweats" does for "sweats". */
+function isSubsumed({ wordIndexes }: TopicHit, hits: TopicHit[]): boolean {
+  return hits.some(
+    other =>
+      other.wordIndexes.length > wordIndexes.length &&
+      wordIndexes.every(index => other.wordIndexes.includes(index)),
+  );
+}
+
+/** Red flags by urgency, whatever their score; then the other topics by score and by order of mention. */
+export function rankTopics(message: AnalysedMessage, index: ChatIndex): ChatTopic[] {
+  const hits = findTopicHits(message, index);
+  return sortBy(
+    hits.filter(hit => hit.topic.redFlag || !isSubsumed(hit, hits)),
+    ({ topic }) => !topic.redFlag,
+    ({ topic }) => URGENCY_LEVELS.findIndex(level => level === topic.urgency),
+    ({ wordIndexes }) => -wordIndexes.length,
+    ({ wordIndexes }) => Math.min(...wordIndexes),
+  ).map(hit => hit.topic);
+}

@@ -1,0 +1,55 @@
+import { createWordSet } from '../text/functionWords';
+
+const CANCER_DRUGS = createWordSet(`
+  tamoxifen nolvadex anastrozole arimidex letrozole femara exemestane aromasin fulvestrant faslodex
+  elacestrant goserelin zoladex leuprorelin lupron prostap paclitaxel taxol abraxane docetaxel taxotere
+  doxorubicin adriamycin epirubicin cyclophosphamide cytoxan carboplatin capecitabine xeloda eribulin
+  fluorouracil methotrexate gemcitabine vinorelbine trastuzumab herceptin pertuzumab perjeta phesgo
+  kadcyla enhertu trodelvy palbociclib ibrance ribociclib kisqali abemaciclib verzenio verzenios
+  everolimus afinitor alpelisib piqray capivasertib truqap olaparib lynparza neratinib nerlynx
+  pembrolizumab pembro keytruda zoledronic zoledronate zometa denosumab prolia xgeva alendronate
+  alendronic bisphosphonate bisphosphonates filgrastim neulasta neupogen zarzio
+  dexamethasone dex prednisolone prednisone
+`);
+
+const SUPPORTIVE_DRUGS = createWordSet(`
+  paracetamol acetaminophen tylenol panadol calpol ibuprofen nurofen advil motrin naproxen aleve aspirin
+  diclofenac voltarol voltaren codeine codamol cocodamol tramadol morphine oramorph oxycodone percocet
+  vicodin norco fentanyl gabapentin pregabalin lyrica amitriptyline duloxetine cymbalta venlafaxine
+  effexor sertraline zoloft citalopram escitalopram lexapro fluoxetine prozac paroxetine mirtazapine
+  diazepam valium lorazepam ativan xanax zopiclone zolpidem ambien nytol melatonin ondansetron zofran
+  metoclopramide domperidone cyclizine prochlorperazine compazine aprepitant loperamide imodium lomotil
+  pepto senna senokot movicol laxido miralax lactulose docusate colace dulcolax bisacodyl fybogel
+  omeprazole prilosec lansoprazole nexium famotidine pepcid gaviscon rennie rennies tums buscopan
+  loratadine claritin cetirizine zyrtec piriton benadryl hydrocortisone amoxicillin penicillin
+  fluconazole nystatin difflam lidocaine oxybutynin clonidine veozah vagifem metformin insulin
+  levothyroxine warfarin apixaban heparin furosemide lemsip nyquil sudafed ozempic wegovy mounjaro
+`);
+
+const SUPPLEMENTS = createWordSet(`
+  supplement supplements vitamin vitamins multivitamin magnesium zinc biotin collagen turmeric curcumin
+  cohosh wort primrose valerian ashwagandha echinacea ginseng glucosamine probiotic probiotics
+  cbd cannabis thc
+`);
+
+/** International non-proprietary names end in a stem for their class, which covers unlisted drugs. */
+const CANCER_DRUG_SUFFIX =
+  /^[a-z]{3,}(mab|tinib|ciclib|parib|lisib|taxel|platin|rubicin|trozole|grastim|dronate)$/;
+const SUPPORTIVE_DRUG_SUFFIX =
+  /^[a-z]{2,}(prazole|conazole|setron|azepam|zolam|oxetine|triptyline|cillin|mycin|floxacin|cycline|profen|coxib|codone|statin|olol|sartan|dipine|xaban|glutide|tidine|apine)$/;
+
+export const DRUG_AND_SUPPLEMENT_NAMES = [...CANCER_DRUGS, ...SUPPORTIVE_DRUGS, ...SUPPLEMENTS];
+
+/** A drug given as part of cancer therapy. Users mostly name one as the cause of a side effect. */
+export function isCancerDrug(word: string): boolean {
+  return CANCER_DRUGS.has(word) || CANCER_DRUG_SUFFIX.test(word);
+}
+
+/** A drug for a symptom or for another condition. */
+export function isSupportiveDrug(word: string): boolean {
+  return SUPPORTIVE_DRUGS.has(word) || SUPPORTIVE_DRUG_SUFFIX.test(word);
+}
+
+export function isSupplement(word: string): boolean {
+  return SUPPLEMENTS.has(word);
+}

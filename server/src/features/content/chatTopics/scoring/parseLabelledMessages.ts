@@ -1,0 +1,23 @@
+export interface LabelledMessage {
+  phrase: string;
+  /** `urgent`, `not-urgent`, `no-drug-advice`, `no-match` or `topic:<id>`. */
+  expected: string;
+}
+
+const EXPECTED_PATTERN = /^(urgent|not-urgent|no-drug-advice|no-match|topic:[a-z0-9-]+)$/;
+
+/** Parses `phrase<TAB>expect` rows. A header row, blank lines and further columns are ignored. */
+export function parseLabelledMessages(tsv: string): LabelledMessage[] {
+  return tsv.split('\n').flatMap((line, index) => {
+    const [phrase = '', expected = ''] = line.split('\t').map(cell => cell.trim());
+    if (line.trim() === '' || (index === 0 && expected === 'expect')) {
+      return [];
+    }
+    if (!EXPECTED_PATTERN.test(expected)) {
+      throw new Error(
+        `line ${index + 1}: expect must be urgent, not-urgent, no-drug-advice, no-match or topic:<id>, not "${expected}"`,
+      );
+    }
+    return [{ phrase, expected }];
+  });
+}
