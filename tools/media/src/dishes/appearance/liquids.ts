@@ -1,0 +1,133 @@
+import type { Color } from '../engine/color';
+import { defineAppearance, shareAppearance, type Appearance, type AppearanceTable } from './appearance';
+
+function defineLiquid(color: Color, tintStrength: number): Appearance {
+  return defineAppearance('liquid', color, { tintStrength });
+}
+
+function defineSauce(color: Color, tintStrength: number): Appearance {
+  return defineAppearance('sauce', color, { tintStrength });
+}
+
+export const LIQUIDS: AppearanceTable = {
+  ...shareAppearance(['water', 'sparkling-water', 'ice'], defineLiquid(0xf0eedf, 0.015)),
+  'coconut-water': defineLiquid(0xf2efdc, 0.1),
+  ...shareAppearance(
+    ['whole-milk', 'semi-skimmed-milk', 'lactose-free-milk', 'buttermilk', 'rice-drink', 'milk-powder'],
+    defineLiquid(0xfcf6e6, 0.6),
+  ),
+  ...shareAppearance(
+    ['soya-drink', 'oat-drink', 'gluten-free-oat-drink', 'almond-drink', 'evaporated-milk'],
+    defineLiquid(0xf6ecd4, 0.55),
+  ),
+  ...shareAppearance(
+    ['coconut-milk', 'light-coconut-milk', 'single-cream', 'double-cream'],
+    defineLiquid(0xfdf7e6, 0.9),
+  ),
+  ...shareAppearance(
+    [
+      'vegetable-stock',
+      'gluten-free-vegetable-stock',
+      'free-from-vegetable-stock',
+      'chicken-stock',
+      'gluten-free-chicken-stock',
+      'fish-stock',
+    ],
+    defineLiquid(0xe6c070, 0.14),
+  ),
+  'beef-stock': defineLiquid(0x8e5628, 0.5),
+  'apple-juice': defineLiquid(0xeec660, 0.35),
+  'prune-juice': defineLiquid(0x64321c, 1.2),
+  'elderflower-cordial': defineLiquid(0xf2e6a0, 0.5),
+  'black-tea': defineLiquid(0xa85820, 22),
+  'rooibos-tea': defineLiquid(0xbc4c1c, 22),
+  ...shareAppearance(['green-tea', 'peppermint-tea'], defineLiquid(0xc6c060, 12)),
+  'chamomile-tea': defineLiquid(0xebc650, 12),
+  ...shareAppearance(['instant-coffee', 'decaf-coffee'], defineLiquid(0x5c3418, 26)),
+  'malted-milk-powder': defineLiquid(0xd9b47c, 3),
+  ...shareAppearance(['chopped-tomatoes', 'passata'], defineLiquid(0xd23c1a, 1.6)),
+  'tomato-puree': defineSauce(0xcc3814, 6),
+  'pumpkin-puree': defineAppearance('cream', 0xf0922a, { tintStrength: 1.5 }),
+  'apple-puree': defineAppearance('cream', 0xe9cf86),
+  ...shareAppearance(
+    [
+      'natural-yoghurt',
+      'greek-yoghurt',
+      'low-fat-yoghurt',
+      'lactose-free-yoghurt',
+      'soya-yoghurt',
+      'coconut-yoghurt',
+      'skyr',
+      'quark',
+      'soured-cream',
+      'creme-fraiche',
+      'cream-cheese',
+      'lactose-free-cream-cheese',
+      'cottage-cheese',
+      'ricotta',
+      'mascarpone',
+    ],
+    defineAppearance('cream', 0xfdf9ee),
+  ),
+  hummus: defineAppearance('cream', 0xe6ca92),
+  ...shareAppearance(['mayonnaise', 'horseradish-sauce'], defineAppearance('cream', 0xfaf0cc)),
+  'olive-oil': defineAppearance('oil', 0xd2b028, { tintStrength: 0.4 }),
+  ...shareAppearance(
+    ['rapeseed-oil', 'ghee', 'butter', 'dairy-free-spread'],
+    defineAppearance('oil', 0xf5d060, { tintStrength: 0.6 }),
+  ),
+  'sesame-oil': defineAppearance('oil', 0xc4842c),
+  'coconut-oil': defineAppearance('oil', 0xf8f0dc, { tintStrength: 0.2 }),
+  ...shareAppearance(['honey', 'golden-syrup'], defineSauce(0xe6a428, 0.7)),
+  'maple-syrup': defineSauce(0xc0741e, 0.8),
+  'black-treacle': defineSauce(0x4a2410, 4),
+  'condensed-milk': defineSauce(0xf7e8bc, 1),
+  'raspberry-jam': defineSauce(0xb81c38, 2),
+  ...shareAppearance(['apricot-jam', 'mango-chutney'], defineSauce(0xe88c20, 1.5)),
+  ...shareAppearance(['peanut-butter', 'almond-butter'], defineSauce(0xc88c48, 2.2)),
+  ...shareAppearance(['cashew-butter', 'tahini'], defineSauce(0xe4cb9a, 1.5)),
+  ...shareAppearance(
+    [
+      'soy-sauce',
+      'tamari',
+      'oyster-sauce',
+      'hoisin-sauce',
+      'worcestershire-sauce',
+      'tamarind-paste',
+      'yeast-extract',
+    ],
+    defineSauce(0x7c4018, 4),
+  ),
+  'balsamic-vinegar': defineSauce(0x4e2418, 3),
+  'fish-sauce': defineSauce(0xc08434, 1),
+  ...shareAppearance(['miso', 'gluten-free-miso'], defineSauce(0xcf9c4c, 3)),
+  ...shareAppearance(['dijon-mustard', 'wholegrain-mustard'], defineSauce(0xdcb444, 2.5)),
+  ...shareAppearance(['harissa', 'chipotle-paste', 'gochujang'], defineSauce(0xbc3414, 7)),
+  'sweet-chilli-sauce': defineSauce(0xe0501e, 2),
+  ...shareAppearance(['thai-red-curry-paste', 'vegan-thai-red-curry-paste'], defineSauce(0xdc5a18, 9)),
+  'vegan-thai-green-curry-paste': defineSauce(0x94ac3c, 8),
+  vanilla: defineLiquid(0xd9ac60, 2),
+  'brown-sugar': defineAppearance('spice', 0xb8783a, { tintStrength: 1.2 }),
+  'icing-sugar': defineAppearance('spice', 0xfffdf8, { tintStrength: 0.2 }),
+  'nutritional-yeast': defineAppearance('spice', 0xe6be54, { tintStrength: 4 }),
+  ...shareAppearance(
+    [
+      'salt',
+      'caster-sugar',
+      'cornflour',
+      'baking-powder',
+      'bicarbonate-of-soda',
+      'dried-yeast',
+      'gelatine',
+      'agar',
+      'rose-water',
+      'garlic-granules',
+      'cider-vinegar',
+      'red-wine-vinegar',
+      'white-wine-vinegar',
+      'sherry-vinegar',
+      'rice-vinegar',
+    ],
+    defineAppearance('invisible', 0xffffff),
+  ),
+};

@@ -1,0 +1,251 @@
+import { createColorRange } from '../engine/color';
+import { PLAIN_FINISH } from '../engine/finish';
+import {
+  createBoxOutline,
+  getBoundingRadius,
+  shrinkRegion,
+  toWorldPoint,
+  type Region,
+} from '../engine/geometry';
+import { getBevelHeight, getPeriodicOffset, getPulse, smoothstep } from '../engine/math';
+import { drawStamp } from '../engine/stamp';
+import { drawCrust, getCrumb } from '../layers/crumb';
+import { drawMeltedCheese } from '../layers/drizzles';
+import { drawFan } from '../layers/heaps';
+import { drawLiquid, drawMound } from '../layers/purees';
+import { getFinish, immerseComponents, pickPoint, tossComponents } from '../layers/scatter';
+import { drawToppings } from '../layers/toppings';
+import { createEllipsoid } from '../painters/ellipsoid';
+import { scalePainter } from '../painters/painter';
+import { shadeCoarseSurface } from '../painters/skinPatterns';
+import { getMixtureColor } from '../scene/mixtureColor';
+import {
+  filterByRole,
+  findByRole,
+  getPainter,
+  hasRole,
+  listComponents,
+  rejectByRole,
+  sumGrams,
+  type Component,
+} from '../scene/scene';
+import type { Stage } from '../stage';
+import { drawBakingDish, type Well } from '../tableware/vessels';
+import { drawCenterpieces } from './centerpieces';
+import { isCenterpiece, listGarnishes, listSolids } from './contents';
+
+const CRUMBLE_PIECE_COUNT = 620;
+const PASTRY_RIM_WIDTH = 34;
+
+function drawCrumble({ canvas, scene }: Stage, well: Well): void {
+  const components = listComponents(scene);
+  const filling = filterByRole(listSolids(scene), 'fruit', 'vegetable', 'pulse', 'protein');
+  const color = getMixtureColor(filling);
+  const colors = createColorRange(getMixtureColor(filterByRole(components, 'flour', 'grain', 'oil')));
+  const clump = createEllipsoid({
+    length: 14,
+    width: 11,
+    height: 7,
+    colors,
+    gloss: 0.1,
+    irregularity: 0.45,
+    pattern: shadeCoarseSurface,
+  });
+  drawLiquid(canvas, well, { color, level: well.level - 4, roughness: 1.5, gloss: 0.9 });
+  immerseComponents(canvas, filling, well, {
+    level: well.level - 6,
+    color,
+    coverage: 0.7,
+    sauceAmount: 0.25,
+  });
+  for (let index = 0; index < CRUMBLE_PIECE_COUNT; index++) {
+    const { random } = canvas;
+    const finish = { ...PLAIN_FINISH, browning: random.nextFloat(0.4, 0.9) };
+    clump.paint(canvas, {
+      ...pickPoint(random, well, random.nextFloat(22, 52)),
+      scale: random.nextFloat(0.55, 1.4),
+      elevation: well.level + random.nextFloat(6, 12),
+      finish,
+    });
+  }
+  tossComponents(canvas, filterByRole(scene.pieces, 'grain', 'nut', 'seed'), shrinkRegion(well, 36), {
+    coverage: 0.14,
+    finish: { browning: 0.4 },
+  });
+}
+
+/** A scored lid, or only the crimped rim of an open tart. */
+function drawPastry(
+  { canvas }: Stage,
+  well: Well,
+  { pastry, hasLid }: { pastry: Component; hasLid: boolean },
+): void {
+  const outline = createBoxOutline(shrinkRegion(well, -8));
+  drawStamp(
+    canvas,
+    { ...well, elevation: well.level + 12 },
+    {
+      radius: getBoundingRadius(well) + 10,
+      gloss: 0.45,
+      depthTolerance: 40,
+      shader: fragment => {
+        const { x, y } = fragment;
+        const inset = outline(x, y);
+        if (inset < 0 || (!hasLid && inset > PASTRY_RIM_WIDTH)) {
+          return false;
+        }
+        const rim = getBevelHeight(Math.min(inset, PASTRY_RIM_WIDTH - inset), 14);
+        const crimp = rim && Math.sin(Math.atan2(y, x) * 46) * rim;
+        const scoreDistance = Math.min(
+          Math.abs(getPeriodicOffset(x + y, 120)),
+          Math.abs(getPeriodicOffset(x - y, 120)),
+        );
+        const puff = smoothstep(0, 26, scoreDistance) * smoothstep(PASTRY_RIM_WIDTH, 60, inset);
+        fragment.setColor(pastry.appearance.color);
+        fragment.applyBrowning(
+          0.12 +
+            puff * 0.34 +
+            rim * 0.22 +
+            crimp * 0.12 +
+            fragment.sampleNoise(38) * 0.22 -
+            getPulse(scoreDistance, 5) * 0.1,
+        );
+        fragment.height = rim * 9 + crimp * 2 + puff * 6 + fragment.sampleNoise(22, 8) * 0.7;
+        return true;
+      },
+    },
+  );
+}
+
+function drawShingledRows({ canvas }: Stage, well: Well, component: Component): void {
+  const painter = getPainter(component);
+  const outline = createBoxOutline(well);
+  for (let row = -2; painter && row <= 2; row++) {
+    const y = row * well.halfHeight * 0.38;
+    let halfLength = well.halfWidth;
+    while (halfLength > 40 && outline(halfLength, y) < 42) {
+      halfLength -= 5;
+    }
+    const pose = { ...toWorldPoint(well, 0, y), angle: well.angle + row * Math.PI };
+    const finish = getFinish(component, { browning: 0.75 });
+    drawFan(canvas, scalePainter(painter, 47 / painter.reach), {
+      pose,
+      length: halfLength * 2,
+      bend: 0,
+      elevation: well.level + 10,
+      finish,
+    });
+  }
+}
+
+/** A batter or custard that has set around its pieces. */
+export function drawSetMixture({ canvas, scene }: Stage, well: Well): void {
+  const crumb = {
+    ...getCrumb(scene),
+    color: getMixtureColor([...scene.base, ...filterByRole(scene.pieces, 'grain', 'cheese')]),
+  };
+  const pieces = listSolids(scene).filter(
+    component => !isCenterpiece(component) && !hasRole(component, 'pastry'),
+  );
+  const crust = {
+    outline: createBoxOutline(well),
+    radius: getBoundingRadius(well),
+    height: 6,
+    bevelWidth: 14,
+    roughness: 1,
+  };
+  drawCrust(
+    canvas,
+    { ...crumb, browning: crumb.browning * 0.62 },
+    { ...well, elevation: well.level - 8 },
+    crust,
+  );
+  const immersion = { level: well.level, color: crumb.color };
+  immerseComponents(canvas, filterByRole(pieces, 'grain'), shrinkRegion(well, 8), {
+    ...immersion,
+    level: well.level + 2,
+    coverage: 0.4,
+  });
+  const others = rejectByRole(pieces, 'grain');
+  immerseComponents(canvas, others, shrinkRegion(well, 12), {
+    ...immersion,
+    coverage: Math.min(0.55, sumGrams(others) / 240),
+    scale: 1.1,
+  });
+}
+
+function drawSaucyFilling({ canvas, scene }: Stage, well: Well, excluded: Component[]): void {
+  const pieces = listSolids(scene).filter(
+    component => !isCenterpiece(component) && !excluded.includes(component) && !hasRole(component, 'cheese'),
+  );
+  const color = getMixtureColor(
+    scene.base.filter(component => !excluded.includes(component)),
+    pieces,
+  );
+  drawLiquid(canvas, well, { color, level: well.level - 4, roughness: 1.8 });
+  immerseComponents(canvas, pieces, well, {
+    level: well.level - 3,
+    color,
+    coverage: excluded.length > 0 ? 0.4 : 1.15,
+    sauceAmount: 0.2,
+    scale: 1.15,
+  });
+}
+
+/** Melts the cheese over `region` and scatters the other garnishes on it. Feta keeps its shape. */
+export function drawBakedToppings({ canvas, scene }: Stage, region: Region, scale = 1): void {
+  const cheeses = filterByRole([...scene.toppings, ...scene.pieces], 'cheese');
+  const melted = cheeses.filter(
+    ({ ingredientId }) => scene.method !== 'no_cook' && !['feta', 'goats-cheese'].includes(ingredientId),
+  );
+  if (melted.length > 0) {
+    drawMeltedCheese(canvas, region, getMixtureColor(melted));
+  }
+  drawToppings(
+    canvas,
+    listGarnishes(scene).filter(component => !melted.includes(component)),
+    shrinkRegion(region, 10),
+    scale,
+  );
+}
+
+export function drawBake(stage: Stage): void {
+  const { canvas, scene } = stage;
+  const well = drawBakingDish(stage);
+  const solids = listSolids(scene);
+  const pastry = /lasagne|cannelloni/.test(scene.title)
+    ? undefined
+    : findByRole(listComponents(scene), 'pastry');
+  const mashed = filterByRole(scene.base, 'vegetable', 'meal');
+  const sliced = solids.find(
+    component => component.grams > 70 && getPainter(component)?.arrangement === 'shingled',
+  );
+  const isSet =
+    sumGrams(filterByRole(scene.base, 'egg', 'flour')) > 22 || ['breakfast', 'dessert'].includes(scene.meal);
+
+  if (/crumble|crisp\b|cobbler|streusel/.test(scene.title)) {
+    drawCrumble(stage, well);
+  } else if (sumGrams(mashed) > 100 && !findByRole(solids, 'pasta', 'pastry')) {
+    drawSaucyFilling(stage, well, mashed);
+    drawMound(canvas, shrinkRegion(well, 16), {
+      color: getMixtureColor(mashed),
+      height: 12,
+      roughness: 1.6,
+      swirlDepth: 3.4,
+      browning: 0.65,
+    });
+  } else if (sliced && hasRole(sliced, 'vegetable')) {
+    drawSaucyFilling(stage, well, [sliced]);
+    drawShingledRows(stage, well, sliced);
+  } else if (isSet && !solids.some(isCenterpiece)) {
+    drawSetMixture(stage, well);
+  } else {
+    drawSaucyFilling(stage, well, []);
+  }
+  if (pastry) {
+    drawPastry(stage, well, { pastry, hasLid: !/tart|quiche|galette|flan/.test(scene.title) });
+  } else if (!/\bpie\b/.test(scene.title)) {
+    drawCenterpieces(canvas, solids, well);
+  }
+  drawBakedToppings(stage, shrinkRegion(well, pastry ? PASTRY_RIM_WIDTH : 4), 1.1);
+}

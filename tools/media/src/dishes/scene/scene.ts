@@ -1,0 +1,63 @@
+import type { RecipeSource } from '@sorrel/domain';
+
+import type { Appearance, Cuts, Role } from '../appearance/appearance';
+import type { Color } from '../engine/color';
+import type { Painter } from '../painters/painter';
+
+/** One ingredient as it is in the finished dish. */
+export interface Component {
+  ingredientId: string;
+  appearance: Appearance;
+  /** Per serving, after cooking. */
+  grams: number;
+  cut: keyof Cuts;
+  /** From 0 (steamed or raw) to 1 (well roasted). */
+  browning: number;
+}
+
+/** Everything that a picture may show. Forms read only the scene, so they cannot add a food. */
+export interface Scene extends Pick<
+  RecipeSource,
+  'id' | 'form' | 'meal' | 'cuisine' | 'method' | 'texture' | 'temperature'
+> {
+  /** In lower case. Forms match it to choose a variant, such as a crumble among bakes. */
+  title: string;
+  /** Blended, mashed or dissolved into the soup, sauce, batter or dough. */
+  base: Component[];
+  baseColor: Color;
+  /** Visible pieces within the dish, heaviest first. */
+  pieces: Component[];
+  /** Served beside the dish. */
+  sides: Component[];
+  toppings: Component[];
+  /** Raw ingredients on the table. */
+  props: Component[];
+}
+
+export function getPainter({ appearance, cut }: Component): Painter | undefined {
+  return appearance.cuts[cut] ?? appearance.cuts.default;
+}
+
+export function hasRole(component: Component, ...roles: Role[]): boolean {
+  return roles.includes(component.appearance.role);
+}
+
+export function filterByRole(components: Component[], ...roles: Role[]): Component[] {
+  return components.filter(component => hasRole(component, ...roles));
+}
+
+export function rejectByRole(components: Component[], ...roles: Role[]): Component[] {
+  return components.filter(component => !hasRole(component, ...roles));
+}
+
+export function findByRole(components: Component[], ...roles: Role[]): Component | undefined {
+  return components.find(component => hasRole(component, ...roles));
+}
+
+export function sumGrams(components: Component[]): number {
+  return components.reduce((sum, { grams }) => sum + grams, 0);
+}
+
+export function listComponents(scene: Scene): Component[] {
+  return [...new Set([...scene.base, ...scene.pieces, ...scene.sides, ...scene.toppings, ...scene.props])];
+}
