@@ -156,7 +156,7 @@
   toppings: [prawns, tomato, coriander, peanuts]
   ingredients:
     - 100 g glass-noodles
-    - 200 g prawns, peeled
+    - 170 g prawns, peeled
     - 3 tbsp lime-juice
     - 1 tsp fish-sauce
     - 2 tsp sweet-chilli-sauce

@@ -425,7 +425,7 @@
     - 20 g coriander, chopped
   steps:
     - Boil the carrots with the whole garlic clove for 12 minutes, until soft right through.
-    - Fish out the garlic and mash it with the oil, lemon juice, cumin, paprika and salt.
+    - Lift out the garlic and mash it with the oil, lemon juice, cumin, paprika and salt.
     - Add the drained carrots while they steam, and leave for 20 minutes. Stir in the coriander once they are cool.
 
 - title: Beetroot with prunes and walnuts
