@@ -284,9 +284,9 @@
   activeMinutes: 6
   ingredients:
     - 300 g udon-noodles
-    - 550 ml vegetable-stock
+    - 500 ml vegetable-stock
     - 10 g ginger, sliced
-    - 1 tsp soy-sauce
+    - 0.5 tsp soy-sauce
     - 1 tsp caster-sugar
     - 2 tsp cornflour
   steps:

@@ -785,7 +785,7 @@
     - 1 leek, washed and finely sliced
     - 1 potato, peeled and finely diced
     - 570 ml whole-milk
-    - 240 g mussels, shelled weight, thawed if frozen
+    - 240 g mussels, thawed if frozen
     - 2 tbsp creme-fraiche
     - 6 g parsley, washed and chopped
     - 2 pinch black-pepper
