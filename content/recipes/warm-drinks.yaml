@@ -424,12 +424,13 @@
   toppings: [nutmeg]
   ingredients:
     - 1 egg
-    - 1 tbsp caster-sugar
+    - 1 tbsp maple-syrup
     - 210 ml lactose-free-milk
+    - 1 pinch allspice
     - 0.5 tsp vanilla
     - 1 pinch nutmeg
   steps:
-    - Beat the egg and sugar in a cold saucepan until no strands of white remain, then beat in the milk.
+    - Beat the egg and maple syrup in a cold saucepan until no strands of white remain, then beat in the milk and allspice.
     - Stir constantly over a low heat for 8 minutes, until the egg is cooked through and the mixture coats the back of the spoon, at 71 °C or above. Do not let it boil.
     - Sieve into a mug, add the vanilla and nutmeg and cool for 6 minutes, until just warm.
 
