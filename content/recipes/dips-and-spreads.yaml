@@ -331,7 +331,7 @@
     - Brown the almonds under a medium grill for 3 minutes and tip them into a blender.
     - Rub the spring onions and tomatoes with a little oil and grill on high for 7 minutes, turning, until limp and black in patches.
     - Add the tomatoes to the nuts with the roasted peppers, garlic, vinegar, paprika and remaining oil, and blend to a coarse sauce.
-    - Sprinkle with the parsley and dip the onions, holding them by their green ends.
+    - Sprinkle with the parsley and dip the spring onions, holding them by their green ends.
 
 - title: Roasted carrot and tahini dip
   introduction: Carrots roast soft in a parcel for this sweet, smooth dip, served with ripe avocado to scoop it.

@@ -257,7 +257,7 @@
   steps:
     - Wet the polenta with enough of the water to cover it. Boil the okra, thyme and salt in the remainder for 10 minutes, until very soft, and remove the sprig.
     - Turn the heat to low, add the soaked polenta and stir for 12 minutes, until thick and pulling from the pan.
-    - Beat in the spread and press into a wet bowl. Leave for 12 minutes, until just warm, and unmould.
+    - Beat in the dairy-free spread and press into a wet bowl. Leave for 12 minutes, until just warm, and unmould.
 
 - title: Five-minute herb couscous
   introduction: The kettle does the cooking in the time it takes to chop the herbs.
@@ -508,10 +508,10 @@
     - 110 g polenta, fine
     - 2 pinch salt
     - 40 g cheddar, grated
-    - 2 egg, separated
+    - 2 egg
   steps:
     - Grease a deep baking dish with the butter. Heat the milk until steaming, whisk in the polenta and salt and stir on low for 4 minutes, until thick.
-    - Mix in the Cheddar, cool for 8 minutes and beat in the egg yolks.
+    - Mix in the Cheddar and cool for 8 minutes. Separate the eggs and beat the yolks into the pan.
     - Whisk the whites to soft peaks, fold them in and scrape into the dish.
     - Bake at 180 °C (160 °C fan) for 30 minutes, until puffed and set in the centre.
     - Let it sink for 15 minutes, until just warm, and serve with a spoon.

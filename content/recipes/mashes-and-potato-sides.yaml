@@ -90,7 +90,7 @@
     - 1 pinch salt
   steps:
     - Prick the sweet potatoes all over and microwave on full power for 10 minutes, turning once, until they give when squeezed in a cloth.
-    - Split them, minding the steam, and scrape the flesh on to the ginger and spread so that its heat mellows them.
+    - Split them, minding the steam, and scrape the flesh on to the ginger and dairy-free spread in a bowl.
     - Whip with a fork, adding the oat drink and salt. Wait 6 minutes, until just warm.
 
 - title: Silky carrot purée
@@ -180,7 +180,7 @@
     - 6 g mint, leaves only
   steps:
     - Cook the peas in the stock in a covered pan over a medium heat for 8 minutes, until the skins are quite soft.
-    - Add the spread and most of the mint and pulse with a stick blender until no whole peas remain.
+    - Add the dairy-free spread and most of the mint and pulse with a stick blender until no whole peas remain.
     - Leave for 5 minutes to thicken, until just warm, and top with the last leaves, finely chopped.
 
 - title: White bean and olive oil mash
@@ -597,4 +597,4 @@
     - Knead in the cornflour and salt to make a smooth dough, wetting your hands if it cracks.
     - Roll into balls 3 cm across, flatten slightly and press a dimple into each with your thumb.
     - Lower into barely simmering water and cook for 5 minutes, until they have floated and look satiny.
-    - Lift into a dish with the spread and a ladle of their water. Leave for 6 minutes, until just warm.
+    - Lift into a dish with the dairy-free spread and a ladle of their water. Leave for 6 minutes, until just warm.

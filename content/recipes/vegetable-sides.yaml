@@ -425,7 +425,7 @@
     - 2 fennel, cut in thin wedges
     - 130 ml single-cream
     - 0.5 tsp lemon-zest
-    - 40 g italian-hard-cheese, grated
+    - 30 g italian-hard-cheese, grated
     - 20 g breadcrumbs
   steps:
     - Parboil the fennel for 8 minutes, until it starts to soften, then drain and pack into a small baking dish.
