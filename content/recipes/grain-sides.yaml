@@ -368,14 +368,14 @@
   ingredients:
     - 180 g plain-flour
     - 2 egg
-    - 90 ml lactose-free-milk
+    - 90 ml sparkling-water
     - 4 pinch salt
     - 15 g butter
   steps:
-    - Beat the flour, eggs, milk and salt for 3 minutes, until the batter is stretchy and shows bubbles. Rest it for 15 minutes.
+    - Beat the flour, eggs, sparkling water and salt for 3 minutes, until the batter is stretchy and shows bubbles. Rest it for 15 minutes.
     - Hold a large-holed colander over a pan of simmering water and scrape half the batter through.
     - Cook for 3 minutes, until the pieces float and are cooked through. Scoop them into a bowl with the butter and repeat.
-    - Toss with a spoonful of the water and leave for 5 minutes, until just warm.
+    - Toss with a spoonful of the cooking water and leave for 5 minutes, until just warm.
 
 - title: Millet and cauliflower mash
   introduction: The two cook down together into a fluffy, mild mash with a hint of nuttiness.
