@@ -76,7 +76,7 @@
   temperature: warm
   form: porridge
   servings: 2
-  minutes: 20
+  minutes: 24
   activeMinutes: 14
   toppings: [nutmeg]
   ingredients:
@@ -641,7 +641,7 @@
   temperature: hot
   form: bowl
   servings: 2
-  minutes: 20
+  minutes: 25
   activeMinutes: 17
   toppings: [coriander, carrot]
   ingredients:
@@ -691,7 +691,7 @@
     - Toss with the lemon juice and coriander just before eating.
 
 - title: Sweet flaked rice with coconut milk and cardamom
-  introduction: Like a fragrant rice pudding, but ready in the time it takes to make tea and find a bowl.
+  introduction: Like a fragrant rice pudding, but ready in a fraction of the time.
   meal: breakfast
   cuisine: south_asian
   method: simmer
