@@ -16,7 +16,7 @@ export const MAX_NICKNAME_LENGTH = 20;
 
 const RESERVED_NICKNAMES = ['formermember', 'moderator'];
 const NICKNAME_PATTERN = /^[\p{L}\p{N}][\p{L}\p{M}\p{N} ._'’-]*$/u;
-const PHONE_NUMBER_PATTERN = /^\(?\+?(?:[ ()./-]*\d){3,20}\)?$/;
+const PHONE_NUMBER_PATTERN = /^\s*\(?\+?(?:[\s()./\p{Pd}]*\d){3,20}[\s)]*$/u;
 
 export function normalizeNickname(nickname: string): string {
   return nickname.normalize('NFKC').trim().replace(/\s+/g, ' ');

@@ -56,7 +56,9 @@ function findExerciseConflicts(exercise: ExerciseTags, profile: HealthProfile): 
   }
   const traits = new Set(exercise.traits.flatMap(trait => [trait, GENERAL_MOVEMENT_TRAITS[trait] ?? trait]));
   const traitConflicts = findTraitConflicts([...traits], MOVEMENT_EXCLUSIONS, profile);
-  return exercise.level > profile.fitnessLevel ? [...traitConflicts, { kind: 'level' }] : traitConflicts;
+  // Drains or an open wound call for the gentlest level, however fit the user was before surgery.
+  const maxLevel = profile.precautions.includes('no_arm_raising') ? 1 : profile.fitnessLevel;
+  return exercise.level > maxLevel ? [...traitConflicts, { kind: 'level' }] : traitConflicts;
 }
 
 function findMindSessionConflicts(session: MindSessionTags, profile: HealthProfile): Conflict[] {

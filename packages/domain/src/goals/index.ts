@@ -1,0 +1,4 @@
+export * from './goal';
+export * from './goalCandidates';
+export * from './planGoals';
+export * from './streak';

@@ -1,0 +1,15 @@
+import { goalCollection } from '../goals/goal';
+import { activityCollection } from './activity';
+import type { Collection } from './collection';
+import { favouriteCollection } from './favourite';
+import { preferenceCollection } from './preference';
+import { progressCollection } from './progress';
+
+/** The server creates the routes of each collection listed here. */
+export const COLLECTIONS: Collection<unknown>[] = [
+  activityCollection,
+  favouriteCollection,
+  goalCollection,
+  preferenceCollection,
+  progressCollection,
+];
