@@ -1,4 +1,4 @@
-import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json' with { type: 'json' };
 import type { LibraryItem } from '@sorrel/domain';
 
 import { findViolations, MARKDOWN_RULES, WORDING_RULES } from './textRules';

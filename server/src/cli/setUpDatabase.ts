@@ -1,0 +1,17 @@
+import { withDatabase } from '../database/connection';
+import { migrateDatabase } from '../database/migrate';
+import { loadContentTables } from '../features/content/contentSources';
+import { seedContent } from '../features/content/seedContent';
+import { environmentSchema, readEnvironment } from '../settings';
+import { runCommand } from './runCommand';
+
+runCommand(async () => {
+  const { DATABASE_URL } = readEnvironment(environmentSchema.pick(['DATABASE_URL']));
+  const tables = loadContentTables();
+  await withDatabase(DATABASE_URL, async database => {
+    await migrateDatabase(database);
+    await seedContent(database, tables);
+  });
+  const rowCounts = Object.entries(tables).map(([table, rows]) => `${rows.length} ${table}`);
+  console.log(`The database is up to date: ${rowCounts.join(', ')}.`);
+});

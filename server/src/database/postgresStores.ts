@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+
+import { createUserStore } from '../features/accounts/userStore';
+import { createContentStore } from '../features/content/contentStore';
+import { createLicenceStore } from '../features/licences/licenceStore';
+import { createPasswordResetStore } from '../features/passwordResets/passwordResetStore';
+import { createAttemptStore } from '../features/rateLimits/attemptStore';
+import { createRecordStore } from '../features/records/recordStore';
+import { createSessionStore } from '../features/sessions/sessionStore';
+import type { FeatureStores, Stores } from '../stores';
+import type { Database } from './connection';
+
+function createFeatureStores(database: Database): FeatureStores {
+  return {
+    attempts: createAttemptStore(database),
+    content: createContentStore(database),
+    licences: createLicenceStore(database),
+    passwordResets: createPasswordResetStore(database),
+    records: createRecordStore(database),
+    sessions: createSessionStore(database),
+    users: createUserStore(database),
+  };
+}
+
+export function createPostgresStores(database: Database): Stores {
+  return {
+    ...createFeatureStores(database),
+    runTransaction: (lockKey, work) =>
+      database.transaction().execute(async transaction => {
+        await sql`select pg_advisory_xact_lock(hashtextextended(${lockKey}, 0))`.execute(transaction);
+        return work(createFeatureStores(transaction));
+      }),
+  };
+}

@@ -1,0 +1,38 @@
+import { accountSchema, profileSchema } from '@sorrel/domain';
+
+import type { Dependencies } from '../../dependencies';
+import type { Api } from '../../http/api';
+import { getAccount, saveProfile } from './accounts';
+
+export function registerAccountRoutes(api: Api, dependencies: Dependencies): void {
+  api.get(
+    '/me',
+    {
+      config: { access: 'account' },
+      schema: { summary: 'Get the account, its licence and its profile', response: { 200: accountSchema } },
+    },
+    request => getAccount(dependencies, request.caller.userId),
+  );
+
+  api.put(
+    '/me/profile',
+    {
+      config: { access: 'anyLicence' },
+      schema: { summary: 'Set the whole profile', body: profileSchema, response: { 200: profileSchema } },
+    },
+    request => saveProfile(dependencies, request.caller.userId, request.body),
+  );
+
+  api.patch(
+    '/me/profile',
+    {
+      config: { access: 'anyLicence' },
+      schema: {
+        summary: 'Change some profile fields',
+        body: profileSchema.partial(),
+        response: { 200: profileSchema },
+      },
+    },
+    request => saveProfile(dependencies, request.caller.userId, request.body),
+  );
+}

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  normalizeEmail,
+  normalizeNickname,
+  profileSchema,
+  type Account,
+  type LoginRequest,
+  type Profile,
+} from '@sorrel/domain';
+
+import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/apiError';
+import { presentLicence } from '../licences/activation';
+import { clearAttempts, consumeAttempt } from '../rateLimits/rateLimits';
+import { hashPassword, PASSWORD_RATE_LIMIT, verifyPassword } from './passwords';
+import type { User } from './userStore';
+
+/** The user with these credentials, if any. Rate-limited per e-mail address. */
+export async function findUserByCredentials(
+  dependencies: Dependencies,
+  credentials: LoginRequest,
+): Promise<User | undefined> {
+  const email = normalizeEmail(credentials.email);
+  await consumeAttempt(dependencies, PASSWORD_RATE_LIMIT, email);
+  const user = await dependencies.stores.users.findByEmail(email);
+  if (!(await verifyPassword(credentials.password, user?.passwordHash))) {
+    return undefined;
+  }
+  await clearAttempts(dependencies, PASSWORD_RATE_LIMIT, email);
+  return user;
+}
+
+export async function registerUser(
+  { stores, clock }: Dependencies,
+  credentials: LoginRequest,
+): Promise<User> {
+  const user: User = {
+    id: randomUUID(),
+    email: normalizeEmail(credentials.email),
+    passwordHash: await hashPassword(credentials.password),
+    profile: null,
+    nicknameKey: null,
+    consentedAt: clock.now(),
+    createdAt: clock.now(),
+  };
+  if (!(await stores.users.insert(user))) {
+    throw new ApiError('email_taken');
+  }
+  return user;
+}
+
+export async function getAccount({ stores, clock }: Dependencies, userId: string): Promise<Account> {
+  const [user, licence] = await Promise.all([
+    stores.users.findById(userId),
+    stores.licences.findLicence(userId),
+  ]);
+  if (!user) {
+    throw new ApiError('unauthenticated');
+  }
+  return {
+    id: user.id,
+    email: user.email,
+    createdAt: user.createdAt.toISOString(),
+    licence: licence ? presentLicence(licence, clock.now()) : null,
+    profile: user.profile,
+  };
+}
+
+/** Lays `changes` over the stored profile. Without a stored profile, `changes` must be complete. */
+export function saveProfile(
+  { stores }: Dependencies,
+  userId: string,
+  changes: Partial<Profile>,
+): Promise<Profile> {
+  return stores.runTransaction(`user:${userId}`, async ({ users }) => {
+    const user = await users.findById(userId);
+    const merged = { ...user?.profile, ...changes };
+    if (!profileSchema.isValidSync(merged, { strict: true })) {
+      throw new ApiError('profile_required');
+    }
+    const profile = { ...merged, nickname: normalizeNickname(merged.nickname) };
+    if (!(await users.updateProfile(userId, profile, profile.nickname.toLowerCase()))) {
+      throw new ApiError('nickname_taken');
+    }
+    return profile;
+  });
+}

@@ -1,0 +1,54 @@
+import type { Profile } from '@sorrel/domain';
+
+import { isUniqueViolation, type Database } from '../../database/connection';
+
+export interface User {
+  id: string;
+  email: string;
+  passwordHash: string;
+  profile: Profile | null;
+  nicknameKey: string | null;
+  consentedAt: Date;
+  createdAt: Date;
+}
+
+export interface UserStore {
+  findById(id: string): Promise<User | undefined>;
+  findByEmail(email: string): Promise<User | undefined>;
+  /** False when `user.email` is taken. */
+  insert(user: User): Promise<boolean>;
+  /** False when `nicknameKey` is taken. */
+  updateProfile(id: string, profile: Profile, nicknameKey: string): Promise<boolean>;
+  updatePasswordHash(id: string, passwordHash: string): Promise<void>;
+}
+
+export function createUserStore(database: Database): UserStore {
+  const tables = database.withTables<{ users: User }>();
+  return {
+    findById: id => tables.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst(),
+    findByEmail: email =>
+      tables.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst(),
+    async insert(user) {
+      const result = await tables
+        .insertInto('users')
+        .values(user)
+        .onConflict(conflict => conflict.column('email').doNothing())
+        .executeTakeFirst();
+      return result.numInsertedOrUpdatedRows === 1n;
+    },
+    async updateProfile(id, profile, nicknameKey) {
+      try {
+        await tables.updateTable('users').set({ profile, nicknameKey }).where('id', '=', id).execute();
+        return true;
+      } catch (error) {
+        if (isUniqueViolation(error)) {
+          return false;
+        }
+        throw error;
+      }
+    },
+    async updatePasswordHash(id, passwordHash) {
+      await tables.updateTable('users').set({ passwordHash }).where('id', '=', id).execute();
+    },
+  };
+}

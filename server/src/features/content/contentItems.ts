@@ -1,0 +1,59 @@
+import {
+  CONTENT_SCHEMAS,
+  deriveRecipe,
+  indexIngredients,
+  ingredientSchema,
+  recipeSourceSchema,
+  type ContentItem,
+  type ContentType,
+  type Recipe,
+} from '@sorrel/domain';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Schema } from 'yup';
+
+import type { ContentRow, ContentStore, ContentTable } from './contentStore';
+
+const TABLES_BY_TYPE: Record<ContentType, ContentTable> = {
+  'chat-topics': 'chat_topics',
+  courses: 'courses',
+  exercises: 'exercises',
+  helplines: 'helplines',
+  library: 'library_items',
+  'mind-sessions': 'mind_sessions',
+  plans: 'plans',
+  'reading-links': 'reading_links',
+  recipes: 'recipes',
+  workouts: 'workouts',
+};
+
+function validateRow<Item>(schema: Schema<Item>, row: ContentRow): Item {
+  return schema.validateSync(row, { stripUnknown: true });
+}
+
+/** Skips and logs a row that `convertRow` rejects, so that one malformed row never blanks a list. */
+async function convertRows<Item>(store: ContentStore, table: ContentTable, log: FastifyBaseLogger, convertRow: (row: ContentRow) => Item): Promise<Item[]> {
+  const rows = await store.listRows(table);
+  return rows.flatMap(row => {
+    try {
+      return [convertRow(row)];
+    } catch (error) {
+      log.warn({ table, id: row.id, reason: (error as Error).message }, 'Skipped a malformed content row');
+      return [];
+    }
+  });
+}
+
+/** Diets, allergens, traits and nutrients are derived here, so they follow every edit of a recipe or an ingredient. */
+async function listRecipes(store: ContentStore, log: FastifyBaseLogger): Promise<Recipe[]> {
+  const ingredients = await convertRows(store, 'ingredients', log, row => validateRow(ingredientSchema, row));
+  const ingredientsById = indexIngredients(ingredients);
+  return convertRows(store, 'recipes', log, row => deriveRecipe(validateRow(recipeSourceSchema, row), ingredientsById));
+}
+
+export function listContentItems<Type extends ContentType>(store: ContentStore, type: Type, log: FastifyBaseLogger): Promise<ContentItem<Type>[]> {
+  if (type === 'recipes') {
+    return listRecipes(store, log);
+  }
+  const schema = CONTENT_SCHEMAS[type] as Schema<ContentItem<Type>>;
+  return convertRows(store, TABLES_BY_TYPE[type], log, row => validateRow(schema, row));
+}

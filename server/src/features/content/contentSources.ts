@@ -1,0 +1,29 @@
+import { loadChatTopics } from './chatTopics/loadChatTopics';
+import type { ContentTables } from './contentStore';
+import { loadCourses } from './courses/loadCourses';
+import { loadExercises } from './exercises/loadExercises';
+import { loadHelplines } from './helplines/loadHelplines';
+import { loadIngredients } from './ingredients/loadIngredients';
+import { loadLibraryItems } from './library/loadLibraryItems';
+import { loadMindSessions } from './mindSessions/loadMindSessions';
+import { loadPlans } from './plans/loadPlans';
+import { loadReadingLinks } from './readingLinks/loadReadingLinks';
+import { loadRecipes } from './recipes/loadRecipes';
+import { loadWorkouts } from './workouts/loadWorkouts';
+
+/** Reads the files under content/ and validates each entry against its schema. */
+export function loadContentTables(): ContentTables {
+  return {
+    chat_topics: loadChatTopics(),
+    courses: loadCourses(),
+    exercises: loadExercises(),
+    helplines: loadHelplines(),
+    ingredients: loadIngredients(),
+    library_items: loadLibraryItems(),
+    mind_sessions: loadMindSessions(),
+    reading_links: loadReadingLinks(),
+    recipes: loadRecipes(),
+    workouts: loadWorkouts(),
+    plans: loadPlans(),
+  };
+}

@@ -1,0 +1,41 @@
+import type { SyncPage } from '@sorrel/domain';
+import { object, string } from 'yup';
+
+import type { Dependencies } from '../../dependencies';
+import type { Api } from '../../http/api';
+import { getAccount } from '../accounts/accounts';
+
+const PAGE_SIZE = 500;
+
+const syncQuerySchema = object({
+  cursor: string().matches(/^\d{1,16}$/, 'cursor must be the cursor of an earlier reply'),
+});
+
+export function registerSyncRoutes(api: Api, dependencies: Dependencies): void {
+  const { stores } = dependencies;
+
+  api.get(
+    '/sync',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'Get the account and the own records written after a cursor',
+        querystring: syncQuerySchema,
+      },
+    },
+    async ({ caller, query: { cursor = '0' } }): Promise<SyncPage> => {
+      const [account, contentVersion, records] = await Promise.all([
+        getAccount(dependencies, caller.userId),
+        stores.content.getVersion(),
+        stores.records.listChanges(caller.userId, cursor, PAGE_SIZE),
+      ]);
+      return {
+        account,
+        contentVersion,
+        items: records.map(({ collection, key, value }) => ({ collection, key, value })),
+        cursor: records.at(-1)?.revision ?? cursor,
+        hasMore: records.length === PAGE_SIZE,
+      };
+    },
+  );
+}

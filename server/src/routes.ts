@@ -1,0 +1,21 @@
+import type { Dependencies } from './dependencies';
+import { registerAccountRoutes } from './features/accounts/accountRoutes';
+import { registerContentRoutes } from './features/content/contentRoutes';
+import { registerHealthRoutes } from './features/health/healthRoutes';
+import { registerLicenceRoutes } from './features/licences/licenceRoutes';
+import { registerPasswordResetRoutes } from './features/passwordResets/passwordResetRoutes';
+import { registerRecordRoutes } from './features/records/recordRoutes';
+import { registerSyncRoutes } from './features/records/syncRoutes';
+import { registerSessionRoutes } from './features/sessions/sessionRoutes';
+import type { Api } from './http/api';
+
+export function registerRoutes(api: Api, dependencies: Dependencies): void {
+  registerAccountRoutes(api, dependencies);
+  registerContentRoutes(api, dependencies);
+  registerHealthRoutes(api, dependencies);
+  registerLicenceRoutes(api, dependencies);
+  registerPasswordResetRoutes(api, dependencies);
+  registerRecordRoutes(api, dependencies);
+  registerSessionRoutes(api, dependencies);
+  registerSyncRoutes(api, dependencies);
+}

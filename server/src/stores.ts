@@ -1,0 +1,26 @@
+import type { UserStore } from './features/accounts/userStore';
+import type { ContentStore } from './features/content/contentStore';
+import type { LicenceStore } from './features/licences/licenceStore';
+import type { PasswordResetStore } from './features/passwordResets/passwordResetStore';
+import type { AttemptStore } from './features/rateLimits/attemptStore';
+import type { RecordStore } from './features/records/recordStore';
+import type { SessionStore } from './features/sessions/sessionStore';
+
+/** Stores only keep and return rows. Every rule lives in the code that calls them. */
+export interface FeatureStores {
+  attempts: AttemptStore;
+  content: ContentStore;
+  licences: LicenceStore;
+  passwordResets: PasswordResetStore;
+  records: RecordStore;
+  sessions: SessionStore;
+  users: UserStore;
+}
+
+export interface Stores extends FeatureStores {
+  /**
+   * Runs `work` in one transaction. Transactions with the same `lockKey` run one after another, across
+   * processes. `work` must use only the stores passed to it, or it can deadlock the connection pool.
+   */
+  runTransaction<Result>(lockKey: string, work: (stores: FeatureStores) => Promise<Result>): Promise<Result>;
+}
