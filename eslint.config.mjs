@@ -95,12 +95,12 @@ export default defineConfig(
     rules: restrictImports(devImportPattern, barrelImportPattern, nativeImportPattern, upwardImportPattern),
   },
   {
-    files: [...TEST_FILES, '**/*.{js,mjs}', '*.config.{ts,mts}'],
+    files: [...TEST_FILES, '**/*.{js,cjs,mjs}', '*.config.{ts,mts}'],
     extends: [tseslint.configs.disableTypeChecked],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   {
-    files: ['**/*.config.js'],
+    files: ['**/*.config.js', '**/*.cjs'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: { __dirname: 'readonly', module: 'writable', require: 'readonly' },

@@ -3,8 +3,9 @@ const { mergeConfig } = require('@react-native/metro-config');
 const { servePreviewFiles } = require('./previewFiles.cjs');
 
 const WEB_RENDERER_MODULES = new Map([
-['react-native', 'react-native-web'],
-['react-native/Libraries/Image/AssetRegistry', 'react-native-web/dist/modules/AssetRegistry']]);
+  ['react-native', 'react-native-web'],
+  ['react-native/Libraries/Image/AssetRegistry', 'react-native-web/dist/modules/AssetRegistry'],
+]);
 
 function resolveRequest(context, moduleName, platform) {
   if (platform !== 'web') {

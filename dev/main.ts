@@ -1,0 +1,44 @@
+import { runCommand } from '../server/src/cli/runCommand';
+import { connectDatabase } from '../server/src/database/connection';
+import { migrateDatabase } from '../server/src/database/migrate';
+import { createPostgresStores } from '../server/src/database/postgresStores';
+import { loadContentTables } from '../server/src/features/content/contentSources';
+import { seedContent } from '../server/src/features/content/seedContent';
+import type { Mailer } from '../server/src/mailer';
+import { DEV_DATABASE_URL, ensureDevDatabase } from './server/databases';
+import { startDevServer } from './server/devServer';
+import { createTestAccount, issueCode, TEST_PASSWORD, TEST_PROFILE } from './server/testAccounts';
+import { startMetro } from './startMetro';
+
+const TEST_EMAIL = 'wren@example.com';
+
+const terminalMailer: Mailer = {
+  sendMail: async ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n\n${text}\n`),
+};
+
+runCommand(async () => {
+  await ensureDevDatabase();
+  const database = connectDatabase(DEV_DATABASE_URL);
+  await migrateDatabase(database);
+  await seedContent(database, loadContentTables());
+
+  const server = await startDevServer({
+    stores: createPostgresStores(database),
+    mailer: terminalMailer,
+    port: Number(process.env.PORT ?? 4000),
+    secretKey: process.env.SECRET_KEY,
+  });
+  if (!(await server.stores.users.findByEmail(TEST_EMAIL))) {
+    await createTestAccount(server, { email: TEST_EMAIL, licenceDays: 365, profile: TEST_PROFILE });
+  }
+
+  console.log('Building the preview. The first build takes about a minute.');
+  const metroUrl = await startMetro(Number(process.env.METRO_PORT ?? 8081));
+  console.log(`
+  Preview          ${metroUrl}/?api=${server.url}
+  API              ${server.url}
+  Test login       ${TEST_EMAIL}
+  Password         ${TEST_PASSWORD}
+  Activation code  ${await issueCode(server)}
+`);
+});

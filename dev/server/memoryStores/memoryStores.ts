@@ -1,0 +1,33 @@
+import { Mutex } from 'async-mutex';
+import sortBy from 'lodash/sortBy';
+
+import type { ContentTables } from '../../../server/src/features/content/contentStore';
+import type { FeatureStores, Stores } from '../../../server/src/stores';
+import {
+  createMemoryAttemptStore,
+  createMemoryLicenceStore,
+  createMemoryPasswordResetStore,
+  createMemorySessionStore,
+  createMemoryUserStore,
+} from './accountStores';
+import { MemoryTables } from './memoryTables';
+import { createMemoryRecordStore } from './recordStore';
+
+/** The stores of the stand-in backend. Transactions run one at a time and do not roll back. */
+export function createMemoryStores(content: Partial<ContentTables>): Stores {
+  const tables = new MemoryTables();
+  const mutex = new Mutex();
+  const stores: FeatureStores = {
+    attempts: createMemoryAttemptStore(tables),
+    content: {
+      getVersion: async () => 'in-memory',
+      listRows: async table => sortBy(content[table], row => row.id),
+    },
+    licences: createMemoryLicenceStore(tables),
+    passwordResets: createMemoryPasswordResetStore(tables),
+    records: createMemoryRecordStore(tables),
+    sessions: createMemorySessionStore(tables),
+    users: createMemoryUserStore(tables),
+  };
+  return { ...stores, runTransaction: (_lockKey, work) => mutex.runExclusive(() => work(stores)) };
+}

@@ -1,0 +1,27 @@
+import axios, { AxiosError, type AxiosInstance } from 'axios';
+
+import type { Connectivity } from '../../../src/device/device';
+import { getControls } from '../previewControls';
+
+export const previewConnectivity: Connectivity = {
+  isOnline: () => navigator.onLine && !getControls().isOffline,
+  subscribe(listener) {
+    const controller = new AbortController();
+    for (const eventName of ['online', 'offline', 'storage']) {
+      window.addEventListener(eventName, listener, { signal: controller.signal });
+    }
+    return () => controller.abort();
+  },
+};
+
+/** Its requests fail as in airplane mode while the Offline control is on. */
+export function createPreviewHttp(baseURL: string): AxiosInstance {
+  const http = axios.create({ baseURL });
+  http.interceptors.request.use(config => {
+    if (!previewConnectivity.isOnline()) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+    return config;
+  });
+  return http;
+}

@@ -1,0 +1,30 @@
+import './locales/i18n';
+
+import { useEffect, useState, type ReactElement } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastProvider } from './components/ToastProvider';
+import { DeviceContext, SessionManagerContext } from './context/appContexts';
+import type { Device } from './device/device';
+import { SessionSwitch } from './navigation/SessionSwitch';
+import { SessionManager } from './session/sessionManager';
+
+export function App({ device }: { device: Device }): ReactElement {
+  const [sessionManager] = useState(() => new SessionManager(device));
+  useEffect(() => void sessionManager.restoreSession(), [sessionManager]);
+
+  return (
+    <DeviceContext value={device}>
+      <SessionManagerContext value={sessionManager}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ToastProvider>
+              <SessionSwitch />
+            </ToastProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </SessionManagerContext>
+    </DeviceContext>
+  );
+}

@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { Stack } from './Stack';
+
+const CELL_PADDING = space.sm / 2;
+
+interface PictureGridProps<Item> {
+  items: readonly Item[];
+  renderCard: (item: Item) => ReactElement;
+  /** Scrolls with the grid. */
+  header?: ReactNode;
+  /** Shown instead of the cards when `items` is empty. */
+  emptyState: ReactNode;
+}
+
+/** A recycling grid of `PictureCard`s. Use it in a `Screen` with `hasOwnScrolling`. */
+export function PictureGrid<Item extends { id: string }>({
+  items,
+  renderCard,
+  header,
+  emptyState,
+}: PictureGridProps<Item>): ReactElement {
+  const columnCount = useIsLargeText() ? 1 : 2;
+  return (
+    <FlashList
+      data={items}
+      numColumns={columnCount}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+      ListHeaderComponent={<Stack style={styles.section}>{header}</Stack>}
+      ListEmptyComponent={<View style={styles.section}>{emptyState}</View>}
+      // Filtering replaces the items, and anchoring to a surviving item would make the list jump.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.md - CELL_PADDING, paddingTop: space.xs, paddingBottom: space.xl * 2 },
+  section: { padding: CELL_PADDING },
+  cell: { flex: 1, padding: CELL_PADDING },
+});

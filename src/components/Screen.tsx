@@ -1,0 +1,77 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, space } from '../constants/theme';
+import { createUseStyles } from '../hooks/useTheme';
+import { Stack } from './Stack';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** The main action. It stays at the foot of the screen, above the keyboard. */
+  footer?: ReactNode;
+  /** For children that scroll and pad themselves, such as a list. */
+  hasOwnScrolling?: boolean;
+  /** Continues a leading `BrandBand` behind the status bar. */
+  hasBrandBand?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  hasOwnScrolling,
+  hasBrandBand,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = space.xl + (footer ? 0 : insets.bottom);
+
+  return (
+    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View style={[{ height: insets.top }, hasBrandBand && styles.brandStatusBar]} />
+      {header && <View style={[styles.column, styles.header]}>{header}</View>}
+      {hasOwnScrolling ? (
+        <View style={[styles.column, styles.body]}>{children}</View>
+      ) : (
+        <KeyboardAwareScrollView
+          tabIndex={0}
+          bottomOffset={footerHeight + space.xl}
+          extraKeyboardSpace={footer ? -insets.bottom : 0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            { paddingTop: hasBrandBand ? 0 : 12, paddingBottom: bottomPadding },
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            style={[styles.footer, { paddingBottom: insets.bottom }]}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            <Stack style={[styles.column, styles.footerContent]}>{footer}</Stack>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  header: { paddingHorizontal: space.md, paddingTop: space.sm },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.md },
+  brandStatusBar: { backgroundColor: colors.brand },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  footerContent: { paddingHorizontal: space.md, paddingVertical: 12 },
+}));

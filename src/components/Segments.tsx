@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { space } from '../constants/theme';
+import { createUseStyles } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentsProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function Segments<Value>({
+  label,
+  options,
+  selectedValue,
+  onSelect,
+}: SegmentsProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === selectedValue;
+        return (
+          <Touchable
+            key={option.label}
+            label={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} align="center">
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(colors => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: space.xxs,
+    borderRadius: 28,
+    borderWidth: 1,
+    borderColor: colors.leafBorder,
+    backgroundColor: colors.leafSurface,
+  },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: 26 },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,34 @@
+import type { AxiosInstance } from 'axios';
+
+import type { Clock } from './clock';
+import type { FileCache } from './fileCache';
+import type { LocalStore } from './localStore';
+import type { Sharing } from './sharing';
+
+export interface SecretStore {
+  getSecret(name: string): Promise<string | undefined>;
+  setSecret(name: string, value: string): Promise<void>;
+  deleteSecret(name: string): Promise<void>;
+}
+
+export interface Connectivity {
+  isOnline(): boolean;
+  /** Returns the function that unsubscribes `listener`. */
+  subscribe(listener: () => void): () => void;
+}
+
+/** Everything that an entry point hands to the app. */
+export interface Device {
+  /** The backend's address, without a trailing slash. */
+  apiUrl: string;
+  clock: Clock;
+  connectivity: Connectivity;
+  fileCache: FileCache;
+  /** Has `apiUrl` as its base URL. */
+  http: AxiosInstance;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake(): () => void;
+  localStore: LocalStore;
+  secrets: SecretStore;
+  sharing: Sharing;
+}

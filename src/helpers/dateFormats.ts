@@ -1,0 +1,11 @@
+import { format } from 'date-fns/format';
+
+/** "Thursday, 7 January" */
+export function formatWeekdayAndDate(date: Date): string {
+  return format(date, 'EEEE, d MMMM');
+}
+
+/** "7 January 2027" */
+export function formatFullDate(date: Date): string {
+  return format(date, 'd MMMM yyyy');
+}

@@ -1,0 +1,13 @@
+export { default as auth } from './auth.json';
+export { default as common } from './common.json';
+export { default as errors } from './errors.json';
+export { default as exercise } from './exercise.json';
+export { default as licence } from './licence.json';
+export { default as mind } from './mind.json';
+export { default as more } from './more.json';
+export { default as nutrition } from './nutrition.json';
+export { default as profile } from './profile.json';
+export { default as suitability } from './suitability.json';
+export { default as sync } from './sync.json';
+export { default as today } from './today.json';
+export { default as vocabulary } from './vocabulary.json';

@@ -1,0 +1,72 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { getLicenceStatus, type Account } from '@sorrel/domain';
+import type { ReactElement } from 'react';
+
+import { renderScreenErrorBoundary } from '../components/ScreenErrorBoundary';
+import { useAccount } from '../hooks/useAccount';
+import { useClockValue } from '../hooks/useClock';
+import { useSyncTriggers } from '../hooks/useSync';
+import { ExerciseDetailScreen } from '../screens/exercise/ExerciseDetailScreen';
+import { AccountPendingScreen } from '../screens/licence/AccountPendingScreen';
+import { ActivationScreen } from '../screens/licence/ActivationScreen';
+import { LockedScreen } from '../screens/licence/LockedScreen';
+import { RenewalScreen } from '../screens/licence/RenewalScreen';
+import { MindSessionScreen } from '../screens/mind/MindSessionScreen';
+import { RecipeScreen } from '../screens/nutrition/RecipeScreen';
+import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen';
+import { ProfileOverviewScreen } from '../screens/profile/ProfileOverviewScreen';
+import { MainTabs } from './MainTabs';
+import { ProfileSetupStack } from './ProfileSetupStack';
+import type { AppRoutes } from './routes';
+
+const { Navigator, Group, Screen } = createNativeStackNavigator<AppRoutes>();
+
+type AccountStage = 'pending' | 'activation' | 'locked' | 'profileSetup' | 'ready';
+
+function getAccountStage(account: Account | null, now: Date): AccountStage {
+  if (!account) {
+    return 'pending';
+  }
+  const { licence, profile } = account;
+  if (!licence) {
+    return 'activation';
+  }
+  // The device's clock locks the app offline; the server's status locks it when that clock is behind.
+  if (licence.status === 'expired' || getLicenceStatus(new Date(licence.validUntil), now) === 'expired') {
+    return 'locked';
+  }
+  return profile ? 'ready' : 'profileSetup';
+}
+
+export function SignedInStack(): ReactElement {
+  useSyncTriggers();
+  const account = useAccount();
+  const stage = useClockValue(now => getAccountStage(account, now));
+
+  return (
+    <Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenErrorBoundary}>
+      {stage === 'pending' && <Screen name="AccountPending" component={AccountPendingScreen} />}
+      {stage === 'activation' && <Screen name="Activation" component={ActivationScreen} />}
+      {stage === 'profileSetup' && <Screen name="ProfileSetup" component={ProfileSetupStack} />}
+      {stage === 'locked' && <Screen name="Locked" component={LockedScreen} />}
+      {stage === 'ready' && (
+        <Group>
+          <Screen name="Tabs" component={MainTabs} />
+
+          <Screen name="ProfileOverview" component={ProfileOverviewScreen} />
+          <Screen name="ProfileEdit" component={ProfileEditScreen} />
+
+          <Screen name="Recipe" component={RecipeScreen} />
+
+          <Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
+
+          <Screen name="MindSession" component={MindSessionScreen} />
+        </Group>
+      )}
+      {/* Reachable at every stage. The key closes them when the stage changes. */}
+      <Group navigationKey={stage}>
+        <Screen name="Renewal" component={RenewalScreen} />
+      </Group>
+    </Navigator>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type AuthRoutes = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: { email?: string } | undefined;
+  ResetRequest: { email: string };
+  ResetConfirmation: { email: string };
+};
+
+export type SetupRoutes = {
+  SetupStep: { stepIndex: number };
+};
+
+export type ProfileStepName = 'therapy' | 'sideEffects' | 'precautions' | 'food' | 'fitness' | 'personal';
+
+export type TabRoutes = {
+  Today: undefined;
+  Nutrition: undefined;
+  Exercise: undefined;
+  Mind: undefined;
+  More: undefined;
+};
+
+export type AppRoutes = {
+  AccountPending: undefined;
+  Activation: undefined;
+  ProfileSetup: undefined;
+  Locked: undefined;
+  Renewal: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  ProfileOverview: undefined;
+  ProfileEdit: { stepName: ProfileStepName };
+
+  Recipe: { id: string };
+
+  ExerciseDetail: { id: string };
+
+  MindSession: { id: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<AuthRoutes, Name>;
+export type AppScreenProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<AppRoutes> {
+  return useNavigation<NativeStackNavigationProp<AppRoutes>>();
+}

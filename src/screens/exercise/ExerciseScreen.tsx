@@ -1,0 +1,45 @@
+import { isSuitable } from '@sorrel/domain';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ContentPending } from '../../components/ContentPending';
+import { PictureCard } from '../../components/PictureCard';
+import { PictureGrid } from '../../components/PictureGrid';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { AREA_ICONS } from '../../constants/icons';
+import { useProfile } from '../../hooks/useAccount';
+import { useContent } from '../../hooks/useContent';
+import { useAppNavigation } from '../../navigation/routes';
+
+export function ExerciseScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const profile = useProfile();
+  const items = useContent('exercises');
+  const suitableItems = useMemo(
+    () => items?.filter(item => isSuitable(item, profile)) ?? [],
+    [items, profile],
+  );
+  return (
+    <Screen
+      hasOwnScrolling
+      header={<TabHeader overline={t('exercise.overline')} title={t('vocabulary.areas.exercise')} />}
+    >
+      <PictureGrid
+        items={suitableItems}
+        emptyState={<ContentPending />}
+        renderCard={item => (
+          <PictureCard
+            title={item.title}
+            caption={item.focus}
+            minutes={item.minutes}
+            imageUrl={item.posterUrl}
+            placeholderIcon={AREA_ICONS.exercise}
+            onPress={() => navigation.navigate('ExerciseDetail', { id: item.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard, ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { SignOutButton } from '../../components/SignOutButton';
+import { SyncNotice } from '../../components/SyncNotice';
+import { TabHeader } from '../../components/TabHeader';
+import { formatFullDate } from '../../helpers/dateFormats';
+import { useAccount } from '../../hooks/useAccount';
+import { useAppNavigation } from '../../navigation/routes';
+
+export function MoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const licence = useAccount()?.licence;
+  return (
+    <Screen header={<TabHeader overline={t('more.overline')} title={t('common.tabs.More')} />}>
+      <SyncNotice />
+      <ListCard>
+        <ListRow
+          icon="account-heart-outline"
+          title={t('profile.title')}
+          description={t('more.profileDescription')}
+          onPress={() => navigation.navigate('ProfileOverview')}
+        />
+        {licence && (
+          <ListRow
+            icon="key-variant"
+            title={t('licence.title')}
+            description={t('licence.activeUntil', { date: formatFullDate(new Date(licence.validUntil)) })}
+            onPress={() => navigation.navigate('Renewal')}
+          />
+        )}
+      </ListCard>
+      <SignOutButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { isSuitable } from '@sorrel/domain';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ContentPending } from '../../components/ContentPending';
+import { PictureCard } from '../../components/PictureCard';
+import { PictureGrid } from '../../components/PictureGrid';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { AREA_ICONS } from '../../constants/icons';
+import { useProfile } from '../../hooks/useAccount';
+import { useContent } from '../../hooks/useContent';
+import { useAppNavigation } from '../../navigation/routes';
+
+export function NutritionScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const profile = useProfile();
+  const items = useContent('recipes');
+  const suitableItems = useMemo(
+    () => items?.filter(item => isSuitable(item, profile)) ?? [],
+    [items, profile],
+  );
+  return (
+    <Screen
+      hasOwnScrolling
+      header={<TabHeader overline={t('nutrition.overline')} title={t('vocabulary.areas.nutrition')} />}
+    >
+      <PictureGrid
+        items={suitableItems}
+        emptyState={<ContentPending />}
+        renderCard={item => (
+          <PictureCard
+            title={item.title}
+            caption={item.introduction}
+            minutes={item.minutes}
+            imageUrl={item.imageUrl}
+            placeholderIcon={AREA_ICONS.nutrition}
+            onPress={() => navigation.navigate('Recipe', { id: item.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

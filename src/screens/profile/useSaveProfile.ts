@@ -1,0 +1,36 @@
+import type { Profile } from '@sorrel/domain';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+import omitBy from 'lodash/omitBy';
+
+import { useUserSession } from '../../context/appContexts';
+import { patchProfile, putProfile } from '../../services/accountApi';
+
+/** Needs a connection, because only the server knows whether the nickname is free. */
+export function useCreateProfile(): UseMutationResult<void, Error, Profile> {
+  const { api, account } = useUserSession();
+  return useMutation({
+    mutationFn: async (profile: Profile) =>
+      account.cacheAccountFields({ profile: await putProfile(api, profile) }),
+  });
+}
+
+/** Queues the fields that differ from `savedProfile`. Only a new nickname needs a connection. */
+export function useUpdateProfile(savedProfile: Profile): UseMutationResult<void, Error, Profile> {
+  const { api, account } = useUserSession();
+  return useMutation({
+    async mutationFn(profile: Profile) {
+      const changes: Partial<Profile> = omitBy(profile, (value, name) =>
+        isEqual(value, savedProfile[name as keyof Profile]),
+      );
+      const { nickname, ...queuedChanges } = changes;
+      if (nickname !== undefined) {
+        await account.cacheAccountFields({ profile: await patchProfile(api, { nickname }) });
+      }
+      if (!isEmpty(queuedChanges)) {
+        await account.updateProfile(queuedChanges);
+      }
+    },
+  });
+}

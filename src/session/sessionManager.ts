@@ -1,0 +1,96 @@
+import type { TokenPair } from '@sorrel/domain';
+
+import type { Device } from '../device/device';
+import { deleteTokens, loadTokens, saveTokens } from './tokenStorage';
+import { openUserSession, type UserSession } from './userSession';
+
+/** `interrupted`: the user did not sign out, so their data stays on the device until they sign in again. */
+export type SessionState =
+  { status: 'loading' | 'signedOut' | 'interrupted' } | { status: 'signedIn'; session: UserSession };
+
+/** Owns the transitions between signed out and signed in. */
+export class SessionManager {
+  private state: SessionState = { status: 'loading' };
+  private activeSession: UserSession | undefined;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly device: Device) {}
+
+  readonly getState = (): SessionState => this.state;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  async restoreSession(): Promise<void> {
+    try {
+      const tokens = await loadTokens(this.device);
+      if (tokens) {
+        await this.openSession(tokens);
+      } else {
+        this.setState({ status: 'signedOut' });
+      }
+    } catch {
+      // The keychain cannot decrypt its entries after a restore to another phone.
+      this.setState({ status: 'interrupted' });
+    }
+  }
+
+  async signIn(tokens: TokenPair): Promise<void> {
+    await saveTokens(this.device, tokens);
+    await this.openSession(tokens);
+  }
+
+  /** Wipes the user's tokens and data from the device, including writes that are still queued. */
+  async signOut(): Promise<void> {
+    const session = this.closeSession();
+    if (!session) {
+      return;
+    }
+    // Signing out must work offline. The refresh token is then gone from the device and expires unused.
+    session.api.revokeSession().catch(() => undefined);
+    await session.tables.deleteAll();
+    await session.media.deleteAll();
+    await deleteTokens(this.device);
+    this.setState({ status: 'signedOut' });
+  }
+
+  private async interruptSession(): Promise<void> {
+    this.closeSession();
+    await deleteTokens(this.device);
+    this.setState({ status: 'interrupted' });
+  }
+
+  private async openSession(tokens: TokenPair): Promise<void> {
+    // A refresh can finish after its session was closed, so both callbacks check that it is still active.
+    const session: UserSession = await openUserSession(this.device, tokens, {
+      onTokensRotated: async rotatedTokens => {
+        if (this.activeSession === session) {
+          await saveTokens(this.device, rotatedTokens);
+        }
+      },
+      onTokensRejected: error => {
+        if (this.activeSession === session) {
+          void (error.code === 'account_deleted' ? this.signOut() : this.interruptSession());
+        }
+      },
+    });
+    this.activeSession = session;
+    this.setState({ status: 'signedIn', session });
+    void session.sync.requestSync();
+  }
+
+  private closeSession(): UserSession | undefined {
+    const session = this.activeSession;
+    this.activeSession = undefined;
+    session?.sync.stop();
+    session?.tables.close();
+    return session;
+  }
+
+  private setState(state: SessionState): void {
+    this.state = state;
+    this.listeners.forEach(listener => listener());
+  }
+}

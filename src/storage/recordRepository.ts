@@ -1,0 +1,86 @@
+import {
+  applyWrite,
+  isKeyInRange,
+  type Collection,
+  type KeyRange,
+  type RecordChange,
+  type SyncPage,
+} from '@sorrel/domain';
+import sortBy from 'lodash/sortBy';
+
+import type { Outbox } from './outbox';
+import type { ChangeListener, TableWrite, UserTables } from './userTables';
+
+const CURSOR_ENTRY = { table: 'state', key: 'syncCursor' };
+
+function getRecordTable(collectionName: string): string {
+  return `records/${collectionName}`;
+}
+
+export function createRecordCacheWrite({ collection, key, value }: RecordChange): TableWrite {
+  return { table: getRecordTable(collection), key, value };
+}
+
+/** The user's records as screens see them: the outbox laid over what the server last said. */
+export class RecordRepository {
+  constructor(
+    private readonly tables: UserTables,
+    private readonly outbox: Outbox,
+    private readonly onChange: ChangeListener,
+  ) {}
+
+  /** The records in key order. */
+  async listRecords<Value>(collection: Collection<Value>, range: KeyRange = {}): Promise<Value[]> {
+    // Read before the cache: a write confirmed in between is then applied twice, which is harmless, not never.
+    const pendingChanges = this.listPendingChanges(collection.name).filter(({ key }) =>
+      isKeyInRange(key, range),
+    );
+    const cached = await this.tables.listEntries<Value | null>(getRecordTable(collection.name), range);
+
+    const valuesByKey = new Map(cached.map(({ key, value }) => [key, value]));
+    for (const { key, value } of pendingChanges) {
+      valuesByKey.set(key, applyWrite(collection, valuesByKey.get(key), value as Value | null));
+    }
+    return sortBy([...valuesByKey], ([key]) => key).flatMap(([, value]) => (value === null ? [] : [value]));
+  }
+
+  async findRecord<Value>(collection: Collection<Value>, key: string): Promise<Value | undefined> {
+    // A space sorts before every character of a key, so this range holds exactly `key`.
+    const [record] = await this.listRecords(collection, { from: key, before: `${key} ` });
+    return record;
+  }
+
+  saveRecord<Value>(collection: Collection<Value>, value: Value): Promise<void> {
+    const change = { collection: collection.name, key: collection.getKey(value), value };
+    return this.outbox.appendWrite({ kind: 'record', change });
+  }
+
+  deleteRecord<Value>(collection: Collection<Value>, key: string): Promise<void> {
+    return this.outbox.appendWrite({
+      kind: 'record',
+      change: { collection: collection.name, key, value: null },
+    });
+  }
+
+  getSyncCursor(): Promise<string | undefined> {
+    return this.tables.getValue(CURSOR_ENTRY.table, CURSOR_ENTRY.key);
+  }
+
+  async cacheSyncPage({ items, cursor }: SyncPage): Promise<void> {
+    await this.tables.commitWrites([
+      ...items.map(createRecordCacheWrite),
+      { ...CURSOR_ENTRY, value: cursor },
+    ]);
+    for (const collectionName of new Set(items.map(change => change.collection))) {
+      this.onChange(['records', collectionName]);
+    }
+  }
+
+  private listPendingChanges(collectionName: string): RecordChange[] {
+    return this.outbox
+      .listEntries()
+      .flatMap(({ write }) =>
+        write.kind === 'record' && write.change.collection === collectionName ? [write.change] : [],
+      );
+  }
+}

@@ -1,0 +1,72 @@
+import type { SyncPage } from '@sorrel/domain';
+
+import { patchProfile } from '../services/accountApi';
+import type { ApiClient } from '../services/apiClient';
+import { isRefusal } from '../services/requestError';
+import { fetchSyncPage, sendRecordChange } from '../services/syncApi';
+import type { AccountRepository } from './accountRepository';
+import type { ContentRepository } from './contentRepository';
+import type { Outbox, OutboxEntry } from './outbox';
+import { createRecordCacheWrite, type RecordRepository } from './recordRepository';
+
+export interface SyncDependencies {
+  api: ApiClient;
+  outbox: Outbox;
+  account: AccountRepository;
+  records: RecordRepository;
+  content: ContentRepository;
+}
+
+async function sendEntry({ api, outbox, account }: SyncDependencies, entry: OutboxEntry): Promise<void> {
+  const { write } = entry;
+  switch (write.kind) {
+    case 'record': {
+      const value = await sendRecordChange(api, write.change);
+      return outbox.removeEntry(entry, [createRecordCacheWrite({ ...write.change, value })]);
+    }
+    case 'profile':
+      await account.cacheAccountFields({ profile: await patchProfile(api, write.changes) });
+      return outbox.removeEntry(entry);
+  }
+}
+
+function findNextEntry(outbox: Outbox): OutboxEntry | undefined {
+  return outbox.listEntries().find(entry => !entry.refusalCode);
+}
+
+async function pushOutbox(dependencies: SyncDependencies): Promise<void> {
+  const { outbox } = dependencies;
+  for (let entry = findNextEntry(outbox); entry; entry = findNextEntry(outbox)) {
+    try {
+      await sendEntry(dependencies, entry);
+    } catch (error) {
+      if (!isRefusal(error)) {
+        throw error;
+      }
+      await outbox.setRefusalCode(entry, error.code);
+    }
+  }
+}
+
+async function pullPage({ api, account, records }: SyncDependencies): Promise<SyncPage> {
+  const accountAtStart = account.getCachedAccount();
+  const page = await fetchSyncPage(api, await records.getSyncCursor());
+  await records.cacheSyncPage(page);
+  // An activation or a profile saved during the request is newer than the account in this page.
+  if (account.getCachedAccount() === accountAtStart) {
+    await account.cacheAccount(page.account);
+  }
+  return page;
+}
+
+/** One sync: push the outbox in order, pull the records, then update the content. */
+export async function synchronize(dependencies: SyncDependencies): Promise<void> {
+  await pushOutbox(dependencies);
+  let page = await pullPage(dependencies);
+  while (page.hasMore) {
+    page = await pullPage(dependencies);
+  }
+  if (page.account.licence?.status === 'active') {
+    await dependencies.content.updateContent(page.contentVersion);
+  }
+}

@@ -1,0 +1,54 @@
+import type { KeyRange } from '@sorrel/domain';
+
+import type { LocalEntry, LocalStore, LocalWrite } from '../device/localStore';
+
+export type TableWrite = LocalWrite<unknown>;
+
+/** Called with the query key of the data that changed, such as `['records', 'goals']`. */
+export type ChangeListener = (queryKey: string[]) => void;
+
+/** One user's part of the local store, with values as JSON. */
+export class UserTables {
+  private isClosed = false;
+
+  constructor(
+    private readonly store: LocalStore,
+    private readonly userId: string,
+  ) {}
+
+  async getValue<Value>(table: string, key: string): Promise<Value | undefined> {
+    const json = await this.store.getValue(this.qualifyTable(table), key);
+    return json === undefined ? undefined : (JSON.parse(json) as Value);
+  }
+
+  async listEntries<Value>(table: string, range: KeyRange = {}): Promise<LocalEntry<Value>[]> {
+    const entries = await this.store.listEntries(this.qualifyTable(table), range);
+    return entries.map(({ key, value }) => ({ key, value: JSON.parse(value) as Value }));
+  }
+
+  async commitWrites(writes: TableWrite[]): Promise<void> {
+    if (this.isClosed) {
+      throw new Error('Cannot write to the tables of a closed session');
+    }
+    await this.store.commitWrites(
+      writes.map(({ table, key, value }) => ({
+        table: this.qualifyTable(table),
+        key,
+        value: value === undefined ? undefined : JSON.stringify(value),
+      })),
+    );
+  }
+
+  /** Rejects later writes, so that a reply arriving after sign-out cannot restore wiped data. */
+  close(): void {
+    this.isClosed = true;
+  }
+
+  deleteAll(): Promise<void> {
+    return this.store.deleteTables(this.qualifyTable(''));
+  }
+
+  private qualifyTable(table: string): string {
+    return `${this.userId}/${table}`;
+  }
+}

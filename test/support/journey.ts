@@ -1,0 +1,63 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createRequire } from 'node:module';
+
+import { test as baseTest, expect } from '@playwright/test';
+import serveStatic from 'serve-static';
+
+import { LOOPBACK_HOST } from '../../dev/server/devServer';
+import { AppDriver } from './appDriver';
+import { PREVIEW_DIRECTORY } from './buildPreview';
+import { getShippedContent, startPostgresServer } from './testServer';
+
+/** A Monday morning in the browser's time zone. Every journey starts here, whatever the real time is. */
+export const START_TIME = new Date('2027-01-11T09:00:00Z');
+
+const { servePreviewFiles } = createRequire(import.meta.url)('../../dev/web/previewFiles.cjs');
+
+interface WorkerFixtures {
+  server: Awaited<ReturnType<typeof startPostgresServer>>;
+  previewUrl: string;
+}
+
+/** A browser test against the real server and PostgreSQL. It fails on any console error. */
+export const test = baseTest.extend<{ app: AppDriver }, WorkerFixtures>({
+  server: [
+    async ({ browserName: _browserName }, provide) => {
+      const server = await startPostgresServer(getShippedContent());
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  previewUrl: [
+    async ({ browserName: _browserName }, provide) => {
+      const fileServer = createServer(servePreviewFiles(serveStatic(PREVIEW_DIRECTORY))).listen(
+        0,
+        LOOPBACK_HOST,
+      );
+      await once(fileServer, 'listening');
+      await provide(`http://${LOOPBACK_HOST}:${fileServer.address().port}`);
+      fileServer.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  async app({ page, server, previewUrl }, provide) {
+    server.clock.setTime(START_TIME);
+    server.failureSwitch.mode = 'none';
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.stack ?? error.message));
+    page.on('console', message => {
+      // The browser itself logs each refused request; the app's handling of those is what journeys test.
+      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+        errors.push(message.text());
+      }
+    });
+    await provide(new AppDriver(page, server, previewUrl));
+    expect(errors, 'Console errors').toEqual([]);
+  },
+});
+
+export { expect };
