@@ -80,7 +80,7 @@
   keywords:
     - infection/germ/bug/=colds/flu/covid + risk/avoid/prevent/catch/protect/prone/$afraid/picking
     - =infections
-    - neutropenia/neutropenic/neutrophil/immunocompromised/immunity/wbc
+    - neutropenia/neutropenic/neutrophil/immunocompromised/=immunity/wbc
     - immune system
     - white blood/cell/count
     - white blood cell/count
@@ -270,7 +270,7 @@
     - head + swim/swimming/floaty/light
     - like ... boat/ship/drunk + stand/walk/floor
     - seeing stars
-    - spinning ! class
+    - =spinning ! class
     - funny turn
   sources:
     - 'Cancer.Net: Dizziness or lightheadedness. https://www.cancer.net/coping-with-cancer/physical-emotional-and-social-effects-cancer/managing-physical-side-effects/dizziness-or-lightheadedness'

@@ -46,7 +46,7 @@
     - 'Breast Cancer Now: Lymphoedema. https://breastcancernow.org/about-breast-cancer/treatment/lymphoedema/'
 
 - id: seroma
-  sideEffect: Fluid under the wound (seroma)
+  sideEffect: Seroma (a pocket of fluid)
   therapyTags: [surgery_recovery]
   explanation: A seroma is a pocket of clear fluid under the wound or in the armpit. It can feel like a small water balloon. The body usually absorbs it over some weeks, and your nurse can drain it if it is tight.
   selfHelp:

@@ -31,7 +31,7 @@
         redFlagTopicId: dehydration
   keywords:
     - nausea/nauseous/nauseated/nautious/queasy/queasiness/bilious/retching/heaving/gagging
-    - sick/sickly/sickness ! $vomit
+    - sick/sickly/sicky/sickness ! $vomit
     - feel/felt sick/sickly
     - sick to stomach
     - want/wanna/going/about/might/could/need/urge/gonna $vomit
@@ -89,6 +89,7 @@
     - $vomit + once
     - sick once
     - breakfast/lunch/dinner/food came ... up
+    - brought/bring up ... breakfast/lunch/dinner/food/tea/meal
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'National Cancer Institute: Nausea and vomiting. https://www.cancer.gov/about-cancer/treatment/side-effects/nausea-vomiting'
@@ -135,6 +136,7 @@
     - cant ... far from $toilet
     - near/close ... $toilet
     - the =runs
+    - $belly running/runny
   sources:
     - 'Rogel Cancer Center: Diarrhea. https://www.rogelcancercenter.org/support/symptoms-and-side-effects/cancer-nutrition-services/managing-eating-problems/diarrhea'
     - 'National Cancer Institute: Action cards, diarrhea. https://survivorship.cancer.gov/springboard/symptoms/diarrhea-card'
@@ -173,21 +175,21 @@
         redFlagTopicId: severe-pain
   keywords:
     - $constipated
-    - $stool + hard/pellets/straining/rocks/stuck/sluggish/droppings/$cannot
+    - $stool + hard/pellets/=straining/rocks/stuck/sluggish/=droppings/$cannot
     - not been/gone for/in ... days
-    - straining + $toilet
+    - =straining + $toilet
     - cant go + days/$toilet
     - days since ... $stool
     - $stool ?
     - nothing moved/moving/happening/happened + days/$stool/$toilet
     - passing/pushing ... brick/rocks/stones/pebbles/concrete/glass ! $urine
-    - straining/impacted
+    - =straining/=impacted
     - not/no regular + $stool/$toilet
     - $cannot go/going + $toilet
     - not been/gone since
     - not ... $stool + days/week/since
-    - piles/haemorrhoids/hemorrhoids
-    - pellets/droppings
+    - =piles/haemorrhoids/hemorrhoids
+    - pellets/=droppings
     - last $stool + days/ago
   sources:
     - 'American Cancer Society: Constipation. https://www.cancer.org/cancer/managing-cancer/side-effects/stool-or-urine-changes/constipation.html'

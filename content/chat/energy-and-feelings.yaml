@@ -53,7 +53,7 @@
     - no/not ... oomph/puff/go/pep + left/in/any
     - nothing/no ... in the tank
     - cream crackered
-    - =spent/=beat/=bushed/=whacked/=wrecked/listless/=pooped ! money/day/hours/not
+    - =bushed/=whacked/=wrecked/listless/=pooped ! money/day/hours/not
     - hit a wall
     - lie/lying down + after/need
     - bed + all day
@@ -66,6 +66,7 @@
     - only/just want to sleep
     - $tired all the time
     - wet rag/dishcloth
+    - im/feel =spent/=beat
   sources:
     - 'Mount Sinai: Coping with cancer, managing fatigue. https://www.mountsinai.org/health-library/special-topic/coping-with-cancer-managing-fatigue'
     - 'Henry Mayo Newhall Hospital: Coping with cancer fatigue. https://library.henrymayo.com/health-library/story/1a7723ec-6a23-4d02-ae7e-8eb04c506e98'
@@ -275,7 +276,7 @@
       - label: Yes, and I have a plan
         redFlagTopicId: suicide-plan
   keywords:
-    - depressed/depression/sad/sadness/miserable/unhappy/hopeless/lonely/loneliness/tearful/worthless/despair/grief/isolated/gloomy
+    - depressed/depression/sad/sadness/miserable/unhappy/hopeless/lonely/loneliness/tearful/worthless/despair/grief/=isolated/gloomy
     - crying/cry/cried/sobbing/weepy
     - in tears
     - feel/felt/so/really/very/bit/im low/down/blue/flat/empty/alone/useless
@@ -304,7 +305,7 @@
     - heartbroken/devastated/=upset/despondent/deflated ! $belly
     - struggling + mentally/emotionally
     - cant stop crying
-    - blues
+    - =blues
   sources:
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
@@ -399,8 +400,8 @@
     - not/less/no ... woman/feminine/attractive/womanly/sexy
     - not/cant recognise/recognize $oneself/body
     - not like ... body/look
-    - confidence
-    - no/lost confidence
+    - =confidence
+    - no/lost =confidence
     - body + not ... mine/own
     - prosthesis
     - naked/undressed

@@ -34,19 +34,19 @@
     - =flush/=flushed ! toilet/$line
     - wave/surge/rush of heat
     - $sudden + $hot
-    - overheating/sweating/sweaty/sweat/boiling/roasting/furnace
+    - overheating/sweating/sweaty/sweat/=boiling/roasting/furnace
     - keep/feel/get/go/so/always hot
     - power surge
     - tropical moment
     - heat + rising/face/neck/attack/waves
     - menopausal/menopause symptom
-    - $hot ! weather/outside/today/oven/up ?
+    - =hot ! weather/outside/today/oven ?
     - on fire + inside/within/face/minute/body
     - internal/inner + heat/furnace/thermostat/fire
     - thermostat + my/body
     - face + $red/burning/beetroot/$hot ! $rash
     - strip/stripping/rip/ripping/throwing ... layers/clothes/cardigan
-    - melting/combust/sweltering
+    - =melting/combust/sweltering
     - burning up + $flush
     - fan + need/everywhere/carry
     - $flush + awake/sleep/wake/night
@@ -155,6 +155,7 @@
     - cant open jars
     - $cannot ... make/making fist
     - aged ... years
+    - thumb/=fingers + $pain + click/lock/morning/bend
   sources:
     - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
@@ -230,7 +231,7 @@
         redFlagTopicId: infection-signs
   keywords:
     - $vagina
-    - $vagina + dry/dryness/$itchy/$pain/burning/irritated
+    - $vagina + dry/dryness/$itchy/$pain/burning/=irritated
     - sex/intercourse/penetration/intimacy + $pain/dry/sandpaper/burn
     - lubricant/lube/atrophy/lubrication
     - $pain + make/making love
@@ -386,7 +387,7 @@
     - fly/flying off handle
     - bite/biting/bit ... head off
     - no patience
-    - furious/irritated/annoyed/snappish/stroppy/pms/pmt
+    - furious/=irritated/=annoyed/snappish/stroppy/pms/pmt
     - lash/lashing out
     - jekyll
     - up and down + emotionally/feel
@@ -431,6 +432,7 @@
     - charley/charlie horse
     - $leg/muscle + seize/seizing/twitching
     - toes/foot/calf + curl/lock/locking/knots/seize
+    - restless legs
   sources:
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
     - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'
@@ -477,6 +479,7 @@
     - waterworks
     - pads + leak
     - dribbling/leaks ! roof/tap/pipe/$wound/$line ?
+    - weak/leaky/overactive/sensitive bladder
   sources:
     - 'Canadian Cancer Society: Bladder problems. https://www.cancer.ca/en/cancer-information/diagnosis-and-treatment/managing-side-effects/bladder-problems/?region=ns'
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
@@ -512,7 +515,7 @@
       - label: Yes, soaking a pad every hour
         redFlagTopicId: heavy-bleeding
   keywords:
-    - =period/=periods/menstrual/menstruation/menses/amenorrhoea/monthlies
+    - =period/=periods/menstrual/menstruation/menses/amenorrhoea/=monthlies
     - no/not ... =period/=periods
     - =period/=periods + stopped/irregular/missed/late/lighter/back/gone
     - cycle + irregular/stopped/monthly
@@ -551,7 +554,7 @@
       - label: I feel life is not worth living
         redFlagTopicId: suicidal-thoughts
   keywords:
-    - fertility/infertile/infertility/fertile/pregnant/pregnancy/conceive/ivf/embryo
+    - fertility/infertile/infertility/fertile/pregnant/pregnancy/=conceive/=conceiving/ivf/embryo
     - can/could/able/want/still/never/cant ... have/having baby/babies/children/kids/child
     - want/try/trying/another ... baby
     - want children/kids

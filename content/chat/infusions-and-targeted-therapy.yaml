@@ -71,7 +71,7 @@
         redFlagTopicId: suicidal-thoughts
   keywords:
     - $steroid
-    - wired/jittery/hyper/restless/restlessness/agitated
+    - =wired/jittery/hyper/restless/restlessness/agitated
     - $steroid & awake/buzzing/insomnia/manic/jumpy/crash/bouncing/rage/irritable/night
     - $steroid & cant/not/no sleep
     - $steroid & keep/kept/wide ... awake/up
@@ -273,6 +273,7 @@
     - $pain + after/since/from ... $bone_infusion
     - $pain all over & $bone_infusion
     - hit by bus/truck & $bone_infusion
+    - flu/fluey/fluish + bone infusion/drip
   sources:
     - 'University Hospitals Birmingham NHS Foundation Trust: Acute Oncology Service. https://www.uhb.nhs.uk/services/cancer/patients-and-visitors/acute-oncology-service-aos'
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'

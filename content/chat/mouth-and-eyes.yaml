@@ -83,6 +83,7 @@
     - $mouth + glue/glued/gluey/flipflop/carpet/sawdust/dust/chalk
     - parched
     - dry + sip/sipping
+    - $mouth + no moisture
   sources:
     - 'National Cancer Institute: Mouth, gum and throat problems. https://survivorship.cancer.gov/springboard/symptoms/mouth-gum-throat-problems'
 
@@ -116,9 +117,9 @@
       - label: I can hardly drink
         redFlagTopicId: dehydration
   keywords:
-    - taste/tasteless/tastebuds/metallic/flavour/flavor/flavourless/dysgeusia
+    - taste/tasteless/tastebuds/=metallic/flavour/flavor/flavourless/dysgeusia
     - no/not/cant/lost ... taste/flavour/flavor/smell
-    - taste + metal/metallic/cardboard/funny/weird/odd/bland/bitter/salty/awful/wrong/different/nothing/off/strange/food/everything
+    - taste + metal/=metallic/cardboard/funny/weird/odd/bland/bitter/salty/awful/wrong/different/nothing/off/strange/food/everything
     - $mouth + metal/pennies/coins/tinny
     - sense of smell
     - food + bland/cardboard

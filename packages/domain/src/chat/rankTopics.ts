@@ -28,19 +28,23 @@ function listDeniedComplaints({ occurrences, deniedIndexes }: AnalysedMessage): 
 function findTopicHits(message: AnalysedMessage, index: ChatIndex): TopicHit[] {
   const matches = index.entries.map(({ topic, keywords, fallbackKeywords }) => ({
     topic,
-    spans: keywords.flatMap(keyword => matchKeyword(keyword, message)),
+    keywordHits: keywords.map(keyword => matchKeyword(keyword, message)),
     fallbackSpans: fallbackKeywords.flatMap(keyword => matchKeyword(keyword, message)),
   }));
   const getClauseIndex = (span: Span): number | undefined => message.clauseIndexes[span.start];
+  const firstSpans = matches.flatMap(match => match.keywordHits.flatMap(spans => spans.slice(0, 1)));
   // A denied complaint also accounts for its clause: "no pain in my chest" must not fall back to "chest".
-  const explainedSpans = [...matches.flatMap(match => match.spans), ...listDeniedComplaints(message)];
+  const explainedSpans = [...firstSpans, ...listDeniedComplaints(message)];
   const explainedClauseIndexes = new Set(explainedSpans.map(getClauseIndex));
   return matches
-    .map(({ topic, spans, fallbackSpans }) => {
+    .map(({ topic, keywordHits, fallbackSpans }) => {
       const countedFallbackSpans = fallbackSpans.filter(
         span => !explainedClauseIndexes.has(getClauseIndex(span)),
       );
-      return { topic, wordIndexes: listContentWordIndexes([...spans, ...countedFallbackSpans], message) };
+      return {
+        topic,
+        wordIndexes: listContentWordIndexes([...keywordHits.flat(), ...countedFallbackSpans], message),
+      };
     })
     .filter(hit => hit.wordIndexes.length > 0);
 }

@@ -16,7 +16,7 @@ export interface AnalysedMessage extends IndexedWords {
   /** For each word, the number of content words up to and including it. Distances use this scale. */
   positions: number[];
   clauseIndexes: number[];
-  /** Clauses with both a body part and a complaint, which need no word of another clause. */
+  /** Clauses that name a body part and describe it, which need no word of another clause. */
   completeClauseIndexes: ReadonlySet<number>;
   deniedIndexes: ReadonlySet<number>;
   expressionByWordIndex: ReadonlyMap<number, Span>;
@@ -55,8 +55,8 @@ function listStartIndexes(groupName: string, { occurrences }: IndexedWords): num
 function findCompleteClauses(message: IndexedWords, clauseIndexes: number[]): Set<number> {
   const listClauses = (groupName: string): number[] =>
     listStartIndexes(groupName, message).map(start => clauseIndexes[start] ?? 0);
-  const clausesWithComplaint = new Set(listClauses('$complaint'));
-  return new Set(listClauses('$body_part').filter(clauseIndex => clausesWithComplaint.has(clauseIndex)));
+  const describingClauses = new Set([...listClauses('$complaint'), ...listClauses('$fine')]);
+  return new Set(listClauses('$body_part').filter(clauseIndex => describingClauses.has(clauseIndex)));
 }
 
 /** In "no chest pain" the denial of the body part also covers the complaint that follows it. */

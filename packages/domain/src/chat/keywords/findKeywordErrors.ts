@@ -2,7 +2,10 @@ import { COMPUTED_GROUPS } from '../vocabulary/computedGroups';
 import { WORD_GROUPS } from '../vocabulary/wordGroups';
 
 const TERM = String.raw`(?:\$[a-z_]+|=[a-z]+|[a-z']+|\d+)`;
-const KEYWORD_PATTERN = new RegExp(String.raw`^${TERM}(?:(?:[/ -]| \.\.\. | [+&!] )${TERM})*(?: \?)?$`, 'i');
+const KEYWORD_PATTERN = new RegExp(
+  String.raw`^${TERM}(?:(?:[/ -]| \.\.\. | [+&!] | !! )${TERM})*(?: \?)?$`,
+  'i',
+);
 const GROUP_NAMES = new Set([...Object.keys(WORD_GROUPS), ...Object.keys(COMPUTED_GROUPS)]);
 
 export function findKeywordErrors(keyword: string): string[] {

@@ -48,7 +48,7 @@ function matchSlots(slots: Slot[], fromIndex: number, message: IndexedWords): nu
   return undefined;
 }
 
-export function hasAllSlots(phrase: Phrase, { occurrences }: IndexedWords): boolean {
+function hasAllSlots(phrase: Phrase, { occurrences }: IndexedWords): boolean {
   return phrase.every(slot => slot.terms.some(term => occurrences.has(term)));
 }
 

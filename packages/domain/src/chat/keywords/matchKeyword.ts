@@ -1,9 +1,10 @@
 import type { AnalysedMessage } from './analyseMessage';
-import { findPhrase, hasAllSlots, type Span } from './findPhrase';
+import { findPhrase, type Span } from './findPhrase';
 import type { Keyword, Phrase } from './parseKeyword';
 
-/** The reach of `+` and `!`, in content words. */
-const MAX_DISTANCE = 7;
+/** In content words. An exclusion has the shorter reach, because it can hide a red flag. */
+const MAX_PAIR_DISTANCE = 7;
+const MAX_EXCLUSION_DISTANCE = 3;
 
 /** Only the first word counts, so a phrase that contains its own cue ("no appetite") is not denied. */
 function isDenied({ start }: Span, message: AnalysedMessage): boolean {
@@ -22,44 +23,57 @@ function findAffirmedSpans(phrase: Phrase, message: AnalysedMessage): Span[] {
   );
 }
 
-function isNear(first: Span, second: Span, { positions }: AnalysedMessage): boolean {
+function measureDistance(first: Span, second: Span, { positions }: AnalysedMessage): number {
   const laterStart = positions[Math.max(first.start, second.start)] ?? 0;
   const earlierEnd = positions[Math.min(first.end, second.end) - 1] ?? 0;
-  return laterStart - earlierEnd <= MAX_DISTANCE;
+  return laterStart - earlierEnd;
+}
+
+function isSameClause(first: Span, second: Span, { clauseIndexes }: AnalysedMessage): boolean {
+  return clauseIndexes[first.start] === clauseIndexes[second.start];
+}
+
+function isInCompleteClause(span: Span, message: AnalysedMessage): boolean {
+  return message.completeClauseIndexes.has(message.clauseIndexes[span.start] ?? 0);
 }
 
 /** False for "sore" and "chest" in "sore mouth and a rash on my chest", where each has its own partner. */
 function canPair(first: Span, second: Span, message: AnalysedMessage): boolean {
   const isOverlapping = first.start < second.end && second.start < first.end;
-  if (isOverlapping || !isNear(first, second, message)) {
+  if (isOverlapping || measureDistance(first, second, message) > MAX_PAIR_DISTANCE) {
     return false;
   }
-  const clauseIndexes = [first, second].map(span => message.clauseIndexes[span.start] ?? 0);
   return (
-    clauseIndexes[0] === clauseIndexes[1] ||
-    !clauseIndexes.every(index => message.completeClauseIndexes.has(index))
+    isSameClause(first, second, message) ||
+    !isInCompleteClause(first, message) ||
+    !isInCompleteClause(second, message)
+  );
+}
+
+function isExcluded(span: Span, exclusions: Span[], message: AnalysedMessage): boolean {
+  return exclusions.some(
+    other =>
+      isSameClause(span, other, message) && measureDistance(span, other, message) <= MAX_EXCLUSION_DISTANCE,
   );
 }
 
 /** Returns one span for each required phrase of the first hit of `keyword`, or no spans without a hit. */
 export function matchKeyword(keyword: Keyword, message: AnalysedMessage): Span[] {
-  if (!hasAllSlots(keyword.phrase, message)) {
+  const findSpans = (phrase: Phrase): Span[] => findAffirmedSpans(phrase, message);
+  const firstSpans = findSpans(keyword.phrase);
+  if (firstSpans.length === 0 || keyword.excludedContextPhrases.flatMap(findSpans).length > 0) {
     return [];
   }
-  const findSpans = (phrase: Phrase): Span[] => findAffirmedSpans(phrase, message);
   const contextSpans = keyword.contextPhrases.map(phrase => findSpans(phrase)[0]);
   const nearbyCandidates = keyword.nearbyPhrases.map(findSpans);
-  const excludedSpans = keyword.excludedPhrases.flatMap(findSpans);
+  const exclusions = keyword.excludedNearbyPhrases.flatMap(findSpans);
 
-  for (const span of findSpans(keyword.phrase)) {
+  for (const span of firstSpans) {
     const nearbySpans = nearbyCandidates.map(candidates =>
       candidates.find(other => canPair(span, other, message)),
     );
     const spans = [span, ...nearbySpans, ...contextSpans];
-    if (
-      spans.every(required => required !== undefined) &&
-      !excludedSpans.some(other => isNear(span, other, message))
-    ) {
+    if (spans.every(required => required !== undefined) && !isExcluded(span, exclusions, message)) {
       return spans;
     }
   }

@@ -17,8 +17,10 @@ export interface Keyword {
   nearbyPhrases: Phrase[];
   /** Phrases after `&`, which must be anywhere in the message. */
   contextPhrases: Phrase[];
-  /** Phrases after `!`, which must not be near `phrase`. */
-  excludedPhrases: Phrase[];
+  /** Phrases after `!`, which must not be near `phrase` in its clause. */
+  excludedNearbyPhrases: Phrase[];
+  /** Phrases after `!!`, which must not be anywhere in the message. */
+  excludedContextPhrases: Phrase[];
   /** True for a keyword that ends in `?`. It counts only in a clause where no other keyword has a hit. */
   isFallback: boolean;
 }
@@ -37,19 +39,22 @@ export function parsePhrase(text: string): Phrase {
   );
 }
 
-/** Never throws: a malformed keyword matches nothing, so one editing mistake cannot disable the chatbot. */
+/** Never throws, so one malformed keyword cannot disable the chatbot. `findKeywordErrors` validates. */
 export function parseKeyword(text: string): Keyword {
   const [firstPart = '', ...otherParts] = text
     .toLowerCase()
     .replace(FALLBACK_SUFFIX, '')
-    .split(/(?=[+&!])/);
+    .split(/ (?=[+&!])/);
   const parseParts = (operator: string): Phrase[] =>
-    otherParts.filter(part => part.startsWith(operator)).map(part => parsePhrase(part.slice(1)));
+    otherParts
+      .filter(part => part.startsWith(`${operator} `))
+      .map(part => parsePhrase(part.slice(operator.length)));
   return {
     phrase: parsePhrase(firstPart),
     nearbyPhrases: parseParts('+'),
     contextPhrases: parseParts('&'),
-    excludedPhrases: parseParts('!'),
+    excludedNearbyPhrases: parseParts('!'),
+    excludedContextPhrases: parseParts('!!'),
     isFallback: FALLBACK_SUFFIX.test(text),
   };
 }

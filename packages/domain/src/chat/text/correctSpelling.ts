@@ -13,10 +13,10 @@ export interface SpellingIndex {
   wordByPhoneticKey: ReadonlyMap<string, string>;
 }
 
-const MIN_CORRECTED_LENGTH = 4;
+const MIN_CORRECTED_LENGTH = 3;
+const MIN_CANDIDATE_LENGTH = 4;
 /** In shorter words, a replaced letter too often gives another word or a name. */
-const MIN_PHONETIC_LENGTH = 5;
-const MIN_SUBSTITUTION_LENGTH = 6;
+const MIN_SUBSTITUTION_LENGTH = 5;
 const MAX_CORRECTED_LENGTH = 24;
 const MIN_COMPOUND_PART_LENGTH = 3;
 
@@ -48,7 +48,7 @@ function createPhoneticKey(word: string): string {
 /** Where two words are equally close to a misspelling, the one earlier in `words` is chosen. */
 export function createSpellingIndex(words: string[]): SpellingIndex {
   const vocabulary = new Set(words);
-  const candidates = [...vocabulary].filter(word => word.length >= MIN_CORRECTED_LENGTH).reverse();
+  const candidates = [...vocabulary].filter(word => word.length >= MIN_CANDIDATE_LENGTH).reverse();
   return {
     dictionary: new Set(mostCommonWords.concat(commonWords, lessCommonWords, uncommonWords)),
     vocabulary,
@@ -65,18 +65,16 @@ function findCorrection(word: string, index: SpellingIndex): string | undefined 
   const isKeywordForm = (candidate: string): boolean =>
     index.vocabulary.has(candidate) ||
     (index.dictionary.has(candidate) && index.stems.has(stemmer(candidate)));
-  const deletions = listDeletions(word).filter(deletion => deletion.length >= MIN_CORRECTED_LENGTH);
-  const substitutions =
-    word.length >= MIN_SUBSTITUTION_LENGTH
-      ? deletions.map(deletion => index.wordByDeletion.get(deletion))
-      : [];
-  return (
+  const deletions = listDeletions(word).filter(deletion => deletion.length >= MIN_CANDIDATE_LENGTH);
+  const correction =
     listTranspositions(word).find(isKeywordForm) ??
     index.wordByDeletion.get(word) ??
-    deletions.find(isKeywordForm) ??
-    (word.length >= MIN_PHONETIC_LENGTH ? index.wordByPhoneticKey.get(createPhoneticKey(word)) : undefined) ??
-    substitutions.find(candidate => candidate !== undefined)
-  );
+    deletions.find(isKeywordForm);
+  if (correction !== undefined || word.length < MIN_SUBSTITUTION_LENGTH) {
+    return correction;
+  }
+  const substitutions = deletions.flatMap(deletion => index.wordByDeletion.get(deletion) ?? []);
+  return index.wordByPhoneticKey.get(createPhoneticKey(word)) ?? substitutions[0];
 }
 
 /** Splits two vocabulary words typed without a space, such as "chestpain". */

@@ -5,7 +5,7 @@ const NEGATION_CUES = createWordSet('no not without nor neither zero');
 
 const WORDS_BEFORE_TARGET = createWordSet(`
   feel feels feeling felt think running being sign signs longer actual actually real
-  noticed seen experiencing high raised new other or nor
+  thoughts noticed seen experiencing high raised new other or nor
 `);
 
 /** After a cue, these words show that what follows is not denied: "not just a fever", "not sure if". */

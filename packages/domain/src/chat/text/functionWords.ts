@@ -9,7 +9,7 @@ export const FILLER_WORDS = createWordSet(`
   got gotten get gets getting go goes going gone went turned turning become became
   look looks looking seem seems
   so very really quite bit little slightly pretty rather too much all just even ever
-  still now also always constantly totally completely terribly extremely incredibly super
+  still now always constantly totally completely terribly extremely incredibly super
   absolutely utterly literally honestly seriously genuinely actually basically simply fairly awfully
   of to like any some kind kinda sort
 `);
@@ -18,5 +18,5 @@ export const SENTENCE_BREAKS = createWordSet('. ; ! ?');
 
 export const CLAUSE_BREAKS: ReadonlySet<string> = new Set([
   ...SENTENCE_BREAKS,
-  ...createWordSet(', and but plus though although however except because'),
+  ...createWordSet(', and but also plus though although however except because'),
 ]);

@@ -27,7 +27,7 @@ const OTHER_SUBJECTS = createWordSet(`
 `);
 const AGE_PREFIXES = createWordSet('im am shes hes only');
 const READING_PREFIX_PATTERN =
-  /(^|[.,;!?]|\b(its|it is|it was|up to|reads?|reading|says|said|shows|showed|showing|hit|reached|spiked|now|still|have|has|got|with))$/;
+  /(^|[.,;!?]|\b(its|it is|it was|up to|reads?|reading|says|said|shows|showed|showing|hit|reached|spiked|now|still|have|has|got|with|but))$/;
 const CONTEXT_LENGTH = 6;
 
 function isBodyTemperature(words: string[], index: number, level: TemperatureLevel): boolean {

@@ -10,7 +10,8 @@ const IDIOMS = splitList(`
   =confused about/by/over/whether/which, lump in my throat, =wind/=winding down/up, wound up, cough up money/cash,
   shaking head, cold feet about, period of, hot topic, rash decision, cant stand the/this/it/being/my/food,
   death of me, dead tired, dead on my feet, could/nearly/almost died when/of, thirsty for, to die for,
-  battery/phone/laptop/car dead/died, cat/dog/plant died/dead/dying, wish me luck, in stitches, cross stitch
+  battery/phone/laptop/car dead/died, cat/dog/plant died/dead/dying, in stitches, cross stitch,
+  choked up, candle at both ends, look like death, =bleeding tired/awful/nightmare/hell/knackered/obvious
 `);
 
 const COMPOUNDS = splitList(`
@@ -23,7 +24,7 @@ const COMPOUNDS = splitList(`
   panic/anxiety attack, spinal cord, back passage, back of, pelvic floor, chewing gum, light headed,
   under arm, arm pit, tummy tuck, fall/fell asleep, =faint line/rash/mark/smell/taste, dying hair,
   body temperature regulation, nothing severe/sudden/terrible/new, fever/pain/infection free,
-  check/checking ... for lumps
+  sleep and not/never wake up, check/checking ... for lumps, going/about/want/might/could/nearly/almost $vomit
 `);
 
 /**

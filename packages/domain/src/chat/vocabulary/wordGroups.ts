@@ -1,5 +1,6 @@
 const BODY_PARTS = {
   $chest: 'chest, breastbone, breast bone, sternum, ribcage, rib cage',
+  $heart: 'heart, heartbeat, =pulse, ticker',
   $breast: 'breast, boob, boobie, nipple, implant, reconstruction',
   $armpit: 'armpit, underarm, axilla, arm pit, under arm',
   $arm: 'arm, forearm',
@@ -12,12 +13,14 @@ const BODY_PARTS = {
   $belly: 'stomach, tummy, belly, abdomen, abdominal, gut, tum',
   $eye: 'eye, eyelid, eyeball',
   $vagina: 'vagina, vaginal, vaginally, vulva, down there/below, lady bits/parts, private parts, =privates',
-  $wound: `wound, =incision/=incisions, =stitches, suture, =staples, =drain, =drains, =dressing,
-    surgery/surgical/operation/op/mastectomy/lumpectomy/biopsy site/cut/area`,
+  $wound: `wound, =incision/=incisions, =stitches, suture, =staples, =drain, =drains, =dressing, gauze, bandage,
+    cut from operation/surgery/op, where ... operated/cut,
+    surgery/surgical/operation/op/mastectomy/lumpectomy/biopsy/expander/implant site/cut/area`,
   $line: `port, portacath, picc, hickman, cannula, catheter, pic/pick/central/iv/my/her/his/chemo =line,
-    =line/drip/iv/infusion site, where ... drip/needle/chemo/line in`,
+    =line/drip/iv/infusion site,
+    tube in arm/chest, where ... drip/needle/chemo/line in`,
   $body_part: `$chest, $breast, $armpit, $arm, $leg, $hands_or_feet, $joint, $back, $mouth, $belly, $eye,
-    $vagina, $wound, $line, scar, head, scalp, hair, face, cheek, nose, throat, neck, jaw, shoulder, skin,
+    $vagina, $wound, $line, $heart, scar, head, scalp, hair, face, cheek, nose, throat, neck, jaw, shoulder, skin,
     nail, muscle, bone`,
 };
 
@@ -40,7 +43,7 @@ const COMPLAINTS = {
   $blood: '=blood, bleed, bleeding, bled, bloodstained',
   $dizzy: `dizzy, dizziness, lightheaded, light headed, lightheadedness, woozy, giddy, vertigo,
     room/head/everything/world ... spinning/swimming, head rush`,
-  $tired: `tired, tiredness, fatigue, exhausted, exhaustion, knackered, shattered, =drained, weary, lethargic,
+  $tired: `=tired, =tiring, =tiredness, fatigue, exhausted, exhaustion, knackered, shattered, =drained, weary, lethargic,
     lethargy, sluggish, zonked, =pooped out, worn/wiped/washed/wrung out`,
   $headache:
     'headache, migraine, head $pain/pounding/splitting/banging/thumping/exploding, $pain/pounding head, $pain in head',
@@ -48,7 +51,8 @@ const COMPLAINTS = {
     throwing up, =been/=being/=was/=be/=got sick, bring/brought ... back up, sicked up`,
   $diarrhoea: `diarrhoea, diarrhea, the =runs/trots/squits/squirts/=shits,
     loose/watery/runny/liquid/explosive stool/poo/poop/bowel/motion/bm/tummy,
-    stool/poo/poop/bowel/motion ... loose/watery/runny/liquid/water, straight/right through me/her/him`,
+    stool/poo/poop/bowel/motion ... loose/watery/runny/liquid/water, straight/right through me/her/him,
+    =pooing/=pooping water`,
   $stool: 'stool, poo, poop, pooed, bowel, =motions, bm, faeces, feces, number two/2',
   $toilet: 'toilet, loo, bathroom, restroom',
   $constipated: `constipated, constipation, bunged/blocked/backed/clogged/plugged up,
@@ -58,7 +62,7 @@ const COMPLAINTS = {
   $temperature: 'temperature, temp, temps',
   $flush: 'hot flush/flash/flushes/flashes, =flushes, =flashes, flushing',
   $complaint: `$pain, $swollen, $red, $hot, $oozing, $numb, $weak, $itchy, $stiff, $tight, $rash, $blood, dry,
-    cramp, ulcer, watery, brittle, puffy, peeling, yellow, heavy, falling`,
+    cramp, ulcer, watery, brittle, puffy, peeling, yellow, heavy, falling, trouble, difficulty, problem`,
 };
 
 const QUALIFIERS = {

@@ -17,6 +17,7 @@
     - brown/pink/bloody discharge ! nipple/$wound
     - $blood + womb/uterus/pad/liner
     - period + years + again/back/started
+    - $vagina + pink/brown/staining
   sources:
     - 'Mayo Clinic: Tamoxifen side effects. https://www.mayoclinic.org/drugs-supplements/tamoxifen-oral-route/side-effects/drg-20066208'
     - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'
@@ -43,6 +44,7 @@
     - nipple + $odd/changed/retracting
     - nipple + =turned/=turning/=gone/=going in
     - dent/dip/indent + $breast
+    - something hard/firm + $breast/$armpit/neck/collarbone/collar/scar
   sources:
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
     - 'Breast Cancer Care: Worries about breast cancer coming back. https://www.breastcancercare.org.uk/information-support/facing-breast-cancer/living-beyond-breast-cancer/coping-emotionally/worries-about-breast-cancer-coming-back'

@@ -1,0 +1,170 @@
+- id: repeated-vomiting
+  sideEffect: Being sick again and again
+  redFlag: true
+  urgency: urgent
+  explanation: Being sick twice or more in 24 hours can dry you out and stop your medicines working. Six times or more, or not keeping drinks down, needs assessing straight away.
+  behaviour:
+    - Keep trying tiny sips of water.
+    - Tell them how often you have been sick and when you last passed urine.
+    - Ask what to do about medicines you could not keep down.
+  keywords:
+    - $vomit + $twice_or_more
+    - sick $twice_or_more ! feel/felt
+    - $vomit + $unstoppable/$all_day/repeatedly/again/violently/projectile/$severe/everything
+    - keep/kept $vomit
+    - keep/kept on $vomit
+    - $vomit + since yesterday/last/this/morning
+    - $vomit a lot
+    - $cannot/not keep/kept/hold ... down ! weight
+    - nothing/not/wont ... stay/staying down
+    - everything/water/drink ... comes/coming ... up
+    - $vomit + second/third/fourth/fifth/sixth time
+    - $vomit + $number hours/days
+    - $vomit since ! once
+    - still $vomit
+    - $vomit + despite/even
+    - head in ... bucket/toilet/bowl
+    - sick + $unstoppable ! feel/felt/feeling
+    - $vomit + every time
+    - $vomit + all the time
+    - $vomit + =lots/loads/much
+    - sick + every ... hour/minutes/mins ! feel/felt
+    - sick all night ! feel/felt
+    - sick again ! feel/felt
+    - keep/kept bringing ... up
+    - $vomit + lost count
+    - $vomit + bile/water/sips/fluids
+    - $vomit + not working/helping
+    - $vomit + most/half ... night/day
+    - $vomit + two/2/three/3 days
+    - $vomit + $diarrhoea
+    - both ends
+    - sick bowls/buckets/bags + filled/full
+  sources:
+    - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
+    - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'
+
+- id: dehydration
+  sideEffect: Unable to drink enough
+  redFlag: true
+  urgency: urgent
+  explanation: If you cannot drink, or are passing much less urine, your body can run short of fluid quickly. You may need fluids through a drip.
+  behaviour:
+    - Try tiny sips or ice chips while you wait.
+    - Stand up slowly, with someone nearby.
+    - Call the emergency services if you have passed no urine all day or feel confused.
+  keywords:
+    - dehydrated/dehydration
+    - $cannot drink ! alcohol/wine/coffee/tea/milk
+    - $cannot/not/stopped/wont eat/eaten/eating or/and/nor drink/drunk/drinking
+    - not/stopped/wont =drinking/=drunk/=drank ! alcohol/wine/coffee
+    - wont/refusing/nothing drink
+    - $cannot ... swallow/manage/sip/take ... water/fluid/liquid/saliva/anything/drink/sip
+    - cant swallow ! tablet/pill
+    - too $pain/sick/much to ... drink/swallow
+    - hardly/barely/less ... $urine
+    - not ... $urine much
+    - not $urine
+    - not passing/passed urine/water
+    - $urine + dark/brown
+    - very little $urine
+    - not ... drink/fluids/water/sip + $all_day/today/yesterday/since ! alcohol/wine/hot
+    - nothing to drink
+    - only ... sips
+    - $cannot ... get ... fluid/water/liquid/anything down/in
+    - even water + $pain/burns/cant
+    - $urine once + today/day
+    - $urine + tea/dribble/trickle/drops
+    - half/one/only ... glass/cup/sip/mouthful + water/drink/fluid/tea + days/today/yesterday/$all_day
+    - water/drinking/fluids + impossible/unbearable/agony
+    - not/cant ... face/manage/tolerate/touch ... water/fluid/drink/liquid
+    - not drinking enough/much/anything
+    - sunken eyes
+    - not ... $urine + much/hardly/lot
+    - $urine + hardly/barely/stopped
+    - nothing in or out
+  sources:
+    - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
+    - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
+    - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
+
+- id: severe-diarrhoea
+  sideEffect: Severe diarrhoea
+  redFlag: true
+  urgency: urgent
+  explanation: Four or more loose stools in a day can dry you out fast. Any diarrhoea with blood, or during or after immunotherapy, can mean an inflamed bowel.
+  behaviour:
+    - Keep sipping drinks.
+    - Tell them how many times you have been, and whether there was blood.
+    - Ask what to do about any cancer treatment you have at home.
+  keywords:
+    - $diarrhoea/$stool + $four_times_or_more
+    - $toilet + $four_times_or_more ! $urine/night
+    - $diarrhoea + $unstoppable/$all_day/$severe/$blood/$dizzy/explosive/pouring
+    - $diarrhoea & $immunotherapy
+    - cant get off $toilet
+    - colitis
+    - $diarrhoea + since yesterday/last/monday/tuesday/wednesday/thursday/friday/saturday/sunday
+    - $diarrhoea + despite/worse
+    - $diarrhoea + not working/helping
+    - on/to $toilet + $all_day ! $urine
+    - living on $toilet
+    - $diarrhoea + lost count
+    - $stool + every ... hour/minutes/mins
+    - $diarrhoea + three/3/four/4/five/5 days
+    - $diarrhoea + woke/waking/accident
+    - $diarrhoea + mucus/slime
+    - $four_times_or_more + liquid/watery/runny/loose
+    - pouring/running out of me ! sweat
+    - bum/bottom/butt + tap/faucet/hose
+  sources:
+    - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+    - 'Society for Immunotherapy of Cancer: Side effects. https://www.sitcancer.org/connectedold/p/patient/resources/side-effects'
+
+- id: jaundice
+  sideEffect: Yellow skin or eyes
+  redFlag: true
+  urgency: urgent
+  explanation: Yellow skin or eyes, often with dark urine or pale stools, can mean that your liver is under strain. You need a blood test today.
+  behaviour:
+    - List all your medicines, supplements and herbal products.
+    - Ask what to do about the next ones that are due.
+    - Do not drink alcohol.
+  keywords:
+    - jaundice/jaundiced
+    - yellow/yellowish/yellowy/yellowing + skin/$eye/face/complexion ! bruise/nail
+    - look/gone/turned/turning/going yellow/yellowish ! bruise/nail/toenail/fingernail/teeth/leaves
+    - pale/clay/white/chalky $stool
+    - $stool pale/white
+    - =whites + $eye + $odd/colour/color/tinge/golden/orange
+    - skin/$eye + orange/golden/sallow/mustard ! peel
+    - im/shes/hes/she/he yellow/yellowish
+    - yellow tinge/tint
+    - =gone/=turned ... colour/color ! hair/nail/leaves ?
+  sources:
+    - 'Mayo Clinic: Tamoxifen side effects. https://www.mayoclinic.org/drugs-supplements/tamoxifen-oral-route/side-effects/drg-20066208'
+
+- id: blocked-bowel
+  sideEffect: Constipation with vomiting
+  redFlag: true
+  urgency: urgent
+  explanation: Constipation with vomiting, a hard swollen tummy or not passing wind can mean that the bowel is blocked.
+  behaviour:
+    - Do not eat until you have spoken to them.
+    - Do not use anything to make your bowels move.
+    - Tell them when you last opened your bowels.
+  keywords:
+    - $constipated & $vomit
+    - cant/not pass/passing/passed/break wind/gas
+    - cant fart
+    - bowel + obstruction/blockage/blocked
+    - $constipated + $severe + $pain/cramp
+    - $belly + $swollen/distended + hard/rigid
+    - $belly rock hard
+    - $constipated + for/in/over a week
+    - $vomit/sick + smell + $stool
+    - $belly + $swollen/bloated/drum + nothing ... passing/moving/through
+  sources:
+    - 'BayCare: Controlling constipation. https://baycare.org/health-library/cancer-care-controlling-constipation'
+    - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'

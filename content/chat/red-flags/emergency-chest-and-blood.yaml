@@ -1,0 +1,198 @@
+- id: chest-pain
+  sideEffect: Chest pain or pressure
+  redFlag: true
+  urgency: emergency
+  explanation: Pain, pressure or tightness in the chest can come from the heart or from a clot in the lung. It needs checking at once, even if it eases.
+  behaviour:
+    - Stop what you are doing and sit down.
+    - Unlock the door and ask someone to stay with you.
+    - Do not drive yourself.
+  keywords:
+    - $chest + $pain ! skin/scar/wall/nerve/rash/burnt/sunburn/expander
+    - chest pain/pains
+    - pain in/across chest ! wall
+    - $chest + $tight/pressure/heavy/heaviness ! skin/scar/wall/expander/stretch/muscle
+    - $chest + crushing/squeezing/vice/vise/gripping/elephant/clutching/constricted/pressing
+    - weight/band/belt/sitting/standing/brick on/around/round/across $chest
+    - heart attack
+    - angina
+    - heart $pain
+    - $pain in/near/around heart
+    - $pain + spreading/radiating/=going/shooting ... jaw
+    - $pain ... down left arm
+    - $pain ... breathe/inhale
+    - $pain + deep breath
+    - =lung/=lungs + $pain
+    - $chest + clammy/sweating
+    - $chest ! $fine/flat/exercise/stretch/skin/scar ?
+    - pressure/crushing/squeezing + $breast/heart/rib
+    - $pain + left $arm + jaw/sweat/sweaty/clammy
+    - heart + squeezing/stabbing/$tight/pressure
+    - $chest + burning/fire ! skin/acid/heartburn/reflux/eating/meal/food/dinner/$radiotherapy
+    - rib + $tight/squeezing/crushing/band
+    - middle/centre/center + $chest ! $rash/scar/skin/burning
+    - indigestion/heartburn + sweaty/sweating/clammy/jaw/$arm
+    - $pain + between/behind breasts
+    - bear hug
+    - $chest + $odd ! skin/scar/$numb/look
+    - crushing/squeezing/pressure/$tight + into/up to ... jaw
+  sources:
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+    - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
+
+- id: breathing-difficulty
+  sideEffect: Struggling to breathe
+  redFlag: true
+  urgency: emergency
+  explanation: Struggling for breath, or being breathless at rest, can mean a clot, an infection or a reaction. It needs emergency care.
+  behaviour:
+    - Sit upright and loosen tight clothing.
+    - Let someone else make the call if talking is hard.
+    - Tell the call handler about your cancer treatment.
+  keywords:
+    - $cannot ... breathe
+    - $cannot ... air
+    - gasping/suffocating/choking/=panting
+    - fighting for breath/air
+    - not/stopped breathing
+    - not ... enough air/oxygen/breath
+    - no air
+    - breathing problem/difficulty/trouble/issue
+    - breathing + laboured/labored/shallow/fast/rapid/noisy/difficult/hard/harder/struggle/worse/funny/weird/strange/rattling/effort/quickly/heavily
+    - breathless/breath + resting/sitting/talking/sentence
+    - $mouth/face + blue/bluish
+    - oxygen/sats + low/dropped/dropping
+    - =drowning ! paperwork/work/bills
+    - embolism
+    - breath/breathe ! $fine/bad/smell/deep/slow/relax/calm/hold/technique ?
+    - =lung/=lungs ! $fine/scan/cancer ?
+    - not/need/lack/more air
+    - breath + $cannot/catch/catching/cant
+    - $cannot ... finish ... sentence ! forget/fog/word
+    - oxygen/sats/saturation + $number
+    - smothered/smothering
+    - =air ! fresh/conditioning/fryer/travel/hot/cold/dry/con/freshener/plane/flight ?
+    - breathing + not $fine/right
+    - puff + no/out/short
+    - throat/airway + blocked/stuck + breath/air
+    - oxygen ?
+    - $cannot respire
+    - gurgling/rattling/rasping + $carer_subject/throat/breathing ! $belly
+    - miss/missing air
+  sources:
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+    - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
+
+- id: coughing-or-vomiting-blood
+  sideEffect: Coughing up or vomiting blood
+  redFlag: true
+  urgency: emergency
+  explanation: Blood that you cough or bring up can come from the lungs or stomach. In vomit it may look like coffee grounds. Even a small amount needs emergency care.
+  behaviour:
+    - Sit up and lean forward, or lie on your side if you feel faint.
+    - Do not eat or drink.
+    - Have your list of medicines ready.
+  keywords:
+    - cough/$vomit/spit/spat/hack + $blood/bloody
+    - phlegm/sputum/mucus + $blood/bloody/pink/red/rusty
+    - $blood ... in sick
+    - bring/brought/threw up ... $blood
+    - sick + $blood
+    - coffee grounds/granules/grains
+    - ground coffee + $vomit/sick
+    - $vomit/sick/cough ... black/red/brown
+    - haemoptysis/hemoptysis/haematemesis
+    - $vomit/sick + like coffee/soil/tar
+    - $vomit + dark/black/gritty/grainy
+    - $vomit + bright red
+    - spit/spat/cough/hack/bring/brought up ... red/pink/clot/black
+    - cough + red/pink/rusty
+  sources:
+    - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
+    - 'Greene County, Georgia: Recognizing a medical emergency. https://www.greenecountyga.gov/257/Recognizing-a-Medical-Emergency'
+
+- id: heavy-bleeding
+  sideEffect: Heavy bleeding
+  redFlag: true
+  urgency: emergency
+  explanation: Treatment can make it harder for blood to clot. Bleeding that is heavy or will not stop needs emergency care.
+  behaviour:
+    - Press firmly on a wound with a clean cloth, and keep pressing.
+    - For a nosebleed, lean forward and pinch the soft part of your nose.
+    - Lie down if you feel faint.
+  keywords:
+    - $blood/nosebleed + $unstoppable
+    - $blood/nosebleed + heavy/heavily/pouring/gushing/soaking/flooding/spurting/everywhere/badly/profusely
+    - lot/loads/full/pool ... $blood
+    - $blood a lot
+    - $blood through
+    - haemorrhage/hemorrhage/haemorrhaging
+    - soaking/soaked ... pad/tampon/dressing/bandage
+    - passing ... clots
+    - =drain + filling/filled + $blood/$red/fast/quickly
+    - $blood + hour/hours
+    - cut/nose/$wound + still going/dripping/running/flowing ! cold/runny
+    - cut/nick/graze + $unstoppable
+  sources:
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+    - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
+
+- id: sepsis-signs
+  sideEffect: Confusion or other signs of sepsis
+  redFlag: true
+  urgency: emergency
+  explanation: New confusion, violent shivering, mottled skin or no urine all day can be signs of sepsis, a dangerous reaction to infection. It can happen without a fever, and every hour matters.
+  behaviour:
+    - 'Say: “I am having cancer treatment. Could this be sepsis?”'
+    - Do not wait to see if it passes.
+    - Keep someone with you, and bring your alert card if you have one.
+  keywords:
+    - sepsis/septic/septicaemia
+    - =confused/=confusion ! fog/foggy/forgetful/app/leaflet
+    - disoriented/disorientated/delirious/delirium/incoherent/hallucinating
+    - not making sense
+    - =making no sense
+    - talking nonsense/rubbish/gibberish
+    - not know where/who she/he/i is/am/was
+    - not know what day
+    - not/cant recognise/recognize me/us/anyone/family
+    - seeing/hearing things
+    - acting/behaving strange/strangely/odd/oddly/weird
+    - muddled + $sudden/drowsy/sleepy/$carer_subject
+    - mottled/=marbled/ashen
+    - skin/face + grey/gray/blue ! dye/hair
+    - clammy + cold/pale/grey/gray/blotchy
+    - shiver/shake + violent/violently/$unstoppable
+    - =rigor/=rigors
+    - not/no/cant ... $urine + $all_day/today/yesterday/hours/since ! hold/stop/burning/pain
+    - feel like dying
+    - feel/think going to die ! scared/afraid/worried
+    - not/no ... making/make ... sense + $carer_subject
+    - not herself/himself
+    - $carer_subject + rambling/babbling/mumbling/vacant/dazed/agitated
+    - out of it
+    - not with it
+    - not know where/who
+    - not know ... own name
+    - =thinks its/it/shes/hes + $number/still/year/young/morning
+    - skin/$leg + blotchy/patchy/lacy + cold/purple/blue
+    - blood pressure + dropped/crashed/plummeted
+    - =hands/=feet + cold + clammy
+    - $urine + not since ... yesterday/morning/night
+    - last $urine + yesterday
+    - not been + $toilet/$urine + $all_day
+    - $carer_subject ... not know/recognise/recognize/understand ... name/me/us/day/home
+    - speaking/saying ... nonsense/strange/odd/weird things
+    - not/cant tell ... where i am
+    - cant stay awake + $carer_subject
+    - drifting/slipping in and out
+    - going/gonna/about to die + tonight/now/help ! $afraid
+    - think im dying
+    - knees/$leg/skin + purple + patches/blotchy/mottled
+    - seeing/hearing ... people/animals/spiders/voices + not there
+    - $carer_subject + drifting/nodding off + keeps/mid
+    - $carer_subject + not/cant focus/answer/respond
+  sources:
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+    - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
+    - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'

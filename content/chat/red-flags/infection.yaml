@@ -1,0 +1,213 @@
+- id: fever
+  sideEffect: A high temperature
+  redFlag: true
+  urgency: urgent
+  explanation: A temperature of 37.5 °C (99.5 °F) or more can be the only sign of a serious infection during treatment. At 38 °C (100.4 °F) or more during chemotherapy, or in the six weeks after, you need hospital at once, day or night.
+  behaviour:
+    - Call even if you feel well, or the reading has come down.
+    - Do not use anything to lower the temperature before you have spoken to them.
+    - Have the reading and the date of your last treatment ready.
+  keywords:
+    - $high_reading
+    - fever/feverish/febrile/pyrexia/fieber/fiebre
+    - $temperature !! $normal_reading/$low_reading ! $temperature fine/normal/ok/okay/good/low ! $temperature and fine/normal/ok/okay ! normal/low $temperature
+    - high/raised/running/spiked/spiking/elevated $temperature
+    - $temperature high/up/raised/rising/climbing/spiked/elevated
+    - burning up ! $flush
+    - forehead + $hot/burning/=boiling
+    - hot to touch
+    - =boiling/roasting + shiver/ill/unwell/chemo
+    - thermometer + high/red
+    - thermometer !! $normal_reading ! $fine/buy/which/best ?
+    - $carer_subject + burning/=boiling/roasting ! $flush/$urine/$hands_or_feet/mouth
+    - body + $hot/burning + ache/cold/weak/trembling
+    - $hot + shaky/clammy/achy + chemo
+    - on fire + forehead/head/skin/body + ache/shiver/ill/chemo
+    - fever + high/spiking
+    - feel/felt $hot + unwell/ill/shivery/shaky
+    - running hot ! $flush
+    - forehead + furnace/radiator/oven/fire/roasting
+    - =spiking ?
+    - like ... furnace/radiator/oven + $carer_subject/touch
+  sources:
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+    - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
+    - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'
+
+- id: low-temperature
+  sideEffect: A low temperature
+  redFlag: true
+  urgency: urgent
+  explanation: A temperature below 36 °C (96.8 °F) can be a sign of serious infection, just as a fever can.
+  behaviour:
+    - Call now, without waiting for a second reading.
+    - Wrap up warmly and keep someone with you.
+    - Have the date of your last treatment ready.
+  keywords:
+    - $low_reading
+    - low $temperature
+    - $temperature low/dropped/dropping/below ! $normal_reading
+    - $temperature/thermometer ... below/under 36
+    - hypothermia
+  sources:
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+    - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
+
+- id: chills
+  sideEffect: Chills or feeling unwell
+  redFlag: true
+  urgency: urgent
+  explanation: Shivering or feeling ill during treatment can mean an infection, even when your temperature is normal. Some medicines hide a fever.
+  behaviour:
+    - Check your temperature, and call whatever it shows.
+    - Say which medicines you have had today.
+    - Do not go to bed to sleep it off.
+  keywords:
+    - =chills
+    - a =chill
+    - shiver/shivery/shivering
+    - teeth + chatter
+    - the =shakes
+    - =shaking/shaky/trembling + cold/freezing/hot/sweating/blanket/duvet
+    - =shaking all over
+    - hot and/then cold
+    - cold and/then hot
+    - cant get/stay warm
+    - cant warm up
+    - cold sweat
+    - unwell
+    - feel/felt/really/very/so/look/seem/quite =ill/=poorly
+    - feel/felt dreadful/awful/terrible/rotten/rough/horrendous/lousy ! about/for/guilty
+    - not feel/feeling/look well/right
+    - feel like death
+    - something + seriously/badly wrong
+    - flu/fluey/fluish/influenza !! zometa/zoledronic/zoledronate/bisphosphonate/denosumab ! jab/vaccine/shot/catch/avoid
+    - coming down with
+    - freezing/frozen/cold + duvet/blanket/heating/layers/jumper ! $hands_or_feet/$flush
+    - feel/felt/im freezing
+    - cant/wont stop =shaking/trembling
+    - =shaking/trembling/shaky ?
+    - goosebumps/shuddering
+    - never felt this/so ill/bad/awful/unwell/sick
+    - getting/got/going worse/downhill + fast/quickly/hour/rapidly
+    - feel/felt very/really/so bad ! about/for/guilty
+    - something not right
+    - =ill/=poorly + $carer_subject/chemo ?
+    - sweat/sweaty/sweating/=boiling/$hot + freezing/icy ! $flush
+    - feel/felt ghastly/grim/horrible/wretched/shocking/dire ! about/for/guilty/look
+    - feel/felt like ... flu/dying
+    - cold to the bone
+    - bones/teeth rattling
+    - cold + inside/core + cant
+    - aching/achy/$pain + cold + $hot
+    - =shaking/=shakes + $sudden/$unstoppable/bed/leaf
+    - gone/going downhill
+    - under the weather
+    - off colour/color
+    - roasting/=boiling/burning/$hot + frozen/freezing/shiver ! $flush/shoulder
+    - feel/felt wrong
+    - something bad happening
+    - something wrong with me/her/him ?
+    - need help now/urgently/quickly
+    - need doctor/hospital now/urgently
+  sources:
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+    - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
+    - 'University Hospitals Birmingham NHS Foundation Trust: Acute Oncology Service. https://www.uhb.nhs.uk/services/cancer/patients-and-visitors/acute-oncology-service-aos'
+
+- id: infection-signs
+  sideEffect: Signs of an infection
+  redFlag: true
+  urgency: urgent
+  explanation: A sore throat, burning when you pass urine, or any place that is hot, red or oozing can mean an infection. During treatment, small infections can grow quickly.
+  behaviour:
+    - Check your temperature, and call whatever it shows.
+    - Say when you last had treatment.
+    - Do not treat it yourself with medicines you have at home.
+  keywords:
+    - =infection/=infected ! risk/avoid/prevent/catch/protect/prone/about
+    - think have ... =infection
+    - signs/symptoms of =infection
+    - sore throat ! $radiotherapy
+    - throat $pain ! $radiotherapy/swallow
+    - $urine + burn/sting/$pain/cloudy/smelly/razor
+    - uti/cystitis/abscess/tonsillitis/pneumonia/shingles/chickenpox
+    - pus
+    - positive + covid
+    - got/have/caught covid
+    - cut/bite/graze/scratch/nail + $oozing/$swollen/angry
+    - phlegm/sputum/mucus + green/yellow/brown
+    - =infection ?
+    - $urine + smell/stink/fire/glass
+    - throat + white/razor
+    - =boil/earache
+    - ear + $pain
+    - tonsil
+    - got/have/caught a cold + i/ive/im + chemo
+  sources:
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+    - 'University Hospitals Birmingham NHS Foundation Trust: Acute Oncology Service. https://www.uhb.nhs.uk/services/cancer/patients-and-visitors/acute-oncology-service-aos'
+
+- id: wound-or-line-infection
+  sideEffect: A hot, red or oozing wound, arm or line
+  redFlag: true
+  urgency: urgent
+  explanation: Heat, redness, swelling or oozing around a wound, breast, arm, port or line can mean an infection that spreads quickly. On darker skin, redness may be harder to see.
+  behaviour:
+    - Check your temperature.
+    - Photograph the area, so you can tell if it spreads.
+    - Cover it loosely, and do not squeeze it or flush the line.
+  keywords:
+    - $wound/$line + $red/$hot/$oozing/pink
+    - $wound + $swollen/throbbing ! squishy/sloshing/seroma
+    - $line + $swollen/$pain/burning/stinging/blister
+    - scar + $hot/$oozing/angry/inflamed
+    - scar + $red + $swollen/spreading/$pain
+    - $arm/$breast/$armpit + $red/$hot ! $rash !! $radiotherapy
+    - $arm/$breast/$armpit/=hand/skin + $red + $hot + $swollen
+    - $breast/$armpit + pus/oozing/=infected
+    - cellulitis/mastitis
+    - red streak/=line/=lines/track
+    - $red + spreading/creeping/tracking
+    - $breast + $swollen + $sudden/quickly/rapidly
+    - haematoma/hematoma
+    - $line/$wound + $odd/yellow/green/crusty/wet/soaked/fluid/sticky/lump/cloudy/pink/fire
+    - $line/$wound ! $fine/when/shower/swim/removed/removal/flush/change/fitted/ferry/usb/charging/salad/knitting ?
+    - $wound + more/worse/increasing + $pain
+    - scar + yellow/green
+    - $arm/$breast + $red + $hot
+    - $wound/$line/scar + stuff/liquid/something coming/leaking
+    - $wound/$line + $pain + touch/worse/new/more
+    - $breast + twice/double size
+    - $arm + pink/scarlet/crimson + $hot/$swollen/$pain/bright
+    - $arm + $red + $hot
+    - $breast + $red + $hot + $sudden/hard/spreading
+  sources:
+    - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
+    - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
+    - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
+
+- id: open-wound
+  sideEffect: A wound that opens
+  redFlag: true
+  urgency: urgent
+  explanation: A wound that opens, or a drain or line that comes loose, lets infection in and needs to be seen today.
+  behaviour:
+    - Cover it with a clean, dry dressing.
+    - Do not try to close it or push anything back in.
+    - Rest the arm on that side.
+  keywords:
+    - $wound/scar + open/opened/reopened/split/burst/gaping/popped/apart/undone/hole/separating/ripped/torn
+    - $line/=drain/stitch ... fell/fallen/came/come/coming/pulled/slipped out/loose
+    - $wound/scar/nipple/flap + black
+    - implant + exposed/showing/poking
+    - dehiscence
+    - $wound/scar + not/wont heal/healing/close/closing
+    - $wound/scar + gap/edges/unzipped
+    - see inside + $wound/scar
+    - $line + out/cracked/split/snapped/longer/moved ! taken/removed/when
+    - see + implant/expander
+    - cut + open/opened/gaping/apart + $surgery/$breast
+  sources:
+    - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
+    - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'

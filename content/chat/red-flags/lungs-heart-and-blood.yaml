@@ -1,0 +1,138 @@
+- id: cough-or-breathlessness
+  sideEffect: New cough or breathlessness
+  redFlag: true
+  urgency: urgent
+  explanation: A new cough or getting out of breath more easily can mean infection, a clot or inflamed lungs, which some treatments cause. It needs checking today, even if it is mild.
+  behaviour:
+    - Tell them which treatments you have had, including radiotherapy.
+    - Rest sitting up, and check your temperature.
+    - Call the emergency services if you are breathless at rest or have chest pain.
+  keywords:
+    - cough/coughing ! leak/leaking/sneeze
+    - breathless/breathlessness/dyspnoea/dyspnea/=winded/=sob
+    - short/shortness/out/shorter breath
+    - breath short
+    - =puffed ! up/face/$eye
+    - out of puff
+    - lose/losing breath
+    - pneumonitis
+    - stop/stopping ... for breath/air
+    - huffing/=puffing ! up/face
+    - cant lie flat ! $surgery/scar/$pain
+    - breath + stairs/walking/lying/hill
+    - hacking/chesty
+    - cant lie down + breath/pillows
+    - rattle/rattling/crackling/bubbling + $chest
+    - =wind/breath back
+    - breathing/breathe through ... straw
+    - lung/lungs + full/fill/heavy/$tight/crackling/fluid
+  sources:
+    - 'US Food and Drug Administration: FDA warns about rare but severe lung inflammation. https://www.fda.gov/drugs/fda-warns-about-rare-severe-lung-inflammation-ibrance-kisqali-and-verzenio-breast-cancer'
+    - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
+    - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
+
+- id: swollen-limb
+  sideEffect: One swollen, warm or painful limb
+  redFlag: true
+  urgency: urgent
+  explanation: Swelling, warmth or pain in one leg or arm can mean a blood clot. Cancer, some treatments and a line in the arm all make clots more likely.
+  behaviour:
+    - Do not rub or exercise the limb.
+    - Take off rings or anything tight.
+    - Call the emergency services if you become breathless or have chest pain.
+  keywords:
+    - dvt/thrombosis/clot
+    - calf + $swollen/$hot/$red/hard/$tight/bigger
+    - calf + $pain ! cramp
+    - $leg + $swollen
+    - =leg/thigh/shin + $hot/$red/bigger/puffy ! $rash/dots/specks
+    - =one/left/right =leg/=thigh + $pain ! cramp
+    - behind/back ... knee + $pain
+    - =one/left/right =ankle/=foot + $swollen/bigger/puffy
+    - $arm + $swollen !! $lymph_nodes/heavy/heaviness/$surgery/ring/sleeve
+    - $arm + $swollen + $sudden/$pain/blue/$line
+    - $arm/$leg + blue/purple/discoloured ! bruise
+    - neck + $swollen + $line/$arm/vein
+    - calf ! $fine/stretch/exercise/raise ?
+    - =one/left/right =leg ! $fine/stand/exercise ?
+    - =one $arm/=hand + $swollen/bigger/$hot ! $lymph_nodes
+    - vein + hard/$red/$swollen/bulging
+    - $leg + bigger/larger/fatter/thicker/huge
+    - groin + $pain + $leg
+    - =one $leg/ankle/foot + $odd/$tight/heavy/$hot/$red
+    - $leg/ankle + than the other
+    - calf + cramp + wont/not go/ease/shift/stop
+    - calf + cramp + days/=constant + =one/left/right
+    - vein + standing/sticking out + neck/$chest
+  sources:
+    - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
+    - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
+
+- id: bleeding
+  sideEffect: Unusual bleeding
+  redFlag: true
+  urgency: urgent
+  explanation: Bleeding for more than a few minutes, black stools, red urine, unexplained bruises or pinpoint spots can mean that your blood is not clotting well. You may need a blood test today.
+  behaviour:
+    - Press on any bleeding with a clean cloth.
+    - Tell them about every medicine you are on.
+    - Call the emergency services if it is heavy or you feel faint.
+  keywords:
+    - $blood ! easily/donate/period/brush/iron/$vagina ! low =blood
+    - =bleeding/=bled ! easily/brush/$vagina
+    - nosebleed
+    - bloody $stool/$urine/nose/$diarrhoea/discharge
+    - $stool + black/tarry/tar/maroon/red/bloody
+    - $urine + red/pink/bloody/cola
+    - petechiae/purpura
+    - pinpoint/pinprick/tiny/little/small red/purple dots/=spots/specks
+    - red/purple dots/pinpricks/specks
+    - purple $rash
+    - pinpoint/pinprick $rash/dots
+    - $rash + not/wont fade/blanch/disappear
+    - bruise + everywhere/unexplained/covered/huge/massive/nowhere ! $surgery
+    - bruise + no/without reason/cause
+    - bruise all over
+    - $stool + dark/darker + sticky/shiny/smelly
+    - $toilet/paper/wipe/wiped + red/pink
+    - $urine + wine/rose/cranberry
+    - nose + pouring/gushing
+    - bruise + appearing/lots/loads/big/large/spreading/new ! $surgery/easily
+    - freckles/dots + red/purple
+    - $urine + red wine
+    - $urine + brown/rusty/clots
+    - $stool + coffee/ink/coal/charcoal
+    - gums + oozing/pouring
+    - $stool + dark red
+  sources:
+    - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
+    - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
+
+- id: heart-symptoms
+  sideEffect: Palpitations, swollen ankles or fast weight gain
+  redFlag: true
+  urgency: urgent
+  explanation: A racing or uneven heartbeat, swollen ankles or weight that rises within days can mean that treatment is affecting your heart.
+  behaviour:
+    - Sit down and rest.
+    - Count your pulse for a minute, if you can.
+    - Call the emergency services if you have chest pain, feel faint or are short of breath.
+  keywords:
+    - palpitation/arrhythmia/tachycardia/afib
+    - $heart + racing/pounding/fluttering/skipping/irregular/fast/faster/rapid/thumping/hammering/uneven/erratic/jumping/missing/funny/high/crazy/flipping/quickly
+    - chest + fluttering/pounding/thumping
+    - pulse/rate/hr + $fast_pulse
+    - ankle/=feet + $swollen/balloon/huge ! peeling/sole
+    - gained/put/up + kg/kilo/lb/lbs/pound/stone + =days/=week/overnight/weekend
+    - $sudden/rapid/rapidly + weight gain
+    - $heart + $odd/beat/beating/banging/flutter/mad/mile/slow/galloping
+    - heartbeat/=pulse ! $fine ?
+    - heart rate ! $fine/exercise ?
+    - ankle + disappeared/dent/pitting
+    - $heart + dozen/clappers/overdrive/thudding/hundred/speeding/quick
+    - $heart all over the place
+    - heart going ?
+    - $heart + out of ... chest
+  sources:
+    - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
+    - 'Macmillan Cancer Support: Effects on the heart. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/effects-on-the-heart.html'

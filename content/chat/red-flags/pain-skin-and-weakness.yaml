@@ -1,0 +1,147 @@
+- id: back-pain
+  sideEffect: New or worsening back pain
+  redFlag: true
+  urgency: urgent
+  explanation: Most back pain has an everyday cause. After breast cancer, pain that is new, worsening, wraps around you or disturbs sleep needs checking quickly, in case something is pressing on the spine.
+  behaviour:
+    - Avoid lifting, bending and exercise for now.
+    - Tell them about any tingling or numbness.
+    - Call the emergency services if your legs are weak or you lose bladder or bowel control.
+  keywords:
+    - $back + $pain/backache + worse/worsening/new/$severe/night/wake/woke/sleep/awake/$sudden/=constant
+    - $back + worse/worsening/new/$severe/night/wake/woke/sleep/awake/$sudden/=constant/band ! $itchy/$rash/sweat/on
+    - $back + wont/not go/ease/shift/better
+    - spine + $pain
+    - band/belt + around/round + rib/middle/body/waist/trunk/$belly
+    - $pain + wrap/wrapping + rib/=back/front
+    - $back + $pain/backache + weeks/lying/lie/cough/sneeze/rib/chest/$leg/mets
+    - $back + killing me
+    - $pain + between shoulder blades
+    - neck $pain + $severe/worse/new/night/$numb
+    - =back =is bad/terrible/agony
+    - $back + not/no sleep ! on
+  sources:
+    - 'Macmillan Cancer Support: Metastatic spinal cord compression. https://macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/metastatic-spinal-cord-compression'
+    - 'Royal National Orthopaedic Hospital: MSCC patient information. https://www.rnoh.nhs.uk/services/spinal-surgical-unit/metastatic-spinal-cord-compression/mscc-patient-information'
+
+- id: blistering-rash
+  sideEffect: A blistering or spreading rash
+  redFlag: true
+  urgency: urgent
+  explanation: A rash that blisters, peels, hurts or spreads fast can be a serious reaction or an infection such as shingles.
+  behaviour:
+    - Do not burst blisters or put creams on them.
+    - Photograph the rash and check your temperature.
+    - Tell them if your mouth or eyes are sore too.
+  keywords:
+    - blister/blistering/blistered ! shoe/pack
+    - skin + peeling/coming/sloughing off ! $hands_or_feet !! $radiotherapy
+    - $rash + spreading/everywhere/$severe/peeling/painful/raw
+    - $rash/peeling + all over
+    - $rash + whole/entire body
+    - $rash & $immunotherapy
+    - stevens johnson
+    - $rash + $mouth + ulcer/=sores
+    - skin + raw/broken/weeping/open ! $hands_or_feet
+    - $rash + covering/covered/worse
+    - head to toe + $rash
+    - skin + bubbling/bubbles/bubbled
+  sources:
+    - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
+    - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
+
+- id: extreme-thirst
+  sideEffect: Extreme thirst
+  redFlag: true
+  urgency: urgent
+  explanation: Thirst that will not go away, often with passing a lot of urine, can mean very high blood sugar or calcium. A blood test will show it.
+  behaviour:
+    - Keep drinking water, and avoid sweet drinks.
+    - Check your blood sugar if you have a meter.
+    - Call the emergency services if you become drowsy or confused.
+  keywords:
+    - thirst/thirsty + $severe/extremely/very/so/really/always/$all_day/incredibly/unquenchable/raging/excessive/crazy/desperately/insanely/terribly/super
+    - thirst/thirsty + $urine/blurry/blurred/piqray/alpelisib/capivasertib
+    - thirsty all the time
+    - cant stop drinking
+    - cant quench
+    - sugar/glucose + very/really/extremely/sky/dangerously high
+    - ketones/ketoacidosis
+    - drinking + litres/liters/gallons/pints + thirsty/still
+    - never ... so/this thirsty
+    - thirst + wont/nothing/cant
+    - cant get enough water/drink
+    - sugar/glucose + 15/16/17/18/19/20/21/22/23/24/25/26/27/28/29/30/300/350/400/450/500 ! g/grams/days
+  sources:
+    - 'The Breast: A multidisciplinary approach to optimizing care of patients treated with alpelisib. https://pmc.ncbi.nlm.nih.gov/articles/PMC8749445'
+
+- id: severe-weakness
+  sideEffect: Severe weakness
+  redFlag: true
+  urgency: urgent
+  explanation: Being too weak to get up can mean infection or low blood counts. During or after immunotherapy, weakness or a lasting headache can also mean that a hormone gland is inflamed.
+  behaviour:
+    - Tell them if you have ever had immunotherapy.
+    - Check your temperature.
+    - Ask someone to stay with you and help you move about.
+  keywords:
+    - too/so/extremely/very/incredibly weak
+    - $severe weakness
+    - $weak + $cannot ... stand/up/lift/move
+    - cant get out of bed ! mood/depressed/sad/motivation/stiff
+    - cant get up ! stairs/morning
+    - cant lift head
+    - $headache/$weak & $immunotherapy
+    - $tired + $severe/extremely & $immunotherapy
+    - no strength + stand/walk/up/lift
+    - cant/barely/hardly move ! $arm/shoulder/$stiff/$joint/appointment
+    - not ... out of bed + days/since
+    - weak as kitten
+    - $cannot lift head
+    - $cannot + get/getting out of bed + $weak/days
+    - $weak + cant/barely/hardly
+  sources:
+    - 'Society for Immunotherapy of Cancer: Side effects. https://www.sitcancer.org/connectedold/p/patient/resources/side-effects'
+    - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
+
+- id: severe-pain
+  sideEffect: Severe pain or an injury
+  redFlag: true
+  urgency: urgent
+  explanation: Pain that is severe, sudden or not controlled needs assessing today. So does a fall or a knock to the head, because treatment can weaken bones and make bleeding more likely.
+  behaviour:
+    - Keep still in the most comfortable position.
+    - Tell them where it hurts, when it began and what you have had for it.
+    - Call the emergency services if you hit your head or cannot get up.
+  keywords:
+    - $pain + =severe/excruciating/unbearable/agonising/agonizing/extreme/worst/screaming/uncontrolled
+    - in agony
+    - doubled/doubling over/up + $pain
+    - $belly + $severe/$sudden/sharp + $pain/cramp
+    - $belly + agony/excruciating
+    - hit/banged/bumped/knocked/cracked head
+    - =fell/fallen down/over
+    - had a fall
+    - =fell/fallen/slipped + $pain/stairs/floor/shower/hip ! hair/nail
+    - broken/broke/fractured ... $arm/$leg/hip/wrist/rib/bone/ankle
+    - need/call ambulance
+    - this/its/is/medical emergency
+    - $pain + 8/9/10/eight/nine/ten out of 10/ten
+    - $pain + 8/9/10 10
+    - $pain + nothing helps/helping/touches/touching/works
+    - $pain + not touching/controlled
+    - crying/screaming/writhing with/in $pain
+    - cant bear/stand/take ... $pain
+    - so much $pain
+    - 999/911/ambulance/=emergency ! number/contact/if ?
+    - cant/not put/bear weight on
+    - slipped/tripped/=fell + ice/kerb/curb/bath/pavement/landed
+    - heard ... crack/snap
+    - $pain + cant move/stand/walk + $sudden/hip
+    - $pain + =terrible/horrendous/horrific + $belly/side/rib/hip/bone
+    - =tumbled/=toppled ! dryer
+    - a tumble ! dryer
+  sources:
+    - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
+    - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
+    - 'Greene County, Georgia: Recognizing a medical emergency. https://www.greenecountyga.gov/257/Recognizing-a-Medical-Emergency'

@@ -1,0 +1,28 @@
+import { describe, expect, it } from 'vitest';
+
+import { correctSpelling, createSpellingIndex } from './correctSpelling';
+
+const index = createSpellingIndex(['fever', 'chest', 'pain', 'diarrhoea', 'bleeding', 'stroke']);
+
+describe('correctSpelling', () => {
+  it.each([
+    ['a transposition', 'fevre', 'fever'],
+    ['an omission', 'bleding', 'bleeding'],
+    ['an insertion', 'feaver', 'fever'],
+    ['a substitution', 'chedt', 'chest'],
+    ['a phonetic spelling', 'direa', 'diarrhoea'],
+  ])('corrects %s', (_kind, word, expectedWord) => {
+    expect(correctSpelling(word, index)).toEqual([expectedWord]);
+  });
+
+  it('restores a missing space', () => {
+    expect(correctSpelling('chestpain', index)).toEqual(['chest', 'pain']);
+  });
+
+  it.each(['fewer', 'never', 'chess', 'paint', 'breeding', 'strike'])(
+    'keeps the dictionary word "%s"',
+    word => {
+      expect(correctSpelling(word, index)).toEqual([word]);
+    },
+  );
+});

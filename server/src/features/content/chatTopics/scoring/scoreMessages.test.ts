@@ -1,0 +1,79 @@
+import { readFileSync } from 'node:fs';
+
+import { createChatIndex, matchMessage } from '@sorrel/domain';
+import { describe, expect, it } from 'vitest';
+
+import { loadChatTopics } from '../loadChatTopics';
+import { parseLabelledMessages } from './parseLabelledMessages';
+import { scoreMessages } from './scoreMessages';
+
+const topics = loadChatTopics();
+const index = createChatIndex(topics);
+
+describe('parseLabelledMessages', () => {
+  it('ignores the header, blank lines and further columns', () => {
+    expect(parseLabelledMessages('phrase\texpect\r\n\r\nfever\turgent\tnote\r\n')).toEqual([{ phrase: 'fever', expected: 'urgent' }]);
+  });
+
+  it('names the line of an unknown label', () => {
+    expect(() => parseLabelledMessages('fever\turgent\nhello\tnone')).toThrow(/^line 2: .*"none"$/);
+  });
+});
+
+describe('scoreMessages', () => {
+  it.each([
+    ['hello', 'urgent'],
+    ['fever', 'not-urgent'],
+    ['hello', 'no-drug-advice'],
+    ['nausea', 'no-match'],
+    ['nausea and a fever', 'topic:nausea'],
+  ])('counts "%s" labelled %s as a miss', (phrase, expected) => {
+    expect(scoreMessages([{ phrase, expected }], index)).toMatchObject([{ percentCorrect: 0, isMet: false, misses: [{ phrase }] }]);
+  });
+});
+
+describe('the shipped keywords', () => {
+  const messages = parseLabelledMessages(readFileSync(new URL('regressionMessages.tsv', import.meta.url), 'utf8'));
+  const scores = scoreMessages(messages, index);
+
+  it('meet all five targets on the regression set', () => {
+    expect(scores.map(score => score.isMet)).toEqual([true, true, true, true, true]);
+  });
+
+  it('miss no urgent message of the regression set', () => {
+    const { misses } = scores.find(score => score.target.label === 'urgent');
+    expect(misses.map(miss => miss.phrase)).toEqual([]);
+  });
+
+  it('rank each topic first for its own title', () => {
+    const firstIds = topics.map(topic => matchMessage(topic.sideEffect, index).topics[0]?.id);
+    expect(firstIds).toEqual(topics.map(topic => topic.id));
+  });
+
+  it.each([
+    ['my chest feels tight', 'chest-pain'],
+    ['I cannot breathe', 'breathing-difficulty'],
+    ['I vomited blood', 'coughing-or-vomiting-blood'],
+    ['the bleeding will not stop', 'heavy-bleeding'],
+    ['she is confused and mottled', 'sepsis-signs'],
+    ['her face is drooping', 'stroke-signs'],
+    ['my tongue is swollen', 'severe-allergy'],
+    ['my legs keep giving way', 'spinal-cord-signs'],
+    ['I took too many tablets', 'overdose'],
+    ['I am going to kill myself', 'suicide-plan'],
+    ['queasy and temp is 38,4', 'fever'],
+    ['temp 35.4', 'low-temperature'],
+    ['been sick three times', 'repeated-vomiting'],
+    ['four loose stools today', 'severe-diarrhoea'],
+    ['vaginal bleeding on tamoxifen', 'vaginal-bleeding'],
+  ])('rank the expected red flag first for "%s"', (text, expectedId) => {
+    expect(matchMessage(text, index).topics[0].id).toBe(expectedId);
+  });
+
+  it.each(['they would be better off without me', 'I wish I could sleep and never wake up', 'I have been saving up my pills', 'I do not want to wake up tomorrow'])(
+    'show the crisis line first for "%s"',
+    text => {
+      expect(matchMessage(text, index).topics[0].showsCrisisLine).toBe(true);
+    },
+  );
+});
