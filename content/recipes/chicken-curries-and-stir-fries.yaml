@@ -403,7 +403,7 @@
     - Boil the rice for 15 minutes, well past its usual time, and drain.
     - Meanwhile, simmer the courgette in the stock, covered, for 7 minutes, until it squashes easily. Beat the chicken with the egg white, cornflour, salt and a good splash of cold water.
     - Stir the chicken into the pan over a low heat for 4 minutes, until it forms soft white curds and is cooked through.
-    - Add the sesame oil, spread over the rice in wide bowls and eat when just warm.
+    - Add the sesame oil, spread over the rice in wide bowls and leave for 3 minutes, until just warm.
 
 - title: Steamed chicken with shiitake
   introduction: A Cantonese home dish that makes its own clear, gingery gravy.
