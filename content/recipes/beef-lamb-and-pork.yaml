@@ -526,8 +526,8 @@
   steps:
     - Start the lamb and onion in a dry pan over a medium-high heat and cook for 9 minutes, until browned. Spoon off any spare fat.
     - Add the ginger, garlic, garam masala, tomatoes, salt and a splash of water. Cover and simmer for 15 minutes.
-    - Stir in the peas for 5 minutes, until they are tender and the mince is cooked through.
-    - Meanwhile, boil the rice for 25 minutes and drain. Fold the mint into the keema just before you serve them.
+    - Meanwhile, boil the rice for 25 minutes, until tender, then drain and cover it.
+    - Stir in the peas for 5 minutes, until they are tender and the mince is cooked through. Fold in the mint and serve with the rice.
 
 - title: Lancashire hotpot
   introduction: Lamb and onions cook slowly under overlapping potatoes that crisp on top.
@@ -1105,8 +1105,8 @@
     - 2 spring-onion, washed and sliced
   steps:
     - Cook the pork in the oil over a medium-high heat for 4 minutes, until crumbly and no longer pink. Stir in the garlic and chilli flakes for 1 minute.
-    - Add the miso and stock, slide in the tofu and simmer for 6 minutes, until piping hot.
     - Meanwhile, boil the rice for 11 minutes and drain it into bowls.
+    - Add the miso and stock, slide in the tofu and simmer for 6 minutes, until piping hot.
     - Mix the cornflour with a little cold water and nudge it through the sauce for 1 minute. Ladle on to the rice and top with the spring onions.
 
 - title: Pork pibil tacos with pink onions

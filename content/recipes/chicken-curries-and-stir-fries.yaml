@@ -145,8 +145,8 @@
   steps:
     - Boil a ladle of the coconut milk with the curry paste over a medium-high heat for 3 minutes, until thick and fragrant.
     - Add the remaining coconut milk and the aubergine and simmer for 8 minutes.
-    - Slide in the chicken and sugar snaps and simmer for 6 minutes, until the meat is no longer pink inside.
     - Meanwhile, boil the jasmine rice for 11 minutes, drain and keep it covered.
+    - Slide in the chicken and sugar snaps and simmer for 6 minutes, until the meat is no longer pink inside.
     - Season the curry with the fish sauce and lime, stir in the basil and ladle over the rice.
 
 - title: Thai basil chicken

@@ -78,8 +78,8 @@
     - 8 g tarragon, chopped
   steps:
     - Cook the chicken in the butter over a medium heat for 6 minutes, turning once, until lightly golden.
-    - Scatter the shallots around it and soften for 3 minutes. Pour in the stock and simmer for 5 minutes, until the chicken has no pink inside.
     - Meanwhile, boil the rice for 12 minutes, until tender, and drain it well.
+    - Scatter the shallots around it and soften for 3 minutes. Pour in the stock and simmer for 5 minutes, until the chicken has no pink inside.
     - Stir the crème fraîche, mustard and tarragon into the pan, warm for 1 minute and spoon over the chicken and rice.
 
 - title: Poule au pot with spring vegetables

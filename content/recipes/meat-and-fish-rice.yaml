@@ -48,8 +48,8 @@
     - 0.5 nori, shredded
   steps:
     - Simmer the onion and chicken with the stock, tamari and sugar in a small frying pan over a medium heat for 9 minutes, until the meat is cooked through.
-    - Pour the eggs over in a spiral, cover and cook on low for 4 minutes, until fully set.
     - Meanwhile, boil the rice for 14 minutes, drain and pack loosely into bowls.
+    - Pour the eggs over in a spiral, cover and cook on low for 4 minutes, until fully set.
     - Slide the egg and its juices on top and add the nori.
 
 - title: Three-colour soboro rice bowl

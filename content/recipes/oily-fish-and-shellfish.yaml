@@ -342,8 +342,8 @@
     - 180 g tinned-sardines, drained
   steps:
     - Cook the onion in the oil over a medium-high heat for 4 minutes, then stir in the ginger, chilli and curry powder.
-    - Add the tomatoes and let them bubble hard for 8 minutes, until darker and thick.
     - Meanwhile, boil the rice for 12 minutes, until it has no hard centre, and drain.
+    - Add the tomatoes and let them bubble hard for 8 minutes, until darker and thick.
     - Lay the sardines in the sauce for 3 minutes, until piping hot, and spoon over the rice.
 
 - title: Marmitako, Basque tuna stew
@@ -506,8 +506,8 @@
   steps:
     - Cook the onion in the oil over a medium heat for 7 minutes, until golden. Add the garlic, ground coriander, paprika, turmeric and chilli for 1 minute.
     - Pour in the coconut milk with the tamarind and okra and simmer for 8 minutes.
-    - Add the prawns and cook for 4 minutes, until curled and opaque.
-    - Meanwhile, boil the rice for 10 minutes, until the grains lengthen and soften. Drain and serve with the curry.
+    - Meanwhile, boil the rice for 10 minutes, until the grains lengthen and soften, then drain.
+    - Add the prawns and cook for 4 minutes, until curled and opaque. Ladle over the rice.
 
 - title: Prawn and mangetout stir-fry
   introduction: Pink and green in a clear, light sauce, with everything still snappy.

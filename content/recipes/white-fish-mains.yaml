@@ -558,8 +558,8 @@
     - 0.5 lime
   steps:
     - Cook the onion and chilli in the oil over a medium heat for 5 minutes. Add the tomatoes, olives, capers and oregano and simmer for 12 minutes, until pulpy.
-    - Slip the pollock under the sauce, cover and cook on low for 7 minutes, until opaque.
     - Meanwhile, boil the long-grain rice for 12 minutes and drain it.
+    - Slip the pollock under the sauce, cover and cook on low for 7 minutes, until opaque.
     - Finish the fish with the parsley and a squeeze of the lime, and lift it on to the rice.
 
 - title: Norwegian fish balls in white sauce
@@ -739,8 +739,8 @@
   steps:
     - Pop the mustard seeds in the oil over a medium heat. Add the shallots, ginger and chilli and soften for 5 minutes.
     - Stir in the turmeric, coconut milk and salt and simmer for 4 minutes.
-    - Add the hake and tomato and poach on low for 7 minutes, basting, until the fish flakes easily.
-    - Meanwhile, cook the basmati rice in boiling water for 10 minutes and drain. Swirl the lime juice into the curry and serve them together.
+    - Meanwhile, cook the basmati rice in boiling water for 10 minutes and drain.
+    - Add the hake and tomato and poach on low for 7 minutes, basting, until the fish flakes easily. Swirl in the lime juice and serve with the rice.
 
 - title: Bengali mustard fish
   introduction: Ground mustard seed makes a pungent yellow gravy that tingles in the nose.
@@ -770,8 +770,8 @@
   steps:
     - Soak the mustard seeds and poppy seeds in the water for 15 minutes. Blend smooth with half the chillies, the salt and yoghurt.
     - Rub the sea bass with the turmeric and sear it in the oil over a medium-high heat for 2 minutes, with the nigella seeds.
-    - Pour in the paste, add the remaining chilli whole and simmer on low for 6 minutes, until the fish is cooked through. Hard boiling makes it bitter.
-    - Meanwhile, boil the rice for 10 minutes. Drain, and top with the fish, its gravy and the coriander.
+    - Meanwhile, set the rice to boil for 10 minutes, until soft, and drain it.
+    - Pour in the paste, add the remaining chilli whole and simmer on low for 6 minutes, until the fish is cooked through. Hard boiling makes it bitter. Spoon over the rice and add the coriander.
 
 - title: Moqueca, Brazilian fish stew
   introduction: Layers of sweet peppers, tomato and fish simmer in coconut milk without a stir.
@@ -801,8 +801,8 @@
   steps:
     - Sprinkle the cod with the lime juice and salt and put it in the fridge while you start the pot.
     - Layer the oil, onion, red pepper, yellow pepper and tomatoes in a wide pan. Add the paprika and coconut milk, cover and simmer on medium for 15 minutes.
-    - Push the fish and its juices down among the vegetables and cook for 8 minutes, until opaque.
-    - Meanwhile, boil the rice for 12 minutes and drain. Shower the stew with the coriander and bring both to the table.
+    - Meanwhile, boil the rice for 12 minutes, drain and cover with a cloth.
+    - Push the fish and its juices down among the vegetables and cook for 8 minutes, until opaque. Shower with the coriander and serve with the rice.
 
 - title: Silky fish slices with tofu and rice
   introduction: Everything in this bowl slips down easily, in a clear sauce with a hint of ginger.
