@@ -553,13 +553,14 @@
     - 200 g chicken-thigh, trimmed
     - 420 ml lactose-free-milk
     - 3 g sage, whole leaves
+    - 1 bay-leaf
     - 2 pinch salt
     - 100 g polenta
     - 10 g italian-hard-cheese, finely grated
   steps:
-    - Put the chicken, milk, sage and salt in a small pan. Half cover and keep at the gentlest simmer for 55 minutes, until the meat falls apart. The milk may separate.
+    - Put the chicken, milk, sage, bay leaf and salt in a small pan. Half cover and keep at the gentlest simmer for 55 minutes, until the meat falls apart. The milk may separate.
     - Meanwhile, whisk the polenta into a pan of boiling water and stir on low for 10 minutes, adding more water to keep it loose. Beat in the cheese.
-    - Discard the sage, chop the chicken very finely and blend the milk smooth, then stir them back together.
+    - Discard the sage and bay, chop the chicken very finely and blend the milk smooth, then stir them back together.
     - Spoon over the polenta and let it stand for 5 minutes, until just warm.
 
 - title: Cold poached chicken with green sauce and potatoes
