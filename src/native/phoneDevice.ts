@@ -1,0 +1,25 @@
+import type Realm from 'realm';
+
+import { systemClock } from '../device/clock';
+import type { Device } from '../device/device';
+import { keepScreenAwake } from './keepScreenAwake';
+import { keychainSecrets } from './keychainSecrets';
+import { createPhoneFileCache } from './phoneFileCache';
+import { createPhoneConnectivity, createPhoneHttp, getApiUrl } from './phoneNetwork';
+import { createPhoneSharing } from './phoneSharing';
+import { createRealmStore } from './realmStore';
+
+export function createPhoneDevice(realm: Realm): Device {
+  const apiUrl = getApiUrl();
+  return {
+    apiUrl,
+    clock: systemClock,
+    connectivity: createPhoneConnectivity(),
+    fileCache: createPhoneFileCache(),
+    http: createPhoneHttp(apiUrl),
+    keepScreenAwake,
+    localStore: createRealmStore(realm),
+    secrets: keychainSecrets,
+    sharing: createPhoneSharing(),
+  };
+}
