@@ -1,5 +1,6 @@
 import { withDatabase } from '../database/connection';
 import { migrateDatabase } from '../database/migrate';
+import { checkContent } from '../features/content/checkContent';
 import { loadContentTables } from '../features/content/contentSources';
 import { seedContent } from '../features/content/seedContent';
 import { environmentSchema, readEnvironment } from '../settings';
@@ -8,6 +9,10 @@ import { runCommand } from './runCommand';
 runCommand(async () => {
   const { DATABASE_URL } = readEnvironment(environmentSchema.pick(['DATABASE_URL']));
   const tables = loadContentTables();
+  const faults = checkContent(tables);
+  if (faults.length > 0) {
+    throw new Error(`The content has faults, so nothing was seeded:\n${faults.join('\n')}`);
+  }
   await withDatabase(DATABASE_URL, async database => {
     await migrateDatabase(database);
     await seedContent(database, tables);

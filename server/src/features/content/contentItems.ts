@@ -13,7 +13,7 @@ import type { Schema } from 'yup';
 
 import type { ContentRow, ContentStore, ContentTable } from './contentStore';
 
-const TABLES_BY_TYPE: Record<ContentType, ContentTable> = {
+export const TABLES_BY_TYPE: Record<ContentType, ContentTable> = {
   'chat-topics': 'chat_topics',
   courses: 'courses',
   exercises: 'exercises',

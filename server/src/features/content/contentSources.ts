@@ -1,5 +1,6 @@
+import type { ChatTopic, Course, Exercise, Helpline, Ingredient, LibraryItem, MindSession, Plan, ReadingLink, RecipeSource, Workout } from '@sorrel/domain';
+
 import { loadChatTopics } from './chatTopics/loadChatTopics';
-import type { ContentTables } from './contentStore';
 import { loadCourses } from './courses/loadCourses';
 import { loadExercises } from './exercises/loadExercises';
 import { loadHelplines } from './helplines/loadHelplines';
@@ -11,8 +12,22 @@ import { loadReadingLinks } from './readingLinks/loadReadingLinks';
 import { loadRecipes } from './recipes/loadRecipes';
 import { loadWorkouts } from './workouts/loadWorkouts';
 
+export interface ShippedContent {
+  chat_topics: ChatTopic[];
+  courses: Course[];
+  exercises: Exercise[];
+  helplines: Helpline[];
+  ingredients: Ingredient[];
+  library_items: LibraryItem[];
+  mind_sessions: MindSession[];
+  plans: Plan[];
+  reading_links: ReadingLink[];
+  recipes: RecipeSource[];
+  workouts: Workout[];
+}
+
 /** Reads the files under content/ and validates each entry against its schema. */
-export function loadContentTables(): ContentTables {
+export function loadContentTables(): ShippedContent {
   return {
     chat_topics: loadChatTopics(),
     courses: loadCourses(),

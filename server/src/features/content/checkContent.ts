@@ -1,0 +1,40 @@
+import countBy from 'lodash/countBy';
+
+import { checkChatTopics } from './chatTopics/checkChatTopics';
+import type { ShippedContent } from './contentSources';
+import { checkCourses } from './courses/checkCourses';
+import { checkExercises } from './exercises/checkExercises';
+import { checkHelplines } from './helplines/checkHelplines';
+import { checkIngredients } from './ingredients/checkIngredients';
+import { checkLibraryItems } from './library/checkLibraryItems';
+import { checkMindSessions } from './mindSessions/checkMindSessions';
+import { checkPlans } from './plans/checkPlans';
+import { checkReadingLinks } from './readingLinks/checkReadingLinks';
+import { checkRecipes } from './recipes/checkRecipes';
+import { checkWorkouts } from './workouts/checkWorkouts';
+
+/** Goals, progress and favourites refer to an item by its id alone. */
+function checkIdsAcrossTables(content: ShippedContent): string[] {
+  const tables = [content.recipes, content.exercises, content.workouts, content.mind_sessions, content.library_items];
+  return Object.entries(countBy(tables.flat(), row => row.id))
+    .filter(([, count]) => count > 1)
+    .map(([id]) => `${id}: more than one recipe, exercise, workout, mind session or library item has this id`);
+}
+
+/** The faults in `content` that its schemas cannot express, one message each. */
+export function checkContent(content: ShippedContent): string[] {
+  return [
+    ...checkIdsAcrossTables(content),
+    ...checkChatTopics(content.chat_topics),
+    ...checkCourses(content.courses),
+    ...checkExercises(content.exercises),
+    ...checkHelplines(content.helplines),
+    ...checkIngredients(content.ingredients),
+    ...checkLibraryItems(content.library_items),
+    ...checkMindSessions(content.mind_sessions),
+    ...checkPlans(content.plans, content.workouts),
+    ...checkReadingLinks(content.reading_links),
+    ...checkRecipes(content.recipes, content.ingredients),
+    ...checkWorkouts(content.workouts, content.exercises),
+  ];
+}

@@ -1,0 +1,84 @@
+import { goalCollection } from '@sorrel/domain';
+import times from 'lodash/times';
+import { describe, expect, it } from 'vitest';
+
+import { startSession } from '../../server/src/features/sessions/sessions';
+import { buildGoal } from '../../test/support/goalFixtures';
+import { createMemoryLocalStore } from '../../test/support/memoryDevice';
+import { setUpStandInBackend } from '../../test/support/standInBackend';
+
+const { server, createUserWithPhone } = await setUpStandInBackend();
+
+describe('SessionManager', () => {
+  it('restores a session without a connection', async () => {
+    const { user, phone } = await createUserWithPhone();
+    phone.device.isOffline = true;
+    await phone.restartApp();
+    expect(phone.session.account.getAccount().profile).toEqual(user.profile);
+  });
+
+  it('refreshes once when five requests get 401 together', async () => {
+    const { user, phone } = await createUserWithPhone();
+    const requestedUrls = [];
+    phone.device.http.interceptors.request.use(config => {
+      requestedUrls.push(config.url);
+      return config;
+    });
+    server.clock.advanceBy({ hours: 1 });
+
+    const accounts = await Promise.all(times(5, () => phone.session.api.requestBody({ url: '/me' })));
+
+    expect(accounts.map(account => account.id)).toEqual(times(5, () => user.id));
+    expect(requestedUrls.filter(url => url === '/auth/refresh')).toHaveLength(1);
+  });
+
+  it('stays signed in when the reply to a refresh is lost', async () => {
+    const { user, phone } = await createUserWithPhone();
+    server.clock.advanceBy({ hours: 1 });
+    const interceptor = phone.device.http.interceptors.request.use(config => {
+      server.failureSwitch.mode = config.url === '/auth/refresh' ? 'dropReply' : 'none';
+      return config;
+    });
+    await expect(phone.session.api.requestBody({ url: '/me' })).rejects.toMatchObject({
+      code: 'unreachable',
+    });
+    phone.device.http.interceptors.request.eject(interceptor);
+    server.failureSwitch.mode = 'none';
+
+    expect(await phone.session.api.requestBody({ url: '/me' })).toMatchObject({ id: user.id });
+  });
+
+  it('wipes tokens that the keychain kept across a reinstall', async () => {
+    const { phone } = await createUserWithPhone();
+    phone.device.localStore = createMemoryLocalStore();
+    await phone.restartApp();
+
+    expect(phone.manager.getState().status).toBe('signedOut');
+    expect(await phone.device.secrets.getSecret('tokens')).toBeUndefined();
+  });
+
+  it('asks for sign-in when the keychain cannot be read', async () => {
+    const { phone } = await createUserWithPhone();
+    phone.device.secrets.getSecret = () => Promise.reject(new Error('Could not decrypt data'));
+    await phone.restartApp();
+    expect(phone.manager.getState().status).toBe('interrupted');
+  });
+
+  it('keeps queued writes when the server ends the session', async () => {
+    const { user, phone } = await createUserWithPhone();
+    await server.stores.sessions.deleteByUser(user.id);
+    await phone.session.records.saveRecord(goalCollection, buildGoal());
+    await expect.poll(() => phone.manager.getState().status, { timeout: 30_000 }).toBe('interrupted');
+
+    await phone.manager.signIn(await startSession(server, user.id));
+    await phone.synchronize();
+
+    expect((await user.sendRequest('GET', '/goals')).body.items).toEqual([buildGoal()]);
+  });
+
+  it("wipes the user's data at sign-out", async () => {
+    const { user, phone } = await createUserWithPhone();
+    await phone.manager.signOut();
+    expect(await phone.device.localStore.listEntries(`${user.id}/state`, {})).toEqual([]);
+  });
+});

@@ -1,0 +1,80 @@
+import { isKeyInRange } from '@sorrel/domain';
+import axios from 'axios';
+import sortBy from 'lodash/sortBy';
+
+import type { Device, SecretStore } from '../../src/device/device';
+import type { CachedFile, FileCache } from '../../src/device/fileCache';
+import type { LocalStore } from '../../src/device/localStore';
+
+export function createMemoryLocalStore(): LocalStore {
+  const tables = new Map<string, Map<string, string>>();
+  const getTable = name => tables.get(name) ?? tables.set(name, new Map()).get(name);
+  return {
+    getValue: async (table, key) => getTable(table).get(key),
+    async listEntries(table, range) {
+      const entries = [...getTable(table)].map(([key, value]) => ({ key, value }));
+      return sortBy(
+        entries.filter(({ key }) => isKeyInRange(key, range)),
+        'key',
+      );
+    },
+    async commitWrites(writes) {
+      for (const { table, key, value } of writes) {
+        if (value === undefined) {
+          getTable(table).delete(key);
+        } else {
+          getTable(table).set(key, value);
+        }
+      }
+    },
+    async deleteTables(prefix) {
+      [...tables.keys()].filter(name => name.startsWith(prefix)).forEach(name => tables.delete(name));
+    },
+  };
+}
+
+function createMemorySecrets(): SecretStore {
+  const secrets = new Map<string, string>();
+  return {
+    getSecret: async name => secrets.get(name),
+    setSecret: async (name, value) => void secrets.set(name, value),
+    deleteSecret: async name => void secrets.delete(name),
+  };
+}
+
+export const MEMORY_FILE_SIZE_BYTES = 100;
+
+export function createMemoryFileCache(): FileCache {
+  const files = new Map<string, CachedFile>();
+  return {
+    listFiles: async () => [...files.values()],
+    downloadFile: async (_url, name) =>
+      files.set(name, { name, uri: `file:///${name}`, sizeBytes: MEMORY_FILE_SIZE_BYTES }).get(name),
+    deleteFile: async name => void files.delete(name),
+  };
+}
+
+/** The device parts that sessions and sync use, connected to `server`. Set `isOffline` for airplane mode. */
+export function createMemoryDevice(server: {
+  url: string;
+  clock: { now(): Date };
+}): Device & { isOffline: boolean } {
+  const subscribe = () => () => undefined;
+  const device = {
+    isOffline: false,
+    apiUrl: server.url,
+    clock: { now: () => server.clock.now(), subscribe },
+    connectivity: { isOnline: () => !device.isOffline, subscribe },
+    fileCache: createMemoryFileCache(),
+    http: axios.create({ baseURL: server.url, proxy: false }),
+    localStore: createMemoryLocalStore(),
+    secrets: createMemorySecrets(),
+  };
+  device.http.interceptors.request.use(config => {
+    if (device.isOffline) {
+      throw new axios.AxiosError('Network Error', axios.AxiosError.ERR_NETWORK, config);
+    }
+    return config;
+  });
+  return device;
+}
