@@ -1,5 +1,6 @@
 export * from './account';
 export * from './apiErrors';
+export * from './appointments';
 export * from './chat';
 export * from './contentTypes';
 export * from './dates';

@@ -1,3 +1,5 @@
+import { appointmentCollection } from '../appointments/appointment';
+import { questionCollection } from '../appointments/question';
 import { goalCollection } from '../goals/goal';
 import { activityCollection } from './activity';
 import type { Collection } from './collection';
@@ -8,8 +10,10 @@ import { progressCollection } from './progress';
 /** The server creates the routes of each collection listed here. */
 export const COLLECTIONS: Collection<unknown>[] = [
   activityCollection,
+  appointmentCollection,
   favouriteCollection,
   goalCollection,
   preferenceCollection,
   progressCollection,
+  questionCollection,
 ];

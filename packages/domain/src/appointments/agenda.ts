@@ -1,0 +1,39 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+
+import { toLocalDate, type LocalDate } from '../dates';
+import { APPOINTMENT_DURATION_MINUTES, type Appointment } from './appointment';
+
+interface Agenda {
+  /** Soonest first, including an appointment in progress. */
+  upcoming: Appointment[];
+  /** Latest first. */
+  past: Appointment[];
+}
+
+export function getAppointmentDate({ startsAt }: Pick<Appointment, 'startsAt'>): LocalDate {
+  return toLocalDate(new Date(startsAt));
+}
+
+export function hasAppointmentEnded({ startsAt }: Pick<Appointment, 'startsAt'>, now: Date): boolean {
+  return addMinutes(startsAt, APPOINTMENT_DURATION_MINUTES) <= now;
+}
+
+export function sortAppointments(appointments: readonly Appointment[]): Appointment[] {
+  return sortBy(appointments, ['startsAt', 'id']);
+}
+
+export function buildAgenda(appointments: readonly Appointment[], now: Date): Agenda {
+  const [past, upcoming] = partition(sortAppointments(appointments), appointment =>
+    hasAppointmentEnded(appointment, now),
+  );
+  return { upcoming, past: past.reverse() };
+}
+
+export function findNextAppointment(
+  appointments: readonly Appointment[],
+  now: Date,
+): Appointment | undefined {
+  return buildAgenda(appointments, now).upcoming[0];
+}

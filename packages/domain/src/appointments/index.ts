@@ -1,0 +1,4 @@
+export * from './agenda';
+export * from './appointment';
+export * from './calendarFile';
+export * from './question';
