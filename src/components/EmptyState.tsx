@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import type { IconName } from '../constants/icons';
+import { LEAF_PATH } from '../constants/sprig';
 import { space } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { LEAF_PATH } from './Sprig';
 import { Stack } from './Stack';
 
 interface EmptyStateProps {
