@@ -95,7 +95,7 @@ export default defineConfig(
     rules: restrictImports(devImportPattern, barrelImportPattern, nativeImportPattern, upwardImportPattern),
   },
   {
-    files: [...TEST_FILES, '**/*.{js,cjs,mjs}', '*.config.{ts,mts}'],
+    files: [...TEST_FILES, '**/*.{js,cjs,mjs}', '**/*.config.mts'],
     extends: [tseslint.configs.disableTypeChecked],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },

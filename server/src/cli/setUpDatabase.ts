@@ -1,3 +1,5 @@
+import map from 'lodash/map';
+
 import { withDatabase } from '../database/connection';
 import { migrateDatabase } from '../database/migrate';
 import { checkContent } from '../features/content/checkContent';
@@ -17,6 +19,6 @@ runCommand(async () => {
     await migrateDatabase(database);
     await seedContent(database, tables);
   });
-  const rowCounts = Object.entries(tables).map(([table, rows]) => `${rows.length} ${table}`);
+  const rowCounts = map(tables, (rows, table) => `${rows.length} ${table}`);
   console.log(`The database is up to date: ${rowCounts.join(', ')}.`);
 });
