@@ -8,11 +8,16 @@ import { ToastProvider } from './components/ToastProvider';
 import { DeviceContext, SessionManagerContext } from './context/appContexts';
 import type { Device } from './device/device';
 import { SessionSwitch } from './navigation/SessionSwitch';
+import { AppLockProvider } from './screens/appLock/AppLockProvider';
 import { SessionManager } from './session/sessionManager';
 
 export function App({ device }: { device: Device }): ReactElement {
   const [sessionManager] = useState(() => new SessionManager(device));
-  useEffect(() => void sessionManager.restoreSession(), [sessionManager]);
+  useEffect(() => {
+    void sessionManager.restoreSession();
+    // Android remounts the app in the same JavaScript runtime, for example after a change of text size.
+    return () => void sessionManager.closeSession();
+  }, [sessionManager]);
 
   return (
     <DeviceContext value={device}>
@@ -20,7 +25,9 @@ export function App({ device }: { device: Device }): ReactElement {
         <SafeAreaProvider>
           <KeyboardProvider>
             <ToastProvider>
-              <SessionSwitch />
+              <AppLockProvider>
+                <SessionSwitch />
+              </AppLockProvider>
             </ToastProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

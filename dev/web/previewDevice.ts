@@ -2,6 +2,7 @@ import type { Device } from '../../src/device/device';
 import { API_URL } from './previewControls';
 import { browserSecrets } from './standIns/browserSecrets';
 import { browserSharing } from './standIns/browserSharing';
+import { confirmOwner } from './standIns/confirmOwner';
 import { openIndexedDbFileCache } from './standIns/indexedDbFileCache';
 import { openIndexedDbStore } from './standIns/indexedDbStore';
 import { previewClock } from './standIns/previewClock';
@@ -12,6 +13,7 @@ export async function createPreviewDevice(): Promise<Device> {
   const http = createPreviewHttp(API_URL);
   return {
     apiUrl: API_URL,
+    authenticateOwner: confirmOwner,
     clock: previewClock,
     connectivity: previewConnectivity,
     fileCache: await openIndexedDbFileCache(http),

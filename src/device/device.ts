@@ -3,6 +3,7 @@ import type { AxiosInstance } from 'axios';
 import type { Clock } from './clock';
 import type { FileCache } from './fileCache';
 import type { LocalStore } from './localStore';
+import type { AuthenticateOwner } from './ownerAuthentication';
 import type { Sharing } from './sharing';
 
 export interface SecretStore {
@@ -21,6 +22,7 @@ export interface Connectivity {
 export interface Device {
   /** The backend's address, without a trailing slash. */
   apiUrl: string;
+  authenticateOwner: AuthenticateOwner;
   clock: Clock;
   connectivity: Connectivity;
   fileCache: FileCache;

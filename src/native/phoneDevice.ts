@@ -2,6 +2,7 @@ import type Realm from 'realm';
 
 import { systemClock } from '../device/clock';
 import type { Device } from '../device/device';
+import { authenticateOwner } from './authenticateOwner';
 import { keepScreenAwake } from './keepScreenAwake';
 import { keychainSecrets } from './keychainSecrets';
 import { createPhoneFileCache } from './phoneFileCache';
@@ -13,6 +14,7 @@ export function createPhoneDevice(realm: Realm): Device {
   const apiUrl = getApiUrl();
   return {
     apiUrl,
+    authenticateOwner,
     clock: systemClock,
     connectivity: createPhoneConnectivity(),
     fileCache: createPhoneFileCache(),

@@ -56,7 +56,8 @@ export class SessionManager {
     this.setState({ status: 'signedOut' });
   }
 
-  private async interruptSession(): Promise<void> {
+  /** Requires a new sign-in, and keeps the user's data and queued writes for it. */
+  async interruptSession(): Promise<void> {
     this.closeSession();
     await deleteTokens(this.device);
     this.setState({ status: 'interrupted' });
@@ -81,7 +82,8 @@ export class SessionManager {
     void session.sync.requestSync();
   }
 
-  private closeSession(): UserSession | undefined {
+  /** Stops the active session's sync and writes, and leaves its tokens and data stored. */
+  closeSession(): UserSession | undefined {
     const session = this.activeSession;
     this.activeSession = undefined;
     session?.sync.stop();

@@ -9,6 +9,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { formatFullDate } from '../../helpers/dateFormats';
 import { useAccount } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../navigation/routes';
+import { AppLockRow } from '../appLock/AppLockRow';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export function MoreScreen(): ReactElement {
             onPress={() => navigation.navigate('Renewal')}
           />
         )}
+        <AppLockRow />
       </ListCard>
       <SignOutButton />
     </Screen>
