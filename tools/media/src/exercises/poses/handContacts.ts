@@ -44,6 +44,7 @@ export const HAND_CONTACTS = {
   knee,
   backOfThigh,
   shin,
+  innerShin: { ...shin, at: [0, -0.08, 0], ray: [-1, 0, -0.3], fingers: [0, -0.4, 1] },
   oppositeThigh: { ...thigh, ...acrossBody },
   oppositeKnee: { ...knee, ...acrossBody },
   oppositeAnkle: {
