@@ -87,17 +87,19 @@
   activeMinutes: 15
   toppings: [rosemary, olive-oil]
   ingredients:
-    - 500 g strong-white-flour
+    - 400 g strong-white-flour
+    - 100 g semolina, fine
     - 5 g dried-yeast
     - 1.3 tsp salt
     - 400 ml water, lukewarm
     - 4 tbsp olive-oil
     - 6 g rosemary, in small sprigs
+    - 3 g sage, torn
   steps:
-    - Stir the flour, yeast, salt and water until no dry patches remain. Cover and rest for 30 minutes.
+    - Stir the flour, semolina, yeast, salt and water until no dry patches remain. Cover and rest for 30 minutes.
     - With a wet hand, stretch the edge of the dough up and over itself, working round the bowl. Cover again for 75 minutes, until billowy.
     - Pour half the oil into a 30 cm roasting tin, turn the dough over in it and ease it towards the corners. Leave for 45 minutes, and heat the oven to 230 °C (210 °C fan).
-    - Pour on the rest of the oil, press deep dimples all over and push in the rosemary.
+    - Pour on the rest of the oil, press deep dimples all over and push in the rosemary and sage.
     - Bake for 22 minutes, until deep gold, then lift on to a rack for 20 minutes so that the base stays crisp.
 
 - title: Seeded Danish-style rye bread
