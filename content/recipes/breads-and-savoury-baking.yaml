@@ -206,11 +206,11 @@
     - 5 pinch salt
     - 2 egg
     - 350 ml buttermilk
-    - 1 tbsp honey
+    - 1 tbsp brown-sugar
     - 45 g butter
   steps:
     - Put a 23 cm ovenproof frying pan in the oven and heat it to 220 °C (200 °C fan).
-    - Combine the polenta, baking powder, bicarbonate of soda and salt, then whisk in the eggs, buttermilk and honey.
+    - Combine the polenta, baking powder, bicarbonate of soda and salt, then whisk in the eggs, buttermilk and sugar.
     - Wearing oven gloves, swirl the butter in the hot pan until melted. Stir most of it into the batter, then pour the batter into the pan.
     - Bake for 20 minutes, until firm in the centre and pulling from the sides.
     - Cut into wedges after 15 minutes, when just warm.
@@ -355,13 +355,14 @@
   activeMinutes: 15
   ingredients:
     - 190 g semolina, fine
-    - 2 tsp honey
+    - 1 tbsp caster-sugar
     - 1 tsp baking-powder
     - 2 pinch salt
-    - 45 g butter, very soft
+    - 30 g butter, very soft
+    - 1 tbsp olive-oil
     - 100 ml lactose-free-milk
   steps:
-    - Save a spoonful of the semolina. Rub the rest with the honey, baking powder, salt and butter until every grain is coated.
+    - Save a spoonful of the semolina. Rub the rest with the sugar, baking powder, salt, butter and oil until every grain is coated.
     - Stir in the milk and wait 3 minutes for it to be absorbed.
     - Pat into rounds 1 cm thick and press each face into the saved semolina.
     - Cook in a dry, heavy pan over a medium-low heat for 5 minutes a side, until mottled gold and firm at the edges.
