@@ -5,5 +5,7 @@ import { AppRegistry } from 'react-native';
 
 import { PhoneApp } from './App';
 import { name as appName } from './app.json';
+import { registerBackgroundNotificationHandler } from './src/native/notifeeNotifier';
 
+registerBackgroundNotificationHandler();
 AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { FAILURE_MODES, type FailureMode } from '../controlState';
+import { NotificationControl } from './NotificationControl';
 import { getControls, subscribeToControls, updateControls } from './previewControls';
 import { previewClock } from './standIns/previewClock';
 
@@ -76,6 +77,7 @@ export function PreviewStage(): ReactElement {
             ))}
           </select>
         </fieldset>
+        <NotificationControl mode={controls.notificationMode} />
       </aside>
     </main>
   );

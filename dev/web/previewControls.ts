@@ -2,12 +2,20 @@ import axios from 'axios';
 
 import type { ControlState } from '../controlState';
 
+export type NotificationMode = 'allowed' | 'inexact' | 'denied';
+
 export interface PreviewControls extends ControlState {
   isOffline: boolean;
+  notificationMode: NotificationMode;
 }
 
 const STORAGE_KEY = 'previewControls';
-const DEFAULT_CONTROLS: PreviewControls = { clockOffsetMs: 0, failureMode: 'none', isOffline: false };
+const DEFAULT_CONTROLS: PreviewControls = {
+  clockOffsetMs: 0,
+  failureMode: 'none',
+  isOffline: false,
+  notificationMode: 'allowed',
+};
 
 export const API_URL = new URLSearchParams(location.search).get('api') ?? 'http://127.0.0.1:4000';
 

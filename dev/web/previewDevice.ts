@@ -6,7 +6,9 @@ import { confirmOwner } from './standIns/confirmOwner';
 import { openIndexedDbFileCache } from './standIns/indexedDbFileCache';
 import { openIndexedDbStore } from './standIns/indexedDbStore';
 import { previewClock } from './standIns/previewClock';
+import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { createPreviewHttp, previewConnectivity } from './standIns/previewNetwork';
+import { createPreviewNotifier } from './standIns/previewNotifier';
 import { requestWakeLock } from './standIns/wakeLock';
 
 export async function createPreviewDevice(): Promise<Device> {
@@ -16,10 +18,12 @@ export async function createPreviewDevice(): Promise<Device> {
     authenticateOwner: confirmOwner,
     clock: previewClock,
     connectivity: previewConnectivity,
+    DatePicker: PreviewDatePicker,
     fileCache: await openIndexedDbFileCache(http),
     http,
     keepScreenAwake: requestWakeLock,
     localStore: await openIndexedDbStore(),
+    notifier: createPreviewNotifier(),
     secrets: browserSecrets,
     sharing: browserSharing,
   };

@@ -1,8 +1,10 @@
 import type { AxiosInstance } from 'axios';
 
 import type { Clock } from './clock';
+import type { DatePicker } from './datePicker';
 import type { FileCache } from './fileCache';
 import type { LocalStore } from './localStore';
+import type { Notifier } from './notifier';
 import type { AuthenticateOwner } from './ownerAuthentication';
 import type { Sharing } from './sharing';
 
@@ -25,12 +27,14 @@ export interface Device {
   authenticateOwner: AuthenticateOwner;
   clock: Clock;
   connectivity: Connectivity;
+  DatePicker: DatePicker;
   fileCache: FileCache;
   /** Has `apiUrl` as its base URL. */
   http: AxiosInstance;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
   localStore: LocalStore;
+  notifier: Notifier;
   secrets: SecretStore;
   sharing: Sharing;
 }

@@ -9,3 +9,13 @@ export function formatWeekdayAndDate(date: Date): string {
 export function formatFullDate(date: Date): string {
   return format(date, 'd MMMM yyyy');
 }
+
+/** "Thu 7 Jan 2027" */
+export function formatCompactDate(date: Date): string {
+  return format(date, 'EEE d MMM yyyy');
+}
+
+/** "January 2027" */
+export function formatMonthAndYear(date: Date): string {
+  return format(date, 'MMMM yyyy');
+}

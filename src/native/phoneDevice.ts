@@ -5,6 +5,8 @@ import type { Device } from '../device/device';
 import { authenticateOwner } from './authenticateOwner';
 import { keepScreenAwake } from './keepScreenAwake';
 import { keychainSecrets } from './keychainSecrets';
+import { createNotifeeNotifier } from './notifeeNotifier';
+import { PhoneDatePicker } from './PhoneDatePicker';
 import { createPhoneFileCache } from './phoneFileCache';
 import { createPhoneConnectivity, createPhoneHttp, getApiUrl } from './phoneNetwork';
 import { createPhoneSharing } from './phoneSharing';
@@ -17,10 +19,12 @@ export function createPhoneDevice(realm: Realm): Device {
     authenticateOwner,
     clock: systemClock,
     connectivity: createPhoneConnectivity(),
+    DatePicker: PhoneDatePicker,
     fileCache: createPhoneFileCache(),
     http: createPhoneHttp(apiUrl),
     keepScreenAwake,
     localStore: createRealmStore(realm),
+    notifier: createNotifeeNotifier(),
     secrets: keychainSecrets,
     sharing: createPhoneSharing(),
   };

@@ -52,6 +52,7 @@ export class SessionManager {
     session.api.revokeSession().catch(() => undefined);
     await session.tables.deleteAll();
     await session.media.deleteAll();
+    await session.reminders.cancelAll();
     await deleteTokens(this.device);
     this.setState({ status: 'signedOut' });
   }
@@ -79,6 +80,7 @@ export class SessionManager {
     });
     this.activeSession = session;
     this.setState({ status: 'signedIn', session });
+    void session.reminders.requestReconciliation();
     void session.sync.requestSync();
   }
 
@@ -87,6 +89,7 @@ export class SessionManager {
     const session = this.activeSession;
     this.activeSession = undefined;
     session?.sync.stop();
+    session?.reminders.stop();
     session?.tables.close();
     return session;
   }

@@ -2,6 +2,7 @@ import type { TokenPair } from '@sorrel/domain';
 import { QueryClient } from '@tanstack/react-query';
 
 import type { Device } from '../device/device';
+import { affectsReminders, ReminderReconciler } from '../notifications/reminderReconciler';
 import { ApiClient, type TokenListener } from '../services/apiClient';
 import { AccountRepository } from '../storage/accountRepository';
 import { ContentRepository } from '../storage/contentRepository';
@@ -16,6 +17,7 @@ import { UserTables, type ChangeListener } from '../storage/userTables';
 export interface UserSession extends SyncDependencies {
   tables: UserTables;
   media: MediaCache;
+  reminders: ReminderReconciler;
   sync: SyncScheduler;
   queryClient: QueryClient;
 }
@@ -50,6 +52,9 @@ export async function openUserSession(
   const notifyChange: ChangeListener = queryKey => {
     // Invalidation alone would reuse a first read that is still in flight, and miss this change.
     void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+    if (affectsReminders(queryKey)) {
+      void session.reminders.requestReconciliation();
+    }
   };
 
   const api = new ApiClient(device.http, tokens, tokenListener);
@@ -65,6 +70,7 @@ export async function openUserSession(
     },
     onEntryAdded: () => void sync.requestSync(),
   });
+  const records = new RecordRepository(tables, outbox, notifyChange);
   const session: UserSession = {
     api,
     tables,
@@ -72,7 +78,8 @@ export async function openUserSession(
     outbox,
     queryClient,
     account: new AccountRepository(tables, outbox, notifyChange),
-    records: new RecordRepository(tables, outbox, notifyChange),
+    records,
+    reminders: new ReminderReconciler(device, records, () => notifyChange(['reminderStatus'])),
     content: new ContentRepository(tables, api, notifyChange),
     media: new MediaCache(device.fileCache, device.apiUrl),
   };

@@ -42,12 +42,21 @@ export class Outbox {
     return this.entries;
   }
 
-  async appendWrite(write: PendingWrite): Promise<void> {
-    this.lastSequence += 1;
-    const entry = { key: String(this.lastSequence).padStart(SEQUENCE_DIGITS, '0'), write };
-    await this.tables.commitWrites([{ table: OUTBOX_TABLE, key: entry.key, value: entry }]);
-    this.entries = [...this.entries, entry];
-    this.listener.onEntryChange(write);
+  appendWrite(write: PendingWrite): Promise<void> {
+    return this.appendWrites([write]);
+  }
+
+  /** Appends all of `writes` or none. */
+  async appendWrites(writes: PendingWrite[]): Promise<void> {
+    const addedEntries = writes.map(write => {
+      this.lastSequence += 1;
+      return { key: String(this.lastSequence).padStart(SEQUENCE_DIGITS, '0'), write };
+    });
+    await this.tables.commitWrites(
+      addedEntries.map(entry => ({ table: OUTBOX_TABLE, key: entry.key, value: entry })),
+    );
+    this.entries = [...this.entries, ...addedEntries];
+    writes.forEach(write => this.listener.onEntryChange(write));
     this.listener.onEntryAdded();
   }
 

@@ -51,15 +51,22 @@ export class RecordRepository {
   }
 
   saveRecord<Value>(collection: Collection<Value>, value: Value): Promise<void> {
-    const change = { collection: collection.name, key: collection.getKey(value), value };
-    return this.outbox.appendWrite({ kind: 'record', change });
+    return this.saveRecords(collection, [value]);
+  }
+
+  /** Saves all of `values` or none. */
+  saveRecords<Value>(collection: Collection<Value>, values: Value[]): Promise<void> {
+    return this.queueChanges(
+      values.map(value => ({ collection: collection.name, key: collection.getKey(value), value })),
+    );
   }
 
   deleteRecord<Value>(collection: Collection<Value>, key: string): Promise<void> {
-    return this.outbox.appendWrite({
-      kind: 'record',
-      change: { collection: collection.name, key, value: null },
-    });
+    return this.deleteRecords(collection, [key]);
+  }
+
+  deleteRecords<Value>(collection: Collection<Value>, keys: string[]): Promise<void> {
+    return this.queueChanges(keys.map(key => ({ collection: collection.name, key, value: null })));
   }
 
   getSyncCursor(): Promise<string | undefined> {
@@ -74,6 +81,10 @@ export class RecordRepository {
     for (const collectionName of new Set(items.map(change => change.collection))) {
       this.onChange(['records', collectionName]);
     }
+  }
+
+  private queueChanges(changes: RecordChange[]): Promise<void> {
+    return this.outbox.appendWrites(changes.map(change => ({ kind: 'record', change })));
   }
 
   private listPendingChanges(collectionName: string): RecordChange[] {

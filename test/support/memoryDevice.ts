@@ -5,6 +5,7 @@ import sortBy from 'lodash/sortBy';
 import type { Device, SecretStore } from '../../src/device/device';
 import type { CachedFile, FileCache } from '../../src/device/fileCache';
 import type { LocalStore } from '../../src/device/localStore';
+import { RecordingNotifier } from './recordingNotifier';
 
 export function createMemoryLocalStore(): LocalStore {
   const tables = new Map<string, Map<string, string>>();
@@ -68,6 +69,7 @@ export function createMemoryDevice(server: {
     fileCache: createMemoryFileCache(),
     http: axios.create({ baseURL: server.url, proxy: false }),
     localStore: createMemoryLocalStore(),
+    notifier: new RecordingNotifier(),
     secrets: createMemorySecrets(),
   };
   device.http.interceptors.request.use(config => {

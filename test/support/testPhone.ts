@@ -22,6 +22,7 @@ export class TestPhone {
   /** Ends the process: nothing more is written, and only the device's storage remains. */
   terminateApp() {
     this.session?.sync.stop();
+    this.session?.reminders.stop();
     this.session?.tables.close();
   }
 

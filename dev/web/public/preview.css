@@ -81,3 +81,39 @@ body,
   color: inherit;
   font: inherit;
 }
+
+.time-picker {
+  align-self: center;
+  margin: 16px 0;
+  padding: 12px 24px;
+  border: 1px solid;
+  border-radius: 14px;
+  color-scheme: light dark;
+  font: 40px Literata-Bold;
+}
+
+#notification-tray {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 10000;
+  display: flex;
+  border-radius: 20px;
+  background: #f1f5f9;
+  box-shadow: 0 8px 24px rgb(15 23 42 / 35%);
+}
+#notification-tray button {
+  min-width: 48px;
+  padding: 12px 16px;
+  border: 0;
+  background: none;
+  color: #0f172a;
+  font:
+    15px/1.35 system-ui,
+    sans-serif;
+  cursor: pointer;
+}
+#notification-tray button:first-child {
+  display: grid;
+  flex: 1;
+  text-align: left;
+}

@@ -11,6 +11,7 @@ export * from './mind';
 export * from './nutrition';
 export * from './profile';
 export * from './records';
+export * from './reminders';
 export * from './schemaFields';
 export * from './suitability';
 export * from './text';

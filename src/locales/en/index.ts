@@ -1,5 +1,6 @@
 export { default as appLock } from './appLock.json';
 export { default as auth } from './auth.json';
+export { default as calendar } from './calendar.json';
 export { default as common } from './common.json';
 export { default as errors } from './errors.json';
 export { default as exercise } from './exercise.json';
@@ -8,6 +9,7 @@ export { default as mind } from './mind.json';
 export { default as more } from './more.json';
 export { default as nutrition } from './nutrition.json';
 export { default as profile } from './profile.json';
+export { default as reminders } from './reminders.json';
 export { default as startup } from './startup.json';
 export { default as suitability } from './suitability.json';
 export { default as sync } from './sync.json';
