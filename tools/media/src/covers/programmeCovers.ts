@@ -1,0 +1,137 @@
+import {
+  composeCover,
+  createHill,
+  createHills,
+  createTrail,
+  createWater,
+  drawRipples,
+  placeMotif,
+} from './landscape';
+import {
+  drawBranch,
+  drawFallenLeaf,
+  drawFlower,
+  drawPine,
+  drawReeds,
+  drawSeedling,
+  drawSongbirdPair,
+  drawTree,
+} from './natureMotifs';
+import {
+  drawBench,
+  drawCottage,
+  drawRowingBoat,
+  drawSailingBoat,
+  drawTable,
+  drawUmbrella,
+} from './objectMotifs';
+import { PALETTES } from './palettes';
+import { drawFlock, drawMist, drawRain, drawRainbow, drawSun } from './skyMotifs';
+
+export const PROGRAMME_COVERS = {
+  'finding-your-ground': composeCover(
+    PALETTES.morning,
+    placeMotif(drawSun, 400, 250, 2),
+    createHills(440, 30),
+    placeMotif(drawTree, 400, 550, 1.5),
+  ),
+  'weathering-hard-days': composeCover(
+    PALETTES.frost,
+    drawRain,
+    placeMotif(drawRainbow, 400, 455),
+    createHills(420, -40),
+  ),
+  'living-your-days': composeCover(
+    PALETTES.golden,
+    placeMotif(drawSun, 400, 280, 1.3),
+    createHills(360, 40),
+    placeMotif(drawFlower, 220, 610, 0.95),
+    placeMotif(drawFlower, 400, 640, 0.8),
+    placeMotif(drawFlower, 570, 610, 1.1),
+  ),
+  'finding-your-anchor': composeCover(
+    PALETTES.dawn,
+    placeMotif(drawSun, 560, 290, 0.8),
+    createWater(360, 560),
+    placeMotif(drawSailingBoat, 360, 480, 1.2),
+  ),
+  'leaving-autopilot': composeCover(
+    PALETTES.mist,
+    placeMotif(drawSun, 400, 280, 2.6),
+    createHills(500, 24),
+    placeMotif(drawFallenLeaf, 255, 360, 3.6),
+  ),
+  'meeting-the-body-again': composeCover(
+    PALETTES.morning,
+    placeMotif(drawSun, 300, 200, 0.8),
+    createHills(300, 50),
+    createTrail(300, 'sky'),
+    placeMotif(drawTree, 200, 520, 0.65),
+    placeMotif(drawPine, 610, 440, 0.6),
+  ),
+  'a-pause-you-can-carry': composeCover(
+    PALETTES.coast,
+    placeMotif(drawFlock, 280, 150),
+    createHill('middle', 290, 50),
+    createWater(315),
+    placeMotif(drawRowingBoat, 350, 470, 1.4),
+    placeMotif(drawReeds, 620, 600, 1.3),
+  ),
+  'thoughts-are-not-forecasts': composeCover(
+    PALETTES.mist,
+    createHill('middle', 200, 40),
+    createWater(230, 470),
+    placeMotif(drawRipples, 400, 460, 0.8),
+    placeMotif(drawFallenLeaf, 330, 485, 1.7),
+    placeMotif(drawFallenLeaf, 500, 350),
+    placeMotif(drawFallenLeaf, 330, 295, 0.65),
+    placeMotif(drawReeds, 140, 600, 1.3),
+  ),
+  'making-room-for-feelings': composeCover(
+    PALETTES.sunset,
+    drawRain,
+    createHills(460, 30),
+    placeMotif(drawUmbrella, 400, 280, 1.15),
+  ),
+  'living-with-not-knowing': composeCover(
+    PALETTES.sunset,
+    placeMotif(drawSun, 250, 330, 0.8),
+    createHills(400, 24),
+    placeMotif(drawMist, 400, 400),
+    placeMotif(drawTree, 450, 540, 1.3),
+  ),
+  'kindness-on-hard-days': composeCover(
+    PALETTES.golden,
+    placeMotif(drawSun, 540, 240),
+    createHills(370, -30),
+    placeMotif(drawTree, 270, 540, 1.3),
+    placeMotif(drawBench, 480, 545, 0.9),
+  ),
+  'noticing-what-nourishes': composeCover(
+    PALETTES.morning,
+    placeMotif(drawSun, 400, 250, 2),
+    drawTable,
+    placeMotif(drawSeedling, 400, 520, 1.4),
+  ),
+  'at-home-in-a-changed-body': composeCover(
+    PALETTES.dawn,
+    placeMotif(drawSun, 240, 220, 0.8),
+    createHills(320, -50),
+    placeMotif(drawTree, 590, 520, 0.9),
+    placeMotif(drawCottage, 360, 510, 1.2),
+  ),
+  'being-with-other-people': composeCover(
+    PALETTES.golden,
+    placeMotif(drawSun, 400, 250, 2),
+    createHills(490, -30),
+    placeMotif(drawBranch, 400, 370, 1.2),
+    placeMotif(drawSongbirdPair, 400, 370, 1.3),
+  ),
+  'what-matters-from-here': composeCover(
+    PALETTES.dawn,
+    placeMotif(drawSun, 410, 300, 1.2),
+    placeMotif(drawFlock, 520, 150),
+    createHills(340, -36),
+    createTrail(340, 'horizon'),
+  ),
+};

@@ -1,0 +1,126 @@
+import {
+  composeCover,
+  createHill,
+  createHills,
+  createTrail,
+  createWater,
+  drawBeach,
+  drawCairn,
+  drawMountains,
+  drawRipples,
+  placeMotif,
+} from './landscape';
+import { drawDandelion, drawFern, drawPine, drawTree, drawWoodland } from './natureMotifs';
+import {
+  drawBench,
+  drawCottage,
+  drawHammock,
+  drawLighthouse,
+  drawRowingBoat,
+  drawSailingBoat,
+  drawStoneWall,
+  drawViaduct,
+} from './objectMotifs';
+import { PALETTES } from './palettes';
+import { drawCloud, drawFeather, drawFlock, drawMist, drawMoon, drawStars, drawSun } from './skyMotifs';
+
+export const RELAXATION_COVERS = {
+  'breathe-out-slowly': composeCover(
+    PALETTES.sunset,
+    createHills(450, 40),
+    placeMotif(drawDandelion, 320, 230),
+  ),
+  'permission-to-rest': composeCover(
+    PALETTES.golden,
+    placeMotif(drawSun, 400, 230),
+    createHills(390, 40),
+    placeMotif(drawTree, 150, 560, 1.5),
+    placeMotif(drawTree, 650, 560, 1.5),
+    placeMotif(drawHammock, 400, 450),
+  ),
+  'soften-face-and-jaw': composeCover(
+    PALETTES.dawn,
+    createHills(480, -30),
+    placeMotif(drawFeather, 410, 230, 1.15),
+  ),
+  'warm-and-heavy': composeCover(
+    PALETTES.golden,
+    placeMotif(drawSun, 400, 280, 1.6),
+    createHills(330, 40),
+    placeMotif(drawStoneWall, 400, 440),
+  ),
+  'release-muscle-by-muscle': composeCover(
+    PALETTES.mist,
+    placeMotif(drawSun, 520, 200),
+    createHills(450, -40),
+    placeMotif(drawFern, 350, 510, 1.1),
+  ),
+  'a-bench-by-the-sea': composeCover(
+    PALETTES.coast,
+    placeMotif(drawCloud, 220, 170),
+    placeMotif(drawFlock, 520, 150),
+    createWater(290, 520),
+    placeMotif(drawSailingBoat, 590, 320, 0.26),
+    drawBeach,
+    placeMotif(drawBench, 360, 530, 1.15),
+  ),
+  'the-woodland-path': composeCover(
+    PALETTES.morning,
+    placeMotif(drawSun, 410, 280, 0.8),
+    createHills(380, 20),
+    createTrail(380, 'horizon'),
+    drawWoodland,
+  ),
+  'lights-out-room-by-room': composeCover(
+    PALETTES.night,
+    drawStars,
+    placeMotif(drawMoon, 560, 140),
+    createHills(380, 50),
+    placeMotif(drawCottage, 370, 510, 1.25),
+    placeMotif(drawPine, 600, 550, 1.1),
+  ),
+  'awake-in-the-night': composeCover(
+    PALETTES.night,
+    drawStars,
+    placeMotif(drawMoon, 400, 170, 1.3),
+    createHill('near', 340, 40),
+    createWater(360),
+    placeMotif(drawRowingBoat, 430, 500),
+  ),
+  'cool-air-for-a-hot-flush': composeCover(
+    PALETTES.frost,
+    placeMotif(drawMountains, 400, 370, 1.1),
+    createWater(370),
+    placeMotif(drawPine, 130, 610, 1.2),
+    placeMotif(drawPine, 690, 620),
+  ),
+  'in-the-infusion-chair': composeCover(
+    PALETTES.morning,
+    placeMotif(drawCloud, 560, 140),
+    placeMotif(drawCloud, 210, 190, 0.6),
+    createHill('far', 290, 60),
+    createHill('middle', 390, -40),
+    placeMotif(drawViaduct, 400, 340),
+    createHill('near', 530, 30),
+  ),
+  'waiting-for-results': composeCover(
+    PALETTES.sunset,
+    createWater(400, 220),
+    placeMotif(drawLighthouse, 430, 450, 1.15),
+  ),
+  'stillness-for-radiotherapy': composeCover(
+    PALETTES.mist,
+    placeMotif(drawSun, 400, 210, 1.4),
+    createWater(370),
+    placeMotif(drawRipples, 400, 480),
+    placeMotif(drawCairn, 400, 485, 1.15),
+  ),
+  'when-you-feel-queasy': composeCover(
+    PALETTES.frost,
+    placeMotif(drawSun, 290, 220, 0.7),
+    createHills(410, 18),
+    placeMotif(drawMist, 400, 400),
+    placeMotif(drawPine, 470, 500, 1.3),
+    placeMotif(drawPine, 600, 490, 0.8),
+  ),
+};
