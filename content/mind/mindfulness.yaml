@@ -76,15 +76,15 @@
     - text: Put a hand around the cup. Find where it is smooth, and where it has an edge.
       pauseSec: 13
     - text: This water has been cloud, and rain, and river. It has come a long way to be here.
-      pauseSec: 11
+      pauseSec: 10
     - text: If you want to, take one sip. Follow it for as far as you can feel it go.
-      pauseSec: 18
+      pauseSec: 17
     - text: >-
         It may not taste the way it used to. That is a real loss, and you need not pretend otherwise. See what
         else is there. Wetness. Temperature. The small relief of a throat less dry.
       pauseSec: 16
     - text: Wait a little before the next sip. This gap is part of the drink too.
-      pauseSec: 24
+      pauseSec: 23
     - text: Finish it, or leave it. For a few minutes you did just one thing, and that is a kind of rest.
       pauseSec: 2
 
@@ -124,12 +124,12 @@
   script:
     - text: >-
         Before you decide what today should hold, let us find out what you have to work with. Get comfortable.
-      pauseSec: 6
+      pauseSec: 5
     - text: Picture your energy as water in a jug. Do not guess from yesterday. We are going to look.
-      pauseSec: 6
+      pauseSec: 5
     - text: Ask your body first. How do your legs feel? Your eyelids?
-      pauseSec: 16
-    - text: Now your mind. Is it clear, or is it like reading through steam?
+      pauseSec: 15
+    - text: Now your mind. Is it clear, or is it like looking through steam?
       pauseSec: 14
     - text: And your feelings. Is there room for other people today, or not much?
       pauseSec: 14
@@ -161,7 +161,7 @@
       pauseSec: 7
     - text: >-
         Start with the nearest sound. It might be cloth against your ear, or the hum of something electric.
-      pauseSec: 23
+      pauseSec: 22
     - text: Widen out to the rest of the building. Pipes. A door. Somebody moving about.
       pauseSec: 25
     - text: And now beyond the walls. What is the most distant thing you can hear?
@@ -171,7 +171,7 @@
         name. Is it high or low? Rough or smooth? How does it end?
       pauseSec: 29
     - text: Some sounds are annoying. You need not like them. They get the same few seconds as the others.
-      pauseSec: 23
+      pauseSec: 22
     - text: Now let near and far arrive together. Hearing takes no strength at all.
       pauseSec: 29
     - text: >-
@@ -194,17 +194,17 @@
         Notice what yours has been saying lately.
       pauseSec: 14
     - text: >-
-        Now imagine that someone you love has had exactly your week. The same appointments, the same nights.
-        They sit down next to you and say, I am not doing this very well.
+        Now imagine that someone you love has been through what you have. The same appointments, the same
+        nights. They sit down next to you and say, I am not doing this very well.
       pauseSec: 12
     - text: What would you tell them? Listen to your tone, as well as your words.
       pauseSec: 21
     - text: See if you can say the same thing again, in the same tone, with your own name at the front.
-      pauseSec: 24
+      pauseSec: 23
     - text: >-
         It may feel awkward, like writing with the other hand. If no words come, borrow these. This is a lot.
         No wonder I am tired. I am doing what I can.
-      pauseSec: 24
+      pauseSec: 23
     - text: >-
         Keep whichever words fitted. And if most days have felt dark for a couple of weeks, please tell your
         care team. That is a kindness too.
@@ -285,11 +285,11 @@
     - text: >-
         Sooner or later, you will find that you are at eleven, or planning supper. That is not the treatment,
         and it is not you failing. Every mind does it. Go back to one.
-      pauseSec: 45
+      pauseSec: 44
     - text: >-
         Notice the manner in which you go back. See if it can be without a sigh. One is as good a number as
         five.
-      pauseSec: 45
+      pauseSec: 44
     - text: >-
         Let the counting become quieter, so that it is mostly breath, with a very small number at the end.
       pauseSec: 41
@@ -310,31 +310,31 @@
     - text: >-
         Take a comfortable position. Choose somewhere to come back to, such as your hands, or the sounds in
         the room. You can stop whenever you want.
-      pauseSec: 18
+      pauseSec: 17
     - text: >-
         People may have told you to stay positive. So let us be clear. Sad, angry and frightened thoughts do
         not make cancer grow. You can afford to let them pass through.
-      pauseSec: 13
+      pauseSec: 12
     - text: >-
         Imagine lying on a hillside, with a wide sky above you. Whatever comes into your mind is part of the
         weather.
-      pauseSec: 23
+      pauseSec: 22
     - text: >-
         What sort of day is it in there? Overcast? Blustery? Bright, with showers? Give a simple report, as a
         forecaster would.
-      pauseSec: 30
+      pauseSec: 29
     - text: >-
         When a thought arrives, see it as one cloud. Notice its size, and how fast it is moving. You need not
         climb up and steer it.
-      pauseSec: 46
+      pauseSec: 43
     - text: >-
         Sometimes a cloud comes right down, and you are inside it. When you notice, feel your hands, or listen
         to the room. There is the hillside again.
-      pauseSec: 48
-    - text: Some clouds come round many times. You can nod to those. Oh, it is you.
       pauseSec: 46
+    - text: Some clouds come round many times. You can nod to those. Oh, it is you.
+      pauseSec: 43
     - text: See whether there are any gaps, however brief, between one thought and the next.
-      pauseSec: 41
+      pauseSec: 39
     - text: >-
         Give the forecast once more. It may have changed, or it may not. Then feel what you are resting on,
         and look around you.
@@ -359,14 +359,14 @@
     - text: >-
         Begin with your feet. There may be warmth, pressure, tingling, or nothing much. Nothing much is a
         perfectly good answer.
-      pauseSec: 37
+      pauseSec: 36
     - text: >-
         Move up to your ankles and calves. Notice where they touch something, and where they touch only air.
-      pauseSec: 37
+      pauseSec: 36
     - text: >-
         Your knees, and the long muscles of your thighs. You are not checking for anything. You are only
         calling in.
-      pauseSec: 37
+      pauseSec: 36
     - text: Your hips, and the weight that goes down through them.
       pauseSec: 34
     - text: >-
@@ -381,9 +381,9 @@
         There may be tightness, numbness, or a feeling with no name. None of it has to change.
       pauseSec: 31
     - text: Now, all together again, at the hands. The palms. Each finger in turn.
-      pauseSec: 37
+      pauseSec: 36
     - text: Up through the arms, to the shoulders. The two sides may feel different. Let each be as it is.
-      pauseSec: 37
+      pauseSec: 36
     - text: >-
         Your throat. Your jaw. The small muscles around your eyes. Your scalp, and the air or the cloth
         against it.

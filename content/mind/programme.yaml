@@ -89,7 +89,7 @@
         Where does the light catch?
       pauseSec: 33
     - text: Turn it over. Look for a mark or a scratch that no other one has.
-      pauseSec: 31
+      pauseSec: 30
     - text: Feel its weight, and its temperature. If your fingertips are numb, try it against your wrist.
       pauseSec: 33
     - text: Does it make a sound, if you tap it, or rub it?
@@ -197,13 +197,13 @@
     - text: >-
         Second, anchor. Go to your sound, your point of contact, or your breath. Let everything else wait
         outside.
-      pauseSec: 47
+      pauseSec: 46
     - text: >-
         Third, choose. What would help in the next minute? It might be to carry on, to sit down, or to ask
         someone to say that again.
       pauseSec: 28
     - text: Now imagine a mildly awkward moment. You are in a waiting room, and the clinic is running late.
-      pauseSec: 16
+      pauseSec: 15
     - text: Notice.
       pauseSec: 6
     - text: Anchor.
@@ -247,7 +247,7 @@
     - text: >-
         Bring to mind a thought that has been nagging you. Choose a middling one, not the biggest. Perhaps, I
         will never catch up. Or, I am being a nuisance.
-      pauseSec: 19
+      pauseSec: 18
     - text: Say it to yourself, as if it were simply true. Notice what your body does.
       pauseSec: 16
     - text: Now say it again, with these words in front. I am having the thought that.
@@ -257,7 +257,7 @@
     - text: >-
         The words are the same. But you may be standing in a slightly different place. On the bank, rather
         than in the stream.
-      pauseSec: 19
+      pauseSec: 18
     - text: >-
         Set the thought on a leaf, and let the water take it at its own speed. When another comes, give it a
         leaf too.
@@ -298,31 +298,31 @@
     about it.
   script:
     - text: Begin with your anchor. Get to know it well, because we will come back to it several times.
-      pauseSec: 37
+      pauseSec: 35
     - text: >-
         Now ask what feeling is around today. If there is a very large one, choose a smaller one beside it. If
         it becomes too much, open your eyes, and stop.
-      pauseSec: 22
+      pauseSec: 21
     - text: >-
         See if it has a name. Here is worry. Here is sadness. Here is irritation. Or, here is blankness.
-      pauseSec: 22
+      pauseSec: 21
     - text: >-
         Does it live somewhere in your body? The throat, perhaps, or the stomach. If that is a place you would
         rather not go, just stay with the name.
-      pauseSec: 27
+      pauseSec: 25
     - text: Now back to your anchor.
-      pauseSec: 32
+      pauseSec: 30
     - text: >-
         If you are willing, return to the feeling. Imagine it has come in from the rain. You do not have to
         like this visitor. You are only letting it sit down.
-      pauseSec: 37
+      pauseSec: 35
     - text: >-
         It may be here because something matters to you. You could ask what that is, and not hurry the answer.
-      pauseSec: 37
+      pauseSec: 35
     - text: Back to your anchor again.
-      pauseSec: 32
+      pauseSec: 30
     - text: Look once more. Is the feeling larger, smaller, or just different? Any of those is fine.
-      pauseSec: 24
+      pauseSec: 23
     - text: >-
         You sat with it, and you are still here. Look around, and find three ordinary things. Then do
         something comforting, however small.
@@ -372,7 +372,7 @@
     - text: >-
         Mist lies across the far side of the field. The tree cannot see what weather is coming. It never
         could. It takes today's light, and today's rain.
-      pauseSec: 42
+      pauseSec: 41
     - text: >-
         When the question blows through again, let the top branches move. Being steady includes swaying. Lower
         down, see what stays still.
@@ -411,7 +411,7 @@
     - text: >-
         Make yourself five per cent more comfortable. Another cushion, or a looser collar. That is already the
         practice.
-      pauseSec: 15
+      pauseSec: 14
     - text: >-
         Think of someone who is easy to be fond of. A friend, a child, or an animal. Picture them, just as
         they usually are.
@@ -419,13 +419,13 @@
     - text: >-
         Wish them well, in these words or your own. May you have comfort. May you have rest. May you have
         company when you want it.
-      pauseSec: 32
+      pauseSec: 31
     - text: >-
         Now think of the people you have seen in waiting rooms. The one with the scarf. The one pretending to
         read. You know something of what their days are like.
       pauseSec: 17
     - text: May you have comfort. May you have rest. May you have company when you want it.
-      pauseSec: 32
+      pauseSec: 31
     - text: >-
         Look along that row of chairs. There is one more person sitting there, and it is you. See that person
         as a kind stranger would.
@@ -481,7 +481,7 @@
     - text: And the evening.
       pauseSec: 31
     - text: Pick out one thing that gave something back. If there was none, think of something you miss.
-      pauseSec: 23
+      pauseSec: 22
     - text: What is at the heart of it? Being outdoors? Making something? Being known?
       pauseSec: 28
     - text: >-
@@ -596,11 +596,11 @@
     - text: >-
         Imagine saying it, in a level voice. Leave off the apology at the end. Notice how it feels to have
         said it.
-      pauseSec: 36
+      pauseSec: 35
     - text: You cannot choose how they reply. You have given them a chance to know you better.
       pauseSec: 19
     - text: Let them go on their way, and enjoy having the room to yourself for a moment.
-      pauseSec: 25
+      pauseSec: 24
     - text: When you are ready, come back to your day. Keep the sentence somewhere handy.
       pauseSec: 2
 
@@ -637,7 +637,7 @@
       pauseSec: 27
     - text: >-
         Somewhere back there, you learned to pause. To watch a thought go by. To let a feeling sit down. Which
-        of these has been of most use?
+        of these has helped you most?
       pauseSec: 34
     - text: >-
         Now turn, and look ahead. The path goes over a rise, and you cannot see all of it. Nobody can. But you

@@ -28,11 +28,11 @@
     - text: And slowly out.
       pauseSec: 4.5
     - text: Carry on at your own pace. If you feel light-headed, go back to your ordinary breathing.
-      pauseSec: 20
+      pauseSec: 19
     - text: >-
         As the air leaves, see whether something else goes with it. A little of the frown. A little of the
         lift in the shoulders.
-      pauseSec: 20
+      pauseSec: 19
     - text: You do not have to fetch the next breath. It comes by itself.
       pauseSec: 18
     - text: Now stop arranging anything, and let your breathing find its own size.
@@ -94,9 +94,9 @@
         explain.
       pauseSec: 10
     - text: Imagine a warm flannel laid across your cheeks, and the muscles beneath it slowly giving way.
-      pauseSec: 15
+      pauseSec: 14
     - text: This is your face when it is not arranged for anyone. Stay with it a little longer.
-      pauseSec: 13
+      pauseSec: 12
     - text: >-
         Later today, you may find your teeth pressed together again. That is all right. Just make the small
         gap.
@@ -112,7 +112,7 @@
     a flush.
   script:
     - text: Lie down or lean back, with a cushion under any arm that needs one.
-      pauseSec: 7
+      pauseSec: 6
     - text: >-
         I will offer some short phrases. Repeat each one silently, a few times, the way you might hum a tune.
         You need not make anything happen.
@@ -124,7 +124,7 @@
     - text: >-
         If an arm is swollen, or your fingers and toes are numb, leave them out. Choose a part of you that
         feels ordinary.
-      pauseSec: 7
+      pauseSec: 6
     - text: My back is comfortably warm.
       pauseSec: 21
     - text: Think of a stone wall at the end of a summer day, slowly giving back the sun.
@@ -150,7 +150,7 @@
     imagine each movement instead of making it.
   script:
     - text: Find a position in which your whole body is supported. Eyes open or closed, as you prefer.
-      pauseSec: 7
+      pauseSec: 6
     - text: >-
         We will tighten a few muscles very lightly, then let them go. Use about the effort it takes to hold an
         egg, and keep breathing throughout.
@@ -158,45 +158,45 @@
     - text: >-
         Leave out anything that hurts, cramps, or is healing. If you have cancer in your bones, or have been
         told to protect a limb, only imagine the movements.
-      pauseSec: 7
+      pauseSec: 6
     - text: Begin with your feet. Curl your toes a little.
       pauseSec: 4
     - text: And let go. Notice the moment when effort turns into no effort.
-      pauseSec: 24
+      pauseSec: 23
     - text: Now draw your toes gently towards your knees.
       pauseSec: 4
     - text: And let go. Let your feet fall outwards.
-      pauseSec: 24
+      pauseSec: 23
     - text: Firm your thighs, just slightly.
       pauseSec: 4
     - text: And let go. Both legs, long and loose.
-      pauseSec: 30
+      pauseSec: 28
     - text: Choose a hand that is free of soreness, swelling and tubes. Close it softly.
       pauseSec: 4
     - text: And let it open by itself, like paper uncurling.
-      pauseSec: 24
+      pauseSec: 23
     - text: For the other hand, simply remember that feeling, and lend it across.
-      pauseSec: 24
+      pauseSec: 23
     - text: >-
         We ask nothing of your back, your chest or your shoulders. They can listen in, and loosen if they want
         to.
-      pauseSec: 27
+      pauseSec: 25
     - text: Press your lips lightly together.
       pauseSec: 4
     - text: And let go, all the way to the hinge of the jaw.
-      pauseSec: 24
-    - text: Make a small frown, as if reading tiny print.
+      pauseSec: 23
+    - text: Make a small frown, as if peering at tiny print.
       pauseSec: 4
     - text: And let go. There is nothing here to read.
-      pauseSec: 30
+      pauseSec: 28
     - text: >-
         Now travel back down, without moving. Forehead. Jaw. Hands. Legs. Feet. Wherever effort has crept
         back, let it go once more.
-      pauseSec: 54
+      pauseSec: 50
     - text: >-
         Some places will still be tight. They may be guarding something tender, and can take their time. Rest
         in the places that did let go.
-      pauseSec: 54
+      pauseSec: 50
     - text: When you are ready, move a little, and look around the room. Get up slowly.
       pauseSec: 2
 
@@ -228,7 +228,7 @@
         many corridors and small rooms, let your eyes go all that way.
       pauseSec: 38
     - text: A gull leans on the air, hardly moving its wings. It has found something that will hold it up.
-      pauseSec: 33
+      pauseSec: 32
     - text: >-
         A small boat is crossing the bay. You do not know where it is going, and it needs nothing from you.
       pauseSec: 38
@@ -268,7 +268,7 @@
         your sleeves.
       pauseSec: 34
     - text: Somewhere to your left, a blackbird tries a phrase, waits, and tries another.
-      pauseSec: 32
+      pauseSec: 31
     - text: >-
         You come to a fallen tree, covered in moss. In its shade grows a small plant, with three leaves shaped
         like hearts. This is wood sorrel. It folds its leaves at night, and in hard rain. When things are
@@ -310,40 +310,40 @@
     - text: >-
         Imagine a small, friendly house at dusk. The lamps are on. You are going to walk through it slowly,
         and turn them out.
-      pauseSec: 17
+      pauseSec: 16
     - text: >-
         First, the hall. Here are the shoes and the coat, and everywhere you had to be today. The door is
         locked. Nobody else is coming. Turn out the light.
-      pauseSec: 30
+      pauseSec: 29
     - text: >-
         Next, a little room with a desk. The letters are here, and the calendar, and the questions for your
         next appointment. Put a smooth stone on top of the pile. It will all be there in the morning. Turn out
         the light.
-      pauseSec: 39
+      pauseSec: 37
     - text: >-
         Now the kitchen. Whatever you managed to eat today, that is finished with. One cup stands by the sink.
         The kettle ticks as it cools. Turn out the light.
-      pauseSec: 44
+      pauseSec: 43
     - text: >-
         In the sitting room are the conversations of the day. What was said, and what you might have said. Let
         the voices grow low. The people you care about can look after themselves until morning. Turn out the
         light.
-      pauseSec: 53
+      pauseSec: 51
     - text: >-
         Go along the passage. The carpet is thick. Through a window you can see the garden, blue in the
         moonlight, with every bird tucked away.
-      pauseSec: 58
+      pauseSec: 56
     - text: >-
         Here is the bedroom. The sheets are cool, and the cover is just the right weight. Lie down. One small
         lamp is left. You can leave it on, or turn it out.
-      pauseSec: 62
+      pauseSec: 60
     - text: >-
         The house settles around you. Your feet are done for the day. Your legs are done. Your hands are done.
-      pauseSec: 76
+      pauseSec: 73
     - text: If a thought switches on a light somewhere, that is all right. It will go off again by itself.
-      pauseSec: 83
+      pauseSec: 80
     - text: Dark hall. Quiet kitchen. Soft bed.
-      pauseSec: 90
+      pauseSec: 87
     - text: Nothing more is needed. Good night.
       pauseSec: 4
 
@@ -446,7 +446,7 @@
     - text: >-
         There will be beeps, wheels and voices. Each of those sounds is somebody else's job. You can let it go
         past.
-      pauseSec: 27
+      pauseSec: 26
     - text: >-
         Find a part of your body that has nothing to do with any of this. An ear, perhaps, or your left knee.
         Keep it company for a few breaths.
@@ -458,11 +458,11 @@
     - text: The backs of houses go by. A line of washing. A greenhouse. A cat on the roof of a shed.
       pauseSec: 31
     - text: The town thins into fields. Choose the season, and the weather.
-      pauseSec: 39
+      pauseSec: 38
     - text: >-
         A river comes to run beside the track. There is a heron, standing in the shallows. Then it is behind
         you.
-      pauseSec: 39
+      pauseSec: 38
     - text: >-
         If someone needs to check your name or your drip, that is only the ticket inspector. The window will
         be there afterwards.
@@ -508,11 +508,11 @@
       pauseSec: 38
     - text: >-
         It will run ahead again. Call it back kindly, as you would a dog you are fond of. Not there yet. Here.
-      pauseSec: 41
+      pauseSec: 40
     - text: >-
         When the news comes, there will be people whose job is to explain it, and to talk about what follows.
         You could think of someone you would like beside you.
-      pauseSec: 22
+      pauseSec: 21
     - text: >-
         You need not get through the whole wait at once. Choose something for the next half hour. Something
         ordinary, that uses your hands.
@@ -537,20 +537,20 @@
     - text: >-
         There are two ways of keeping still. One is to grip. The other is to settle, like a pebble on the bed
         of a stream.
-      pauseSec: 14
+      pauseSec: 13
     - text: Feel the places where your weight goes down. Your heels. Your hips. The back of your head.
-      pauseSec: 22
+      pauseSec: 20
     - text: >-
         Imagine the staff lining you up. You let them move you. Then they step outside, where they can still
         see and hear you. You can signal to them at any time.
-      pauseSec: 17
+      pauseSec: 15
     - text: >-
         The machine hums, and moves around you. Let that be the water, passing over. You are the pebble.
-      pauseSec: 33
+      pauseSec: 30
     - text: If there is an itch, or an ache, go round your three places again. Heels. Hips. Head.
-      pauseSec: 33
+      pauseSec: 30
     - text: Light ripples above you. Nothing is asked of a pebble.
-      pauseSec: 28
+      pauseSec: 25
     - text: >-
         The humming stops. The door opens, and someone says your name. That is one more done. Move your
         fingers, and come back to where you are.
@@ -568,26 +568,26 @@
     - text: >-
         Sit fairly upright, with your head supported. Loosen anything tight at your waist. Let in some fresh
         air, if you can.
-      pauseSec: 11
+      pauseSec: 10
     - text: >-
         Keep your eyes open, and find something across the room that is completely still. A door handle, or
         the corner of a picture. Rest your gaze there.
-      pauseSec: 19
+      pauseSec: 17
     - text: >-
         Take light, easy breaths. Big ones are not needed. Let each one leave slowly, through slightly open
         lips.
-      pauseSec: 24
-    - text: Unclench your hands. Let your throat and your tongue be soft.
       pauseSec: 22
+    - text: Unclench your hands. Let your throat and your tongue be soft.
+      pauseSec: 20
     - text: >-
         The sick feeling tends to claim all your attention, but it is not everywhere. Notice your heels, or
         your elbows. They are not queasy. Stay there for a while.
-      pauseSec: 30
+      pauseSec: 27
     - text: >-
         Think of a clear, frosty morning. Nothing moves. The air is clean, and smells of nothing at all.
-      pauseSec: 30
+      pauseSec: 27
     - text: Still point. Cool air. Slow breath out.
-      pauseSec: 24
+      pauseSec: 22
     - text: >-
         When you move, move slowly, and try a small sip of water. If you are being sick, or cannot keep drinks
         down, call your care team now. Tell them too if the feeling keeps returning.
