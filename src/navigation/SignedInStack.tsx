@@ -13,6 +13,7 @@ import { LockedScreen } from '../screens/licence/LockedScreen';
 import { RenewalScreen } from '../screens/licence/RenewalScreen';
 import { MindSessionScreen } from '../screens/mind/MindSessionScreen';
 import { RecipeScreen } from '../screens/nutrition/RecipeScreen';
+import { ArticleScreen } from '../screens/article/ArticleScreen';
 import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen';
 import { ProfileOverviewScreen } from '../screens/profile/ProfileOverviewScreen';
 import { MainTabs } from './MainTabs';
@@ -57,6 +58,7 @@ export function SignedInStack(): ReactElement {
           <Screen name="ProfileEdit" component={ProfileEditScreen} />
 
           <Screen name="Recipe" component={RecipeScreen} />
+          <Screen name="Article" component={ArticleScreen} />
 
           <Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
 

@@ -35,6 +35,7 @@ export type AppRoutes = {
   ProfileEdit: { stepName: ProfileStepName };
 
   Recipe: { id: string };
+  Article: { id: string };
 
   ExerciseDetail: { id: string };
 

@@ -13,5 +13,6 @@ export * from './profile';
 export * from './records';
 export * from './reminders';
 export * from './schemaFields';
+export * from './search';
 export * from './suitability';
 export * from './text';

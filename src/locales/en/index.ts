@@ -1,4 +1,5 @@
 export { default as appLock } from './appLock.json';
+export { default as article } from './article.json';
 export { default as auth } from './auth.json';
 export { default as calendar } from './calendar.json';
 export { default as common } from './common.json';
@@ -10,6 +11,7 @@ export { default as more } from './more.json';
 export { default as nutrition } from './nutrition.json';
 export { default as profile } from './profile.json';
 export { default as reminders } from './reminders.json';
+export { default as shopping } from './shopping.json';
 export { default as startup } from './startup.json';
 export { default as suitability } from './suitability.json';
 export { default as sync } from './sync.json';

@@ -1,0 +1,3 @@
+export * from './articleRecipes';
+export * from './recipeOrder';
+export * from './textSearch';

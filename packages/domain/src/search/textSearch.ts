@@ -1,0 +1,134 @@
+import deburr from 'lodash/deburr';
+import memoize from 'lodash/memoize';
+import uniq from 'lodash/uniq';
+import MiniSearch, { type SearchResult } from 'minisearch';
+import { stemmer } from 'stemmer';
+
+export interface SearchText {
+  title: string;
+  /** Other searchable text. A match here ranks below the same match in `title`. */
+  details: string;
+}
+
+type ScoresById = Map<string, number>;
+
+const STOP_WORDS = new Set(['a', 'an', 'and', 'for', 'in', 'of', 'on', 'or', 'the', 'to', 'with']);
+const MAX_QUERY_WORD_COUNT = 8;
+const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 6;
+
+const TITLE_SCORE = 1;
+/** Outweighs `TITLE_SCORE` on every query word, so exact matches always rank first. */
+const EXACT_SCORE = MAX_QUERY_WORD_COUNT * TITLE_SCORE + 1;
+
+/** Removes case, accents and apostrophes. */
+function normalizeText(text: string): string {
+  return deburr(text).toLowerCase().replace(/['’]/g, '');
+}
+
+function splitWords(normalizedText: string): string[] {
+  return normalizedText.split(/[\s!-/:-@[-`{-~‐-‟…]+/).filter(word => word !== '');
+}
+
+/** A hyphenated compound is also indexed as one word, so that "stirfry" matches "stir-fry". */
+function tokenizeDocument(text: string): string[] {
+  const normalizedText = normalizeText(text);
+  return uniq(splitWords(`${normalizedText} ${normalizedText.replaceAll('-', '')}`));
+}
+
+function tokenizeQuery(query: string): string[] {
+  const words = uniq(splitWords(normalizeText(query)));
+  const contentWords = words.filter(word => !STOP_WORDS.has(word));
+  return (contentWords.length > 0 ? contentWords : words).slice(0, MAX_QUERY_WORD_COUNT);
+}
+
+/** Every variant of `word` with two adjacent letters swapped, which Levenshtein distance counts as two edits. */
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    word.slice(1),
+    (letter, index) => word.slice(0, index) + letter + word.charAt(index) + word.slice(index + 2),
+  );
+}
+
+function scoreResult({ match }: SearchResult, stem: string): number {
+  const exactFields = Object.hasOwn(match, stem) ? match[stem] : undefined;
+  const isInTitle = (exactFields ?? Object.values(match).flat()).includes('title');
+  return (exactFields ? EXACT_SCORE : 0) + (isInTitle ? TITLE_SCORE : 0);
+}
+
+/**
+ * Full-text search that ignores case, accents, plurals and word order, and tolerates typos.
+ * Construction costs nothing: items are indexed by `indexItems`, or by the first non-blank query.
+ */
+export class TextSearch<Item extends { id: string }> {
+  private readonly index = new MiniSearch<SearchText & { id: string }>({
+    fields: ['title', 'details'],
+    tokenize: tokenizeDocument,
+    processTerm: memoize((word: string) => uniq([word, stemmer(word)])),
+    searchOptions: { tokenize: splitWords, processTerm: word => word },
+  });
+
+  constructor(
+    private readonly items: readonly Item[],
+    private readonly getSearchText: (item: Item) => SearchText,
+  ) {}
+
+  /** Indexes up to `maxCount` more items. Returns true once all are indexed. */
+  indexItems(maxCount = Infinity): boolean {
+    const startIndex = this.index.documentCount;
+    const batch = this.items.slice(startIndex, startIndex + maxCount);
+    this.index.addAll(batch.map(item => ({ id: item.id, ...this.getSearchText(item) })));
+    return this.index.documentCount === this.items.length;
+  }
+
+  /**
+   * The `candidates` that match every word of `query`, best first.
+   * Equal matches keep their order in `candidates`, and a blank query matches all.
+   */
+  findMatches(query: string, candidates: readonly Item[] = this.items): readonly Item[] {
+    const words = tokenizeQuery(query);
+    if (words.length === 0) {
+      return candidates;
+    }
+    this.indexItems();
+    const wordScores = this.joinCompounds(words).map(word => this.scoreWord(word));
+    return candidates
+      .filter(({ id }) => wordScores.every(scores => scores.has(id)))
+      .map(item => ({ item, score: wordScores.reduce((sum, scores) => sum + (scores.get(item.id) ?? 0), 0) }))
+      .sort((first, second) => second.score - first.score)
+      .map(({ item }) => item);
+  }
+
+  /** Joins adjacent words that the index holds as one, such as "chick peas". */
+  private joinCompounds([first, second, ...rest]: string[]): string[] {
+    if (first === undefined || second === undefined) {
+      return first === undefined ? [] : [first];
+    }
+    const isCompound =
+      this.index.search(stemmer(first + second)).length >
+      this.index.search(`${stemmer(first)} ${stemmer(second)}`, { combineWith: 'AND' }).length;
+    return isCompound
+      ? [first + second, ...this.joinCompounds(rest)]
+      : [first, ...this.joinCompounds([second, ...rest])];
+  }
+
+  private scoreWord(word: string): ScoresById {
+    const stem = stemmer(word);
+    const results = this.index.search(uniq([word, stem]).join(' '), { prefix: term => term === word });
+    // A word that the index holds is never treated as a typo, so "beef" does not match "beet".
+    const bestResults = results.length > 0 ? results : this.searchMisspelling(word);
+    return new Map(bestResults.map(result => [String(result.id), scoreResult(result, stem)]));
+  }
+
+  private searchMisspelling(word: string): SearchResult[] {
+    if (word.length < MIN_LENGTH_FOR_ONE_EDIT) {
+      return [];
+    }
+    const oneEditResults = this.index.search([word, ...listTranspositions(word)].join(' '), {
+      fuzzy: term => (term === word ? 1 : false),
+    });
+    return oneEditResults.length > 0 || word.length < MIN_LENGTH_FOR_TWO_EDITS
+      ? oneEditResults
+      : this.index.search(word, { fuzzy: 2 });
+  }
+}

@@ -1,0 +1,118 @@
+import { findRecipePredicate, type LibraryItem } from '@sorrel/domain';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { ContentImage } from '../../components/ContentImage';
+import { ContentItemLoader } from '../../components/ContentItemLoader';
+import { FavouriteButton } from '../../components/FavouriteButton';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionCard } from '../../components/SectionCard';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Stack } from '../../components/Stack';
+import { SummaryCard } from '../../components/SummaryCard';
+import { radius, space } from '../../constants/theme';
+import type { AppScreenProps } from '../../navigation/routes';
+import { FORMAT_ICONS, getArticleIcon, VERDICT_STYLES } from './articleIcons';
+import { ArticleSources } from './ArticleSources';
+import { formatArticleOverline } from './formatArticleOverline';
+import { MarkdownBody } from './MarkdownBody';
+import { MatchingRecipes } from './MatchingRecipes';
+import { NextChapterButton } from './NextChapterButton';
+
+function Summary({ article: { summary, verdict } }: { article: LibraryItem }): ReactElement {
+  const { t } = useTranslation();
+  if (!verdict) {
+    return <AppText color="textSecondary">{summary}</AppText>;
+  }
+  const { tone, icon } = VERDICT_STYLES[verdict];
+  const title = t('article.verdictTitle', { verdict: t(`article.verdicts.${verdict}`) });
+  return <Notice tone={tone} icon={icon} title={title} message={summary} />;
+}
+
+function KeyPoints({ keyPoints }: { keyPoints: readonly string[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SectionCard title={t('article.keyPoints')}>
+      {keyPoints.map(keyPoint => (
+        <Stack key={keyPoint} row align="flex-start">
+          <Icon name="leaf" size={22} color="leaf" />
+          <AppText fill>{keyPoint}</AppText>
+        </Stack>
+      ))}
+    </SectionCard>
+  );
+}
+
+function SuggestionCard({ suggestion }: { suggestion: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SummaryCard gap="xs" style={styles.suggestion}>
+      <Stack row gap="xs">
+        <Icon name="lightbulb-on-outline" color="highlight" />
+        <AppText role="heading" variant="subheading" color="onSummary">
+          {t('article.suggestion')}
+        </AppText>
+      </Stack>
+      <AppText color="onSummary">{suggestion}</AppText>
+    </SummaryCard>
+  );
+}
+
+function ArticleContent({ article }: { article: LibraryItem }): ReactElement {
+  const { t } = useTranslation();
+  const recipePredicate = useMemo(() => findRecipePredicate(article), [article]);
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t(`article.topics.${article.topic}`)}
+          action={<FavouriteButton contentId={article.id} />}
+        />
+      }
+      footer={article.topic === 'plate' && <NextChapterButton chapter={article} />}
+    >
+      <ContentImage
+        imageUrl={article.imageUrl}
+        placeholderIcon={getArticleIcon(article)}
+        style={styles.picture}
+      >
+        <Badge icon={FORMAT_ICONS[article.format]} label={formatArticleOverline(article, t)} />
+      </ContentImage>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        {article.title}
+      </AppText>
+      <Summary article={article} />
+      <KeyPoints keyPoints={article.keyPoints} />
+      {article.body !== null && article.format !== 'text' && (
+        <SectionHeading title={t('article.transcript')} />
+      )}
+      {article.body !== null && <MarkdownBody markdown={article.body} />}
+      {article.suggestion !== null && <SuggestionCard suggestion={article.suggestion} />}
+      {recipePredicate && <MatchingRecipes predicate={recipePredicate} />}
+      <ArticleSources sources={article.sources} />
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('article.disclaimer')}
+      </AppText>
+    </Screen>
+  );
+}
+
+export function ArticleScreen({ route }: AppScreenProps<'Article'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ContentItemLoader type="library" id={route.params.id} fallbackTitle={t('article.fallbackTitle')}>
+      {article => <ArticleContent key={article.id} article={article} />}
+    </ContentItemLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 16 / 9, justifyContent: 'flex-end', padding: space.sm, borderRadius: radius.hero },
+  suggestion: { padding: space.md },
+});

@@ -1,0 +1,26 @@
+import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import type { LibraryFormat, LibraryItem, Verdict } from '@sorrel/domain';
+
+import type { IconName } from '../../constants/icons';
+
+export const FORMAT_ICONS: Record<LibraryFormat, IconName> = {
+  text: 'book-open-variant',
+  audio: 'headphones',
+  video: 'play-circle-outline',
+};
+
+export const VERDICT_STYLES = {
+  recommended: { icon: 'check-circle-outline', tone: 'info', color: 'teal' },
+  fine_with_care: { icon: 'check', tone: 'info', color: 'teal' },
+  ask_your_team: { icon: 'account-question-outline', tone: 'caution', color: 'caution' },
+  not_recommended: { icon: 'close-circle-outline', tone: 'caution', color: 'caution' },
+} as const satisfies Record<Verdict, unknown>;
+
+function isIconName(name: string): name is IconName {
+  return Object.hasOwn(glyphMap, name);
+}
+
+/** Editors type `icon` as free text, so an unknown name falls back to the format's icon. */
+export function getArticleIcon({ icon, format }: LibraryItem): IconName {
+  return isIconName(icon) ? icon : FORMAT_ICONS[format];
+}
