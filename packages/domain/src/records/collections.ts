@@ -1,5 +1,7 @@
 import { appointmentCollection } from '../appointments/appointment';
 import { questionCollection } from '../appointments/question';
+import { exerciseFeedbackCollection } from '../exercise/feedback';
+import { planEnrolmentCollection } from '../exercise/planEnrolment';
 import { goalCollection } from '../goals/goal';
 import { activityCollection } from './activity';
 import type { Collection } from './collection';
@@ -11,8 +13,10 @@ import { progressCollection } from './progress';
 export const COLLECTIONS: Collection<unknown>[] = [
   activityCollection,
   appointmentCollection,
+  exerciseFeedbackCollection,
   favouriteCollection,
   goalCollection,
+  planEnrolmentCollection,
   preferenceCollection,
   progressCollection,
   questionCollection,
