@@ -31,7 +31,7 @@ export function PasswordFallback({ onCancel }: { onCancel: () => void }): ReactE
     >
       <Stack justify="center" style={styles.content}>
         <EmptyState
-          icon="form-textbox-password"
+          icon="account-key-outline"
           title={t('appLock.fallback.title')}
           message={t('appLock.fallback.message')}
         />
