@@ -5,7 +5,7 @@ import { AppRegistry } from 'react-native';
 
 import { PhoneApp } from './App';
 import { name as appName } from './app.json';
-import { registerBackgroundNotificationHandler } from './src/native/notifeeNotifier';
+import { registerNotificationHandlers } from './src/native/notifeeNotifier';
 
-registerBackgroundNotificationHandler();
+registerNotificationHandlers();
 AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -24,6 +24,8 @@ interface ConfirmationDialogProps {
   error?: Error | null;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Inputs, shown between the message and the buttons. */
+  children?: ReactNode;
 }
 
 export function ConfirmationDialog(props: ConfirmationDialogProps): ReactElement {
@@ -41,6 +43,7 @@ export function ConfirmationDialog(props: ConfirmationDialogProps): ReactElement
             {props.message}
           </AppText>
         </Stack>
+        {props.children}
         <RequestErrorNotice error={props.error ?? null} />
         <Stack gap="xs">
           <Button

@@ -1,13 +1,15 @@
-import { useMutation, type UseMutateFunction } from '@tanstack/react-query';
+import { useMutation, type UseMutateFunction, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useDevice, useShowToast, useUserSession } from '../context/appContexts';
 import type { UserSession } from '../session/userSession';
 
-/** Wraps a write to the device for an event handler. A failure, such as a full disk, shows a toast. */
-export function useLocalWrite<Input = void>(
-  write: (session: UserSession, input: Input, now: Date) => Promise<void>,
-): UseMutateFunction<void, Error, Input> {
+type WriteFunction<Input> = (session: UserSession, input: Input, now: Date) => Promise<void>;
+
+/** A write to the device, with its pending and success state. A failure, such as a full disk, shows a toast. */
+export function useLocalMutation<Input = void>(
+  write: WriteFunction<Input>,
+): UseMutationResult<void, Error, Input> {
   const { t } = useTranslation();
   const { clock } = useDevice();
   const session = useUserSession();
@@ -17,5 +19,12 @@ export function useLocalWrite<Input = void>(
     onError: () => showToast(t('errors.localWrite'), 'error'),
     // One scope runs the writes in order, so each reads what the one before it wrote.
     scope: { id: 'localWrite' },
-  }).mutate;
+  });
+}
+
+/** The `mutate` function of `useLocalMutation`, for an event handler. */
+export function useLocalWrite<Input = void>(
+  write: WriteFunction<Input>,
+): UseMutateFunction<void, Error, Input> {
+  return useLocalMutation(write).mutate;
 }

@@ -74,29 +74,27 @@ async function scheduleNotification(id: string, fireAt: Date, title: string, bod
 }
 
 /** Call from the entry file: Android delivers background events without mounting the app. */
-export function registerBackgroundNotificationHandler(): void {
+export function registerNotificationHandlers(): void {
   notifee.onBackgroundEvent(async event => handleEvent(event));
-}
-
-export function createNotifeeNotifier(): Notifier {
   notifee.onForegroundEvent(handleEvent);
   // iOS reports the press that launched the app as a foreground event.
   if (Platform.OS === 'android') {
     void emitLaunchPress();
   }
-  return {
-    schedule: scheduleNotification,
-    cancel: id => notifee.cancelTriggerNotification(id),
-    permission: getPermission,
-    cancelAll: () => notifee.cancelAllNotifications(),
-    listScheduledIds: () => notifee.getTriggerNotificationIds(),
-    async requestPermission() {
-      await notifee.requestPermission();
-    },
-    // Notifee's method does nothing on iOS.
-    openNotificationSettings: () =>
-      Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
-    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
-    subscribeToPresses: pressEmitter.subscribe,
-  };
 }
+
+export const notifeeNotifier: Notifier = {
+  schedule: scheduleNotification,
+  cancel: id => notifee.cancelTriggerNotification(id),
+  permission: getPermission,
+  cancelAll: () => notifee.cancelAllNotifications(),
+  listScheduledIds: () => notifee.getTriggerNotificationIds(),
+  async requestPermission() {
+    await notifee.requestPermission();
+  },
+  // Notifee's method does nothing on iOS.
+  openNotificationSettings: () =>
+    Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
+  openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+  subscribeToPresses: pressEmitter.subscribe,
+};

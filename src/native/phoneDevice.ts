@@ -5,7 +5,7 @@ import type { Device } from '../device/device';
 import { authenticateOwner } from './authenticateOwner';
 import { keepScreenAwake } from './keepScreenAwake';
 import { keychainSecrets } from './keychainSecrets';
-import { createNotifeeNotifier } from './notifeeNotifier';
+import { notifeeNotifier } from './notifeeNotifier';
 import { PhoneDatePicker } from './PhoneDatePicker';
 import { createPhoneFileCache } from './phoneFileCache';
 import { createPhoneConnectivity, createPhoneHttp, getApiUrl } from './phoneNetwork';
@@ -24,7 +24,7 @@ export function createPhoneDevice(realm: Realm): Device {
     http: createPhoneHttp(apiUrl),
     keepScreenAwake,
     localStore: createRealmStore(realm),
-    notifier: createNotifeeNotifier(),
+    notifier: notifeeNotifier,
     secrets: keychainSecrets,
     sharing: createPhoneSharing(),
   };

@@ -5,7 +5,13 @@ import type { ReactElement } from 'react';
 import { renderScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 import { useAccount } from '../hooks/useAccount';
 import { useClockValue } from '../hooks/useClock';
+import { useReminderTriggers } from '../hooks/useReminderTriggers';
 import { useSyncTriggers } from '../hooks/useSync';
+import { AppointmentScreen } from '../screens/appointments/AppointmentScreen';
+import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
+import { EditAppointmentScreen } from '../screens/appointments/EditAppointmentScreen';
+import { LockedAppointmentScreen } from '../screens/appointments/LockedAppointmentScreen';
+import { NewAppointmentScreen } from '../screens/appointments/NewAppointmentScreen';
 import { ExerciseDetailScreen } from '../screens/exercise/ExerciseDetailScreen';
 import { AccountPendingScreen } from '../screens/licence/AccountPendingScreen';
 import { ActivationScreen } from '../screens/licence/ActivationScreen';
@@ -16,9 +22,11 @@ import { RecipeScreen } from '../screens/nutrition/RecipeScreen';
 import { ArticleScreen } from '../screens/article/ArticleScreen';
 import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen';
 import { ProfileOverviewScreen } from '../screens/profile/ProfileOverviewScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { MainTabs } from './MainTabs';
 import { ProfileSetupStack } from './ProfileSetupStack';
 import type { AppRoutes } from './routes';
+import { useNotificationNavigation } from './useNotificationNavigation';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<AppRoutes>();
 
@@ -41,8 +49,10 @@ function getAccountStage(account: Account | null, now: Date): AccountStage {
 
 export function SignedInStack(): ReactElement {
   useSyncTriggers();
+  useReminderTriggers();
   const account = useAccount();
   const stage = useClockValue(now => getAccountStage(account, now));
+  useNotificationNavigation({ isReady: stage === 'ready', isLocked: stage === 'locked' });
 
   return (
     <Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenErrorBoundary}>
@@ -50,12 +60,19 @@ export function SignedInStack(): ReactElement {
       {stage === 'activation' && <Screen name="Activation" component={ActivationScreen} />}
       {stage === 'profileSetup' && <Screen name="ProfileSetup" component={ProfileSetupStack} />}
       {stage === 'locked' && <Screen name="Locked" component={LockedScreen} />}
+      {stage === 'locked' && <Screen name="LockedAppointment" component={LockedAppointmentScreen} />}
       {stage === 'ready' && (
         <Group>
           <Screen name="Tabs" component={MainTabs} />
 
           <Screen name="ProfileOverview" component={ProfileOverviewScreen} />
           <Screen name="ProfileEdit" component={ProfileEditScreen} />
+
+          <Screen name="Appointments" component={AppointmentsScreen} />
+          <Screen name="Appointment" component={AppointmentScreen} />
+          <Screen name="NewAppointment" component={NewAppointmentScreen} />
+          <Screen name="EditAppointment" component={EditAppointmentScreen} />
+          <Screen name="Reminders" component={RemindersScreen} />
 
           <Screen name="Recipe" component={RecipeScreen} />
           <Screen name="Article" component={ArticleScreen} />

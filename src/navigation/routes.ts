@@ -1,5 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LocalDate } from '@sorrel/domain';
 
 export type AuthRoutes = {
   Welcome: undefined;
@@ -33,6 +34,13 @@ export type AppRoutes = {
 
   ProfileOverview: undefined;
   ProfileEdit: { stepName: ProfileStepName };
+
+  Appointments: undefined;
+  Appointment: { id: string };
+  NewAppointment: { date?: LocalDate };
+  EditAppointment: { id: string };
+  LockedAppointment: { id: string };
+  Reminders: undefined;
 
   Recipe: { id: string };
   Article: { id: string };

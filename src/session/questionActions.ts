@@ -1,6 +1,7 @@
 import {
   appointmentCollection,
   findNextAppointment,
+  getNextTimestamp,
   listOpenQuestions,
   questionCollection,
   questionSchema,
@@ -32,4 +33,16 @@ export async function addQuestionForNextAppointment(
   }
   const nextAppointment = findNextAppointment(await session.records.listRecords(appointmentCollection), now);
   await addQuestion(session, { text, appointmentId: nextAppointment?.id ?? null }, now);
+}
+
+/** `question` is a stored question with changed fields. */
+export function updateQuestion({ records }: UserSession, question: Question, now: Date): Promise<void> {
+  return records.saveRecord(questionCollection, {
+    ...question,
+    updatedAt: getNextTimestamp(now, question.updatedAt),
+  });
+}
+
+export function deleteQuestion({ records }: UserSession, question: Question): Promise<void> {
+  return records.deleteRecord(questionCollection, question.id);
 }

@@ -1,4 +1,5 @@
 export { default as appLock } from './appLock.json';
+export { default as appointments } from './appointments.json';
 export { default as article } from './article.json';
 export { default as auth } from './auth.json';
 export { default as calendar } from './calendar.json';

@@ -20,6 +20,12 @@ export function MoreScreen(): ReactElement {
       <SyncNotice />
       <ListCard>
         <ListRow
+          icon="calendar-clock-outline"
+          title={t('appointments.title')}
+          description={t('appointments.description')}
+          onPress={() => navigation.navigate('Appointments')}
+        />
+        <ListRow
           icon="account-heart-outline"
           title={t('profile.title')}
           description={t('more.profileDescription')}

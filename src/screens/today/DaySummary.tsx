@@ -7,6 +7,7 @@ import { Sprig } from '../../components/Sprig';
 import { Stack } from '../../components/Stack';
 import { SummaryCard } from '../../components/SummaryCard';
 import { useStreakDays } from '../../hooks/useGoals';
+import { NextAppointmentTile } from '../appointments/NextAppointmentTile';
 
 export function DaySummary({ goals, today }: { goals: Goal[]; today: LocalDate }): ReactElement {
   const { t } = useTranslation();
@@ -14,27 +15,30 @@ export function DaySummary({ goals, today }: { goals: Goal[]; today: LocalDate }
   const doneAreas = goals.filter(goal => goal.done).map(goal => goal.area);
 
   return (
-    <SummaryCard row gap="md">
-      <Sprig
-        size={68}
-        leafColors={AREAS.map(area => (doneAreas.includes(area) ? 'leaf' : null))}
-        stemColor="leaf"
-      />
-      <Stack fill gap="none">
-        <AppText variant="subheading" color="onSummary" aria-live="polite">
-          {t('today.doneCount', { count: doneAreas.length, total: AREAS.length })}
-        </AppText>
-        {streakDays ? (
-          <AppText color="onSummary">
-            <AppText variant="heading" color="highlight">
-              {streakDays}
-            </AppText>{' '}
-            {t('today.streak', { count: streakDays })}
+    <SummaryCard>
+      <Stack row gap="md">
+        <Sprig
+          size={68}
+          leafColors={AREAS.map(area => (doneAreas.includes(area) ? 'leaf' : null))}
+          stemColor="leaf"
+        />
+        <Stack fill gap="none">
+          <AppText variant="subheading" color="onSummary" aria-live="polite">
+            {t('today.doneCount', { count: doneAreas.length, total: AREAS.length })}
           </AppText>
-        ) : (
-          <AppText color="onSummarySecondary">{t('today.noStreak')}</AppText>
-        )}
+          {streakDays ? (
+            <AppText color="onSummary">
+              <AppText variant="heading" color="highlight">
+                {streakDays}
+              </AppText>{' '}
+              {t('today.streak', { count: streakDays })}
+            </AppText>
+          ) : (
+            <AppText color="onSummarySecondary">{t('today.noStreak')}</AppText>
+          )}
+        </Stack>
       </Stack>
+      <NextAppointmentTile />
     </SummaryCard>
   );
 }

@@ -12,6 +12,7 @@ import { formatWeekdayAndDate } from '../../helpers/dateFormats';
 import { useProfile } from '../../hooks/useAccount';
 import { useClockValue, useToday } from '../../hooks/useClock';
 import { useGoals } from '../../hooks/useGoals';
+import { RemindersButton } from '../reminders/RemindersButton';
 import { DaySummary } from './DaySummary';
 import { GoalCard } from './GoalCard';
 import { LicenceEndNotice } from './LicenceEndNotice';
@@ -40,6 +41,7 @@ export function TodayScreen(): ReactElement {
         <TabHeader
           overline={formatWeekdayAndDate(parseISO(today))}
           title={t(`today.greetings.${partOfDay}`, { nickname })}
+          action={<RemindersButton />}
         />
       }
     >

@@ -1,6 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import compact from 'lodash/compact';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 
 import { toLocalDate, type LocalDate } from '../dates';
 import { APPOINTMENT_DURATION_MINUTES, type Appointment } from './appointment';
@@ -36,4 +38,10 @@ export function findNextAppointment(
   now: Date,
 ): Appointment | undefined {
   return buildAgenda(appointments, now).upcoming[0];
+}
+
+/** The distinct places, most recently saved first. */
+export function listRecentPlaces(appointments: readonly Appointment[]): string[] {
+  const places = sortBy(appointments, 'updatedAt').map(({ place }) => place);
+  return uniq(compact(places).reverse());
 }

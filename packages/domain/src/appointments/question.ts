@@ -37,7 +37,7 @@ export function listOpenQuestions(questions: readonly Question[]): Question[] {
  * The open questions whose appointment is missing, deleted or over. They are derived on read,
  * so a deletion on another device needs no second write to release its questions.
  */
-export function listWaitingQuestions(
+function listWaitingQuestions(
   questions: readonly Question[],
   appointments: readonly Appointment[],
   now: Date,
@@ -57,4 +57,14 @@ export function listAppointmentQuestions(
   const isNext = findNextAppointment(appointments, now)?.id === appointmentId;
   const waitingQuestions = isNext ? listWaitingQuestions(questions, appointments, now) : [];
   return sortBy(union(ownQuestions, waitingQuestions), 'createdAt');
+}
+
+/** The waiting questions and those answered outside any appointment, oldest first. */
+export function listUnassignedQuestions(
+  questions: readonly Question[],
+  appointments: readonly Appointment[],
+  now: Date,
+): Question[] {
+  const withoutAppointment = questions.filter(question => question.appointmentId === null);
+  return sortBy(union(withoutAppointment, listWaitingQuestions(questions, appointments, now)), 'createdAt');
 }

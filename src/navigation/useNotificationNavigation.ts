@@ -1,0 +1,31 @@
+import { parseAppointmentId } from '@sorrel/domain';
+import { useEffect } from 'react';
+
+import { useDevice } from '../context/appContexts';
+import { useAppNavigation } from './routes';
+
+/** Opens the subject of a pressed notification. At other stages the press stays buffered in the notifier. */
+export function useNotificationNavigation({
+  isReady,
+  isLocked,
+}: {
+  isReady: boolean;
+  isLocked: boolean;
+}): void {
+  const { notifier } = useDevice();
+  const navigation = useAppNavigation();
+
+  useEffect(() => {
+    if (!isReady && !isLocked) {
+      return undefined;
+    }
+    return notifier.subscribeToPresses(notificationId => {
+      const id = parseAppointmentId(notificationId);
+      if (id) {
+        navigation.navigate(isLocked ? 'LockedAppointment' : 'Appointment', { id });
+      } else if (isReady) {
+        navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+      }
+    });
+  }, [isReady, isLocked, notifier, navigation]);
+}

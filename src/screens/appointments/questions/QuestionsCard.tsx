@@ -1,0 +1,60 @@
+import {
+  listAppointmentQuestions,
+  listUnassignedQuestions,
+  questionCollection,
+  type Appointment,
+} from '@sorrel/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { SectionCard } from '../../../components/SectionCard';
+import { useCurrentMinute } from '../../../hooks/useClock';
+import { useLocalWrite } from '../../../hooks/useLocalWrite';
+import { useRecords } from '../../../hooks/useRecords';
+import { addQuestion } from '../../../session/questionActions';
+import { QuestionEditor } from './QuestionEditor';
+import { QuestionRow } from './QuestionRow';
+
+interface QuestionsCardProps {
+  /** Null shows the questions that wait for an appointment. */
+  appointmentId: string | null;
+  appointments: readonly Appointment[];
+}
+
+export function QuestionsCard({ appointmentId, appointments }: QuestionsCardProps): ReactElement {
+  const { t } = useTranslation();
+  const now = useCurrentMinute();
+  const [isAdding, setIsAdding] = useState(false);
+  const saveQuestion = useLocalWrite(addQuestion);
+  const allQuestions = useRecords(questionCollection) ?? [];
+  const questions = appointmentId
+    ? listAppointmentQuestions(appointmentId, allQuestions, appointments, now)
+    : listUnassignedQuestions(allQuestions, appointments, now);
+
+  return (
+    <SectionCard title={t('appointments.questions.title')}>
+      <AppText variant="caption" color="textSecondary">
+        {t(appointmentId ? 'appointments.questions.hint' : 'appointments.questions.waitingHint')}
+      </AppText>
+      {questions.map(question => (
+        <QuestionRow key={question.id} question={question} appointmentId={appointmentId} />
+      ))}
+      {isAdding ? (
+        <QuestionEditor
+          initialText=""
+          onSave={text => saveQuestion({ text, appointmentId }, { onSuccess: () => setIsAdding(false) })}
+          onCancel={() => setIsAdding(false)}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t('appointments.questions.add')}
+          onPress={() => setIsAdding(true)}
+        />
+      )}
+    </SectionCard>
+  );
+}
