@@ -474,7 +474,7 @@
   position: standing
   focus: shoulders, attention
   equipment: []
-  traits: [arm_swing, unsupported_balance]
+  traits: [arm_swing, unsupported_balance, twist]
   steps:
     - Stand with your feet apart and reach one arm forwards at waist height.
     - Draw a wide figure of eight, lying on its side.

@@ -164,7 +164,7 @@
   position: standing
   focus: thighs, buttocks
   equipment: [chair]
-  traits: [leg_load, unsupported_balance]
+  traits: [leg_load, unsupported_balance, arm_above_90]
   steps:
     - Sit near the front of a chair, with your feet just behind your knees.
     - Reach your arms forwards at chest height and lean from your hips.
@@ -190,7 +190,7 @@
   position: standing
   focus: thighs, buttocks
   equipment: []
-  traits: [leg_load, unsupported_balance]
+  traits: [leg_load, unsupported_balance, arm_above_90]
   steps:
     - Stand with your feet a little wider than your hips.
     - Bend your knees and sit back, reaching your arms forwards at chest height.
@@ -242,7 +242,7 @@
   position: standing
   focus: legs, heart and lungs
   equipment: []
-  traits: [leg_load, impact, vigorous, arm_swing, unsupported_balance]
+  traits: [leg_load, impact, vigorous, arm_swing, unsupported_balance, chest_stretch]
   steps:
     - Stand with your feet hip-width apart.
     - Dip into a half squat with your arms behind you.
