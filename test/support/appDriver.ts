@@ -62,11 +62,16 @@ export class AppDriver {
 
   /** Airplane mode. It stays on across `page.reload()`. */
   async setOffline(isOffline: boolean) {
-    await this.page.evaluate(value => {
+    await this.setPreviewControls({ isOffline });
+  }
+
+  /** Changes the controls that the device stand-ins read. */
+  async setPreviewControls(changes: object) {
+    await this.page.evaluate(values => {
       const controls = JSON.parse(localStorage.getItem('previewControls') ?? '{}');
-      localStorage.setItem('previewControls', JSON.stringify({ ...controls, isOffline: value }));
+      localStorage.setItem('previewControls', JSON.stringify({ ...controls, ...values }));
       window.dispatchEvent(new Event('storage'));
-    }, isOffline);
+    }, changes);
   }
 
   async setClock(time: Date) {
