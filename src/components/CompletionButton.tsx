@@ -15,10 +15,19 @@ interface CompletionButtonProps {
   label: string;
   variant?: 'primary' | 'secondary';
   fill?: boolean;
+  /** Replaces the toast when `item` changes to done. */
+  onComplete?: () => void;
 }
 
 /** Records `item` as finished today, which also ticks a goal that links to it. */
-export function CompletionButton({ area, item, label, variant, fill }: CompletionButtonProps): ReactElement {
+export function CompletionButton({
+  area,
+  item,
+  label,
+  variant,
+  fill,
+  onComplete,
+}: CompletionButtonProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const today = useToday();
@@ -28,10 +37,14 @@ export function CompletionButton({ area, item, label, variant, fill }: Completio
   const isDone = goal ? goal.done : hasActivity;
   const saveCompletion = useLocalWrite(completeContent);
 
+  function showConfirmation(): void {
+    showToast(t(goal ? 'common.goalTicked' : 'common.activityNoted'));
+  }
+
   function handlePress(): void {
     saveCompletion(
       { area, contentId: item.id, minutes: item.minutes },
-      { onSuccess: () => showToast(t(goal ? 'common.goalTicked' : 'common.activityNoted')) },
+      { onSuccess: onComplete && !isDone ? onComplete : showConfirmation },
     );
   }
 

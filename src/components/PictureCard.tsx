@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../constants/icons';
-import { space } from '../constants/theme';
+import { radius, space } from '../constants/theme';
+import { useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { useCardStyles } from './Card';
 import { ContentImage } from './ContentImage';
+import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -19,6 +21,8 @@ interface PictureCardProps {
   placeholderIcon: IconName;
   /** Replaces the caption with a caution. */
   isUnsuitable?: boolean;
+  /** Marks the picture as the poster of a video. */
+  isPlayable?: boolean;
   onPress: () => void;
 }
 
@@ -29,9 +33,11 @@ export function PictureCard({
   imageUrl,
   placeholderIcon,
   isUnsuitable,
+  isPlayable,
   onPress,
 }: PictureCardProps): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
   const cardStyles = useCardStyles();
   const duration = t('common.minutes', { count: minutes });
   const shownCaption = isUnsuitable ? t('suitability.unsuitable') : caption;
@@ -43,6 +49,11 @@ export function PictureCard({
     >
       <ContentImage imageUrl={imageUrl} placeholderIcon={placeholderIcon} style={styles.picture}>
         <Badge label={duration} />
+        {isPlayable && (
+          <View style={[styles.playMark, { backgroundColor: colors.brand }]}>
+            <Icon name="play" size={20} color="onBrand" />
+          </View>
+        )}
       </ContentImage>
       <Stack gap="xxs" style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
@@ -57,5 +68,12 @@ export function PictureCard({
 const styles = StyleSheet.create({
   card: { flexGrow: 1, overflow: 'hidden' },
   picture: { aspectRatio: 4 / 3, justifyContent: 'flex-end', padding: space.xs },
+  playMark: {
+    position: 'absolute',
+    right: space.xs,
+    bottom: space.xs,
+    padding: space.xs,
+    borderRadius: radius.pill,
+  },
   text: { padding: space.sm },
 });

@@ -12,7 +12,13 @@ import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
 import { EditAppointmentScreen } from '../screens/appointments/EditAppointmentScreen';
 import { LockedAppointmentScreen } from '../screens/appointments/LockedAppointmentScreen';
 import { NewAppointmentScreen } from '../screens/appointments/NewAppointmentScreen';
+import { ExerciseKnowledgeScreen } from '../screens/exercise/browse/ExerciseKnowledgeScreen';
 import { ExerciseDetailScreen } from '../screens/exercise/ExerciseDetailScreen';
+import { ExercisePainScreen } from '../screens/exercise/feedback/ExercisePainScreen';
+import { HurtExercisesScreen } from '../screens/exercise/feedback/HurtExercisesScreen';
+import { GuidedSessionScreen } from '../screens/exercise/guided/GuidedSessionScreen';
+import { ExercisePlanScreen } from '../screens/exercise/plan/ExercisePlanScreen';
+import { WorkoutScreen } from '../screens/exercise/workout/WorkoutScreen';
 import { AccountPendingScreen } from '../screens/licence/AccountPendingScreen';
 import { ActivationScreen } from '../screens/licence/ActivationScreen';
 import { LockedScreen } from '../screens/licence/LockedScreen';
@@ -78,6 +84,12 @@ export function SignedInStack(): ReactElement {
           <Screen name="Article" component={ArticleScreen} />
 
           <Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
+          <Screen name="Workout" component={WorkoutScreen} />
+          <Screen name="ExercisePlan" component={ExercisePlanScreen} />
+          <Screen name="GuidedSession" component={GuidedSessionScreen} />
+          <Screen name="HurtExercises" component={HurtExercisesScreen} />
+          <Screen name="ExercisePain" component={ExercisePainScreen} />
+          <Screen name="ExerciseKnowledge" component={ExerciseKnowledgeScreen} />
 
           <Screen name="MindSession" component={MindSessionScreen} />
         </Group>

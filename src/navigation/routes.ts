@@ -1,5 +1,7 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { GuidedSource } from '../session/guidedSessionActions';
 import type { LocalDate } from '@sorrel/domain';
 
 export type AuthRoutes = {
@@ -46,6 +48,12 @@ export type AppRoutes = {
   Article: { id: string };
 
   ExerciseDetail: { id: string };
+  Workout: { id: string };
+  ExercisePlan: { id: string };
+  GuidedSession: GuidedSource;
+  ExercisePain: { exerciseIds: string[] };
+  HurtExercises: undefined;
+  ExerciseKnowledge: undefined;
 
   MindSession: { id: string };
 };

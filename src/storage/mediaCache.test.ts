@@ -28,6 +28,14 @@ describe('MediaCache', () => {
     expect((await fileCache.listFiles()).map(file => file.name)).toEqual(['_a.mp4', '_c.mp4']);
   });
 
+  it('downloads again after evictMedia', async () => {
+    const { cache, downloadFile } = createCacheForTwoFiles();
+    await cache.cacheMedia('/a.mp4');
+    await cache.evictMedia('/a.mp4');
+    await cache.cacheMedia('/a.mp4');
+    expect(downloadFile).toHaveBeenCalledTimes(2);
+  });
+
   it('downloads again after a failure', async () => {
     const { cache, downloadFile } = createCacheForTwoFiles();
     downloadFile.mockRejectedValueOnce(new Error('Offline'));

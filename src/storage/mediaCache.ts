@@ -49,6 +49,11 @@ export class MediaCache {
     return download.finally(() => this.downloadsByName.delete(name));
   }
 
+  /** Makes the next `cacheMedia` download `mediaUrl` again. */
+  evictMedia(mediaUrl: string): Promise<void> {
+    return this.deleteFile(toFileName(mediaUrl));
+  }
+
   async deleteAll(): Promise<void> {
     await Promise.all([...this.filesByName.keys()].map(name => this.deleteFile(name)));
   }

@@ -1,40 +1,95 @@
-import type { ReactElement } from 'react';
+import {
+  createExerciseRoutine,
+  goalCollection,
+  toDateKeyRange,
+  type Exercise,
+  type PersonalCatalog,
+} from '@sorrel/domain';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { CompletionButton } from '../../components/CompletionButton';
-import { ContentItemLoader } from '../../components/ContentItemLoader';
 import { FavouriteButton } from '../../components/FavouriteButton';
-import { HeroPicture } from '../../components/HeroPicture';
-import { NumberedList } from '../../components/NumberedList';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionCard } from '../../components/SectionCard';
 import { SuitabilityNotice } from '../../components/SuitabilityNotice';
-import { AREA_ICONS } from '../../constants/icons';
+import { useToday } from '../../hooks/useClock';
+import { useRecords } from '../../hooks/useRecords';
 import type { AppScreenProps } from '../../navigation/routes';
+import { CatalogItemLoader } from './CatalogItemLoader';
+import { ExerciseInstructions } from './detail/ExerciseInstructions';
+import { ExercisePurpose } from './detail/ExercisePurpose';
+import { VariantSegments } from './detail/VariantSegments';
+import { RestoreButton } from './feedback/RestoreButton';
+import { RoutineActions } from './RoutineActions';
+import { RoutineBadges } from './RoutineBadges';
+import { ExerciseVideo } from './video/ExerciseVideo';
+
+function ExerciseDetail({
+  openedExercise,
+  catalog,
+}: {
+  openedExercise: Exercise;
+  catalog: PersonalCatalog;
+}): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const goals = useRecords(goalCollection, toDateKeyRange(today, today));
+  const [variantId, setVariantId] = useState(openedExercise.id);
+  const exercise = catalog.exercisesById.get(variantId) ?? openedExercise;
+  const routine = createExerciseRoutine(exercise, catalog);
+  const isGoalSubstitute =
+    exercise.id !== openedExercise.id && goals?.some(goal => goal.contentRef === openedExercise.id);
+
+  return (
+    <Screen
+      header={<ScreenHeader title={exercise.title} action={<FavouriteButton contentId={exercise.id} />} />}
+      footer={
+        <RoutineActions
+          key={exercise.id}
+          routine={routine}
+          completionId={isGoalSubstitute ? openedExercise.id : exercise.id}
+        />
+      }
+    >
+      <SuitabilityNotice item={exercise} />
+      {catalog.hurtIds.has(exercise.id) && (
+        <Notice
+          icon="pause-circle-outline"
+          title={t('exercise.paused.noticeTitle')}
+          message={t('exercise.pain.pausedMessage', { count: 1 })}
+        >
+          <RestoreButton exercise={exercise} />
+        </Notice>
+      )}
+      <Notice tone="caution" message={exercise.safetyNote} />
+      <ExerciseVideo key={exercise.id} exercise={exercise} />
+      <RoutineBadges routine={routine} />
+      <VariantSegments
+        exercise={openedExercise}
+        catalog={catalog}
+        selectedId={exercise.id}
+        onSelect={setVariantId}
+      />
+      {isGoalSubstitute && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('exercise.detail.countsForGoal')}
+        </AppText>
+      )}
+      <ExerciseInstructions exercise={exercise} />
+      <ExercisePurpose exercise={exercise} />
+    </Screen>
+  );
+}
 
 export function ExerciseDetailScreen({ route }: AppScreenProps<'ExerciseDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <ContentItemLoader type="exercises" id={route.params.id} fallbackTitle={t('vocabulary.areas.exercise')}>
-      {item => (
-        <Screen
-          header={<ScreenHeader title={item.title} action={<FavouriteButton contentId={item.id} />} />}
-          footer={<CompletionButton area="exercise" item={item} label={t('exercise.complete')} />}
-        >
-          <SuitabilityNotice item={item} />
-          <HeroPicture
-            imageUrl={item.posterUrl}
-            placeholderIcon={AREA_ICONS.exercise}
-            minutes={item.minutes}
-          />
-          <AppText>{item.safetyNote}</AppText>
-          <SectionCard title={t('exercise.steps')}>
-            <NumberedList items={item.steps} />
-          </SectionCard>
-        </Screen>
+    <CatalogItemLoader type="exercises" id={route.params.id} fallbackTitle={t('vocabulary.areas.exercise')}>
+      {(exercise, catalog) => (
+        <ExerciseDetail key={exercise.id} openedExercise={exercise} catalog={catalog} />
       )}
-    </ContentItemLoader>
+    </CatalogItemLoader>
   );
 }

@@ -33,3 +33,8 @@ export function createPersonalCatalog(
     doseLevel: getDoseLevel(profile),
   };
 }
+
+/** Omits the ids of retired exercises. */
+export function listExercisesByIds(catalog: PersonalCatalog, exerciseIds: readonly string[]): Exercise[] {
+  return exerciseIds.flatMap(id => catalog.exercisesById.get(id) ?? []);
+}

@@ -1,3 +1,6 @@
+import intersection from 'lodash/intersection';
+
+import type { Precaution } from '../profile/vocabulary';
 import type { Clearance, Plan } from './plan';
 
 export interface PlanProgress {
@@ -37,4 +40,36 @@ export function completePlanSession(plan: Plan, progress: PlanProgress): PlanPro
 /** Ignores `sessionCount`, because a user who starts the plan weeks after surgery may already be cleared. */
 export function confirmClearance(plan: Plan, progress: PlanProgress): PlanProgress {
   return getPendingClearance(plan, progress) ? enterNextStage(progress) : progress;
+}
+
+/** For a setback or a mistaken clearance. Leaving the stage again needs a new clearance. */
+export function returnToPreviousStage({ stageIndex }: PlanProgress): PlanProgress {
+  return { stageIndex: Math.max(0, stageIndex - 1), sessionCount: 0 };
+}
+
+/** The `precautions` that the clearances confirmed so far refer to. The user may choose to lift them. */
+export function listClearedPrecautions(
+  plan: Plan,
+  { stageIndex }: PlanProgress,
+  precautions: readonly Precaution[],
+): Precaution[] {
+  const cleared = plan.stages.slice(0, stageIndex + 1).flatMap(stage => stage.clearance?.precaution ?? []);
+  return intersection(cleared, precautions);
+}
+
+/** A plan that advances by clearance has stages of no fixed length. */
+export function getStageUnit(plan: Plan): 'stage' | 'week' {
+  return plan.stages.some(stage => stage.clearance !== null) ? 'stage' : 'week';
+}
+
+/** From 0 to 1. Sessions in a stage that awaits clearance add nothing, because they repeat indefinitely. */
+export function getCompletedFraction(plan: Plan, progress: PlanProgress): number {
+  const stage = plan.stages[progress.stageIndex];
+  if (!stage) {
+    return 1;
+  }
+  const stageFraction = getPendingClearance(plan, progress)
+    ? 0
+    : progress.sessionCount / stage.workoutIds.length;
+  return (progress.stageIndex + stageFraction) / plan.stages.length;
 }

@@ -63,8 +63,17 @@ export function buildTimeline(items: readonly DosedExercise[]): TimelineSegment[
   return items.flatMap((item, index) => buildItemSegments(item, index, items[index - 1]?.exercise));
 }
 
-/** The duration of the guided view including rests, rounded to whole minutes and at least 1. */
-export function getGuidedMinutes(items: readonly DosedExercise[]): number {
-  const seconds = sumBy(buildTimeline(items), segment => segment.seconds);
+/** True for the rest and the preparation that lead up to an exercise. */
+export function isBeforeFirstSet({ kind, setNumber }: TimelineSegment): boolean {
+  return setNumber === 1 && (kind === 'rest' || kind === 'get_ready');
+}
+
+/** Rounds to whole minutes, and to at least 1. */
+export function roundToMinutes(seconds: number): number {
   return Math.max(1, Math.round(seconds / 60));
+}
+
+/** The duration of the guided view, including rests. */
+export function getGuidedMinutes(items: readonly DosedExercise[]): number {
+  return roundToMinutes(sumBy(buildTimeline(items), segment => segment.seconds));
 }

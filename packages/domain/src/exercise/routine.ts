@@ -1,0 +1,82 @@
+import intersection from 'lodash/intersection';
+
+import type { FitnessLevel, SideEffect } from '../profile/vocabulary';
+import { adaptWorkout, type AdaptedItem } from './adaptWorkout';
+import {
+  EQUIPMENT,
+  POSITIONS,
+  type Dose,
+  type Equipment,
+  type Exercise,
+  type ExerciseCategory,
+  type Position,
+} from './exercise';
+import { getNextDose } from './nextDose';
+import type { PersonalCatalog } from './personalCatalog';
+import { getGuidedMinutes } from './timeline';
+import type { Workout } from './workout';
+
+/** An exercise or a workout as one user performs it: adapted, dosed and timed. */
+export interface Routine {
+  kind: 'exercise' | 'workout';
+  /** The id of the exercise or workout. */
+  id: string;
+  title: string;
+  category: ExerciseCategory;
+  symptoms: SideEffect[];
+  level: FitnessLevel;
+  items: AdaptedItem[];
+  minutes: number;
+  /** The middle item's poster, because a workout opens and closes with movements that many share. */
+  posterUrl: string | null;
+  positions: Position[];
+  equipment: Equipment[];
+  isSuitable: boolean;
+}
+
+function describeRoutine(
+  { id, title, category, symptoms, level }: Exercise | Workout,
+  items: AdaptedItem[],
+): Omit<Routine, 'kind' | 'isSuitable'> {
+  const positions = items.map(({ exercise }) => exercise.position);
+  const equipment = items.flatMap(({ exercise }) => exercise.equipment);
+  return {
+    id,
+    title,
+    category,
+    symptoms,
+    level,
+    items,
+    minutes: getGuidedMinutes(items),
+    posterUrl: items[Math.floor(items.length / 2)]?.exercise.posterUrl ?? null,
+    positions: intersection(POSITIONS, positions),
+    equipment: intersection(EQUIPMENT, equipment),
+  };
+}
+
+export function getPersonalDose(exercise: Exercise, catalog: PersonalCatalog): Dose {
+  return getNextDose(exercise, catalog.doseLevel, catalog.feedbackById.get(exercise.id) ?? []);
+}
+
+export function createExerciseRoutine(exercise: Exercise, catalog: PersonalCatalog): Routine {
+  const item = { exercise, dose: getPersonalDose(exercise, catalog), replacedExercise: null };
+  return {
+    ...describeRoutine(exercise, [item]),
+    kind: 'exercise',
+    isSuitable: catalog.allowedExercises.includes(exercise),
+  };
+}
+
+/** Adaptation makes every item suitable, but a workout above the user's level is still too long. */
+export function createWorkoutRoutine(workout: Workout, catalog: PersonalCatalog): Routine {
+  const items = adaptWorkout(workout, catalog);
+  return {
+    ...describeRoutine(workout, items),
+    kind: 'workout',
+    isSuitable: items.length > 0 && workout.level <= catalog.doseLevel,
+  };
+}
+
+export function countReplacedItems({ items }: Routine): number {
+  return items.filter(item => item.replacedExercise !== null).length;
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ConfirmingButton } from './ConfirmingButton';
+
+/** Why starting needs a confirmation. */
+export type StartWarning = 'unsuitable' | 'hurt' | 'level';
+
+interface StartButtonProps {
+  label: string;
+  variant?: 'primary' | 'secondary';
+  warning: StartWarning | null;
+  onStart: () => void;
+}
+
+export function StartButton({ label, variant, warning, onStart }: StartButtonProps): ReactElement {
+  const { t } = useTranslation();
+  if (warning === null) {
+    return <Button fill variant={variant} icon="play" label={label} onPress={onStart} />;
+  }
+  return (
+    <ConfirmingButton
+      button={{ fill: true, variant, icon: 'play', label }}
+      dialog={{
+        icon: 'alert-outline',
+        title: t(`exercise.start.${warning}Title`),
+        message: t(`exercise.start.${warning}Message`),
+        confirmLabel: t('exercise.start.confirm'),
+        cancelLabel: t('exercise.start.cancel'),
+        isDestructive: true,
+      }}
+      onConfirm={onStart}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SummaryPill } from '../../../components/SummaryCard';
+import { useAppNavigation } from '../../../navigation/routes';
+import { HurtExercisesRow } from '../feedback/HurtExercisesRow';
+import { ResumeCard } from '../guided/ResumeCard';
+import { NextSessionCard } from '../plan/NextSessionCard';
+import { usePlanStates } from '../plan/usePlanStates';
+import { usePersonalCatalog } from '../usePersonalCatalog';
+import { WeekCard } from '../WeekCard';
+
+/** The top of the tab: this week, an interrupted session, the next plan sessions and what hurt. */
+export function PersonalOverview({ onShowPlans }: { onShowPlans: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const catalog = usePersonalCatalog();
+  const activeStates = usePlanStates()?.filter(state => state.status === 'active') ?? [];
+
+  function openPlans(): void {
+    const [state] = activeStates;
+    if (state && activeStates.length === 1) {
+      navigation.navigate('ExercisePlan', { id: state.plan.id });
+    } else {
+      onShowPlans();
+    }
+  }
+
+  return (
+    <>
+      <WeekCard
+        action={
+          <SummaryPill
+            label={t('exercise.week.myPlan', { count: activeStates.length })}
+            onPress={openPlans}
+          />
+        }
+      />
+      <ResumeCard />
+      {activeStates.map(state => (
+        <NextSessionCard key={state.plan.id} state={state} />
+      ))}
+      {catalog && <HurtExercisesRow catalog={catalog} />}
+    </>
+  );
+}

@@ -1,0 +1,162 @@
+import {
+  DEFAULT_ROUTINE_FILTERS,
+  EQUIPMENT,
+  FITNESS_LEVELS,
+  POSITIONS,
+  type Routine,
+  type RoutineFilters,
+} from '@sorrel/domain';
+import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
+import xor from 'lodash/xor';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { ListCard, ListRow } from '../../../components/ListRow';
+import { Stack } from '../../../components/Stack';
+
+const MAX_MINUTES_OPTIONS: Record<Routine['kind'], number[]> = {
+  exercise: [2, 3, 5],
+  workout: [5, 10, 15, 20],
+};
+const EQUIPMENT_OPTIONS = ['none', ...EQUIPMENT] as const;
+/** The category and the symptom are set by the chips on the tab, not in the sheet. */
+const SHEET_DEFAULTS = omit(DEFAULT_ROUTINE_FILTERS, 'category', 'symptom');
+
+interface FilterGroupProps<Value> {
+  title: string;
+  options: readonly Value[];
+  selectedValues: readonly Value[];
+  getLabel: (value: Value) => string;
+  onToggle: (value: Value) => void;
+}
+
+function FilterGroup<Value extends string | number>({
+  title,
+  options,
+  selectedValues,
+  getLabel,
+  onToggle,
+}: FilterGroupProps<Value>): ReactElement {
+  return (
+    <Stack gap="xs">
+      <AppText role="heading" variant="bodyStrong">
+        {title}
+      </AppText>
+      <Stack row wrap gap="xs">
+        {options.map(value => (
+          <Chip
+            key={value}
+            label={getLabel(value)}
+            isSelected={selectedValues.includes(value)}
+            onPress={() => onToggle(value)}
+          />
+        ))}
+      </Stack>
+    </Stack>
+  );
+}
+
+interface RoutineFilterButtonProps {
+  kind: Routine['kind'];
+  filters: RoutineFilters;
+  resultCount: number;
+  onChange: (change: Partial<RoutineFilters>) => void;
+}
+
+/** Opens the filter sheet. Changes apply at once, so that its button can show `resultCount`. */
+export function RoutineFilterButton({
+  kind,
+  filters,
+  resultCount,
+  onChange,
+}: RoutineFilterButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const activeCount = Object.entries(SHEET_DEFAULTS).filter(
+    ([name, value]) => !isEqual(filters[name as keyof RoutineFilters], value),
+  ).length;
+  const results = t(`exercise.${kind}Count`, { count: resultCount });
+
+  return (
+    <>
+      <Button
+        variant="link"
+        icon="tune-variant"
+        label={t('exercise.filters.open', { count: activeCount })}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        title={t('exercise.filters.title')}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        footer={
+          <Stack row wrap>
+            {activeCount > 0 && (
+              <Button
+                fill
+                variant="secondary"
+                label={t('exercise.filters.clear')}
+                onPress={() => onChange(SHEET_DEFAULTS)}
+              />
+            )}
+            <Button
+              fill
+              label={t('exercise.filters.show', { results })}
+              onPress={() => setIsSheetVisible(false)}
+            />
+          </Stack>
+        }
+      >
+        <ListCard>
+          <ListRow
+            icon="shield-check-outline"
+            title={t('exercise.filters.suitableOnly')}
+            description={t('exercise.filters.suitableOnlyDescription')}
+            isOn={filters.isSuitableOnly}
+            onPress={() => onChange({ isSuitableOnly: !filters.isSuitableOnly })}
+          />
+          <ListRow
+            icon="heart-outline"
+            title={t('exercise.filters.favouritesOnly')}
+            isOn={filters.isFavouritesOnly}
+            onPress={() => onChange({ isFavouritesOnly: !filters.isFavouritesOnly })}
+          />
+        </ListCard>
+        <FilterGroup
+          title={t('exercise.filters.level')}
+          options={FITNESS_LEVELS}
+          selectedValues={filters.levels}
+          getLabel={level => t('exercise.level', { level })}
+          onToggle={level => onChange({ levels: xor(filters.levels, [level]) })}
+        />
+        <FilterGroup
+          title={t('exercise.filters.position')}
+          options={POSITIONS}
+          selectedValues={filters.positions}
+          getLabel={position => t(`exercise.positions.${position}`)}
+          onToggle={position => onChange({ positions: xor(filters.positions, [position]) })}
+        />
+        <FilterGroup
+          title={t('exercise.filters.time')}
+          options={MAX_MINUTES_OPTIONS[kind]}
+          selectedValues={compact([filters.maxMinutes])}
+          getLabel={count => t('exercise.filters.maxMinutes', { count })}
+          onToggle={minutes => onChange({ maxMinutes: minutes === filters.maxMinutes ? null : minutes })}
+        />
+        <FilterGroup
+          title={t('exercise.filters.equipment')}
+          options={EQUIPMENT_OPTIONS}
+          selectedValues={filters.equipment}
+          getLabel={name => t(`exercise.equipment.${name}`)}
+          onToggle={name => onChange({ equipment: xor(filters.equipment, [name]) })}
+        />
+      </BottomSheet>
+    </>
+  );
+}

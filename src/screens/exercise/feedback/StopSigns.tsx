@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Icon } from '../../../components/Icon';
+import { SectionCard } from '../../../components/SectionCard';
+import { Stack } from '../../../components/Stack';
+import { useAppNavigation } from '../../../navigation/routes';
+
+const STOP_SIGNS_ARTICLE_ID = 'movement-when-to-stop';
+
+const STOP_SIGNS = [
+  { name: 'pain', icon: 'flash-outline' },
+  { name: 'breath', icon: 'lungs' },
+  { name: 'heart', icon: 'heart-pulse' },
+  { name: 'swelling', icon: 'water-outline' },
+  { name: 'wound', icon: 'bandage' },
+] as const;
+
+export function StopSigns(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <SectionCard title={t('exercise.pain.signsTitle')}>
+      <Stack role="list">
+        {STOP_SIGNS.map(({ name, icon }) => (
+          <Stack key={name} row accessible role="listitem" align="flex-start">
+            <Icon name={icon} color="urgent" />
+            <AppText fill>{t(`exercise.pain.signs.${name}`)}</AppText>
+          </Stack>
+        ))}
+      </Stack>
+      <AppText color="textSecondary">{t('exercise.pain.unreachable')}</AppText>
+      <Button
+        variant="link"
+        label={t('exercise.pain.article')}
+        onPress={() => navigation.navigate('Article', { id: STOP_SIGNS_ARTICLE_ID })}
+      />
+    </SectionCard>
+  );
+}

@@ -1,0 +1,40 @@
+import type { PersonalCatalog, Routine } from '@sorrel/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '../../../navigation/routes';
+import { StartButton, type StartWarning } from '../StartButton';
+import { usePersonalCatalog } from '../usePersonalCatalog';
+import { useIsResumable } from './useCheckpoint';
+
+function getStartWarning(routine: Routine, catalog: PersonalCatalog | undefined): StartWarning | null {
+  if (routine.isSuitable) {
+    return null;
+  }
+  if (routine.kind === 'workout') {
+    return 'level';
+  }
+  return catalog?.hurtIds.has(routine.id) ? 'hurt' : 'unsuitable';
+}
+
+/** The only way into the guided view, so an unsuitable routine always needs a confirmation. */
+export function GuidedStartButton({
+  routine,
+  completionId,
+}: {
+  routine: Routine;
+  completionId: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const catalog = usePersonalCatalog();
+  const isResumable = useIsResumable(routine);
+  const { kind, id } = routine;
+  return (
+    <StartButton
+      label={t(`exercise.start.${isResumable ? 'resume' : kind}`)}
+      warning={getStartWarning(routine, catalog)}
+      onStart={() => navigation.navigate('GuidedSession', { kind, id, completionId })}
+    />
+  );
+}

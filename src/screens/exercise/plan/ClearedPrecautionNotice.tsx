@@ -1,0 +1,43 @@
+import type { Precaution } from '@sorrel/domain';
+import without from 'lodash/without';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../../components/Notice';
+import { PRECAUTION_ICONS } from '../../../constants/icons';
+import { useShowToast } from '../../../context/appContexts';
+import { useProfile } from '../../../hooks/useAccount';
+import { useLocalWrite } from '../../../hooks/useLocalWrite';
+import { ConfirmingButton } from '../ConfirmingButton';
+
+/** Offers to lift a precaution that the care team has cleared. A clearance alone never changes the profile. */
+export function ClearedPrecautionNotice({ precaution }: { precaution: Precaution }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const { precautions } = useProfile();
+  const liftPrecaution = useLocalWrite(async ({ account }) => {
+    await account.updateProfile({ precautions: without(precautions, precaution) });
+    showToast(t('exercise.clearance.lifted'));
+  });
+  const values = { precaution: t(`vocabulary.precautions.${precaution}.title`) };
+
+  return (
+    <Notice
+      tone="caution"
+      title={t('exercise.clearance.precautionTitle')}
+      message={t('exercise.clearance.precautionMessage', values)}
+    >
+      <ConfirmingButton
+        button={{ variant: 'secondary', label: t('exercise.clearance.lift') }}
+        dialog={{
+          icon: PRECAUTION_ICONS[precaution],
+          title: t('exercise.clearance.liftTitle'),
+          message: t('exercise.clearance.liftMessage', values),
+          confirmLabel: t('exercise.clearance.liftConfirm'),
+          cancelLabel: t('exercise.clearance.liftCancel'),
+        }}
+        onConfirm={liftPrecaution}
+      />
+    </Notice>
+  );
+}

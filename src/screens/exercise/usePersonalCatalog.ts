@@ -1,0 +1,25 @@
+import {
+  buildExerciseHistory,
+  createPersonalCatalog,
+  exerciseFeedbackCollection,
+  type PersonalCatalog,
+} from '@sorrel/domain';
+import { useMemo } from 'react';
+
+import { useProfile } from '../../hooks/useAccount';
+import { useContent } from '../../hooks/useContent';
+import { useRecords } from '../../hooks/useRecords';
+
+/** Undefined until both the exercises and the user's feedback are read. */
+export function usePersonalCatalog(): PersonalCatalog | undefined {
+  const exercises = useContent('exercises');
+  const feedbackRecords = useRecords(exerciseFeedbackCollection);
+  const profile = useProfile();
+  return useMemo(
+    () =>
+      exercises &&
+      feedbackRecords &&
+      createPersonalCatalog(exercises, profile, buildExerciseHistory(feedbackRecords)),
+    [exercises, feedbackRecords, profile],
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { Clip } from './useClip';
+
+export function ClipErrorNotice({ clip }: { clip: Clip }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (!clip.hasFailed) {
+    return null;
+  }
+  return (
+    <Notice
+      icon={isOnline ? 'video-off-outline' : 'cloud-off-outline'}
+      message={t(isOnline ? 'exercise.video.failed' : 'exercise.video.offline')}
+    >
+      <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={clip.retry} />
+    </Notice>
+  );
+}
