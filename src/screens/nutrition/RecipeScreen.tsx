@@ -21,7 +21,7 @@ export function RecipeScreen({ route }: AppScreenProps<'Recipe'>): ReactElement 
       {item => (
         <Screen
           header={<ScreenHeader title={item.title} action={<FavouriteButton contentId={item.id} />} />}
-          footer={<CompletionButton area="nutrition" item={item} label={t('nutrition.complete')} />}
+          footer={<CompletionButton area="nutrition" item={item} label={t('nutrition.recipe.complete')} />}
         >
           <SuitabilityNotice item={item} />
           <HeroPicture
@@ -32,7 +32,7 @@ export function RecipeScreen({ route }: AppScreenProps<'Recipe'>): ReactElement 
           <AppText>
             {item.ingredients.map(({ qty, unit, name }) => `${qty} ${unit} ${name}`).join('\n')}
           </AppText>
-          <SectionCard title={t('nutrition.steps')}>
+          <SectionCard title={t('nutrition.recipe.steps')}>
             <NumberedList items={item.steps} />
           </SectionCard>
         </Screen>

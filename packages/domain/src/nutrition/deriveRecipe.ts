@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import uniqBy from 'lodash/uniqBy';
 
 import { THERAPY_PHASES, type TherapyPhase } from '../profile/vocabulary';
@@ -22,7 +23,10 @@ function deriveTherapyTags(traits: FoodTrait[]): TherapyPhase[] {
 }
 
 /** Serves only the terms in `stepTerms` that the served names do not cover, to keep the catalogue small. */
-function deriveRecipeIngredient({ line, ingredient }: WeighedLine, stepTerms: string[]): RecipeIngredient {
+function deriveRecipeIngredient(
+  { line, ingredient, gramsPerUnit }: WeighedLine,
+  stepTerms: string[],
+): RecipeIngredient {
   const pluralName = ingredient.pluralName ?? ingredient.name;
   const names = line.unit === 'piece' ? { name: ingredient.name, pluralName } : { name: pluralName };
   const nameTerms = listIngredientTerms(names).map(normalizeTerm);
@@ -30,7 +34,13 @@ function deriveRecipeIngredient({ line, ingredient }: WeighedLine, stepTerms: st
   const terms = uniqBy(listIngredientTerms(ingredient), normalizeTerm).filter(term =>
     otherStepTerms.includes(normalizeTerm(term)),
   );
-  return { ...line, ...names, aisle: ingredient.aisle, ...(terms.length > 0 && { terms }) };
+  return {
+    ...line,
+    ...names,
+    gramsPerUnit: round(gramsPerUnit, 3),
+    aisle: ingredient.aisle,
+    ...(terms.length > 0 && { terms }),
+  };
 }
 
 /** Throws when a line has an unknown `ingredientId`, or a `unit` for which the ingredient has no weight. */

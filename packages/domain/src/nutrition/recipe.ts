@@ -41,6 +41,8 @@ export const recipeIngredientSchema = object({
   pluralName: string().optional(),
   qty: number().required().positive(),
   unit: createEnumField(UNITS),
+  /** The weight of one `unit`, with which the shopping list adds up different units. */
+  gramsPerUnit: number().required().positive(),
   /** Preparation, such as "finely chopped". */
   note: string().optional(),
   aisle: createEnumField(AISLES),

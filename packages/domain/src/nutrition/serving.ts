@@ -12,6 +12,7 @@ const PINCHES_PER_TEASPOON = 16;
 export interface WeighedLine {
   line: IngredientLine;
   ingredient: Ingredient;
+  gramsPerUnit: number;
   gramsPerServing: number;
 }
 
@@ -49,7 +50,7 @@ function weighLine(
   if (gramsPerUnit === null) {
     throw new Error(`recipe ${source.id}: ingredient ${ingredient.id} has no weight for unit ${line.unit}`);
   }
-  return { line, ingredient, gramsPerServing: (line.qty * gramsPerUnit) / source.servings };
+  return { line, ingredient, gramsPerUnit, gramsPerServing: (line.qty * gramsPerUnit) / source.servings };
 }
 
 function sumNutrients(lines: WeighedLine[]): Nutrients {

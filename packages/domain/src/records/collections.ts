@@ -3,6 +3,8 @@ import { questionCollection } from '../appointments/question';
 import { exerciseFeedbackCollection } from '../exercise/feedback';
 import { planEnrolmentCollection } from '../exercise/planEnrolment';
 import { goalCollection } from '../goals/goal';
+import { shoppingItemCollection } from '../shopping/shoppingItem';
+import { shoppingRecipeCollection } from '../shopping/shoppingRecipe';
 import { activityCollection } from './activity';
 import type { Collection } from './collection';
 import { favouriteCollection } from './favourite';
@@ -20,4 +22,6 @@ export const COLLECTIONS: Collection<unknown>[] = [
   preferenceCollection,
   progressCollection,
   questionCollection,
+  shoppingItemCollection,
+  shoppingRecipeCollection,
 ];

@@ -1,0 +1,2 @@
+export * from './cookingTimer';
+export * from './scaleIngredients';

@@ -1,0 +1,4 @@
+export * from './shoppingEdits';
+export * from './shoppingItem';
+export * from './shoppingLines';
+export * from './shoppingRecipe';
