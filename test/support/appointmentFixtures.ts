@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Appointment, Question } from '@sorrel/domain';
+import { createAppointments, type Appointment, type Question, type Repeat } from '@sorrel/domain';
 
 const CREATED_AT = '2027-01-04T09:00:00.000Z';
 
@@ -16,6 +16,10 @@ export function buildAppointment(overrides: Partial<Appointment> = {}): Appointm
     updatedAt: CREATED_AT,
     ...overrides,
   };
+}
+
+export function buildSeries(overrides: Partial<Appointment>, repeat: Repeat): Appointment[] {
+  return createAppointments(buildAppointment(overrides), repeat, new Date(CREATED_AT), randomUUID);
 }
 
 export function buildQuestion(overrides: Partial<Question> = {}): Question {
