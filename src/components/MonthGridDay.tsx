@@ -16,6 +16,8 @@ interface MonthGridDayProps {
   description?: string;
   isToday: boolean;
   isSelected: boolean;
+  /** Tints a day that has entries. */
+  isHighlighted?: boolean;
   disabled?: boolean;
   onPress: () => void;
   /** A marker below the day's number. A selected day has the `primary` colour behind it. */
@@ -27,6 +29,7 @@ export function MonthGridDay({
   description,
   isToday,
   isSelected,
+  isHighlighted,
   disabled,
   onPress,
   children,
@@ -42,7 +45,12 @@ export function MonthGridDay({
       aria-checked={isSelected}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.day, isToday && styles.today, isSelected && styles.selected]}
+      style={[
+        styles.day,
+        isHighlighted && styles.highlighted,
+        isToday && styles.today,
+        isSelected && styles.selected,
+      ]}
     >
       <AppText
         variant={isToday || isSelected ? 'bodyStrong' : 'body'}
@@ -60,12 +68,14 @@ const useStyles = createUseStyles(colors => ({
   day: {
     alignSelf: 'stretch',
     minWidth: 0,
+    marginHorizontal: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.button,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  today: { borderColor: colors.primary, backgroundColor: colors.selectedSurface },
+  highlighted: { backgroundColor: colors.leafSurface },
+  today: { borderColor: colors.primary },
   selected: { backgroundColor: colors.primary },
 }));

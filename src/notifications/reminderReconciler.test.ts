@@ -1,4 +1,10 @@
-import { appointmentCollection, AREAS, goalCollection, preferenceCollection, setGoalDone } from '@sorrel/domain';
+import {
+  appointmentCollection,
+  AREAS,
+  goalCollection,
+  preferenceCollection,
+  setGoalDone,
+} from '@sorrel/domain';
 import { subHours } from 'date-fns';
 import { describe, expect, it, vi } from 'vitest';
 
@@ -11,7 +17,12 @@ const { server, addPhone, createUserWithPhone } = await setUpStandInBackend();
 
 const START = new Date(2027, 0, 14, 9, 30);
 const REMINDER_TIME = new Date(2027, 0, 14, 8, 30);
-const appointment = buildAppointment({ title: 'Cycle 2', type: 'chemotherapy', place: 'Cancer centre', startsAt: START.toISOString() });
+const appointment = buildAppointment({
+  title: 'Cycle 2',
+  type: 'chemotherapy',
+  place: 'Cancer centre',
+  startsAt: START.toISOString(),
+});
 const seventyAppointments = buildSeries(appointment, { frequency: 'weekdays', occurrenceCount: 70 });
 
 const reconcileReminders = phone => phone.session.reminders.requestReconciliation();
@@ -19,7 +30,8 @@ const listFireTimes = phone => phone.device.notifier.listScheduled().map(({ fire
 const toReminderTimes = appointments => appointments.map(({ startsAt }) => subHours(startsAt, 1));
 
 /** Polls instead of calling the reconciler, so it also checks that the session triggers a reconciliation. */
-const expectFireTimes = (phone, expectedTimes) => expect.poll(() => listFireTimes(phone), { timeout: 10_000 }).toEqual(expectedTimes);
+const expectFireTimes = (phone, expectedTimes) =>
+  expect.poll(() => listFireTimes(phone), { timeout: 10_000 }).toEqual(expectedTimes);
 
 async function createPhoneWithAppointments(appointments = [appointment], userOptions = {}) {
   const { user, phone } = await createUserWithPhone(userOptions);
@@ -38,7 +50,11 @@ describe('after a change to the records', () => {
 
   it('reschedules an edited appointment', async () => {
     const { phone } = await createPhoneWithAppointments();
-    await editAppointment(phone.session, { appointment, changes: { reminderLeadMin: 1440 }, includesFollowing: false }, server.clock.now());
+    await editAppointment(
+      phone.session,
+      { appointment, changes: { reminderLeadMin: 1440 }, includesFollowing: false },
+      server.clock.now(),
+    );
     await expectFireTimes(phone, [new Date(2027, 0, 13, 9, 30)]);
   });
 
@@ -56,7 +72,11 @@ describe('after a change to the records', () => {
   it("cancels today's nudge when the last goal is done", async () => {
     const { phone } = await createUserWithPhone();
     const now = server.clock.now();
-    await phone.session.records.saveRecord(preferenceCollection, { name: 'dailyNudgeTime', value: '18:00', updatedAt: now.toISOString() });
+    await phone.session.records.saveRecord(preferenceCollection, {
+      name: 'dailyNudgeTime',
+      value: '18:00',
+      updatedAt: now.toISOString(),
+    });
     await reconcileReminders(phone);
     const [todaysNudge, ...laterNudges] = listFireTimes(phone);
     expect(todaysNudge).toEqual(new Date(2027, 0, 11, 18));
@@ -68,7 +88,9 @@ describe('after a change to the records', () => {
 
   it('shows only the date and time in the notification', async () => {
     const { notifier } = await createPhoneWithAppointments();
-    expect(notifier.listScheduled()).toMatchObject([{ title: 'Appointment reminder', body: 'Thursday, 14 January at 09:30. Tap for the details.' }]);
+    expect(notifier.listScheduled()).toMatchObject([
+      { title: 'Appointment reminder', body: 'Thursday, 14 January at 09:30. Tap for the details.' },
+    ]);
   });
 
   it('schedules the soonest 50 of 70 reminders', async () => {

@@ -10,7 +10,11 @@ const { server, addPhone, createUserWithPhone } = await setUpStandInBackend();
 const listAppointments = phone => phone.session.records.listRecords(appointmentCollection);
 
 function renameAppointment(phone, appointment, title) {
-  return editAppointment(phone.session, { appointment, changes: { title }, includesFollowing: false }, server.clock.now());
+  return editAppointment(
+    phone.session,
+    { appointment, changes: { title }, includesFollowing: false },
+    server.clock.now(),
+  );
 }
 
 describe('appointment actions', () => {

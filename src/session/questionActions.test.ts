@@ -10,7 +10,10 @@ const { server, createUserWithPhone } = await setUpStandInBackend();
 describe('addQuestionForNextAppointment', () => {
   it('assigns the question to the next appointment', async () => {
     const { session } = (await createUserWithPhone()).phone;
-    const [past, next, later] = buildSeries({ startsAt: '2027-01-07T09:00:00.000Z' }, { frequency: 'weekly', intervalWeeks: 1, occurrenceCount: 3 });
+    const [past, next, later] = buildSeries(
+      { startsAt: '2027-01-07T09:00:00.000Z' },
+      { frequency: 'weekly', intervalWeeks: 1, occurrenceCount: 3 },
+    );
     await session.records.saveRecords(appointmentCollection, [past, next, later]);
     await addQuestionForNextAppointment(session, 'Can I drive?', server.clock.now());
 

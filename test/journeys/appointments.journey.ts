@@ -1,7 +1,12 @@
 import { readFile } from 'node:fs/promises';
 
 import { buildAppointment, buildSeries } from '../support/appointmentFixtures';
-import { listStoredStarts, openAppointments, pickDate, signInWithAppointments } from '../support/appointmentSteps';
+import {
+  listStoredStarts,
+  openAppointments,
+  pickDate,
+  signInWithAppointments,
+} from '../support/appointmentSteps';
 import { expect, test } from '../support/journey';
 
 const bloodTest = buildAppointment({

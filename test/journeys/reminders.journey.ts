@@ -1,15 +1,27 @@
 import { createAppointmentReminder } from '@sorrel/domain';
 
 import { buildAppointment } from '../support/appointmentFixtures';
-import { listStoredStarts, openAppointments, pickDate, pickTime, signInWithAppointments } from '../support/appointmentSteps';
+import {
+  listStoredStarts,
+  openAppointments,
+  pickDate,
+  pickTime,
+  signInWithAppointments,
+} from '../support/appointmentSteps';
 import { expect, test } from '../support/journey';
 
 const APPOINTMENT_NOTIFICATION = /^Sorrel Appointment reminder/;
-const review = buildAppointment({ title: 'Oncology review', startsAt: '2027-01-14T09:30:00.000Z', place: 'Clinic 2' });
+const review = buildAppointment({
+  title: 'Oncology review',
+  startsAt: '2027-01-14T09:30:00.000Z',
+  place: 'Clinic 2',
+});
 const REVIEW_REMINDER_TIME = new Date('2027-01-14T08:30:00Z');
 
 function listScheduledTimes(page) {
-  return page.evaluate(() => JSON.parse(localStorage.getItem('scheduledNotifications')).map(({ fireAt }) => fireAt));
+  return page.evaluate(() =>
+    JSON.parse(localStorage.getItem('scheduledNotifications')).map(({ fireAt }) => fireAt),
+  );
 }
 
 test('Acceptance check 9: Reminder timing', async ({ app, page, server }) => {
@@ -26,7 +38,9 @@ test('Acceptance check 9: Reminder timing', async ({ app, page, server }) => {
   await app.setClock(new Date('2027-01-11T09:59:00Z'));
   await expect(app.getByRole('button', APPOINTMENT_NOTIFICATION)).toBeHidden();
   await app.setClock(new Date('2027-01-11T10:00:00Z'));
-  await expect(app.getByRole('button', APPOINTMENT_NOTIFICATION)).toContainText('Monday, 11 January at 11:00');
+  await expect(app.getByRole('button', APPOINTMENT_NOTIFICATION)).toContainText(
+    'Monday, 11 January at 11:00',
+  );
   await app.checkScreen('reminder-fired');
 });
 
@@ -46,7 +60,11 @@ test('a reminder that launches the app opens its appointment', async ({ app, pag
   await expect(app.getByText('Clinic 2')).toBeVisible();
 });
 
-test('a reminder opens its appointment read-only after the licence has expired', async ({ app, page, server }) => {
+test('a reminder opens its appointment read-only after the licence has expired', async ({
+  app,
+  page,
+  server,
+}) => {
   await signInWithAppointments(app, server, [review], { licenceDays: 1 });
   await expect.poll(() => listScheduledTimes(page)).toHaveLength(1);
   await app.setClock(REVIEW_REMINDER_TIME);
@@ -70,7 +88,11 @@ test('allowing notifications from the denied banner sets the reminders', async (
   await expect.poll(() => listScheduledTimes(page)).toEqual([REVIEW_REMINDER_TIME.toISOString()]);
 });
 
-test('without exact alarms an appointment is saved with a reminder and a banner', async ({ app, page, server }) => {
+test('without exact alarms an appointment is saved with a reminder and a banner', async ({
+  app,
+  page,
+  server,
+}) => {
   const user = await signInWithAppointments(app, server, []);
   await app.setPreviewControls({ notificationMode: 'inexact' });
   await app.pressButton('Reminders');

@@ -4,7 +4,12 @@ import type { Appointment } from '@sorrel/domain';
 import type { AppDriver } from './appDriver';
 import { createUser } from './testServer';
 
-export async function signInWithAppointments(app: AppDriver, server, appointments: Appointment[], userOptions = {}) {
+export async function signInWithAppointments(
+  app: AppDriver,
+  server,
+  appointments: Appointment[],
+  userOptions = {},
+) {
   const user = await createUser(server, userOptions);
   for (const appointment of appointments) {
     await user.sendRequest('PUT', '/appointments', appointment);
@@ -28,7 +33,9 @@ export async function pickDate(app: AppDriver, dayLabel: string) {
 
 export async function pickTime(app: AppDriver, fieldLabel: string, time: string) {
   await app.pressButton(new RegExp(`^${fieldLabel}:`));
-  await app.fillField(fieldLabel, time);
+  const [hour, minute] = time.split(':');
+  await app.getByRole('combobox', 'Hour').selectOption({ label: hour });
+  await app.getByRole('combobox', 'Minute').selectOption({ label: minute });
   await app.checkScreen('time-picker');
   await app.pressButton('Done');
 }

@@ -83,13 +83,19 @@ body,
 }
 
 .time-picker {
-  align-self: center;
+  display: flex;
+  gap: 10px;
+  align-items: center;
+  justify-content: center;
   margin: 16px 0;
-  padding: 12px 24px;
+  font: 36px Literata-Bold;
+}
+.time-picker select {
+  padding: 10px 16px;
   border: 1px solid;
   border-radius: 14px;
-  color-scheme: light dark;
-  font: 40px Literata-Bold;
+  color: inherit;
+  font: inherit;
 }
 
 #notification-tray {

@@ -1,4 +1,7 @@
 import { toLocalDate, toLocalInstant, toLocalTime } from '@sorrel/domain';
+import { setHours } from 'date-fns/setHours';
+import { setMinutes } from 'date-fns/setMinutes';
+import times from 'lodash/times';
 import type { ReactElement } from 'react';
 
 import { MonthGrid } from '../../../src/components/MonthGrid';
@@ -33,22 +36,49 @@ function InlineDatePicker({ value, maximumDate, onChange }: InlinePickerProps): 
   );
 }
 
-function InlineTimePicker({ title, initialValue, onChange }: InlinePickerProps): ReactElement {
+interface TimePartSelectProps {
+  label: string;
+  optionCount: number;
+  value: number;
+  onChange: (value: number) => void;
+}
+
+function TimePartSelect({ label, optionCount, value, onChange }: TimePartSelectProps): ReactElement {
   const colors = useColors();
   return (
-    <input
-      type="time"
-      className="time-picker"
-      aria-label={title}
-      defaultValue={toLocalTime(initialValue)}
-      style={{ color: colors.text, background: colors.card, borderColor: colors.outline }}
-      onChange={({ target }) => {
-        // The value is empty while the hour or the minute is incomplete.
-        if (target.value) {
-          onChange(toLocalInstant(toLocalDate(initialValue), target.value));
-        }
-      }}
-    />
+    <select
+      aria-label={label}
+      value={value}
+      style={{ background: colors.card, borderColor: colors.outline }}
+      onChange={event => onChange(Number(event.target.value))}
+    >
+      {times(optionCount, option => (
+        <option key={option} value={option}>
+          {String(option).padStart(2, '0')}
+        </option>
+      ))}
+    </select>
+  );
+}
+
+function InlineTimePicker({ value, onChange }: InlinePickerProps): ReactElement {
+  const colors = useColors();
+  return (
+    <div className="time-picker" style={{ color: colors.text }}>
+      <TimePartSelect
+        label="Hour"
+        optionCount={24}
+        value={value.getHours()}
+        onChange={hour => onChange(setHours(value, hour))}
+      />
+      :
+      <TimePartSelect
+        label="Minute"
+        optionCount={60}
+        value={value.getMinutes()}
+        onChange={minute => onChange(setMinutes(value, minute))}
+      />
+    </div>
   );
 }
 

@@ -45,6 +45,7 @@ export function AppointmentSummary({
   const today = useToday();
   const isLargeText = useIsLargeText();
   const start = new Date(appointment.startsAt);
+  const typeTitle = t(`appointments.types.${appointment.type}.title`);
   const occurrences = listOccurrences(appointment, appointments);
   const position = occurrences.indexOf(appointment) + 1;
 
@@ -64,10 +65,9 @@ export function AppointmentSummary({
       <Stack style={summaryStyles.tile}>
         <SummaryLine icon="calendar-outline" text={format(start, 'EEEE, d MMMM yyyy')} />
         <SummaryLine icon="clock-outline" text={toLocalTime(start)} />
-        <SummaryLine
-          icon={APPOINTMENT_ICONS[appointment.type]}
-          text={t(`appointments.types.${appointment.type}.title`)}
-        />
+        {typeTitle !== appointment.title && (
+          <SummaryLine icon={APPOINTMENT_ICONS[appointment.type]} text={typeTitle} />
+        )}
         {appointment.place !== '' && <SummaryLine icon="map-marker-outline" text={appointment.place} />}
       </Stack>
       {occurrences.length > 1 && (

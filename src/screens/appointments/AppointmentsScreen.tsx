@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Segments } from '../../components/Segments';
 import { Skeleton } from '../../components/Skeleton';
+import { Stack } from '../../components/Stack';
 import { SyncNotice } from '../../components/SyncNotice';
 import { useCurrentMinute } from '../../hooks/useClock';
 import { useRecords } from '../../hooks/useRecords';
@@ -43,7 +44,10 @@ export function AppointmentsScreen({ navigation }: AppScreenProps<'Appointments'
       <NotificationBanner />
       <SyncNotice />
       {!appointments && <Skeleton />}
-      {appointments && view === 'upcoming' && <UpcomingView appointments={appointments} now={now} />}
+      {/* Hidden instead of unmounted, which would discard a question that is being typed. */}
+      <Stack style={{ display: view === 'upcoming' ? 'flex' : 'none' }}>
+        {appointments && <UpcomingView appointments={appointments} now={now} />}
+      </Stack>
       {appointments && view === 'past' && <PastView appointments={appointments} now={now} />}
       {appointments && view === 'month' && (
         <MonthView

@@ -37,14 +37,14 @@ function ReminderRow({ reminder, today }: { reminder: Reminder; today: LocalDate
       />
     );
   }
-  const { id, title, startsAt } = reminder.appointment;
+  const { id, title, reminderLeadMin } = reminder.appointment;
   return (
     <ListRow
       icon="bell-ring-outline"
       title={fireTime}
       description={t('reminders.forAppointment', {
         title,
-        dayAndTime: describeDayAndTime(new Date(startsAt), today, t),
+        lead: t(`appointments.leads.${reminderLeadMin ?? 'none'}`),
       })}
       onPress={() => navigation.navigate('Appointment', { id })}
     />

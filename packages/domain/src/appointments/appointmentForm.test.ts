@@ -34,16 +34,24 @@ describe('appointmentFormSchema', () => {
   });
 
   it('ignores the repeat fields without a frequency', () => {
-    expect(appointmentFormSchema.isValidSync({ ...VALID_VALUES, frequency: null, occurrenceCount: 'many' })).toBe(true);
+    expect(
+      appointmentFormSchema.isValidSync({ ...VALID_VALUES, frequency: null, occurrenceCount: 'many' }),
+    ).toBe(true);
   });
 });
 
 describe('parseRepeat', () => {
   it('accepts numbers with surrounding spaces', () => {
-    expect(parseRepeat({ frequency: 'weekly', intervalWeeks: ' 3', occurrenceCount: '6 ' })).toEqual({ frequency: 'weekly', intervalWeeks: 3, occurrenceCount: 6 });
+    expect(parseRepeat({ frequency: 'weekly', intervalWeeks: ' 3', occurrenceCount: '6 ' })).toEqual({
+      frequency: 'weekly',
+      intervalWeeks: 3,
+      occurrenceCount: 6,
+    });
   });
 
   it('returns null for a count above the limit', () => {
-    expect(parseRepeat({ frequency: 'weekdays', intervalWeeks: '', occurrenceCount: '999999999' })).toBeNull();
+    expect(
+      parseRepeat({ frequency: 'weekdays', intervalWeeks: '', occurrenceCount: '999999999' }),
+    ).toBeNull();
   });
 });

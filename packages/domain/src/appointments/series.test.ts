@@ -14,7 +14,10 @@ const listDates = series => series.map(({ startsAt }) => toLocalDate(new Date(st
 const listTimes = series => series.map(({ startsAt }) => toLocalTime(new Date(startsAt)));
 
 function buildThreeWeekly(firstStart) {
-  return buildSeries({ startsAt: toTimestamp(firstStart) }, { frequency: 'weekly', intervalWeeks: 3, occurrenceCount: 3 });
+  return buildSeries(
+    { startsAt: toTimestamp(firstStart) },
+    { frequency: 'weekly', intervalWeeks: 3, occurrenceCount: 3 },
+  );
 }
 
 function buildWeekdays(firstStart) {
@@ -27,7 +30,11 @@ function editSeries([first, ...following], changes) {
 
 describe('createAppointments', () => {
   it('repeats every N weeks', () => {
-    expect(listDates(buildThreeWeekly('2027-01-14T10:00'))).toEqual(['2027-01-14', '2027-02-04', '2027-02-25']);
+    expect(listDates(buildThreeWeekly('2027-01-14T10:00'))).toEqual([
+      '2027-01-14',
+      '2027-02-04',
+      '2027-02-25',
+    ]);
   });
 
   it('skips the weekend in a weekday series', () => {
@@ -61,7 +68,9 @@ describe('listFollowingOccurrences', () => {
 
 describe('applyAppointmentChanges', () => {
   it('shifts a weekly series by calendar days', () => {
-    const edited = editSeries(buildThreeWeekly('2027-01-14T10:00'), { startsAt: toTimestamp('2027-01-18T10:00') });
+    const edited = editSeries(buildThreeWeekly('2027-01-14T10:00'), {
+      startsAt: toTimestamp('2027-01-18T10:00'),
+    });
     expect(listDates(edited)).toEqual(['2027-01-18', '2027-02-08', '2027-03-01']);
   });
 
@@ -71,24 +80,33 @@ describe('applyAppointmentChanges', () => {
     ['2027-01-15', ['2027-01-16', '2027-01-18', '2027-01-19']],
     ['2027-01-16', ['2027-01-18', '2027-01-19', '2027-01-20']],
   ])('shifts a weekday series from %s to %j', (firstDate, expectedDates) => {
-    const edited = editSeries(buildWeekdays(`${firstDate}T10:00`), { startsAt: toTimestamp(`${expectedDates[0]}T10:00`) });
+    const edited = editSeries(buildWeekdays(`${firstDate}T10:00`), {
+      startsAt: toTimestamp(`${expectedDates[0]}T10:00`),
+    });
     expect(listDates(edited)).toEqual(expectedDates);
   });
 
   it('keeps the local time when a shift crosses a daylight-saving change', () => {
-    const edited = editSeries(buildThreeWeekly('2027-03-04T10:00'), { startsAt: toTimestamp('2027-03-11T10:00') });
+    const edited = editSeries(buildThreeWeekly('2027-03-04T10:00'), {
+      startsAt: toTimestamp('2027-03-11T10:00'),
+    });
     expect(listTimes(edited)).toEqual(['10:00', '10:00', '10:00']);
   });
 
   it('gives a changed time to the following occurrences', () => {
-    const edited = editSeries(buildWeekdays('2027-01-11T10:00'), { startsAt: toTimestamp('2027-01-11T14:15') });
+    const edited = editSeries(buildWeekdays('2027-01-11T10:00'), {
+      startsAt: toTimestamp('2027-01-11T14:15'),
+    });
     expect(listTimes(edited)).toEqual(['14:15', '14:15', '14:15']);
   });
 
   it('keeps the own time of a following occurrence when only the place changes', () => {
     const [first, second] = buildWeekdays('2027-01-11T10:00');
     const moved = { ...second, startsAt: toTimestamp('2027-01-12T16:00') };
-    expect(editSeries([first, moved], { place: 'Room 4' })[1]).toMatchObject({ place: 'Room 4', startsAt: moved.startsAt });
+    expect(editSeries([first, moved], { place: 'Room 4' })[1]).toMatchObject({
+      place: 'Room 4',
+      startsAt: moved.startsAt,
+    });
   });
 
   it('supersedes a write from a device whose clock is ahead', () => {

@@ -11,7 +11,10 @@ afterAll(() => vi.unstubAllEnvs());
 // 07:00 in Berlin, on the day before the clocks go forward.
 const NOW = new Date('2027-03-27T06:00:00Z');
 
-function listFireTimes({ appointments = [], todaysGoals = [], appointmentReminders = true, dailyNudgeTime = null }, now = NOW) {
+function listFireTimes(
+  { appointments = [], todaysGoals = [], appointmentReminders = true, dailyNudgeTime = null },
+  now = NOW,
+) {
   const sources = { appointments, todaysGoals, preferences: { appointmentReminders, dailyNudgeTime } };
   return planReminders(sources, now).map(({ fireAt }) => fireAt.toISOString());
 }
@@ -27,15 +30,21 @@ describe('appointment reminders', () => {
     [1440, ['2027-04-09T09:00:00.000Z']],
     [2880, ['2027-04-08T09:00:00.000Z']],
   ])('plans a lead of %s minutes at %j', (reminderLeadMin, expectedTimes) => {
-    expect(listFireTimes({ appointments: [buildAppointment({ startsAt, reminderLeadMin })] })).toEqual(expectedTimes);
+    expect(listFireTimes({ appointments: [buildAppointment({ startsAt, reminderLeadMin })] })).toEqual(
+      expectedTimes,
+    );
   });
 
   it('skips a reminder whose time has passed', () => {
-    expect(listFireTimes({ appointments: [buildAppointment({ startsAt: '2027-03-27T06:30:00.000Z' })] })).toEqual([]);
+    expect(
+      listFireTimes({ appointments: [buildAppointment({ startsAt: '2027-03-27T06:30:00.000Z' })] }),
+    ).toEqual([]);
   });
 
   it('plans none when the preference is off', () => {
-    expect(listFireTimes({ appointments: [buildAppointment({ startsAt })], appointmentReminders: false })).toEqual([]);
+    expect(
+      listFireTimes({ appointments: [buildAppointment({ startsAt })], appointmentReminders: false }),
+    ).toEqual([]);
   });
 });
 
@@ -48,11 +57,15 @@ describe('daily nudge', () => {
   });
 
   it('includes today while a goal is undone', () => {
-    expect(listFireTimes({ dailyNudgeTime: '08:00', todaysGoals: buildGoals(2) })[0]).toBe('2027-03-27T07:00:00.000Z');
+    expect(listFireTimes({ dailyNudgeTime: '08:00', todaysGoals: buildGoals(2) })[0]).toBe(
+      '2027-03-27T07:00:00.000Z',
+    );
   });
 
   it('omits today once all goals are done', () => {
-    expect(listFireTimes({ dailyNudgeTime: '08:00', todaysGoals: buildGoals(3) })[0]).toBe('2027-03-28T06:00:00.000Z');
+    expect(listFireTimes({ dailyNudgeTime: '08:00', todaysGoals: buildGoals(3) })[0]).toBe(
+      '2027-03-28T06:00:00.000Z',
+    );
   });
 
   it('covers 14 days', () => {

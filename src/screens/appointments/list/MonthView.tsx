@@ -41,6 +41,7 @@ export function MonthView({ appointments, now, selectedDate, onSelectDate }: Mon
         description={dayAppointments && t('appointments.count', { count: dayAppointments.length })}
         isToday={date === toLocalDate(now)}
         isSelected={isSelected}
+        isHighlighted={dayAppointments !== undefined}
         onPress={() => onSelectDate(date)}
       >
         <Stack row gap="none" style={styles.markers}>

@@ -13,11 +13,17 @@ const questionFormSchema = questionSchema.pick(['text']);
 
 interface QuestionEditorProps {
   initialText: string;
+  isSaving: boolean;
   onSave: (text: string) => void;
   onCancel: () => void;
 }
 
-export function QuestionEditor({ initialText, onSave, onCancel }: QuestionEditorProps): ReactElement {
+export function QuestionEditor({
+  initialText,
+  isSaving,
+  onSave,
+  onCancel,
+}: QuestionEditorProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm<{ text: string }>({
     resolver: yupResolver(questionFormSchema),
@@ -35,7 +41,12 @@ export function QuestionEditor({ initialText, onSave, onCancel }: QuestionEditor
       />
       <Stack row wrap>
         <Button fill variant="link" label={t('common.cancel')} onPress={onCancel} />
-        <Button fill label={t('appointments.questions.save')} onPress={() => void submitForm()} />
+        <Button
+          fill
+          label={t('appointments.questions.save')}
+          isBusy={isSaving}
+          onPress={() => void submitForm()}
+        />
       </Stack>
       <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
     </Stack>

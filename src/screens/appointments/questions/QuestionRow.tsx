@@ -7,7 +7,7 @@ import { Checkbox } from '../../../components/Checkbox';
 import { ConfirmationDialog } from '../../../components/ConfirmationDialog';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
-import { useLocalWrite } from '../../../hooks/useLocalWrite';
+import { useLocalMutation, useLocalWrite } from '../../../hooks/useLocalWrite';
 import { deleteQuestion, updateQuestion } from '../../../session/questionActions';
 import { QuestionEditor } from './QuestionEditor';
 
@@ -20,7 +20,7 @@ interface QuestionRowProps {
 export function QuestionRow({ question, appointmentId }: QuestionRowProps): ReactElement {
   const { t } = useTranslation();
   const [mode, setMode] = useState<'viewing' | 'editing' | 'confirmingDeletion'>('viewing');
-  const saveQuestion = useLocalWrite(updateQuestion);
+  const { mutate: saveQuestion, isPending: isSaving } = useLocalMutation(updateQuestion);
   const removeQuestion = useLocalWrite(deleteQuestion);
 
   if (mode === 'viewing') {
@@ -46,6 +46,7 @@ export function QuestionRow({ question, appointmentId }: QuestionRowProps): Reac
     <Stack gap="xs">
       <QuestionEditor
         initialText={question.text}
+        isSaving={isSaving}
         onSave={text => saveQuestion({ ...question, text }, { onSuccess: () => setMode('viewing') })}
         onCancel={() => setMode('viewing')}
       />

@@ -11,7 +11,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { SectionCard } from '../../../components/SectionCard';
 import { useCurrentMinute } from '../../../hooks/useClock';
-import { useLocalWrite } from '../../../hooks/useLocalWrite';
+import { useLocalMutation } from '../../../hooks/useLocalWrite';
 import { useRecords } from '../../../hooks/useRecords';
 import { addQuestion } from '../../../session/questionActions';
 import { QuestionEditor } from './QuestionEditor';
@@ -27,7 +27,7 @@ export function QuestionsCard({ appointmentId, appointments }: QuestionsCardProp
   const { t } = useTranslation();
   const now = useCurrentMinute();
   const [isAdding, setIsAdding] = useState(false);
-  const saveQuestion = useLocalWrite(addQuestion);
+  const { mutate: saveQuestion, isPending: isSaving } = useLocalMutation(addQuestion);
   const allQuestions = useRecords(questionCollection) ?? [];
   const questions = appointmentId
     ? listAppointmentQuestions(appointmentId, allQuestions, appointments, now)
@@ -44,6 +44,7 @@ export function QuestionsCard({ appointmentId, appointments }: QuestionsCardProp
       {isAdding ? (
         <QuestionEditor
           initialText=""
+          isSaving={isSaving}
           onSave={text => saveQuestion({ text, appointmentId }, { onSuccess: () => setIsAdding(false) })}
           onCancel={() => setIsAdding(false)}
         />
