@@ -395,7 +395,7 @@
   position: lying
   focus: lower back, hips
   equipment: []
-  traits: [spinal_flexion, arm_load]
+  traits: [spinal_flexion, arm_load, core_load]
   steps:
     - Lie on your back with your knees bent.
     - Bring one knee towards you and hold it behind the thigh.
@@ -629,7 +629,7 @@
   position: standing
   focus: posture, upper back
   equipment: [wall]
-  traits: [spinal_extension]
+  traits: [spinal_extension, chest_stretch]
   steps:
     - Stand with your bottom and upper back against a wall, heels a little forwards.
     - Turn your palms forwards and ease your shoulders towards the wall.

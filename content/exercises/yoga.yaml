@@ -346,7 +346,7 @@
   position: floor
   focus: back, hips, shoulders
   equipment: [mat]
-  traits: [arm_above_90, chest_stretch, spinal_flexion, deep_spinal_flexion, inversion, prone, arm_weight_bearing, leg_load]
+  traits: [arm_above_90, chest_stretch, spinal_flexion, deep_spinal_flexion, inversion, prone, arm_weight_bearing, leg_load, core_load]
   steps:
     - Start on all fours, with your knees a little apart.
     - Sit your hips back towards your heels.
