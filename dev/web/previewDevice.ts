@@ -2,6 +2,7 @@ import type { Device } from '../../src/device/device';
 import { API_URL } from './previewControls';
 import { browserSecrets } from './standIns/browserSecrets';
 import { browserSharing } from './standIns/browserSharing';
+import { browserTelephony } from './standIns/browserTelephony';
 import { confirmOwner } from './standIns/confirmOwner';
 import { openIndexedDbFileCache } from './standIns/indexedDbFileCache';
 import { openIndexedDbStore } from './standIns/indexedDbStore';
@@ -26,5 +27,6 @@ export async function createPreviewDevice(): Promise<Device> {
     notifier: createPreviewNotifier(),
     secrets: browserSecrets,
     sharing: browserSharing,
+    telephony: browserTelephony,
   };
 }

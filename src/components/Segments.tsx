@@ -9,7 +9,8 @@ import { Touchable } from './Touchable';
 interface SegmentsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
-  selectedValue: Value;
+  /** Null while nothing is selected. */
+  selectedValue: Value | null;
   onSelect: (value: Value) => void;
 }
 

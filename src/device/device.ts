@@ -7,6 +7,7 @@ import type { LocalStore } from './localStore';
 import type { Notifier } from './notifier';
 import type { AuthenticateOwner } from './ownerAuthentication';
 import type { Sharing } from './sharing';
+import type { Telephony } from './telephony';
 
 export interface SecretStore {
   getSecret(name: string): Promise<string | undefined>;
@@ -37,4 +38,5 @@ export interface Device {
   notifier: Notifier;
   secrets: SecretStore;
   sharing: Sharing;
+  telephony: Telephony;
 }

@@ -10,6 +10,7 @@ import { PhoneDatePicker } from './PhoneDatePicker';
 import { createPhoneFileCache } from './phoneFileCache';
 import { createPhoneConnectivity, createPhoneHttp, getApiUrl } from './phoneNetwork';
 import { createPhoneSharing } from './phoneSharing';
+import { phoneTelephony } from './phoneTelephony';
 import { createRealmStore } from './realmStore';
 
 export function createPhoneDevice(realm: Realm): Device {
@@ -27,5 +28,6 @@ export function createPhoneDevice(realm: Realm): Device {
     notifier: notifeeNotifier,
     secrets: keychainSecrets,
     sharing: createPhoneSharing(),
+    telephony: phoneTelephony,
   };
 }

@@ -13,6 +13,7 @@ import { EditAppointmentScreen } from '../screens/appointments/EditAppointmentSc
 import { LockedAppointmentScreen } from '../screens/appointments/LockedAppointmentScreen';
 import { NewAppointmentScreen } from '../screens/appointments/NewAppointmentScreen';
 import { ExerciseKnowledgeScreen } from '../screens/exercise/browse/ExerciseKnowledgeScreen';
+import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { ExerciseDetailScreen } from '../screens/exercise/ExerciseDetailScreen';
 import { ExercisePainScreen } from '../screens/exercise/feedback/ExercisePainScreen';
 import { HurtExercisesScreen } from '../screens/exercise/feedback/HurtExercisesScreen';
@@ -70,6 +71,8 @@ export function SignedInStack(): ReactElement {
       {stage === 'ready' && (
         <Group>
           <Screen name="Tabs" component={MainTabs} />
+
+          <Screen name="CheckIn" component={CheckInScreen} />
 
           <Screen name="ProfileOverview" component={ProfileOverviewScreen} />
           <Screen name="ProfileEdit" component={ProfileEditScreen} />

@@ -2,7 +2,7 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { GuidedSource } from '../session/guidedSessionActions';
-import type { LocalDate } from '@sorrel/domain';
+import type { LocalDate, SideEffect } from '@sorrel/domain';
 
 export type AuthRoutes = {
   Welcome: undefined;
@@ -33,6 +33,8 @@ export type AppRoutes = {
   Locked: undefined;
   Renewal: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  CheckIn: { sideEffect?: SideEffect } | undefined;
 
   ProfileOverview: undefined;
   ProfileEdit: { stepName: ProfileStepName };

@@ -2,6 +2,7 @@ export * from './account';
 export * from './apiErrors';
 export * from './appointments';
 export * from './chat';
+export * from './checkIns';
 export * from './contentTypes';
 export * from './cooking';
 export * from './dates';

@@ -3,6 +3,8 @@ export { default as appointments } from './appointments.json';
 export { default as article } from './article.json';
 export { default as auth } from './auth.json';
 export { default as calendar } from './calendar.json';
+export { default as careTeam } from './careTeam.json';
+export { default as checkIn } from './checkIn.json';
 export { default as common } from './common.json';
 export { default as errors } from './errors.json';
 export { default as exercise } from './exercise.json';

@@ -2,6 +2,7 @@ import { appointmentCollection } from '../appointments/appointment';
 import { questionCollection } from '../appointments/question';
 import { exerciseFeedbackCollection } from '../exercise/feedback';
 import { planEnrolmentCollection } from '../exercise/planEnrolment';
+import { checkInCollection } from '../checkIns/checkIn';
 import { goalCollection } from '../goals/goal';
 import { shoppingItemCollection } from '../shopping/shoppingItem';
 import { shoppingRecipeCollection } from '../shopping/shoppingRecipe';
@@ -15,6 +16,7 @@ import { progressCollection } from './progress';
 export const COLLECTIONS: Collection<unknown>[] = [
   activityCollection,
   appointmentCollection,
+  checkInCollection,
   exerciseFeedbackCollection,
   favouriteCollection,
   goalCollection,

@@ -1,0 +1,70 @@
+import maxBy from 'lodash/maxBy';
+
+import type { UrgencyLevel } from '../chat/chatTopic';
+import { addLocalDays, type LocalDate } from '../dates';
+import type { SideEffect } from '../profile/vocabulary';
+import { listSymptoms, RATING, SEVERITY, type CheckIn } from './checkIn';
+
+/** A symptom is worsening fast when it goes from none to strong within this many days. */
+export const WORSENING_WINDOW_DAYS = 2;
+
+/** These can mean dehydration, a blocked bowel, an infection or a clot, which cannot wait for a call back. */
+const URGENT_SIDE_EFFECTS: readonly SideEffect[] = [
+  'fatigue',
+  'nausea',
+  'sore_mouth',
+  'constipation',
+  'diarrhoea',
+  'lymphoedema',
+  'weight_gain',
+  'polyneuropathy',
+  'osteoporosis',
+];
+const DISTRESS_SIDE_EFFECTS: readonly SideEffect[] = ['anxiety', 'low_mood'];
+
+export interface CheckInWarning {
+  hasWarningSign: boolean;
+  hasVeryLowMood: boolean;
+  severeSymptoms: SideEffect[];
+  worseningSymptoms: SideEffect[];
+  urgency: UrgencyLevel;
+  showsCrisisLine: boolean;
+}
+
+function listWorseningSymptoms(checkIn: CheckIn, checkIns: readonly CheckIn[]): SideEffect[] {
+  const firstDate = addLocalDays(checkIn.date, -WORSENING_WINDOW_DAYS);
+  const earlierCheckIns = checkIns.filter(({ date }) => date >= firstDate && date < checkIn.date);
+  return listSymptoms(checkIn, SEVERITY.strong).filter(sideEffect => {
+    const ratedCheckIns = earlierCheckIns.filter(({ symptoms }) => symptoms[sideEffect] !== undefined);
+    const previousSeverity = maxBy(ratedCheckIns, 'date')?.symptoms[sideEffect];
+    return checkIn.symptoms[sideEffect] === SEVERITY.strong && previousSeverity === SEVERITY.none;
+  });
+}
+
+/** What in the check-in of `date` calls for the care team. `checkIns` must cover `WORSENING_WINDOW_DAYS`. */
+export function findCheckInWarning(
+  checkIns: readonly CheckIn[],
+  date: LocalDate,
+): CheckInWarning | undefined {
+  const checkIn = checkIns.find(candidate => candidate.date === date);
+  if (!checkIn) {
+    return undefined;
+  }
+  const { hasWarningSign } = checkIn;
+  const hasVeryLowMood = checkIn.mood === RATING.veryLow;
+  const severeSymptoms = listSymptoms(checkIn, SEVERITY.severe);
+  const worseningSymptoms = listWorseningSymptoms(checkIn, checkIns);
+  const symptoms = [...severeSymptoms, ...worseningSymptoms];
+  if (!hasWarningSign && !hasVeryLowMood && symptoms.length === 0) {
+    return undefined;
+  }
+  const isUrgent = hasWarningSign || symptoms.some(symptom => URGENT_SIDE_EFFECTS.includes(symptom));
+  return {
+    hasWarningSign,
+    hasVeryLowMood,
+    severeSymptoms,
+    worseningSymptoms,
+    urgency: isUrgent ? 'urgent' : 'care_team',
+    showsCrisisLine: hasVeryLowMood || symptoms.some(symptom => DISTRESS_SIDE_EFFECTS.includes(symptom)),
+  };
+}

@@ -1,0 +1,95 @@
+import type { UrgencyLevel } from '@sorrel/domain';
+import sortBy from 'lodash/sortBy';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice } from '../context/appContexts';
+import { useContent } from '../hooks/useContent';
+import { useDialNumber } from '../hooks/useDialNumber';
+import { usePreferences, useSetPreference } from '../hooks/usePreferences';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Chip } from './Chip';
+import { Stack } from './Stack';
+
+/** The user-assigned ISO 3166-1 code for an unknown region. It stops the device's region from applying. */
+const UNLISTED_COUNTRY_CODE = 'ZZ';
+
+interface HelplineAdviceProps {
+  urgency: UrgencyLevel;
+  showsCrisisLine: boolean;
+}
+
+/** Emergency and crisis advice. It shows numbers only for a chosen country or the device's region. */
+export function HelplineAdvice({ urgency, showsCrisisLine }: HelplineAdviceProps): ReactElement {
+  const { t } = useTranslation();
+  const { telephony } = useDevice();
+  const dialNumber = useDialNumber();
+  const helplines = sortBy(useContent('helplines'), 'countryName');
+  const preferences = usePreferences();
+  const setCountryCode = useSetPreference('helplineCountry');
+  const [isChoosingCountry, setIsChoosingCountry] = useState(false);
+
+  const countryCode = preferences && (preferences.helplineCountry ?? telephony.getRegionCode());
+  const helpline = helplines.find(({ id }) => id === countryCode);
+
+  function chooseCountry(chosenCode: string): void {
+    setCountryCode(chosenCode);
+    setIsChoosingCountry(false);
+  }
+
+  return (
+    <Stack>
+      {urgency === 'emergency' && (
+        <AppText variant="bodyStrong" color="urgent">
+          {t('careTeam.emergencyAdvice')}
+        </AppText>
+      )}
+      {urgency === 'urgent' && <AppText>{t('careTeam.urgentAdvice')}</AppText>}
+      {urgency !== 'care_team' && helpline && (
+        <Button
+          variant={urgency === 'emergency' ? 'urgent' : 'urgentOutline'}
+          icon="ambulance"
+          label={t('careTeam.callEmergency', { phoneNumber: helpline.emergencyNumber })}
+          onPress={() => dialNumber(helpline.emergencyNumber)}
+        />
+      )}
+      {showsCrisisLine && <AppText>{t('careTeam.crisisAdvice')}</AppText>}
+      {showsCrisisLine && helpline && (
+        <Button
+          variant="urgentOutline"
+          icon="phone-in-talk"
+          label={t('careTeam.callCrisisLine', {
+            name: helpline.crisisLineName,
+            phoneNumber: helpline.crisisNumber,
+          })}
+          onPress={() => dialNumber(helpline.crisisNumber)}
+        />
+      )}
+      {isChoosingCountry ? (
+        <>
+          <AppText variant="label">{t('careTeam.countryQuestion')}</AppText>
+          <Stack row wrap gap="xs">
+            {helplines.map(({ id, countryName }) => (
+              <Chip key={id} label={countryName} onPress={() => chooseCountry(id)} />
+            ))}
+            <Chip
+              label={t('careTeam.unlistedCountry')}
+              onPress={() => chooseCountry(UNLISTED_COUNTRY_CODE)}
+            />
+          </Stack>
+        </>
+      ) : (
+        <Button
+          variant="link"
+          label={
+            helpline
+              ? t('careTeam.changeCountry', { country: helpline.countryName })
+              : t('careTeam.chooseCountry')
+          }
+          onPress={() => setIsChoosingCountry(true)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,61 @@
+import { RATINGS } from '@sorrel/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { OptionCard } from '../../components/OptionCard';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionCard } from '../../components/SectionCard';
+import { Segments } from '../../components/Segments';
+import { useCheckIn } from '../../hooks/useCheckIn';
+import { useToday } from '../../hooks/useClock';
+import { useLocalWrite } from '../../hooks/useLocalWrite';
+import type { AppScreenProps } from '../../navigation/routes';
+import { saveCheckInAnswer } from '../../session/checkInActions';
+import { CheckInWarningCard } from './CheckInWarningCard';
+import { SymptomQuestions } from './SymptomQuestions';
+
+const RATING_QUESTIONS = ['energy', 'mood'] as const;
+
+/** Each answer is saved as it is given, so leaving at any point loses nothing. */
+export function CheckInScreen({ navigation, route }: AppScreenProps<'CheckIn'>): ReactElement {
+  const { t } = useTranslation();
+  const { checkIn, warning } = useCheckIn(useToday());
+  const saveAnswer = useLocalWrite(saveCheckInAnswer);
+  const ratingOptions = RATINGS.map(value => ({ value, label: t(`checkIn.ratings.${value}`) }));
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('checkIn.title')} />}
+      footer={<Button label={t('checkIn.done')} onPress={() => navigation.goBack()} />}
+    >
+      {warning && <CheckInWarningCard warning={warning} />}
+      <Notice icon="eye-off-outline" message={t('checkIn.notMonitored')} />
+      <OptionCard
+        role="checkbox"
+        icon="thermometer-alert"
+        title={t('checkIn.warningSign.title')}
+        description={t('checkIn.warningSign.description')}
+        isSelected={checkIn.hasWarningSign}
+        onPress={() => saveAnswer({ question: 'hasWarningSign', value: !checkIn.hasWarningSign })}
+      />
+      {RATING_QUESTIONS.map(question => (
+        <SectionCard key={question} title={t(`checkIn.${question}`)}>
+          <Segments
+            label={t(`checkIn.${question}`)}
+            options={ratingOptions}
+            selectedValue={checkIn[question]}
+            onSelect={value => saveAnswer({ question, value })}
+          />
+        </SectionCard>
+      ))}
+      <SymptomQuestions
+        checkIn={checkIn}
+        includedSideEffect={route.params?.sideEffect}
+        onAnswer={saveAnswer}
+      />
+    </Screen>
+  );
+}
