@@ -1,0 +1,64 @@
+import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
+import { configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { authenticateAsync } from 'expo-local-authentication';
+import { t } from 'i18next';
+import Config from 'react-native-config';
+
+import { PhoneApp } from '../../App';
+import { openEncryptedRealm } from '../../src/native/encryptedRealm';
+import { createPhoneDevice } from '../../src/native/phoneDevice';
+import { AppLock } from '../../src/session/appLock';
+import { realmFiles } from './fakeRealm';
+import { listWebOnlyUsages } from './webOnlyUsages';
+
+const { url, email, password } = JSON.parse(process.env.TEST_SERVER_DETAILS);
+const consoleError = jest.spyOn(console, 'error').mockImplementation();
+
+configure({ asyncUtilTimeout: 60_000 });
+Config.API_URL = url;
+
+beforeEach(() => realmFiles.clear());
+
+// React logs every error that an error boundary catches, so this also fails on a crashed screen.
+afterEach(() => {
+  // Replies from the server arrive at any time, so their updates cannot be wrapped in act().
+  const errors = consoleError.mock.calls.filter(([message]) => !String(message).includes('act(...)'));
+  expect(errors).toEqual([]);
+});
+
+async function pressByRole(role: string, name: string) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function signIn() {
+  await pressByRole('checkbox', t('auth.welcome.confirmation'));
+  await pressByRole('button', t('common.continue'));
+  await pressByRole('button', t('auth.signUp.signIn'));
+  await userEvent.paste(await screen.findByLabelText(t('auth.email')), email);
+  await userEvent.paste(screen.getByLabelText(t('auth.password')), password);
+  await pressByRole('button', t('auth.signIn.submit'));
+  await screen.findAllByRole('checkbox', { name: /goal done$/ });
+}
+
+it.each(['Today', 'Nutrition', 'Exercise', 'Mind', 'More'])('renders the %s tab', async tabName => {
+  render(<PhoneApp />);
+  await signIn();
+  await pressByRole('tab', tabName);
+  await waitFor(() => expect(screen.queryAllByLabelText(t('common.loading')).length).toBe(0));
+
+  expect(screen.getByRole('tab', { name: tabName })).toBeSelected();
+  expect(listWebOnlyUsages(screen.toJSON())).toEqual([]);
+});
+
+it('shows the lock screen in place of the tabs when the launch prompt is cancelled', async () => {
+  const { unmount } = render(<PhoneApp />);
+  await signIn();
+  unmount();
+  await new AppLock(createPhoneDevice(await openEncryptedRealm())).enableLock('Enable');
+
+  authenticateAsync.mockResolvedValueOnce({ success: false, error: 'user_cancel' });
+  render(<PhoneApp />);
+
+  expect(await screen.findByText(t('appLock.screen.title'))).toBeVisible();
+  expect(screen.queryAllByRole('tab')).toHaveLength(0);
+});

@@ -1,0 +1,4 @@
+/** Jest's global teardown. */
+module.exports = function stopServer() {
+  globalThis.serverProcess.kill();
+};
