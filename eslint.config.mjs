@@ -81,6 +81,17 @@ export default defineConfig(
         'localStorage',
         'Buffer',
         'process',
+        'structuredClone',
+        'TextDecoder',
+      ],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: 'Hermes does not implement it.',
+        },
+        { object: 'crypto', allowProperties: ['getRandomValues'], message: 'Hermes does not implement it.' },
       ],
     },
   },

@@ -5,7 +5,9 @@ jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-nati
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
@@ -22,10 +24,17 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 // which the package ships but does not export.
 globalThis.expo = { SharedObject: class {} };
 jest.mock('expo-modules-core', () => ({
-  requireNativeModule: () => ({ ...jest.requireActual('../../node_modules/expo-file-system/mocks/FileSystem') }),
+  requireNativeModule: () => ({
+    ...jest.requireActual('../../node_modules/expo-file-system/mocks/FileSystem'),
+  }),
 }));
 
 // Libraries that ship none.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -39,6 +48,7 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(async () => 1),
   SecurityLevel: { NONE: 0, SECRET: 1 },
 }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB' }] }));
 jest.mock('react-native-config', () => ({ API_URL: 'https://api.sorrel.invalid' }));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
 jest.mock('react-native-keychain', () => jest.requireActual('./fakeKeychain'));
