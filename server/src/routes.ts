@@ -1,5 +1,7 @@
 import type { Dependencies } from './dependencies';
 import { registerAccountRoutes } from './features/accounts/accountRoutes';
+import { registerModerationRoutes } from './features/community/moderationRoutes';
+import { registerPostRoutes } from './features/community/postRoutes';
 import { registerContentRoutes } from './features/content/contentRoutes';
 import { registerHealthRoutes } from './features/health/healthRoutes';
 import { registerLicenceRoutes } from './features/licences/licenceRoutes';
@@ -14,7 +16,9 @@ export function registerRoutes(api: Api, dependencies: Dependencies): void {
   registerContentRoutes(api, dependencies);
   registerHealthRoutes(api, dependencies);
   registerLicenceRoutes(api, dependencies);
+  registerModerationRoutes(api, dependencies);
   registerPasswordResetRoutes(api, dependencies);
+  registerPostRoutes(api, dependencies);
   registerRecordRoutes(api, dependencies);
   registerSessionRoutes(api, dependencies);
   registerSyncRoutes(api, dependencies);

@@ -1,4 +1,7 @@
 import type { UserStore } from './features/accounts/userStore';
+import type { FeedStore } from './features/community/feedStore';
+import type { MessageStore } from './features/community/messageStore';
+import type { ModerationStore } from './features/community/moderationStore';
 import type { ContentStore } from './features/content/contentStore';
 import type { LicenceStore } from './features/licences/licenceStore';
 import type { PasswordResetStore } from './features/passwordResets/passwordResetStore';
@@ -11,6 +14,9 @@ export interface FeatureStores {
   attempts: AttemptStore;
   content: ContentStore;
   licences: LicenceStore;
+  feeds: FeedStore;
+  messages: MessageStore;
+  moderation: ModerationStore;
   passwordResets: PasswordResetStore;
   records: RecordStore;
   sessions: SessionStore;

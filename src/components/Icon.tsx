@@ -6,6 +6,11 @@ import type { IconName } from '../constants/icons';
 import type { ColorName } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 
+/** For icon names from the content, where an editor may have typed one that the font lacks. */
+export function resolveIconName(name: string, fallbackName: IconName): IconName {
+  return Object.hasOwn(glyphMap, name) ? (name as IconName) : fallbackName;
+}
+
 interface IconProps {
   name: IconName;
   size?: number;

@@ -14,6 +14,12 @@ import { LockedAppointmentScreen } from '../screens/appointments/LockedAppointme
 import { NewAppointmentScreen } from '../screens/appointments/NewAppointmentScreen';
 import { ExerciseKnowledgeScreen } from '../screens/exercise/browse/ExerciseKnowledgeScreen';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
+import { BlockedMembersScreen } from '../screens/community/BlockedMembersScreen';
+import { CommunityGroupScreen } from '../screens/community/CommunityGroupScreen';
+import { CommunityScreen } from '../screens/community/CommunityScreen';
+import { ComposeScreen } from '../screens/community/ComposeScreen';
+import { MyPostsScreen } from '../screens/community/MyPostsScreen';
+import { PostScreen } from '../screens/community/PostScreen';
 import { ExerciseDetailScreen } from '../screens/exercise/ExerciseDetailScreen';
 import { ExercisePainScreen } from '../screens/exercise/feedback/ExercisePainScreen';
 import { HurtExercisesScreen } from '../screens/exercise/feedback/HurtExercisesScreen';
@@ -73,6 +79,13 @@ export function SignedInStack(): ReactElement {
           <Screen name="Tabs" component={MainTabs} />
 
           <Screen name="CheckIn" component={CheckInScreen} />
+
+          <Screen name="BlockedMembers" component={BlockedMembersScreen} />
+          <Screen name="CommunityGroup" component={CommunityGroupScreen} />
+          <Screen name="Community" component={CommunityScreen} />
+          <Screen name="Compose" component={ComposeScreen} />
+          <Screen name="MyPosts" component={MyPostsScreen} />
+          <Screen name="Post" component={PostScreen} />
 
           <Screen name="ProfileOverview" component={ProfileOverviewScreen} />
           <Screen name="ProfileEdit" component={ProfileEditScreen} />

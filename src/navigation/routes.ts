@@ -2,7 +2,7 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { GuidedSource } from '../session/guidedSessionActions';
-import type { LocalDate, SideEffect } from '@sorrel/domain';
+import type { LocalDate, SideEffect, MessageKind } from '@sorrel/domain';
 
 export type AuthRoutes = {
   Welcome: undefined;
@@ -35,6 +35,14 @@ export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   CheckIn: { sideEffect?: SideEffect } | undefined;
+
+  Community: undefined;
+  CommunityGroup: { id: string };
+  Post: { id: string };
+  /** `parentId` is the group of a post, or the post of a comment. */
+  Compose: { kind: MessageKind; parentId: string };
+  MyPosts: undefined;
+  BlockedMembers: undefined;
 
   ProfileOverview: undefined;
   ProfileEdit: { stepName: ProfileStepName };

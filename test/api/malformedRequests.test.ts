@@ -1,9 +1,10 @@
 import { afterAll, describe, expect, it } from 'vitest';
 
+import { loadCommunityGroups } from '../../server/src/features/content/communityGroups/loadCommunityGroups';
 import { createRequester, createUser, startPostgresServer } from '../support/testServer';
 import { ALL_ROUTE_CASES } from './allRouteCases';
 
-const server = await startPostgresServer();
+const server = await startPostgresServer({ community_groups: loadCommunityGroups() });
 afterAll(() => server.close());
 
 const JSON_HEADERS = { 'content-type': 'application/json' };

@@ -10,6 +10,11 @@ import {
   createMemorySessionStore,
   createMemoryUserStore,
 } from './accountStores';
+import {
+  createMemoryFeedStore,
+  createMemoryMessageStore,
+  createMemoryModerationStore,
+} from './communityStores';
 import { MemoryTables } from './memoryTables';
 import { createMemoryRecordStore } from './recordStore';
 
@@ -24,6 +29,9 @@ export function createMemoryStores(content: Partial<ContentTables>): Stores {
       listRows: async table => sortBy(content[table], row => row.id),
     },
     licences: createMemoryLicenceStore(tables),
+    feeds: createMemoryFeedStore(tables),
+    messages: createMemoryMessageStore(tables),
+    moderation: createMemoryModerationStore(tables),
     passwordResets: createMemoryPasswordResetStore(tables),
     records: createMemoryRecordStore(tables),
     sessions: createMemorySessionStore(tables),

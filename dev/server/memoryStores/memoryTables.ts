@@ -1,4 +1,6 @@
 import type { User } from '../../../server/src/features/accounts/userStore';
+import type { Hug, StoredComment, StoredPost } from '../../../server/src/features/community/messageStore';
+import type { Report, StoredBlock } from '../../../server/src/features/community/moderationStore';
 import type { ActivationCode, StoredLicence } from '../../../server/src/features/licences/licenceStore';
 import type { PasswordReset } from '../../../server/src/features/passwordResets/passwordResetStore';
 import type { Attempt } from '../../../server/src/features/rateLimits/attemptStore';
@@ -9,8 +11,13 @@ import type { Session } from '../../../server/src/features/sessions/sessionStore
 export class MemoryTables {
   readonly activationCodes = new Map<string, ActivationCode>();
   readonly attempts: Attempt[] = [];
+  readonly blocks = new Map<string, StoredBlock>();
+  readonly comments = new Map<string, StoredComment & { sequence: string }>();
+  readonly hugs = new Map<string, Hug>();
   readonly licences = new Map<string, StoredLicence>();
   readonly passwordResets = new Map<string, PasswordReset>();
+  readonly posts = new Map<string, StoredPost & { sequence: string; readCommentSequence: number }>();
+  readonly reports = new Map<string, Report>();
   readonly sessions = new Map<string, Session>();
   readonly userRecords = new Map<string, StoredRecord & { userId: string }>();
   readonly users = new Map<string, User>();

@@ -13,6 +13,7 @@ export const API_ERRORS = {
   email_taken: { status: 409, message: 'An account with this e-mail address exists' },
   nickname_taken: { status: 409, message: 'The nickname is taken' },
   profile_required: { status: 409, message: 'The profile has not been created' },
+  own_message: { status: 409, message: 'Members cannot report or block themselves' },
   code_used: { status: 409, message: 'Code already used' },
   code_expired: { status: 410, message: 'Code expired' },
   payload_too_large: { status: 413, message: 'The request body is too large' },

@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 
 import { chatTopicSchema } from './chat/chatTopic';
 import { helplineSchema } from './chat/helpline';
+import { communityGroupSchema } from './community/group';
 import { exerciseSchema } from './exercise/exercise';
 import { planSchema } from './exercise/plan';
 import { workoutSchema } from './exercise/workout';
@@ -14,6 +15,7 @@ import { recipeSchema } from './nutrition/recipe';
 /** The item schema of each `GET /content/:type`. */
 export const CONTENT_SCHEMAS = {
   'chat-topics': chatTopicSchema,
+  'community-groups': communityGroupSchema,
   courses: courseSchema,
   exercises: exerciseSchema,
   helplines: helplineSchema,

@@ -3,6 +3,7 @@ export * from './apiErrors';
 export * from './appointments';
 export * from './chat';
 export * from './checkIns';
+export * from './community';
 export * from './contentTypes';
 export * from './cooking';
 export * from './dates';

@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 
 import { createUserStore } from '../features/accounts/userStore';
+import { createFeedStore } from '../features/community/feedStore';
+import { createMessageStore } from '../features/community/messageStore';
+import { createModerationStore } from '../features/community/moderationStore';
 import { createContentStore } from '../features/content/contentStore';
 import { createLicenceStore } from '../features/licences/licenceStore';
 import { createPasswordResetStore } from '../features/passwordResets/passwordResetStore';
@@ -15,6 +18,9 @@ function createFeatureStores(database: Database): FeatureStores {
     attempts: createAttemptStore(database),
     content: createContentStore(database),
     licences: createLicenceStore(database),
+    feeds: createFeedStore(database),
+    messages: createMessageStore(database),
+    moderation: createModerationStore(database),
     passwordResets: createPasswordResetStore(database),
     records: createRecordStore(database),
     sessions: createSessionStore(database),

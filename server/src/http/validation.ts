@@ -46,12 +46,12 @@ function copyDescribedFields(value: unknown, description: SchemaFieldDescription
 }
 
 export const compileValidator: FastifySchemaCompiler<Schema<unknown>> = ({ schema, httpPart = 'body' }) => {
+  const labelledSchema = schema.label(httpPart);
   const description = schema.describe();
   return (input: unknown) => {
     try {
-      // Fastify passes null for a missing body; undefined makes that a type error.
-      const knownFields = copyDescribedFields(input ?? undefined, description, httpPart);
-      return { value: schema.validateSync(knownFields, { strict: true, disableStackTrace: true }) };
+      const knownFields = copyDescribedFields(input, description, httpPart);
+      return { value: labelledSchema.validateSync(knownFields, { strict: true, disableStackTrace: true }) };
     } catch (error) {
       return {
         error:

@@ -6,6 +6,7 @@ export { default as calendar } from './calendar.json';
 export { default as careTeam } from './careTeam.json';
 export { default as checkIn } from './checkIn.json';
 export { default as common } from './common.json';
+export { default as community } from './community.json';
 export { default as errors } from './errors.json';
 export { default as exercise } from './exercise.json';
 export { default as licence } from './licence.json';

@@ -31,6 +31,12 @@ export function MoreScreen(): ReactElement {
           description={t('more.profileDescription')}
           onPress={() => navigation.navigate('ProfileOverview')}
         />
+        <ListRow
+          icon="account-group-outline"
+          title={t('community.title')}
+          description={t('community.description')}
+          onPress={() => navigation.navigate('Community')}
+        />
         {licence && (
           <ListRow
             icon="key-variant"

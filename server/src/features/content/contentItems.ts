@@ -15,6 +15,7 @@ import type { ContentRow, ContentStore, ContentTable } from './contentStore';
 
 export const TABLES_BY_TYPE: Record<ContentType, ContentTable> = {
   'chat-topics': 'chat_topics',
+  'community-groups': 'community_groups',
   courses: 'courses',
   exercises: 'exercises',
   helplines: 'helplines',

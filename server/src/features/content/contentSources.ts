@@ -1,6 +1,7 @@
-import type { ChatTopic, Course, Exercise, Helpline, Ingredient, LibraryItem, MindSession, Plan, ReadingLink, RecipeSource, Workout } from '@sorrel/domain';
+import type { ChatTopic, CommunityGroup, Course, Exercise, Helpline, Ingredient, LibraryItem, MindSession, Plan, ReadingLink, RecipeSource, Workout } from '@sorrel/domain';
 
 import { loadChatTopics } from './chatTopics/loadChatTopics';
+import { loadCommunityGroups } from './communityGroups/loadCommunityGroups';
 import { loadCourses } from './courses/loadCourses';
 import { loadExercises } from './exercises/loadExercises';
 import { loadHelplines } from './helplines/loadHelplines';
@@ -14,6 +15,7 @@ import { loadWorkouts } from './workouts/loadWorkouts';
 
 export interface ShippedContent {
   chat_topics: ChatTopic[];
+  community_groups: CommunityGroup[];
   courses: Course[];
   exercises: Exercise[];
   helplines: Helpline[];
@@ -30,6 +32,7 @@ export interface ShippedContent {
 export function loadContentTables(): ShippedContent {
   return {
     chat_topics: loadChatTopics(),
+    community_groups: loadCommunityGroups(),
     courses: loadCourses(),
     exercises: loadExercises(),
     helplines: loadHelplines(),

@@ -4,6 +4,7 @@ import type { Database } from '../../database/connection';
 
 export type ContentTable =
   | 'chat_topics'
+  | 'community_groups'
   | 'courses'
   | 'exercises'
   | 'helplines'

@@ -3,10 +3,10 @@ import { array, object, string, type Schema } from 'yup';
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { uuidParamsSchema } from '../../http/routeSchemas';
 import { writeRecord } from './writeRecord';
 
 const keyRangeSchema = object({ from: string().max(200), before: string().max(200) });
-const recordIdSchema = object({ id: string().required().uuid() });
 
 function registerCollectionRoutes(
   api: Api,
@@ -48,7 +48,7 @@ function registerCollectionRoutes(
   if (collection.isDeletable) {
     api.delete(
       `/${name}/:id`,
-      { config, schema: { summary: `Delete one record from own ${name}`, params: recordIdSchema } },
+      { config, schema: { summary: `Delete one record from own ${name}`, params: uuidParamsSchema } },
       async ({ caller, params }, reply) => {
         await writeRecord(dependencies, caller.userId, collection, params.id, null);
         return reply.status(204).send();

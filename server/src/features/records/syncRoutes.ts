@@ -1,15 +1,11 @@
 import type { SyncPage } from '@sorrel/domain';
-import { object, string } from 'yup';
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { cursorQuerySchema } from '../../http/routeSchemas';
 import { getAccount } from '../accounts/accounts';
 
 const PAGE_SIZE = 500;
-
-const syncQuerySchema = object({
-  cursor: string().matches(/^\d{1,16}$/, 'cursor must be the cursor of an earlier reply'),
-});
 
 export function registerSyncRoutes(api: Api, dependencies: Dependencies): void {
   const { stores } = dependencies;
@@ -20,7 +16,7 @@ export function registerSyncRoutes(api: Api, dependencies: Dependencies): void {
       config: { access: 'account' },
       schema: {
         summary: 'Get the account and the own records written after a cursor',
-        querystring: syncQuerySchema,
+        querystring: cursorQuerySchema,
       },
     },
     async ({ caller, query: { cursor = '0' } }): Promise<SyncPage> => {
