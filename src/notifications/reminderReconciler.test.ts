@@ -11,6 +11,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { buildAppointment, buildSeries } from '../../test/support/appointmentFixtures';
 import { buildGoal } from '../../test/support/goalFixtures';
 import { setUpStandInBackend } from '../../test/support/standInBackend';
+import { RequestError } from '../services/requestError';
 import { deleteAppointments, editAppointment } from '../session/appointmentActions';
 
 const { server, addPhone, createUserWithPhone } = await setUpStandInBackend();
@@ -132,7 +133,7 @@ describe('at app start', () => {
 });
 
 describe('on foreground', () => {
-  it('leaves an unchanged reminder alone', async () => {
+  it('does not reschedule an unchanged reminder', async () => {
     const { phone, notifier } = await createPhoneWithAppointments();
     await reconcileReminders(phone);
     expect(notifier.calls).toHaveLength(1);
@@ -184,6 +185,15 @@ describe('at the end of a session', () => {
     const { phone } = await createPhoneWithAppointments();
     await phone.manager.signOut();
     expect(listFireTimes(phone)).toEqual([]);
+  });
+
+  it('cancels every reminder when the account was deleted on another phone', async () => {
+    const { phone } = await createPhoneWithAppointments();
+    vi.spyOn(phone.device.http, 'request')
+      .mockRejectedValueOnce(new RequestError('unauthenticated'))
+      .mockRejectedValueOnce(new RequestError('account_deleted'));
+    await phone.synchronize();
+    await expectFireTimes(phone, []);
   });
 
   it('cancels the reminders of a reconciliation that is in progress at sign-out', async () => {

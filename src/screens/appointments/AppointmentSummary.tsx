@@ -17,9 +17,10 @@ import { APPOINTMENT_ICONS } from './appointmentIcons';
 import { describeDayDistance } from './describeDates';
 
 function SummaryLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Stack row align="flex-start">
-      <Icon name={icon} size={22} color="onSummaryAccent" />
+      {!isLargeText && <Icon name={icon} size={22} color="onSummaryAccent" />}
       <AppText color="onSummary" fill>
         {text}
       </AppText>
@@ -60,7 +61,7 @@ export function AppointmentSummary({
             {appointment.title}
           </AppText>
         </Stack>
-        {hasChevron && <Icon name="chevron-right" color="onSummary" />}
+        {hasChevron && !isLargeText && <Icon name="chevron-right" color="onSummary" />}
       </Stack>
       <Stack style={summaryStyles.tile}>
         <SummaryLine icon="calendar-outline" text={format(start, 'EEEE, d MMMM yyyy')} />

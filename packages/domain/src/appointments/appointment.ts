@@ -23,8 +23,8 @@ export type ReminderLeadMinutes = (typeof REMINDER_LEAD_MINUTES)[number];
 export const SERIES_FREQUENCIES = ['weekly', 'weekdays'] as const;
 export type SeriesFrequency = (typeof SERIES_FREQUENCIES)[number];
 
-export const MAX_APPOINTMENT_TITLE_LENGTH = 80;
-export const MAX_APPOINTMENT_PLACE_LENGTH = 160;
+const MAX_APPOINTMENT_TITLE_LENGTH = 80;
+const MAX_APPOINTMENT_PLACE_LENGTH = 160;
 
 /** Users enter no end time. An appointment stays upcoming for this long, and a calendar event lasts this long. */
 export const APPOINTMENT_DURATION_MINUTES = 60;

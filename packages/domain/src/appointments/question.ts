@@ -7,7 +7,7 @@ import { createTimestampField } from '../schemaFields';
 import { buildAgenda, findNextAppointment } from './agenda';
 import type { Appointment } from './appointment';
 
-export const MAX_QUESTION_LENGTH = 500;
+const MAX_QUESTION_LENGTH = 500;
 
 export const questionSchema = object({
   id: string().required().uuid(),
