@@ -31,7 +31,11 @@ import { ActivationScreen } from '../screens/licence/ActivationScreen';
 import { LockedScreen } from '../screens/licence/LockedScreen';
 import { RenewalScreen } from '../screens/licence/RenewalScreen';
 import { MindSessionScreen } from '../screens/mind/MindSessionScreen';
-import { RecipeScreen } from '../screens/nutrition/RecipeScreen';
+import { CookingScreen } from '../screens/nutrition/cooking/CookingScreen';
+import { RecipeScreen } from '../screens/nutrition/recipe/RecipeScreen';
+import { NutritionTopicsScreen } from '../screens/nutrition/topics/NutritionTopicsScreen';
+import { PlateScreen } from '../screens/nutrition/topics/PlateScreen';
+import { ShoppingListScreen } from '../screens/shopping/ShoppingListScreen';
 import { ArticleScreen } from '../screens/article/ArticleScreen';
 import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen';
 import { ProfileOverviewScreen } from '../screens/profile/ProfileOverviewScreen';
@@ -97,6 +101,10 @@ export function SignedInStack(): ReactElement {
           <Screen name="Reminders" component={RemindersScreen} />
 
           <Screen name="Recipe" component={RecipeScreen} />
+          <Screen name="Cooking" component={CookingScreen} />
+          <Screen name="ShoppingList" component={ShoppingListScreen} />
+          <Screen name="Plate" component={PlateScreen} />
+          <Screen name="NutritionTopics" component={NutritionTopicsScreen} />
           <Screen name="Article" component={ArticleScreen} />
 
           <Screen name="ExerciseDetail" component={ExerciseDetailScreen} />

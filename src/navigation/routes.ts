@@ -55,6 +55,10 @@ export type AppRoutes = {
   Reminders: undefined;
 
   Recipe: { id: string };
+  Cooking: { id: string; servings: number };
+  ShoppingList: undefined;
+  Plate: undefined;
+  NutritionTopics: undefined;
   Article: { id: string };
 
   ExerciseDetail: { id: string };

@@ -1,4 +1,4 @@
-import { parseAppointmentId } from '@sorrel/domain';
+import { isCookingTimerId, parseAppointmentId } from '@sorrel/domain';
 import { useEffect } from 'react';
 
 import { useDevice } from '../context/appContexts';
@@ -23,7 +23,7 @@ export function useNotificationNavigation({
       const id = parseAppointmentId(notificationId);
       if (id) {
         navigation.navigate(isLocked ? 'LockedAppointment' : 'Appointment', { id });
-      } else if (isReady) {
+      } else if (isReady && !isCookingTimerId(notificationId)) {
         navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
       }
     });

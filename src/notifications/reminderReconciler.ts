@@ -1,6 +1,7 @@
 import {
   appointmentCollection,
   goalCollection,
+  isCookingTimerId,
   listDueReminders,
   planReminders,
   preferenceCollection,
@@ -39,7 +40,7 @@ async function loadSources(records: RecordRepository, now: Date): Promise<Remind
   };
 }
 
-/** Makes the system's scheduled notifications match the user's records. Nothing else schedules or cancels one. */
+/** Makes the system's scheduled notifications match the user's records. Only cooking timers manage their own. */
 export class ReminderReconciler {
   private status: ReminderStatus = { permission: undefined, hasFailed: false };
   private lastRun = Promise.resolve();
@@ -107,7 +108,7 @@ export class ReminderReconciler {
     const sources = await loadSources(this.records, now);
     const planned = permission.allowsNotifications ? planReminders(sources, now) : [];
     const validIds = [...planned, ...listDueReminders(sources, now)].map(({ id }) => id);
-    const scheduledIds = await notifier.listScheduledIds();
+    const scheduledIds = (await notifier.listScheduledIds()).filter(id => !isCookingTimerId(id));
 
     for (const obsoleteId of difference(scheduledIds, validIds)) {
       await notifier.cancel(obsoleteId);

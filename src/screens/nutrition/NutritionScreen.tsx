@@ -1,44 +1,112 @@
-import { isSuitable } from '@sorrel/domain';
-import { useMemo, type ReactElement } from 'react';
+import { DEFAULT_RECIPE_FILTERS } from '@sorrel/domain';
+import isEqual from 'lodash/isEqual';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { ContentPending } from '../../components/ContentPending';
-import { PictureCard } from '../../components/PictureCard';
+import { IconButton } from '../../components/IconButton';
 import { PictureGrid } from '../../components/PictureGrid';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { Stack } from '../../components/Stack';
 import { TabHeader } from '../../components/TabHeader';
-import { AREA_ICONS } from '../../constants/icons';
 import { useProfile } from '../../hooks/useAccount';
-import { useContent } from '../../hooks/useContent';
-import { useAppNavigation } from '../../navigation/routes';
+import { ShoppingListButton } from '../shopping/ShoppingListButton';
+import { NoRecipesFound } from './list/NoRecipesFound';
+import { QuickFilters } from './list/QuickFilters';
+import { RecipeFilterSheet } from './list/RecipeFilterSheet';
+import { useRecipeResults } from './list/useRecipeResults';
+import { RecipeCard } from './RecipeCard';
+import { ConceptCard } from './topics/ConceptCard';
 
 export function NutritionScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const profile = useProfile();
-  const items = useContent('recipes');
-  const suitableItems = useMemo(
-    () => items?.filter(item => isSuitable(item, profile)) ?? [],
-    [items, profile],
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(DEFAULT_RECIPE_FILTERS);
+  const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
+  // The field shows each keystroke at once; the grid follows at a lower priority.
+  const deferredQuery = useDeferredValue(query).trim();
+  const results = useRecipeResults(deferredQuery, filters);
+
+  function openFilterSheet(): void {
+    Keyboard.dismiss();
+    setIsFilterSheetVisible(true);
+  }
+
+  const listHeader = (
+    <>
+      {/* Hidden during a search, so that the first results fit above the keyboard. */}
+      {deferredQuery === '' && <ConceptCard />}
+      <SearchField
+        label={t('nutrition.search')}
+        value={query}
+        onChangeText={setQuery}
+        accessory={
+          <IconButton
+            variant="plain"
+            icon="tune-variant"
+            label={t('nutrition.filters.title')}
+            onPress={openFilterSheet}
+          />
+        }
+      />
+      <QuickFilters filters={filters} onChange={setFilters} />
+      {results && (
+        <Stack row wrap gap="none" justify="space-between">
+          <AppText aria-live="polite" variant="label" color="textSecondary">
+            {t('nutrition.recipeCount', { count: results.recipes.length })}
+          </AppText>
+          {!isEqual(filters, DEFAULT_RECIPE_FILTERS) && (
+            <Button
+              variant="link"
+              label={t('nutrition.filters.reset')}
+              onPress={() => setFilters(DEFAULT_RECIPE_FILTERS)}
+            />
+          )}
+        </Stack>
+      )}
+    </>
   );
+
   return (
     <Screen
       hasOwnScrolling
-      header={<TabHeader overline={t('nutrition.overline')} title={t('vocabulary.areas.nutrition')} />}
+      header={
+        <TabHeader
+          overline={t('nutrition.overline')}
+          title={t('vocabulary.areas.nutrition')}
+          action={<ShoppingListButton />}
+        />
+      }
     >
       <PictureGrid
-        items={suitableItems}
-        emptyState={<ContentPending />}
-        renderCard={item => (
-          <PictureCard
-            title={item.title}
-            caption={item.introduction}
-            minutes={item.minutes}
-            imageUrl={item.imageUrl}
-            placeholderIcon={AREA_ICONS.nutrition}
-            onPress={() => navigation.navigate('Recipe', { id: item.id })}
-          />
-        )}
+        items={results?.recipes ?? []}
+        header={listHeader}
+        renderCard={recipe => <RecipeCard recipe={recipe} profile={profile} />}
+        emptyState={
+          results ? (
+            <NoRecipesFound
+              query={deferredQuery}
+              filters={filters}
+              relaxations={results.relaxations}
+              onChangeFilters={setFilters}
+              onClearQuery={() => setQuery('')}
+            />
+          ) : (
+            <ContentPending />
+          )
+        }
+      />
+      <RecipeFilterSheet
+        isVisible={isFilterSheetVisible}
+        filters={filters}
+        recipeCount={results?.recipes.length ?? 0}
+        onChange={setFilters}
+        onClose={() => setIsFilterSheetVisible(false)}
       />
     </Screen>
   );

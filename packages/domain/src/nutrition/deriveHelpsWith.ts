@@ -1,10 +1,25 @@
-import { SIDE_EFFECTS, type SideEffect } from '../profile/vocabulary';
+import type { SideEffect } from '../profile/vocabulary';
 import { FOOD_EXCLUSIONS } from '../suitability/exclusions';
 import type { DishForm } from './dishVocabulary';
 import type { FoodTrait } from './foodTraits';
 import type { Meal } from './recipe';
 import type { RecipeSource } from './recipeSource';
 import { sumGroupGrams, type Serving } from './serving';
+
+/** The side effects that a recipe can help with. */
+export const FOOD_SIDE_EFFECTS = [
+  'fatigue',
+  'nausea',
+  'sore_mouth',
+  'taste_change',
+  'appetite_loss',
+  'constipation',
+  'diarrhoea',
+  'weight_gain',
+  'hot_flushes',
+  'osteoporosis',
+] as const satisfies SideEffect[];
+export type FoodSideEffect = (typeof FOOD_SIDE_EFFECTS)[number];
 
 // Per serving, in grams unless the name gives another unit.
 const FATIGUE = { maxActiveMinutes: 10, minKcal: 250, minProtein: 12 };
@@ -31,7 +46,7 @@ function isCoolingDish({ temperature, form }: RecipeSource): boolean {
   return (temperature === 'cold' || temperature === 'frozen') && !DRY_FORMS.includes(form);
 }
 
-const HELP_RULES: Partial<Record<SideEffect, HelpRule>> = {
+const HELP_RULES: Record<FoodSideEffect, HelpRule> = {
   fatigue: (source, { nutrients }) =>
     source.activeMinutes <= FATIGUE.maxActiveMinutes &&
     nutrients.kcal >= FATIGUE.minKcal &&
@@ -92,8 +107,8 @@ const HELP_RULES: Partial<Record<SideEffect, HelpRule>> = {
 
 /** A recipe never helps with a side effect that excludes one of its `traits`. */
 export function deriveHelpsWith(source: RecipeSource, serving: Serving, traits: FoodTrait[]): SideEffect[] {
-  return SIDE_EFFECTS.filter(sideEffect => {
+  return FOOD_SIDE_EFFECTS.filter(sideEffect => {
     const isExcluded = traits.some(trait => FOOD_EXCLUSIONS[sideEffect]?.includes(trait));
-    return !isExcluded && HELP_RULES[sideEffect]?.(source, serving, traits);
+    return !isExcluded && HELP_RULES[sideEffect](source, serving, traits);
   });
 }

@@ -1,3 +1,4 @@
+export { FOOD_SIDE_EFFECTS } from './deriveHelpsWith';
 export * from './deriveRecipe';
 export * from './dishVocabulary';
 export * from './doneness';

@@ -1,5 +1,6 @@
 export * from './articleRecipes';
 export * from './nutritionPages';
+export * from './recipeBenefits';
 export * from './recipeFilters';
 export * from './recipeOrder';
 export * from './recipeSearchText';

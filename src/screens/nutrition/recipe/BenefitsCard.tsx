@@ -1,0 +1,44 @@
+import { listRecipeBenefits, type Recipe, type RecipeBenefit } from '@sorrel/domain';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { SectionCard } from '../../../components/SectionCard';
+import { Stack } from '../../../components/Stack';
+import { useProfile } from '../../../hooks/useAccount';
+
+function describeBenefit(benefit: RecipeBenefit, t: TFunction): string {
+  switch (benefit.kind) {
+    case 'helps':
+      return t(`nutrition.benefits.helps.${benefit.sideEffect}`);
+    case 'avoids':
+      return t('nutrition.benefits.avoids', { fact: t(`suitability.facts.${benefit.sideEffect}`) });
+    case 'diets': {
+      const titles = benefit.diets.map(diet => t(`vocabulary.diets.${diet}.title`).toLowerCase());
+      return t('nutrition.benefits.diets', { diets: titles.join(', ') });
+    }
+    default:
+      return t(`nutrition.benefits.${benefit.kind}`);
+  }
+}
+
+/** Says why `recipe` suits the profile. Renders nothing when it does not. */
+export function BenefitsCard({ recipe }: { recipe: Recipe }): ReactElement | null {
+  const { t } = useTranslation();
+  const descriptions = listRecipeBenefits(recipe, useProfile()).map(benefit => describeBenefit(benefit, t));
+  if (descriptions.length === 0) {
+    return null;
+  }
+  return (
+    <SectionCard title={t('nutrition.benefits.title')}>
+      {descriptions.map(description => (
+        <Stack key={description} row align="flex-start">
+          <Icon name="check" size={22} />
+          <AppText fill>{description}</AppText>
+        </Stack>
+      ))}
+    </SectionCard>
+  );
+}
