@@ -1,17 +1,23 @@
 import {
+  appointmentCollection,
   AREAS,
+  checkInCollection,
+  exerciseFeedbackCollection,
   goalCollection,
   setGoalDone,
   toDateKeyRange,
   type Goal,
   type LocalDate,
+  type SwapDirection,
 } from '@sorrel/domain';
 import { useQuery } from '@tanstack/react-query';
 import sortBy from 'lodash/sortBy';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
-import { useUserSession } from '../context/appContexts';
-import { ensureGoals, loadStreakDays } from '../session/goalActions';
+import { useShowToast, useUserSession } from '../context/appContexts';
+import { ensureGoals, loadStreakDays, saveGoalSwap } from '../session/goalActions';
 import { useProfile } from './useAccount';
 import { useLocalWrite } from './useLocalWrite';
 import { useRecords } from './useRecords';
@@ -19,7 +25,11 @@ import { useSyncStatus } from './useSync';
 
 /** The goals of `date` in area order. Creates the missing ones and replaces those that no longer suit. */
 export function useGoals(date: LocalDate): Goal[] {
-  const goals = useRecords(goalCollection, toDateKeyRange(date, date));
+  const range = toDateKeyRange(date, date);
+  const goals = useRecords(goalCollection, range);
+  const checkIns = useRecords(checkInCollection, range);
+  const appointments = useRecords(appointmentCollection);
+  const exerciseFeedback = useRecords(exerciseFeedbackCollection);
   const profile = useProfile();
   const { contentVersion } = useSyncStatus();
   const saveMissingGoals = useLocalWrite(ensureGoals);
@@ -29,7 +39,7 @@ export function useGoals(date: LocalDate): Goal[] {
     if (goals && contentVersion) {
       saveMissingGoals(date);
     }
-  }, [date, goals, profile, contentVersion, saveMissingGoals]);
+  }, [date, goals, checkIns, appointments, exerciseFeedback, profile, contentVersion, saveMissingGoals]);
 
   return sortBy(goals, goal => AREAS.indexOf(goal.area));
 }
@@ -38,6 +48,18 @@ export function useToggleGoal(): (goal: Goal) => void {
   return useLocalWrite(({ records }, goal: Goal, now) =>
     records.saveRecord(goalCollection, setGoalDone(goal, !goal.done, now)),
   );
+}
+
+export function useSwapGoal(goal: Goal): (direction: SwapDirection) => void {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  return useLocalWrite(async (session, direction: SwapDirection) => {
+    if (await saveGoalSwap(session, goal, direction)) {
+      AccessibilityInfo.announceForAccessibility(t('goals.swap.swapped'));
+    } else {
+      showToast(t('goals.swap.nothingElse'), 'error');
+    }
+  });
 }
 
 export function useStreakDays(today: LocalDate): number | undefined {

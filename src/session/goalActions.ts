@@ -1,44 +1,101 @@
 import {
   activityCollection,
   addLocalDays,
+  appointmentCollection,
+  checkInCollection,
   countStreakDays,
+  exerciseFeedbackCollection,
+  favouriteCollection,
   getNextTimestamp,
+  GOAL_HISTORY_DAYS,
   goalCollection,
   planGoals,
   progressCollection,
-  REPEAT_EXCLUSION_DAYS,
   setGoalDone,
+  swapGoal,
   toDateKeyRange,
   toLocalDate,
   type Activity,
+  type Goal,
+  type GoalCatalogue,
+  type GoalContext,
   type LocalDate,
+  type SwapDirection,
 } from '@sorrel/domain';
 
 import type { UserSession } from './userSession';
 
 const INITIAL_STREAK_WINDOW_DAYS = 32;
 
-/** Stores the goals for `date` that are missing or no longer suit. Does nothing before the first download. */
-export async function ensureGoals(
-  { account, content, records }: UserSession,
-  date: LocalDate,
-): Promise<void> {
-  const [recipes, exercises, mindSessions] = await Promise.all([
+async function loadCatalogue({ content }: UserSession): Promise<GoalCatalogue | undefined> {
+  const [recipes, habits, exercises, workouts, plans, mindSessions] = await Promise.all([
     content.listItems('recipes'),
+    content.listItems('habits'),
     content.listItems('exercises'),
+    content.listItems('workouts'),
+    content.listItems('plans'),
     content.listItems('mind-sessions'),
   ]);
-  const goals = await records.listRecords(
-    goalCollection,
-    toDateKeyRange(addLocalDays(date, -REPEAT_EXCLUSION_DAYS), date),
-  );
-  const user = account.getAccount();
-  if (!user?.profile || !recipes || !exercises || !mindSessions) {
-    return;
+  if (!recipes || !habits || !exercises || !workouts || !plans || !mindSessions) {
+    return undefined;
   }
-  const catalogue = { recipes, exercises, mindSessions };
-  const plannedGoals = planGoals({ userId: user.id, date, profile: user.profile, catalogue, goals });
-  await Promise.all(plannedGoals.map(goal => records.saveRecord(goalCollection, goal)));
+  return { recipes, habits, exercises, workouts, plans, mindSessions };
+}
+
+/** Undefined before the first download. */
+async function loadGoalContext(session: UserSession, date: LocalDate): Promise<GoalContext | undefined> {
+  const { account, records } = session;
+  const catalogue = await loadCatalogue(session);
+  const historyRange = toDateKeyRange(addLocalDays(date, -GOAL_HISTORY_DAYS), date);
+  const [goals, checkIns, appointments, exerciseFeedback, favourites] = await Promise.all([
+    records.listRecords(goalCollection, historyRange),
+    records.listRecords(checkInCollection, historyRange),
+    records.listRecords(appointmentCollection),
+    records.listRecords(exerciseFeedbackCollection),
+    records.listRecords(favouriteCollection),
+  ]);
+  const user = account.getAccount();
+  if (!user?.profile || !catalogue) {
+    return undefined;
+  }
+  const favouriteIds = new Set(
+    favourites.filter(({ isFavourite }) => isFavourite).map(({ contentId }) => contentId),
+  );
+  return {
+    userId: user.id,
+    date,
+    profile: user.profile,
+    catalogue,
+    goals,
+    checkIns,
+    appointments,
+    exerciseFeedback,
+    favouriteIds,
+  };
+}
+
+/** Stores the goals for `date` that are missing or no longer suit. Does nothing before the first download. */
+export async function ensureGoals(session: UserSession, date: LocalDate): Promise<void> {
+  const context = await loadGoalContext(session, date);
+  const plannedGoals = context ? planGoals(context) : [];
+  if (plannedGoals.length > 0) {
+    await session.records.saveRecords(goalCollection, plannedGoals);
+  }
+}
+
+/** Swaps the goal as it is stored now. Returns false if it cannot be swapped or if no other item suits. */
+export async function saveGoalSwap(
+  session: UserSession,
+  { id, date }: Pick<Goal, 'id' | 'date'>,
+  direction: SwapDirection,
+): Promise<boolean> {
+  const context = await loadGoalContext(session, date);
+  const storedGoal = context?.goals.find(goal => goal.id === id);
+  const replacement = context && storedGoal && swapGoal(storedGoal, direction, context);
+  if (replacement) {
+    await session.records.saveRecord(goalCollection, replacement);
+  }
+  return replacement !== undefined;
 }
 
 /** Records that the user finished a recipe, exercise or session, and ticks today's goal if it links to it. */

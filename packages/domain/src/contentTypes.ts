@@ -6,6 +6,7 @@ import { communityGroupSchema } from './community/group';
 import { exerciseSchema } from './exercise/exercise';
 import { planSchema } from './exercise/plan';
 import { workoutSchema } from './exercise/workout';
+import { habitSchema } from './goals/habit';
 import { libraryItemSchema } from './library/libraryItem';
 import { readingLinkSchema } from './library/readingLink';
 import { courseSchema } from './mind/course';
@@ -18,6 +19,7 @@ export const CONTENT_SCHEMAS = {
   'community-groups': communityGroupSchema,
   courses: courseSchema,
   exercises: exerciseSchema,
+  habits: habitSchema,
   helplines: helplineSchema,
   library: libraryItemSchema,
   'mind-sessions': mindSessionSchema,

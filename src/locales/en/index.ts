@@ -9,6 +9,7 @@ export { default as common } from './common.json';
 export { default as community } from './community.json';
 export { default as errors } from './errors.json';
 export { default as exercise } from './exercise.json';
+export { default as goals } from './goals.json';
 export { default as licence } from './licence.json';
 export { default as mind } from './mind.json';
 export { default as more } from './more.json';

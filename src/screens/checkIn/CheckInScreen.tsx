@@ -1,5 +1,5 @@
-import { RATINGS } from '@sorrel/domain';
-import type { ReactElement } from 'react';
+import { isWarningCause, RATINGS, type CheckInAnswer } from '@sorrel/domain';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -16,6 +16,7 @@ import type { AppScreenProps } from '../../navigation/routes';
 import { saveCheckInAnswer } from '../../session/checkInActions';
 import { CheckInWarningCard } from './CheckInWarningCard';
 import { SymptomQuestions } from './SymptomQuestions';
+import { WarningDialog } from './WarningDialog';
 
 const RATING_QUESTIONS = ['energy', 'mood'] as const;
 
@@ -23,8 +24,16 @@ const RATING_QUESTIONS = ['energy', 'mood'] as const;
 export function CheckInScreen({ navigation, route }: AppScreenProps<'CheckIn'>): ReactElement {
   const { t } = useTranslation();
   const { checkIn, warning } = useCheckIn(useToday());
-  const saveAnswer = useLocalWrite(saveCheckInAnswer);
+  const writeAnswer = useLocalWrite(saveCheckInAnswer);
+  const [lastQuestion, setLastQuestion] = useState<CheckInAnswer['question']>();
   const ratingOptions = RATINGS.map(value => ({ value, label: t(`checkIn.ratings.${value}`) }));
+
+  function saveAnswer(answer: CheckInAnswer): void {
+    // Only a new cause opens the dialog, so correcting an answer does not.
+    const isKnownCause = warning && isWarningCause(answer.question, warning);
+    setLastQuestion(isKnownCause ? undefined : answer.question);
+    writeAnswer(answer);
+  }
 
   return (
     <Screen
@@ -56,6 +65,9 @@ export function CheckInScreen({ navigation, route }: AppScreenProps<'CheckIn'>):
         includedSideEffect={route.params?.sideEffect}
         onAnswer={saveAnswer}
       />
+      {warning && lastQuestion && isWarningCause(lastQuestion, warning) && (
+        <WarningDialog warning={warning} onClose={() => setLastQuestion(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -3,30 +3,41 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Sprig } from '../../components/Sprig';
 import { Stack } from '../../components/Stack';
 import { SummaryCard } from '../../components/SummaryCard';
 import { useStreakDays } from '../../hooks/useGoals';
+import { usePreferences } from '../../hooks/usePreferences';
 import { NextAppointmentTile } from '../appointments/NextAppointmentTile';
+import { GrowingSprig } from './GrowingSprig';
 
-export function DaySummary({ goals, today }: { goals: Goal[]; today: LocalDate }): ReactElement {
+interface DaySummaryProps {
+  goals: Goal[];
+  today: LocalDate;
+  isReturning: boolean;
+}
+
+function getEncouragement(doneCount: number, isReturning: boolean): 'returning' | 'none' | 'some' | 'all' {
+  if (doneCount === 0) {
+    return isReturning ? 'returning' : 'none';
+  }
+  return doneCount === AREAS.length ? 'all' : 'some';
+}
+
+export function DaySummary({ goals, today, isReturning }: DaySummaryProps): ReactElement {
   const { t } = useTranslation();
   const streakDays = useStreakDays(today);
+  const isStreakShown = usePreferences()?.showStreak;
   const doneAreas = goals.filter(goal => goal.done).map(goal => goal.area);
 
   return (
     <SummaryCard>
       <Stack row gap="md">
-        <Sprig
-          size={68}
-          leafColors={AREAS.map(area => (doneAreas.includes(area) ? 'leaf' : null))}
-          stemColor="leaf"
-        />
+        <GrowingSprig filledLeaves={AREAS.map(area => doneAreas.includes(area))} />
         <Stack fill gap="none">
           <AppText variant="subheading" color="onSummary" aria-live="polite">
             {t('today.doneCount', { count: doneAreas.length, total: AREAS.length })}
           </AppText>
-          {streakDays ? (
+          {isStreakShown && streakDays ? (
             <AppText color="onSummary">
               <AppText variant="heading" color="highlight">
                 {streakDays}
@@ -34,7 +45,9 @@ export function DaySummary({ goals, today }: { goals: Goal[]; today: LocalDate }
               {t('today.streak', { count: streakDays })}
             </AppText>
           ) : (
-            <AppText color="onSummarySecondary">{t('today.noStreak')}</AppText>
+            <AppText variant="caption" color="onSummarySecondary">
+              {t(`today.encouragements.${getEncouragement(doneAreas.length, isReturning)}`)}
+            </AppText>
           )}
         </Stack>
       </Stack>

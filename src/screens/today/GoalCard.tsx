@@ -1,7 +1,7 @@
-import type { Area, Goal } from '@sorrel/domain';
+import { canSwapGoal, type Goal, type GoalKind } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
@@ -10,87 +10,84 @@ import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { AREA_ICONS } from '../../constants/icons';
-import { radius, space } from '../../constants/theme';
-import { useToggleGoal } from '../../hooks/useGoals';
+import { space } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { createUseStyles } from '../../hooks/useTheme';
 import { useAppNavigation } from '../../navigation/routes';
+import { describeGoal, MAX_REGULAR_TITLE_LENGTH } from './describeGoal';
+import { GoalToggle } from './GoalToggle';
+import { SwapButton } from './SwapButton';
 
 const DETAIL_ROUTES = {
-  nutrition: 'Recipe',
+  recipe: 'Recipe',
+  habit: 'Recipe',
   exercise: 'ExerciseDetail',
-  mind: 'MindSession',
-} as const satisfies Record<Area, string>;
+  workout: 'Workout',
+  mind_session: 'MindSession',
+} as const satisfies Record<Exclude<GoalKind, 'rest'>, string>;
+
+const REST_ICONS = { nutrition: 'cup-water', exercise: 'bed-outline', mind: 'weather-sunset' } as const;
 
 export function GoalCard({ goal }: { goal: Goal }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const cardStyles = useCardStyles();
-  const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const toggleGoal = useToggleGoal();
 
-  const { area, contentRef, done } = goal;
-  const areaName = t(`vocabulary.areas.${area}`);
-  const overline =
-    contentRef === null ? areaName : `${areaName} · ${t('common.minutes', { count: goal.minutes })}`;
-  const title = contentRef === null ? t(`today.restGoals.${area}`) : goal.text;
-  const reason =
-    goal.reason === 'general' ? t(`today.generalReasons.${area}`) : t(`today.reasons.${goal.reason}`);
+  const { area, kind, contentRef } = goal;
+  const { overline, title, reason } = describeGoal(goal, t);
+  const icons = kind === 'rest' ? REST_ICONS : AREA_ICONS;
 
-  function openGoal(): void {
-    if (contentRef === null) {
-      toggleGoal(goal);
-    } else {
-      navigation.navigate(DETAIL_ROUTES[area], { id: contentRef });
-    }
-  }
-
-  return (
-    <View role="listitem" style={[cardStyles.surface, done && cardStyles.selected, styles.card]}>
-      <Touchable label={`${overline}. ${title}. ${reason}`} onPress={openGoal} style={styles.link}>
-        {!isLargeText && (
-          <ContentImage imageUrl={goal.imageUrl} placeholderIcon={AREA_ICONS[area]} style={styles.picture} />
-        )}
-        <Stack fill gap="xxs" justify="center" style={styles.text}>
-          <Stack row gap="xs">
-            <Icon name={AREA_ICONS[area]} size={15} color="teal" />
-            <AppText variant="captionStrong" color="teal">
-              {overline}
-            </AppText>
-          </Stack>
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {reason}
+  const summary = (
+    <>
+      {!isLargeText && (
+        <ContentImage imageUrl={goal.imageUrl} placeholderIcon={icons[area]} style={styles.picture} />
+      )}
+      <Stack fill gap="none" justify="center" style={styles.text}>
+        <Stack row gap="xs">
+          <Icon name={AREA_ICONS[area]} size={15} color="teal" />
+          <AppText variant="captionStrong" color="teal">
+            {overline}
           </AppText>
         </Stack>
-      </Touchable>
-      <Touchable
-        role="checkbox"
-        label={t('today.goalDone', { area: areaName })}
-        aria-checked={done}
-        onPress={() => toggleGoal(goal)}
-        style={[styles.toggle, done && styles.toggleDone]}
-      >
-        <Icon name="check" size={28} color={done ? 'onPrimary' : 'leafBorder'} />
-      </Touchable>
+        <AppText variant="bodyStrong" style={title.length > MAX_REGULAR_TITLE_LENGTH && styles.longTitle}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" style={styles.reason}>
+          {reason}
+        </AppText>
+      </Stack>
+    </>
+  );
+
+  return (
+    <View role="listitem" style={[cardStyles.surface, goal.done && cardStyles.selected, styles.card]}>
+      {kind === 'rest' || contentRef === null ? (
+        <View accessible style={styles.summary}>
+          {summary}
+        </View>
+      ) : (
+        <Touchable
+          label={`${overline}. ${title}. ${reason}`}
+          onPress={() => navigation.navigate(DETAIL_ROUTES[kind], { id: contentRef })}
+          style={styles.summary}
+        >
+          {summary}
+        </Touchable>
+      )}
+      <Stack gap="none" align="center" style={styles.actions}>
+        <GoalToggle goal={goal} />
+        {canSwapGoal(goal) && <SwapButton goal={goal} />}
+      </Stack>
     </View>
   );
 }
 
-const useStyles = createUseStyles(colors => ({
+const styles = StyleSheet.create({
   card: { flexDirection: 'row', overflow: 'hidden' },
-  link: { flex: 1, flexDirection: 'row', minHeight: 112 },
-  picture: { width: '36%', maxWidth: 160 },
-  text: { paddingVertical: space.xs, paddingLeft: space.sm, paddingRight: space.xxs },
-  toggle: {
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginRight: space.sm,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.primary,
-  },
-  toggleDone: { backgroundColor: colors.primary },
-}));
+  summary: { flex: 1, flexDirection: 'row', minHeight: 102 },
+  picture: { width: '32%', maxWidth: 160 },
+  text: { paddingVertical: 4, paddingLeft: space.sm },
+  longTitle: { fontSize: 14, lineHeight: 17 },
+  reason: { lineHeight: 17 },
+  actions: { paddingTop: space.xs, paddingHorizontal: space.xs },
+});

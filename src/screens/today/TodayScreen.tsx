@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { ContentPending } from '../../components/ContentPending';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
@@ -10,12 +11,18 @@ import { SyncNotice } from '../../components/SyncNotice';
 import { TabHeader } from '../../components/TabHeader';
 import { formatWeekdayAndDate } from '../../helpers/dateFormats';
 import { useProfile } from '../../hooks/useAccount';
+import { useCheckIn } from '../../hooks/useCheckIn';
 import { useClockValue, useToday } from '../../hooks/useClock';
 import { useGoals } from '../../hooks/useGoals';
+import { useAppNavigation } from '../../navigation/routes';
+import { CheckInStrip } from '../checkIn/CheckInStrip';
+import { CheckInWarningCard } from '../checkIn/CheckInWarningCard';
 import { RemindersButton } from '../reminders/RemindersButton';
 import { DaySummary } from './DaySummary';
 import { GoalCard } from './GoalCard';
 import { LicenceEndNotice } from './LicenceEndNotice';
+import { TherapyQuestion } from './TherapyQuestion';
+import { useIsReturning } from './useIsReturning';
 
 function getPartOfDay(now: Date): 'night' | 'morning' | 'afternoon' | 'evening' {
   const hour = now.getHours();
@@ -30,24 +37,33 @@ function getPartOfDay(now: Date): 'night' | 'morning' | 'afternoon' | 'evening' 
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { nickname } = useProfile();
   const today = useToday();
   const partOfDay = useClockValue(getPartOfDay);
   const goals = useGoals(today);
+  const { checkIn, warning } = useCheckIn(today);
+  const isReturning = useIsReturning(today);
 
   return (
     <Screen
       header={
         <TabHeader
           overline={formatWeekdayAndDate(parseISO(today))}
-          title={t(`today.greetings.${partOfDay}`, { nickname })}
+          title={t(`today.greetings.${isReturning ? 'returning' : partOfDay}`, { nickname })}
           action={<RemindersButton />}
         />
       }
     >
-      <DaySummary goals={goals} today={today} />
+      {warning && (
+        <CheckInWarningCard warning={warning}>
+          <Button variant="link" label={t('checkIn.edit')} onPress={() => navigation.navigate('CheckIn')} />
+        </CheckInWarningCard>
+      )}
+      <DaySummary goals={goals} today={today} isReturning={isReturning} />
+      {!warning && <CheckInStrip energy={checkIn.energy} />}
       {goals.length === AREAS.length ? (
-        <Stack role="list" aria-label={t('today.goals')}>
+        <Stack role="list" aria-label={t('goals.list')} gap="xs">
           {goals.map(goal => (
             <GoalCard key={goal.id} goal={goal} />
           ))}
@@ -55,6 +71,7 @@ export function TodayScreen(): ReactElement {
       ) : (
         <ContentPending />
       )}
+      <TherapyQuestion today={today} />
       <SyncNotice />
       <LicenceEndNotice />
     </Screen>

@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import type { UrgencyLevel } from '../chat/chatTopic';
 import { addLocalDays, type LocalDate } from '../dates';
 import type { SideEffect } from '../profile/vocabulary';
-import { listSymptoms, RATING, SEVERITY, type CheckIn } from './checkIn';
+import { listSymptoms, RATING, SEVERITY, type CheckIn, type CheckInAnswer } from './checkIn';
 
 /** A symptom is worsening fast when it goes from none to strong within this many days. */
 export const WORSENING_WINDOW_DAYS = 2;
@@ -67,4 +67,18 @@ export function findCheckInWarning(
     urgency: isUrgent ? 'urgent' : 'care_team',
     showsCrisisLine: hasVeryLowMood || symptoms.some(symptom => DISTRESS_SIDE_EFFECTS.includes(symptom)),
   };
+}
+
+/** True if the answer to `question` is one of the causes of `warning`. */
+export function isWarningCause(question: CheckInAnswer['question'], warning: CheckInWarning): boolean {
+  switch (question) {
+    case 'energy':
+      return false;
+    case 'mood':
+      return warning.hasVeryLowMood;
+    case 'hasWarningSign':
+      return warning.hasWarningSign;
+    default:
+      return [...warning.severeSymptoms, ...warning.worseningSymptoms].includes(question);
+  }
 }

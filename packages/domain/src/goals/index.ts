@@ -1,4 +1,7 @@
 export * from './goal';
-export * from './goalCandidates';
+export * from './goalContext';
+export * from './habit';
 export * from './planGoals';
 export * from './streak';
+export * from './todayPrompts';
+export { EFFORT } from './effort';

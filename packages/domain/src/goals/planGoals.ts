@@ -1,107 +1,105 @@
-import murmurHash from 'imurmurhash';
-import max from 'lodash/max';
-import minBy from 'lodash/minBy';
+import { assessDay, type DayAssessment } from './assessDay';
+import { createGoal, type GoalSlot } from './createGoal';
+import { getDayEffort } from './dayEffort';
+import { EFFORT } from './effort';
+import {
+  AREAS,
+  canSwapGoal,
+  isRequiredRest,
+  listGoalItemIds,
+  MAX_SWAPPED_ID_COUNT,
+  type Area,
+  type Goal,
+} from './goal';
+import { listGoalCandidates, type GoalCandidate } from './goalCandidates';
+import type { GoalContext } from './goalContext';
+import { buildGoalHistory } from './goalHistory';
+import { isHabitSuitable } from './habit';
 
-import { addLocalDays, type LocalDate } from '../dates';
-import type { HealthProfile } from '../profile/profile';
-import { SIDE_EFFECTS, type SideEffect } from '../profile/vocabulary';
-import { AREAS, type Area, type Goal } from './goal';
-import { listGoalCandidates, type GoalCandidate, type GoalCatalogue } from './goalCandidates';
+export type SwapDirection = 'different' | 'gentler';
 
-export const REPEAT_EXCLUSION_DAYS = 7;
-
-export interface GoalPlanInput {
-  userId: string;
-  date: LocalDate;
-  profile: HealthProfile;
-  catalogue: GoalCatalogue;
-  /** The stored goals from `REPEAT_EXCLUSION_DAYS` before `date` up to and including `date`. */
-  goals: readonly Goal[];
+function createSlot(
+  area: Area,
+  storedGoal: Goal | undefined,
+  day: DayAssessment,
+  context: GoalContext,
+): GoalSlot {
+  const candidates = day.restReasons[area] ? [] : listGoalCandidates(area, day, context);
+  return { area, context, day, dayEffort: getDayEffort(area, day, context), candidates, storedGoal };
 }
 
-/** The empty string, which sorts before every date, when `goals` is empty. */
-function getLatestDate(goals: readonly Goal[]): LocalDate {
-  return max(goals.map(goal => goal.date)) ?? '';
+function isItemStillSuitable({ contentRef, habit }: Goal, { context, day, candidates }: GoalSlot): boolean {
+  return (
+    candidates.some(({ id }) => id === contentRef) &&
+    (!habit ||
+      context.catalogue.habits.some(item => item.id === habit.id && isHabitSuitable(item, day.profile)))
+  );
 }
 
-/** The candidates not assigned recently or, only when all were, the least recent one. */
-function excludeRecentCandidates(candidates: GoalCandidate[], recentGoals: Goal[]): GoalCandidate[] {
-  const recentIds = new Set(recentGoals.map(goal => goal.contentRef));
-  const unassigned = candidates.filter(candidate => !recentIds.has(candidate.id));
-  if (unassigned.length > 0) {
-    return unassigned;
+function isGoalStillValid(goal: Goal, slot: GoalSlot): boolean {
+  const restReason = slot.day.restReasons[goal.area];
+  if (restReason || isRequiredRest(goal)) {
+    return goal.kind === 'rest' && goal.reason === restReason;
   }
-  const leastRecent = minBy(candidates, ({ id }) =>
-    getLatestDate(recentGoals.filter(goal => goal.contentRef === id)),
-  );
-  return leastRecent ? [leastRecent] : [];
-}
-
-/** Side effects take turns: the one addressed least recently, among those that a candidate is aimed at. */
-function selectSideEffect(
-  candidates: GoalCandidate[],
-  profile: HealthProfile,
-  recentGoals: Goal[],
-): SideEffect | undefined {
-  const addressable = SIDE_EFFECTS.filter(
-    sideEffect =>
-      profile.sideEffects.includes(sideEffect) &&
-      candidates.some(({ helpsWith }) => helpsWith.includes(sideEffect)),
-  );
-  return minBy(addressable, sideEffect =>
-    getLatestDate(recentGoals.filter(goal => goal.reason === sideEffect)),
-  );
-}
-
-function createGoal(area: Area, candidates: GoalCandidate[], input: GoalPlanInput): Goal {
-  const { userId, date, profile, goals } = input;
-  const firstRecentDate = addLocalDays(date, -REPEAT_EXCLUSION_DAYS);
-  const recentGoals = goals.filter(
-    goal => goal.area === area && goal.date >= firstRecentDate && goal.date < date,
-  );
-
-  const available = excludeRecentCandidates(candidates, recentGoals);
-  const sideEffect = selectSideEffect(available, profile, recentGoals);
-  const targeted = sideEffect
-    ? available.filter(({ helpsWith }) => helpsWith.includes(sideEffect))
-    : available;
-  // A hash instead of a random number makes two offline devices select the same item.
-  const selected = minBy(targeted, ({ id }) => murmurHash(`${userId}:${date}:${id}`).result());
-
-  const goal = {
-    id: `${date}:${area}`,
-    date,
-    area,
-    replacementCount: 0,
-    done: false,
-    doneAt: null,
-    toggledAt: null,
-  };
-  if (!selected) {
-    return { ...goal, contentRef: null, text: '', minutes: 0, imageUrl: null, reason: 'rest' };
+  if (goal.kind === 'rest') {
+    return goal.reason === 'asked_gentler' || slot.candidates.length === 0;
   }
-  const { id, title, minutes, imageUrl } = selected;
-  return { ...goal, contentRef: id, text: title, minutes, imageUrl, reason: sideEffect ?? 'general' };
+  const { effort } = slot.dayEffort;
+  const hasBecomeTooHard = effort < goal.dayEffort && goal.effort > effort;
+  // A corrected check-in undoes its effect, except on a goal that the user chose by swapping.
+  const wasLoweredInError =
+    goal.dayEffort === EFFORT.gentle && effort > EFFORT.gentle && goal.swappedIds.length === 0;
+  return !hasBecomeTooHard && !wasLoweredInError && isItemStillSuitable(goal, slot);
 }
 
-function isGoalStillValid(goal: Goal, candidates: GoalCandidate[]): boolean {
-  if (goal.done) {
-    return true;
-  }
-  return goal.contentRef === null
-    ? candidates.length === 0
-    : candidates.some(({ id }) => id === goal.contentRef);
-}
-
-/** The goals to store for `input.date`: those that are missing, and replacements for those that no longer suit. */
-export function planGoals(input: GoalPlanInput): Goal[] {
+/** The goals to store for `context.date`: those that are missing, and replacements for undone ones that no longer suit. */
+export function planGoals(context: GoalContext): Goal[] {
+  const day = assessDay(context);
   return AREAS.flatMap(area => {
-    const candidates = listGoalCandidates(area, input.catalogue, input.profile);
-    const stored = input.goals.find(goal => goal.date === input.date && goal.area === area);
-    if (stored && isGoalStillValid(stored, candidates)) {
+    const stored = context.goals.find(goal => goal.date === context.date && goal.area === area);
+    if (stored?.done) {
       return [];
     }
-    const goal = createGoal(area, candidates, input);
-    return stored ? { ...goal, replacementCount: stored.replacementCount + 1 } : goal;
+    const slot = createSlot(area, stored, day, context);
+    if (!stored) {
+      return createGoal(slot, { effortLimit: EFFORT.max, swappedIds: [], replacementCount: 0 });
+    }
+    const { effortLimit, swappedIds, replacementCount } = stored;
+    return isGoalStillValid(stored, slot)
+      ? []
+      : createGoal(slot, { effortLimit, swappedIds, replacementCount: replacementCount + 1 });
   });
+}
+
+function isGentler(candidate: GoalCandidate, goal: Goal): boolean {
+  if (goal.effort === EFFORT.gentle) {
+    return candidate.effort === EFFORT.gentle && candidate.minutes < goal.minutes;
+  }
+  return candidate.effort < goal.effort && (goal.kind === 'habit' || candidate.minutes <= goal.minutes);
+}
+
+/**
+ * The goal that replaces `goal`. When nothing is gentler, `gentler` gives a rest goal.
+ * Undefined if `goal` cannot be swapped or if no other item suits.
+ */
+export function swapGoal(goal: Goal, direction: SwapDirection, context: GoalContext): Goal | undefined {
+  if (!canSwapGoal(goal)) {
+    return undefined;
+  }
+  const slot = createSlot(goal.area, goal, assessDay(context), context);
+  const others = slot.candidates.filter(({ id }) => id !== goal.contentRef);
+  const swappedIds = [...goal.swappedIds, ...listGoalItemIds(goal)].slice(-MAX_SWAPPED_ID_COUNT);
+  const swapState = {
+    effortLimit: goal.effortLimit,
+    swappedIds,
+    replacementCount: goal.replacementCount + 1,
+  };
+
+  if (direction === 'different') {
+    return others.length > 0 ? createGoal({ ...slot, candidates: others }, swapState) : undefined;
+  }
+  const { recentIds } = buildGoalHistory(goal.area, context);
+  const candidates = others.filter(candidate => isGentler(candidate, goal) && !recentIds.has(candidate.id));
+  const effortLimit = Math.max(goal.effort - 1, EFFORT.gentle);
+  return createGoal({ ...slot, candidates }, { ...swapState, effortLimit });
 }

@@ -4,6 +4,7 @@ import { checkChatTopics } from './chatTopics/checkChatTopics';
 import type { ShippedContent } from './contentSources';
 import { checkCourses } from './courses/checkCourses';
 import { checkExercises } from './exercises/checkExercises';
+import { checkHabits } from './habits/checkHabits';
 import { checkHelplines } from './helplines/checkHelplines';
 import { checkIngredients } from './ingredients/checkIngredients';
 import { checkLibraryItems } from './library/checkLibraryItems';
@@ -15,10 +16,10 @@ import { checkWorkouts } from './workouts/checkWorkouts';
 
 /** Goals, progress and favourites refer to an item by its id alone. */
 function checkIdsAcrossTables(content: ShippedContent): string[] {
-  const tables = [content.recipes, content.exercises, content.workouts, content.mind_sessions, content.library_items];
+  const tables = [content.recipes, content.habits, content.exercises, content.workouts, content.mind_sessions, content.library_items];
   return Object.entries(countBy(tables.flat(), row => row.id))
     .filter(([, count]) => count > 1)
-    .map(([id]) => `${id}: more than one recipe, exercise, workout, mind session or library item has this id`);
+    .map(([id]) => `${id}: more than one recipe, habit, exercise, workout, mind session or library item has this id`);
 }
 
 /** The faults in `content` that its schemas cannot express, one message each. */
@@ -28,6 +29,7 @@ export function checkContent(content: ShippedContent): string[] {
     ...checkChatTopics(content.chat_topics),
     ...checkCourses(content.courses),
     ...checkExercises(content.exercises),
+    ...checkHabits(content.habits, content.recipes, content.ingredients),
     ...checkHelplines(content.helplines),
     ...checkIngredients(content.ingredients),
     ...checkLibraryItems(content.library_items),

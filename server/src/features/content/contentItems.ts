@@ -18,6 +18,7 @@ export const TABLES_BY_TYPE: Record<ContentType, ContentTable> = {
   'community-groups': 'community_groups',
   courses: 'courses',
   exercises: 'exercises',
+  habits: 'habits',
   helplines: 'helplines',
   library: 'library_items',
   'mind-sessions': 'mind_sessions',

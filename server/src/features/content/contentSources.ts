@@ -1,9 +1,10 @@
-import type { ChatTopic, CommunityGroup, Course, Exercise, Helpline, Ingredient, LibraryItem, MindSession, Plan, ReadingLink, RecipeSource, Workout } from '@sorrel/domain';
+import type { ChatTopic, CommunityGroup, Course, Exercise, Habit, Helpline, Ingredient, LibraryItem, MindSession, Plan, ReadingLink, RecipeSource, Workout } from '@sorrel/domain';
 
 import { loadChatTopics } from './chatTopics/loadChatTopics';
 import { loadCommunityGroups } from './communityGroups/loadCommunityGroups';
 import { loadCourses } from './courses/loadCourses';
 import { loadExercises } from './exercises/loadExercises';
+import { loadHabits } from './habits/loadHabits';
 import { loadHelplines } from './helplines/loadHelplines';
 import { loadIngredients } from './ingredients/loadIngredients';
 import { loadLibraryItems } from './library/loadLibraryItems';
@@ -18,6 +19,7 @@ export interface ShippedContent {
   community_groups: CommunityGroup[];
   courses: Course[];
   exercises: Exercise[];
+  habits: Habit[];
   helplines: Helpline[];
   ingredients: Ingredient[];
   library_items: LibraryItem[];
@@ -35,6 +37,7 @@ export function loadContentTables(): ShippedContent {
     community_groups: loadCommunityGroups(),
     courses: loadCourses(),
     exercises: loadExercises(),
+    habits: loadHabits(),
     helplines: loadHelplines(),
     ingredients: loadIngredients(),
     library_items: loadLibraryItems(),

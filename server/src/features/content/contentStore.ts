@@ -7,6 +7,7 @@ export type ContentTable =
   | 'community_groups'
   | 'courses'
   | 'exercises'
+  | 'habits'
   | 'helplines'
   | 'ingredients'
   | 'library_items'

@@ -1,0 +1,7 @@
+import { habitSchema, type Habit } from '@sorrel/domain';
+
+import { loadYamlEntries } from '../contentFiles';
+
+export function loadHabits(): Habit[] {
+  return loadYamlEntries('habits', habitSchema);
+}
