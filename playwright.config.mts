@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const BROWSER_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
   const executablePath =
