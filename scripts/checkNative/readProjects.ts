@@ -23,7 +23,7 @@ export interface PhoneProjects {
 const XML_DIRECTORIES = ['android/app/src', 'ios/Sorrel', 'ios/Sorrel.xcodeproj/xcshareddata'];
 const XML_FILE_PATTERN = /\.(xml|plist|xcprivacy|xcscheme)$/;
 const ENTRY_SOURCE_PATHS = [
-  'android/app/src/main/java/app/sorrel/coach/MainActivity.kt',
+  'android/app/src/main/java/health/sorrel/app/MainActivity.kt',
   'ios/Sorrel/AppDelegate.swift',
 ];
 
