@@ -4,9 +4,12 @@ import { createPlan } from '../../../../test/support/exerciseFixtures';
 import {
   completePlanSession,
   confirmClearance,
+  getCompletedFraction,
   getNextWorkoutId,
   getPendingClearance,
   INITIAL_PLAN_PROGRESS,
+  listClearedPrecautions,
+  returnToPreviousStage,
 } from './planProgress';
 
 describe('a weekly plan', () => {
@@ -63,5 +66,38 @@ describe('a plan whose second stage requires clearance', () => {
 
   it('advances when the user confirms the clearance', () => {
     expect(getNextWorkoutId(plan, confirmClearance(plan, INITIAL_PLAN_PROGRESS))).toBe('overhead');
+  });
+});
+
+describe('listClearedPrecautions', () => {
+  const precautions = ['no_arm_raising', 'no_arm_loading'];
+  const plan = createPlan([{}, ...precautions.map(precaution => ({ clearance: { question: 'Cleared?', precaution } }))]);
+
+  it('omits the precautions of stages that are not yet cleared', () => {
+    expect(listClearedPrecautions(plan, { stageIndex: 1, sessionCount: 0 }, precautions)).toEqual(['no_arm_raising']);
+  });
+
+  it('omits precautions that the user has lifted', () => {
+    expect(listClearedPrecautions(plan, { stageIndex: 2, sessionCount: 0 }, ['no_arm_loading'])).toEqual(['no_arm_loading']);
+  });
+});
+
+describe('getCompletedFraction', () => {
+  const firstStage = { workoutIds: ['legs', 'arms'] };
+  const progress = { stageIndex: 0, sessionCount: 1 };
+
+  it('includes the sessions of the current week', () => {
+    expect(getCompletedFraction(createPlan([firstStage, {}]), progress)).toBe(0.25);
+  });
+
+  it('ignores sessions that repeat until clearance', () => {
+    const plan = createPlan([firstStage, { clearance: { question: 'Cleared?', precaution: null } }]);
+    expect(getCompletedFraction(plan, progress)).toBe(0);
+  });
+});
+
+describe('returnToPreviousStage', () => {
+  it('restarts the previous stage', () => {
+    expect(returnToPreviousStage({ stageIndex: 2, sessionCount: 5 })).toEqual({ stageIndex: 1, sessionCount: 0 });
   });
 });
