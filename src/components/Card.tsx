@@ -13,10 +13,11 @@ export const useCardStyles = createUseStyles(colors => ({
     borderColor: colors.border,
     boxShadow: shadows.card,
   },
+  padding: { padding: space.md },
   selected: { backgroundColor: colors.selectedSurface, borderColor: colors.leaf },
 }));
 
 export function Card({ style, ...stackProps }: StackProps): ReactElement {
   const styles = useCardStyles();
-  return <Stack {...stackProps} style={[styles.surface, { padding: space.md }, style]} />;
+  return <Stack {...stackProps} style={[styles.surface, styles.padding, style]} />;
 }

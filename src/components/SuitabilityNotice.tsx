@@ -1,5 +1,6 @@
 import { findConflicts, type Conflict, type TaggedItem } from '@sorrel/domain';
 import type { TFunction } from 'i18next';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +8,18 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../hooks/useAccount';
 import { Notice } from './Notice';
 
-function describeConflict(conflict: Conflict, t: TFunction): string {
+/** A trait conflict is described together with those in `conflicts` that have the same fact. */
+function describeConflict(conflict: Conflict, conflicts: Conflict[], t: TFunction): string {
   switch (conflict.kind) {
-    case 'trait':
-      return t('suitability.conflicts.trait', {
-        trait: t(`suitability.traits.${conflict.trait}`),
-        fact: t(`suitability.facts.${conflict.fact}`),
-      });
+    case 'trait': {
+      const traitSentences = conflicts.flatMap(other =>
+        other.kind === 'trait' && other.fact === conflict.fact
+          ? [t('suitability.conflicts.trait', { trait: t(`suitability.traits.${other.trait}`) })]
+          : [],
+      );
+      const factSentence = t('suitability.conflicts.fact', { fact: t(`suitability.facts.${conflict.fact}`) });
+      return [...traitSentences, factSentence].join(' ');
+    }
     case 'diet':
       return t(`suitability.diets.${conflict.diet}`);
     default:
@@ -32,6 +38,8 @@ export function SuitabilityNotice({ item }: { item: TaggedItem }): ReactElement 
   const distinctConflicts = uniqBy(conflicts, conflict =>
     conflict.kind === 'trait' ? conflict.trait : conflict,
   );
-  const message = distinctConflicts.map(conflict => describeConflict(conflict, t)).join('\n');
+  const message = uniq(
+    distinctConflicts.map(conflict => describeConflict(conflict, distinctConflicts, t)),
+  ).join('\n');
   return <Notice tone="caution" icon="alert-outline" title={t('suitability.unsuitable')} message={message} />;
 }

@@ -6,7 +6,12 @@ import { createExercise, createPlan, EMPTY_EXERCISE_HISTORY } from '../../test/s
 import { createHealthProfile } from '../../test/support/healthProfiles';
 import { setUpStandInBackend } from '../../test/support/standInBackend';
 import { updatePlanEnrolment } from './exerciseActions';
-import { completeGuidedSession, isCheckpointResumable, loadCheckpoint, saveCheckpoint } from './guidedSessionActions';
+import {
+  completeGuidedSession,
+  isCheckpointResumable,
+  loadCheckpoint,
+  saveCheckpoint,
+} from './guidedSessionActions';
 
 const NOW = new Date(2027, 0, 11, 12);
 const plan = createPlan([{ workoutIds: ['legs', 'arms'] }, {}]);
@@ -16,7 +21,11 @@ const exercise = createExercise('bridge');
 const source = { kind: 'exercise', id: 'bridge', completionId: 'bridge' };
 
 function createRoutine(fitnessLevel) {
-  const catalog = createPersonalCatalog([exercise], createHealthProfile({ fitnessLevel }), EMPTY_EXERCISE_HISTORY);
+  const catalog = createPersonalCatalog(
+    [exercise],
+    createHealthProfile({ fitnessLevel }),
+    EMPTY_EXERCISE_HISTORY,
+  );
   return createExerciseRoutine(exercise, catalog);
 }
 
@@ -31,7 +40,10 @@ describe('a checkpoint', () => {
   it('survives an app restart, at the start of its segment', async () => {
     const phone = await createInterruptedPhone();
     await phone.restartApp();
-    expect((await loadCheckpoint(phone.session)).progress).toMatchObject({ segmentIndex: 2, elapsedSeconds: 0 });
+    expect((await loadCheckpoint(phone.session)).progress).toMatchObject({
+      segmentIndex: 2,
+      elapsedSeconds: 0,
+    });
   });
 
   it.each([
@@ -40,7 +52,9 @@ describe('a checkpoint', () => {
     ['is not resumable after the dose changes', 2, 0, false],
   ])('%s', async (_title, fitnessLevel, hourCount, expected) => {
     const checkpoint = await loadCheckpoint((await createInterruptedPhone()).session);
-    expect(isCheckpointResumable(checkpoint, createRoutine(fitnessLevel), addHours(NOW, hourCount))).toBe(expected);
+    expect(isCheckpointResumable(checkpoint, createRoutine(fitnessLevel), addHours(NOW, hourCount))).toBe(
+      expected,
+    );
   });
 
   it('is deleted when the session finishes', async () => {
@@ -58,7 +72,13 @@ describe('completeGuidedSession', () => {
   ])('%s', async (_title, isActive, id, expectedCount) => {
     const { session } = (await createUserWithPhone()).phone;
     await updatePlanEnrolment(session, { planId: plan.id, isActive }, NOW);
-    await completeGuidedSession(session, { source: { kind: 'workout', id, completionId: id }, minutes: 6 }, NOW);
-    expect((await session.records.findRecord(planEnrolmentCollection, plan.id)).sessionCount).toBe(expectedCount);
+    await completeGuidedSession(
+      session,
+      { source: { kind: 'workout', id, completionId: id }, minutes: 6 },
+      NOW,
+    );
+    expect((await session.records.findRecord(planEnrolmentCollection, plan.id)).sessionCount).toBe(
+      expectedCount,
+    );
   });
 });

@@ -1,5 +1,14 @@
-import { AFTER_SURGERY, expectClipToPlay, getCard, openExercise, searchSection } from '../support/exerciseSteps';
-import { expect, test } from '../support/journey';
+import { applyCheckInAnswer, createEmptyCheckIn } from '@sorrel/domain';
+
+import {
+  AFTER_SURGERY,
+  expectClipToPlay,
+  getCard,
+  openExercise,
+  searchSection,
+} from '../support/exerciseSteps';
+import { expect, START_TIME, test } from '../support/journey';
+import { createUser } from '../support/testServer';
 
 const EXERCISE_TITLE = 'Seated leg straightening';
 
@@ -46,7 +55,10 @@ test('a video plays on request, and again offline after a restart', async ({ app
   await expectClipToPlay(app);
 });
 
-const VIDEO_FAILURES = { 'a failed download': { status: 500 }, 'a corrupt file': { status: 200, body: 'not a video' } };
+const VIDEO_FAILURES = {
+  'a failed download': { status: 500 },
+  'a corrupt file': { status: 200, body: 'not a video' },
+};
 
 for (const [failureName, response] of Object.entries(VIDEO_FAILURES)) {
   test(`${failureName} leaves the poster, the steps and a retry`, async ({ app, page }) => {
@@ -80,6 +92,20 @@ test('an unsuitable exercise says why and asks before it starts', async ({ app }
   await app.checkScreen('exercise-unsuitable-dialog');
 });
 
+test("a warning sign in today's check-in makes a suitable exercise ask first", async ({ app, server }) => {
+  const user = await createUser(server);
+  const checkIn = applyCheckInAnswer(
+    createEmptyCheckIn('2027-01-11'),
+    { question: 'hasWarningSign', value: true },
+    START_TIME,
+  );
+  await user.sendRequest('PUT', '/check-ins', checkIn);
+  await app.signIn(user.email);
+  await openExercise(app, EXERCISE_TITLE);
+  await app.pressButton('Guide me');
+  await expect(app.getByRole('heading', 'Today is a day to rest')).toBeVisible();
+});
+
 test('"Too easy" raises the next dose by one step', async ({ app }) => {
   await app.signInAsNewUser();
   await openExercise(app, EXERCISE_TITLE);
@@ -104,10 +130,12 @@ test('"It hurt" pauses a movement until the user brings it back', async ({ app }
   await app.pressButton('Back');
   await expect(getCard(app, EXERCISE_TITLE)).toBeHidden();
 
+  await app.pressButton('Clear the search');
   await getCard(app, 'Paused movements').click();
   await app.checkScreen('exercise-paused');
   await app.pressButton('Bring it back');
   await app.pressButton('Yes, bring it back');
   await app.pressButton('Back');
+  await searchSection(app, 'Exercises', EXERCISE_TITLE);
   await expect(getCard(app, EXERCISE_TITLE)).toBeVisible();
 });

@@ -1,4 +1,11 @@
-import { expectClipToPlay, getCard, listServerRecords, openExercise, openWorkout, searchSection } from '../support/exerciseSteps';
+import {
+  expectClipToPlay,
+  getCard,
+  listServerRecords,
+  openExercise,
+  openWorkout,
+  searchSection,
+} from '../support/exerciseSteps';
 import { buildGoal } from '../support/goalFixtures';
 import { expect, START_TIME, test } from '../support/journey';
 import { createUser, getShippedContent } from '../support/testServer';
@@ -15,7 +22,12 @@ async function startWorkout(app) {
 
 async function openExerciseGoal(app, server) {
   const user = await createUser(server);
-  const goal = buildGoal({ date: '2027-01-11', area: 'exercise', contentRef: 'seated-knee-extension', text: 'Seated leg straightening' });
+  const goal = buildGoal({
+    date: '2027-01-11',
+    area: 'exercise',
+    contentRef: 'seated-knee-extension',
+    text: 'Seated leg straightening',
+  });
   await user.sendRequest('PUT', '/goals', goal);
   await app.signIn(user.email);
   await app.getByText(goal.text).click();
@@ -38,7 +50,9 @@ test('a finished guided workout is recorded', async ({ app }) => {
   await app.advanceClock({ minutes: 10 });
 
   await expect(app.getByText('1 session · 5 min')).toBeVisible();
-  await expect.poll(() => listServerRecords(user, 'activities')).toMatchObject([{ contentId: 'five-minute-loosener', minutes: 5 }]);
+  await expect
+    .poll(() => listServerRecords(user, 'activities'))
+    .toMatchObject([{ contentId: 'five-minute-loosener', minutes: 5 }]);
   await app.checkScreen('guided-finished');
 });
 
@@ -118,6 +132,17 @@ test('a movement that hurts during a workout is replaced in it', async ({ app })
   await app.checkScreen('workout-adapted');
 });
 
+test('"It hurts" during a set stops the workout and pauses that movement', async ({ app }) => {
+  await startWorkout(app);
+  await app.pressButton('Pause');
+  await app.pressButton('Skip this step');
+  await app.checkScreen('guided-paused');
+  await app.pressButton('It hurts');
+  await expect(app.getByText('Paused: Shoulder rolls')).toBeVisible();
+  await app.pressButton('Done');
+  await expect(app.getByRole('button', 'Start workout')).toBeVisible();
+});
+
 test('a workout says when everything in it hurt', async ({ app, server }) => {
   const user = await createUser(server);
   const entries = [{ feedback: 'hurt', createdAt: START_TIME.toISOString() }];
@@ -137,7 +162,10 @@ test('the clip and the counter fit a small phone and a phone on its side', async
   await openExercise(app, 'Seated leg straightening');
   await app.pressButton('Guide me');
   await app.pressButton('Skip this step');
-  for (const viewport of [{ width: 320, height: 640 }, { width: 844, height: 390 }]) {
+  for (const viewport of [
+    { width: 320, height: 640 },
+    { width: 844, height: 390 },
+  ]) {
     await page.setViewportSize(viewport);
     await app.checkScreen(`guided-${viewport.width}`);
     await expect.soft(page.locator('video[loop]')).toBeInViewport({ ratio: 0.95 });

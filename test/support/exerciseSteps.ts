@@ -3,7 +3,10 @@ import escapeRegExp from 'lodash/escapeRegExp.js';
 import type { AppDriver } from './appDriver';
 import { expect } from './journey';
 
-export const AFTER_SURGERY = { therapyPhase: 'surgery_recovery', precautions: ['no_arm_raising', 'no_arm_loading'] };
+export const AFTER_SURGERY = {
+  therapyPhase: 'surgery_recovery',
+  precautions: ['no_arm_raising', 'no_arm_loading'],
+};
 
 export function getCard(app: AppDriver, title: string) {
   return app.getByRole('button', new RegExp(`^${escapeRegExp(title)}\\. `));

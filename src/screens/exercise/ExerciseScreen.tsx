@@ -3,12 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { ContentPending } from '../../components/ContentPending';
 import { IconButton } from '../../components/IconButton';
 import { PictureGrid } from '../../components/PictureGrid';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Segments } from '../../components/Segments';
+import { Stack } from '../../components/Stack';
 import { TabHeader } from '../../components/TabHeader';
 import { useAppNavigation } from '../../navigation/routes';
 import { CategoryChips } from './browse/CategoryChips';
@@ -16,6 +18,7 @@ import { NoMatches } from './browse/NoMatches';
 import { PersonalOverview } from './browse/PersonalOverview';
 import { RoutineCard } from './browse/RoutineCard';
 import { RoutineFilterButton } from './browse/RoutineFilterButton';
+import { countSheetFilters, SHEET_DEFAULTS } from './browse/sheetFilters';
 import { useRoutineSearch } from './browse/useRoutineSearch';
 import { PlanList } from './plan/PlanList';
 
@@ -50,7 +53,8 @@ export function ExerciseScreen(): ReactElement {
 
   const listHeader = (
     <>
-      <PersonalOverview onShowPlans={() => setSection('plan')} />
+      {/* Hidden during a search, so that the first results fit above the keyboard. */}
+      {(query === '' || section === 'plan') && <PersonalOverview onShowPlans={() => setSection('plan')} />}
       <Segments
         label={t('exercise.sections.label')}
         options={SECTIONS.map(value => ({ value, label: t(`exercise.sections.${value}`) }))}
@@ -74,9 +78,18 @@ export function ExerciseScreen(): ReactElement {
           />
           <CategoryChips filters={filters} symptoms={result.symptoms} onChange={updateFilters} />
           {routines.length > 0 && (
-            <AppText aria-live="polite" variant="caption" color="textSecondary">
-              {filters.isSuitableOnly ? t('exercise.search.suitableOnly', { results }) : results}
-            </AppText>
+            <Stack row wrap gap="none" justify="space-between">
+              <AppText aria-live="polite" variant="label" color="textSecondary">
+                {filters.isSuitableOnly ? t('exercise.search.suitableOnly', { results }) : results}
+              </AppText>
+              {countSheetFilters(filters) > 0 && (
+                <Button
+                  variant="link"
+                  label={t('exercise.filters.clear')}
+                  onPress={() => updateFilters(SHEET_DEFAULTS)}
+                />
+              )}
+            </Stack>
           )}
         </>
       )}

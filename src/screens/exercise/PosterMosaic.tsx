@@ -1,5 +1,4 @@
 import type { Routine } from '@sorrel/domain';
-import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 
 import { ContentImage } from '../../components/ContentImage';
@@ -8,10 +7,10 @@ import { AREA_ICONS } from '../../constants/icons';
 import { radius } from '../../constants/theme';
 import { createUseStyles } from '../../hooks/useTheme';
 
-/** The hero picture of a workout or plan: the cover of `routine`, beside its first and last exercise. */
+/** The hero picture of a workout or plan: the cover of `routine`, beside two more of its exercises. */
 export function PosterMosaic({ routine: { posterUrl, items } }: { routine: Routine }): ReactElement {
   const styles = useStyles();
-  const sideItems = items.length > 2 ? compact([items[0], items.at(-1)]) : [];
+  const sideItems = items.filter(({ exercise }) => exercise.posterUrl !== posterUrl).slice(0, 2);
   return (
     <Stack row gap="xs" align="stretch" style={styles.mosaic}>
       <ContentImage

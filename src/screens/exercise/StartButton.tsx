@@ -5,23 +5,22 @@ import { Button } from '../../components/Button';
 import { ConfirmingButton } from './ConfirmingButton';
 
 /** Why starting needs a confirmation. */
-export type StartWarning = 'unsuitable' | 'hurt' | 'level';
+export type StartWarning = 'checkIn' | 'unsuitable' | 'hurt' | 'level';
 
 interface StartButtonProps {
   label: string;
-  variant?: 'primary' | 'secondary';
   warning: StartWarning | null;
   onStart: () => void;
 }
 
-export function StartButton({ label, variant, warning, onStart }: StartButtonProps): ReactElement {
+export function StartButton({ label, warning, onStart }: StartButtonProps): ReactElement {
   const { t } = useTranslation();
   if (warning === null) {
-    return <Button fill variant={variant} icon="play" label={label} onPress={onStart} />;
+    return <Button fill icon="play" label={label} onPress={onStart} />;
   }
   return (
     <ConfirmingButton
-      button={{ fill: true, variant, icon: 'play', label }}
+      button={{ fill: true, icon: 'play', label }}
       dialog={{
         icon: 'alert-outline',
         title: t(`exercise.start.${warning}Title`),

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { getSideLoopSeekTime } from './clipPlayback';
+import { createExercise } from '../../../../test/support/exerciseFixtures';
+import { getPacedPlaybackRate, getSideLoopSeekTime } from './clipPlayback';
 
 describe('getSideLoopSeekTime in a 10-second clip', () => {
   it.each([
@@ -12,5 +13,16 @@ describe('getSideLoopSeekTime in a 10-second clip', () => {
     ['restarts the second side before the dissolve', 'second', 9.9, 5],
   ])('%s', (_title, side, currentSeconds, expected) => {
     expect(getSideLoopSeekTime(side, 10, currentSeconds)).toBe(expected);
+  });
+});
+
+describe('getPacedPlaybackRate', () => {
+  it.each([
+    ['fits a loop to a 4-second repetition', {}, 5, 1.25],
+    ['fits one side of a per-side clip', { isPerSide: true }, 8.4, 1],
+    ['limits the rate', {}, 20, 1.3],
+    ['keeps the pace of a timed exercise', { secondsPerRepetition: null }, 20, 1],
+  ])('%s', (_title, fields, clipSeconds, expectedRate) => {
+    expect(getPacedPlaybackRate(createExercise('bridge', fields), clipSeconds)).toBe(expectedRate);
   });
 });

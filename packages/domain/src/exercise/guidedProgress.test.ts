@@ -1,11 +1,19 @@
 import { describe, expect, it } from 'vitest';
 
 import { createExercise } from '../../../../test/support/exerciseFixtures';
-import { advanceProgress, getRemainingSeconds, INITIAL_GUIDED_PROGRESS, seekToSegment, skipItem } from './guidedProgress';
+import {
+  advanceProgress,
+  getRemainingSeconds,
+  INITIAL_GUIDED_PROGRESS,
+  seekToSegment,
+  skipItem,
+} from './guidedProgress';
 import { buildTimeline } from './timeline';
 
 // get_ready 10 s, work 40 s, rest 15 s, get_ready 10 s, work 40 s.
-const timeline = buildTimeline(['first', 'second'].map(id => ({ exercise: createExercise(id), dose: { sets: 1, amount: 10 } })));
+const timeline = buildTimeline(
+  ['first', 'second'].map(id => ({ exercise: createExercise(id), dose: { sets: 1, amount: 10 } })),
+);
 
 function getProgressAfter(seconds) {
   return advanceProgress(timeline, INITIAL_GUIDED_PROGRESS, seconds);
@@ -55,7 +63,10 @@ describe('skipItem', () => {
 
 describe('seekToSegment', () => {
   it('restarts the first segment for a negative index', () => {
-    expect(seekToSegment(timeline, getProgressAfter(5), -1)).toMatchObject({ segmentIndex: 0, elapsedSeconds: 0 });
+    expect(seekToSegment(timeline, getProgressAfter(5), -1)).toMatchObject({
+      segmentIndex: 0,
+      elapsedSeconds: 0,
+    });
   });
 });
 

@@ -71,14 +71,21 @@ describe('a plan whose second stage requires clearance', () => {
 
 describe('listClearedPrecautions', () => {
   const precautions = ['no_arm_raising', 'no_arm_loading'];
-  const plan = createPlan([{}, ...precautions.map(precaution => ({ clearance: { question: 'Cleared?', precaution } }))]);
+  const plan = createPlan([
+    {},
+    ...precautions.map(precaution => ({ clearance: { question: 'Cleared?', precaution } })),
+  ]);
 
   it('omits the precautions of stages that are not yet cleared', () => {
-    expect(listClearedPrecautions(plan, { stageIndex: 1, sessionCount: 0 }, precautions)).toEqual(['no_arm_raising']);
+    expect(listClearedPrecautions(plan, { stageIndex: 1, sessionCount: 0 }, precautions)).toEqual([
+      'no_arm_raising',
+    ]);
   });
 
   it('omits precautions that the user has lifted', () => {
-    expect(listClearedPrecautions(plan, { stageIndex: 2, sessionCount: 0 }, ['no_arm_loading'])).toEqual(['no_arm_loading']);
+    expect(listClearedPrecautions(plan, { stageIndex: 2, sessionCount: 0 }, ['no_arm_loading'])).toEqual([
+      'no_arm_loading',
+    ]);
   });
 });
 
@@ -98,6 +105,9 @@ describe('getCompletedFraction', () => {
 
 describe('returnToPreviousStage', () => {
   it('restarts the previous stage', () => {
-    expect(returnToPreviousStage({ stageIndex: 2, sessionCount: 5 })).toEqual({ stageIndex: 1, sessionCount: 0 });
+    expect(returnToPreviousStage({ stageIndex: 2, sessionCount: 5 })).toEqual({
+      stageIndex: 1,
+      sessionCount: 0,
+    });
   });
 });

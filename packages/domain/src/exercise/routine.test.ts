@@ -1,6 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
-import { createExercise, createWorkout, EMPTY_EXERCISE_HISTORY } from '../../../../test/support/exerciseFixtures';
+import {
+  createExercise,
+  createWorkout,
+  EMPTY_EXERCISE_HISTORY,
+} from '../../../../test/support/exerciseFixtures';
 import { createHealthProfile } from '../../../../test/support/healthProfiles';
 import { createPersonalCatalog } from './personalCatalog';
 import { createExerciseRoutine, createWorkoutRoutine } from './routine';
@@ -21,7 +25,9 @@ function createCatalog(history = {}) {
 const routines = exercises.map(exercise => createExerciseRoutine(exercise, createCatalog()));
 
 function listMatchingIds(filters, candidates = routines) {
-  return filterRoutines(candidates, { ...DEFAULT_ROUTINE_FILTERS, ...filters }, new Set(['row'])).map(({ id }) => id);
+  return filterRoutines(candidates, { ...DEFAULT_ROUTINE_FILTERS, ...filters }, new Set(['row'])).map(
+    ({ id }) => id,
+  );
 }
 
 describe('createExerciseRoutine', () => {
@@ -31,7 +37,9 @@ describe('createExerciseRoutine', () => {
   });
 
   it('is unsuitable after the exercise hurt', () => {
-    expect(createExerciseRoutine(exercises[2], createCatalog({ hurtIds: new Set(['march']) })).isSuitable).toBe(false);
+    expect(
+      createExerciseRoutine(exercises[2], createCatalog({ hurtIds: new Set(['march']) })).isSuitable,
+    ).toBe(false);
   });
 });
 
@@ -41,13 +49,27 @@ describe('createWorkoutRoutine', () => {
     expect(createWorkoutRoutine(createWorkout(['row']), catalog).equipment).toEqual(['chair']);
   });
 
+  it('takes its poster from an exercise that is not a close-up', () => {
+    const members = [
+      createExercise('squat', { posterUrl: '/squat.webp' }),
+      createExercise('pump', { focus: 'ankles' }),
+    ];
+    const catalog = createPersonalCatalog(members, profile, EMPTY_EXERCISE_HISTORY);
+    expect(createWorkoutRoutine(createWorkout(['squat', 'pump']), catalog).posterUrl).toBe('/squat.webp');
+  });
+
   it("is unsuitable above the user's level", () => {
-    expect(createWorkoutRoutine(createWorkout(['march'], { level: 3 }), createCatalog()).isSuitable).toBe(false);
+    expect(createWorkoutRoutine(createWorkout(['march'], { level: 3 }), createCatalog()).isSuitable).toBe(
+      false,
+    );
   });
 
   it('is empty and unsuitable after every exercise hurt', () => {
     const catalog = createCatalog({ hurtIds: new Set(exercises.map(({ id }) => id)) });
-    expect(createWorkoutRoutine(createWorkout(['march']), catalog)).toMatchObject({ items: [], isSuitable: false });
+    expect(createWorkoutRoutine(createWorkout(['march']), catalog)).toMatchObject({
+      items: [],
+      isSuitable: false,
+    });
   });
 });
 

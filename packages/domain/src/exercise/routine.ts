@@ -27,11 +27,20 @@ export interface Routine {
   level: FitnessLevel;
   items: AdaptedItem[];
   minutes: number;
-  /** The middle item's poster, because a workout opens and closes with movements that many share. */
   posterUrl: string | null;
   positions: Position[];
   equipment: Equipment[];
   isSuitable: boolean;
+}
+
+/** The posters of exercises that lead with these body parts are close-ups without a face. */
+const EXTREMITY_FOCUS_PATTERN = /^(?:ankles|calves|feet|fingers|forearms|hands|shins|toes|wrists)\b/;
+
+/** Takes the middle item, because a workout opens and closes with movements that many share. */
+function selectPosterUrl(items: AdaptedItem[]): string | null {
+  const wholeBodyItems = items.filter(({ exercise }) => !EXTREMITY_FOCUS_PATTERN.test(exercise.focus));
+  const item = wholeBodyItems[Math.floor(wholeBodyItems.length / 2)] ?? items[0];
+  return item?.exercise.posterUrl ?? null;
 }
 
 function describeRoutine(
@@ -48,7 +57,7 @@ function describeRoutine(
     level,
     items,
     minutes: getGuidedMinutes(items),
-    posterUrl: items[Math.floor(items.length / 2)]?.exercise.posterUrl ?? null,
+    posterUrl: selectPosterUrl(items),
     positions: intersection(POSITIONS, positions),
     equipment: intersection(EQUIPMENT, equipment),
   };

@@ -56,12 +56,13 @@ export function filterRoutines(
   );
 }
 
-/** Orders by suitability, fewest replacements, nearest level, then most side effects of `profile` addressed. */
+/** Orders by suitability, fewest replacements, nearest level, then side effects addressed (the user's first). */
 export function orderRoutines(routines: readonly Routine[], profile: HealthProfile): Routine[] {
   return sortBy(routines, [
     routine => !routine.isSuitable,
     countReplacedItems,
     routine => Math.abs(routine.level - getDoseLevel(profile)),
     routine => -intersection(routine.symptoms, profile.sideEffects).length,
+    routine => -routine.symptoms.length,
   ]);
 }

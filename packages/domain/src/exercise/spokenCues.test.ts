@@ -15,11 +15,15 @@ function listOpeningCues(exercises, sets) {
 
 describe('getDueCue', () => {
   it('announces sides, rests and the last set', () => {
-    expect(listOpeningCues([createExercise('lunge', { isPerSide: true })], 2)).toBe('get-ready begin change-sides begin rest last-set change-sides begin');
+    expect(listOpeningCues([createExercise('lunge', { isPerSide: true })], 2)).toBe(
+      'get-ready begin change-sides begin rest last-set change-sides begin',
+    );
   });
 
   it('announces the next exercise', () => {
-    expect(listOpeningCues([createExercise('first'), createExercise('second')], 1)).toBe('get-ready begin rest next-exercise begin');
+    expect(listOpeningCues([createExercise('first'), createExercise('second')], 1)).toBe(
+      'get-ready begin rest next-exercise begin',
+    );
   });
 
   it('announces the middle of a long set', () => {

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '../../../components/Notice';
 import { SummaryPill } from '../../../components/SummaryCard';
+import { useCheckIn } from '../../../hooks/useCheckIn';
+import { useToday } from '../../../hooks/useClock';
 import { useAppNavigation } from '../../../navigation/routes';
 import { HurtExercisesRow } from '../feedback/HurtExercisesRow';
 import { ResumeCard } from '../guided/ResumeCard';
@@ -15,6 +18,7 @@ export function PersonalOverview({ onShowPlans }: { onShowPlans: () => void }): 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const catalog = usePersonalCatalog();
+  const { warning } = useCheckIn(useToday());
   const activeStates = usePlanStates()?.filter(state => state.status === 'active') ?? [];
 
   function openPlans(): void {
@@ -28,6 +32,13 @@ export function PersonalOverview({ onShowPlans }: { onShowPlans: () => void }): 
 
   return (
     <>
+      {warning && (
+        <Notice
+          tone="caution"
+          title={t('exercise.start.checkInTitle')}
+          message={t('exercise.start.checkInMessage')}
+        />
+      )}
       <WeekCard
         action={
           <SummaryPill

@@ -1,32 +1,24 @@
-import {
-  DEFAULT_ROUTINE_FILTERS,
-  EQUIPMENT,
-  FITNESS_LEVELS,
-  POSITIONS,
-  type Routine,
-  type RoutineFilters,
-} from '@sorrel/domain';
+import { EQUIPMENT, FITNESS_LEVELS, POSITIONS, type Routine, type RoutineFilters } from '@sorrel/domain';
 import compact from 'lodash/compact';
-import isEqual from 'lodash/isEqual';
-import omit from 'lodash/omit';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
 import { ListCard, ListRow } from '../../../components/ListRow';
 import { Stack } from '../../../components/Stack';
+import { countSheetFilters, SHEET_DEFAULTS } from './sheetFilters';
 
 const MAX_MINUTES_OPTIONS: Record<Routine['kind'], number[]> = {
   exercise: [2, 3, 5],
   workout: [5, 10, 15, 20],
 };
 const EQUIPMENT_OPTIONS = ['none', ...EQUIPMENT] as const;
-/** The category and the symptom are set by the chips on the tab, not in the sheet. */
-const SHEET_DEFAULTS = omit(DEFAULT_ROUTINE_FILTERS, 'category', 'symptom');
 
 interface FilterGroupProps<Value> {
   title: string;
@@ -78,18 +70,21 @@ export function RoutineFilterButton({
 }: RoutineFilterButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const activeCount = Object.entries(SHEET_DEFAULTS).filter(
-    ([name, value]) => !isEqual(filters[name as keyof RoutineFilters], value),
-  ).length;
+  const activeCount = countSheetFilters(filters);
   const results = t(`exercise.${kind}Count`, { count: resultCount });
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
 
   return (
     <>
-      <Button
-        variant="link"
-        icon="tune-variant"
+      <IconButton
+        variant="plain"
+        icon={activeCount > 0 ? 'filter-check' : 'tune-variant'}
         label={t('exercise.filters.open', { count: activeCount })}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={openSheet}
       />
       <BottomSheet
         title={t('exercise.filters.title')}

@@ -11,7 +11,7 @@ import {
 } from '@sorrel/domain';
 import type { TFunction } from 'i18next';
 import intersection from 'lodash/intersection';
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProfile } from '../../../hooks/useAccount';
@@ -19,6 +19,14 @@ import { useContent } from '../../../hooks/useContent';
 import { useFavouriteIds } from '../../../hooks/useFavourites';
 import { useTextSearch } from '../../../hooks/useTextSearch';
 import { usePersonalCatalog } from '../usePersonalCatalog';
+
+const FEATURED_SYMPTOMS: SideEffect[] = [
+  'fatigue',
+  'sleep_disorders',
+  'polyneuropathy',
+  'osteoporosis',
+  'lymphoedema',
+];
 
 interface RoutineSearchResult {
   routines: readonly Routine[];
@@ -67,13 +75,13 @@ export function useRoutineSearch(
   const allRoutines = useOrderedRoutines(kind);
   const getSearchText = useCallback((routine: Routine) => buildSearchText(routine, t), [t]);
   const search = useTextSearch(allRoutines, getSearchText);
-  const deferredQuery = useDeferredValue(query);
 
+  // Do not defer `query`: FlashList mutates its layout during render and throws after an interrupted one.
   return useMemo(() => {
     if (!allRoutines) {
       return undefined;
     }
-    const matches = search.findMatches(deferredQuery);
+    const matches = search.findMatches(query);
     const routines = filterRoutines(matches, filters, favouriteIds);
     const unrestrictedCount = filterRoutines(
       matches,
@@ -84,9 +92,9 @@ export function useRoutineSearch(
       routines,
       hiddenCount: unrestrictedCount - routines.length,
       symptoms: intersection(
-        [...sideEffects, ...SIDE_EFFECTS],
+        [...sideEffects, ...FEATURED_SYMPTOMS, ...SIDE_EFFECTS],
         allRoutines.flatMap(routine => routine.symptoms),
       ),
     };
-  }, [allRoutines, search, deferredQuery, filters, favouriteIds, sideEffects]);
+  }, [allRoutines, search, query, filters, favouriteIds, sideEffects]);
 }

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { CareTeamCallButton } from '../../../components/CareTeamCallButton';
+import { HelplineAdvice } from '../../../components/HelplineAdvice';
 import { Icon } from '../../../components/Icon';
 import { SectionCard } from '../../../components/SectionCard';
 import { Stack } from '../../../components/Stack';
@@ -31,7 +33,8 @@ export function StopSigns(): ReactElement {
           </Stack>
         ))}
       </Stack>
-      <AppText color="textSecondary">{t('exercise.pain.unreachable')}</AppText>
+      <CareTeamCallButton variant="urgent" />
+      <HelplineAdvice urgency="urgent" showsCrisisLine={false} />
       <Button
         variant="link"
         label={t('exercise.pain.article')}

@@ -1,52 +1,34 @@
-import { isBeforeFirstSet, type DosedExercise, type TimelineSegment } from '@sorrel/domain';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { DosedExercise, TimelineSegment } from '@sorrel/domain';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Notice } from '../../../components/Notice';
 import { Stack } from '../../../components/Stack';
-import { MAX_HEADER_FONT_SCALE } from '../../../constants/theme';
-import { ExerciseInstructions } from '../detail/ExerciseInstructions';
 import { ClipErrorNotice } from '../video/ClipErrorNotice';
 import { ClipFrame } from '../video/ClipFrame';
 import { useClip } from '../video/useClip';
-import { NextItemCard } from './NextItemCard';
 import { SegmentCounter } from './SegmentCounter';
 import type { GuidedTimer } from './useGuidedTimer';
 
 interface GuidedItemProps {
   item: DosedExercise;
-  nextItem: DosedExercise | undefined;
   segment: TimelineSegment;
   timer: GuidedTimer;
-  /** Secondary actions, shown above the steps. */
-  children: ReactNode;
 }
 
-/** The current exercise: its clip, counter, safety note and steps. */
-export function GuidedItem({ item, nextItem, segment, timer, children }: GuidedItemProps): ReactElement {
-  const { t } = useTranslation();
+/** The clip and the counter of the current exercise, side by side in landscape. */
+export function GuidedItem({ item, segment, timer }: GuidedItemProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-  const { exercise } = item;
-  const clip = useClip(exercise.videoUrl);
-  const isUpcoming = isBeforeFirstSet(segment);
-
+  const clip = useClip(item.exercise.videoUrl);
   return (
     <>
-      <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-        {isUpcoming && segment.kind === 'rest'
-          ? t('exercise.guided.upcoming', { title: exercise.title })
-          : exercise.title}
-      </AppText>
       <Stack row={isLandscape} align={isLandscape ? 'flex-start' : 'stretch'}>
         <View style={isLandscape && styles.landscapeClip}>
           <ClipFrame
             clip={clip}
-            posterUrl={exercise.posterUrl}
+            exercise={item.exercise}
             isPlaying={timer.isRunning && segment.kind !== 'rest'}
-            side={segment.side}
+            segment={segment}
           />
         </View>
         <Stack fill={isLandscape}>
@@ -58,11 +40,7 @@ export function GuidedItem({ item, nextItem, segment, timer, children }: GuidedI
           />
         </Stack>
       </Stack>
-      {nextItem && !isUpcoming && <NextItemCard item={nextItem} />}
-      <Notice tone="caution" message={exercise.safetyNote} />
       <ClipErrorNotice clip={clip} />
-      {children}
-      <ExerciseInstructions exercise={exercise} />
     </>
   );
 }

@@ -9,20 +9,28 @@ import {
 } from '@sorrel/domain';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Stack } from '../../../components/Stack';
 import { useDevice } from '../../../context/appContexts';
 import { useAppNavigation } from '../../../navigation/routes';
+import { ExerciseInstructions } from '../detail/ExerciseInstructions';
 import { useReportPain } from '../feedback/useReportPain';
 import { CuePlayer } from './CuePlayer';
 import { CueToggle } from './CueToggle';
 import { GuidedControls } from './GuidedControls';
 import { GuidedItem } from './GuidedItem';
+import { NextItemCard } from './NextItemCard';
 import { SessionProgress } from './SessionProgress';
 import type { GuidedTimer } from './useGuidedTimer';
+
+/** In a shorter window, the title moves into the header so that the clip and the counter fit unscrolled. */
+const MIN_HEIGHT_FOR_LARGE_TITLE = 740;
 
 interface GuidedPlayerProps {
   routine: Routine;
@@ -38,58 +46,75 @@ export function GuidedPlayer({ routine, timeline, timer, segment, item }: Guided
   const navigation = useAppNavigation();
   const reportPain = useReportPain();
   const { progress } = timer;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_LARGE_TITLE;
+  const { exercise } = item;
+  const isUpcoming = isBeforeFirstSet(segment);
+  const nextItem = isUpcoming ? undefined : routine.items[segment.itemIndex + 1];
+  const routineTitle = routine.kind === 'workout' ? routine.title : t('exercise.guided.title');
+  const itemTitle =
+    isUpcoming && segment.kind === 'rest'
+      ? t('exercise.guided.upcoming', { title: exercise.title })
+      : exercise.title;
   const cue = getDueCue(segment, item.dose.sets, progress.elapsedSeconds);
 
   useEffect(() => device.keepScreenAwake(), [device]);
 
   function stopForPain(): void {
     // Between exercises, `item` has not begun, so the cause can be any exercise so far.
-    const suspectedItems = isBeforeFirstSet(segment) ? routine.items.slice(0, segment.itemIndex + 1) : [item];
+    const suspectedItems = isUpcoming ? routine.items.slice(0, segment.itemIndex + 1) : [item];
     navigation.goBack();
-    reportPain(suspectedItems.map(({ exercise }) => exercise.id));
+    reportPain(suspectedItems.map(suspectedItem => suspectedItem.exercise.id));
   }
 
-  return (
-    <>
-      <Screen
-        header={
-          <ScreenHeader
-            title={routine.kind === 'workout' ? routine.title : t('exercise.guided.title')}
-            action={<CueToggle />}
-          />
-        }
-        footer={<GuidedControls timeline={timeline} timer={timer} />}
-      >
+  const progressRow = (
+    <Stack row>
+      <Stack fill>
         <SessionProgress routine={routine} timeline={timeline} progress={progress} />
-        <GuidedItem
-          key={segment.itemIndex}
-          item={item}
-          nextItem={routine.items[segment.itemIndex + 1]}
-          segment={segment}
-          timer={timer}
-        >
-          <Stack row wrap gap="none" justify="space-around">
-            <Button variant="link" icon="bandage" label={t('exercise.guided.hurts')} onPress={stopForPain} />
-            {routine.kind === 'workout' && (
-              <Button
-                variant="link"
-                icon="debug-step-over"
-                label={t('exercise.guided.skipItem')}
-                onPress={() => timer.setProgress(skipItem(timeline, progress))}
-              />
-            )}
-            {!timer.isRunning && (
-              <Button
-                variant="link"
-                icon="restart"
-                label={t('exercise.start.restart')}
-                onPress={() => timer.setProgress(INITIAL_GUIDED_PROGRESS)}
-              />
-            )}
-          </Stack>
-        </GuidedItem>
-      </Screen>
+      </Stack>
+      <Button variant="link" icon="bandage" label={t('exercise.guided.hurts')} onPress={stopForPain} />
+    </Stack>
+  );
+
+  return (
+    <Screen
+      // Resets the clip and the scroll offset for each exercise.
+      key={segment.itemIndex}
+      header={<ScreenHeader title={isCompact ? itemTitle : routineTitle} action={<CueToggle />} />}
+      footer={<GuidedControls timeline={timeline} timer={timer} />}
+    >
+      {!isCompact && (
+        <Stack gap="none">
+          {progressRow}
+          <AppText role="heading" variant="title" align="center">
+            {itemTitle}
+          </AppText>
+        </Stack>
+      )}
+      <GuidedItem item={item} segment={segment} timer={timer} />
+      {isCompact && progressRow}
+      {nextItem && <NextItemCard item={nextItem} />}
+      <Notice tone="caution" message={exercise.safetyNote} />
+      <Stack row wrap gap="none" justify="space-around">
+        {routine.kind === 'workout' && (
+          <Button
+            variant="link"
+            icon="debug-step-over"
+            label={t('exercise.guided.skipItem')}
+            onPress={() => timer.setProgress(skipItem(timeline, progress))}
+          />
+        )}
+        {!timer.isRunning && (
+          <Button
+            variant="link"
+            icon="restart"
+            label={t('exercise.start.restart')}
+            onPress={() => timer.setProgress(INITIAL_GUIDED_PROGRESS)}
+          />
+        )}
+      </Stack>
+      <ExerciseInstructions exercise={exercise} />
       <CuePlayer key={`${progress.segmentIndex}:${cue}`} cue={cue} isPaused={!timer.isRunning} />
-    </>
+    </Screen>
   );
 }

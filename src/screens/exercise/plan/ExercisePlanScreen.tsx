@@ -23,7 +23,7 @@ export function ExercisePlanScreen({ route }: AppScreenProps<'ExercisePlan'>): R
         return state.status === 'active' ? (
           <ActivePlan key={state.progress.stageIndex} state={state} />
         ) : (
-          <InactivePlan state={state} />
+          <InactivePlan state={state} status={state.status} />
         );
       }}
     </ContentItemLoader>

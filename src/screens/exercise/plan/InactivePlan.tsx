@@ -10,6 +10,7 @@ import { Stack } from '../../../components/Stack';
 import { useProfile } from '../../../hooks/useAccount';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import { updatePlanEnrolment } from '../../../session/exerciseActions';
+import { ConfirmingButton } from '../ConfirmingButton';
 import { LevelNotice } from '../LevelNotice';
 import { PosterMosaic } from '../PosterMosaic';
 import { StartButton } from '../StartButton';
@@ -18,12 +19,16 @@ import { formatPlanLength } from './planTexts';
 import { StageList } from './StageList';
 import { usePlanRoutine } from './usePlanRoutine';
 
-/** A plan that is new, stopped or finished. */
-export function InactivePlan({ state }: { state: PlanState }): ReactElement {
+interface InactivePlanProps {
+  state: PlanState;
+  status: Exclude<PlanState['status'], 'active'>;
+}
+
+export function InactivePlan({ state, status }: InactivePlanProps): ReactElement {
   const { t } = useTranslation();
   const routine = usePlanRoutine(state);
   const saveEnrolment = useLocalWrite(updatePlanEnrolment);
-  const { plan, progress, status } = state;
+  const { plan, progress } = state;
   const warning = plan.level > getDoseLevel(useProfile()) ? 'level' : null;
 
   function startPlan(startProgress: PlanProgress): void {
@@ -35,19 +40,23 @@ export function InactivePlan({ state }: { state: PlanState }): ReactElement {
       header={<ScreenHeader title={plan.title} />}
       footer={
         <Stack row wrap>
-          <StartButton
-            variant={status === 'stopped' ? 'secondary' : 'primary'}
-            label={t(status === 'new' ? 'exercise.plan.start' : 'exercise.start.restart')}
-            warning={warning}
-            onStart={() => startPlan(INITIAL_PLAN_PROGRESS)}
-          />
           {status === 'stopped' && (
-            <StartButton
-              label={t('exercise.start.resume')}
-              warning={warning}
-              onStart={() => startPlan(progress)}
+            <ConfirmingButton
+              button={{ fill: true, variant: 'secondary', label: t('exercise.start.restart') }}
+              dialog={{
+                icon: 'restart',
+                title: t('exercise.plan.restartTitle'),
+                message: t('exercise.plan.restartMessage'),
+                confirmLabel: t('exercise.plan.restartConfirm'),
+              }}
+              onConfirm={() => startPlan(INITIAL_PLAN_PROGRESS)}
             />
           )}
+          <StartButton
+            label={t(`exercise.plan.start.${status}`)}
+            warning={warning}
+            onStart={() => startPlan(status === 'stopped' ? progress : INITIAL_PLAN_PROGRESS)}
+          />
         </Stack>
       }
     >

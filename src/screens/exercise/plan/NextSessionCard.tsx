@@ -21,10 +21,10 @@ export function NextSessionCard({ state }: { state: PlanState }): ReactElement |
       <PosterRow
         posterUrl={routine.posterUrl}
         title={t('exercise.plan.nextWorkout', { title: routine.title })}
-        caption={`${state.plan.title} · ${formatPlanPosition(state, t)}`}
+        caption={state.plan.title}
         note={
           routine.items.length > 0
-            ? t('common.minutes', { count: routine.minutes })
+            ? `${formatPlanPosition(state, t)} · ${t('common.minutes', { count: routine.minutes })}`
             : t('exercise.workout.emptyTitle')
         }
         onPress={() => navigation.navigate('Workout', { id: routine.id })}

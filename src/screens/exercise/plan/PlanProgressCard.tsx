@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Meter } from '../../../components/Meter';
-import { Stack } from '../../../components/Stack';
 import { SummaryCard } from '../../../components/SummaryCard';
 import { space } from '../../../constants/theme';
 import { formatPlanStatus } from './planTexts';
@@ -16,16 +15,15 @@ export function PlanProgressCard({ state }: { state: PlanState }): ReactElement 
   const count = progress.sessionCount;
   return (
     <SummaryCard style={{ padding: space.md }}>
-      <Stack gap="xxs">
-        <AppText variant="label" color="onSummaryAccent">
-          {formatPlanStatus(state, t)}
-        </AppText>
-        <AppText role="heading" variant="heading" color="onSummary">
-          {stage?.title ?? t('exercise.plan.finishedTitle')}
-        </AppText>
-      </Stack>
-      <AppText color="onSummarySecondary">{stage?.description ?? t('exercise.plan.finishedMessage')}</AppText>
+      <AppText variant="label" color="onSummaryAccent">
+        {formatPlanStatus(state, t)}
+      </AppText>
       <Meter fraction={getCompletedFraction(plan, progress)} trackColor="summaryBorder" />
+      <AppText role="heading" variant="heading" color="onSummary">
+        {stage?.title ?? t('exercise.plan.finishedTitle')}
+      </AppText>
+
+      <AppText color="onSummarySecondary">{stage?.description ?? t('exercise.plan.finishedMessage')}</AppText>
       {stage && (
         <AppText variant="label" color="onSummary">
           {getPendingClearance(plan, progress)

@@ -1,5 +1,11 @@
-import { getSideLoopSeekTime, type TimelineSegment } from '@sorrel/domain';
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  getPacedPlaybackRate,
+  getSideLoopSeekTime,
+  getSideStartTime,
+  type Exercise,
+  type TimelineSegment,
+} from '@sorrel/domain';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Video, { type OnProgressData, type VideoRef } from 'react-native-video';
 
@@ -12,9 +18,10 @@ import type { Clip } from './useClip';
 const PROGRESS_INTERVAL_MS = 100;
 
 interface PlaybackProps {
+  exercise: Exercise;
   isPlaying: boolean;
-  /** Loops only this side of a per-side clip. */
-  side?: TimelineSegment['side'];
+  /** In the guided view, the clip restarts with each segment and follows its side and pace. */
+  segment?: TimelineSegment;
 }
 
 interface LoopingVideoProps extends PlaybackProps {
@@ -22,14 +29,20 @@ interface LoopingVideoProps extends PlaybackProps {
   onError: () => void;
 }
 
-function LoopingVideo({ uri, isPlaying, side = null, onError }: LoopingVideoProps): ReactElement {
+function LoopingVideo({ uri, exercise, isPlaying, segment, onError }: LoopingVideoProps): ReactElement {
   const videoRef = useRef<VideoRef>(null);
   const source = useMemo(() => ({ uri }), [uri]);
   const [clipSeconds, setClipSeconds] = useState(0);
   const isLoaded = clipSeconds > 0;
 
+  useEffect(() => {
+    if (segment && isLoaded) {
+      videoRef.current?.seek(getSideStartTime(segment.side, clipSeconds));
+    }
+  }, [segment, isLoaded, clipSeconds]);
+
   function handleProgress({ currentTime }: OnProgressData): void {
-    const seekTime = getSideLoopSeekTime(side, clipSeconds, currentTime);
+    const seekTime = getSideLoopSeekTime(segment?.side ?? null, clipSeconds, currentTime);
     if (isLoaded && seekTime !== null) {
       videoRef.current?.seek(seekTime);
     }
@@ -41,6 +54,7 @@ function LoopingVideo({ uri, isPlaying, side = null, onError }: LoopingVideoProp
         ref={videoRef}
         source={source}
         paused={!isPlaying || !isLoaded}
+        rate={segment && isLoaded ? getPacedPlaybackRate(exercise, clipSeconds) : 1}
         repeat
         muted
         // Clips are silent, so they must not take the audio focus from the user's own music.
@@ -59,16 +73,19 @@ function LoopingVideo({ uri, isPlaying, side = null, onError }: LoopingVideoProp
 
 interface ClipFrameProps extends PlaybackProps {
   clip: Clip;
-  posterUrl: string | null;
   /** Overlays, such as the play button. */
   children?: ReactNode;
 }
 
 /** Shows the poster until `clip` plays, and again if it fails. */
-export function ClipFrame({ clip, posterUrl, children, ...playbackProps }: ClipFrameProps): ReactElement {
+export function ClipFrame({ clip, children, ...playbackProps }: ClipFrameProps): ReactElement {
   const styles = useStyles();
   return (
-    <ContentImage imageUrl={posterUrl} placeholderIcon={AREA_ICONS.exercise} style={styles.frame}>
+    <ContentImage
+      imageUrl={playbackProps.exercise.posterUrl}
+      placeholderIcon={AREA_ICONS.exercise}
+      style={styles.frame}
+    >
       {clip.uri !== undefined && (
         <LoopingVideo {...playbackProps} uri={clip.uri} onError={clip.reportPlaybackError} />
       )}

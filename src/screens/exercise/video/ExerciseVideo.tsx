@@ -24,7 +24,7 @@ export function ExerciseVideo({ exercise }: { exercise: Exercise }): ReactElemen
 
   return (
     <>
-      <ClipFrame clip={clip} posterUrl={exercise.posterUrl} isPlaying={isPlaying && isFocused}>
+      <ClipFrame clip={clip} exercise={exercise} isPlaying={isPlaying && isFocused}>
         {exercise.videoUrl !== null && !clip.hasFailed && (
           <Touchable
             label={t(isPlaying ? 'exercise.video.pause' : 'exercise.video.play')}
