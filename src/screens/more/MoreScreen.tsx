@@ -10,6 +10,7 @@ import { formatFullDate } from '../../helpers/dateFormats';
 import { useAccount } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../navigation/routes';
 import { AppLockRow } from '../appLock/AppLockRow';
+import { StreakRow } from '../today/StreakRow';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +46,7 @@ export function MoreScreen(): ReactElement {
             onPress={() => navigation.navigate('Renewal')}
           />
         )}
+        <StreakRow />
         <AppLockRow />
       </ListCard>
       <SignOutButton />

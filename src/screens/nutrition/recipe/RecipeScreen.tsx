@@ -18,6 +18,7 @@ import { SuitabilityNotice } from '../../../components/SuitabilityNotice';
 import { AREA_ICONS } from '../../../constants/icons';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useAppNavigation, type AppScreenProps } from '../../../navigation/routes';
+import { HabitNotice } from '../../today/HabitNotice';
 import { AddToListButton } from '../../shopping/AddToListButton';
 import { useListedServings } from '../../shopping/useShoppingList';
 import { AllergensCard } from './AllergensCard';
@@ -62,6 +63,7 @@ function RecipeContent({ recipe }: { recipe: Recipe }): ReactElement {
         </AppText>
       )}
       <SuitabilityNotice item={recipe} />
+      <HabitNotice recipeId={recipe.id} />
       <HeroPicture
         imageUrl={recipe.imageUrl}
         placeholderIcon={AREA_ICONS.nutrition}
