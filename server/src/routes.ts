@@ -3,17 +3,21 @@ import { registerAccountRoutes } from './features/accounts/accountRoutes';
 import { registerModerationRoutes } from './features/community/moderationRoutes';
 import { registerPostRoutes } from './features/community/postRoutes';
 import { registerContentRoutes } from './features/content/contentRoutes';
+import { registerFindingRoutes } from './features/findings/findingRoutes';
 import { registerHealthRoutes } from './features/health/healthRoutes';
 import { registerLicenceRoutes } from './features/licences/licenceRoutes';
 import { registerPasswordResetRoutes } from './features/passwordResets/passwordResetRoutes';
 import { registerRecordRoutes } from './features/records/recordRoutes';
 import { registerSyncRoutes } from './features/records/syncRoutes';
 import { registerSessionRoutes } from './features/sessions/sessionRoutes';
+import { registerSharePageRoutes } from './features/shares/sharePageRoutes';
+import { registerShareRoutes } from './features/shares/shareRoutes';
 import type { Api } from './http/api';
 
 export function registerRoutes(api: Api, dependencies: Dependencies): void {
   registerAccountRoutes(api, dependencies);
   registerContentRoutes(api, dependencies);
+  registerFindingRoutes(api, dependencies);
   registerHealthRoutes(api, dependencies);
   registerLicenceRoutes(api, dependencies);
   registerModerationRoutes(api, dependencies);
@@ -21,5 +25,7 @@ export function registerRoutes(api: Api, dependencies: Dependencies): void {
   registerPostRoutes(api, dependencies);
   registerRecordRoutes(api, dependencies);
   registerSessionRoutes(api, dependencies);
+  registerSharePageRoutes(api, dependencies);
+  registerShareRoutes(api, dependencies);
   registerSyncRoutes(api, dependencies);
 }

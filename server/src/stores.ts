@@ -3,16 +3,19 @@ import type { FeedStore } from './features/community/feedStore';
 import type { MessageStore } from './features/community/messageStore';
 import type { ModerationStore } from './features/community/moderationStore';
 import type { ContentStore } from './features/content/contentStore';
+import type { FindingStore } from './features/findings/findingStore';
 import type { LicenceStore } from './features/licences/licenceStore';
 import type { PasswordResetStore } from './features/passwordResets/passwordResetStore';
 import type { AttemptStore } from './features/rateLimits/attemptStore';
 import type { RecordStore } from './features/records/recordStore';
 import type { SessionStore } from './features/sessions/sessionStore';
+import type { ShareStore } from './features/shares/shareStore';
 
 /** Stores only keep and return rows. Every rule lives in the code that calls them. */
 export interface FeatureStores {
   attempts: AttemptStore;
   content: ContentStore;
+  findings: FindingStore;
   licences: LicenceStore;
   feeds: FeedStore;
   messages: MessageStore;
@@ -20,6 +23,7 @@ export interface FeatureStores {
   passwordResets: PasswordResetStore;
   records: RecordStore;
   sessions: SessionStore;
+  shares: ShareStore;
   users: UserStore;
 }
 

@@ -17,7 +17,7 @@ const EXPECTED_ERROR_CODES = {
 };
 
 /** The routes that together return all of a user's private data. */
-const PRIVATE_DATA_PATHS = ['/sync'];
+const PRIVATE_DATA_PATHS = ['/sync', '/findings', '/shares'];
 
 function readPrivateData(user) {
   return Promise.all(PRIVATE_DATA_PATHS.map(async path => (await user.sendRequest('GET', path)).body));

@@ -17,6 +17,7 @@ import {
 } from './communityStores';
 import { MemoryTables } from './memoryTables';
 import { createMemoryRecordStore } from './recordStore';
+import { createMemoryFindingStore, createMemoryShareStore } from './walletStores';
 
 /** The stores of the stand-in backend. Transactions run one at a time and do not roll back. */
 export function createMemoryStores(content: Partial<ContentTables>): Stores {
@@ -28,6 +29,7 @@ export function createMemoryStores(content: Partial<ContentTables>): Stores {
       getVersion: async () => 'in-memory',
       listRows: async table => sortBy(content[table], row => row.id),
     },
+    findings: createMemoryFindingStore(tables),
     licences: createMemoryLicenceStore(tables),
     feeds: createMemoryFeedStore(tables),
     messages: createMemoryMessageStore(tables),
@@ -35,6 +37,7 @@ export function createMemoryStores(content: Partial<ContentTables>): Stores {
     passwordResets: createMemoryPasswordResetStore(tables),
     records: createMemoryRecordStore(tables),
     sessions: createMemorySessionStore(tables),
+    shares: createMemoryShareStore(tables),
     users: createMemoryUserStore(tables),
   };
   return { ...stores, runTransaction: (_lockKey, work) => mutex.runExclusive(() => work(stores)) };

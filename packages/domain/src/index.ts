@@ -20,3 +20,4 @@ export * from './search';
 export * from './shopping';
 export * from './suitability';
 export * from './text';
+export * from './wallet';

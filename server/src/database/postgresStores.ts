@@ -5,11 +5,13 @@ import { createFeedStore } from '../features/community/feedStore';
 import { createMessageStore } from '../features/community/messageStore';
 import { createModerationStore } from '../features/community/moderationStore';
 import { createContentStore } from '../features/content/contentStore';
+import { createFindingStore } from '../features/findings/findingStore';
 import { createLicenceStore } from '../features/licences/licenceStore';
 import { createPasswordResetStore } from '../features/passwordResets/passwordResetStore';
 import { createAttemptStore } from '../features/rateLimits/attemptStore';
 import { createRecordStore } from '../features/records/recordStore';
 import { createSessionStore } from '../features/sessions/sessionStore';
+import { createShareStore } from '../features/shares/shareStore';
 import type { FeatureStores, Stores } from '../stores';
 import type { Database } from './connection';
 
@@ -17,6 +19,7 @@ function createFeatureStores(database: Database): FeatureStores {
   return {
     attempts: createAttemptStore(database),
     content: createContentStore(database),
+    findings: createFindingStore(database),
     licences: createLicenceStore(database),
     feeds: createFeedStore(database),
     messages: createMessageStore(database),
@@ -24,6 +27,7 @@ function createFeatureStores(database: Database): FeatureStores {
     passwordResets: createPasswordResetStore(database),
     records: createRecordStore(database),
     sessions: createSessionStore(database),
+    shares: createShareStore(database),
     users: createUserStore(database),
   };
 }

@@ -12,6 +12,8 @@ export interface SyncPage {
   account: Account;
   /** Changes whenever any content changes. */
   contentVersion: string;
+  /** The cursor that `GET /findings` ends on, so that an unchanged wallet needs no request. */
+  walletRevision: string;
   items: RecordChange[];
   cursor: string;
   hasMore: boolean;

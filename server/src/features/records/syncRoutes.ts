@@ -20,14 +20,16 @@ export function registerSyncRoutes(api: Api, dependencies: Dependencies): void {
       },
     },
     async ({ caller, query: { cursor = '0' } }): Promise<SyncPage> => {
-      const [account, contentVersion, records] = await Promise.all([
+      const [account, contentVersion, walletRevision, records] = await Promise.all([
         getAccount(dependencies, caller.userId),
         stores.content.getVersion(),
+        stores.findings.getLatestRevision(caller.userId),
         stores.records.listChanges(caller.userId, cursor, PAGE_SIZE),
       ]);
       return {
         account,
         contentVersion,
+        walletRevision,
         items: records.map(({ collection, key, value }) => ({ collection, key, value })),
         cursor: records.at(-1)?.revision ?? cursor,
         hasMore: records.length === PAGE_SIZE,

@@ -1,0 +1,3 @@
+export * from './compressImage';
+export * from './finding';
+export * from './share';

@@ -1,0 +1,52 @@
+import type { Finding } from '@sorrel/domain';
+
+import { createUserCipher, type Cipher } from '../../encryption';
+import type { StoredFinding } from './findingStore';
+
+export type EncryptedFinding = Pick<StoredFinding, 'id' | 'encryptedDetails' | 'encryptedThumbnail'>;
+
+/** PostgreSQL returns a UUID in lower case, whichever case the client sent. */
+function getContext(id: string, field: 'details' | 'thumbnail' | 'image'): string {
+  return `findings/${id.toLowerCase()}/${field}`;
+}
+
+/** Converts between one user's findings and their encrypted columns. */
+export class FindingCipher {
+  private readonly cipher: Cipher;
+
+  constructor(secretKey: string, userId: string) {
+    this.cipher = createUserCipher(secretKey, userId);
+  }
+
+  encryptFinding({ id, thumbnailData, ...details }: Finding): EncryptedFinding {
+    return {
+      id,
+      encryptedDetails: this.cipher.encrypt(Buffer.from(JSON.stringify(details)), getContext(id, 'details')),
+      encryptedThumbnail: this.cipher.encrypt(
+        Buffer.from(thumbnailData, 'base64'),
+        getContext(id, 'thumbnail'),
+      ),
+    };
+  }
+
+  /** Undefined for a deleted finding. */
+  decryptFinding({ id, encryptedDetails, encryptedThumbnail }: EncryptedFinding): Finding | undefined {
+    if (!encryptedDetails || !encryptedThumbnail) {
+      return undefined;
+    }
+    const detailsJson = this.cipher.decrypt(encryptedDetails, getContext(id, 'details')).toString();
+    return {
+      id,
+      ...(JSON.parse(detailsJson) as Omit<Finding, 'id' | 'thumbnailData'>),
+      thumbnailData: this.cipher.decrypt(encryptedThumbnail, getContext(id, 'thumbnail')).toString('base64'),
+    };
+  }
+
+  encryptImage(id: string, jpeg: Buffer): Buffer {
+    return this.cipher.encrypt(jpeg, getContext(id, 'image'));
+  }
+
+  decryptImage(id: string, encryptedImage: Buffer): Buffer {
+    return this.cipher.decrypt(encryptedImage, getContext(id, 'image'));
+  }
+}

@@ -1,0 +1,76 @@
+import type { FastifyReply } from 'fastify';
+import { object, string } from 'yup';
+
+import type { Dependencies } from '../../dependencies';
+import type { Api } from '../../http/api';
+import { readFindingWithImage } from '../findings/readFindings';
+import { ADDRESS_RATE_LIMIT } from '../rateLimits/rateLimits';
+import { renderFindingPage, renderLandingPage, renderUnavailablePage } from './sharePages';
+import { STYLESHEET_HASH } from './sharePageStyles';
+import { findLiveShare } from './shares';
+
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'none'",
+  `style-src '${STYLESHEET_HASH}'`,
+  'img-src data:',
+  'font-src data:',
+  "form-action 'self'",
+  "base-uri 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
+
+const tokenParamsSchema = object({ token: string().defined() });
+
+function sendPage(reply: FastifyReply, status: number, html: string): FastifyReply {
+  return reply
+    .status(status)
+    .type('text/html; charset=utf-8')
+    .header('content-security-policy', CONTENT_SECURITY_POLICY)
+    .header('x-robots-tag', 'noindex, nofollow')
+    .send(html);
+}
+
+function registerPages(pages: Api, dependencies: Dependencies): void {
+  const config = { access: 'public', rateLimit: ADDRESS_RATE_LIMIT } as const;
+
+  // Chat previews and mail scanners send GET, so this page reveals nothing and counts no view.
+  pages.get(
+    '/s/:token',
+    { config, schema: { summary: 'Get the neutral HTML page of a share link', params: tokenParamsSchema } },
+    async ({ params }, reply) => {
+      const share = await findLiveShare(dependencies, params.token);
+      return share
+        ? sendPage(reply, 200, renderLandingPage())
+        : sendPage(reply, 404, renderUnavailablePage());
+    },
+  );
+
+  pages.post(
+    '/s/:token',
+    {
+      config,
+      schema: { summary: 'Get the shared finding as HTML and count the view', params: tokenParamsSchema },
+    },
+    async ({ params }, reply) => {
+      const share = await findLiveShare(dependencies, params.token);
+      const finding = share && (await readFindingWithImage(dependencies, share.ownerId, share.findingId));
+      if (!share || !finding) {
+        return sendPage(reply, 404, renderUnavailablePage());
+      }
+      await dependencies.stores.shares.incrementViews(share.id);
+      return sendPage(reply, 200, renderFindingPage(finding, share.expiresAt));
+    },
+  );
+}
+
+export function registerSharePageRoutes(api: Api, dependencies: Dependencies): void {
+  // A scope of its own, so that only these routes accept a form. The form has no fields to parse.
+  api.register(async (pages: Api) => {
+    pages.addContentTypeParser(
+      'application/x-www-form-urlencoded',
+      { parseAs: 'string' },
+      async () => undefined,
+    );
+    registerPages(pages, dependencies);
+  });
+}
