@@ -28,7 +28,7 @@ test('someone with nausea and twenty minutes finds a dish and learns why it suit
   await app.checkScreen('nutrition');
 
   await app.getByRole('checkbox', 'Up to 20 min').click();
-  await expect(getRecipeCards(app).first()).toHaveAccessibleName(/\. (1?\d|20) min\. Easier when you feel sick$/);
+  await expect(getRecipeCards(app).first()).toHaveAccessibleName(/\. (1?\d|20) min\. Easier with nausea$/);
   await getRecipeCards(app).first().click();
 
   await expect(app.getByText('Check every packet for tree nuts')).toBeVisible();
@@ -95,7 +95,9 @@ test("the topic pages start with the user's own therapy", async ({ app }) => {
   await app.openTab('Nutrition');
   await app.pressButton('All topics');
 
-  await expect(app.getByRole('button', /min read/).first()).toHaveAccessibleName(/^Eating during radiotherapy/);
+  await expect(app.getByRole('button', /min read/).first()).toHaveAccessibleName(
+    /^Eating during radiotherapy/,
+  );
   await app.checkScreen('nutrition-topics');
   await app.getByRole('checkbox', 'Supplements').click();
   await app.checkScreen('nutrition-supplements');

@@ -39,7 +39,9 @@ test('Today opens before any recipe is indexed', async ({ app, page }) => {
   /** The recipes indexed since the previous call, from V8's call counts. */
   async function takeIndexedCount() {
     const { result } = await profiler.send('Profiler.takePreciseCoverage');
-    const coverage = result.flatMap(script => script.functions).find(({ functionName }) => functionName === getRecipeSearchText.name);
+    const coverage = result
+      .flatMap(script => script.functions)
+      .find(({ functionName }) => functionName === getRecipeSearchText.name);
     return coverage?.ranges[0].count ?? 0;
   }
 

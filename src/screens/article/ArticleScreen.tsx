@@ -80,7 +80,7 @@ function ArticleContent({ article }: { article: LibraryItem }): ReactElement {
       <ContentImage
         imageUrl={article.imageUrl}
         placeholderIcon={getArticleIcon(article)}
-        style={styles.picture}
+        style={[styles.picture, article.imageUrl === null && styles.iconBanner]}
       >
         <Badge icon={FORMAT_ICONS[article.format]} label={formatArticleOverline(article, t)} />
       </ContentImage>
@@ -113,6 +113,7 @@ export function ArticleScreen({ route }: AppScreenProps<'Article'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 16 / 9, justifyContent: 'flex-end', padding: space.sm, borderRadius: radius.hero },
+  picture: { aspectRatio: 4 / 3, justifyContent: 'flex-end', padding: space.sm, borderRadius: radius.hero },
+  iconBanner: { aspectRatio: 5 / 2 },
   suggestion: { padding: space.md },
 });

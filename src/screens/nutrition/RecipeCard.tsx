@@ -23,7 +23,7 @@ export const RecipeCard = memo(function RecipeCard({ recipe, profile }: RecipeCa
       title={recipe.title}
       caption={
         sideEffect
-          ? t(`nutrition.recipeBenefits.${sideEffect}`)
+          ? t(`nutrition.cardBenefits.${sideEffect}`)
           : t('nutrition.cardNutrients', { kcal, protein: Math.round(protein) })
       }
       minutes={recipe.minutes}

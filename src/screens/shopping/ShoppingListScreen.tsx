@@ -16,10 +16,10 @@ import { useProfile } from '../../hooks/useAccount';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { useAppNavigation } from '../../navigation/routes';
 import { AllergyLabelNotice } from '../nutrition/AllergyLabelNotice';
-import { AisleCards } from './AisleCards';
 import { formatShoppingText } from './formatShoppingText';
 import { ListedRecipesCard } from './ListedRecipesCard';
-import { OwnItemsCard } from './OwnItemsCard';
+import { OwnItemForm } from './OwnItemForm';
+import { ShoppingChecklist } from './ShoppingChecklist';
 import { clearList } from './shoppingActions';
 import { ShoppingSummary } from './ShoppingSummary';
 import { useShoppingList } from './useShoppingList';
@@ -39,13 +39,11 @@ function ShareListButton({ list }: { list: ShoppingList }): ReactElement {
 function ListContent({ list }: { list: ShoppingList }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const hasRows = list.totalCount > 0;
   return (
     <>
-      {list.totalCount > 0 ? (
-        <>
-          <ShoppingSummary list={list} />
-          <AllergyLabelNotice />
-        </>
+      {hasRows ? (
+        <ShoppingSummary list={list} />
       ) : (
         <EmptyState
           icon="cart-outline"
@@ -59,8 +57,9 @@ function ListContent({ list }: { list: ShoppingList }): ReactElement {
           />
         </EmptyState>
       )}
-      <AisleCards lines={list.lines} />
-      <OwnItemsCard items={list.items} />
+      <OwnItemForm />
+      {hasRows && <AllergyLabelNotice />}
+      {hasRows && <ShoppingChecklist list={list} />}
       {list.recipes.length > 0 && <ListedRecipesCard entries={list.recipes} />}
       {/* Last, so that the rows do not move when the connection drops in a shop. */}
       <SyncNotice />

@@ -9,15 +9,22 @@ import { buildRecipe, buildShoppingItem } from '../../../test/support/recipeFixt
 import { formatShoppingText } from './formatShoppingText';
 
 const entry = upsertShoppingRecipe(undefined, buildRecipe(), 3, new Date('2027-01-11T09:00:00Z'));
-const list = buildShoppingList([entry], [buildShoppingItem({ text: 'Salt & vinegar' }), buildShoppingItem({ isChecked: true })]);
+const list = buildShoppingList(
+  [entry],
+  [buildShoppingItem({ text: 'Salt & vinegar' }), buildShoppingItem({ isChecked: true })],
+);
 
 describe('formatShoppingText', () => {
   it('lists what is unchecked, by aisle', () => {
-    expect(formatShoppingText(list, createHealthProfile(), t)).toBe('Shopping list\n\nGrains, pasta and pulses\n- 300 g oats\n\nOther things\n- Salt & vinegar');
+    expect(formatShoppingText(list, createHealthProfile(), t)).toBe(
+      'Shopping list\n\nGrains, pasta and pulses\n- 300 g oats\n\nOther things\n- Salt & vinegar',
+    );
   });
 
   it('names the allergies of the profile', () => {
     const profile = createHealthProfile({ diets: ['vegan', 'gluten_free', 'nut_free', 'soy_free'] });
-    expect(formatShoppingText(list, profile, t)).toContain('Please check every label for gluten, tree nuts and soy.');
+    expect(formatShoppingText(list, profile, t)).toContain(
+      'Please check every label for gluten, tree nuts and soy.',
+    );
   });
 });

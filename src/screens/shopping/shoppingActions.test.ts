@@ -3,11 +3,21 @@ import { describe, expect, it } from 'vitest';
 
 import { buildIngredient, buildRecipe } from '../../../test/support/recipeFixtures';
 import { setUpStandInBackend } from '../../../test/support/standInBackend';
-import { addItem, addRecipeToList, clearCheckedEntries, clearList, removeRecipeFromList, toggleItem, toggleLine } from './shoppingActions';
+import {
+  addItem,
+  addRecipeToList,
+  clearCheckedEntries,
+  clearList,
+  removeRecipeFromList,
+  toggleItem,
+  toggleLine,
+} from './shoppingActions';
 
 const { server, addPhone, createUserWithPhone } = await setUpStandInBackend();
 
-const porridge = buildRecipe({ ingredients: [buildIngredient({ qty: 200 }), buildIngredient({ name: 'rye', qty: 50 })] });
+const porridge = buildRecipe({
+  ingredients: [buildIngredient({ qty: 200 }), buildIngredient({ name: 'rye', qty: 50 })],
+});
 const flapjacks = buildRecipe({ id: 'flapjacks', ingredients: [buildIngredient({ qty: 150 })] });
 
 /** Each call returns a later time, so the order of the writes in a test is their order in time. */
@@ -17,12 +27,17 @@ function advanceClock() {
 }
 
 async function loadList({ session: { records } }) {
-  return buildShoppingList(await records.listRecords(shoppingRecipeCollection), await records.listRecords(shoppingItemCollection));
+  return buildShoppingList(
+    await records.listRecords(shoppingRecipeCollection),
+    await records.listRecords(shoppingItemCollection),
+  );
 }
 
 async function listRows(phone) {
   const { lines, items } = await loadList(phone);
-  return [...lines, ...items].map(row => `[${row.isChecked ? 'x' : ' '}] ${row.text ?? `${row.amount} ${row.name}`}`);
+  return [...lines, ...items].map(
+    row => `[${row.isChecked ? 'x' : ' '}] ${row.text ?? `${row.amount} ${row.name}`}`,
+  );
 }
 
 function addRecipe(phone, recipe, servings = 2) {

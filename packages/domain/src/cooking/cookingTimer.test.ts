@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { createCookingTimer, extendCookingTimer, getTimerRemainingSeconds, listTimerPresets } from './cookingTimer';
+import {
+  createCookingTimer,
+  extendCookingTimer,
+  getTimerRemainingSeconds,
+  listTimerPresets,
+} from './cookingTimer';
 
 const timer = createCookingTimer(listTimerPresets('Simmer for 2 minutes.', 0)[0], 0);
 

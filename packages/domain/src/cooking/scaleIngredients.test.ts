@@ -15,7 +15,11 @@ const recipe = buildRecipe({
 
 describe('scaleIngredients', () => {
   it('scales each amount and inflects the name', () => {
-    expect(scaleIngredients(recipe, 4).map(({ amount, name }) => `${amount} ${name}`)).toEqual(['500 ml milk', '0.5 tsp salt', '2 eggs']);
+    expect(scaleIngredients(recipe, 4).map(({ amount, name }) => `${amount} ${name}`)).toEqual([
+      '500 ml milk',
+      '0.5 tsp salt',
+      '2 eggs',
+    ]);
   });
 });
 

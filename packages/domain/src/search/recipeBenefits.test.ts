@@ -11,7 +11,10 @@ describe('listRecipeBenefits', () => {
     [{ diets: ['vegan'] }, { kind: 'diets', diets: ['vegan'] }],
     [{ precautions: ['recent_chemotherapy'] }, { kind: 'foodSafety' }],
   ])('explains the fit for %j', (profileFields, expected) => {
-    const benefits = listRecipeBenefits(buildRecipe({ helpsWith: ['nausea'] }), createHealthProfile(profileFields));
+    const benefits = listRecipeBenefits(
+      buildRecipe({ helpsWith: ['nausea'] }),
+      createHealthProfile(profileFields),
+    );
     expect(benefits).toEqual([expected, { kind: 'therapy' }]);
   });
 

@@ -13,8 +13,18 @@ const MAIN = { kind: 'meal', value: 'main' };
 
 const broth = buildRecipe({ id: 'broth', meal: 'soup', minutes: 20, helpsWith: ['nausea'] });
 const roast = buildRecipe({ id: 'roast', meal: 'main', minutes: 90, diets: [] });
-const sushi = buildRecipe({ id: 'sushi', meal: 'snack', minutes: 15, diets: [], traits: ['raw_fish'], therapyTags: [] });
-const context = { profile: createHealthProfile({ therapyPhase: 'chemotherapy' }), favouriteIds: new Set(['roast']) };
+const sushi = buildRecipe({
+  id: 'sushi',
+  meal: 'snack',
+  minutes: 15,
+  diets: [],
+  traits: ['raw_fish'],
+  therapyTags: [],
+});
+const context = {
+  profile: createHealthProfile({ therapyPhase: 'chemotherapy' }),
+  favouriteIds: new Set(['roast']),
+};
 
 describe('filterRecipes', () => {
   it.each([
@@ -43,19 +53,27 @@ describe('toggleFilter', () => {
 
 describe('findFilterRelaxations', () => {
   it('names only the filter whose removal yields results', () => {
-    expect(findFilterRelaxations([roast], [MAIN, QUICK], context)).toEqual([{ removedFilters: [QUICK], recipeCount: 1 }]);
+    expect(findFilterRelaxations([roast], [MAIN, QUICK], context)).toEqual([
+      { removedFilters: [QUICK], recipeCount: 1 },
+    ]);
   });
 
   it('removes all preferences together when no single one is enough', () => {
-    expect(findFilterRelaxations([roast], [SUITABLE, QUICK, VEGAN], context)).toEqual([{ removedFilters: [QUICK, VEGAN], recipeCount: 1 }]);
+    expect(findFilterRelaxations([roast], [SUITABLE, QUICK, VEGAN], context)).toEqual([
+      { removedFilters: [QUICK, VEGAN], recipeCount: 1 },
+    ]);
   });
 
   it('keeps the suitability filter while a suitable recipe is reachable', () => {
-    expect(findFilterRelaxations([roast, sushi], [SUITABLE, QUICK], context)).toEqual([{ removedFilters: [QUICK], recipeCount: 1 }]);
+    expect(findFilterRelaxations([roast, sushi], [SUITABLE, QUICK], context)).toEqual([
+      { removedFilters: [QUICK], recipeCount: 1 },
+    ]);
   });
 
   it('removes the suitability filter when no recipe is suitable', () => {
-    expect(findFilterRelaxations([sushi], [SUITABLE, QUICK], context)).toEqual([{ removedFilters: [SUITABLE], recipeCount: 1 }]);
+    expect(findFilterRelaxations([sushi], [SUITABLE, QUICK], context)).toEqual([
+      { removedFilters: [SUITABLE], recipeCount: 1 },
+    ]);
   });
 
   it('returns nothing when there are no recipes to filter', () => {

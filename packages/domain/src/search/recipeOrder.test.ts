@@ -7,7 +7,9 @@ import { orderRecipes } from './recipeOrder';
 
 const DATE = '2027-01-11';
 const profile = createHealthProfile({ sideEffects: ['nausea', 'taste_change'] });
-const recipes = ['drink', 'soup', 'main'].flatMap(meal => times(10, index => buildRecipe({ id: `${meal}-${index}`, meal })));
+const recipes = ['drink', 'soup', 'main'].flatMap(meal =>
+  times(10, index => buildRecipe({ id: `${meal}-${index}`, meal })),
+);
 
 describe('orderRecipes', () => {
   it('orders by the number of own side effects helped, with unsuitable recipes last', () => {
@@ -20,8 +22,16 @@ describe('orderRecipes', () => {
     expect(orderRecipes([...expected].reverse(), profile, DATE)).toEqual(expected);
   });
 
+  it('puts a slow recipe after the equally helpful ones of its meal', () => {
+    const slowRecipe = buildRecipe({ id: 'slow', meal: 'main', minutes: 145 });
+    const mains = recipes.filter(({ meal }) => meal === 'main');
+    expect(orderRecipes([slowRecipe, ...mains], profile, DATE).at(-1)).toBe(slowRecipe);
+  });
+
   it('mixes the meals at the top', () => {
-    const topMeals = orderRecipes(recipes, profile, DATE).slice(0, 4).map(({ meal }) => meal);
+    const topMeals = orderRecipes(recipes, profile, DATE)
+      .slice(0, 4)
+      .map(({ meal }) => meal);
     expect(new Set(topMeals).size).toBe(3);
   });
 

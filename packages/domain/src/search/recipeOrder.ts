@@ -4,9 +4,9 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
 import type { LocalDate } from '../dates';
+import { FOOD_SIDE_EFFECTS, type FoodSideEffect } from '../nutrition/deriveHelpsWith';
 import type { Meal, Recipe } from '../nutrition/recipe';
 import type { HealthProfile } from '../profile/profile';
-import type { SideEffect } from '../profile/vocabulary';
 import { isSuitable } from '../suitability/suitability';
 
 /** The relative frequency of each meal in the interleaved list. */
@@ -22,9 +22,13 @@ const MEAL_WEIGHTS: Record<Meal, number> = {
   side: 0.7,
 };
 
+const MAX_EVERYDAY_MINUTES = 35;
+
 /** The side effects in `profile` that `recipe` helps with. */
-export function listHelpedSideEffects(recipe: Recipe, profile: HealthProfile): SideEffect[] {
-  return recipe.helpsWith.filter(sideEffect => profile.sideEffects.includes(sideEffect));
+export function listHelpedSideEffects(recipe: Recipe, profile: HealthProfile): FoodSideEffect[] {
+  return FOOD_SIDE_EFFECTS.filter(
+    sideEffect => profile.sideEffects.includes(sideEffect) && recipe.helpsWith.includes(sideEffect),
+  );
 }
 
 /** A weighted round robin over the meals that keeps the order within each meal. */
@@ -37,11 +41,13 @@ function interleaveMeals(recipes: Recipe[]): Recipe[] {
 
 /**
  * Orders recipes in three tiers: those that help with a side effect in `profile`, other suitable ones, unsuitable ones.
- * Each tier alternates between meals. `date` seeds the shuffle, so the order is stable for one day.
+ * Each tier alternates between meals and puts slow recipes late.
+ * `date` seeds the shuffle, so the order is stable for one day.
  */
 export function orderRecipes(recipes: readonly Recipe[], profile: HealthProfile, date: LocalDate): Recipe[] {
   const shuffled = sortBy(recipes, [
     recipe => -listHelpedSideEffects(recipe, profile).length,
+    recipe => recipe.minutes > MAX_EVERYDAY_MINUTES,
     recipe => murmurHash(`${date}:${recipe.id}`).result(),
   ]);
   const [suitable, unsuitable] = partition(shuffled, recipe => isSuitable(recipe, profile));

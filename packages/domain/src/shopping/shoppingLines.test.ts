@@ -1,8 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildIngredient, buildRecipe } from '../../../../test/support/recipeFixtures';
-import { loadShippedRecipes } from '../../../../test/support/shippedNutrition';
-import { isRecipeListed, markIngredientChecked, markPurchasesCleared, upsertShoppingRecipe } from './shoppingEdits';
+import { loadShippedCatalogue } from '../../../../test/support/shippedCatalogue';
+import {
+  isRecipeListed,
+  markIngredientChecked,
+  markPurchasesCleared,
+  upsertShoppingRecipe,
+} from './shoppingEdits';
 import { buildShoppingLines } from './shoppingLines';
 import { shoppingRecipeCollection } from './shoppingRecipe';
 
@@ -12,7 +17,12 @@ const LEMON = { name: 'lemon', pluralName: 'lemons', unit: 'piece', gramsPerUnit
 /** One listed recipe for each of `ingredients`. */
 function buildEntries(...ingredients) {
   return ingredients.map((fields, index) =>
-    upsertShoppingRecipe(undefined, buildRecipe({ id: `recipe-${index}`, ingredients: [buildIngredient(fields)] }), 2, NOW),
+    upsertShoppingRecipe(
+      undefined,
+      buildRecipe({ id: `recipe-${index}`, ingredients: [buildIngredient(fields)] }),
+      2,
+      NOW,
+    ),
   );
 }
 
@@ -25,8 +35,16 @@ describe('buildShoppingLines', () => {
     ['350 g oats', { qty: 200 }, { qty: 150 }],
     ['3 lemons', { ...LEMON, qty: 1 }, { ...LEMON, qty: 2 }],
     ['1 lemon', { ...LEMON, qty: 0.5 }, { ...LEMON, qty: 0.5 }],
-    ['2 tbsp oil', { name: 'oil', qty: 3, unit: 'tsp', gramsPerUnit: 4.5 }, { name: 'oil', qty: 1, unit: 'tbsp', gramsPerUnit: 13.5 }],
-    ['230 ml milk', { name: 'milk', qty: 2, unit: 'tbsp', gramsPerUnit: 15.3 }, { name: 'milk', qty: 200, unit: 'ml', gramsPerUnit: 1.03 }],
+    [
+      '2 tbsp oil',
+      { name: 'oil', qty: 3, unit: 'tsp', gramsPerUnit: 4.5 },
+      { name: 'oil', qty: 1, unit: 'tbsp', gramsPerUnit: 13.5 },
+    ],
+    [
+      '230 ml milk',
+      { name: 'milk', qty: 2, unit: 'tbsp', gramsPerUnit: 15.3 },
+      { name: 'milk', qty: 200, unit: 'ml', gramsPerUnit: 1.03 },
+    ],
     ['316 g flour', { name: 'flour', qty: 2, unit: 'tbsp', gramsPerUnit: 7.8 }, { name: 'flour', qty: 300 }],
     ['220 g lemons', { ...LEMON, qty: 2 }, { ingredientId: 'lemon', name: 'lemons', qty: 100 }],
   ])('merges two recipes into "%s"', (expected, first, second) => {
@@ -61,11 +79,15 @@ describe('a checked ingredient', () => {
   });
 
   it('can be unchecked', () => {
-    expect(buildShoppingLines([markIngredientChecked(checkedEntry, 'oats', false, NOW)])).toEqual(buildShoppingLines([entry]));
+    expect(buildShoppingLines([markIngredientChecked(checkedEntry, 'oats', false, NOW)])).toEqual(
+      buildShoppingLines([entry]),
+    );
   });
 
   it('asks only for the difference when another recipe needs it', () => {
-    expect(buildShoppingLines([checkedEntry, otherEntry])).toMatchObject([{ amount: '150 g', alreadyCheckedAmount: '200 g', isChecked: false }]);
+    expect(buildShoppingLines([checkedEntry, otherEntry])).toMatchObject([
+      { amount: '150 g', alreadyCheckedAmount: '200 g', isChecked: false },
+    ]);
   });
 
   it('asks only for the difference when the servings rise', () => {
@@ -84,8 +106,11 @@ describe('a checked ingredient', () => {
 
 describe('upsertShoppingRecipe', () => {
   it('builds a record that the API accepts from every shipped recipe', () => {
-    const invalidRecipes = loadShippedRecipes().filter(
-      recipe => !shoppingRecipeCollection.schema.isValidSync(upsertShoppingRecipe(undefined, recipe, 12, NOW), { strict: true }),
+    const invalidRecipes = loadShippedCatalogue().recipes.filter(
+      recipe =>
+        !shoppingRecipeCollection.schema.isValidSync(upsertShoppingRecipe(undefined, recipe, 12, NOW), {
+          strict: true,
+        }),
     );
     expect(invalidRecipes).toEqual([]);
   });

@@ -14,9 +14,9 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Stack } from '../../../components/Stack';
 import { LeaveGuard } from '../../../components/LeaveGuard';
 import { MAX_HEADER_FONT_SCALE } from '../../../constants/theme';
-import { useDevice } from '../../../context/appContexts';
+import { useDevice, useShowToast } from '../../../context/appContexts';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import type { AppScreenProps } from '../../../navigation/routes';
+import { useAppNavigation, type AppScreenProps } from '../../../navigation/routes';
 import { CookingStep } from './CookingStep';
 import { IngredientAmounts } from './IngredientAmounts';
 import { TimerList } from './TimerList';
@@ -24,6 +24,8 @@ import { useCookingTimers } from './useCookingTimers';
 
 function CookingView({ recipe, servings }: { recipe: Recipe; servings: number }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useShowToast();
   const device = useDevice();
   const isLargeText = useIsLargeText();
   const [stepIndex, setStepIndex] = useState(0);
@@ -31,6 +33,11 @@ function CookingView({ recipe, servings }: { recipe: Recipe; servings: number })
   const { timers, startTimer, addMinute, stopTimer } = useCookingTimers();
   const stepCount = recipe.steps.length;
   useEffect(() => device.keepScreenAwake(), [device]);
+
+  function finishCooking(): void {
+    showToast(t('nutrition.cooking.finished'));
+    navigation.goBack();
+  }
 
   const header = (
     <Stack gap="xs">
@@ -79,7 +86,13 @@ function CookingView({ recipe, servings }: { recipe: Recipe; servings: number })
             onPress={() => setStepIndex(stepIndex + 1)}
           />
         ) : (
-          <CompletionButton fill area="nutrition" item={recipe} label={t('nutrition.recipe.complete')} />
+          <CompletionButton
+            fill
+            area="nutrition"
+            item={recipe}
+            label={t('nutrition.recipe.complete')}
+            onComplete={finishCooking}
+          />
         )}
       </Stack>
     </>

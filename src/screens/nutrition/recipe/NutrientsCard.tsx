@@ -13,10 +13,11 @@ import { createUseStyles } from '../../../hooks/useTheme';
 
 const TILE_KEYS = ['kcal', 'protein', 'fibre', 'fat'] as const;
 const ROW_KEYS = ['saturatedFat', 'carbohydrate', 'sugars', 'salt', 'calciumMg', 'ironMg'] as const;
+const MIN_WHOLE_NUMBER_AMOUNT = 5;
 
-/** The figures are estimates, so only salt and iron, whose amounts are small, keep a decimal place. */
+/** The figures are estimates, so only small amounts keep a decimal place. */
 function formatNutrient(nutrients: Nutrients, key: keyof Nutrients, t: TFunction): string {
-  const amount = round(nutrients[key], key === 'salt' || key === 'ironMg' ? 1 : 0);
+  const amount = round(nutrients[key], nutrients[key] < MIN_WHOLE_NUMBER_AMOUNT ? 1 : 0);
   if (key === 'kcal') {
     return String(amount);
   }

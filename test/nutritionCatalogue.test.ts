@@ -1,15 +1,20 @@
+import {
+  findRecipePredicate,
+  getRecipeSearchText,
+  isSuitable,
+  listPersonalPages,
+  listPlateChapters,
+  listTopicPages,
+  TextSearch,
+  THERAPY_PHASES,
+} from '@sorrel/domain';
 import { describe, expect, it } from 'vitest';
 
-import { createHealthProfile } from '../../../../test/support/healthProfiles';
-import { loadLibraryItems, loadShippedRecipes } from '../../../../test/support/shippedNutrition';
-import { THERAPY_PHASES } from '../profile/vocabulary';
-import { isSuitable } from '../suitability/suitability';
-import { findRecipePredicate } from './articleRecipes';
-import { listPersonalPages, listPlateChapters, listTopicPages } from './nutritionPages';
-import { getRecipeSearchText } from './recipeSearchText';
-import { TextSearch } from './textSearch';
+import { loadLibraryItems } from '../server/src/features/content/library/loadLibraryItems';
+import { createHealthProfile } from './support/healthProfiles';
+import { loadShippedCatalogue } from './support/shippedCatalogue';
 
-const recipes = loadShippedRecipes();
+const { recipes } = loadShippedCatalogue();
 const articles = loadLibraryItems();
 
 describe('recipe search', () => {
@@ -29,13 +34,19 @@ describe('recipe search', () => {
   });
 
   it('finds every recipe by its own title', () => {
-    expect(recipes.filter(recipe => search.findMatches(recipe.title, [recipe]).length === 0).map(({ title }) => title)).toEqual([]);
+    expect(
+      recipes
+        .filter(recipe => search.findMatches(recipe.title, [recipe]).length === 0)
+        .map(({ title }) => title),
+    ).toEqual([]);
   });
 
   it('finds every recipe by the name of each of its ingredients', () => {
     const names = new Set(recipes.flatMap(({ ingredients }) => ingredients.map(({ name }) => name)));
     const failedNames = [...names].filter(name => {
-      const expected = recipes.filter(({ ingredients }) => ingredients.some(ingredient => ingredient.name === name));
+      const expected = recipes.filter(({ ingredients }) =>
+        ingredients.some(ingredient => ingredient.name === name),
+      );
       return search.findMatches(name, expected).length < expected.length;
     });
     expect(failedNames).toEqual([]);
@@ -65,10 +76,14 @@ describe('topic pages', () => {
 
   it('put an own side effect before other side effects', () => {
     const profile = createHealthProfile({ therapyPhase: 'chemotherapy', sideEffects: ['constipation'] });
-    expect(listTopicPages(articles, 'eating_with_side_effects', profile)[0].id).toBe('eating-with-constipation');
+    expect(listTopicPages(articles, 'eating_with_side_effects', profile)[0].id).toBe(
+      'eating-with-constipation',
+    );
   });
 
   it.each(THERAPY_PHASES)('start the supplements with the interactions page in %s', therapyPhase => {
-    expect(listTopicPages(articles, 'supplements', createHealthProfile({ therapyPhase }))[0].id).toBe('supplements-ask-first');
+    expect(listTopicPages(articles, 'supplements', createHealthProfile({ therapyPhase }))[0].id).toBe(
+      'supplements-ask-first',
+    );
   });
 });
