@@ -78,6 +78,14 @@ export function PreviewStage(): ReactElement {
           </select>
         </fieldset>
         <NotificationControl mode={controls.notificationMode} />
+        <label>
+          <input
+            type="checkbox"
+            checked={controls.isCameraDenied}
+            onChange={event => void updateControls({ isCameraDenied: event.target.checked })}
+          />{' '}
+          Camera denied
+        </label>
       </aside>
     </main>
   );

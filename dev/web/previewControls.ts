@@ -5,6 +5,7 @@ import type { ControlState } from '../controlState';
 export type NotificationMode = 'allowed' | 'inexact' | 'denied';
 
 export interface PreviewControls extends ControlState {
+  isCameraDenied: boolean;
   isOffline: boolean;
   notificationMode: NotificationMode;
 }
@@ -13,6 +14,7 @@ const STORAGE_KEY = 'previewControls';
 const DEFAULT_CONTROLS: PreviewControls = {
   clockOffsetMs: 0,
   failureMode: 'none',
+  isCameraDenied: false,
   isOffline: false,
   notificationMode: 'allowed',
 };

@@ -1,5 +1,6 @@
 import type { Device } from '../../src/device/device';
 import { API_URL } from './previewControls';
+import { browserPhotos } from './standIns/browserPhotos';
 import { browserSecrets } from './standIns/browserSecrets';
 import { browserSharing } from './standIns/browserSharing';
 import { browserTelephony } from './standIns/browserTelephony';
@@ -25,6 +26,7 @@ export async function createPreviewDevice(): Promise<Device> {
     keepScreenAwake: requestWakeLock,
     localStore: await openIndexedDbStore(),
     notifier: createPreviewNotifier(),
+    photos: browserPhotos,
     secrets: browserSecrets,
     sharing: browserSharing,
     telephony: browserTelephony,

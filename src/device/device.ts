@@ -6,6 +6,7 @@ import type { FileCache } from './fileCache';
 import type { LocalStore } from './localStore';
 import type { Notifier } from './notifier';
 import type { AuthenticateOwner } from './ownerAuthentication';
+import type { Photos } from './photos';
 import type { Sharing } from './sharing';
 import type { Telephony } from './telephony';
 
@@ -36,6 +37,7 @@ export interface Device {
   keepScreenAwake(): () => void;
   localStore: LocalStore;
   notifier: Notifier;
+  photos: Photos;
   secrets: SecretStore;
   sharing: Sharing;
   telephony: Telephony;

@@ -9,6 +9,7 @@ import { notifeeNotifier } from './notifeeNotifier';
 import { PhoneDatePicker } from './PhoneDatePicker';
 import { createPhoneFileCache } from './phoneFileCache';
 import { createPhoneConnectivity, createPhoneHttp, getApiUrl } from './phoneNetwork';
+import { createPhonePhotos } from './phonePhotos';
 import { createPhoneSharing } from './phoneSharing';
 import { phoneTelephony } from './phoneTelephony';
 import { createRealmStore } from './realmStore';
@@ -26,6 +27,7 @@ export function createPhoneDevice(realm: Realm): Device {
     keepScreenAwake,
     localStore: createRealmStore(realm),
     notifier: notifeeNotifier,
+    photos: createPhonePhotos(),
     secrets: keychainSecrets,
     sharing: createPhoneSharing(),
     telephony: phoneTelephony,

@@ -40,6 +40,12 @@ import { ArticleScreen } from '../screens/article/ArticleScreen';
 import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen';
 import { ProfileOverviewScreen } from '../screens/profile/ProfileOverviewScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { FindingScreen } from '../screens/wallet/FindingScreen';
+import { EditFindingScreen } from '../screens/wallet/form/EditFindingScreen';
+import { NewFindingScreen } from '../screens/wallet/form/NewFindingScreen';
+import { ShareFindingScreen } from '../screens/wallet/sharing/ShareFindingScreen';
+import { ShareLinksScreen } from '../screens/wallet/sharing/ShareLinksScreen';
+import { WalletScreen } from '../screens/wallet/WalletScreen';
 import { MainTabs } from './MainTabs';
 import { ProfileSetupStack } from './ProfileSetupStack';
 import type { AppRoutes } from './routes';
@@ -99,6 +105,11 @@ export function SignedInStack(): ReactElement {
           <Screen name="NewAppointment" component={NewAppointmentScreen} />
           <Screen name="EditAppointment" component={EditAppointmentScreen} />
           <Screen name="Reminders" component={RemindersScreen} />
+          <Screen name="Wallet" component={WalletScreen} />
+          <Screen name="NewFinding" component={NewFindingScreen} />
+          <Screen name="Finding" component={FindingScreen} />
+          <Screen name="EditFinding" component={EditFindingScreen} />
+          <Screen name="ShareFinding" component={ShareFindingScreen} />
 
           <Screen name="Recipe" component={RecipeScreen} />
           <Screen name="Cooking" component={CookingScreen} />
@@ -121,6 +132,7 @@ export function SignedInStack(): ReactElement {
       {/* Reachable at every stage. The key closes them when the stage changes. */}
       <Group navigationKey={stage}>
         <Screen name="Renewal" component={RenewalScreen} />
+        <Screen name="ShareLinks" component={ShareLinksScreen} />
       </Group>
     </Navigator>
   );

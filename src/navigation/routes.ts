@@ -53,6 +53,12 @@ export type AppRoutes = {
   EditAppointment: { id: string };
   LockedAppointment: { id: string };
   Reminders: undefined;
+  Wallet: undefined;
+  NewFinding: undefined;
+  Finding: { id: string };
+  EditFinding: { id: string };
+  ShareFinding: { id: string; recipientLabel?: string };
+  ShareLinks: undefined;
 
   Recipe: { id: string };
   Cooking: { id: string; servings: number };

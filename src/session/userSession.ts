@@ -6,6 +6,7 @@ import { affectsReminders, ReminderReconciler } from '../notifications/reminderR
 import { ApiClient, type TokenListener } from '../services/apiClient';
 import { AccountRepository } from '../storage/accountRepository';
 import { ContentRepository } from '../storage/contentRepository';
+import { FindingRepository } from '../storage/findingRepository';
 import { MediaCache } from '../storage/mediaCache';
 import { Outbox, type PendingWrite } from '../storage/outbox';
 import { RecordRepository } from '../storage/recordRepository';
@@ -39,6 +40,8 @@ function getAffectedQueryKey(write: PendingWrite): string[] {
       return ['records', write.change.collection];
     case 'profile':
       return ['account'];
+    case 'finding':
+      return ['findings'];
   }
 }
 
@@ -81,6 +84,7 @@ export async function openUserSession(
     records,
     reminders: new ReminderReconciler(device, records, () => notifyChange(['reminderStatus'])),
     content: new ContentRepository(tables, api, notifyChange),
+    findings: new FindingRepository(tables, outbox, api, notifyChange),
     media: new MediaCache(device.fileCache, device.apiUrl),
   };
 

@@ -6,6 +6,8 @@ import { isRefusal } from '../services/requestError';
 import { fetchSyncPage, sendRecordChange } from '../services/syncApi';
 import type { AccountRepository } from './accountRepository';
 import type { ContentRepository } from './contentRepository';
+import type { FindingRepository } from './findingRepository';
+import { isBlockedByUpload, isUpload, pullFindings, pushFindingWrite } from './findingSync';
 import type { Outbox, OutboxEntry } from './outbox';
 import { createRecordCacheWrite, type RecordRepository } from './recordRepository';
 
@@ -15,9 +17,11 @@ export interface SyncDependencies {
   account: AccountRepository;
   records: RecordRepository;
   content: ContentRepository;
+  findings: FindingRepository;
 }
 
-async function sendEntry({ api, outbox, account }: SyncDependencies, entry: OutboxEntry): Promise<void> {
+async function sendEntry(dependencies: SyncDependencies, entry: OutboxEntry): Promise<void> {
+  const { api, outbox, account } = dependencies;
   const { write } = entry;
   switch (write.kind) {
     case 'record': {
@@ -27,11 +31,17 @@ async function sendEntry({ api, outbox, account }: SyncDependencies, entry: Outb
     case 'profile':
       await account.cacheAccountFields({ profile: await patchProfile(api, write.changes) });
       return outbox.removeEntry(entry);
+    case 'finding':
+      return pushFindingWrite(dependencies, entry, write);
   }
 }
 
+/** Images go last, so that a slow upload never delays a small write. */
 function findNextEntry(outbox: Outbox): OutboxEntry | undefined {
-  return outbox.listEntries().find(entry => !entry.refusalCode);
+  const sendableEntries = outbox
+    .listEntries()
+    .filter(entry => !entry.refusalCode && !isBlockedByUpload(outbox, entry));
+  return sendableEntries.find(entry => !isUpload(entry)) ?? sendableEntries[0];
 }
 
 async function pushOutbox(dependencies: SyncDependencies): Promise<void> {
@@ -59,7 +69,7 @@ async function pullPage({ api, account, records }: SyncDependencies): Promise<Sy
   return page;
 }
 
-/** One sync: push the outbox in order, pull the records, then update the content. */
+/** One sync: push the outbox in order, pull the records, then update the content and the wallet. */
 export async function synchronize(dependencies: SyncDependencies): Promise<void> {
   await pushOutbox(dependencies);
   let page = await pullPage(dependencies);
@@ -69,4 +79,5 @@ export async function synchronize(dependencies: SyncDependencies): Promise<void>
   if (page.account.licence?.status === 'active') {
     await dependencies.content.updateContent(page.contentVersion);
   }
+  await pullFindings(dependencies, page.walletRevision);
 }

@@ -22,3 +22,4 @@ export { default as suitability } from './suitability.json';
 export { default as sync } from './sync.json';
 export { default as today } from './today.json';
 export { default as vocabulary } from './vocabulary.json';
+export { default as wallet } from './wallet.json';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ListCard, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SignOutButton } from '../../components/SignOutButton';
 import type { AppScreenProps } from '../../navigation/routes';
@@ -24,6 +25,14 @@ export function LockedScreen({ navigation }: AppScreenProps<'Locked'>): ReactEle
         title={t('licence.expiredTitle')}
         message={t('licence.expiredMessage')}
       />
+      <ListCard>
+        <ListRow
+          icon="link-variant"
+          title={t('wallet.links.title')}
+          description={t('wallet.links.description')}
+          onPress={() => navigation.navigate('ShareLinks')}
+        />
+      </ListCard>
       <SignOutButton />
     </Screen>
   );

@@ -21,6 +21,12 @@ export function MoreScreen(): ReactElement {
       <SyncNotice />
       <ListCard>
         <ListRow
+          icon="wallet-outline"
+          title={t('wallet.title')}
+          description={t('wallet.description')}
+          onPress={() => navigation.navigate('Wallet')}
+        />
+        <ListRow
           icon="calendar-clock-outline"
           title={t('appointments.title')}
           description={t('appointments.description')}

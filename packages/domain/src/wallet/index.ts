@@ -1,3 +1,4 @@
 export * from './compressImage';
 export * from './finding';
+export * from './findingPages';
 export * from './share';

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { useAppNavigation } from '../../navigation/routes';
+import type { WalletFinding } from '../../storage/findingRepository';
+import { useFindings } from './useFindings';
+
+interface FindingLoaderProps {
+  id: string;
+  children: (finding: WalletFinding) => ReactElement;
+}
+
+/** Renders the loading screen, the screen for a deleted finding, or `children`. */
+export function FindingLoader({ id, children }: FindingLoaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const findings = useFindings();
+  const finding = findings?.find(candidate => candidate.id === id);
+
+  if (finding) {
+    return children(finding);
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('wallet.detail.title')} />}>
+      {findings ? (
+        <EmptyState
+          icon="file-remove-outline"
+          title={t('wallet.missing.title')}
+          message={t('wallet.missing.message')}
+        >
+          <Button
+            variant="secondary"
+            label={t('wallet.missing.goBack')}
+            onPress={() => navigation.goBack()}
+          />
+        </EmptyState>
+      ) : (
+        <Skeleton />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import {
+  appendPageSuffix,
+  findingDetailsSchema,
+  type CompressedImage,
+  type FindingDetails,
+} from '@sorrel/domain';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
+import { useShowToast } from '../../../context/appContexts';
+import { useToday } from '../../../hooks/useClock';
+import { useLocalMutation } from '../../../hooks/useLocalWrite';
+import type { AppScreenProps } from '../../../navigation/routes';
+import { DetailsStep } from './DetailsStep';
+import { PhotoStep } from './PhotoStep';
+
+type Step = 'photo' | 'details' | 'finished';
+
+export function NewFindingScreen({ navigation }: AppScreenProps<'NewFinding'>): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const today = useToday();
+  const [step, setStep] = useState<Step>('photo');
+  const [image, setImage] = useState<CompressedImage>();
+  const [savedTitles, setSavedTitles] = useState<string[]>([]);
+  const pageNumber = savedTitles.length + 1;
+  const form = useForm<FindingDetails>({
+    resolver: yupResolver(findingDetailsSchema),
+    defaultValues: { title: '', date: today, note: '' },
+  });
+  const saving = useLocalMutation(
+    ({ findings }, page: { details: FindingDetails; image: CompressedImage }, now) =>
+      findings.addFinding(page.details, page.image, now),
+  );
+
+  // An effect, so that the screen closes after the render that turns the guard off.
+  useEffect(() => {
+    if (step === 'finished') {
+      navigation.goBack();
+    }
+  }, [step, navigation]);
+
+  function finishAdding(): void {
+    showToast(t('wallet.form.saved'));
+    setStep('finished');
+  }
+
+  function startNextPage({ title, date }: FindingDetails): void {
+    const pageSuffix = t('wallet.form.pageSuffix', { pageNumber: pageNumber + 1 });
+    showToast(t('wallet.form.pageSaved', { pageNumber }));
+    form.reset({ title: appendPageSuffix(savedTitles[0] ?? title, pageSuffix), date, note: '' });
+    setSavedTitles([...savedTitles, title]);
+    setImage(undefined);
+    setStep('photo');
+  }
+
+  function savePage(pageImage: CompressedImage, onSaved: (details: FindingDetails) => void): void {
+    void form.handleSubmit(details =>
+      saving.mutate({ details, image: pageImage }, { onSuccess: () => onSaved(details) }),
+    )();
+  }
+
+  return (
+    <>
+      {step === 'photo' || !image ? (
+        <PhotoStep
+          pageNumber={pageNumber}
+          previousImage={image}
+          onPicked={pickedImage => {
+            setImage(pickedImage);
+            setStep('details');
+          }}
+        />
+      ) : (
+        <DetailsStep
+          control={form.control}
+          imageData={image.imageData}
+          isSaving={form.formState.isSubmitting || saving.isPending || step === 'finished'}
+          onReplacePhoto={() => setStep('photo')}
+          onSave={() => savePage(image, finishAdding)}
+          onSaveAndContinue={() => savePage(image, startNextPage)}
+        />
+      )}
+      <UnsavedChangesGuard hasChanges={image !== undefined && step !== 'finished'} />
+    </>
+  );
+}
