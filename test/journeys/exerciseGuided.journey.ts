@@ -25,13 +25,14 @@ async function openExerciseGoal(app, server) {
   const goal = buildGoal({
     date: '2027-01-11',
     area: 'exercise',
+    kind: 'exercise',
+    category: 'strength',
     contentRef: 'seated-knee-extension',
     text: 'Seated leg straightening',
   });
   await user.sendRequest('PUT', '/goals', goal);
   await app.signIn(user.email);
   await app.getByText(goal.text).click();
-  return user;
 }
 
 function setPageVisibility(page, visibilityState: DocumentVisibilityState) {
@@ -67,6 +68,16 @@ test('finishing the easier version of a goal ticks the goal', async ({ app, serv
   await app.pressButton('Done');
   await app.pressButton('Back');
   await expect(app.getByRole('checkbox', 'Exercise goal done')).toBeChecked();
+});
+
+test('a goal that hurts is replaced on Today', async ({ app, server }) => {
+  await openExerciseGoal(app, server);
+  await app.pressButton('Guide me');
+  await app.pressButton('It hurts');
+  await app.pressButton('Done');
+  await app.pressButton('Back');
+  await expect(app.getByRole('checkbox', 'Exercise goal done')).toBeVisible();
+  await expect(app.getByText('Seated leg straightening')).toBeHidden();
 });
 
 test('time in the background does not count', async ({ app, page }) => {

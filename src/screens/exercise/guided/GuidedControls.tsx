@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { GuidedTimer } from './useGuidedTimer';
 
 export function GuidedControls({
@@ -16,6 +17,8 @@ export function GuidedControls({
 }): ReactElement {
   const { t } = useTranslation();
   const { progress, isRunning } = timer;
+  const isLargeText = useIsLargeText();
+  const icon = isRunning ? 'pause' : 'play';
 
   function moveBySegments(segmentCount: number): void {
     timer.setProgress(seekToSegment(timeline, progress, progress.segmentIndex + segmentCount));
@@ -31,7 +34,7 @@ export function GuidedControls({
       />
       <Button
         fill
-        icon={isRunning ? 'pause' : 'play'}
+        icon={isLargeText ? undefined : icon}
         label={t(isRunning ? 'exercise.guided.pause' : 'exercise.guided.resume')}
         onPress={timer.togglePause}
       />
