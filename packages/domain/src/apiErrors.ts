@@ -15,6 +15,7 @@ export const API_ERRORS = {
   nickname_taken: { status: 409, message: 'The nickname is taken' },
   profile_required: { status: 409, message: 'The profile has not been created' },
   own_message: { status: 409, message: 'Members cannot report or block themselves' },
+  unit_locked: { status: 409, message: 'The course unit in contentId is locked' },
   code_used: { status: 409, message: 'Code already used' },
   wallet_full: { status: 409, message: 'The wallet holds the maximum number of findings' },
   finding_deleted: { status: 410, message: 'The finding has been deleted' },

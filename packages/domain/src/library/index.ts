@@ -1,2 +1,4 @@
+export * from './libraryFilters';
 export * from './libraryItem';
 export * from './readingLink';
+export * from './sources';

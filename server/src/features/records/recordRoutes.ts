@@ -1,9 +1,10 @@
-import { COLLECTIONS, type Collection } from '@sorrel/domain';
+import { COLLECTIONS, progressCollection, type Collection, type Progress } from '@sorrel/domain';
 import { array, object, string, type Schema } from 'yup';
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
 import { uuidParamsSchema } from '../../http/routeSchemas';
+import { applyUnlockRule } from './applyUnlockRule';
 import { writeRecord } from './writeRecord';
 
 const keyRangeSchema = object({ from: string().max(200), before: string().max(200) });
@@ -42,7 +43,13 @@ function registerCollectionRoutes(
         response: { 200: schema.nullable() as Schema<unknown> },
       },
     },
-    ({ caller, body }) => writeRecord(dependencies, caller.userId, collection, collection.getKey(body), body),
+    async ({ caller, body, log }) => {
+      const value =
+        name === progressCollection.name
+          ? await applyUnlockRule(dependencies, caller.userId, body as Progress, log)
+          : body;
+      return writeRecord(dependencies, caller.userId, collection, collection.getKey(value), value);
+    },
   );
 
   if (collection.isDeletable) {
