@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Stack } from '../../../components/Stack';
+import { useMediaFile } from '../../../hooks/useMediaFile';
 import { ClipErrorNotice } from '../video/ClipErrorNotice';
 import { ClipFrame } from '../video/ClipFrame';
-import { useClip } from '../video/useClip';
 import { SegmentCounter } from './SegmentCounter';
 import type { GuidedTimer } from './useGuidedTimer';
 
@@ -19,7 +19,7 @@ interface GuidedItemProps {
 export function GuidedItem({ item, segment, timer }: GuidedItemProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-  const clip = useClip(item.exercise.videoUrl);
+  const clip = useMediaFile(item.exercise.videoUrl);
   return (
     <>
       <Stack row={isLandscape} align={isLandscape ? 'flex-start' : 'stretch'}>

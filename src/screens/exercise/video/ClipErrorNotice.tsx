@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import type { Clip } from './useClip';
+import type { MediaFile } from '../../../hooks/useMediaFile';
 
-export function ClipErrorNotice({ clip }: { clip: Clip }): ReactElement | null {
+export function ClipErrorNotice({ clip }: { clip: MediaFile }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!clip.hasFailed) {

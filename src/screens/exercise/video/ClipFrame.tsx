@@ -13,7 +13,7 @@ import { ContentImage } from '../../../components/ContentImage';
 import { AREA_ICONS } from '../../../constants/icons';
 import { radius } from '../../../constants/theme';
 import { createUseStyles } from '../../../hooks/useTheme';
-import type { Clip } from './useClip';
+import type { MediaFile } from '../../../hooks/useMediaFile';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -72,7 +72,7 @@ function LoopingVideo({ uri, exercise, isPlaying, segment, onError }: LoopingVid
 }
 
 interface ClipFrameProps extends PlaybackProps {
-  clip: Clip;
+  clip: MediaFile;
   /** Overlays, such as the play button. */
   children?: ReactNode;
 }

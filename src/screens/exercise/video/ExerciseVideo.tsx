@@ -8,9 +8,9 @@ import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { radius } from '../../../constants/theme';
 import { createUseStyles, useColors } from '../../../hooks/useTheme';
+import { useMediaFile } from '../../../hooks/useMediaFile';
 import { ClipErrorNotice } from './ClipErrorNotice';
 import { ClipFrame } from './ClipFrame';
-import { useClip } from './useClip';
 
 /** Neither downloads nor plays the clip until the user asks. */
 export function ExerciseVideo({ exercise }: { exercise: Exercise }): ReactElement {
@@ -19,7 +19,7 @@ export function ExerciseVideo({ exercise }: { exercise: Exercise }): ReactElemen
   const styles = useStyles();
   const isFocused = useIsFocused();
   const [playback, setPlayback] = useState<'idle' | 'playing' | 'paused'>('idle');
-  const clip = useClip(playback === 'idle' ? null : exercise.videoUrl);
+  const clip = useMediaFile(playback === 'idle' ? null : exercise.videoUrl);
   const isPlaying = playback === 'playing';
 
   return (

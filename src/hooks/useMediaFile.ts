@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useUserSession } from '../../../context/appContexts';
-import { useMediaUri } from '../../../hooks/useMediaUri';
+import { useUserSession } from '../context/appContexts';
+import { useMediaUri } from './useMediaUri';
 
-export interface Clip {
+export interface MediaFile {
   /** The cached file. Undefined while it downloads and after a failure. */
   uri: string | undefined;
   hasFailed: boolean;
@@ -12,16 +12,16 @@ export interface Clip {
   retry: () => void;
 }
 
-/** Clips are small, so they are downloaded whole and played from the media cache. Null downloads nothing. */
-export function useClip(videoUrl: string | null): Clip {
+/** Audio and video files are small, so they are downloaded whole and played from the cache. Null downloads nothing. */
+export function useMediaFile(mediaUrl: string | null): MediaFile {
   const { media } = useUserSession();
-  const download = useMediaUri(videoUrl);
+  const download = useMediaUri(mediaUrl);
   const [hasPlaybackError, setHasPlaybackError] = useState(false);
   // The cached file may be corrupt, such as a Wi-Fi portal's page that arrived with status 200.
   const replacement = useMutation({
-    async mutationFn(mediaUrl: string) {
-      await media.evictMedia(mediaUrl);
-      return media.cacheMedia(mediaUrl);
+    async mutationFn(corruptUrl: string) {
+      await media.evictMedia(corruptUrl);
+      return media.cacheMedia(corruptUrl);
     },
     onSuccess: () => setHasPlaybackError(false),
   });
@@ -30,6 +30,6 @@ export function useClip(videoUrl: string | null): Clip {
     uri: hasPlaybackError ? undefined : (replacement.data ?? download.uri),
     hasFailed: download.hasFailed || (hasPlaybackError && !replacement.isPending),
     reportPlaybackError: () => setHasPlaybackError(true),
-    retry: hasPlaybackError && videoUrl !== null ? () => replacement.mutate(videoUrl) : download.retry,
+    retry: hasPlaybackError && mediaUrl !== null ? () => replacement.mutate(mediaUrl) : download.retry,
   };
 }
