@@ -11,6 +11,7 @@ import { previewClock } from './standIns/previewClock';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { createPreviewHttp, previewConnectivity } from './standIns/previewNetwork';
 import { createPreviewNotifier } from './standIns/previewNotifier';
+import { PreviewWebView } from './standIns/PreviewWebView';
 import { requestWakeLock } from './standIns/wakeLock';
 
 export async function createPreviewDevice(): Promise<Device> {
@@ -30,5 +31,6 @@ export async function createPreviewDevice(): Promise<Device> {
     secrets: browserSecrets,
     sharing: browserSharing,
     telephony: browserTelephony,
+    WebView: PreviewWebView,
   };
 }

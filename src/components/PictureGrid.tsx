@@ -13,6 +13,7 @@ interface PictureGridProps<Item> {
   renderCard: (item: Item) => ReactElement;
   /** Scrolls with the grid. */
   header?: ReactNode;
+  footer?: ReactNode;
   /** Shown instead of the cards when `items` is empty. */
   emptyState: ReactNode;
 }
@@ -22,6 +23,7 @@ export function PictureGrid<Item extends { id: string }>({
   items,
   renderCard,
   header,
+  footer,
   emptyState,
 }: PictureGridProps<Item>): ReactElement {
   const columnCount = useIsLargeText() ? 1 : 2;
@@ -32,6 +34,7 @@ export function PictureGrid<Item extends { id: string }>({
       keyExtractor={item => item.id}
       renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
       ListHeaderComponent={<Stack style={styles.section}>{header}</Stack>}
+      ListFooterComponent={footer ? <Stack style={styles.section}>{footer}</Stack> : null}
       ListEmptyComponent={<View style={styles.section}>{emptyState}</View>}
       // Filtering replaces the items, and anchoring to a surviving item would make the list jump.
       maintainVisibleContentPosition={{ disabled: true }}

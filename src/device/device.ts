@@ -9,6 +9,7 @@ import type { AuthenticateOwner } from './ownerAuthentication';
 import type { Photos } from './photos';
 import type { Sharing } from './sharing';
 import type { Telephony } from './telephony';
+import type { WebView } from './webView';
 
 export interface SecretStore {
   getSecret(name: string): Promise<string | undefined>;
@@ -41,4 +42,5 @@ export interface Device {
   secrets: SecretStore;
   sharing: Sharing;
   telephony: Telephony;
+  WebView: WebView;
 }

@@ -12,6 +12,7 @@ import { createPhoneConnectivity, createPhoneHttp, getApiUrl } from './phoneNetw
 import { createPhonePhotos } from './phonePhotos';
 import { createPhoneSharing } from './phoneSharing';
 import { phoneTelephony } from './phoneTelephony';
+import { PhoneWebView } from './PhoneWebView';
 import { createRealmStore } from './realmStore';
 
 export function createPhoneDevice(realm: Realm): Device {
@@ -31,5 +32,6 @@ export function createPhoneDevice(realm: Realm): Device {
     secrets: keychainSecrets,
     sharing: createPhoneSharing(),
     telephony: phoneTelephony,
+    WebView: PhoneWebView,
   };
 }

@@ -31,6 +31,12 @@ import { ActivationScreen } from '../screens/licence/ActivationScreen';
 import { LockedScreen } from '../screens/licence/LockedScreen';
 import { RenewalScreen } from '../screens/licence/RenewalScreen';
 import { MindSessionScreen } from '../screens/mind/MindSessionScreen';
+import { ProgrammeScreen } from '../screens/mind/programme/ProgrammeScreen';
+import { CourseUnitScreen } from '../screens/mind/programme/CourseUnitScreen';
+import { BreathingPacerScreen } from '../screens/mind/pacer/BreathingPacerScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { MoreReadingScreen } from '../screens/library/MoreReadingScreen';
+import { WebPageScreen } from '../screens/library/WebPageScreen';
 import { CookingScreen } from '../screens/nutrition/cooking/CookingScreen';
 import { RecipeScreen } from '../screens/nutrition/recipe/RecipeScreen';
 import { NutritionTopicsScreen } from '../screens/nutrition/topics/NutritionTopicsScreen';
@@ -127,6 +133,13 @@ export function SignedInStack(): ReactElement {
           <Screen name="ExerciseKnowledge" component={ExerciseKnowledgeScreen} />
 
           <Screen name="MindSession" component={MindSessionScreen} />
+          <Screen name="Programme" component={ProgrammeScreen} />
+          <Screen name="CourseUnit" component={CourseUnitScreen} />
+          <Screen name="BreathingPacer" component={BreathingPacerScreen} />
+
+          <Screen name="Library" component={LibraryScreen} />
+          <Screen name="MoreReading" component={MoreReadingScreen} />
+          <Screen name="WebPage" component={WebPageScreen} />
         </Group>
       )}
       {/* Reachable at every stage. The key closes them when the stage changes. */}

@@ -2,7 +2,7 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { GuidedSource } from '../session/guidedSessionActions';
-import type { LocalDate, SideEffect, MessageKind } from '@sorrel/domain';
+import type { LibraryTopic, LocalDate, SideEffect, MessageKind } from '@sorrel/domain';
 
 export type AuthRoutes = {
   Welcome: undefined;
@@ -76,6 +76,14 @@ export type AppRoutes = {
   ExerciseKnowledge: undefined;
 
   MindSession: { id: string };
+  Programme: undefined;
+  CourseUnit: { id: string };
+  BreathingPacer: undefined;
+
+  Library: { topic: LibraryTopic } | undefined;
+  MoreReading: undefined;
+  /** `url` must be an https URL. */
+  WebPage: { url: string };
 };
 
 export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<AuthRoutes, Name>;

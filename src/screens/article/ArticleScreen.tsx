@@ -1,4 +1,5 @@
 import { findRecipePredicate, type LibraryItem } from '@sorrel/domain';
+import { secondsInMinute } from 'date-fns/constants';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,12 +11,18 @@ import { ContentItemLoader } from '../../components/ContentItemLoader';
 import { FavouriteButton } from '../../components/FavouriteButton';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
+import { AudioOutput } from '../../components/player/AudioOutput';
+import { PlaybackControls } from '../../components/player/PlaybackControls';
+import { PlaybackErrorNotice } from '../../components/player/PlaybackErrorNotice';
+import { RecordingNote } from '../../components/player/RecordingNote';
+import { usePlayback, type Playback } from '../../components/player/usePlayback';
+import { VideoOutput } from '../../components/player/VideoOutput';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionCard } from '../../components/SectionCard';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Stack } from '../../components/Stack';
-import { SummaryCard } from '../../components/SummaryCard';
+import { SuggestionCard } from '../../components/SuggestionCard';
 import { radius, space } from '../../constants/theme';
 import type { AppScreenProps } from '../../navigation/routes';
 import { FORMAT_ICONS, getArticleIcon, VERDICT_STYLES } from './articleIcons';
@@ -49,24 +56,10 @@ function KeyPoints({ keyPoints }: { keyPoints: readonly string[] }): ReactElemen
   );
 }
 
-function SuggestionCard({ suggestion }: { suggestion: string }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <SummaryCard gap="xs" style={styles.suggestion}>
-      <Stack row gap="xs">
-        <Icon name="lightbulb-on-outline" color="highlight" />
-        <AppText role="heading" variant="subheading" color="onSummary">
-          {t('article.suggestion')}
-        </AppText>
-      </Stack>
-      <AppText color="onSummary">{suggestion}</AppText>
-    </SummaryCard>
-  );
-}
-
-function ArticleContent({ article }: { article: LibraryItem }): ReactElement {
+function ArticleContent({ article, playback }: { article: LibraryItem; playback?: Playback }): ReactElement {
   const { t } = useTranslation();
   const recipePredicate = useMemo(() => findRecipePredicate(article), [article]);
+  const controls = playback && !playback.isUnavailable && <PlaybackControls playback={playback} />;
   return (
     <Screen
       header={
@@ -75,15 +68,22 @@ function ArticleContent({ article }: { article: LibraryItem }): ReactElement {
           action={<FavouriteButton contentId={article.id} />}
         />
       }
-      footer={article.topic === 'plate' && <NextChapterButton chapter={article} />}
+      footer={controls || (article.topic === 'plate' && <NextChapterButton chapter={article} />)}
     >
-      <ContentImage
-        imageUrl={article.imageUrl}
-        placeholderIcon={getArticleIcon(article)}
-        style={[styles.picture, article.imageUrl === null && styles.iconBanner]}
-      >
-        <Badge icon={FORMAT_ICONS[article.format]} label={formatArticleOverline(article, t)} />
-      </ContentImage>
+      {playback && article.format === 'audio' && <AudioOutput playback={playback} />}
+      {playback && article.format === 'video' ? (
+        <VideoOutput playback={playback} posterUrl={article.imageUrl} />
+      ) : (
+        <ContentImage
+          imageUrl={article.imageUrl}
+          placeholderIcon={getArticleIcon(article)}
+          style={[styles.picture, article.imageUrl === null && styles.iconBanner]}
+        >
+          <Badge icon={FORMAT_ICONS[article.format]} label={formatArticleOverline(article, t)} />
+        </ContentImage>
+      )}
+      {playback && <PlaybackErrorNotice playback={playback} />}
+      {playback && !playback.isUnavailable && <RecordingNote playback={playback} />}
       <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
         {article.title}
       </AppText>
@@ -93,7 +93,9 @@ function ArticleContent({ article }: { article: LibraryItem }): ReactElement {
         <SectionHeading title={t('article.transcript')} />
       )}
       {article.body !== null && <MarkdownBody markdown={article.body} />}
-      {article.suggestion !== null && <SuggestionCard suggestion={article.suggestion} />}
+      {article.suggestion !== null && (
+        <SuggestionCard title={t('article.suggestion')} suggestion={article.suggestion} />
+      )}
       {recipePredicate && <MatchingRecipes predicate={recipePredicate} />}
       <ArticleSources sources={article.sources} />
       <AppText variant="caption" color="textSecondary" align="center">
@@ -103,11 +105,22 @@ function ArticleContent({ article }: { article: LibraryItem }): ReactElement {
   );
 }
 
+function RecordedArticleContent({ article }: { article: LibraryItem }): ReactElement {
+  const playback = usePlayback(article.id, article.mediaUrl, article.minutes * secondsInMinute);
+  return <ArticleContent article={article} playback={playback} />;
+}
+
 export function ArticleScreen({ route }: AppScreenProps<'Article'>): ReactElement {
   const { t } = useTranslation();
   return (
     <ContentItemLoader type="library" id={route.params.id} fallbackTitle={t('article.fallbackTitle')}>
-      {article => <ArticleContent key={article.id} article={article} />}
+      {article =>
+        article.format === 'text' ? (
+          <ArticleContent key={article.id} article={article} />
+        ) : (
+          <RecordedArticleContent key={article.id} article={article} />
+        )
+      }
     </ContentItemLoader>
   );
 }
@@ -115,5 +128,4 @@ export function ArticleScreen({ route }: AppScreenProps<'Article'>): ReactElemen
 const styles = StyleSheet.create({
   picture: { aspectRatio: 4 / 3, justifyContent: 'flex-end', padding: space.sm, borderRadius: radius.hero },
   iconBanner: { aspectRatio: 5 / 2 },
-  suggestion: { padding: space.md },
 });

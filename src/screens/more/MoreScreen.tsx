@@ -44,6 +44,12 @@ export function MoreScreen(): ReactElement {
           description={t('community.description')}
           onPress={() => navigation.navigate('Community')}
         />
+        <ListRow
+          icon="bookshelf"
+          title={t('library.title')}
+          description={t('library.description')}
+          onPress={() => navigation.navigate('Library')}
+        />
         {licence && (
           <ListRow
             icon="key-variant"

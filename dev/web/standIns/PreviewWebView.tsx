@@ -1,0 +1,19 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { Button } from '../../../src/components/Button';
+import { EmptyState } from '../../../src/components/EmptyState';
+import type { WebViewProps } from '../../../src/device/webView';
+
+/** A site can forbid framing, which an iframe cannot detect, so the preview opens the page in a new tab. */
+export function PreviewWebView({ initialUrl, onLoad }: WebViewProps): ReactElement {
+  useEffect(() => onLoad(initialUrl), [initialUrl, onLoad]);
+  return (
+    <EmptyState icon="web" title="This page opens in a new tab" message={initialUrl}>
+      <Button
+        icon="open-in-new"
+        label="Open the page"
+        onPress={() => window.open(initialUrl, '_blank', 'noreferrer')}
+      />
+    </EmptyState>
+  );
+}

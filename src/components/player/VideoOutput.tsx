@@ -1,0 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { isPlaybackActive } from '@sorrel/domain';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radius } from '../../constants/theme';
+import { createUseStyles } from '../../hooks/useTheme';
+import { Button } from '../Button';
+import { ContentImage } from '../ContentImage';
+import { NativePlayer } from './NativePlayer';
+import type { Playback } from './usePlayback';
+
+/** Shows the poster until `playback` starts. Nothing overlays the video, because its captions are burned in. */
+export function VideoOutput({
+  playback,
+  posterUrl,
+}: {
+  playback: Playback;
+  posterUrl: string | null;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isFullscreen, setIsFullscreen] = useState(false);
+  const { file, dispatch } = playback;
+  // Unmounting the player in full screen would leave the system's full-screen view open and empty.
+  const uri = isPlaybackActive(playback) || isFullscreen ? file.uri : undefined;
+
+  useFocusEffect(useCallback(() => () => dispatch({ type: 'pause' }), [dispatch]));
+
+  return (
+    <>
+      <ContentImage imageUrl={posterUrl} placeholderIcon="play-circle-outline" style={styles.frame}>
+        {uri !== undefined && (
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <NativePlayer
+              playback={playback}
+              uri={uri}
+              resizeMode="contain"
+              shutterColor="transparent"
+              fullscreen={isFullscreen}
+              controls={isFullscreen}
+              onFullscreenPlayerDidDismiss={() => setIsFullscreen(false)}
+            />
+          </View>
+        )}
+      </ContentImage>
+      {uri !== undefined && (
+        <Button
+          variant="link"
+          icon="fullscreen"
+          label={t('player.fullscreen')}
+          onPress={() => setIsFullscreen(!isFullscreen)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createUseStyles(colors => ({
+  frame: { aspectRatio: 16 / 9, borderRadius: radius.card, borderWidth: 1, borderColor: colors.border },
+}));
