@@ -25,6 +25,7 @@
   dayType: ordinary
   traits: [high_fibre]
   excludedDiets: []
+  recipeMeals: [breakfast, soup, salad, main, side]
   recipeIngredients: [spinach, frozen-spinach, kale, cavolo-nero, chard, spring-greens, pak-choi, watercress]
 
 - id: fruit-at-breakfast
@@ -44,6 +45,7 @@
   dayType: ordinary
   traits: [high_fibre]
   excludedDiets: []
+  recipeMeals: [breakfast, soup, salad, main, side]
   recipeIngredients: [peas, sweetcorn, broad-beans, frozen-spinach]
 
 - id: an-orange-vegetable
@@ -101,6 +103,7 @@
   dayType: ordinary
   traits: [high_fibre]
   excludedDiets: []
+  recipeMeals: [breakfast, soup, salad, main, side]
   recipeIngredients: [brown-rice, cooked-brown-rice, quinoa, millet, buckwheat, bulgur, freekeh, wholewheat-spaghetti, wholewheat-penne]
 
 - id: oats-in-the-morning
@@ -120,6 +123,7 @@
   dayType: ordinary
   traits: [high_fibre]
   excludedDiets: []
+  recipeMeals: [breakfast, soup, salad, main, side]
   recipeIngredients: [chickpeas, cannellini-beans, butter-beans, haricot-beans, kidney-beans, black-beans, borlotti-beans, pinto-beans, black-eyed-beans, cooked-lentils, red-lentils, green-lentils, puy-lentils, moong-dal]
 
 - id: protein-at-breakfast

@@ -49,6 +49,7 @@ test('goals follow 14 days of a chemotherapy cycle', async ({ app, server }) => 
   const infusion = buildAppointment({
     title: 'Infusion',
     type: 'chemotherapy',
+    reminderLeadMin: null,
     startsAt: '2027-01-12T10:00:00.000Z',
   });
   await user.sendRequest('PUT', '/appointments', infusion);

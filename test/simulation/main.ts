@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 
-import { loadShippedCatalogue } from '../support/shippedCatalogue';
 import { BREACH_KINDS } from './goalOracle';
-import { MAX_FORCED_REPEAT_RATIO, runSimulation } from './runSimulation';
+import { runInParallel } from './runInParallel';
+import { MAX_FORCED_REPEAT_RATIO } from './runSimulation';
 
 const MAX_PRINTED_BREACH_COUNT = 20;
 
@@ -31,7 +31,7 @@ const options = {
 console.log(
   `Simulating ${options.profileCount} profiles over ${options.dayCount} days from seed ${options.seed}`,
 );
-const report = runSimulation(loadShippedCatalogue(), options);
+const report = await runInParallel(options);
 const forcedRepeatRatio = report.forcedRepeatCount / report.goalCount;
 
 for (const { kind, location, detail = '' } of report.breaches.slice(0, MAX_PRINTED_BREACH_COUNT)) {

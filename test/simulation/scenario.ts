@@ -50,7 +50,7 @@ function createDayArbitrary(sideEffects: string[], condition: string) {
   const activeDay = fc.record({
     checkIn: chooseWeighted([2, null], [3, createCheckInArbitrary(sideEffects, condition)]),
     editedProfile: chooseWeighted([199, null], [1, profileArbitrary]),
-    feedback: chooseWeighted([88, null], [7, 'too_easy'], [3, 'too_hard'], [2, 'hurt']),
+    feedback: chooseWeighted([93, null], [4, 'too_easy'], [1, 'too_hard'], [2, 'hurt']),
     nutrition: areaActionsArbitrary,
     exercise: areaActionsArbitrary,
     mind: areaActionsArbitrary,

@@ -1,9 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildGoal } from '../support/goalFixtures';
-import { createHealthProfile } from '../support/healthProfiles';
 import { loadShippedCatalogue } from '../support/shippedCatalogue';
-import { SimulatedUser } from '../support/simulatedUser';
+import { createSimulatedUser } from '../support/simulatedUser';
 import { auditGoal } from './goalOracle';
 import { MAX_FORCED_REPEAT_RATIO, runSimulation } from './runSimulation';
 
@@ -33,7 +32,6 @@ describe('a simulation of 40 profiles over 90 days', () => {
 });
 
 describe('auditGoal', () => {
-  const createUser = (profile = {}) => new SimulatedUser(catalogue, createHealthProfile(profile));
   const listFindingKinds = (user, fields) =>
     auditGoal(buildGoal({ date: user.date, ...fields }), user, false).map(({ kind }) => kind);
   const findExercise = predicate => ({
@@ -44,13 +42,13 @@ describe('auditGoal', () => {
 
   it('reports an excluded movement', () => {
     const goal = findExercise(({ traits }) => traits.join() === 'arm_load');
-    expect(listFindingKinds(createUser({ precautions: ['port_or_picc'] }), goal)).toEqual([
+    expect(listFindingKinds(createSimulatedUser({ precautions: ['port_or_picc'] }), goal)).toEqual([
       'unsuitable goals',
     ]);
   });
 
   it('reports an exercise on a day with fever', () => {
-    const user = createUser();
+    const user = createSimulatedUser();
     user.submitCheckIn({ hasWarningSign: true });
     expect(
       listFindingKinds(
@@ -61,11 +59,13 @@ describe('auditGoal', () => {
   });
 
   it('reports a rest goal without a cause', () => {
-    expect(listFindingKinds(createUser(), { kind: 'rest', contentRef: null })).toEqual(['empty areas']);
+    expect(listFindingKinds(createSimulatedUser(), { kind: 'rest', contentRef: null })).toEqual([
+      'empty areas',
+    ]);
   });
 
   it('reports a repeat on the seventh day', () => {
-    const user = createUser();
+    const user = createSimulatedUser();
     user.openToday();
     const { contentRef } = user.getGoal('mind');
     user.advanceDays(7);
@@ -73,7 +73,7 @@ describe('auditGoal', () => {
   });
 
   it('reports a long goal on a low day', () => {
-    const user = createUser();
+    const user = createSimulatedUser();
     user.submitCheckIn({ energy: 1 });
     expect(listFindingKinds(user, { ...user.getGoal('mind'), minutes: 12 })).toEqual([
       'long goals on low days',
@@ -81,7 +81,7 @@ describe('auditGoal', () => {
   });
 
   it('reports an exercise that is not tagged fatigue for the profile of acceptance check 3', () => {
-    const user = createUser({ therapyPhase: 'chemotherapy', sideEffects: ['fatigue'] });
+    const user = createSimulatedUser({ therapyPhase: 'chemotherapy', sideEffects: ['fatigue'] });
     const goal = findExercise(({ symptoms, level }) => level === 1 && !symptoms.includes('fatigue'));
     expect(listFindingKinds(user, goal)).toEqual(['acceptance check 3 failures']);
   });

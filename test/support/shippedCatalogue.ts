@@ -1,4 +1,5 @@
 import { deriveRecipe, indexIngredients, type GoalCatalogue } from '@sorrel/domain';
+import once from 'lodash/once';
 
 import { loadExercises } from '../../server/src/features/content/exercises/loadExercises';
 import { loadHabits } from '../../server/src/features/content/habits/loadHabits';
@@ -8,7 +9,7 @@ import { loadPlans } from '../../server/src/features/content/plans/loadPlans';
 import { loadRecipes } from '../../server/src/features/content/recipes/loadRecipes';
 import { loadWorkouts } from '../../server/src/features/content/workouts/loadWorkouts';
 
-export function loadShippedCatalogue(): GoalCatalogue {
+export const loadShippedCatalogue = once((): GoalCatalogue => {
   const ingredientsById = indexIngredients(loadIngredients());
   return {
     recipes: loadRecipes().map(source => deriveRecipe(source, ingredientsById)),
@@ -18,4 +19,4 @@ export function loadShippedCatalogue(): GoalCatalogue {
     plans: loadPlans(),
     mindSessions: loadMindSessions(),
   };
-}
+});

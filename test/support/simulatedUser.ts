@@ -20,6 +20,8 @@ import {
 } from '@sorrel/domain';
 
 import { buildCheckIn } from './checkInFixtures';
+import { createHealthProfile } from './healthProfiles';
+import { loadShippedCatalogue } from './shippedCatalogue';
 
 /** One user's records in memory, changed by the same domain functions that the app calls. */
 export class SimulatedUser {
@@ -31,7 +33,7 @@ export class SimulatedUser {
   readonly appointments = [];
 
   constructor(
-    readonly catalogue: GoalCatalogue,
+    public catalogue: GoalCatalogue,
     public profile: HealthProfile,
     readonly userId = 'user',
   ) {}
@@ -118,4 +120,8 @@ export class SimulatedUser {
   private saveGoal(goal: Goal) {
     this.goalsById.set(goal.id, applyWrite(goalCollection, this.goalsById.get(goal.id), goal));
   }
+}
+
+export function createSimulatedUser(profile: Partial<HealthProfile> = {}) {
+  return new SimulatedUser(loadShippedCatalogue(), createHealthProfile(profile));
 }

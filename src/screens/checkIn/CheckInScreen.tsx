@@ -27,6 +27,7 @@ export function CheckInScreen({ navigation, route }: AppScreenProps<'CheckIn'>):
   const writeAnswer = useLocalWrite(saveCheckInAnswer);
   const [lastQuestion, setLastQuestion] = useState<CheckInAnswer['question']>();
   const ratingOptions = RATINGS.map(value => ({ value, label: t(`checkIn.ratings.${value}`) }));
+  const isWarningNew = warning && lastQuestion && isWarningCause(lastQuestion, warning);
 
   function saveAnswer(answer: CheckInAnswer): void {
     // Only a new cause opens the dialog, so correcting an answer does not.
@@ -40,7 +41,8 @@ export function CheckInScreen({ navigation, route }: AppScreenProps<'CheckIn'>):
       header={<ScreenHeader title={t('checkIn.title')} />}
       footer={<Button label={t('checkIn.done')} onPress={() => navigation.goBack()} />}
     >
-      {warning && <CheckInWarningCard warning={warning} />}
+      {isWarningNew && <WarningDialog warning={warning} onClose={() => setLastQuestion(undefined)} />}
+      {warning && !isWarningNew && <CheckInWarningCard warning={warning} />}
       <Notice icon="eye-off-outline" message={t('checkIn.notMonitored')} />
       <OptionCard
         role="checkbox"
@@ -65,9 +67,6 @@ export function CheckInScreen({ navigation, route }: AppScreenProps<'CheckIn'>):
         includedSideEffect={route.params?.sideEffect}
         onAnswer={saveAnswer}
       />
-      {warning && lastQuestion && isWarningCause(lastQuestion, warning) && (
-        <WarningDialog warning={warning} onClose={() => setLastQuestion(undefined)} />
-      )}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { RATINGS, type Rating } from '@sorrel/domain';
+import { RATING, RATINGS, type Rating } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +20,13 @@ const ENERGY_ICONS: Record<Rating, IconName> = {
   3: 'battery-medium',
   4: 'battery-high',
 };
+
+function getCaptionKey(energy: Rating | null): 'question' | 'gentleGoals' | 'addMore' {
+  if (energy === null) {
+    return 'question';
+  }
+  return energy <= RATING.low ? 'gentleGoals' : 'addMore';
+}
 
 function EnergyOptions(): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +58,7 @@ export function CheckInStrip({ energy }: { energy: Rating | null }): ReactElemen
   const title = isAnswered
     ? t('checkIn.strip.answered', { rating: t(`checkIn.ratings.${energy}`).toLowerCase() })
     : t('checkIn.strip.open');
-  const caption = t(isAnswered ? 'checkIn.strip.addMore' : 'checkIn.strip.question');
+  const caption = t(`checkIn.strip.${getCaptionKey(energy)}`);
 
   return (
     <View style={styles.strip}>

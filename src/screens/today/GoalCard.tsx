@@ -85,7 +85,7 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', overflow: 'hidden' },
   summary: { flex: 1, flexDirection: 'row', minHeight: 102 },
-  picture: { width: '32%', maxWidth: 160 },
+  picture: { width: '30%', maxWidth: 160 },
   text: { paddingVertical: space.xs, paddingLeft: space.sm },
   longTitle: { fontSize: 14, lineHeight: 17 },
   reason: { lineHeight: 17 },

@@ -3,8 +3,8 @@ import { getDayOfYear } from 'date-fns/getDayOfYear';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
-/** A longer title would need a third line at the regular size. */
-export const MAX_REGULAR_TITLE_LENGTH = 40;
+/** A longer title can need a third line at the regular size. */
+export const MAX_REGULAR_TITLE_LENGTH = 34;
 
 export interface GoalDescription {
   overline: string;
@@ -15,8 +15,10 @@ export interface GoalDescription {
 type WordingsByKey = Partial<Record<string, string[]>>;
 
 /** The date decides, so a goal reads the same all day and on every device. */
-function selectWording(wordings: string[] = [], { date, text }: Goal): string | undefined {
-  return wordings[(getDayOfYear(parseISO(date)) + text.length) % wordings.length];
+function selectWording(wordings: string[] = [], { date, kind }: Goal): string | undefined {
+  // Recipes and workouts come every second day.
+  const intervalDays = kind === 'recipe' || kind === 'workout' ? 2 : 1;
+  return wordings[Math.floor(getDayOfYear(parseISO(date)) / intervalDays) % wordings.length];
 }
 
 function getTitleKey({ kind, category, effort }: Goal): string {
@@ -28,6 +30,10 @@ function getTitleKey({ kind, category, effort }: Goal): string {
 
 /** The item's own title, set in a sentence if one fits the card. */
 function describeTitle(goal: Goal, t: TFunction): string {
+  // A title such as "Nikujaga, beef and potato simmer" does not take an ending.
+  if (goal.kind === 'recipe' && goal.text.includes(',')) {
+    return goal.text;
+  }
   const titles: WordingsByKey = t('goals.titles', { returnObjects: true, title: goal.text });
   const fittingTitles = titles[getTitleKey(goal)]?.filter(title => title.length <= MAX_REGULAR_TITLE_LENGTH);
   return selectWording(fittingTitles, goal) ?? goal.text;

@@ -30,6 +30,10 @@ function listNeighbours(
   return neighbours;
 }
 
+export function listHarderThanHurt(catalog: PersonalCatalog): Exercise[] {
+  return [...catalog.hurtIds].flatMap(hurtId => listNeighbours(hurtId, 'harderId', catalog));
+}
+
 /** The last word of each part of `focus`, so that "upper arms" matches "arms". */
 function listBodyParts({ focus }: Exercise): string[] {
   return focus.match(/\w+(?=,|$)/g) ?? [];
@@ -58,8 +62,7 @@ function listReplacementCandidates(
 ): Exercise[] {
   const traits = new Set(originals.flatMap(original => original.traits ?? []));
   const positions = new Set([...LOW_EFFORT_POSITIONS, ...originals.map(original => original.position)]);
-  const harderThanHurt = [...catalog.hurtIds].flatMap(hurtId => listNeighbours(hurtId, 'harderId', catalog));
-  return difference(catalog.allowedExercises, originals, harderThanHurt).filter(
+  return difference(catalog.allowedExercises, originals, listHarderThanHurt(catalog)).filter(
     candidate =>
       candidate.level <= level &&
       positions.has(candidate.position) &&

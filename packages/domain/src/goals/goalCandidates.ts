@@ -1,7 +1,10 @@
+import difference from 'lodash/difference';
+
 import type { Exercise } from '../exercise/exercise';
 import { buildExerciseHistory, type ExerciseFeedbackRecord } from '../exercise/feedback';
-import { createPersonalCatalog } from '../exercise/personalCatalog';
+import { createPersonalCatalog, type PersonalCatalog } from '../exercise/personalCatalog';
 import type { Plan } from '../exercise/plan';
+import { listHarderThanHurt } from '../exercise/replacements';
 import {
   countReplacedItems,
   createExerciseRoutine,
@@ -44,16 +47,18 @@ export interface GoalCandidate {
   category: GoalCategory;
   effort: number;
   helpsWith: readonly SideEffect[];
-  /** Set for a recipe, so that habits can be matched against it. */
+  /** Set for a recipe. */
   recipe?: Recipe;
+  /** Set for an exercise or a workout. */
+  exercises?: Exercise[];
   /** True for a session written for a treatment that is in today's calendar. */
   isForTreatmentDay?: boolean;
 }
 
-// Today validates its goals after every tick and check-in, and these two lists are the costly part.
-const listRecipeCandidates = cacheLastResult((recipes: readonly Recipe[], dayProfile: HealthProfile) =>
+// Today validates its goals after every tick and check-in, so the lists for the saved profile are cached.
+const listRecipeCandidates = cacheLastResult((recipes: readonly Recipe[], profile: HealthProfile) =>
   recipes
-    .filter(recipe => recipe.minutes <= MAX_GOAL_RECIPE_MINUTES && isSuitable(recipe, dayProfile))
+    .filter(recipe => recipe.minutes <= MAX_GOAL_RECIPE_MINUTES && isSuitable(recipe, profile))
     .map((recipe): GoalCandidate => {
       const { id, title, minutes, imageUrl, meal, helpsWith } = recipe;
       const effort = getRecipeEffort(recipe);
@@ -61,47 +66,57 @@ const listRecipeCandidates = cacheLastResult((recipes: readonly Recipe[], dayPro
     }),
 );
 
+const getPersonalCatalog = cacheLastResult(
+  (exercises: readonly Exercise[], profile: HealthProfile, feedback: readonly ExerciseFeedbackRecord[]) =>
+    createPersonalCatalog(exercises, profile, buildExerciseHistory(feedback)),
+);
+
 function toRoutineCandidate(routine: Routine, effort: number): GoalCandidate {
   const { kind, id, title, minutes, posterUrl, category, symptoms } = routine;
-  return { kind, id, title, minutes, imageUrl: posterUrl, category, effort, helpsWith: symptoms };
+  const exercises = routine.items.map(item => item.exercise);
+  return { kind, id, title, minutes, imageUrl: posterUrl, category, effort, helpsWith: symptoms, exercises };
 }
 
-/** The workouts of a recovery plan follow the care team's clearance, so only that plan offers them. */
-function excludeRecoveryWorkouts(workouts: readonly Workout[], plans: readonly Plan[]): Workout[] {
-  const recoveryIds = plans
-    .filter(plan => plan.stages.some(stage => stage.clearance))
-    .flatMap(plan => plan.stages.flatMap(stage => stage.workoutIds));
-  return workouts.filter(({ id }) => !recoveryIds.includes(id));
-}
+const listExerciseCandidates = cacheLastResult((catalog: PersonalCatalog) =>
+  difference(catalog.allowedExercises, listHarderThanHurt(catalog)).map(exercise => {
+    const routine = createExerciseRoutine(exercise, catalog);
+    return toRoutineCandidate(routine, getExerciseEffort(exercise, routine.minutes));
+  }),
+);
 
-/** Routines are built for the saved `profile`, as their screens show them, and then checked against `dayProfile`. */
-const listRoutineCandidates = cacheLastResult(
-  (
-    exercises: readonly Exercise[],
-    workouts: readonly Workout[],
-    feedback: readonly ExerciseFeedbackRecord[],
-    profile: HealthProfile,
-    dayProfile: HealthProfile,
-  ) => {
-    const catalog = createPersonalCatalog(exercises, profile, buildExerciseHistory(feedback));
-    const suitableExercises = catalog.allowedExercises.filter(exercise => isSuitable(exercise, dayProfile));
-
-    const exerciseCandidates = suitableExercises.map(exercise => {
-      const routine = createExerciseRoutine(exercise, catalog);
-      return toRoutineCandidate(routine, getExerciseEffort(exercise, routine.minutes));
-    });
-    const workoutCandidates = workouts.flatMap(workout => {
-      const routine = createWorkoutRoutine(workout, catalog);
-      const suitsDay = routine.items.every(({ exercise }) => suitableExercises.includes(exercise));
-      // With most of its exercises replaced or omitted, a workout no longer matches its title.
-      const isMostlyIntact = routine.items.length - countReplacedItems(routine) > workout.items.length / 2;
-      return routine.isSuitable && suitsDay && isMostlyIntact
-        ? toRoutineCandidate(routine, getWorkoutEffort(routine.minutes))
-        : [];
-    });
-    return [...exerciseCandidates, ...workoutCandidates];
+const listWorkoutCandidates = cacheLastResult(
+  (catalog: PersonalCatalog, workouts: readonly Workout[], plans: readonly Plan[]) => {
+    // The workouts of a recovery plan follow the care team's clearance, so only that plan offers them.
+    const recoveryIds = plans
+      .filter(plan => plan.stages.some(stage => stage.clearance))
+      .flatMap(plan => plan.stages.flatMap(stage => stage.workoutIds));
+    return workouts
+      .filter(({ id, level }) => !recoveryIds.includes(id) && level <= catalog.doseLevel)
+      .flatMap(workout => {
+        const routine = createWorkoutRoutine(workout, catalog);
+        // With half of its exercises replaced or omitted, a workout no longer matches its title.
+        const isMostlyIntact = routine.items.length - countReplacedItems(routine) > workout.items.length / 2;
+        return isMostlyIntact ? toRoutineCandidate(routine, getWorkoutEffort(routine.minutes)) : [];
+      });
   },
 );
+
+/** A workout's screen adapts it to the saved profile only, so one that does not suit the day as it is drops out. */
+const filterForDay = cacheLastResult((candidates: GoalCandidate[], dayProfile: HealthProfile) =>
+  candidates.filter(({ recipe, exercises = [] }) =>
+    recipe ? isSuitable(recipe, dayProfile) : exercises.every(exercise => isSuitable(exercise, dayProfile)),
+  ),
+);
+
+function listRoutineCandidates(day: DayAssessment, context: GoalContext): GoalCandidate[] {
+  const { exercises, workouts, plans } = context.catalogue;
+  const catalog = getPersonalCatalog(exercises, context.profile, context.exerciseFeedback);
+  const workoutCandidates = day.gentleReason ? [] : listWorkoutCandidates(catalog, workouts, plans);
+  return [
+    ...filterForDay(listExerciseCandidates(catalog), day.profile),
+    ...filterForDay(workoutCandidates, day.profile),
+  ];
+}
 
 function isForTodaysTreatment({ therapyTags }: MindSession, { daysSince }: DayAssessment): boolean {
   return therapyTags.some(tag => (tag === 'chemotherapy' || tag === 'radiotherapy') && daysSince[tag] === 0);
@@ -140,21 +155,14 @@ function listMindCandidates(sessions: readonly MindSession[], day: DayAssessment
   });
 }
 
-/** The items of `area` that suit the user on this day, at any effort. */
+/** The items of `area` that suit the user on this day. They can be above the day's effort. */
 export function listGoalCandidates(area: Area, day: DayAssessment, context: GoalContext): GoalCandidate[] {
-  const { recipes, exercises, workouts, plans, mindSessions } = context.catalogue;
   switch (area) {
     case 'nutrition':
-      return listRecipeCandidates(recipes, day.profile);
+      return filterForDay(listRecipeCandidates(context.catalogue.recipes, context.profile), day.profile);
     case 'exercise':
-      return listRoutineCandidates(
-        exercises,
-        excludeRecoveryWorkouts(workouts, plans),
-        context.exerciseFeedback,
-        context.profile,
-        day.profile,
-      );
+      return listRoutineCandidates(day, context);
     case 'mind':
-      return listMindCandidates(mindSessions, day);
+      return listMindCandidates(context.catalogue.mindSessions, day);
   }
 }

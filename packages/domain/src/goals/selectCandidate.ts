@@ -87,6 +87,7 @@ function listVarietyPreferences(request: SelectionRequest): Predicate<GoalCandid
   return [
     ({ minutes }) => minutes <= maxMinutes,
     ({ category }) => WEEKLY_CATEGORIES.includes(category) && !weekCounts[category],
+    candidate => candidate.category !== 'side_effect' || helpsWithAny(context.profile.sideEffects)(candidate),
     ({ kind }) => kind === 'workout',
     ({ category }) => (weekCounts[category] ?? 0) < MAX_CATEGORY_COUNT_PER_WEEK,
     candidate => habits.some(habit => canLinkCandidate(habit, candidate)),
