@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, space } from '../constants/theme';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, space } from '../constants/theme';
 import { createUseStyles } from '../hooks/useTheme';
 import { Stack } from './Stack';
 
@@ -11,6 +11,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** The main action. It stays at the foot of the screen, above the keyboard. */
   footer?: ReactNode;
+  /** A button that floats above the bottom right corner of a tab. */
+  floatingAction?: ReactNode;
   /** For children that scroll and pad themselves, such as a list. */
   hasOwnScrolling?: boolean;
   /** Continues a leading `BrandBand` behind the status bar. */
@@ -21,6 +23,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  floatingAction,
   hasOwnScrolling,
   hasBrandBand,
   children,
@@ -28,7 +31,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const bottomPadding = space.xl + (footer ? 0 : insets.bottom);
+  const bottomPadding = space.xl + (footer ? 0 : insets.bottom) + (floatingAction ? MIN_TOUCH_SIZE : 0);
 
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -51,6 +54,7 @@ export function Screen({
           {children}
         </KeyboardAwareScrollView>
       )}
+      {floatingAction && <View style={styles.floatingAction}>{floatingAction}</View>}
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
@@ -73,5 +77,6 @@ const useStyles = createUseStyles(colors => ({
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.md },
   brandStatusBar: { backgroundColor: colors.brand },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  floatingAction: { position: 'absolute', right: space.md, bottom: space.md },
   footerContent: { paddingHorizontal: space.md, paddingVertical: 12 },
 }));

@@ -13,6 +13,7 @@ import { EditAppointmentScreen } from '../screens/appointments/EditAppointmentSc
 import { LockedAppointmentScreen } from '../screens/appointments/LockedAppointmentScreen';
 import { NewAppointmentScreen } from '../screens/appointments/NewAppointmentScreen';
 import { ExerciseKnowledgeScreen } from '../screens/exercise/browse/ExerciseKnowledgeScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { BlockedMembersScreen } from '../screens/community/BlockedMembersScreen';
 import { CommunityGroupScreen } from '../screens/community/CommunityGroupScreen';
@@ -94,6 +95,7 @@ export function SignedInStack(): ReactElement {
         <Group>
           <Screen name="Tabs" component={MainTabs} />
 
+          <Screen name="Chat" component={ChatScreen} />
           <Screen name="CheckIn" component={CheckInScreen} />
 
           <Screen name="BlockedMembers" component={BlockedMembersScreen} />

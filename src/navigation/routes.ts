@@ -34,6 +34,7 @@ export type AppRoutes = {
   Renewal: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
+  Chat: undefined;
   CheckIn: { sideEffect?: SideEffect } | undefined;
 
   Community: undefined;

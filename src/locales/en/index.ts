@@ -4,6 +4,7 @@ export { default as article } from './article.json';
 export { default as auth } from './auth.json';
 export { default as calendar } from './calendar.json';
 export { default as careTeam } from './careTeam.json';
+export { default as chat } from './chat.json';
 export { default as checkIn } from './checkIn.json';
 export { default as common } from './common.json';
 export { default as community } from './community.json';

@@ -50,6 +50,12 @@ export function MoreScreen(): ReactElement {
           description={t('library.description')}
           onPress={() => navigation.navigate('Library')}
         />
+        <ListRow
+          icon="chat-question-outline"
+          title={t('chat.title')}
+          description={t('chat.description')}
+          onPress={() => navigation.navigate('Chat')}
+        />
         {licence && (
           <ListRow
             icon="key-variant"

@@ -15,6 +15,7 @@ import { useCheckIn } from '../../hooks/useCheckIn';
 import { useClockValue, useToday } from '../../hooks/useClock';
 import { useGoals } from '../../hooks/useGoals';
 import { useAppNavigation } from '../../navigation/routes';
+import { ChatButton } from '../chat/ChatButton';
 import { CheckInStrip } from '../checkIn/CheckInStrip';
 import { CheckInWarningCard } from '../checkIn/CheckInWarningCard';
 import { RemindersButton } from '../reminders/RemindersButton';
@@ -47,6 +48,7 @@ export function TodayScreen(): ReactElement {
 
   return (
     <Screen
+      floatingAction={<ChatButton />}
       header={
         <TabHeader
           overline={formatWeekdayAndDate(parseISO(today))}

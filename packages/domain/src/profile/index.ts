@@ -1,3 +1,4 @@
+export * from './addSideEffect';
 export * from './impliedPrecautions';
 export * from './profile';
 export * from './vocabulary';

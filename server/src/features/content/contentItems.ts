@@ -13,6 +13,8 @@ import type { Schema } from 'yup';
 
 import type { ContentRow, ContentStore, ContentTable } from './contentStore';
 
+type Logger = Pick<FastifyBaseLogger, 'warn'>;
+
 export const TABLES_BY_TYPE: Record<ContentType, ContentTable> = {
   'chat-topics': 'chat_topics',
   'community-groups': 'community_groups',
@@ -33,7 +35,7 @@ function validateRow<Item>(schema: Schema<Item>, row: ContentRow): Item {
 }
 
 /** Skips and logs a row that `convertRow` rejects, so that one malformed row never blanks a list. */
-async function convertRows<Item>(store: ContentStore, table: ContentTable, log: FastifyBaseLogger, convertRow: (row: ContentRow) => Item): Promise<Item[]> {
+async function convertRows<Item>(store: ContentStore, table: ContentTable, log: Logger, convertRow: (row: ContentRow) => Item): Promise<Item[]> {
   const rows = await store.listRows(table);
   return rows.flatMap(row => {
     try {
@@ -46,13 +48,13 @@ async function convertRows<Item>(store: ContentStore, table: ContentTable, log: 
 }
 
 /** Diets, allergens, traits and nutrients are derived here, so they follow every edit of a recipe or an ingredient. */
-async function listRecipes(store: ContentStore, log: FastifyBaseLogger): Promise<Recipe[]> {
+async function listRecipes(store: ContentStore, log: Logger): Promise<Recipe[]> {
   const ingredients = await convertRows(store, 'ingredients', log, row => validateRow(ingredientSchema, row));
   const ingredientsById = indexIngredients(ingredients);
   return convertRows(store, 'recipes', log, row => deriveRecipe(validateRow(recipeSourceSchema, row), ingredientsById));
 }
 
-export function listContentItems<Type extends ContentType>(store: ContentStore, type: Type, log: FastifyBaseLogger): Promise<ContentItem<Type>[]> {
+export function listContentItems<Type extends ContentType>(store: ContentStore, type: Type, log: Logger): Promise<ContentItem<Type>[]> {
   if (type === 'recipes') {
     return listRecipes(store, log);
   }
