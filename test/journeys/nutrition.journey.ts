@@ -52,6 +52,16 @@ test('an empty result says which filter to lift', async ({ app }) => {
   await app.checkScreen('recipe-search');
 });
 
+test('search narrows the one-column list of large text', async ({ app, page }) => {
+  await app.signInAsNewUser();
+  // The preview has no font scale, so a narrow window selects the large-text layout.
+  await page.setViewportSize({ width: 220, height: 480 });
+
+  await searchRecipes(app, FLATBREAD_TITLE);
+
+  await expect(getRecipeCards(app)).toHaveCount(1);
+});
+
 test('an unsuitable recipe opens with the reason at the top', async ({ app }) => {
   await app.signInAsNewUser({ profile: { diets: ['gluten_free'] } });
   await searchRecipes(app, FLATBREAD_TITLE);

@@ -1,6 +1,6 @@
 import { DEFAULT_RECIPE_FILTERS } from '@sorrel/domain';
 import isEqual from 'lodash/isEqual';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -28,9 +28,9 @@ export function NutritionScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(DEFAULT_RECIPE_FILTERS);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
-  // The field shows each keystroke at once; the grid follows at a lower priority.
-  const deferredQuery = useDeferredValue(query).trim();
-  const results = useRecipeResults(deferredQuery, filters);
+  // Not `useDeferredValue`: FlashList mutates its layout state during render and crashes in a concurrent one.
+  const trimmedQuery = query.trim();
+  const results = useRecipeResults(trimmedQuery, filters);
 
   function openFilterSheet(): void {
     Keyboard.dismiss();
@@ -40,7 +40,7 @@ export function NutritionScreen(): ReactElement {
   const listHeader = (
     <>
       {/* Hidden during a search, so that the first results fit above the keyboard. */}
-      {deferredQuery === '' && <ConceptCard />}
+      {trimmedQuery === '' && <ConceptCard />}
       <SearchField
         label={t('nutrition.search')}
         value={query}
@@ -90,7 +90,7 @@ export function NutritionScreen(): ReactElement {
         emptyState={
           results ? (
             <NoRecipesFound
-              query={deferredQuery}
+              query={trimmedQuery}
               filters={filters}
               relaxations={results.relaxations}
               onChangeFilters={setFilters}

@@ -69,7 +69,9 @@ export function filterRecipes(
   filters: readonly RecipeFilter[],
   context: RecipeFilterContext,
 ): Recipe[] {
-  const [mealFilters, otherFilters] = partition(filters, ({ kind }) => kind === 'meal');
+  // Suitability is the most expensive test, so it runs last.
+  const orderedFilters = sortBy(filters, ({ kind }) => kind === 'suitable');
+  const [mealFilters, otherFilters] = partition(orderedFilters, ({ kind }) => kind === 'meal');
   return recipes.filter(
     recipe =>
       (mealFilters.length === 0 || mealFilters.some(filter => matchesFilter(recipe, filter, context))) &&

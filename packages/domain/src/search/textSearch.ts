@@ -14,6 +14,8 @@ type ScoresById = Map<string, number>;
 
 const STOP_WORDS = new Set(['a', 'an', 'and', 'for', 'in', 'of', 'on', 'or', 'the', 'to', 'with']);
 const MAX_QUERY_WORD_COUNT = 8;
+/** A shorter prefix would match the details of almost every item, which is slow and filters nothing. */
+const MIN_LENGTH_FOR_DETAILS_PREFIX = 3;
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 6;
 
@@ -52,7 +54,9 @@ function listTranspositions(word: string): string[] {
 
 function scoreResult({ match }: SearchResult, stem: string): number {
   const exactFields = Object.hasOwn(match, stem) ? match[stem] : undefined;
-  const isInTitle = (exactFields ?? Object.values(match).flat()).includes('title');
+  const isInTitle = (exactFields ? [exactFields] : Object.values(match)).some(fields =>
+    fields.includes('title'),
+  );
   return (exactFields ? EXACT_SCORE : 0) + (isInTitle ? TITLE_SCORE : 0);
 }
 
@@ -104,9 +108,11 @@ export class TextSearch<Item extends { id: string }> {
     if (first === undefined || second === undefined) {
       return first === undefined ? [] : [first];
     }
+    const compoundCount = this.index.search(stemmer(first + second)).length;
     const isCompound =
-      this.index.search(stemmer(first + second)).length >
-      this.index.search(`${stemmer(first)} ${stemmer(second)}`, { combineWith: 'AND' }).length;
+      compoundCount > 0 &&
+      compoundCount >
+        this.index.search(`${stemmer(first)} ${stemmer(second)}`, { combineWith: 'AND' }).length;
     return isCompound
       ? [first + second, ...this.joinCompounds(rest)]
       : [first, ...this.joinCompounds([second, ...rest])];
@@ -114,7 +120,10 @@ export class TextSearch<Item extends { id: string }> {
 
   private scoreWord(word: string): ScoresById {
     const stem = stemmer(word);
-    const results = this.index.search(uniq([word, stem]).join(' '), { prefix: term => term === word });
+    const prefixFields = word.length < MIN_LENGTH_FOR_DETAILS_PREFIX ? ['title'] : ['title', 'details'];
+    const results = this.index.search({
+      queries: [stem, { queries: [word], prefix: true, fields: prefixFields }],
+    });
     // A word that the index holds is never treated as a typo, so "beef" does not match "beet".
     const bestResults = results.length > 0 ? results : this.searchMisspelling(word);
     return new Map(bestResults.map(result => [String(result.id), scoreResult(result, stem)]));
