@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { createMemoryLocalStore } from '../../test/support/memoryDevice';
+import { createMemoryLocalStore } from '../../test/support/memoryLocalStore';
 import { AppLock } from './appLock';
 
 const PROMPT = 'Unlock Sorrel';

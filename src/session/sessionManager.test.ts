@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { startSession } from '../../server/src/features/sessions/sessions';
 import { buildGoal } from '../../test/support/goalFixtures';
-import { createMemoryLocalStore } from '../../test/support/memoryDevice';
+import { createMemoryLocalStore } from '../../test/support/memoryLocalStore';
 import { setUpStandInBackend } from '../../test/support/standInBackend';
 
 const { server, createUserWithPhone } = await setUpStandInBackend();

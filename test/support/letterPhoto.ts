@@ -5,13 +5,15 @@ import sharp from 'sharp';
 const WIDTH_PX = 3024;
 const HEIGHT_PX = 4032;
 const LINES = [
-  'Haemoglobin 118 g/L (115 to 165). White cells 3.86 (4.00 to 11.00). Neutrophils 1.68 (2.00 to 7.50). Platelets 236 (150 to 400).',
-  'Sodium 139 mmol/L, potassium 4.3 mmol/L, urea 5.8 mmol/L, creatinine 68 µmol/L, albumin 38 g/L, adjusted calcium 2.36 mmol/L.',
-  'The sample was received at 08:36 on 4 January. Reference 8630-5981-B. This is a test page, and none of its values are real.',
+  'Haemoglobin 118 g/L (115 to 165). White cells 3.86 (4.00 to 11.00). Neutrophils 1.68 (2.00 to 7.50). Platelets 236.',
+  'Sodium 139 mmol/L, potassium 4.3 mmol/L, urea 5.8 mmol/L, creatinine 68 µmol/L, albumin 38 g/L, ALT 26 U/L.',
+  'The sample was received at 08:36 on 4 January. Reference 8630-5981-B. None of these values are real.',
 ];
 
 export function createNoiseImage(width: number, height: number, sigma: number) {
-  return sharp({ create: { width, height, channels: 3, noise: { type: 'gaussian', mean: 128, sigma } } });
+  return sharp({
+    create: { width, height, channels: 3, background: 'grey', noise: { type: 'gaussian', mean: 128, sigma } },
+  });
 }
 
 /** The SVG's units are points, so the sheet is A4 and `font-size="9"` is 9-point text. */
@@ -33,7 +35,7 @@ function renderLetterSvg() {
 
 /** A simulated 12-megapixel photo of a letter: lens blur, sensor noise, and stored sideways with EXIF orientation 6. */
 export const createLetterPhoto = once(async () => {
-  const raw = { width: HEIGHT_PX, height: WIDTH_PX, channels: 3 };
+  const raw = { width: HEIGHT_PX, height: WIDTH_PX, channels: 3 } as const;
   const pixels = await sharp(Buffer.from(renderLetterSvg()))
     .rotate(270)
     .blur(1.2)

@@ -1,38 +1,9 @@
-import { isKeyInRange } from '@sorrel/domain';
 import axios from 'axios';
-import sortBy from 'lodash/sortBy';
 
 import type { Device, SecretStore } from '../../src/device/device';
 import type { CachedFile, FileCache } from '../../src/device/fileCache';
-import type { LocalStore } from '../../src/device/localStore';
+import { createMemoryLocalStore } from './memoryLocalStore';
 import { RecordingNotifier } from './recordingNotifier';
-
-export function createMemoryLocalStore(): LocalStore {
-  const tables = new Map<string, Map<string, string>>();
-  const getTable = name => tables.get(name) ?? tables.set(name, new Map()).get(name);
-  return {
-    getValue: async (table, key) => getTable(table).get(key),
-    async listEntries(table, range) {
-      const entries = [...getTable(table)].map(([key, value]) => ({ key, value }));
-      return sortBy(
-        entries.filter(({ key }) => isKeyInRange(key, range)),
-        'key',
-      );
-    },
-    async commitWrites(writes) {
-      for (const { table, key, value } of writes) {
-        if (value === undefined) {
-          getTable(table).delete(key);
-        } else {
-          getTable(table).set(key, value);
-        }
-      }
-    },
-    async deleteTables(prefix) {
-      [...tables.keys()].filter(name => name.startsWith(prefix)).forEach(name => tables.delete(name));
-    },
-  };
-}
 
 function createMemorySecrets(): SecretStore {
   const secrets = new Map<string, string>();

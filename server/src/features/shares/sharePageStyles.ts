@@ -58,8 +58,10 @@ img { display: block; max-width: 100%; margin: 0 auto; border: 1px solid var(--b
   h1 { font-size: 13pt; }
   .summary { margin: 2mm 0; }
   .button, .expiry, footer { display: none; }
-  /* Leaves room for the heading on one A4 or Letter sheet, in either orientation. */
-  img { max-height: calc(100vh - 36mm); border: 0; border-radius: 0; }
+  /* The photo shrinks to the height that the heading leaves on one sheet of any size or orientation. */
+  html, body { height: 100%; }
+  body, main { display: flex; flex-direction: column; width: 100%; min-height: 0; }
+  img { min-height: 0; border: 0; border-radius: 0; object-fit: contain; }
 }
 `;
 

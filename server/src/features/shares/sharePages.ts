@@ -31,7 +31,7 @@ function renderDocument(mainHtml: string): string {
   <body>
     <header><div>${LOGO_SVG}Sorrel</div></header>
     <main>${mainHtml}</main>
-    <footer>Shared privately with Sorrel. This page sets no cookies.</footer>
+    <footer>Shared privately with Sorrel.</footer>
   </body>
 </html>`;
 }

@@ -59,7 +59,7 @@ export function PhotoStep({ pageNumber, previousImage, onPicked }: PhotoStepProp
         <PhotoErrorNotice error={picking.error} />
       ) : (
         <EmptyState
-          icon="camera-document"
+          icon="camera-outline"
           title={pageNumber === 1 ? t('wallet.photo.title') : t('wallet.photo.nextPageTitle', { pageNumber })}
           message={t('wallet.photo.message')}
         />

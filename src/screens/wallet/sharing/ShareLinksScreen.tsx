@@ -2,6 +2,7 @@ import { getShareStatus } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { RequestPending } from '../../../components/RequestPending';
 import { Screen } from '../../../components/Screen';
@@ -29,6 +30,9 @@ export function ShareLinksScreen(): ReactElement {
           title={t('wallet.links.emptyTitle')}
           message={t('wallet.links.emptyMessage')}
         />
+      )}
+      {liveShares && liveShares.length > 0 && (
+        <AppText color="textSecondary">{t('wallet.links.introduction')}</AppText>
       )}
       {liveShares?.map(share => (
         <ShareCard

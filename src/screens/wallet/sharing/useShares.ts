@@ -15,7 +15,7 @@ export function useShares(): UseQueryResult<Share[]> {
   return shares;
 }
 
-/** Never queued or retried: a link must not come into being after the user was told that it failed. */
+/** Never queued or retried: a request that failed offline must not create a link on reconnection. */
 export function useCreateShare(): UseMutationResult<CreatedShare, Error, ShareRequest> {
   const { api, queryClient } = useUserSession();
   return useMutation({
