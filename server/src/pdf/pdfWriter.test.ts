@@ -1,0 +1,43 @@
+import { describe, expect, it } from 'vitest';
+
+import { readPdfPages } from '../../../test/support/readPdfPages';
+import { PdfWriter } from './pdfWriter';
+
+async function renderPages(write: (writer: PdfWriter) => void) {
+  const writer = new PdfWriter({ title: 'Test', footer: 'Footer text', createdAt: new Date(0) });
+  write(writer);
+  return readPdfPages(await writer.toBuffer());
+}
+
+describe('PdfWriter', () => {
+  it('prints accented, Greek and Cyrillic letters without a replacement note', async () => {
+    const pages = await renderPages(writer => writer.addParagraph('Zoe\u0308 Łukasz Nguyễn Ελένη Жанна'));
+
+    expect(pages).toEqual(['Zoë Łukasz Nguyễn Ελένη Жанна Footer text Page 1 of 1']);
+  });
+
+  it('marks characters that the font lacks and explains the marker', async () => {
+    const [page] = await renderPages(writer => writer.addTable([{ header: 'Name' }], [['Dr 王小明 ❤️']]));
+
+    expect(page).toContain('Dr [?] [?]');
+    expect(page).toContain('[?] stands for characters that cannot be printed here');
+  });
+
+  it('continues a long table on numbered pages', async () => {
+    const rows = Array.from({ length: 50 }, (_, index) => [`Row ${index + 1}`]);
+
+    const pages = await renderPages(writer => writer.addTable([{ header: 'Name' }], rows));
+
+    expect(pages).toHaveLength(2);
+    expect(pages[1]).toContain('Row 50 Footer text Page 2 of 2');
+  });
+
+  it('truncates positioned text at maxLines with an ellipsis', async () => {
+    const [page] = await renderPages(writer =>
+      writer.drawText(`${'word '.repeat(100)}last`, { left: 50, top: 50, width: 200, maxLines: 2 }),
+    );
+
+    expect(page).toContain('…');
+    expect(page).not.toContain('last');
+  });
+});
