@@ -15,14 +15,13 @@ const CHOPSTICK_CUISINES: Scene['cuisine'][] = ['chinese', 'japanese', 'korean',
 /** Returns the RGB pixels of the canvas. They depend only on `scene`. */
 export function renderScene(scene: Scene): Uint8Array {
   const random = new Random(scene.id);
-  const { view: viewName, utensil, draw } = selectPresentation(scene);
+  const { view: viewName, utensil, draw } = selectPresentation(scene, random);
   const view = VIEWS[viewName];
-  const theme = selectTheme(random, getMixtureColor([...scene.base, ...scene.pieces]));
+  const theme = selectTheme(random, getMixtureColor([...scene.base, ...scene.pieces, ...scene.toppings]));
   const canvas = new Canvas(selectCamera(random, view, theme.side), random);
   const stage = { canvas, scene, theme };
 
-  drawTable(canvas, theme);
-  drawLinen(canvas, theme);
+  
   if (utensil) {
     const usesChopsticks = utensil === 'fork' && CHOPSTICK_CUISINES.includes(scene.cuisine);
     const pose = { x: theme.side * 328, y: 100, angle: theme.side * random.nextFloat(0.02, 0.14) };
@@ -34,5 +33,7 @@ export function renderScene(scene: Scene): Uint8Array {
     view.propScale,
   );
   draw(stage);
+  drawLinen(canvas, theme);
+  drawTable(canvas, theme);
   return lightCanvas(canvas);
 }

@@ -32,6 +32,8 @@ export const VIEWS = {
     ],
     propScale: 1,
   },
+  /** A few small items on a platter, from above. */
+  close: { zooms: [1.12, 1.2], foreshortening: 1, propPositions: [], propScale: 1 },
   /** Glasses and baking, which are recognised by their sides. */
   oblique: {
     zooms: [1.04, 1.1, 1.16],

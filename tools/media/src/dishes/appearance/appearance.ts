@@ -47,6 +47,7 @@ export interface Cuts {
   batons?: Painter;
   halved?: Painter;
   crumbled?: Painter;
+  /** Shaped into meatballs or dumplings. */
   balls?: Painter;
   /** A grain that has swollen in a soup or a porridge. */
   swollen?: Painter;
@@ -57,6 +58,9 @@ export interface Cuts {
   /** The raw ingredient, lying beside the dish. */
   prop?: Painter;
 }
+
+/** A purée has no pieces, and so no painter. */
+export type Cut = keyof Cuts | 'pureed';
 
 export type BreadShape = 'tin' | 'oval' | 'round' | 'ring' | 'flat' | 'cracker';
 

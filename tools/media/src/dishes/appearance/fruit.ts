@@ -1,7 +1,8 @@
-import type { Color, ColorRange } from '../engine/color';
+import { mixColors, type Color, type ColorRange } from '../engine/color';
 import { smoothstep } from '../engine/math';
 import { createChunk } from '../painters/chunk';
 import { createEllipsoid, type EllipsoidOptions } from '../painters/ellipsoid';
+import type { Painter } from '../painters/painter';
 import {
   shadeBlueberryCrown,
   shadeDrupelets,
@@ -15,6 +16,7 @@ import { shadeBanana, shadeFig, shadeKiwi } from '../painters/slicePatterns';
 import { createCrescent, createDisc } from '../painters/slices';
 import { defineAppearance, shareAppearance, type Appearance, type AppearanceTable } from './appearance';
 import { createProduceCuts } from './produceCuts';
+import { WHOLE_PRODUCE } from './wholeProduce';
 
 interface OrchardFruitOptions {
   colors: ColorRange;
@@ -78,28 +80,38 @@ function defineBerry(blendedColor: Color, options: EllipsoidOptions, tintStrengt
   return defineAppearance('fruit', blendedColor, { tintStrength, default: berry, prop: berry });
 }
 
-function defineSoftFruit(colors: ColorRange, tintStrength = 1.2): Appearance {
-  const cuts = createProduceCuts({ colors, size: 20, gloss: 0.85 });
+function defineSoftFruit(colors: ColorRange, prop: Painter, tintStrength = 1.2): Appearance {
+  const cuts = createProduceCuts({ colors, size: 20, gloss: 0.85, shellSize: [160, 88] });
   return defineAppearance('fruit', colors[0], {
     ...cuts,
     tintStrength,
     sliced: cuts.wedges,
-    prop: cuts.diced,
+    prop,
   });
 }
 
 function defineDriedFruit(colors: ColorRange, length: number): Appearance {
   const whole = createEllipsoid({
     length,
-    width: length * 0.66,
+    width: length * 0.82,
     height: length * 0.45,
     colors,
-    gloss: 0.6,
-    irregularity: 0.18,
+    gloss: 0.35,
+    irregularity: 0.35,
     pattern: shadeWrinkles,
   });
-  const piece = length > 12 ? createChunk({ size: 8.5, colors, roundness: 0.6, roughness: 1.1 }) : whole;
-  return defineAppearance('driedFruit', colors[0], { default: piece, prop: whole });
+  const piece =
+    length > 12
+      ? createChunk({
+          size: 10,
+          elongation: 1.3,
+          thickness: 0.7,
+          colors: [mixColors(colors[0], 0xc8843c, 0.3), colors[0]],
+          roundness: 0.8,
+          roughness: 1.6,
+        })
+      : whole;
+  return defineAppearance('driedFruit', colors[0], { default: piece });
 }
 const BANANA_SLICE = createDisc({
   radius: 30,
@@ -213,12 +225,12 @@ export const FRUIT: AppearanceTable = {
   'tinned-lychees': defineBerry(0xf5ecdc, { length: 20, width: 18, colors: [0xfbf4e8, 0xf0e0d0] }, 0.7),
   fig: defineAppearance('fruit', 0xb46a5c, { default: FIG_HALF, prop: FIG_HALF }),
   kiwi: defineAppearance('fruit', 0x9cc244, { default: KIWI_SLICE, prop: KIWI_SLICE }),
-  mango: defineSoftFruit([0xfdbc2c, 0xf9a01a], 1.6),
-  papaya: defineSoftFruit([0xfa8c44, 0xf26c2c]),
-  pineapple: defineSoftFruit([0xfbdf62, 0xf4c638]),
-  'cantaloupe-melon': defineSoftFruit([0xfcb468, 0xf79a48]),
-  'honeydew-melon': defineSoftFruit([0xdcebaa, 0xbfdc86]),
-  watermelon: defineSoftFruit([0xf75c60, 0xe83c48]),
+  mango: defineSoftFruit([0xfdbc2c, 0xf9a01a], WHOLE_PRODUCE.mango, 1.6),
+  papaya: defineSoftFruit([0xfa8c44, 0xf26c2c], WHOLE_PRODUCE.papaya),
+  pineapple: defineSoftFruit([0xfbdf62, 0xf4c638], WHOLE_PRODUCE.pineapple),
+  'cantaloupe-melon': defineSoftFruit([0xfcb468, 0xf79a48], WHOLE_PRODUCE.cantaloupe),
+  'honeydew-melon': defineSoftFruit([0xdcebaa, 0xbfdc86], WHOLE_PRODUCE.honeydew),
+  watermelon: defineSoftFruit([0xf75c60, 0xe83c48], WHOLE_PRODUCE.watermelon),
   'passion-fruit': defineAppearance('seed', 0xf7b828, {
     default: createEllipsoid({
       length: 8,
@@ -243,8 +255,8 @@ export const FRUIT: AppearanceTable = {
       roughness: 0.3,
     }),
   }),
-  raisins: defineDriedFruit([0x54291f, 0x331818], 10),
-  sultanas: defineDriedFruit([0xb87a2c, 0x8c5020], 10),
+  raisins: defineDriedFruit([0x74402a, 0x4c2622], 10),
+  sultanas: defineDriedFruit([0x9c5c28, 0x6c3a20], 9),
   'dried-cranberries': defineDriedFruit([0xa01830, 0x701024], 10),
   dates: defineDriedFruit([0x7c4420, 0x4e2412], 30),
   'dried-apricots': defineDriedFruit([0xf29a28, 0xdf7a16], 24),

@@ -1,13 +1,15 @@
 import type { ColorRange } from '../engine/color';
 import { createChunk } from '../painters/chunk';
 import { createEllipsoid } from '../painters/ellipsoid';
+import type { Painter } from '../painters/painter';
 import { shadeStalkHollow, shadeWrinkles } from '../painters/skinPatterns';
 import { shadeCucumber, shadeSoftSeeds, shadeTomato } from '../painters/slicePatterns';
 import { createCrescent, createDisc, createRing } from '../painters/slices';
 import { defineAppearance, type Appearance, type AppearanceTable } from './appearance';
 import { createProduceCuts } from './produceCuts';
+import { WHOLE_PRODUCE } from './wholeProduce';
 
-function definePepper(colors: ColorRange): Appearance {
+function definePepper(colors: ColorRange, prop?: Painter): Appearance {
   const strip = createCrescent({ length: 46, width: 8, colors, bend: 0.3, gloss: 0.9 });
   return defineAppearance('vegetable', colors[0], {
     tintStrength: 1.3,
@@ -23,6 +25,7 @@ function definePepper(colors: ColorRange): Appearance {
     diced: createChunk({ size: 10, colors, gloss: 0.9, roughness: 0.3 }),
     sliced: { ...strip, arrangement: undefined },
     batons: strip,
+    prop,
     shell: { length: 112, width: 92, skinColor: colors[1], fleshColors: colors },
   });
 }
@@ -66,16 +69,26 @@ const COURGETTE_SLICE = {
 export const FRUITING_VEGETABLES: AppearanceTable = {
   'red-chilli': defineChilli([0xcf1a10, 0xf46a3a]),
   'green-chilli': defineChilli([0x3f8a1e, 0xa5cc5a]),
-  'red-pepper': definePepper([0xe8482a, 0xcb2010]),
+  'red-pepper': definePepper([0xe8482a, 0xcb2010], WHOLE_PRODUCE.redPepper),
   'roasted-peppers': definePepper([0xdd4420, 0xb81e0e]),
-  'yellow-pepper': definePepper([0xfbcb30, 0xf2aa12]),
+  'yellow-pepper': definePepper([0xfbcb30, 0xf2aa12], WHOLE_PRODUCE.yellowPepper),
   'green-pepper': definePepper([0x74a838, 0x3d7c20]),
   'butternut-squash': defineAppearance('vegetable', 0xf7a42a, {
-    ...createProduceCuts({ colors: [0xfbb03a, 0xf08e1e], size: 22, shellSize: [170, 92] }),
+    ...createProduceCuts({
+      colors: [0xfbb03a, 0xf08e1e],
+      size: 22,
+      shellSize: [170, 92],
+      prop: WHOLE_PRODUCE.butternutSquash,
+    }),
     tintStrength: 1.5,
   }),
   pumpkin: defineAppearance('vegetable', 0xf59a24, {
-    ...createProduceCuts({ colors: [0xfaa630, 0xec8018], size: 22, shellSize: [110, 104] }),
+    ...createProduceCuts({
+      colors: [0xfaa630, 0xec8018],
+      size: 22,
+      shellSize: [110, 104],
+      prop: WHOLE_PRODUCE.pumpkin,
+    }),
     tintStrength: 1.5,
   }),
   courgette: defineAppearance('vegetable', 0xb4c866, {
@@ -87,6 +100,7 @@ export const FRUITING_VEGETABLES: AppearanceTable = {
     }),
     default: createDisc({ ...COURGETTE_SLICE, isHalved: true, thickness: 10 }),
     sliced: createDisc(COURGETTE_SLICE),
+    prop: createDisc(COURGETTE_SLICE),
   }),
   aubergine: defineAppearance('vegetable', 0xcdb488, {
     ...createProduceCuts({
@@ -95,6 +109,7 @@ export const FRUITING_VEGETABLES: AppearanceTable = {
       size: 21,
       gloss: 0.75,
       shellSize: [175, 82],
+      prop: WHOLE_PRODUCE.aubergine,
     }),
     sliced: createDisc({
       radius: 42,
@@ -196,6 +211,7 @@ export const FRUITING_VEGETABLES: AppearanceTable = {
   }),
   avocado: defineAppearance('vegetable', 0xb2cb5c, {
     tintStrength: 1.6,
+    prop: WHOLE_PRODUCE.avocado,
     default: createCrescent({
       length: 62,
       width: 14,

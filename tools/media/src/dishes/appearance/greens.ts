@@ -3,12 +3,13 @@ import { createChunk } from '../painters/chunk';
 import { createEllipsoid, createFleck } from '../painters/ellipsoid';
 import { createLeaf, createRosette, createSprig, createTrefoil, type LeafOptions } from '../painters/leaves';
 import { scalePainter, type Painter } from '../painters/painter';
-import { createStalk, createStrand } from '../painters/strands';
+import { createShreds, createStalk, createStrand } from '../painters/strands';
+import { PEA_PODS } from '../painters/wholeProduce';
 import { defineAppearance, shareAppearance, type Appearance, type AppearanceTable } from './appearance';
 
 function defineLeaf(leaf: LeafOptions, tintStrength = 2.5): Appearance {
   const wiltedColors: ColorRange = [deepenColor(leaf.colors[0], 0.12), deepenColor(leaf.colors[1], 0.35)];
-  const shred = createLeaf({ ...leaf, length: 36, width: 8, ruffle: 2.5, ribWidth: 1 });
+  const shred = createLeaf({ ...leaf, length: 38, width: 11, serration: 0, ruffle: 1.4, ribWidth: 0.3 });
   return defineAppearance('leaf', leaf.colors[1], {
     tintStrength,
     default: createLeaf(leaf),
@@ -16,11 +17,12 @@ function defineLeaf(leaf: LeafOptions, tintStrength = 2.5): Appearance {
     grated: shred,
     cooked: createLeaf({
       ...leaf,
-      length: leaf.length * 0.66,
-      width: leaf.width * 0.5,
+      length: leaf.length * 0.7,
+      width: leaf.width * 0.66,
       colors: wiltedColors,
-      ruffle: 3,
-      gloss: 0.75,
+      ruffle: 1.2,
+      ribWidth: (leaf.ribWidth ?? 0.8) * 0.7,
+      gloss: 0.55,
     }),
   });
 }
@@ -28,7 +30,7 @@ function defineLeaf(leaf: LeafOptions, tintStrength = 2.5): Appearance {
 function defineCabbage(colors: ColorRange, tintStrength = 0.8): Appearance {
   return defineAppearance('vegetable', colors[0], {
     tintStrength,
-    default: createStrand({ length: 64, radius: 4.4, colors, bend: 0.9, roundness: 0.5 }),
+    default: createShreds({ length: 70, radius: 5, colors, bend: 0.6 }),
     wedges: createLeaf({ length: 70, width: 38, colors, ruffle: 3, ribColor: colors[1], ribWidth: 8 }),
   });
 }
@@ -178,6 +180,7 @@ export const GREENS: AppearanceTable = {
   }),
   peas: defineAppearance('pulse', 0x8cbc42, {
     tintStrength: 1.7,
+    prop: PEA_PODS,
     default: createEllipsoid({ length: 8.5, colors: [0x62a428, 0x93c444], gloss: 0.6, irregularity: 0.03 }),
   }),
   edamame: defineAppearance('pulse', 0xa2c45a, {

@@ -1,7 +1,8 @@
 import type { Color, ColorRange } from '../engine/color';
 import { createChunk } from '../painters/chunk';
+import type { Painter } from '../painters/painter';
 import { createCrescent, createDisc } from '../painters/slices';
-import { createStrand } from '../painters/strands';
+import { createShreds } from '../painters/strands';
 import type { Cuts, Shell } from './appearance';
 
 interface ProduceOptions {
@@ -11,6 +12,7 @@ interface ProduceOptions {
   /** Half the side length of a chunk. */
   size?: number;
   gloss?: number;
+  prop?: Painter;
   /** Half the length and half the width of the produce when it is stuffed. */
   shellSize?: readonly [number, number];
 }
@@ -21,6 +23,7 @@ export function createProduceCuts({
   skinColor,
   size = 20,
   gloss = 0.55,
+  prop,
   shellSize,
 }: ProduceOptions): Cuts & { shell?: Shell } {
   const strandColors: ColorRange = [colors[1], colors[0]];
@@ -28,13 +31,24 @@ export function createProduceCuts({
     default: createChunk({ size, colors, skinColor, gloss, roundness: 0.35 }),
     diced: createChunk({ size: size * 0.68, colors, skinColor, gloss, roughness: 0.4 }),
     sliced: createDisc({ radius: size * 1.6, colors, skinColor, gloss, elongation: 1.12 }),
-    grated: createStrand({ length: 58, radius: 2.9, colors: strandColors }),
-    ribbons: createStrand({ length: 105, radius: 9, colors: strandColors, roundness: 0.3, bend: 1.3 }),
+    grated: createShreds({ length: 44, radius: 2.5, colors: strandColors }),
+    prop,
+    ribbons: createChunk({
+      size: 14,
+      elongation: 4,
+      thickness: 0.3,
+      roughness: 0.3,
+      roundness: 0.5,
+      colors,
+      skinColor,
+      grainDepth: 0.3,
+    }),
     wedges: createCrescent({ length: 58, width: 19, colors, skinColor, gloss, bend: 0.24 }),
     batons: createChunk({
       size: 9.5,
       elongation: 5,
       colors,
+      skinColor,
       gloss,
       roundness: 0.5,
       thickness: 1.4,

@@ -10,10 +10,10 @@ import {
   createWholeEgg,
   PRAWN,
 } from '../painters/portions';
-import { shadeCoarseSurface, shadeLengthwiseGrain } from '../painters/skinPatterns';
+import { shadeCoarseSurface, shadeFreckles, shadeLengthwiseGrain } from '../painters/skinPatterns';
 import { shadeEggYolk } from '../painters/slicePatterns';
 import { createDisc, createRing } from '../painters/slices';
-import { createStrand } from '../painters/strands';
+import { createShreds } from '../painters/strands';
 import { defineAppearance, shareAppearance, type Appearance, type AppearanceTable } from './appearance';
 
 function createCrumb(colors: ColorRange, length = 12): Painter {
@@ -25,6 +25,10 @@ function createCrumb(colors: ColorRange, length = 12): Painter {
     irregularity: 0.45,
     pattern: shadeCoarseSurface,
   });
+}
+
+function createBall(colors: ColorRange): Painter {
+  return createEllipsoid({ length: 33, colors, irregularity: 0.1, pattern: shadeCoarseSurface });
 }
 
 function createFishFlake(colors: ColorRange, size: number): Painter {
@@ -45,6 +49,7 @@ function defineFish(
 ): Appearance {
   return defineAppearance('protein', colors[0], {
     default: createFishFlake(colors, 21),
+    balls: createBall(colors),
     portion: createFillet({ length: 132, colors, ...fillet }),
   });
 }
@@ -56,8 +61,9 @@ function defineMeat({ colors, crustColors }: { colors: ColorRange; crustColors: 
     tintStrength: 0.6,
     default: createChunk({ ...texture, size: 21, elongation: 1.25 }),
     sliced: strip,
+    balls: createBall(colors),
     batons: strip,
-    grated: createChunk({ ...texture, size: 8.5, elongation: 3.8, roughness: 1.7, grainDepth: 1.3 }),
+    grated: createShreds({ length: 56, radius: 6.5, roundness: 0.7, colors: [colors[1], colors[0]] }),
     portion: createCarvedMeat({ length: 138, width: 72, colors: crustColors, fleshColor: colors[0] }),
   });
 }
@@ -73,18 +79,26 @@ function defineCurd(role: 'protein' | 'cheese', colors: ColorRange): Appearance 
 
 function defineHardCheese(colors: ColorRange, shredLength: number): Appearance {
   return defineAppearance('cheese', colors[0], {
-    default: createStrand({ length: shredLength, radius: 1.3 + shredLength * 0.04, colors, gloss: 0.2 }),
+    default: createShreds({ length: shredLength, radius: 1.3 + shredLength * 0.05, colors }),
   });
 }
 
 function defineMince(colors: ColorRange): Appearance {
-  const meatball = createEllipsoid({
-    length: 35,
-    colors: [colors[1], deepenColor(colors[1], 0.45)],
-    irregularity: 0.1,
-    pattern: shadeCoarseSurface,
+  const meatball = createBall([colors[1], deepenColor(colors[1], 0.45)]);
+  const loafSlice = createDisc({
+    radius: 62,
+    elongation: 1.3,
+    thickness: 9,
+    colors,
+    skinColor: deepenColor(colors[1], 1.2),
+    gloss: 0.2,
+    pattern: shadeFreckles,
   });
-  return defineAppearance('protein', colors[0], { default: createCrumb(colors), balls: meatball });
+  return defineAppearance('protein', colors[0], {
+    default: createCrumb(colors),
+    balls: meatball,
+    sliced: loafSlice,
+  });
 }
 
 const WHITE_FISH: ColorRange = [0xfdf8ec, 0xf1e3c6];
@@ -123,8 +137,14 @@ export const PROTEINS: AppearanceTable = {
       gloss: 0.8,
     }),
   }),
-  anchovy: defineAppearance('spice', 0x9c6c4c, {
-    default: createStrand({ length: 60, radius: 5, colors: [0x8a5a40, 0xb88462], roundness: 0.4 }),
+  anchovy: defineAppearance('aromatic', 0x9c6c4c, {
+    default: createChunk({
+      size: 7,
+      elongation: 3,
+      thickness: 0.5,
+      colors: [0xb88462, 0x8a5a40],
+      skinColor: 0x8c9094,
+    }),
   }),
   prawns: defineAppearance('protein', 0xf8b898, { default: PRAWN }),
   mussels: defineAppearance('protein', 0xe8b070, {

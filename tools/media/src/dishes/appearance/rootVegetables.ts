@@ -1,13 +1,14 @@
 import type { ColorRange } from '../engine/color';
 import { createChunk } from '../painters/chunk';
 import { createEllipsoid } from '../painters/ellipsoid';
-import { shadeFreckles, shadeGarlicCloves, shadeLengthwiseGrain } from '../painters/skinPatterns';
+import { shadeFreckles, shadeGarlicCloves } from '../painters/skinPatterns';
 import { createLayerPattern } from '../painters/slicePatterns';
 import { createCrescent, createDisc, createRing } from '../painters/slices';
 import { createStalk, createStrand } from '../painters/strands';
-import { createWholeCarrot, GINGER_ROOT } from '../painters/vegetables';
+import { GINGER_ROOT, GINGER_SLICE } from '../painters/wholeProduce';
 import { defineAppearance, shareAppearance, type AppearanceTable, type Cuts } from './appearance';
 import { createProduceCuts } from './produceCuts';
+import { WHOLE_PRODUCE } from './wholeProduce';
 
 function createOnionCuts(colors: ColorRange): Cuts {
   const pattern = createLayerPattern({ color: colors[0], spacing: 0.5 });
@@ -19,7 +20,14 @@ function createOnionCuts(colors: ColorRange): Cuts {
       gloss: 0.8,
       roughness: 0.3,
     }),
-    sliced: createStrand({ length: 62, radius: 3.4, colors, bend: 1.5, gloss: 0.8 }),
+    sliced: createCrescent({
+      length: 30,
+      width: 5.5,
+      colors: [colors[1], colors[0]],
+      bend: 0.42,
+      thickness: 4,
+      gloss: 0.5,
+    }),
     wedges: createCrescent({ length: 36, width: 16, colors: [colors[1], colors[0]], pattern, gloss: 0.8 }),
   };
 }
@@ -28,18 +36,10 @@ const CARROT_COLORS: ColorRange = [0xfb9a32, 0xee7418];
 const POTATO_COLORS: ColorRange = [0xf9e7ac, 0xefcf7e];
 const SWEET_POTATO_COLORS: ColorRange = [0xf89a34, 0xe8741c];
 
-const GINGER_SLICE = createDisc({
-  radius: 20,
-  elongation: 1.35,
-  colors: [0xf5df86, 0xebc962],
-  skinColor: 0xb98e54,
-  pattern: shadeLengthwiseGrain,
-});
-
 export const ROOT_VEGETABLES: AppearanceTable = {
   ...shareAppearance(
     ['onion', 'shallot'],
-    defineAppearance('aromatic', 0xe8cf98, { ...createOnionCuts([0xe0bc78, 0xf7e9c4]), tintStrength: 0.5 }),
+    defineAppearance('aromatic', 0xe8cf98, { ...createOnionCuts([0xd8a858, 0xf2dcac]), tintStrength: 0.5 }),
   ),
   'red-onion': defineAppearance('aromatic', 0xc39a8c, {
     ...createOnionCuts([0x8e2c66, 0xe8bcd6]),
@@ -50,6 +50,7 @@ export const ROOT_VEGETABLES: AppearanceTable = {
   }),
   leek: defineAppearance('vegetable', 0xcfd68e, {
     tintStrength: 0.8,
+    prop: WHOLE_PRODUCE.leek,
     default: createDisc({
       radius: 19,
       colors: [0xf0f0bc, 0xb2cc68],
@@ -66,8 +67,8 @@ export const ROOT_VEGETABLES: AppearanceTable = {
       pattern: shadeGarlicCloves,
     }),
   }),
-  ginger: defineAppearance('spice', 0xe6c468, {
-    tintStrength: 2,
+  ginger: defineAppearance('spice', 0xe8c27c, {
+    tintStrength: 1.2,
     default: createStrand({ length: 34, radius: 1.9, colors: [0xe5bf5c, 0xf6e094], bend: 0.2 }),
     sliced: GINGER_SLICE,
     prop: GINGER_ROOT,
@@ -84,15 +85,23 @@ export const ROOT_VEGETABLES: AppearanceTable = {
       elongation: 1.15,
       pattern: createLayerPattern({ color: 0xfdb85c, spacing: 0.52 }),
     }),
-    prop: createWholeCarrot(CARROT_COLORS),
+    prop: WHOLE_PRODUCE.carrot,
   }),
-  celeriac: defineAppearance('vegetable', 0xefe2bc, createProduceCuts({ colors: [0xf7edcc, 0xe8d6a2] })),
+  celeriac: defineAppearance(
+    'vegetable',
+    0xefe2bc,
+    createProduceCuts({ colors: [0xf7edcc, 0xe8d6a2], prop: WHOLE_PRODUCE.celeriac }),
+  ),
   parsnip: defineAppearance(
     'vegetable',
     0xf1dfa8,
-    createProduceCuts({ colors: [0xf8e9b8, 0xebcf8a], size: 17 }),
+    createProduceCuts({ colors: [0xf8e9b8, 0xebcf8a], prop: WHOLE_PRODUCE.parsnip, size: 17 }),
   ),
-  swede: defineAppearance('vegetable', 0xf2bf5c, createProduceCuts({ colors: [0xf8cf6e, 0xedb048] })),
+  swede: defineAppearance(
+    'vegetable',
+    0xf2bf5c,
+    createProduceCuts({ colors: [0xf8cf6e, 0xedb048], prop: WHOLE_PRODUCE.swede }),
+  ),
   turnip: defineAppearance('vegetable', 0xf2ead2, createProduceCuts({ colors: [0xfaf4e0, 0xecdfbe] })),
   kohlrabi: defineAppearance(
     'vegetable',
@@ -103,12 +112,13 @@ export const ROOT_VEGETABLES: AppearanceTable = {
   ...shareAppearance(
     ['beetroot', 'cooked-beetroot'],
     defineAppearance('vegetable', 0xa8184c, {
-      ...createProduceCuts({ colors: [0x9e1c48, 0x6c1034], gloss: 0.8 }),
+      ...createProduceCuts({ colors: [0x9e1c48, 0x6c1034], prop: WHOLE_PRODUCE.beetroot, gloss: 0.8 }),
       tintStrength: 4,
     }),
   ),
   potato: defineAppearance('vegetable', 0xf6e4ac, {
-    ...createProduceCuts({ colors: POTATO_COLORS, size: 23, gloss: 0.35 }),
+    ...createProduceCuts({ colors: POTATO_COLORS, size: 23, prop: WHOLE_PRODUCE.potato, gloss: 0.35 }),
+    balls: createEllipsoid({ length: 33, height: 20, colors: POTATO_COLORS }),
     shell: { length: 135, width: 92, skinColor: 0xa9733a, fleshColors: POTATO_COLORS },
   }),
   'new-potatoes': defineAppearance('vegetable', 0xf3dfa0, {
@@ -137,7 +147,7 @@ export const ROOT_VEGETABLES: AppearanceTable = {
     }),
   }),
   'sweet-potato': defineAppearance('vegetable', 0xf2902e, {
-    ...createProduceCuts({ colors: SWEET_POTATO_COLORS, size: 22 }),
+    ...createProduceCuts({ colors: SWEET_POTATO_COLORS, size: 22, prop: WHOLE_PRODUCE.sweetPotato }),
     tintStrength: 1.4,
     shell: { length: 165, width: 80, skinColor: 0x92462c, fleshColors: SWEET_POTATO_COLORS },
   }),

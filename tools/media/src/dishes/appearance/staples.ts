@@ -1,6 +1,7 @@
 import { createColorRange, type Color, type ColorRange } from '../engine/color';
 import { createChunk } from '../painters/chunk';
 import { createEllipsoid, createFleck, type EllipsoidOptions } from '../painters/ellipsoid';
+import { scalePainter } from '../painters/painter';
 import {
   createFusilli,
   createGnocchi,
@@ -8,7 +9,7 @@ import {
   createPastaShell,
   createPenne,
 } from '../painters/pasta';
-import { shadeCrease } from '../painters/skinPatterns';
+import { shadeCoarseSurface, shadeCrease } from '../painters/skinPatterns';
 import { createRing } from '../painters/slices';
 import { createStrand } from '../painters/strands';
 import {
@@ -52,8 +53,9 @@ function defineBean(colors: ColorRange, length: number, blendedColor = colors[0]
   return defineAppearance('pulse', blendedColor, {
     default: createEllipsoid({
       length,
-      width: length * 0.56,
-      bend: 0.2,
+      width: length * 0.52,
+      bend: 0.24,
+      bluntness: 0.7,
       colors,
       gloss: 0.65,
       irregularity: 0.03,
@@ -86,11 +88,22 @@ function defineBread(shape: BreadShape, crumbColor: Color, crustColor: Color): A
     roughness: 1.5,
     thickness: shape === 'flat' ? 0.4 : 0.95,
   });
-  return { ...defineAppearance('bread', crumbColor, { default: crouton }), bread: { shape, crustColor } };
+  return {
+    ...defineAppearance('bread', crumbColor, { default: scalePainter(crouton, shape === 'flat' ? 1.4 : 1) }),
+    bread: { shape, crustColor },
+  };
 }
 
 const WHITE_RICE: ColorRange = [0xfdf9ec, 0xf1e6cc];
 const PASTA: ColorRange = [0xf7dc92, 0xebc268];
+
+const DUMPLING = createEllipsoid({
+  length: 28,
+  width: 20,
+  colors: [0xfaecc4, 0xefd69c],
+  irregularity: 0.22,
+  pattern: shadeCoarseSurface,
+});
 
 export const STAPLES: AppearanceTable = {
   ...shareAppearance(['oats', 'gluten-free-oats'], defineFlakes([0xe9d4a8, 0xd6b880])),
@@ -125,8 +138,11 @@ export const STAPLES: AppearanceTable = {
   freekeh: defineGrain({ length: 7, width: 4, colors: [0xc4b078, 0x9c8a50], irregularity: 0.2 }),
   tapioca: defineGrain({ length: 6, colors: [0xfaf5e8, 0xece2cc], gloss: 0.9 }),
   orzo: defineGrain({ length: 11, width: 4.6, height: 3, colors: PASTA, gloss: 0.5 }),
-  polenta: defineAppearance('meal', 0xf6d060, { tintStrength: 3 }),
-  semolina: defineAppearance('meal', 0xf5e4b0, { tintStrength: 2 }),
+  polenta: defineAppearance('meal', 0xf4d478, {
+    tintStrength: 3,
+    balls: createChunk({ size: 13, elongation: 4, colors: [0xf8d868, 0xecbc48] }),
+  }),
+  semolina: defineAppearance('meal', 0xf5e4b0, { tintStrength: 2, balls: DUMPLING }),
   'ground-rice': defineAppearance('meal', 0xf9f3e2),
   ...shareAppearance(
     ['spaghetti', 'gluten-free-spaghetti'],
@@ -179,9 +195,9 @@ export const STAPLES: AppearanceTable = {
   'haricot-beans': defineBean([0xf3e4c2, 0xe6cfa0], 12),
   'black-eyed-beans': defineBean([0xebd8b2, 0xd2b488], 13),
   'kidney-beans': defineBean([0x8a2a24, 0x5e181a], 17, 0x8e4a3c),
-  'black-beans': defineBean([0x33232a, 0x1e161c], 13, 0x5c4238),
+  'black-beans': defineBean([0x33232a, 0x1e161c], 13, 0x6a4034),
   ...shareAppearance(['borlotti-beans', 'pinto-beans'], defineBean([0xc08c68, 0x9c6246], 16)),
-  'wholemeal-bread': defineBread('tin', 0xd2ac74, 0x86522a),
+  'wholemeal-bread': defineBread('tin', 0xdcb880, 0x86522a),
   ...shareAppearance(
     ['white-bread', 'gluten-free-bread', 'vegan-gluten-free-bread'],
     defineBread('tin', 0xf5e2b4, 0xb8762e),
@@ -194,7 +210,7 @@ export const STAPLES: AppearanceTable = {
   'rice-paper': defineBread('flat', 0xf3eee2, 0xe8e0cf),
   bagel: defineBread('ring', 0xf3dfb0, 0xc07c30),
   'english-muffin': defineBread('round', 0xf5e4b8, 0xd2a058),
-  'wholemeal-roll': defineBread('round', 0xd6b27c, 0x96602e),
+  'wholemeal-roll': defineBread('round', 0xe2ba7c, 0xb06c2a),
   'rice-cake': defineBread('round', 0xf7eed8, 0xe6d4ac),
   oatcake: defineBread('round', 0xdcc08c, 0xc4a068),
   'rye-crispbread': defineBread('cracker', 0xc49e68, 0x9c7444),
@@ -203,7 +219,7 @@ export const STAPLES: AppearanceTable = {
   }),
   ...shareAppearance(
     ['plain-flour', 'self-raising-flour', 'strong-white-flour', 'gluten-free-flour', 'rice-flour'],
-    defineAppearance('flour', 0xf6e6bc, { tintStrength: 0.8 }),
+    defineAppearance('flour', 0xf6e6bc, { tintStrength: 0.8, balls: DUMPLING }),
   ),
   ...shareAppearance(['wholemeal-flour', 'spelt-flour', 'oat-bran'], defineAppearance('flour', 0xd9b884)),
   ...shareAppearance(['rye-flour', 'buckwheat-flour', 'wheat-bran'], defineAppearance('flour', 0xbb9868)),

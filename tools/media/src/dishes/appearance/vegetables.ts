@@ -5,19 +5,28 @@ import { scalePainter } from '../painters/painter';
 import { getCellDistance, shadeWrinkles } from '../painters/skinPatterns';
 import { createLayerPattern, shadeBanana, shadeSoftSeeds } from '../painters/slicePatterns';
 import { createCrescent, createDisc } from '../painters/slices';
-import { createAsparagusSpear, createStrand } from '../painters/strands';
+import { createAsparagusSpear, createShreds, createStrand } from '../painters/strands';
 import { createFloret, createMushroomSlice } from '../painters/vegetables';
 import { defineAppearance, shareAppearance, type AppearanceTable } from './appearance';
+import { WHOLE_PRODUCE } from './wholeProduce';
 const FENNEL_LAYERS = createLayerPattern({ color: 0xc2cc84, spacing: 0.5 });
 
 export const VEGETABLES: AppearanceTable = {
   celery: defineAppearance('aromatic', 0xcbd490, {
     tintStrength: 0.5,
-    default: createCrescent({ length: 16, width: 6, bend: 0.6, colors: [0xd9e6a4, 0xa2c45e] }),
+    default: createChunk({
+      size: 8.5,
+      elongation: 1.4,
+      roundness: 0.5,
+      colors: [0xd9e6a4, 0xa2c45e],
+      roughness: 0.3,
+    }),
+    prop: WHOLE_PRODUCE.celery,
     batons: createChunk({ size: 10, elongation: 5, colors: [0xcfe29a, 0xa2c45e], grainDepth: 0.8 }),
   }),
   fennel: defineAppearance('vegetable', 0xe4e6b8, {
-    default: createStrand({ length: 70, radius: 5, colors: [0xd3dfa0, 0xf6f6dc], bend: 1.3 }),
+    default: createCrescent({ length: 36, width: 7, colors: [0xf9f9e4, 0xd3dfa0], bend: 0.5, thickness: 5 }),
+    prop: WHOLE_PRODUCE.fennel,
     wedges: createCrescent({ length: 52, width: 22, colors: [0xf6f2d2, 0xdfe4ac], pattern: FENNEL_LAYERS }),
   }),
   'artichoke-hearts': defineAppearance('vegetable', 0xcfc888, {
@@ -95,7 +104,7 @@ export const VEGETABLES: AppearanceTable = {
       skinColor: 0x4a8226,
       pattern: createLayerPattern({ color: 0x7fa23a, spacing: 0.24 }),
     }),
-    grated: createStrand({ length: 42, radius: 3.4, colors: [0x6fa234, 0xdfe69a], bend: 1.3 }),
+    grated: createShreds({ length: 42, radius: 3.4, colors: [0x6fa234, 0xdfe69a], bend: 0.8 }),
   }),
   mushrooms: defineAppearance('vegetable', 0xb0916c, {
     tintStrength: 1.4,
@@ -156,7 +165,7 @@ export const VEGETABLES: AppearanceTable = {
     }),
   }),
   beansprouts: defineAppearance('vegetable', 0xf0ead0, {
-    default: createStrand({ length: 66, radius: 3.2, colors: [0xebe0b4, 0xfefbec], bend: 0.7 }),
+    default: createShreds({ length: 70, radius: 3.2, colors: [0xebe0b4, 0xfefbec], bend: 0.4 }),
   }),
   plantain: defineAppearance('vegetable', 0xefc860, {
     default: createDisc({

@@ -3,9 +3,9 @@ import { movePoint, type Point } from './geometry';
 import { GOLDEN_ANGLE } from './math';
 import type { Random } from './random';
 
-/** 1.5 times the output size, for antialiasing. */
-export const CANVAS_WIDTH = 1080;
-export const CANVAS_HEIGHT = 810;
+/** A third larger than the output, for antialiasing. */
+export const CANVAS_WIDTH = 960;
+export const CANVAS_HEIGHT = 720;
 const PIXEL_COUNT = CANVAS_WIDTH * CANVAS_HEIGHT;
 const WORLD_WIDTH = 800;
 const HEIGHT_SAMPLE_COUNT = 12;

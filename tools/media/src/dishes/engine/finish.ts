@@ -1,6 +1,6 @@
 import type { Color } from './color';
 import type { Fragment } from './fragment';
-import { smoothstep } from './math';
+import { clampToUnit, smoothstep } from './math';
 
 /** What cooking does to the surface of a piece, applied after the piece's own shader. */
 export interface Finish {
@@ -18,10 +18,11 @@ export const PLAIN_FINISH: Finish = { browning: 0, sauceColor: 0, sauceAmount: 0
 export function applyFinish(fragment: Fragment, finish: Finish, worldHeight: number): void {
   if (finish.sauceAmount > 0) {
     const immersion = smoothstep(4.5, 0, worldHeight - finish.liquidLevel);
-    fragment.mixColor(
-      finish.sauceColor,
-      immersion * 0.62 + finish.sauceAmount * (1 + fragment.sampleNoise(11) * 1.3),
-    );
+    const amount = immersion * 0.62 + finish.sauceAmount * (1 + fragment.sampleNoise(11) * 1.3);
+    fragment.mixColor(finish.sauceColor, amount);
+    // A film of sauce absorbs blue first: tomato on rice is orange, where a linear mix would be pink.
+    const sauceBlue = (finish.sauceColor & 255) / 255;
+    fragment.blue -= Math.max(0, fragment.blue - sauceBlue) * clampToUnit(amount) * 0.8;
     fragment.gloss = Math.max(fragment.gloss, 0.65);
   }
   if (finish.browning > 0) {

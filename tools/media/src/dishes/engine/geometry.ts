@@ -46,6 +46,13 @@ export function createBoxOutline({ halfWidth, halfHeight, cornerRadius }: Rounde
   };
 }
 
+/** The outline of `region` about its own centre, turned by its angle. */
+export function createTurnedOutline(region: Region): Outline {
+  const outline = createBoxOutline(region);
+  const [cosine, sine] = [Math.cos(region.angle), Math.sin(region.angle)];
+  return (x, y) => outline(x * cosine + y * sine, y * cosine - x * sine);
+}
+
 /** A circular sector with its apex at the origin, symmetric about the direction `angle`. */
 export function createSectorOutline(sector: { radius: number; angle: number; halfSpan: number }): Outline {
   const [axisX, axisY] = [Math.cos(sector.angle), Math.sin(sector.angle)];

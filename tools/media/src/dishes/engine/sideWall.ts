@@ -26,6 +26,8 @@ interface SideWall {
   length: number;
   /** Size of the bottom relative to the top. */
   bottomScale?: number;
+  /** Narrows towards the bottom as a bowl does, not along a straight line. */
+  isCurved?: boolean;
   elevation: number;
   shader: (fragment: Fragment, sample: WallSample) => void;
 }
@@ -50,13 +52,13 @@ function shadeWall(fragment: Fragment, { depth, normalX }: WallSample): void {
  */
 export function drawSideWall(canvas: Canvas, base: Point, wall: SideWall): TopFace {
   const { outline, radius, length, bottomScale = 1, elevation, shader } = wall;
-  const marchLength = length + radius * Math.abs(1 - bottomScale);
+  const marchLength = length + radius * Math.abs(1 - bottomScale) * 1.5;
   const sample: WallSample = { depth: 0.5, normalX: 0.5, outlineX: 0.5, outlineY: 0.5 };
 
   // Sphere tracing from the top edge downwards finds the first cross-section that holds the pixel.
   function traceWall(x: number, y: number): boolean {
     for (let depth = 0; depth <= 1;) {
-      const scale = 1 + (bottomScale - 1) * depth;
+      const scale = 1 + (bottomScale - 1) * (wall.isCurved ? depth * depth * depth : depth);
       sample.outlineX = x / scale;
       sample.outlineY = (y - depth * length) / scale;
       const inset = outline(sample.outlineX, sample.outlineY) * scale;

@@ -28,6 +28,8 @@ export interface Stamp {
   depthTolerance?: number;
   /** A sphere keeps its outline in an oblique view, so it is not foreshortened. */
   isSpherical?: boolean;
+  /** Fills only empty pixels, so that nothing is shaded under the dish. */
+  isBackground?: boolean;
 }
 
 /** Sets the fragment's local coordinates and calls `visitPixel` for each pixel in the bounding circle. */
@@ -52,6 +54,9 @@ function rasterize(
     const lastColumn = canvas.toColumn(x + halfChord);
     let offsetX = canvas.toWorldX(firstColumn) - x;
     for (let column = firstColumn; column <= lastColumn; column++, offsetX += unitsPerColumn) {
+      if (stamp.isBackground && canvas.shapeIds[row * CANVAS_WIDTH + column] !== 0) {
+        continue;
+      }
       fragment.x = offsetX * cosine + offsetY * sine;
       fragment.y = offsetY * cosine - offsetX * sine;
       visitPixel(row * CANVAS_WIDTH + column);

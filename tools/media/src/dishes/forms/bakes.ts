@@ -1,4 +1,4 @@
-import { createColorRange } from '../engine/color';
+import { createColorRange, getLuminance, type Color } from '../engine/color';
 import { PLAIN_FINISH } from '../engine/finish';
 import {
   createBoxOutline,
@@ -7,12 +7,12 @@ import {
   toWorldPoint,
   type Region,
 } from '../engine/geometry';
-import { getBevelHeight, getPeriodicOffset, getPulse, smoothstep } from '../engine/math';
+import { getBevelHeight, getLength, getPeriodicOffset, getPulse, smoothstep } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 import { drawCrust, getCrumb } from '../layers/crumb';
 import { drawMeltedCheese } from '../layers/drizzles';
 import { drawFan } from '../layers/heaps';
-import { drawLiquid, drawMound } from '../layers/purees';
+import { drawLiquid } from '../layers/purees';
 import { getFinish, immerseComponents, pickPoint, tossComponents } from '../layers/scatter';
 import { drawToppings } from '../layers/toppings';
 import { createEllipsoid } from '../painters/ellipsoid';
@@ -117,6 +117,35 @@ function drawPastry(
   );
 }
 
+/** Mash ridged with a fork, or smooth white sauce. One corner is left open to show the filling. */
+function drawTopLayer(
+  { canvas, theme }: Stage,
+  region: Region,
+  { color, ridgeHeight }: { color: Color; ridgeHeight: number },
+): void {
+  const outline = createBoxOutline(region);
+  drawStamp(
+    canvas,
+    { ...region, elevation: canvas.getRestingHeight(region, 150, 0.8) },
+    {
+      radius: getBoundingRadius(region) + 12,
+      gloss: 0.3,
+      depthTolerance: 40,
+      shader: fragment => {
+        const { x, y } = fragment;
+        const swell = fragment.sampleNoise(70);
+        const inset = Math.min(outline(x, y), getLength(x - theme.side * 205, y - 110) - 135) + swell * 12;
+        const lump = fragment.sampleNoise(16);
+        const ridge = ridgeHeight * Math.sin((y + Math.sin(x / 38) * 9 + swell * 12) / 3.4);
+        fragment.setColor(color);
+        fragment.applyBrowning(smoothstep(-0.5, 1.2, ridge * 0.35 + swell + lump * 0.5) * 0.8);
+        fragment.height = getBevelHeight(inset, 20) * (12 + ridge * 1.5 + lump * 1.6 + swell * 4);
+        return inset > 0;
+      },
+    },
+  );
+}
+
 function drawShingledRows({ canvas }: Stage, well: Well, component: Component): void {
   const painter = getPainter(component);
   const outline = createBoxOutline(well);
@@ -186,7 +215,7 @@ function drawSaucyFilling({ canvas, scene }: Stage, well: Well, excluded: Compon
   immerseComponents(canvas, pieces, well, {
     level: well.level - 3,
     color,
-    coverage: excluded.length > 0 ? 0.4 : 1.15,
+    coverage: 1.1,
     sauceAmount: 0.2,
     scale: 1.15,
   });
@@ -198,7 +227,8 @@ export function drawBakedToppings({ canvas, scene }: Stage, region: Region, scal
   const melted = cheeses.filter(
     ({ ingredientId }) => scene.method !== 'no_cook' && !['feta', 'goats-cheese'].includes(ingredientId),
   );
-  if (melted.length > 0) {
+  const hasLid = findByRole(listComponents(scene), 'pastry') && scene.title.includes('pie');
+  if (melted.length > 0 && !hasLid && !listSolids(scene).some(isCenterpiece)) {
     drawMeltedCheese(canvas, region, getMixtureColor(melted));
   }
   drawToppings(
@@ -209,13 +239,14 @@ export function drawBakedToppings({ canvas, scene }: Stage, region: Region, scal
   );
 }
 
-export function drawBake(stage: Stage): void {
+export function drawBake(fullStage: Stage): void {
+  // What is served alongside is not in the baking dish.
+  const stage = { ...fullStage, scene: { ...fullStage.scene, sides: [] } };
   const { canvas, scene } = stage;
   const well = drawBakingDish(stage);
   const solids = listSolids(scene);
-  const pastry = /lasagne|cannelloni/.test(scene.title)
-    ? undefined
-    : findByRole(listComponents(scene), 'pastry');
+  const isLasagne = scene.title.includes('lasagne');
+  const pastry = isLasagne ? undefined : findByRole(listComponents(scene), 'pastry');
   const mashed = filterByRole(scene.base, 'vegetable', 'meal');
   const sliced = solids.find(
     component => component.grams > 70 && getPainter(component)?.arrangement === 'shingled',
@@ -225,15 +256,19 @@ export function drawBake(stage: Stage): void {
 
   if (/crumble|crisp\b|cobbler|streusel/.test(scene.title)) {
     drawCrumble(stage, well);
-  } else if (sumGrams(mashed) > 100 && !findByRole(solids, 'pasta', 'pastry')) {
-    drawSaucyFilling(stage, well, mashed);
-    drawMound(canvas, shrinkRegion(well, 16), {
-      color: getMixtureColor(mashed),
-      height: 12,
-      roughness: 1.6,
-      swirlDepth: 3.4,
-      browning: 0.65,
+  } else if (isLasagne) {
+    const dairy = scene.base.filter(({ appearance }) => getLuminance(appearance.color) > 0.85);
+    drawSaucyFilling(stage, well, dairy);
+    drawTopLayer(stage, shrinkRegion(well, 16), {
+      color: getMixtureColor([...dairy, ...filterByRole(solids, 'pastry')]),
+      ridgeHeight: 0,
     });
+  } else if (sumGrams(mashed) > 100 && !findByRole(solids, 'pasta', 'pastry')) {
+    drawSaucyFilling(stage, well, [
+      ...mashed,
+      ...scene.base.filter(({ ingredientId }) => /milk|butter/.test(ingredientId)),
+    ]);
+    drawTopLayer(stage, shrinkRegion(well, 20), { color: getMixtureColor(mashed), ridgeHeight: 1 });
   } else if (sliced && hasRole(sliced, 'vegetable')) {
     drawSaucyFilling(stage, well, [sliced]);
     drawShingledRows(stage, well, sliced);

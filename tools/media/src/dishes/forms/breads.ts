@@ -22,6 +22,7 @@ import {
   findByRole,
   getPainter,
   listComponents,
+  omitComponent,
   rejectByRole,
   sumGrams,
   type Component,
@@ -47,6 +48,7 @@ function drawOpenTopping(stage: Stage, region: Region, spread: Component[]): voi
   tossComponents(canvas, others, region, {
     coverage: Math.min(1.3, sumGrams(others) / 95),
     finish: getLightCoating(scene),
+    scale: 1.15,
   });
   if (mainPainter?.arrangement && main) {
     const painter = limitReach(scalePainter(mainPainter, 1.25), region.halfWidth * 0.9);
@@ -70,9 +72,14 @@ export function drawToast(stage: Stage): void {
   const well = drawPlatter(stage);
   const bread = findByRole(listComponents(scene), 'bread');
   const isSoaked = /french toast|eggy|torrija|pain perdu/.test(scene.title);
-  const spread = isSoaked
+  const spreadToppings = filterByRole(scene.toppings, 'cream', 'sauce')
+    .filter(({ grams }) => !isSoaked && grams > MIN_SPREAD_GRAMS)
+    .slice(0, 1);
+  const mixture = isSoaked
     ? []
     : rejectByRole(scene.base, 'oil', 'flour').filter(({ appearance }) => appearance.tintStrength > 0.5);
+  const spread = spreadToppings.length > 0 ? spreadToppings : mixture;
+  const toppingStage = { ...stage, scene: omitComponent(scene, spreadToppings.at(0)) };
   const isRound = ['round', 'ring'].includes(bread?.appearance.bread?.shape ?? '');
   for (const side of [-1, 1]) {
     const pose = {
@@ -83,10 +90,10 @@ export function drawToast(stage: Stage): void {
       drawBread(canvas, bread, { ...pose, elevation: well.level + 2 }, isSoaked ? 0.7 : 0.35);
     }
     drawOpenTopping(
-      stage,
+      toppingStage,
       isRound
-        ? { ...createCircle(pose, 110), ...pose }
-        : { ...pose, halfWidth: 98, halfHeight: 130, cornerRadius: 70 },
+        ? { ...createCircle(pose, 118), ...pose }
+        : { ...pose, halfWidth: 108, halfHeight: 140, cornerRadius: 84 },
       spread,
     );
   }
@@ -118,7 +125,7 @@ export function drawDough(
 export function drawFlatbread(stage: Stage): void {
   const { canvas, scene } = stage;
   const well = drawBoard(stage, { halfHeight: 240 });
-  const bread = findByRole(listComponents(scene), 'bread');
+  const bread = findByRole(listComponents(scene), 'bread', 'pastry');
   // Without a ready-made bread, the base is the dough, except for strongly colored sauces.
   const spread = bread
     ? rejectByRole(scene.base, 'oil', 'flour')
@@ -136,7 +143,7 @@ export function drawFlatbread(stage: Stage): void {
       cornerRadius: 205,
     };
     drawDough(canvas, region, { color, elevation: well.level });
-    const toppings = scene.toppings.filter(component => !spread.includes(component));
+    const toppings = scene.toppings.filter(component => !spread.includes(component) && component !== bread);
     drawOpenTopping({ ...stage, scene: { ...scene, toppings } }, shrinkRegion(region, 36), spread);
     return;
   }

@@ -1,9 +1,9 @@
 import { mixColors, WHITE } from '../engine/color';
 import {
-  createBoxOutline,
   createCircle,
   createCircleOutline,
   createSectorOutline,
+  createTurnedOutline,
   movePoint,
   shrinkRegion,
   toWorldPoint,
@@ -66,13 +66,6 @@ export function decorateTop({ canvas, scene }: Stage, region: Region): void {
     region,
     1.15,
   );
-}
-
-/** The outline of `region` about its own centre, turned by its angle. */
-export function createTurnedOutline(region: Region): Outline {
-  const outline = createBoxOutline(region);
-  const [cosine, sine] = [Math.cos(region.angle), Math.sin(region.angle)];
-  return (x, y) => outline(x * cosine + y * sine, y * cosine - x * sine);
 }
 
 /** A round cake with a wedge cut out, which shows the crumb. */

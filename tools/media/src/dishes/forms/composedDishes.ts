@@ -1,6 +1,6 @@
+import type { Finish } from '../engine/finish';
 import { createCircle, movePoint, ORIGIN, shrinkRegion } from '../engine/geometry';
 import { FULL_TURN, QUARTER_TURN } from '../engine/math';
-import { drawDroplets } from '../layers/drizzles';
 import { drawHeap } from '../layers/heaps';
 import { drawMound } from '../layers/purees';
 import { getFinish, tossComponents } from '../layers/scatter';
@@ -11,6 +11,7 @@ import {
   findByRole,
   getPainter,
   hasRole,
+  rejectByRole,
   sumGrams,
   type Component,
   type Scene,
@@ -19,10 +20,14 @@ import type { Stage } from '../stage';
 import { drawPlate, drawShallowBowl } from '../tableware/vessels';
 import { drawCenterpieces } from './centerpieces';
 import { getLightCoating, isCenterpiece, listGarnishes, listMashed, listSolids } from './contents';
+import { drawEnrichment } from './porridge';
+import { drawSkewers } from './skewers';
 import { drawMixture } from './tossedDishes';
 
 const MAX_BOWL_HEAP_COUNT = 6;
 const MIN_MASH_GRAMS = 45;
+const BREADING: Partial<Finish> = { sauceColor: 0xe8b45c, sauceAmount: 0.65, browning: 0.7 };
+const MIN_POOLED_SAUCE_GRAMS = 35;
 
 function isHeaped(component: Component): boolean {
   return isSubstantial(component) || hasRole(component, 'bread');
@@ -44,10 +49,10 @@ export function drawSectorBowl(stage: Stage): void {
   const others = solids.filter(component => component !== bed).slice(0, MAX_BOWL_HEAP_COUNT);
   drawMixture(stage, [bed], well);
   const startAngle = canvas.random.nextAngle();
-  const step = Math.min(FULL_TURN / others.length, 1.65);
+  const step = Math.min(FULL_TURN / others.length, 1.95);
   others.forEach((component, index) => {
     const angle = startAngle + index * step;
-    const radius = others.length > 4 ? 82 : 96;
+    const radius = 128 - others.length * 8;
     const sauce = hasRole(component, 'protein') ? getLightCoating(scene) : undefined;
     drawHeap(
       canvas,
@@ -65,17 +70,18 @@ export function drawPlatedMeal(stage: Stage): void {
   const solids = listSolids(scene).filter(isHeaped);
   const main = solids.find(isCenterpiece) ?? findByRole(solids, 'protein', 'egg') ?? solids[0];
   const mashed = sumGrams(listMashed(scene)) > MIN_MASH_GRAMS ? listMashed(scene) : [];
-  const sauce = scene.base.filter(
+  const sauce = rejectByRole(scene.base, 'flour', 'egg', 'bread').filter(
     component => !mashed.includes(component) && !(mashed.length > 0 && hasRole(component, 'liquid')),
   );
   const sauceColor = getMixtureColor(sauce);
-  const sides = solids.filter(component => component !== main);
+  const sides = solids.filter(component => component !== main && !component.ingredientId.endsWith('oats'));
+  const isSkewered = /skewer|kebab|satay|souvlaki|shish|pinchos|yakitori/.test(scene.title);
   const direction = canvas.random.nextAngle();
   const slotCount = Math.min(3, sides.length + Math.sign(mashed.length));
-  const radius = [0, 128, 104, 86][slotCount];
+  const radius = [0, 136, 114, 94][slotCount];
   const slots = Array.from({ length: slotCount }, (_, index) => {
     const angle = direction + Math.PI + (index - (slotCount - 1) / 2) * (slotCount > 2 ? 1.2 : 1.55);
-    return { ...movePoint(ORIGIN, angle, 226 - radius), angle: angle + QUARTER_TURN, radius };
+    return { ...movePoint(ORIGIN, angle, 238 - radius), angle: angle + QUARTER_TURN, radius };
   });
   const mainRegion = {
     ...movePoint(ORIGIN, direction, slotCount > 0 ? 84 : 0),
@@ -86,7 +92,7 @@ export function drawPlatedMeal(stage: Stage): void {
   };
 
   drawPlate(stage);
-  if (sumGrams(sauce.filter(({ appearance }) => appearance.tintStrength > 0.3)) > 14) {
+  if (!isSkewered && sumGrams(sauce) > MIN_POOLED_SAUCE_GRAMS) {
     drawMound(canvas, mainRegion, { color: sauceColor, height: 3, roughness: 0.25, gloss: 0.85 });
   }
   if (mashed.length > 0) {
@@ -110,8 +116,13 @@ export function drawPlatedMeal(stage: Stage): void {
       });
     }
   });
-  const glaze = { sauceColor, sauceAmount: filterByRole(sauce, 'sauce', 'spice').length > 1 ? 0.2 : 0.08 };
-  if (isCenterpiece(main)) {
+  const isBreaded = /schnitzel|katsu|crust|breaded|and chips/.test(scene.title);
+  const glaze = isBreaded
+    ? BREADING
+    : { sauceColor, sauceAmount: filterByRole(sauce, 'sauce', 'spice').length > 1 ? 0.2 : 0.08 };
+  if (isSkewered) {
+    drawSkewers(canvas, main, mainRegion, getFinish(main, glaze));
+  } else if (isCenterpiece(main)) {
     const elevation = canvas.getRestingHeight(mainRegion, 90, 0.8);
     getPainter(main)?.paint(canvas, {
       ...mainRegion,
@@ -137,7 +148,10 @@ export function drawMash(stage: Stage): void {
   const crushed =
     sumGrams(listMashed(scene)) > MIN_MASH_GRAMS || findByRole(scene.base, 'meal') ? [] : solids.slice(0, 1);
   const mashed = [...listMashed(scene), ...crushed];
-  const pile = solids.filter(component => !crushed.includes(component) && !isCenterpiece(component));
+  const pile = solids.filter(
+    component =>
+      !crushed.includes(component) && !isCenterpiece(component) && !hasRole(component, 'aromatic', 'bread'),
+  );
   const hasPile = sumGrams(pile) > 60;
   const gravy = scene.base.filter(component => !mashed.includes(component));
   const region = shrinkRegion(drawShallowBowl(stage), 22);
@@ -147,9 +161,7 @@ export function drawMash(stage: Stage): void {
     roughness: scene.texture === 'smooth' ? 0.4 : 1.2,
     swirlDepth: 4.5,
   });
-  for (const { appearance } of filterByRole(scene.base, 'oil').slice(0, 1)) {
-    drawDroplets(canvas, shrinkRegion(region, 50), { color: appearance.color, count: 16 });
-  }
+  drawEnrichment(stage, shrinkRegion(region, 40));
   const pileRegion = createCircle(movePoint(ORIGIN, canvas.random.nextAngle(), 36), 140);
   if (hasPile) {
     drawMound(canvas, shrinkRegion(pileRegion, 18), {

@@ -11,8 +11,21 @@ export function listSolids(scene: Scene): Component[] {
 
 /** The toppings that `listSolids` leaves out, and black pepper if the recipe has it. */
 export function listGarnishes(scene: Scene): Component[] {
-  const pepper = scene.base.filter(({ ingredientId }) => ingredientId === 'black-pepper');
-  return [...scene.toppings.filter(component => !isSubstantial(component)), ...pepper];
+  return [...scene.toppings.filter(component => !isSubstantial(component)), ...listPepper(scene)];
+}
+
+export function listPepper(scene: Scene): Component[] {
+  return scene.base.filter(({ ingredientId }) => ingredientId === 'black-pepper');
+}
+
+/** The weight of the base without its water and stock. */
+export function getSauceGrams(scene: Scene): number {
+  return sumGrams(scene.base.filter(({ appearance }) => appearance.tintStrength > 0.3));
+}
+
+/** True for broths, teas and cordials, in which little is suspended. */
+export function isClear({ base }: Scene): boolean {
+  return sumGrams(base.filter(({ appearance }) => appearance.tintStrength < 0.4)) > sumGrams(base) * 0.78;
 }
 
 /** A fillet, a breast or a whole egg. */
@@ -31,12 +44,15 @@ export function getCoating(scene: Scene): Pick<Finish, 'sauceColor' | 'sauceAmou
   const pigment = sauce.reduce((sum, { grams, appearance }) => sum + grams * appearance.tintStrength, 0);
   return {
     sauceColor: getMixtureColor(sauce),
-    sauceAmount: Math.min(0.5, pigment / (pigment + sumGrams(listSolids(scene)) * 0.9 + 1)),
+    sauceAmount: Math.min(
+      0.5,
+      pigment / (pigment + sumGrams(listSolids(scene)) * (scene.form === 'salad' ? 0.9 : 0.55) + 1),
+    ),
   };
 }
 
 /** Sauce clings less to vegetables and meat than to starch, so they keep their own color. */
 export function getLightCoating(scene: Scene): Pick<Finish, 'sauceColor' | 'sauceAmount'> {
   const { sauceColor, sauceAmount } = getCoating(scene);
-  return { sauceColor, sauceAmount: sauceAmount * 0.45 };
+  return { sauceColor, sauceAmount: sauceAmount * 0.55 };
 }

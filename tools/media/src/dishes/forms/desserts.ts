@@ -1,4 +1,4 @@
-import { createColorRange, WHITE } from '../engine/color';
+import { createColorRange, deepenColor, WHITE } from '../engine/color';
 import {
   createBoxOutline,
   createCircle,
@@ -14,13 +14,13 @@ import { drawStamp } from '../engine/stamp';
 import { drawTube } from '../engine/tube';
 import { drawMound } from '../layers/purees';
 import { drawToppings } from '../layers/toppings';
-import { findByRole, getPainter } from '../scene/scene';
+import { findByRole, getPainter, listComponents } from '../scene/scene';
 import type { Stage } from '../stage';
 import { drawGlass } from '../tableware/cups';
-import { drawBoard, drawPlatter, drawShallowBowl, drawSmallBowl } from '../tableware/vessels';
+import { drawBoard, drawPlate, drawPlatter, drawShallowBowl, drawSmallBowl } from '../tableware/vessels';
 import { drawSetMixture } from './bakes';
 import { listGarnishes } from './contents';
-import { drawSpoonable } from './porridge';
+import { drawSpoonable, getSpoonableColor } from './porridge';
 
 const SCOOP_COUNT = 3;
 
@@ -28,19 +28,34 @@ const SCOOP_COUNT = 3;
 export function drawPuddingGlasses(stage: Stage): void {
   const { canvas, scene, theme } = stage;
   const speckled = findByRole(scene.pieces, 'seed', 'grain');
+  const isLayered = /layer|trifle|fool|cranachan|parfait|cheesecake|ripple|mess/.test(scene.title);
+  const fruitLayer = isLayered ? findByRole(listComponents(scene), 'fruit') : undefined;
   const speckColor = speckled && getPainter(speckled)?.color;
-  drawBoard(stage, { y: 80, angle: 0, halfWidth: 305, halfHeight: 235 });
+  canvas.random.pickItem([drawBoard, drawPlate])(stage, {
+    x: 0,
+    y: 115,
+    angle: -theme.side * 0.3,
+    halfWidth: 300,
+    halfHeight: 225,
+    cornerRadius: 225,
+  });
   for (const base of [
-    { x: theme.side * 128, y: -10 },
-    { x: -theme.side * 98, y: 170 },
+    { x: theme.side * 128, y: 30 },
+    { x: -theme.side * 104, y: 185 },
   ]) {
     const well = drawGlass(stage, {
       base,
       radius: 146,
       length: 190,
       bottomScale: 0.76,
-      color: scene.baseColor,
-      shadeContents: fragment => {
+      color: getSpoonableColor(scene),
+      shadeContents: (fragment, { depth }) => {
+        if (fruitLayer) {
+          fragment.mixColor(
+            deepenColor(fruitLayer.appearance.color, 0.2),
+            smoothstep(0.17, 0.13, Math.abs(depth - 0.52 + fragment.sampleNoise(50) * 0.14)),
+          );
+        }
         if (speckColor !== undefined) {
           fragment.mixColor(speckColor, smoothstep(0.35, 0.55, fragment.sampleNoise(5)) * 0.6);
         }

@@ -1,13 +1,14 @@
-import { createCircle, movePoint, shrinkRegion } from '../engine/geometry';
+import { createCircle, movePoint, ORIGIN, shrinkRegion } from '../engine/geometry';
 import { QUARTER_TURN } from '../engine/math';
 import { drawDroplets } from '../layers/drizzles';
 import { drawHeap } from '../layers/heaps';
 import { drawLiquid } from '../layers/purees';
 import { immerseComponents } from '../layers/scatter';
 import { drawToppings } from '../layers/toppings';
-import { filterByRole, hasRole, sumGrams } from '../scene/scene';
+import { filterByRole, hasRole, sumGrams, type Component } from '../scene/scene';
 import type { Stage } from '../stage';
-import { drawBowl, drawPlate, drawSmallBowl } from '../tableware/vessels';
+import { drawBoard, drawPlate, drawSmallBowl } from '../tableware/vessels';
+import { listSolids } from './contents';
 
 const DIPPER_HEAP_COUNT = 4;
 
@@ -15,14 +16,17 @@ const DIPPER_HEAP_COUNT = 4;
 export function drawDip(stage: Stage): void {
   const { canvas, scene } = stage;
   const color = scene.baseColor;
-  const dippers = [
-    ...scene.sides,
-    ...scene.pieces.filter(component => hasRole(component, 'bread') || component.cut === 'batons'),
-  ];
-  const pieces = scene.pieces.filter(component => !dippers.includes(component));
+  const isDipper = (component: Component): boolean =>
+    hasRole(component, 'bread') || component.cut === 'batons' || component.ingredientId === 'radishes';
+  const dippers = [...scene.sides, ...[...scene.pieces, ...scene.toppings].filter(isDipper)];
+  const pieces = listSolids(scene).filter(
+    component => !dippers.includes(component) && !scene.base.includes(component),
+  );
+  const toppings = scene.toppings.filter(component => !dippers.includes(component));
   const direction = canvas.random.nextAngle();
-  const plate = dippers.length > 0 ? drawPlate(stage) : undefined;
-  for (let index = 0; plate && index < DIPPER_HEAP_COUNT; index++) {
+  const hasDippers = dippers.length > 0;
+  const plate = hasDippers ? drawPlate(stage) : drawBoard(stage, createCircle(ORIGIN, 268));
+  for (let index = 0; hasDippers && index < DIPPER_HEAP_COUNT; index++) {
     const angle = direction + (index - 1.5) * 0.78;
     drawHeap(canvas, dippers[index % dippers.length], {
       ...movePoint(plate, angle, 178),
@@ -30,7 +34,11 @@ export function drawDip(stage: Stage): void {
       radius: 76,
     });
   }
-  const well = plate ? drawSmallBowl(stage, movePoint(plate, direction, -66), 182) : drawBowl(stage);
+  const well = drawSmallBowl(
+    stage,
+    movePoint(plate, direction, hasDippers ? -66 : -16),
+    hasDippers ? 182 : 222,
+  );
   drawLiquid(canvas, well, {
     color,
     level: well.level,
@@ -49,5 +57,5 @@ export function drawDip(stage: Stage): void {
   for (const { appearance } of filterByRole(scene.base, 'oil')) {
     drawDroplets(canvas, shrinkRegion(well, 30), { color: appearance.color, count: 18 });
   }
-  drawToppings(canvas, scene.toppings, createCircle(well, well.halfWidth * 0.66));
+  drawToppings(canvas, toppings, createCircle(well, well.halfWidth * 0.66));
 }

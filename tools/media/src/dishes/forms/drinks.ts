@@ -2,15 +2,15 @@ import { mixColors, WHITE } from '../engine/color';
 import { createCircle, createLine, shrinkRegion, type Point } from '../engine/geometry';
 import { smoothstep } from '../engine/math';
 import { drawTube } from '../engine/tube';
-import { drawDroplets, drawSwirl } from '../layers/drizzles';
+import { drawClarity, drawDroplets, drawSwirl } from '../layers/drizzles';
 import { drawLiquid } from '../layers/purees';
 import { pickSpacedPoint } from '../layers/scatter';
 import { drawToppings } from '../layers/toppings';
 import { createChunk } from '../painters/chunk';
-import { sumGrams, type Scene } from '../scene/scene';
 import type { Stage } from '../stage';
 import { drawGlass, drawMug } from '../tableware/cups';
 import { drawBoard, drawPlate, type Well } from '../tableware/vessels';
+import { isClear } from './contents';
 
 const GLASS_SHAPES = [
   { radius: 138, length: 350, bottomScale: 0.76 },
@@ -22,11 +22,6 @@ const MUG_SHAPES = [
   { radius: 192, length: 205, bottomScale: 0.62 },
 ];
 const ICE_CUBE_COUNT = 4;
-
-/** True for teas and cordials, in which little is suspended. */
-function isClear({ base }: Scene): boolean {
-  return sumGrams(base.filter(({ appearance }) => appearance.tintStrength < 0.4)) > sumGrams(base) * 0.72;
-}
 
 function drawStraw({ canvas, theme }: Stage, well: Well): void {
   const start = { x: well.x + theme.side * 48, y: well.y - 20 };
@@ -48,7 +43,7 @@ function drawIce({ canvas, scene }: Stage, well: Well): void {
   const cube = createChunk({
     size: 31,
     thickness: 0.5,
-    colors: [mixColors(scene.baseColor, WHITE, 0.6), mixColors(scene.baseColor, WHITE, 0.1)],
+    colors: [mixColors(scene.baseColor, 0xf0faff, 0.65), scene.baseColor],
     gloss: 1,
     roughness: 0.2,
     roundness: 0.35,
@@ -72,6 +67,9 @@ export function drawColdDrink(stage: Stage): void {
     color,
     shadeContents: (fragment, { depth, normalX }) => {
       const glow = isThick ? smoothstep(0.2, 0.1, depth) * 0.2 : (1 - normalX * normalX) * depth * 0.3;
+      // A clear drink shows the table behind it, and light gathers low in the glass.
+      fragment.mixColor(stage.theme.tableColor, isThick ? 0 : 0.2 * (1 - normalX * normalX));
+      fragment.scaleBrightness(isThick ? 1 : 1 + smoothstep(0.1, 0.2, fragment.sampleNoise(60, 90)) * 0.07);
       fragment.mixColor(WHITE, glow + smoothstep(0.6, 0.75, fragment.sampleNoise(4.5)) * 0.22);
     },
   });
@@ -81,6 +79,9 @@ export function drawColdDrink(stage: Stage): void {
     roughness: isThick ? 0.4 : 0.05,
     swirlDepth: isThick ? 1.6 : 0.3,
   });
+  if (!isThick) {
+    drawClarity(canvas, well);
+  }
   if (!isThick && scene.base.some(({ ingredientId }) => ingredientId === 'ice')) {
     drawIce(stage, well);
   }
@@ -98,7 +99,9 @@ export function drawHotDrink(stage: Stage): void {
   drawPlate(stage, createCircle({ x: 0, y: base.y - 10 }, 240));
   const well = drawMug(stage, { ...shape, base });
   drawLiquid(canvas, well, { color, level: well.level, roughness: 0.05, swirlDepth: 0.35, gloss: 0.9 });
-  if (!isClear(scene)) {
+  if (isClear(scene)) {
+    drawClarity(canvas, well);
+  } else {
     const frothColor = mixColors(color, WHITE, 0.35);
     drawSwirl(canvas, well, frothColor);
     drawDroplets(canvas, well, { color: frothColor, count: 14 });

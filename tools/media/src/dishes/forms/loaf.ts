@@ -1,11 +1,11 @@
-import { shrinkRegion, toWorldPoint } from '../engine/geometry';
+import { createTurnedOutline, shrinkRegion, toWorldPoint } from '../engine/geometry';
 import { getBevelHeight, smoothstep } from '../engine/math';
 import { drawStamp, type Placement } from '../engine/stamp';
 import { SLICE_OUTLINES } from '../layers/bread';
 import { getCrumb, shadeCutFace } from '../layers/crumb';
 import type { Stage } from '../stage';
 import { drawBoard } from '../tableware/vessels';
-import { createTurnedOutline, decorateTop, drawBakedBlock } from './cakes';
+import { decorateTop, drawBakedBlock } from './cakes';
 
 function drawLoafSlice({ canvas, scene }: Stage, placement: Placement): void {
   const crumb = getCrumb(scene);

@@ -1,3 +1,4 @@
+import { deepenColor } from '../engine/color';
 import {
   createCircle,
   createCircleOutline,
@@ -10,11 +11,12 @@ import { drawSideWall } from '../engine/sideWall';
 import { drawStamp } from '../engine/stamp';
 import { shadeBlisters } from '../layers/bread';
 import { drawCrust, drawInclusions, getCrumb, shadeCutFace } from '../layers/crumb';
+import { drawMound } from '../layers/purees';
 import { drawToppings, isSubstantial } from '../layers/toppings';
+import { findByRole } from '../scene/scene';
 import type { Stage } from '../stage';
 import { drawPlate } from '../tableware/vessels';
 
-const PANCAKE_COUNT = 5;
 const PANCAKE_THICKNESS = 31;
 
 export function drawPancakeStack(stage: Stage): void {
@@ -24,7 +26,8 @@ export function drawPancakeStack(stage: Stage): void {
   const toppings = [...scene.toppings, ...scene.sides];
   const well = drawPlate(stage, createCircle({ x: 0, y: 50 }, 296));
   let top = { x: 0, y: 50, elevation: well.level };
-  for (let index = 0; index < PANCAKE_COUNT; index++) {
+  const pancakeCount = random.pickItem([3, 4, 5]);
+  for (let index = 0; index < pancakeCount; index++) {
     const radius = 188 - index * 3 + random.nextOffset(6);
     const outline = createCircleOutline(radius);
     top = drawSideWall(
@@ -57,6 +60,16 @@ export function drawPancakeStack(stage: Stage): void {
     { ...crumb, inclusionCoverage: crumb.inclusionCoverage * 0.4 },
     createCircle(top, 150),
   );
+  const syrup = findByRole(toppings, 'sauce');
+  if (syrup) {
+    drawMound(canvas, createCircle(top, 104), {
+      color: deepenColor(syrup.appearance.color, 0.6),
+      height: 4,
+      roughness: 0.1,
+      swirlDepth: 0.8,
+      gloss: 1,
+    });
+  }
   drawToppings(canvas, toppings, createCircle(top, 140), 1.3);
   for (const side of [-1, 1]) {
     drawToppings(canvas, toppings.filter(isSubstantial), createCircle({ x: side * 165, y: 228 }, 62), 1.3);

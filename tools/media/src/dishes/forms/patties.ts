@@ -1,9 +1,10 @@
 import { createCircle, createCircleOutline, movePoint, ORIGIN, type Point } from '../engine/geometry';
 import { FULL_TURN, QUARTER_TURN } from '../engine/math';
 import { drawCrust, drawInclusions, getCrumb } from '../layers/crumb';
+import { drawDrizzle } from '../layers/drizzles';
 import { drawHeap } from '../layers/heaps';
 import { drawToppings, isSubstantial } from '../layers/toppings';
-import { hasRole, type Component } from '../scene/scene';
+import { filterByRole, hasRole, type Component } from '../scene/scene';
 import type { Stage } from '../stage';
 import { drawPlate, drawShallowBowl } from '../tableware/vessels';
 
@@ -55,6 +56,7 @@ export function drawPatties(stage: Stage): void {
   const well = drawPlate(stage);
   const sides = [
     ...scene.sides,
+    ...filterByRole(scene.pieces, 'noodle'),
     ...scene.toppings.filter(component => isSubstantial(component) || hasRole(component, 'cream')),
   ].slice(0, 3);
   const points = listRingPoints({
@@ -81,6 +83,13 @@ export function drawPatties(stage: Stage): void {
       [],
     );
   });
+  const glaze =
+    /sauce|glaze/.test(scene.title) && scene.toppings.length === 0
+      ? scene.base.find(({ appearance }) => appearance.tintStrength > 1.2)
+      : undefined;
+  if (glaze) {
+    drawDrizzle(canvas, createCircle(ORIGIN, 235), glaze.appearance.color);
+  }
   drawToppings(
     canvas,
     scene.toppings.filter(component => !sides.includes(component)),

@@ -1,25 +1,28 @@
 import type { DishForm } from '@sorrel/domain';
 
+import type { Random } from '../engine/random';
 import { isSubstantial } from '../layers/toppings';
-import { filterByRole, findByRole, sumGrams, type Scene } from '../scene/scene';
+import { filterByRole, findByRole, listComponents, rejectByRole, sumGrams, type Scene } from '../scene/scene';
 import type { Presentation } from '../stage';
 import { drawBake } from './bakes';
 import { drawFlatbread, drawToast } from './breads';
 import { drawBars, drawCake, drawMuffins } from './cakes';
 import { drawMash, drawPlatedMeal, drawSectorBowl } from './composedDishes';
-import { isCenterpiece, listSolids } from './contents';
+import { getSauceGrams, isCenterpiece, listSolids } from './contents';
 import { drawLollies, drawPuddingGlasses, drawRamekins, drawScoops } from './desserts';
 import { drawDip } from './dip';
 import { drawColdDrink, drawHotDrink } from './drinks';
 import { drawFoldedOmelette, drawFrittata } from './eggDishes';
 import { drawLoaf } from './loaf';
 import { drawCrepes, drawPancakeStack } from './pancakes';
+import { drawParcels } from './parcels';
 import { drawBalls, drawBiscuits, drawPatties } from './patties';
 import { drawPorridge } from './porridge';
+import { drawSandwich } from './sandwiches';
 import { drawChunkySoup, drawSmoothSoup, drawStew } from './soups';
 import { drawStuffed, findShellComponent } from './stuffed';
 import { drawStirFry, drawTossedDish, drawTraybake } from './tossedDishes';
-import { drawWrap } from './wraps';
+import { drawCutRolls, drawWrap } from './wraps';
 
 const PRESENTATIONS: Record<DishForm, Presentation> = {
   smooth_soup: { view: 'round', utensil: 'spoon', draw: drawSmoothSoup },
@@ -36,9 +39,9 @@ const PRESENTATIONS: Record<DishForm, Presentation> = {
   mash: { view: 'round', utensil: 'spoon', draw: drawMash },
   bake: { view: 'wide', draw: drawBake },
   traybake: { view: 'wide', draw: drawTraybake },
-  toast: { view: 'wide', draw: drawToast },
-  wrap: { view: 'wide', draw: drawWrap },
-  flatbread: { view: 'wide', draw: drawFlatbread },
+  toast: { view: 'close', draw: drawToast },
+  wrap: { view: 'close', draw: drawWrap },
+  flatbread: { view: 'close', draw: drawFlatbread },
   omelette: { view: 'round', utensil: 'fork', draw: drawFoldedOmelette },
   pancakes: { view: 'oblique', draw: drawPancakeStack },
   patties: { view: 'round', utensil: 'fork', draw: drawPatties },
@@ -57,14 +60,23 @@ const PRESENTATIONS: Record<DishForm, Presentation> = {
 };
 
 const FRITTATA: Presentation = { view: 'round', utensil: 'fork', draw: drawFrittata };
+const SANDWICH: Presentation = { view: 'oblique', draw: drawSandwich };
+const PARCELS: Presentation = { view: 'wide', draw: drawParcels };
 const FRUIT_BOWL: Presentation = { view: 'round', utensil: 'spoon', draw: drawTossedDish };
 
 function selectBowlVariant(scene: Scene): Presentation | undefined {
   const solids = listSolids(scene).filter(isSubstantial);
-  if (
-    sumGrams(scene.base.filter(({ appearance }) => appearance.tintStrength > 0.3)) > sumGrams(scene.pieces)
-  ) {
+
+  if (scene.meal !== 'main' && getSauceGrams(scene) > Math.max(60, sumGrams(scene.pieces))) {
     return PRESENTATIONS.porridge;
+  }
+  if (
+    scene.meal === 'main' &&
+    findByRole(solids, 'grain') &&
+    !solids.some(isCenterpiece) &&
+    !/bowl|bibimbap|roasted/.test(scene.title)
+  ) {
+    return PRESENTATIONS.stir_fry;
   }
   return solids.length < 2 || !findByRole(solids, 'grain', 'noodle', 'pasta') ? FRUIT_BOWL : undefined;
 }
@@ -83,13 +95,18 @@ function selectOmeletteVariant(scene: Scene): Presentation | undefined {
   if (findByRole(listSolids(scene), 'egg') ?? /scrambl/.test(scene.title)) {
     return PRESENTATIONS.salad;
   }
-  return /omelet/.test(scene.title) && !/spanish|baked|open|flat/.test(scene.title) ? undefined : FRITTATA;
+  return /omelet|omurice/.test(scene.title) && !/kuku|spanish|baked|open|flat/.test(scene.title)
+    ? undefined
+    : FRITTATA;
 }
 
 function selectPancakeVariant(scene: Scene): Presentation | undefined {
   const isSavoury =
     sumGrams(filterByRole(listSolids(scene), 'vegetable', 'leaf', 'pulse', 'protein', 'aromatic')) > 20;
-  if (/crêpe|crepe|galette|dosa|thin /.test(scene.title)) {
+  if (/dutch baby|okonomiyaki|uttapam|korean/.test(scene.title)) {
+    return FRITTATA;
+  }
+  if (/crêpe|crepe|galette|dosa|bánh xèo|chilla|thin /.test(scene.title)) {
     return isSavoury ? PRESENTATIONS.omelette : { view: 'round', utensil: 'fork', draw: drawCrepes };
   }
   return isSavoury ? PRESENTATIONS.patties : undefined;
@@ -99,9 +116,8 @@ function selectPuddingVariant(scene: Scene): Presentation | undefined {
   if (scene.temperature === 'frozen') {
     return { view: 'round', utensil: 'spoon', draw: drawScoops };
   }
-  const body = scene.base.filter(({ appearance }) => appearance.tintStrength > 0.4);
   if (
-    sumGrams(filterByRole(listSolids(scene), 'fruit', 'driedFruit')) > sumGrams(body) * 2.5 &&
+    sumGrams(filterByRole(listSolids(scene), 'fruit', 'driedFruit')) > getSauceGrams(scene) * 2 &&
     !/jell/.test(scene.title)
   ) {
     return FRUIT_BOWL;
@@ -112,8 +128,54 @@ function selectPuddingVariant(scene: Scene): Presentation | undefined {
   return scene.temperature === 'cold' ? undefined : PRESENTATIONS.porridge;
 }
 
+/** A bowl with little on top is more interesting from the side, where its glaze shows. */
+function selectBowlView(scene: Scene, random: Random): Presentation | undefined {
+  const isOblique = random.nextBoolean(scene.toppings.some(isSubstantial) ? 0.15 : 0.55);
+  return isOblique ? { view: 'oblique', draw: PRESENTATIONS[scene.form].draw } : undefined;
+}
+
+function selectStuffedVariant(scene: Scene): Presentation | undefined {
+  const components = listComponents(scene);
+  if (sumGrams(filterByRole(components, 'flour', 'pastry')) > 24 || /rolls|parcels|dolma/.test(scene.title)) {
+    return PARCELS;
+  }
+  return findShellComponent(scene) ? undefined : PRESENTATIONS.bake;
+}
+
+function selectPattyVariant(scene: Scene): Presentation | undefined {
+  if (
+    scene.title.includes('burger') &&
+    findByRole([...scene.pieces, ...scene.sides, ...scene.toppings], 'bread')
+  ) {
+    return SANDWICH;
+  }
+  const isServedAlone =
+    scene.sides.length === 0 && rejectByRole(scene.toppings, 'seed', 'spice', 'herb').length === 0;
+  return isServedAlone && /balls|falafel|k[oö]ft|bites/.test(scene.title) ? PRESENTATIONS.balls : undefined;
+}
+
+function selectToastVariant(scene: Scene): Presentation | undefined {
+  const isClosed =
+    /(?<!open )sandwich|toastie|\brolls?\b|\bbuns?\b|burger|bánh mì|reuben|croque|sloppy|breakfast muffin/.test(
+      scene.title,
+    );
+  return isClosed && findByRole(listComponents(scene), 'bread') ? SANDWICH : undefined;
+}
+
 /** Each returns a presentation that suits the scene better than its form's default, if there is one. */
-const VARIANT_SELECTORS: Partial<Record<DishForm, (scene: Scene) => Presentation | undefined>> = {
+const VARIANT_SELECTORS: Partial<
+  Record<DishForm, (scene: Scene, random: Random) => Presentation | undefined>
+> = {
+  smooth_soup: selectBowlView,
+  porridge: selectBowlView,
+  toast: selectToastVariant,
+  wrap: scene =>
+    /roll-up|rolls|pinwheel|sushi|[gk]imbap|onigirazu|maki/.test(scene.title)
+      ? { view: 'oblique', draw: drawCutRolls }
+      : undefined,
+  flatbread: scene => (/quesadilla|gözleme/.test(scene.title) ? PRESENTATIONS.wrap : undefined),
+  loaf: scene =>
+    scene.title.includes('pressed') && findByRole(listComponents(scene), 'bread') ? SANDWICH : undefined,
   bowl: selectBowlVariant,
   plate: selectPlateVariant,
   omelette: selectOmeletteVariant,
@@ -123,13 +185,11 @@ const VARIANT_SELECTORS: Partial<Record<DishForm, (scene: Scene) => Presentation
     scene.meal === 'soup' || /broth|soup|ramen|laksa|\bpho\b/.test(scene.title)
       ? PRESENTATIONS.chunky_soup
       : undefined,
-  patties: scene =>
-    /balls|falafel|kofta|köfte|bites/.test(scene.title) && scene.sides.length === 0
-      ? PRESENTATIONS.balls
-      : undefined,
-  stuffed: scene => (findShellComponent(scene) ? undefined : PRESENTATIONS.bake),
+  patties: selectPattyVariant,
+  bake: scene => (/enchiladas|cannelloni/.test(scene.title) ? PARCELS : undefined),
+  stuffed: selectStuffedVariant,
 };
 
-export function selectPresentation(scene: Scene): Presentation {
-  return VARIANT_SELECTORS[scene.form]?.(scene) ?? PRESENTATIONS[scene.form];
+export function selectPresentation(scene: Scene, random: Random): Presentation {
+  return VARIANT_SELECTORS[scene.form]?.(scene, random) ?? PRESENTATIONS[scene.form];
 }

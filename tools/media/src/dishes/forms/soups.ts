@@ -1,7 +1,7 @@
 import { deepenColor, mixColors } from '../engine/color';
 import { createCircle, movePoint, ORIGIN, shrinkRegion } from '../engine/geometry';
 import { drawBread } from '../layers/bread';
-import { drawDroplets } from '../layers/drizzles';
+import { drawClarity, drawDroplets } from '../layers/drizzles';
 import { drawHeap } from '../layers/heaps';
 import { drawNoodleNest } from '../layers/noodles';
 import { drawLiquid } from '../layers/purees';
@@ -19,11 +19,12 @@ import {
 import type { Stage } from '../stage';
 import { drawBowl, drawPan, type Well } from '../tableware/vessels';
 import { drawCenterpieces } from './centerpieces';
-import { isCenterpiece, listGarnishes, listSolids } from './contents';
+import { getSauceGrams, isCenterpiece, isClear, listGarnishes, listPepper, listSolids } from './contents';
+import { drawEnrichment, drawServingBowl } from './porridge';
 
 /** Bread that is served with a soup lies on the linen, partly under the bowl. */
 function drawSideBread({ canvas, scene, theme }: Stage): void {
-  const bread = findByRole([...scene.sides, ...scene.pieces], 'bread');
+  const bread = findByRole(scene.sides, 'bread');
   if (bread && scene.texture !== 'smooth') {
     drawBread(canvas, bread, {
       x: -theme.side * 315,
@@ -48,15 +49,11 @@ function drawCookingFat({ canvas, scene }: Stage, well: Well): void {
 export function drawSmoothSoup(stage: Stage): void {
   const { canvas, scene } = stage;
   drawSideBread(stage);
-  const well = drawBowl(stage);
-  drawLiquid(canvas, well, {
-    color: scene.baseColor,
-    level: well.level,
-    roughness: 0.3,
-    swirlDepth: scene.toppings.length > 1 ? 1 : 2,
-  });
-  drawCookingFat(stage, well);
-  arrangeToppings(canvas, scene.toppings, well);
+  const well = drawServingBowl(stage);
+  const swirlDepth = scene.toppings.length > 1 ? 0.8 : canvas.random.nextFloat(0.9, 2);
+  drawLiquid(canvas, well, { color: scene.baseColor, level: well.level, roughness: 0.35, swirlDepth });
+  drawEnrichment(stage, well);
+  arrangeToppings(canvas, [...scene.toppings, ...listPepper(scene)], well);
 }
 
 export function drawChunkySoup(stage: Stage): void {
@@ -68,6 +65,9 @@ export function drawChunkySoup(stage: Stage): void {
   const well = drawBowl(stage);
   const { level } = well;
   drawLiquid(canvas, well, { color, level, roughness: 0.3, gloss: 0.85 });
+  if (isClear(scene) && getSauceGrams(scene) < 35) {
+    drawClarity(canvas, well);
+  }
   const pieces = rejectByRole(solids, 'noodle');
   // A first layer lies almost under the surface, which gives the broth depth.
   immerseComponents(canvas, pieces, well, { level: level - 3, color, coverage: 0.3, sauceAmount: 0.5 });

@@ -3,7 +3,7 @@ import type { Canvas } from '../engine/canvas';
 import { createBoxOutline, shrinkRegion, toWorldPoint, type Region } from '../engine/geometry';
 import { getBevelHeight, QUARTER_TURN, smoothstep } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
-import { listComponents, type Component, type Scene } from '../scene/scene';
+import { listComponents, omitComponent, type Component, type Scene } from '../scene/scene';
 import type { Stage } from '../stage';
 import { drawBakingDish, drawPlatter } from '../tableware/vessels';
 import { drawBakedToppings } from './bakes';
@@ -49,16 +49,7 @@ export function drawStuffed(stage: Stage): void {
   }
   const well =
     scene.method === 'no_cook' || canvas.random.nextBoolean() ? drawPlatter(stage) : drawBakingDish(stage);
-  const isFilling = (component: Component): boolean => component !== shellComponent;
-  const fillingStage = {
-    ...stage,
-    scene: {
-      ...scene,
-      pieces: scene.pieces.filter(isFilling),
-      sides: scene.sides.filter(isFilling),
-      toppings: scene.toppings.filter(isFilling),
-    },
-  };
+  const fillingStage = { ...stage, scene: omitComponent(scene, shellComponent) };
   const isRound = shell.length < 120;
   const scale = isRound ? 96 / shell.width : 182 / shell.length;
   const [halfWidth, halfHeight] = [shell.length * scale, shell.width * scale];

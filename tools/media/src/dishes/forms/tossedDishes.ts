@@ -17,10 +17,17 @@ import {
 import type { Stage } from '../stage';
 import { drawPan, drawPlate, drawShallowBowl, drawTray, type Well } from '../tableware/vessels';
 import { drawCenterpieces } from './centerpieces';
-import { getCoating, getLightCoating, isCenterpiece, listGarnishes, listSolids } from './contents';
+import {
+  getCoating,
+  getLightCoating,
+  getSauceGrams,
+  isCenterpiece,
+  listGarnishes,
+  listSolids,
+} from './contents';
 
 /** From this `sauceAmount`, there is enough sauce to pool under the food. */
-const POOLING_SAUCE_AMOUNT = 0.3;
+const POOLING_SAUCE_AMOUNT = 0.38;
 
 /** Noodles, or pieces so small and so many that the other pieces lie on them. */
 function isBed(component: Component): boolean {
@@ -31,7 +38,8 @@ function isBed(component: Component): boolean {
 }
 
 function drawBed({ canvas, scene }: Stage, bed: Component, region: Region): void {
-  const finish = getFinish(bed, getCoating(scene));
+  const isServedPlain = scene.sides.includes(bed) || (scene.form === 'bowl' && hasRole(bed, 'grain'));
+  const finish = getFinish(bed, isServedPlain ? {} : getCoating(scene));
   const painter = getPainter(bed);
   if (hasRole(bed, 'noodle')) {
     drawNoodleNest(canvas, bed, {
@@ -64,8 +72,12 @@ export function drawMixture(stage: Stage, solids: Component[], region: Region): 
   tossComponents(canvas, others, shrinkRegion(region, underlay.length > 0 ? 12 : 0), {
     coverage,
     finish: getLightCoating(scene),
-    scale: 1.12,
+    scale: 1.18,
   });
+  if (bed && hasRole(bed, 'grain') && others.length > 0) {
+    // A few grains on top show that the pieces are stirred in.
+    tossComponents(canvas, [bed], shrinkRegion(region, -12), { coverage: 0.1, finish: getCoating(scene) });
+  }
 }
 
 function drawSaucePool({ canvas, scene }: Stage, region: Region): void {
@@ -87,6 +99,12 @@ export function drawTossedDish(stage: Stage): void {
   const region = shrinkRegion(drawServingDish(stage), 6);
   drawSaucePool(stage, region);
   drawMixture(stage, listSolids(stage.scene), region);
+  drawToppings(
+    stage.canvas,
+    filterByRole(listSolids(stage.scene).filter(isCenterpiece), 'egg'),
+    shrinkRegion(region, 100),
+    1.2,
+  );
   drawToppings(stage.canvas, listGarnishes(stage.scene), shrinkRegion(region, 34), 1.1);
 }
 
@@ -109,6 +127,7 @@ export function drawStirFry(stage: Stage): void {
     cornerRadius: 158,
   };
   drawHeap(canvas, rice, { ...movePoint(ORIGIN, direction, 78), angle: 0, radius: 146 });
+  drawSaucePool(stage, region);
   tossComponents(canvas, rejectByRole(solids, 'grain'), region, {
     coverage: 1.7,
     finish: getLightCoating(scene),
@@ -122,15 +141,18 @@ export function drawTraybake(stage: Stage): void {
   const well = drawTray(stage);
   const solids = listSolids(scene);
   const { sauceColor, sauceAmount } = getCoating(scene);
-  if (sauceAmount > POOLING_SAUCE_AMOUNT && scene.meal === 'main') {
+  if (sauceAmount > POOLING_SAUCE_AMOUNT && getSauceGrams(scene) > 100 && scene.meal === 'main') {
     drawLiquid(canvas, shrinkRegion(well, 6), { color: sauceColor, level: well.level + 4, roughness: 2 });
   }
   tossComponents(
     canvas,
-    solids.filter(component => !isCenterpiece(component)),
+    solids.filter(({ cut }) => cut !== 'portion'),
     well,
-    { coverage: 1, finish: getLightCoating(scene), scale: 1.3 },
+    { coverage: 1.05, finish: getLightCoating(scene), scale: 1.35 },
   );
+  for (const spears of filterByRole(solids, 'vegetable').filter(({ cut }) => cut === 'portion')) {
+    drawHeap(canvas, spears, { ...well, radius: solids.length > 1 ? 170 : 340 });
+  }
   drawCenterpieces(canvas, solids, well);
   drawToppings(canvas, listGarnishes(scene), shrinkRegion(well, 20), 1.15);
 }

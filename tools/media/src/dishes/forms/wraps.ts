@@ -1,27 +1,36 @@
 import type { Canvas } from '../engine/canvas';
 import type { Color } from '../engine/color';
 import {
-  createBoxOutline,
   createCircle,
+  createCircleOutline,
   shrinkRegion,
   toWorldPoint,
+  type Point,
   type Pose,
   type Region,
 } from '../engine/geometry';
 import { getBevelHeight, getDomeHeight, getLength, smoothstep } from '../engine/math';
+import { drawSideWall } from '../engine/sideWall';
 import { drawStamp } from '../engine/stamp';
 import { shadeBlisters } from '../layers/bread';
-import { drawMound } from '../layers/purees';
+import { drawLiquid, drawMound } from '../layers/purees';
 import { tossComponents } from '../layers/scatter';
 import { drawToppings } from '../layers/toppings';
 import { getMixtureColor } from '../scene/mixtureColor';
-import { filterByRole, findByRole, listComponents, rejectByRole, type Scene } from '../scene/scene';
+import {
+  filterByRole,
+  findByRole,
+  listComponents,
+  omitComponent,
+  rejectByRole,
+  type Scene,
+} from '../scene/scene';
 import type { Stage } from '../stage';
-import { drawPlatter } from '../tableware/vessels';
+import { drawPlate, drawPlatter } from '../tableware/vessels';
 import { drawDough } from './breads';
 import { getLightCoating, listGarnishes, listSolids } from './contents';
 
-function getWrapperColor(scene: Scene): Color {
+export function getWrapperColor(scene: Scene): Color {
   const components = listComponents(scene);
   return (
     findByRole(components, 'bread', 'pastry')?.appearance.color ??
@@ -32,7 +41,10 @@ function getWrapperColor(scene: Scene): Color {
 /** Fills `region` with the spread and the pieces, all at about the height of what is under them. */
 export function drawFilling({ canvas, scene }: Stage, region: Region, scale: number): void {
   const solids = rejectByRole(listSolids(scene), 'bread', 'pastry');
-  const color = getMixtureColor(rejectByRole(scene.base, 'flour'), solids);
+  const color = getMixtureColor(
+    [...rejectByRole(scene.base, 'flour'), ...filterByRole(scene.toppings, 'cream')],
+    solids,
+  );
   drawMound(canvas, shrinkRegion(region, 6), { color, height: 6, roughness: 2 });
   const floor = canvas.getHeight(region);
   tossComponents(canvas, solids, region, {
@@ -96,59 +108,91 @@ export function drawFilledFold(stage: Stage, fold: Fold): void {
   }
   drawFoldedHalf(stage.canvas, {
     ...fold,
-    radius: radius * 0.94,
-    pose: { ...pose, ...toWorldPoint(pose, 0, radius * 0.05) },
+    radius: radius * 0.9,
+    pose: { ...pose, ...toWorldPoint(pose, 0, radius * 0.08) },
   });
 }
 
-/** Half a rolled wrap, cut on the slant so that the filling faces up. */
-function drawRoll(stage: Stage, pose: Pose, elevation: number): void {
-  const [halfWidth, halfHeight] = [92, 190];
-  const outline = createBoxOutline({ halfWidth, halfHeight, cornerRadius: 72 });
-  const color = getWrapperColor(stage.scene);
-  const browning = listComponents(stage.scene).some(({ ingredientId }) => ingredientId === 'rice-paper')
-    ? 0.04
-    : 0.6;
-  drawStamp(
-    stage.canvas,
-    { ...pose, elevation },
-    {
-      radius: halfHeight + 20,
-      gloss: 0.15,
-      depthTolerance: 30,
-      shader: fragment => {
-        const { x, y } = fragment;
-        const inset = outline(x, y);
-        const flap = smoothstep(0, 3, x * 1.1 + y - 70) * smoothstep(110, 0, x * 1.1 + y - 70);
-        const cutFace = smoothstep(1.04, 0.94, getLength(x / 84, (y + 88) / 96));
-        const roll = 52 * getDomeHeight(x / (halfWidth + 2)) * getBevelHeight(inset, 30) + flap * 4;
-        fragment.height = 6 + roll + (42 - roll) * cutFace + shadeBlisters(fragment, color, browning);
-        return inset > 0;
-      },
-    },
-  );
+/** A wrap folded into a cone that opens towards -y: the back, the filling, then two overlapping flaps. */
+function drawCone(stage: Stage, pose: Pose, elevation: number): void {
+  const { canvas, scene } = stage;
+  const color = getWrapperColor(scene);
   const opening = {
-    ...toWorldPoint(pose, 0, -90),
+    ...toWorldPoint(pose, 0, -78),
     angle: pose.angle,
-    halfWidth: 82,
-    halfHeight: 94,
-    cornerRadius: 80,
+    halfWidth: 128,
+    halfHeight: 134,
+    cornerRadius: 126,
   };
-  drawFilling(stage, opening, 0.85);
-  drawToppings(
-    stage.canvas,
-    rejectByRole(listGarnishes(stage.scene), 'bread'),
-    shrinkRegion(opening, 14),
-    0.85,
-  );
+  drawDough(canvas, opening, { color, elevation });
+  drawFilling(stage, { ...opening, ...toWorldPoint(pose, 0, -58), halfWidth: 112, cornerRadius: 110 }, 1.05);
+  drawToppings(canvas, rejectByRole(listGarnishes(scene), 'bread', 'cream'), shrinkRegion(opening, 34));
+  for (const side of [-1, 1]) {
+    drawStamp(
+      canvas,
+      { ...pose, elevation: elevation + 14 + side * 3 },
+      {
+        radius: 225,
+        gloss: 0.15,
+        depthTolerance: Infinity,
+        shader: fragment => {
+          const { x, y } = fragment;
+          const halfWidth = 108 - y * 0.3;
+          const flapInset = y + 18 + x * side * 0.72 - x * x * 0.0016;
+          const inset = Math.min(halfWidth - Math.abs(x), flapInset * 0.8, 205 - y - x * x * 0.008);
+          if (inset < 0) {
+            return false;
+          }
+          fragment.height =
+            34 * getDomeHeight(x / (halfWidth + 2)) +
+            4 * getBevelHeight(inset, 5) +
+            shadeBlisters(fragment, color, 0.7);
+          return true;
+        },
+      },
+    );
+  }
+}
+
+const ROLL_POSITIONS: Point[] = [
+  { x: -100, y: -55 },
+  { x: 108, y: -45 },
+  { x: -182, y: 140 },
+  { x: 188, y: 150 },
+  { x: 2, y: 205 },
+];
+
+/** A roll cut into lengths that stand with the filling upwards. */
+export function drawCutRolls(stage: Stage): void {
+  const { canvas, scene } = stage;
+  const nori = listComponents(scene).find(({ ingredientId }) => ingredientId === 'nori');
+  const color = nori?.appearance.color ?? getWrapperColor(scene);
+  const radius = 96;
+  const well = drawPlate(stage, createCircle({ x: 0, y: 55 }, 318));
+  for (const base of ROLL_POSITIONS) {
+    const top = drawSideWall(canvas, base, {
+      outline: createCircleOutline(radius),
+      radius,
+      length: 92,
+      elevation: well.level,
+      shader: fragment => shadeBlisters(fragment, color, 0.4),
+    });
+    drawLiquid(canvas, createCircle(top, radius + 1), {
+      color,
+      level: top.elevation,
+      roughness: 0.5,
+      swirlDepth: 2,
+      gloss: 0.1,
+    });
+    drawFilling(stage, createCircle(top, radius - 5), 0.8);
+  }
 }
 
 function drawTaco(stage: Stage, region: Region, elevation: number): void {
   const { canvas, scene } = stage;
   const components = listComponents(scene);
-  const leaf = findByRole(components, 'bread', 'flour')
-    ? undefined
-    : findByRole(components, 'leaf')?.appearance.cuts.default;
+  const cup = findByRole(components, 'bread', 'flour') ? undefined : findByRole(components, 'leaf');
+  const leaf = cup?.appearance.cuts.default;
   if (leaf) {
     leaf.paint(canvas, {
       ...region,
@@ -161,7 +205,7 @@ function drawTaco(stage: Stage, region: Region, elevation: number): void {
     drawDough(canvas, region, { color: getWrapperColor(scene), elevation });
   }
   const filling = { ...region, halfWidth: 72, halfHeight: 118, cornerRadius: 70 };
-  drawFilling(stage, filling, 0.9);
+  drawFilling({ ...stage, scene: omitComponent(scene, cup) }, filling, 0.9);
   drawToppings(canvas, listGarnishes(scene), filling, 0.9);
 }
 
@@ -177,16 +221,18 @@ export function drawWrap(stage: Stage): void {
         well.level + 12 + index * 8,
       );
     }
-  } else if (/quesadilla|pitta|pocket|dosa|crêpe|crepe|fold|piadina|gözleme/.test(scene.title)) {
+  } else if (
+    /quesadilla|pitta|pocket|dosa|crêpe|crepe|fold|lefse|oatcakes|piadina|gözleme/.test(scene.title)
+  ) {
     for (const side of [-1, 1]) {
       const pose = { ...toWorldPoint(well, side * 128 - 82, side * 8 + 20), angle: well.angle + 1.3 };
       drawFilledFold(stage, { pose, radius: 182, color: getWrapperColor(scene), browning: 0.8 });
     }
   } else {
     for (const side of [-1, 1]) {
-      drawRoll(
+      drawCone(
         stage,
-        { ...toWorldPoint(well, side * 108, side * 12), angle: well.angle + 0.3 + side * 0.07 },
+        { ...toWorldPoint(well, side * 128 - 10, side * 10), angle: well.angle + 0.2 + side * 0.06 },
         well.level,
       );
     }

@@ -36,7 +36,9 @@ function toInclusion(component: Component): Component {
 }
 
 export function getCrumb(scene: Scene): Crumb {
-  const inclusions = rejectByRole(scene.pieces, 'bread', 'pastry', 'cheese').map(toInclusion);
+  const inclusions = rejectByRole(scene.pieces, 'bread', 'pastry', 'cheese', 'noodle', 'protein').map(
+    toInclusion,
+  );
   const binders = scene.pieces.filter(
     component => hasRole(component, 'grain', 'pulse', 'protein', 'cheese') || component.cut === 'grated',
   );
@@ -44,8 +46,9 @@ export function getCrumb(scene: Scene): Crumb {
     ({ grams }) => grams > 1.5,
   );
   return {
+    // Beaten egg colors a batter less than it colors an omelette.
     color: getMixtureColor([
-      ...scene.base,
+      ...scene.base.map(part => (hasRole(part, 'egg') ? { ...part, grams: part.grams * 0.4 } : part)),
       ...binders.map(binder => ({ ...binder, grams: binder.grams * 0.4 })),
     ]),
     browning: ['no_cook', 'steam', 'microwave', 'simmer'].includes(scene.method) ? 0 : 0.5,
@@ -119,8 +122,9 @@ export function drawInclusions(canvas: Canvas, crumb: Crumb, region: Region, sca
   const ceiling = canvas.getHeight(region) + 2;
   tossComponents(canvas, crumb.inclusions, region, {
     coverage: crumb.inclusionCoverage,
+    maxReach: 14,
     scale,
-    finish: { sauceColor: crumb.color, sauceAmount: 0.14, browning: crumb.browning * 0.9 },
+    finish: { sauceColor: crumb.color, sauceAmount: 0.18, browning: crumb.browning * 0.9 },
     getElevation: (point, painter) =>
       Math.min(ceiling, canvas.getHeight(point)) - Math.min(5, painter.radius * 0.3),
   });

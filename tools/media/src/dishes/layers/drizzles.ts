@@ -1,5 +1,5 @@
 import type { Canvas } from '../engine/canvas';
-import { createColorRange, type Color } from '../engine/color';
+import { createColorRange, WHITE, type Color } from '../engine/color';
 import { createBoxOutline, getBoundingRadius, toWorldPoint, type Region } from '../engine/geometry';
 import { FULL_TURN, getDomeHeight, getLength, getPeriodicOffset, smoothstep } from '../engine/math';
 import { drawDecal } from '../engine/stamp';
@@ -7,7 +7,7 @@ import { drawTube } from '../engine/tube';
 import { pickPoint } from './scatter';
 
 /** A spiral of cream or purée, stirred into a level surface. */
-export function drawSwirl(canvas: Canvas, region: Region, color: Color): void {
+export function drawSwirl(canvas: Canvas, region: Region, color: Color, widthScale = 1): void {
   const radius = Math.min(region.halfWidth, region.halfHeight) * 0.82;
   const pitch = radius / canvas.random.nextFloat(2, 3.2);
   drawDecal(
@@ -23,7 +23,10 @@ export function drawSwirl(canvas: Canvas, region: Region, color: Color): void {
           pitch,
         );
         const halfWidth =
-          pitch * (0.17 + fragment.sampleNoise(70) * 0.16) * smoothstep(radius, radius * 0.7, distance);
+          pitch *
+          widthScale *
+          (0.17 + fragment.sampleNoise(70) * 0.16) *
+          smoothstep(radius, radius * 0.7, distance);
         const amount = smoothstep(0, 4, halfWidth - Math.abs(offset));
         fragment.mixColor(color, amount * 0.92);
         fragment.height = amount * 0.5;
@@ -46,12 +49,15 @@ export function drawDrizzle(canvas: Canvas, region: Region, color: Color): void 
       const along = (progress * 2 - 1) * 0.85;
       const across =
         Math.sin(progress * sweep) * getDomeHeight(along) * (0.85 + 0.15 * Math.sin(progress * 11 + phase));
-      return toWorldPoint(pose, (along + Math.sin(progress * sweep * 2) * 0.05) * size, across * size);
+      return toWorldPoint(
+        pose,
+        (along - (Math.sin(progress * sweep * 2) * 1.3) / sweep + across * across * 0.15) * size,
+        across * size,
+      );
     },
     length: sweep * size * 0.6,
     getRadius: progress =>
-      (3.3 + Math.sin(progress * 37 + phase) * 1.2) *
-      smoothstep(-0.02, 0.08, Math.min(progress, 1 - progress)),
+      (4 + Math.sin(progress * 37 + phase) * 1.2) * smoothstep(-0.02, 0.08, Math.min(progress, 1 - progress)),
     roundness: 0.5,
     stiffness: 3,
     gloss: 0.95,
@@ -74,11 +80,34 @@ export function drawDroplets(
         const distance = getLength(fragment.x, fragment.y) / radius;
         fragment.mixColor(color, smoothstep(1, 0.8, distance) * 0.62);
         fragment.gloss = 0.9;
-        fragment.height = getDomeHeight(distance) * radius * 0.2;
+        fragment.height = getDomeHeight(distance) * radius * 0.07;
         return true;
       },
     });
   }
+}
+
+/** Makes a surface look transparent: darker where it is deep, with the reflection of a window. */
+export function drawClarity(canvas: Canvas, region: Region): void {
+  const radius = region.halfWidth;
+  drawDecal(
+    canvas,
+    { ...region, angle: 0 },
+    {
+      radius,
+      shader: fragment => {
+        const [x, y] = [fragment.x / radius, fragment.y / radius];
+        const distance = getLength(x, y);
+        fragment.applyBrowning(smoothstep(1.05, 0.2, getLength(x + 0.1, y + 0.12)) * 0.24);
+        fragment.mixColor(
+          WHITE,
+          smoothstep(0.82, 1, distance) * 0.25 +
+            smoothstep(0.09, 0.06, Math.abs(distance - 0.72)) * smoothstep(0.78, 0.95, -x - y) * 0.35,
+        );
+        return true;
+      },
+    },
+  );
 }
 
 /** A sifted powder, densest at the centre of `region`. */
@@ -89,11 +118,11 @@ export function drawDusting(canvas: Canvas, region: Region, color: Color): void 
     radius: getBoundingRadius(region),
     shader: fragment => {
       const density =
-        smoothstep(0, size, outline(fragment.x, fragment.y)) * (0.75 + fragment.sampleNoise(30) * 0.7);
+        smoothstep(0, size, outline(fragment.x, fragment.y)) * (0.75 + fragment.sampleNoise(60) * 0.2);
       fragment.mixColor(
         color,
         density * 0.3 +
-          smoothstep(0.85, 1.15, density * 0.85 + fragment.sampleNoise(2.2)) *
+          smoothstep(0.6, 0.95, density * 0.7 + fragment.sampleNoise(2.2)) *
             0.6 *
             smoothstep(0, 0.1, density),
       );

@@ -31,9 +31,9 @@ export function drawGrainMound(
   );
   drawStamp(
     canvas,
-    { x: center.x, y: center.y, elevation: -4 },
+    { x: center.x, y: center.y, elevation: -1.5 },
     {
-      radius: radius * 0.86,
+      radius: radius * 0.92,
       gloss: 0,
       shader: fragment => {
         fragment.setColor(coreColor);
@@ -46,7 +46,7 @@ export function drawGrainMound(
   const count = Math.ceil((radius / painter.radius) ** 2 * GRAIN_COVERAGE);
   for (let index = count; index > 0; index--) {
     const angle = index * GOLDEN_ANGLE;
-    const lobe = 0.95 + 0.08 * sampleNoise(Math.cos(angle) * 1.6 + center.x, Math.sin(angle) * 1.6 + floor);
+    const lobe = 0.97 + 0.1 * sampleNoise(Math.cos(angle) * 1.6 + center.x, Math.sin(angle) * 1.6 + floor);
     const spiralPoint = movePoint(center, angle, radius * lobe * Math.sqrt(index / count));
     const point = movePoint(spiralPoint, random.nextAngle(), random.nextFloat(0, painter.radius));
     const clump = sampleNoise(point.x / 26, point.y / 26) * 6;

@@ -2,7 +2,7 @@ import type { Canvas } from '../engine/canvas';
 import type { Finish } from '../engine/finish';
 import { createArc, createCircle, type Pose } from '../engine/geometry';
 import { QUARTER_TURN } from '../engine/math';
-import { limitReach, type Painter } from '../painters/painter';
+import { limitReach, scalePainter, type Painter } from '../painters/painter';
 import { getPainter, hasRole, type Component } from '../scene/scene';
 import { drawBread } from './bread';
 import { drawGrainMound } from './grains';
@@ -79,7 +79,11 @@ export function drawHeap(
       finish,
     });
   } else if (painter.arrangement) {
-    drawFan(canvas, limitReach(painter, radius * 1.25), { pose: heap, length: radius * 1.35, finish });
+    drawFan(canvas, limitReach(scalePainter(painter, 1.3), radius * 1.1), {
+      pose: heap,
+      length: radius * 1.3,
+      finish,
+    });
   } else if (component.cut === 'portion') {
     limitReach(painter, radius * 1.4).paint(canvas, {
       ...heap,
@@ -87,6 +91,10 @@ export function drawHeap(
       elevation: canvas.getRestingHeight(heap, radius, 0.8),
     });
   } else {
-    tossComponents(canvas, [component], createCircle(heap, radius * 1.12), { coverage: 1.25, finish: sauce });
+    tossComponents(canvas, [component], createCircle(heap, radius * 1.12), {
+      coverage: 1.3,
+      finish: sauce,
+      scale: 1.15,
+    });
   }
 }

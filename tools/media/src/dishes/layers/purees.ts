@@ -64,13 +64,11 @@ interface MoundOptions {
   roughness: number;
   swirlDepth?: number;
   gloss?: number;
-  /** Browns the ridges, as an oven does. */
-  browning?: number;
 }
 
 /** A soft heap with an irregular outline: mash, a spread, a dollop or a scoop. */
 export function drawMound(canvas: Canvas, region: Region, options: MoundOptions): void {
-  const { color, height, roughness, swirlDepth = 0, gloss = 0.45, browning = 0 } = options;
+  const { color, height, roughness, swirlDepth = 0, gloss = 0.45 } = options;
   const outline = createBoxOutline(region);
   const colors = createColorRange(color);
   const size = Math.min(region.halfWidth, region.halfHeight);
@@ -96,7 +94,6 @@ export function drawMound(canvas: Canvas, region: Region, options: MoundOptions)
           Math.sin(distance / (3 + size * 0.03) + Math.atan2(y, x) + swell * 2.5) *
             smoothstep(0, size * 0.25, distance);
         fragment.setColorBetween(colors, 0.25 + swell * 0.3 - lump * 0.15 - swirl * 0.2);
-        fragment.applyBrowning(browning * smoothstep(-0.6, 1.3, swirl * 0.5 + swell + lump * 0.3));
         fragment.height =
           height * getBevelHeight(inset, Math.min(size, height * 2.2)) +
           (lump + swirl * swirlDepth + swell * 2) * smoothstep(0, 8, inset);

@@ -16,7 +16,9 @@ import { getPainter, hasRole, type Component } from '../scene/scene';
 const CANDIDATE_COUNT = 12;
 /** Pieces smaller than this are placed without regard to their neighbours. */
 const MIN_SPACED_RADIUS = 7;
-const MAX_SEASONING_COUNT = 70;
+const MAX_SEASONING_COUNT = 90;
+const MAX_MEATBALL_COUNT = 14;
+export const MAX_EGG_HALF_COUNT = 4;
 
 export function pickPoint(random: Random, region: Region, margin = 0): Point {
   const inner = shrinkRegion(region, Math.min(margin, Math.min(region.halfWidth, region.halfHeight) - 4));
@@ -49,6 +51,7 @@ interface TossOptions {
   coverage: number;
   finish?: Partial<Finish>;
   scale?: number;
+  maxReach?: number;
   /** The height at which pieces lie. By default they rest on one another. */
   getElevation?: (point: Point, painter: Painter) => number;
 }
@@ -56,9 +59,25 @@ interface TossOptions {
 /** The share of the surface that a component takes grows more slowly than its weight. */
 function getSurfaceWeight(component: Component): number {
   if (hasRole(component, 'aromatic')) {
-    return component.grams ** 0.7 * (component.cut === 'default' ? 0.15 : 0.5);
+    return component.grams ** 0.7 * (component.cut === 'default' ? 0.15 : 0.35);
   }
-  return component.grams ** 0.7 * (hasRole(component, 'leaf') && component.cut !== 'cooked' ? 1.8 : 1);
+  if (hasRole(component, 'leaf') && component.cut !== 'cooked') {
+    return component.grams ** 0.7 * 1.8;
+  }
+  return component.grams ** 0.7 * (component.cut === 'grated' || hasRole(component, 'cheese') ? 0.65 : 1);
+}
+
+function getMaxPieceCount(component: Component): number {
+  if (component.cut === 'balls') {
+    return hasRole(component, 'protein') ? MAX_MEATBALL_COUNT : Infinity;
+  }
+  if (hasRole(component, 'egg') && component.cut === 'halved') {
+    return MAX_EGG_HALF_COUNT;
+  }
+  return hasRole(component, 'driedFruit', 'herb', 'seed', 'spice', 'nut', 'flour', 'citrus') &&
+    component.grams < 15
+    ? MAX_SEASONING_COUNT
+    : Infinity;
 }
 
 /** Mixes the pieces of `components` over `region`, each in proportion to its weight. */
@@ -73,19 +92,19 @@ export function tossComponents(
     .filter(getPainter)
     .reduce((sum, component) => sum + getSurfaceWeight(component), 0);
   const pieces = components.flatMap(component => {
-    const fullSizePainter = getPainter(component);
+    const fullSizePainter =
+      component.cut === 'portion' ? component.appearance.cuts.default : getPainter(component);
     if (!fullSizePainter) {
       return [];
     }
     const painter = limitReach(
       scalePainter(fullSizePainter, scale),
-      Math.min(region.halfWidth, region.halfHeight) * 0.75,
+      options.maxReach ?? Math.min(region.halfWidth, region.halfHeight) * 0.75,
     );
     const area = (getArea(region) * coverage * getSurfaceWeight(component)) / totalWeight;
-    const isSeasoning = hasRole(component, 'herb', 'seed', 'spice', 'nut', 'flour', 'citrus');
     const count = Math.min(
-      Math.ceil(area / (Math.PI * painter.radius ** 2)),
-      isSeasoning ? MAX_SEASONING_COUNT * coverage : Infinity,
+      area / (Math.PI * painter.radius ** 2),
+      getMaxPieceCount(component) * Math.min(coverage, 1),
     );
     return Array.from({ length: Math.ceil(count) }, () => ({
       painter,

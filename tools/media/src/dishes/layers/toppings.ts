@@ -6,7 +6,7 @@ import { getPainter, hasRole, type Component } from '../scene/scene';
 import { drawDrizzle, drawDroplets, drawDusting, drawSwirl } from './drizzles';
 import { drawFan, drawHeap } from './heaps';
 import { drawMound } from './purees';
-import { getFinish, pickPoint, pickSpacedPoint, tossComponents } from './scatter';
+import { getFinish, MAX_EGG_HALF_COUNT, pickPoint, pickSpacedPoint, tossComponents } from './scatter';
 
 const MAX_SPRINKLE_COUNT = 110;
 /** Sauces and powders go over larger pieces than this, and under smaller ones. */
@@ -35,12 +35,12 @@ function getSprinkleCount(component: Component, painter: Painter, region: Region
     return 1;
   }
   const isCitrusSlice = hasRole(component, 'citrus') && component.cut !== 'grated';
-  const coverage = Math.min(0.5, 0.03 + Math.sqrt(component.grams) * 0.034, painter.radius * 0.017);
+  const coverage = Math.min(0.5, 0.025 + Math.sqrt(component.grams) * 0.03, painter.radius * 0.012);
   const count = Math.ceil((getArea(region) * coverage) / (Math.PI * painter.radius ** 2));
   return Math.min(
     count,
     isCitrusSlice ? 2 : MAX_SPRINKLE_COUNT,
-    hasRole(component, 'egg') && component.cut === 'halved' ? 4 : Infinity,
+    hasRole(component, 'egg') && component.cut === 'halved' ? MAX_EGG_HALF_COUNT : Infinity,
   );
 }
 
@@ -50,16 +50,22 @@ function drawPourable(canvas: Canvas, component: Component, region: Region): voi
   if (hasRole(component, 'spice', 'flour', 'meal')) {
     drawDusting(canvas, region, color);
   } else if (hasRole(component, 'oil')) {
-    drawDroplets(canvas, region, { color, count: size / 6 });
-  } else if (hasRole(component, 'cream')) {
-    const radius = Math.min(56, size * 0.55);
-    drawMound(canvas, createCircle(region, radius), {
-      color,
-      height: radius * 0.36,
-      roughness: 0.2,
-      swirlDepth: 1.8,
-      gloss: 0.55,
-    });
+    drawSwirl(canvas, region, color, 0.5);
+    drawDroplets(canvas, region, { color, count: size / 12 });
+  } else if (hasRole(component, 'cream') || component.cut === 'pureed') {
+    const isSharedDish = size > 178;
+    const radius = isSharedDish ? 36 : Math.min(56, size * 0.55);
+    const occupied: Point[] = [];
+    for (let count = isSharedDish ? 5 : 1; count > 0; count--) {
+      const center = isSharedDish ? pickSpacedPoint(canvas.random, region, 55, occupied) : region;
+      drawMound(canvas, createCircle(center, radius * canvas.random.nextFloat(0.75, 1.15)), {
+        color,
+        height: radius * 0.26,
+        roughness: 0.7,
+        swirlDepth: 1.8,
+        gloss: 0.55,
+      });
+    }
   } else if (hasRole(component, 'sauce', 'liquid')) {
     drawDrizzle(canvas, region, color);
   }
@@ -105,7 +111,9 @@ export function drawToppings(canvas: Canvas, toppings: Component[], region: Regi
 export function arrangeToppings(canvas: Canvas, toppings: Component[], surface: Region): void {
   const { random } = canvas;
   const radius = surface.halfWidth;
-  const swirled = toppings.find(component => hasRole(component, 'cream', 'liquid', 'sauce'));
+  const swirled = toppings.find(
+    component => hasRole(component, 'cream', 'liquid', 'sauce') || component.cut === 'pureed',
+  );
   const heaped = toppings.filter(isSubstantial);
   const sprinkled = toppings.filter(component => component !== swirled && !heaped.includes(component));
   const direction = random.nextAngle();

@@ -17,9 +17,11 @@ export function getPicturePath(recipeId: string): string {
 }
 
 export async function encodePicture(pixels: Uint8Array): Promise<Buffer> {
-  const image = sharp(pixels, { raw: { width: CANVAS_WIDTH, height: CANVAS_HEIGHT, channels: 3 } }).resize(
-    PICTURE_WIDTH,
-  );
+  const { data, info } = await sharp(pixels, { raw: { width: CANVAS_WIDTH, height: CANVAS_HEIGHT, channels: 3 } })
+    .resize(PICTURE_WIDTH)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const image = sharp(data, { raw: info });
   const picture = await image.webp({ quality: DEFAULT_QUALITY }).toBuffer();
   return picture.length > DETAILED_PICTURE_BYTES
     ? image.webp({ quality: REDUCED_QUALITY }).toBuffer()

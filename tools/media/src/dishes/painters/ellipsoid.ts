@@ -20,13 +20,15 @@ export interface EllipsoidOptions {
   bend?: number;
   /** Narrows one end, as in an almond. */
   taper?: number;
+  /** From 0 (an ellipse) to 1 (a capsule). */
+  bluntness?: number;
   pattern?: PatternShader;
 }
 
 /** Grains, seeds, pulses, berries and whole fruit. */
 export function createEllipsoid(options: EllipsoidOptions): Painter {
   const { length, width = length, height = width * 0.9, colors, pattern } = options;
-  const { gloss = 0.4, irregularity = 0.06, bend = 0, taper = 0 } = options;
+  const { gloss = 0.4, irregularity = 0.06, bend = 0, taper = 0, bluntness = 0 } = options;
   const stamp: Stamp = {
     radius: length * (1.04 + irregularity * 0.7 + bend * 0.4),
     gloss,
@@ -36,7 +38,7 @@ export function createEllipsoid(options: EllipsoidOptions): Painter {
     shader: fragment => {
       const along = fragment.x / length;
       const across = (fragment.y - bend * length * (along * along - 0.4)) / (width * (1 - taper * along));
-      const smoothDistance = getLength(along, across);
+      const smoothDistance = getLength(along * (1 - bluntness * (1 - Math.abs(along))), across);
       if (smoothDistance > 1 + irregularity) {
         return false;
       }

@@ -56,7 +56,7 @@ export function createLeaf(options: LeafOptions): Painter {
       fragment.setColorBetween(colors, fragment.variation * 0.65 + noise * 0.3 + across * 0.2);
       fragment.mixColor(
         ribColor,
-        getPulse(offset, ribWidth * (1.6 - progress * 1.2)) * 0.75 + smoothstep(0.18, 0, vein) * 0.18,
+        getPulse(offset, ribWidth * (0.1 + 3 * (1 - progress) ** 2)) * 0.8 + smoothstep(0.18, 0, vein) * 0.18,
       );
       const cup = width * 0.26 * (across * (2 - across * 1.3) * profile + arch);
       fragment.height = 4 + cup + Math.sqrt(vein) * length * 0.016 + noise * ruffle;

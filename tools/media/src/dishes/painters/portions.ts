@@ -101,7 +101,7 @@ export function createGriddledSlab(options: PortionOptions): Painter {
     fragment.height = 8 + 7 * getBevelHeight(inset, 4) - mark * 0.7 + fragment.sampleNoise(5) * 0.3;
     return inset > 0;
   });
-  return { ...slab, arrangement: 'parallel' };
+  return { ...slab, radius: slab.radius * 1.2, arrangement: 'parallel' };
 }
 
 /** A fried, poached or baked egg with a set yolk. */

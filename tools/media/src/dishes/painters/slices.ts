@@ -69,6 +69,7 @@ interface CrescentOptions {
   colors: ColorRange;
   skinColor?: Color;
   bend?: number;
+  thickness?: number;
   gloss?: number;
   /** Receives -1 at the inner edge and 1 at the outer edge. */
   pattern?: PatternShader;
@@ -76,7 +77,7 @@ interface CrescentOptions {
 
 /** A wedge lying on its side: apple, avocado, peach, squash and citrus segments. */
 export function createCrescent(options: CrescentOptions): Painter {
-  const { length, width, colors, skinColor, pattern, bend = 0.34, gloss = 0.55 } = options;
+  const { length, width, colors, skinColor, pattern, bend = 0.34, thickness = 12, gloss = 0.55 } = options;
   const stamp: Stamp = {
     radius: length * 1.08,
     gloss,
@@ -92,8 +93,7 @@ export function createCrescent(options: CrescentOptions): Painter {
       const across = offset / halfWidth;
       fragment.setColorBetween(colors, smoothstep(-0.8, 0.9, across + fragment.sampleNoise(14) * 0.3));
       fragment.height =
-        6 +
-        6 * getBevelHeight(halfWidth - Math.abs(offset), 3.5) +
+        thickness * (0.5 + 0.5 * getBevelHeight(halfWidth - Math.abs(offset), 3.5)) +
         offset * 0.2 +
         fragment.sampleNoise(6) * 0.25;
       pattern?.(fragment, across);

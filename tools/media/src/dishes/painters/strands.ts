@@ -1,9 +1,11 @@
 import type { Color, ColorRange } from '../engine/color';
-import { createArc } from '../engine/geometry';
+import { createArc, movePoint } from '../engine/geometry';
 import { smoothstep } from '../engine/math';
 import { drawTube } from '../engine/tube';
 import { createEllipsoid } from './ellipsoid';
 import { placePart, resolvePlacement, type Painter } from './painter';
+
+const SHREDS_PER_CLUMP = 3;
 
 interface StrandOptions {
   length: number;
@@ -13,6 +15,8 @@ interface StrandOptions {
   bend?: number;
   /** Height of the cross-section relative to its width. A ribbon has about 0.25. */
   roundness?: number;
+  /** How much narrower the ends are than the middle, from 0 to 1. */
+  taper?: number;
   gloss?: number;
 }
 
@@ -23,6 +27,7 @@ export function createStrand({
   colors,
   bend = 0.5,
   roundness = 0.75,
+  taper = 0,
   gloss = 0.55,
 }: StrandOptions): Painter {
   return {
@@ -36,9 +41,9 @@ export function createStrand({
       drawTube(canvas, {
         curve: createArc({ x, y, angle }, strandLength, bend * random.nextFloat(0.4, 1.2)),
         length: strandLength,
-        getRadius: () => strandRadius,
+        getRadius: progress => strandRadius * (1 - taper * (2 * progress - 1) ** 2),
         getElevation:
-          elevation === undefined ? undefined : progress => elevation + 1 + Math.sin(progress * 3) * 3,
+          elevation === undefined ? undefined : progress => elevation + 1 + Math.sin(progress * 3) * 2,
         stiffness: 8,
         depthTolerance: radius + 3,
         roundness,
@@ -50,6 +55,23 @@ export function createStrand({
             smoothstep(0.85, 0.1, distance) * (0.25 + fragment.variation * 0.75),
           ),
       });
+    },
+  };
+}
+
+/** A few flat, pointed strands that lie together, as they fall from a grater. Single round ones look like worms. */
+export function createShreds(options: StrandOptions): Painter {
+  const strand = createStrand({ bend: 0.12, roundness: 0.3, gloss: 0.3, taper: 0.75, ...options });
+  return {
+    ...strand,
+    radius: strand.radius * Math.sqrt(SHREDS_PER_CLUMP),
+    paint: (canvas, placement) => {
+      const { random } = canvas;
+      const angle = random.nextAngle();
+      for (let index = 0; index < SHREDS_PER_CLUMP; index++) {
+        const point = movePoint(placement, random.nextAngle(), options.radius * 2.6);
+        strand.paint(canvas, { ...placement, ...point, angle: angle + random.nextOffset(0.4) });
+      }
     },
   };
 }

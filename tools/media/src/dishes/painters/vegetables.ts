@@ -4,7 +4,6 @@ import { getBevelHeight, getLength, smoothstep } from '../engine/math';
 import { drawStamp, type Stamp } from '../engine/stamp';
 import { createEllipsoid } from './ellipsoid';
 import { placePart, resolvePlacement, varyScale, type Painter } from './painter';
-import { shadeRootRings } from './skinPatterns';
 import { createStalk } from './strands';
 
 const OUTER_LOBE_COUNT = 5;
@@ -49,52 +48,6 @@ export function createFloret({ colors, stalkColor, stalkLength = 36, budContrast
     },
   };
 }
-
-export function createWholeCarrot(colors: ColorRange): Painter {
-  const root = createEllipsoid({
-    length: 78,
-    width: 17,
-    taper: 0.62,
-    colors,
-    gloss: 0.2,
-    pattern: shadeRootRings,
-  });
-  const stalk = createStalk({ length: 44, radius: 2.8, color: 0x5f9a34 });
-  return {
-    ...root,
-    paint: (canvas, placement) => {
-      const group = resolvePlacement(canvas, placement, 40);
-      for (const angle of [-0.3, 0, 0.28]) {
-        stalk.paint(canvas, placePart(placePart(group, { x: -52, angle, height: 2 }), { x: -22 }));
-      }
-      root.paint(canvas, placePart(group, { x: 16 }));
-    },
-  };
-}
-
-const GINGER_KNOB = createEllipsoid({
-  length: 50,
-  width: 21,
-  colors: [0xe2c08a, 0xc9a068],
-  gloss: 0.2,
-  irregularity: 0.2,
-  pattern: shadeRootRings,
-});
-
-export const GINGER_ROOT: Painter = {
-  ...GINGER_KNOB,
-  paint: (canvas, placement) => {
-    const group = resolvePlacement(canvas, placement, 40);
-    for (const part of [
-      { x: 22, y: -22, angle: -0.9, scale: 0.62 },
-      { x: -2, y: 24, angle: 1.1, scale: 0.58 },
-      { x: -22, y: -18, angle: -1.7, scale: 0.5 },
-      {},
-    ]) {
-      GINGER_KNOB.paint(canvas, { ...placePart(group, part), depthTolerance: 0 });
-    }
-  },
-};
 
 const MUSHROOM_STALK = createBoxOutline({ halfWidth: 8, halfHeight: 16, cornerRadius: 4 });
 

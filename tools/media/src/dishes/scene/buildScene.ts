@@ -15,6 +15,8 @@ import { filterByRole, getPainter, hasRole, rejectByRole, type Component, type S
 import { selectCut } from './selectCut';
 
 const MAX_PROP_COUNT = 3;
+/** Less flour than this thickens a sauce, even in a dish of dumplings. */
+const MIN_DOUGH_GRAMS = 15;
 /** A grain, pasta or pulse with more energy than this is weighed dry, and swells when it is cooked. */
 const DRY_KCAL_PER_100_GRAMS = 300;
 const SWELLING_FACTOR = 2.6;
@@ -22,6 +24,12 @@ const SWELLING_ROLES: Role[] = ['grain', 'pasta', 'noodle', 'pulse'];
 const DISSOLVING_ROLES: Role[] = ['liquid', 'sauce', 'oil', 'cream', 'flour', 'meal', 'spice', 'citrus'];
 const BROWNING_ROLES: Role[] = ['vegetable', 'aromatic', 'protein', 'fruit'];
 const PUREED_FORMS: DishForm[] = ['smooth_soup', 'cold_drink', 'hot_drink', 'lollies'];
+
+/** The forms in which cheese that is stirred in melts away. */
+const MELTING_FORMS: DishForm[] = ['mash', 'porridge', 'chunky_soup', 'rice_dish', 'short_pasta', 'noodles'];
+const COOKING_GREENS = /spinach|kale|chard|greens|pak-choi|cavolo/;
+/** Dishes in which bread is soaked to bind the mixture. */
+const BREAD_BOUND_TITLE = /meatballs|meatloaf|quenelles|gazpacho|salmorejo|ajo blanco/i;
 
 const BROWNING_BY_METHOD: Record<RecipeSource['method'], number> = {
   no_cook: 0,
@@ -44,31 +52,66 @@ function createComponent(
   const appearance = getAppearance(ingredient.id);
   const isDry =
     SWELLING_ROLES.includes(appearance.role) && ingredient.nutrients.kcal > DRY_KCAL_PER_100_GRAMS;
-  const isBrowned = preparation.brownedIds.has(ingredient.id) || recipe.form === 'traybake';
-  const isCooked = recipe.method !== 'no_cook' && (isBrowned || preparation.wiltedIds.has(ingredient.id));
+  const isRawMeat = ingredient.aisle === 'meat' || ingredient.aisle === 'fish';
+  const isBrowned =
+    preparation.brownedIds.has(ingredient.id) ||
+    recipe.form === 'traybake' ||
+    (isRawMeat && recipe.method !== 'simmer');
+  const isCooked =
+    recipe.method !== 'no_cook' &&
+    (isBrowned ||
+      preparation.wiltedIds.has(ingredient.id) ||
+      (recipe.temperature === 'hot' && COOKING_GREENS.test(ingredient.id)));
+  const isToastedGrain = appearance.role === 'grain' && /granola|clusters/i.test(recipe.title);
   const instructions = [line.note ?? '', preparation.cuttingClauses.get(ingredient.id) ?? ''];
   return {
     ingredientId: ingredient.id,
     appearance,
     grams: gramsPerServing * (isDry ? SWELLING_FACTOR : 1),
     cut: selectCut({ recipe, appearance, instructions, isCooked }),
-    browning: isBrowned && BROWNING_ROLES.includes(appearance.role) ? BROWNING_BY_METHOD[recipe.method] : 0,
+    browning:
+      (isBrowned && BROWNING_ROLES.includes(appearance.role)) || isToastedGrain
+        ? BROWNING_BY_METHOD[recipe.method]
+        : 0,
   };
 }
 
 function isInBase(component: Component, recipe: RecipeSource, preparation: Preparation): boolean {
   if (hasRole(component, 'bread', 'pastry')) {
+    return BREAD_BOUND_TITLE.test(recipe.title) || recipe.texture === 'smooth';
+  }
+  if (
+    (component.cut === 'balls' || hasRole(component, 'egg')) &&
+    getPainter(component) &&
+    component.grams > MIN_DOUGH_GRAMS
+  ) {
     return false;
   }
   if (preparation.blendedIds.has(component.ingredientId)) {
     return true;
   }
-  const isPureed = PUREED_FORMS.includes(recipe.form) || recipe.texture === 'smooth';
+  const isPureed =
+    PUREED_FORMS.includes(recipe.form) || recipe.texture === 'smooth' || /smoothie/i.test(recipe.title);
   if (recipe.toppings.includes(component.ingredientId)) {
     // A garnish is a few grams. The rest of a main ingredient is in the purée.
     return isPureed && component.grams > 70;
   }
-  return isPureed || hasRole(component, ...DISSOLVING_ROLES) || !getPainter(component);
+  const isMelted = hasRole(component, 'cheese') && MELTING_FORMS.includes(recipe.form);
+  const isMashed = recipe.form === 'mash' && /potato$|swede|turnip|apple/.test(component.ingredientId);
+  return (
+    isPureed || isMelted || isMashed || hasRole(component, ...DISSOLVING_ROLES) || !getPainter(component)
+  );
+}
+
+/** True if the ingredient looks the same on the table as in the dish, and so needs no `prop` painter. */
+function isOwnProp(component: Component): boolean {
+  // Beans, chickpeas and dried fruit are left out, because on the table they could be taken for nuts.
+  return (
+    hasRole(component, 'spice', 'sauce', 'grain', 'leaf') ||
+    /lentils|split-peas|-dal|sweetcorn|broccoli|cauliflower|(?<!oyster-)mushrooms|asparagus|cob/.test(
+      component.ingredientId,
+    )
+  );
 }
 
 /** Prefers the ingredients that the title names, then the toppings. */
@@ -77,9 +120,7 @@ function selectProps(components: Component[], titleIds: string[], toppingIds: st
     Number(titleIds.includes(ingredientId)) * 2 + Number(toppingIds.includes(ingredientId));
   return components
     .filter(
-      component =>
-        component.appearance.cuts.prop ??
-        (hasRole(component, 'spice', 'sauce') && getPriority(component) > 0),
+      component => component.appearance.cuts.prop ?? (isOwnProp(component) && getPriority(component) > 0),
     )
     .sort((first, second) => getPriority(second) - getPriority(first))
     .slice(0, MAX_PROP_COUNT);

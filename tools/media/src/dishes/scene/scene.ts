@@ -1,6 +1,6 @@
 import type { RecipeSource } from '@sorrel/domain';
 
-import type { Appearance, Cuts, Role } from '../appearance/appearance';
+import type { Appearance, Cut, Role } from '../appearance/appearance';
 import type { Color } from '../engine/color';
 import type { Painter } from '../painters/painter';
 
@@ -10,7 +10,7 @@ export interface Component {
   appearance: Appearance;
   /** Per serving, after cooking. */
   grams: number;
-  cut: keyof Cuts;
+  cut: Cut;
   /** From 0 (steamed or raw) to 1 (well roasted). */
   browning: number;
 }
@@ -35,7 +35,7 @@ export interface Scene extends Pick<
 }
 
 export function getPainter({ appearance, cut }: Component): Painter | undefined {
-  return appearance.cuts[cut] ?? appearance.cuts.default;
+  return cut === 'pureed' ? undefined : (appearance.cuts[cut] ?? appearance.cuts.default);
 }
 
 export function hasRole(component: Component, ...roles: Role[]): boolean {
@@ -56,6 +56,17 @@ export function findByRole(components: Component[], ...roles: Role[]): Component
 
 export function sumGrams(components: Component[]): number {
   return components.reduce((sum, { grams }) => sum + grams, 0);
+}
+
+/** A copy of `scene` without the pieces of `omitted`, for a form that draws it as the container. */
+export function omitComponent(scene: Scene, omitted: Component | undefined): Scene {
+  const isKept = (component: Component): boolean => component !== omitted;
+  return {
+    ...scene,
+    pieces: scene.pieces.filter(isKept),
+    sides: scene.sides.filter(isKept),
+    toppings: scene.toppings.filter(isKept),
+  };
 }
 
 export function listComponents(scene: Scene): Component[] {

@@ -1,13 +1,13 @@
 import type { DishForm, RecipeSource } from '@sorrel/domain';
 
-import type { Appearance, Cuts } from '../appearance/appearance';
+import type { Appearance, Cut, Cuts } from '../appearance/appearance';
 
 /** The first pattern that matches, among the cuts that the ingredient has, wins. */
 const CUT_PATTERNS: [keyof Cuts, RegExp][] = [
   ['ribbons', /ribbon|shave/],
   ['grated', /grate|shred|matchstick|zest|julienne|spiral/],
   ['crumbled', /crumble|scramble|mash/],
-  ['wedges', /wedge|quartered/],
+  ['wedges', /wedge|quartered|lengthways$/],
   ['batons', /baton|stick|finger|chips|strips/],
   ['sliced', /slice|rounds|rings|coins|slabs|strips/],
   ['chopped', /chop|snip|crush|broken|shred/],
@@ -17,7 +17,7 @@ const CUT_PATTERNS: [keyof Cuts, RegExp][] = [
 ];
 
 /** The forms with room for a whole fillet or breast. */
-const PORTION_FORMS: DishForm[] = ['plate', 'traybake', 'mash', 'bake', 'bowl', 'stew'];
+const PORTION_FORMS: DishForm[] = ['plate', 'traybake', 'mash', 'bake', 'bowl'];
 /** The forms in which egg is always beaten into the mixture. */
 const BATTER_FORMS: DishForm[] = [
   'pancakes',
@@ -32,6 +32,9 @@ const BATTER_FORMS: DishForm[] = [
   'smooth_soup',
 ];
 
+const MEATBALL_TITLE = /balls|k[oö]ft|keft|albóndigas|polpett|frikadel|quenelle|wedding/i;
+const DUMPLING_TITLE = /dumpling|spätzle|gnocchi|gnudi|hand-torn|polenta chips/i;
+
 interface CutContext {
   recipe: RecipeSource;
   appearance: Appearance;
@@ -41,9 +44,9 @@ interface CutContext {
 }
 
 /** Returns `default`, which has no painter, for an egg that is beaten into a mixture. */
-function selectEggCut({ form, title, steps }: RecipeSource): keyof Cuts {
+function selectEggCut({ form, title, steps, toppings }: RecipeSource): keyof Cuts {
   const text = [title, ...steps].join(' ').toLowerCase();
-  if (BATTER_FORMS.includes(form)) {
+  if (BATTER_FORMS.includes(form) || (/omelette|frittata|custard/i.test(title) && form === 'omelette')) {
     return 'default';
   }
   if (/scrambl|fried rice|egg.drop|bhurji|soft curds|egg ribbons/.test(text)) {
@@ -53,24 +56,49 @@ function selectEggCut({ form, title, steps }: RecipeSource): keyof Cuts {
     return 'halved';
   }
   if (
-    /(poached|fried|baked) eggs?\b(?! custard)|shakshuka|\b(crack|break)\b[^.]*\begg/.test(text) &&
+    /(poached|fried|baked) eggs?\b(?! custard)|shakshuka|huevos|\b(crack|break)\b[^.]*\begg/.test(text) &&
     !/\b(beat|whisk)\b[^.]*\begg/.test(text)
   ) {
     return 'portion';
   }
-  return ['rice_dish', 'stir_fry', 'noodles', 'wrap'].includes(form) ? 'crumbled' : 'default';
+  const isShown = toppings.includes('egg') || /\beggs?\b|omelette|migas|soboro/i.test(title);
+  const isStirredIn =
+    ['rice_dish', 'stir_fry', 'wrap'].includes(form) ||
+    (isShown && ['bowl', 'plate', 'noodles', 'salad'].includes(form));
+  return isStirredIn ? 'crumbled' : 'default';
 }
 
-export function selectCut({ recipe, appearance, instructions, isCooked }: CutContext): keyof Cuts {
+export function selectCut({ recipe, appearance, instructions, isCooked }: CutContext): Cut {
   const { cuts, role } = appearance;
   if (role === 'egg') {
     return selectEggCut(recipe);
   }
-  if (cuts.balls && /balls|k[oö]ft|keft|albóndigas|polpett|frikadel/i.test(recipe.title)) {
+  if (
+    cuts.balls &&
+    recipe.form !== 'stuffed' &&
+    !BATTER_FORMS.includes(recipe.form) &&
+    (role === 'protein' ? MEATBALL_TITLE : DUMPLING_TITLE).test(recipe.title)
+  ) {
     return 'balls';
   }
-  if (cuts.portion && role === 'protein' && !instructions[0] && ['plate', 'mash'].includes(recipe.form)) {
-    return 'portion';
+  if (
+    recipe.texture === 'smooth' &&
+    ['fruit', 'vegetable', 'pulse', 'driedFruit'].includes(role) &&
+    !recipe.form.endsWith('drink')
+  ) {
+    return 'pureed';
+  }
+  if (role === 'protein' && /meatloaf/i.test(recipe.title)) {
+    return 'sliced';
+  }
+  if (cuts.portion && role === 'protein') {
+    if (cuts.grated && recipe.steps.some(step => /\bshred\b|two forks/i.test(step))) {
+      return 'grated';
+    }
+    const isCutUp = CUT_PATTERNS.some(([, pattern]) => pattern.test(instructions[0]));
+    if (!isCutUp && ['plate', 'mash', 'traybake'].includes(recipe.form)) {
+      return 'portion';
+    }
   }
   if (isCooked && cuts.cooked) {
     return 'cooked';

@@ -46,7 +46,7 @@ function drawOpening(
   };
 }
 
-export interface Glass {
+interface Glass {
   base: Point;
   radius: number;
   length: number;
@@ -93,18 +93,19 @@ export function drawGlass(
 }
 
 /** A mug or a teacup in an oblique view. Returns the surface of its contents. */
-export function drawMug(
-  { canvas, theme }: Stage,
-  { base, radius, length, bottomScale }: Omit<Glass, 'color'>,
-): Well {
-  const { glaze, decoration, side } = theme;
+export function drawMug(stage: Stage, shape: Omit<Glass, 'color'>): Well {
+  const {
+    canvas,
+    theme: { glaze, side },
+  } = stage;
+  const { base, radius, length, bottomScale } = shape;
   const elevation = canvas.getHeight(base);
   drawTube(canvas, {
     curve: progress => ({
       x:
         base.x +
         side *
-          (radius * (0.94 - progress * (1 - bottomScale) * 0.75) + Math.sin(progress * Math.PI) ** 0.7 * 84),
+          (radius * (0.94 - progress * (1 - bottomScale) * 0.5) + Math.sin(progress * Math.PI) ** 0.7 * 84),
       y: base.y - length * (0.48 + Math.cos(progress * Math.PI) * 0.36),
     }),
     length: 300,
@@ -114,12 +115,22 @@ export function drawMug(
     depthTolerance: Infinity,
     shader: fragment => fragment.setColor(glaze.color),
   });
+  return drawDeepBowl(stage, shape);
+}
+
+/** A glazed bowl in an oblique view. Returns the surface of its contents. */
+export function drawDeepBowl(
+  { canvas, theme }: Stage,
+  { base, radius, length, bottomScale }: Omit<Glass, 'color'>,
+): Well {
+  const { glaze, decoration } = theme;
   const top = drawSideWall(canvas, base, {
     outline: createCircleOutline(radius),
     radius,
     length,
     bottomScale,
-    elevation,
+    isCurved: true,
+    elevation: canvas.getHeight(base),
     shader: (fragment, sample) => {
       const arcLength = Math.atan2(sample.outlineX, sample.outlineY) * radius;
       const drop = sample.depth * length;

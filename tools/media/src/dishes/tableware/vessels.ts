@@ -70,7 +70,6 @@ function drawVessel(canvas: Canvas, region: Region, vessel: Vessel): void {
           getBevelHeight(inset - LIP_WIDTH, wallWidth) * 0.35 +
           smoothstep(0, wallWidth, inset - LIP_WIDTH) * 0.65;
         fragment.setColor(glaze.color);
-        fragment.scaleBrightness(1 + fragment.sampleNoise(70) * 0.025);
         fragment.height = depth * (1 - descent) + 5 * (getBevelHeight(inset, 6) - 1);
         if (inset < 44) {
           fragment.mixColor(glaze.rimColor, smoothstep(6, 2, inset) * 0.85);
@@ -238,8 +237,12 @@ export function drawBoard({ canvas, theme }: Stage, shape: Partial<Region> = {})
 /** A wide surface for several items: a board or an oval plate. */
 export function drawPlatter(stage: Stage): Well {
   const { random } = stage.canvas;
-  if (random.nextBoolean()) {
-    return drawBoard(stage);
+  if (random.nextBoolean(0.4)) {
+    const board = drawBoard(stage);
+    if (stage.scene.form === 'toast') {
+      drawParchment(stage.canvas, shrinkRegion(board, 6));
+    }
+    return board;
   }
   const region = {
     ...ORIGIN,
