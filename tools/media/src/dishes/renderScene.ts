@@ -21,7 +21,6 @@ export function renderScene(scene: Scene): Uint8Array {
   const canvas = new Canvas(selectCamera(random, view, theme.side), random);
   const stage = { canvas, scene, theme };
 
-  
   if (utensil) {
     const usesChopsticks = utensil === 'fork' && CHOPSTICK_CUISINES.includes(scene.cuisine);
     const pose = { x: theme.side * 328, y: 100, angle: theme.side * random.nextFloat(0.02, 0.14) };

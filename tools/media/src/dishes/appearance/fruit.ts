@@ -212,7 +212,7 @@ export const FRUIT: AppearanceTable = {
     irregularity: 0.1,
     pattern: shadeDrupelets,
   }),
-  blueberries: defineBerry(0x68348a, {
+  blueberries: defineBerry(0x6c3076, {
     length: 13.5,
     colors: [0x28305a, 0x566a9c],
     gloss: 0.3,

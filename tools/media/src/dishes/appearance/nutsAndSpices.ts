@@ -113,7 +113,7 @@ export const NUTS_AND_SPICES: AppearanceTable = {
       prop: createChunk({ size: 22, colors: CHOCOLATE, thickness: 0.6, roughness: 0.15, roundness: 0.1 }),
     }),
   ),
-  cocoa: definePowder(0x5e3620, 16),
+  cocoa: definePowder(0x643822, 26),
   'black-pepper': defineAppearance('spice', 0x60402a, {
     default: createFleck({ length: 1.7, colors: [0x2a1d16, 0x60402a] }),
   }),
@@ -133,7 +133,7 @@ export const NUTS_AND_SPICES: AppearanceTable = {
   ),
   'ground-ginger': definePowder(0xd6a858, 8),
   sumac: definePowder(0x8c2630, 5),
-  cardamom: definePowder(0xa09a68, 3),
+  cardamom: definePowder(0xa8845a, 3),
   'cinnamon-stick': defineAppearance('spice', 0xb87840, {
     tintStrength: 3,
     prop: createChunk({

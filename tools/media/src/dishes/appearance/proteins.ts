@@ -232,13 +232,14 @@ export const PROTEINS: AppearanceTable = {
   gouda: defineHardCheese([0xf5d684, 0xfbe9b0], 32),
   ...shareAppearance(['parmesan', 'italian-hard-cheese'], defineHardCheese([0xf7e6b0, 0xfff7dc], 13)),
   mozzarella: defineAppearance('cheese', 0xfbf3dc, {
-    default: createEllipsoid({
-      length: 24,
-      width: 19,
-      height: 9,
+    default: createChunk({
+      size: 17,
+      elongation: 1.3,
+      thickness: 0.6,
+      roundness: 0.6,
+      roughness: 2.2,
+      grainDepth: 0.5,
       colors: WHITE_CHEESE,
-      irregularity: 0.3,
-      gloss: 0.6,
     }),
   }),
   ...shareAppearance(

@@ -5,7 +5,7 @@ import { scalePainter } from '../painters/painter';
 import { getCellDistance, shadeWrinkles } from '../painters/skinPatterns';
 import { createLayerPattern, shadeBanana, shadeSoftSeeds } from '../painters/slicePatterns';
 import { createCrescent, createDisc } from '../painters/slices';
-import { createAsparagusSpear, createShreds, createStrand } from '../painters/strands';
+import { createAsparagusSpear, createShreds } from '../painters/strands';
 import { createFloret, createMushroomSlice } from '../painters/vegetables';
 import { defineAppearance, shareAppearance, type AppearanceTable } from './appearance';
 import { WHOLE_PRODUCE } from './wholeProduce';
@@ -43,12 +43,13 @@ export const VEGETABLES: AppearanceTable = {
     portion: createAsparagusSpear(235),
   }),
   'green-beans': defineAppearance('vegetable', 0x7ca83e, {
-    default: createStrand({
-      length: 92,
-      radius: 6.2,
-      colors: [0x468424, 0x72ac3a],
-      bend: 0.25,
-      roundness: 1,
+    default: createEllipsoid({
+      length: 48,
+      width: 6.6,
+      bluntness: 1,
+      bend: 0.12,
+      colors: [0x4f8f28, 0x78b23e],
+      gloss: 0.55,
     }),
   }),
   'runner-beans': defineAppearance('vegetable', 0x7ca83e, {

@@ -1,5 +1,5 @@
 import type { Color, ColorRange } from '../engine/color';
-import { getPeriodicOffset, getPulse, smoothstep } from '../engine/math';
+import { smoothstep } from '../engine/math';
 import { createChunk } from '../painters/chunk';
 import { createEllipsoid } from '../painters/ellipsoid';
 import { scalePainter, type Painter } from '../painters/painter';
@@ -115,21 +115,7 @@ export const WHOLE_PRODUCE = {
     skinColor: 0xb4b440,
     coreColor: 0x3a2c22,
   }),
-  mango: createDisc({
-    radius: 42,
-    elongation: 1.4,
-    thickness: 20,
-    colors: [0xfdbc2c, 0xf9a41c],
-    skinColor: 0xc8502c,
-    pattern: fragment => {
-      const score = Math.max(
-        getPulse(getPeriodicOffset(fragment.x, 22), 3),
-        getPulse(getPeriodicOffset(fragment.y + 11, 22), 3),
-      );
-      fragment.applyBrowning(score * 0.3);
-      fragment.height -= score * 4;
-    },
-  }),
+  mango: createRindWedge([0xfdc83c, 0xf9a41c], 0xc8502c),
   pumpkin: createRindWedge([0xfbb444, 0xf5901e], 0xd2600f),
   cantaloupe: createRindWedge([0xf79a48, 0xfcbc70], 0xa4b470),
   honeydew: createRindWedge([0xe6efb8, 0xbfdc86], 0xe9d868),

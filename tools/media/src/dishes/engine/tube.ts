@@ -6,7 +6,7 @@ import { clampToUnit, getDomeHeight, getLength } from './math';
 
 const SEGMENT_LENGTH = 6;
 
-export interface Tube {
+interface Tube {
   curve: Curve;
   /** Approximate length of `curve`. It sets the segment count and the range of `fragment.x`. */
   length: number;

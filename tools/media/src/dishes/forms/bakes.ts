@@ -241,7 +241,9 @@ export function drawBakedToppings({ canvas, scene }: Stage, region: Region, scal
 
 export function drawBake(fullStage: Stage): void {
   // What is served alongside is not in the baking dish.
-  const stage = { ...fullStage, scene: { ...fullStage.scene, sides: [] } };
+  const { meal, title, pieces } = fullStage.scene;
+  const bakedPieces = meal === 'main' && !title.includes('rice') ? rejectByRole(pieces, 'grain') : pieces;
+  const stage = { ...fullStage, scene: { ...fullStage.scene, pieces: bakedPieces, sides: [] } };
   const { canvas, scene } = stage;
   const well = drawBakingDish(stage);
   const solids = listSolids(scene);

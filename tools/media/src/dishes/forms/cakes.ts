@@ -14,9 +14,8 @@ import {
 import { getLength, smoothstep } from '../engine/math';
 import { drawSideWall, type TopFace, type WallSample } from '../engine/sideWall';
 import { drawCrust, drawInclusions, getCrumb, shadeCutFace } from '../layers/crumb';
-import { drawMound } from '../layers/purees';
 import { drawToppings } from '../layers/toppings';
-import { findByRole } from '../scene/scene';
+import { findByRole, rejectByRole } from '../scene/scene';
 import type { Stage } from '../stage';
 import { drawBoard, drawParchment, drawPlate } from '../tableware/vessels';
 
@@ -50,22 +49,27 @@ export function drawBakedBlock({ canvas, scene }: Stage, { base, rise, isCrust, 
     roughness: 0.8,
     cracking: Math.min(1, rise / 24) * Math.sign(crumb.browning),
   });
+  const icing = findByRole(scene.toppings, 'cream');
+  if (icing) {
+    const layer = {
+      outline: (x: number, y: number): number => block.outline(x, y) - 3,
+      radius: block.radius,
+      height: rise + 6,
+      bevelWidth: 22,
+      roughness: 1.1,
+      wobble: 4,
+    };
+    drawCrust(canvas, { ...crumb, color: icing.appearance.color, browning: 0 }, top, layer);
+  }
   return top;
 }
 
-/** Adds the inclusions, the icing and the toppings to a top face. */
+/** Adds the inclusions and the toppings to a top face. Icing, which is drawn with the face, hides the inclusions. */
 export function decorateTop({ canvas, scene }: Stage, region: Region): void {
-  const icing = findByRole(scene.toppings, 'cream');
-  drawInclusions(canvas, getCrumb(scene), region, 1);
-  if (icing) {
-    drawMound(canvas, region, { color: icing.appearance.color, height: 8, roughness: 0.3, swirlDepth: 1.6 });
+  if (!findByRole(scene.toppings, 'cream')) {
+    drawInclusions(canvas, getCrumb(scene), region, 1);
   }
-  drawToppings(
-    canvas,
-    scene.toppings.filter(component => component !== icing),
-    region,
-    1.15,
-  );
+  drawToppings(canvas, rejectByRole(scene.toppings, 'cream'), region, 1.15);
 }
 
 /** A round cake with a wedge cut out, which shows the crumb. */

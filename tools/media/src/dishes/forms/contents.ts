@@ -24,8 +24,12 @@ export function getSauceGrams(scene: Scene): number {
 }
 
 /** True for broths, teas and cordials, in which little is suspended. */
-export function isClear({ base }: Scene): boolean {
-  return sumGrams(base.filter(({ appearance }) => appearance.tintStrength < 0.4)) > sumGrams(base) * 0.78;
+export function isClear({ base, title }: Scene): boolean {
+  const isMilky = /milk$|rice water/.test(title);
+  return (
+    !isMilky &&
+    sumGrams(base.filter(({ appearance }) => appearance.tintStrength < 0.4)) > sumGrams(base) * 0.78
+  );
 }
 
 /** A fillet, a breast or a whole egg. */

@@ -1,28 +1,33 @@
-import { createColorRange, deepenColor, WHITE } from '../engine/color';
+import { createColorRange, deepenColor, mixColors, WHITE } from '../engine/color';
 import {
   createBoxOutline,
   createCircle,
   createLine,
-  movePoint,
-  ORIGIN,
   shrinkRegion,
   toWorldPoint,
+  type Point,
   type Pose,
 } from '../engine/geometry';
-import { FULL_TURN, getBevelHeight, getPulse, smoothstep } from '../engine/math';
+import { getBevelHeight, getPulse, smoothstep } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 import { drawTube } from '../engine/tube';
-import { drawMound } from '../layers/purees';
+import { drawLiquid, drawMound } from '../layers/purees';
 import { drawToppings } from '../layers/toppings';
+import { createEllipsoid } from '../painters/ellipsoid';
 import { findByRole, getPainter, listComponents } from '../scene/scene';
 import type { Stage } from '../stage';
-import { drawGlass } from '../tableware/cups';
-import { drawBoard, drawPlate, drawPlatter, drawShallowBowl, drawSmallBowl } from '../tableware/vessels';
+import { drawDeepBowl, drawGlass } from '../tableware/cups';
+import { drawBoard, drawPlate, drawPlatter, drawSmallBowl } from '../tableware/vessels';
 import { drawSetMixture } from './bakes';
 import { listGarnishes } from './contents';
 import { drawSpoonable, getSpoonableColor } from './porridge';
 
-const SCOOP_COUNT = 3;
+const SCOOP_POSITIONS: Point[] = [
+  { x: -42, y: -150 },
+  { x: 98, y: -92 },
+  { x: -108, y: -14 },
+  { x: 38, y: 42 },
+];
 
 /** Two glasses of a cold pudding. */
 export function drawPuddingGlasses(stage: Stage): void {
@@ -66,11 +71,11 @@ export function drawPuddingGlasses(stage: Stage): void {
   }
 }
 
-/** Two ramekins of a baked or steamed custard. */
+/** Three ramekins of a baked or steamed custard. */
 export function drawRamekins(stage: Stage): void {
-  const board = drawBoard(stage);
-  for (const side of [-1, 1]) {
-    const well = drawSmallBowl(stage, toWorldPoint(board, side * 146, side * 52), 152);
+  const board = drawBoard(stage, { halfHeight: 240 });
+  for (const position of [-1, 0, 1]) {
+    const well = drawSmallBowl(stage, toWorldPoint(board, position * 176, position === 0 ? -96 : 96), 128);
     drawSetMixture(stage, well);
     drawToppings(stage.canvas, listGarnishes(stage.scene), shrinkRegion(well, 24));
   }
@@ -78,25 +83,42 @@ export function drawRamekins(stage: Stage): void {
 
 export function drawScoops(stage: Stage): void {
   const { canvas, scene } = stage;
-  drawShallowBowl(stage);
-  const startAngle = canvas.random.nextAngle();
-  for (let index = 0; index < SCOOP_COUNT; index++) {
-    const center = movePoint(ORIGIN, startAngle + (index * FULL_TURN) / SCOOP_COUNT, 104);
-    drawMound(canvas, createCircle(center, 108), {
-      color: scene.baseColor,
-      height: 8,
-      roughness: 4,
+  const color = scene.baseColor;
+  const scoop = createEllipsoid({
+    length: 80,
+    height: 54,
+    colors: [mixColors(color, WHITE, 0.12), color],
+    gloss: 0.3,
+    irregularity: 0.12,
+    pattern: (fragment, distance) => {
+      const ripple = fragment.sampleNoise(34, 9) * (1.8 + distance * distance * 3);
+      fragment.scaleBrightness(1 + ripple * 0.02);
+      fragment.height += ripple + fragment.sampleNoise(5) * 0.3;
+    },
+  });
+  drawPlate(stage, createCircle({ x: 0, y: 150 }, 225));
+  const well = drawDeepBowl(stage, { base: { x: 0, y: 190 }, radius: 218, length: 195, bottomScale: 0.55 });
+  drawLiquid(canvas, shrinkRegion(well, 22), { color, level: well.level, roughness: 0.4 });
+  for (const [index, position] of SCOOP_POSITIONS.entries()) {
+    // The ragged skirt that a scoop leaves.
+    drawMound(canvas, createCircle({ x: position.x, y: position.y + 38 }, 88), {
+      color,
+      height: 9,
+      roughness: 5,
       gloss: 0.3,
     });
-    drawMound(canvas, createCircle(center, 92), {
-      color: scene.baseColor,
-      height: 58,
-      roughness: 1.7,
-      swirlDepth: 0.7,
-      gloss: 0.3,
+    scoop.paint(canvas, {
+      ...position,
+      angle: canvas.random.nextOffset(0.5),
+      elevation: well.level + 10 + index * 4,
     });
+    drawToppings(
+      canvas,
+      [...scene.toppings, ...scene.pieces],
+      createCircle({ x: position.x, y: position.y - 34 }, 70),
+      1.2,
+    );
   }
-  drawToppings(canvas, [...scene.toppings, ...scene.pieces], createCircle(ORIGIN, 150), 1.1);
 }
 
 function drawLolly({ canvas, scene }: Stage, pose: Pose, elevation: number): void {

@@ -6,11 +6,11 @@ import { drawClarity, drawDroplets, drawSwirl } from '../layers/drizzles';
 import { drawLiquid } from '../layers/purees';
 import { pickSpacedPoint } from '../layers/scatter';
 import { drawToppings } from '../layers/toppings';
-import { createChunk } from '../painters/chunk';
 import type { Stage } from '../stage';
 import { drawGlass, drawMug } from '../tableware/cups';
 import { drawBoard, drawPlate, type Well } from '../tableware/vessels';
 import { isClear } from './contents';
+import { createIceCube } from './snacks';
 
 const GLASS_SHAPES = [
   { radius: 138, length: 350, bottomScale: 0.76 },
@@ -40,14 +40,7 @@ function drawStraw({ canvas, theme }: Stage, well: Well): void {
 }
 
 function drawIce({ canvas, scene }: Stage, well: Well): void {
-  const cube = createChunk({
-    size: 31,
-    thickness: 0.5,
-    colors: [mixColors(scene.baseColor, 0xf0faff, 0.65), scene.baseColor],
-    gloss: 1,
-    roughness: 0.2,
-    roundness: 0.35,
-  });
+  const cube = createIceCube(scene.baseColor);
   const occupied: Point[] = [];
   for (let index = 0; index < ICE_CUBE_COUNT; index++) {
     cube.paint(canvas, { ...pickSpacedPoint(canvas.random, well, 46, occupied), elevation: well.level - 3 });
@@ -99,7 +92,7 @@ export function drawHotDrink(stage: Stage): void {
   drawPlate(stage, createCircle({ x: 0, y: base.y - 10 }, 240));
   const well = drawMug(stage, { ...shape, base });
   drawLiquid(canvas, well, { color, level: well.level, roughness: 0.05, swirlDepth: 0.35, gloss: 0.9 });
-  if (isClear(scene)) {
+  if (isClear(scene) || scene.title.includes('juice')) {
     drawClarity(canvas, well);
   } else {
     const frothColor = mixColors(color, WHITE, 0.35);

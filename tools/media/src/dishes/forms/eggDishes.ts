@@ -17,7 +17,12 @@ export function drawFoldedOmelette(stage: Stage): void {
   drawPlate(stage);
   const axis = { ...ORIGIN, angle: canvas.random.nextOffset(0.7) + Math.PI };
   const pose = { ...axis, ...toWorldPoint(axis, 0, 92) };
-  drawFilledFold(stage, { pose, radius: 222, color: getMixtureColor(scene.base), browning: 0.4 });
+  drawFilledFold(stage, {
+    pose,
+    radius: 222,
+    color: getMixtureColor(scene.base.filter(({ ingredientId }) => !/tomato|passata/.test(ingredientId))),
+    browning: 0.4,
+  });
   const top = { ...axis, halfWidth: 160, halfHeight: 85, cornerRadius: 80 };
   drawToppings(canvas, [...filterByRole(scene.pieces, 'herb'), ...listGarnishes(scene)], top, 1.1);
 }

@@ -4,7 +4,7 @@ import { drawStamp, type Placement } from '../engine/stamp';
 import { SLICE_OUTLINES } from '../layers/bread';
 import { getCrumb, shadeCutFace } from '../layers/crumb';
 import type { Stage } from '../stage';
-import { drawBoard } from '../tableware/vessels';
+import { drawBoard, drawParchment } from '../tableware/vessels';
 import { decorateTop, drawBakedBlock } from './cakes';
 
 function drawLoafSlice({ canvas, scene }: Stage, placement: Placement): void {
@@ -30,7 +30,8 @@ function drawLoafSlice({ canvas, scene }: Stage, placement: Placement): void {
 /** A loaf with its cut end towards the viewer and two slices lying beside it, out of its shadow. */
 export function drawLoaf(stage: Stage): void {
   const { random } = stage.canvas;
-  const board = drawBoard(stage, { y: 50, halfWidth: 325, halfHeight: 280 });
+  const board = drawBoard(stage, { y: 50, halfWidth: 325, halfHeight: 280, cornerRadius: 34 });
+  drawParchment(stage.canvas, shrinkRegion(board, 10));
   const region = {
     x: 112,
     y: 45,

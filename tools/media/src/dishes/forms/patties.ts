@@ -15,7 +15,7 @@ interface Round {
   bevelWidth: number;
   elevation: number;
   roughness: number;
-  cracking?: number;
+
   isPanCooked?: boolean;
 }
 
@@ -95,29 +95,6 @@ export function drawPatties(stage: Stage): void {
     scene.toppings.filter(component => !sides.includes(component)),
     createCircle(ORIGIN, 185),
   );
-}
-
-export function drawBiscuits(stage: Stage): void {
-  const well = drawPlate(stage);
-  const points = [
-    ...listRingPoints({ count: 6, radius: 158, startAngle: stage.canvas.random.nextAngle() }),
-    ORIGIN,
-  ];
-  points.forEach((center, index) => {
-    drawRound(
-      stage,
-      {
-        center,
-        radius: 86,
-        height: 12,
-        bevelWidth: 20,
-        elevation: well.level + 6 + index * 3,
-        roughness: 0.8,
-        cracking: 0.6,
-      },
-      stage.scene.toppings,
-    );
-  });
 }
 
 export function drawBalls(stage: Stage): void {

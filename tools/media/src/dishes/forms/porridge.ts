@@ -1,4 +1,4 @@
-import { getColorDistance, mixColors, type Color } from '../engine/color';
+import { getColorDistance, getLuminance, mixColors, type Color } from '../engine/color';
 import { createCircle, type Region } from '../engine/geometry';
 import { drawSwirl } from '../layers/drizzles';
 import { drawLiquid } from '../layers/purees';
@@ -36,7 +36,7 @@ export function drawSpoonable({ canvas, scene }: Stage, well: Well): void {
     level: level - 0.5,
     color,
     coverage: 0.7,
-    sauceAmount: 0.1,
+    sauceAmount: getLuminance(color) < 0.65 ? 0.6 : 0.1,
     scale: 1.1,
   });
   const coverage = Math.min(0.7, sumGrams(others) / (sumGrams([...scene.base, ...scene.pieces]) + 1));

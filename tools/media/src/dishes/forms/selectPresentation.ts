@@ -5,6 +5,7 @@ import { isSubstantial } from '../layers/toppings';
 import { filterByRole, findByRole, listComponents, rejectByRole, sumGrams, type Scene } from '../scene/scene';
 import type { Presentation } from '../stage';
 import { drawBake } from './bakes';
+import { drawBiscuits } from './biscuits';
 import { drawFlatbread, drawToast } from './breads';
 import { drawBars, drawCake, drawMuffins } from './cakes';
 import { drawMash, drawPlatedMeal, drawSectorBowl } from './composedDishes';
@@ -14,11 +15,13 @@ import { drawDip } from './dip';
 import { drawColdDrink, drawHotDrink } from './drinks';
 import { drawFoldedOmelette, drawFrittata } from './eggDishes';
 import { drawLoaf } from './loaf';
+import { drawMouldedPudding } from './mouldedPudding';
 import { drawCrepes, drawPancakeStack } from './pancakes';
 import { drawParcels } from './parcels';
-import { drawBalls, drawBiscuits, drawPatties } from './patties';
+import { drawBalls, drawPatties } from './patties';
 import { drawPorridge } from './porridge';
 import { drawSandwich } from './sandwiches';
+import { drawCanapes, drawIceChips, drawNibbles } from './snacks';
 import { drawChunkySoup, drawSmoothSoup, drawStew } from './soups';
 import { drawStuffed, findShellComponent } from './stuffed';
 import { drawStirFry, drawTossedDish, drawTraybake } from './tossedDishes';
@@ -62,10 +65,21 @@ const PRESENTATIONS: Record<DishForm, Presentation> = {
 const FRITTATA: Presentation = { view: 'round', utensil: 'fork', draw: drawFrittata };
 const SANDWICH: Presentation = { view: 'oblique', draw: drawSandwich };
 const PARCELS: Presentation = { view: 'wide', draw: drawParcels };
+const CANAPES: Presentation = { view: 'round', draw: drawCanapes };
+const NIBBLES: Presentation = { view: 'round', draw: drawNibbles };
 const FRUIT_BOWL: Presentation = { view: 'round', utensil: 'spoon', draw: drawTossedDish };
 
 function selectBowlVariant(scene: Scene): Presentation | undefined {
   const solids = listSolids(scene).filter(isSubstantial);
+  if (scene.title.includes('ice chips')) {
+    return { view: 'round', utensil: 'spoon', draw: drawIceChips };
+  }
+  if (/marbled eggs|poached pears/.test(scene.title)) {
+    return CANAPES;
+  }
+  if (scene.meal === 'snack' && solids.length === 0) {
+    return NIBBLES;
+  }
 
   if (scene.meal !== 'main' && getSauceGrams(scene) > Math.max(60, sumGrams(scene.pieces))) {
     return PRESENTATIONS.porridge;
@@ -114,15 +128,18 @@ function selectPancakeVariant(scene: Scene): Presentation | undefined {
 
 function selectPuddingVariant(scene: Scene): Presentation | undefined {
   if (scene.temperature === 'frozen') {
-    return { view: 'round', utensil: 'spoon', draw: drawScoops };
+    return { view: 'oblique', draw: drawScoops };
   }
-  if (
-    sumGrams(filterByRole(listSolids(scene), 'fruit', 'driedFruit')) > getSauceGrams(scene) * 2 &&
-    !/jell/.test(scene.title)
-  ) {
+  if (/jelly|panna cotta|crème caramel|blancmange|summer pudding/.test(scene.title)) {
+    return { view: 'oblique', draw: drawMouldedPudding };
+  }
+  if (scene.title.includes('squares')) {
+    return PRESENTATIONS.bars;
+  }
+  if (sumGrams(filterByRole(listSolids(scene), 'fruit', 'driedFruit')) > getSauceGrams(scene) * 2) {
     return FRUIT_BOWL;
   }
-  if (['bake', 'steam'].includes(scene.method)) {
+  if (['bake', 'steam'].includes(scene.method) || scene.title.includes('mug cake')) {
     return { view: 'wide', draw: drawRamekins };
   }
   return scene.temperature === 'cold' ? undefined : PRESENTATIONS.porridge;
@@ -136,10 +153,13 @@ function selectBowlView(scene: Scene, random: Random): Presentation | undefined 
 
 function selectStuffedVariant(scene: Scene): Presentation | undefined {
   const components = listComponents(scene);
-  if (sumGrams(filterByRole(components, 'flour', 'pastry')) > 24 || /rolls|parcels|dolma/.test(scene.title)) {
+  if (
+    sumGrams(filterByRole(components, 'flour', 'pastry')) > 24 ||
+    /rolls|parcels|dolma|dumplings/.test(scene.title)
+  ) {
     return PARCELS;
   }
-  return findShellComponent(scene) ? undefined : PRESENTATIONS.bake;
+  return findShellComponent(scene) ? undefined : CANAPES;
 }
 
 function selectPattyVariant(scene: Scene): Presentation | undefined {
@@ -152,6 +172,22 @@ function selectPattyVariant(scene: Scene): Presentation | undefined {
   const isServedAlone =
     scene.sides.length === 0 && rejectByRole(scene.toppings, 'seed', 'spice', 'herb').length === 0;
   return isServedAlone && /balls|falafel|k[oö]ft|bites/.test(scene.title) ? PRESENTATIONS.balls : undefined;
+}
+
+function selectWrapVariant(scene: Scene): Presentation | undefined {
+  if (findByRole(listComponents(scene), 'pastry')) {
+    return PARCELS;
+  }
+  return /roll-up|rolls|pinwheel|sushi|[gk]imbap|onigirazu|maki/.test(scene.title)
+    ? { view: 'oblique', draw: drawCutRolls }
+    : undefined;
+}
+
+function selectFlatbreadVariant(scene: Scene): Presentation | undefined {
+  if (scene.title.includes('chips')) {
+    return NIBBLES;
+  }
+  return /quesadilla|gözleme|bolani/.test(scene.title) ? PRESENTATIONS.wrap : undefined;
 }
 
 function selectToastVariant(scene: Scene): Presentation | undefined {
@@ -169,11 +205,9 @@ const VARIANT_SELECTORS: Partial<
   smooth_soup: selectBowlView,
   porridge: selectBowlView,
   toast: selectToastVariant,
-  wrap: scene =>
-    /roll-up|rolls|pinwheel|sushi|[gk]imbap|onigirazu|maki/.test(scene.title)
-      ? { view: 'oblique', draw: drawCutRolls }
-      : undefined,
-  flatbread: scene => (/quesadilla|gözleme/.test(scene.title) ? PRESENTATIONS.wrap : undefined),
+  wrap: selectWrapVariant,
+  flatbread: selectFlatbreadVariant,
+  traybake: scene => (scene.title.includes('polenta chips') ? NIBBLES : undefined),
   loaf: scene =>
     scene.title.includes('pressed') && findByRole(listComponents(scene), 'bread') ? SANDWICH : undefined,
   bowl: selectBowlVariant,
@@ -186,6 +220,8 @@ const VARIANT_SELECTORS: Partial<
       ? PRESENTATIONS.chunky_soup
       : undefined,
   patties: selectPattyVariant,
+  cake: scene => (scene.title.includes('galette') ? PRESENTATIONS.flatbread : undefined),
+  bars: scene => (/grissini|straws|snaps/.test(scene.title) ? PRESENTATIONS.biscuits : undefined),
   bake: scene => (/enchiladas|cannelloni/.test(scene.title) ? PARCELS : undefined),
   stuffed: selectStuffedVariant,
 };

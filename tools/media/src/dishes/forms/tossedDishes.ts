@@ -57,7 +57,9 @@ function drawBed({ canvas, scene }: Stage, bed: Component, region: Region): void
 /** Piles `solids` in a circular region: a bed of grains, noodles, leaves or pasta, then the rest mixed over it. */
 export function drawMixture(stage: Stage, solids: Component[], region: Region): void {
   const { canvas, scene } = stage;
-  const bed = solids.find(isBed);
+  const beds = solids.filter(isBed);
+  // Lentils on rice look better than pale grains on dark lentils.
+  const bed = findByRole(beds, 'grain', 'noodle') ?? beds.at(0);
   const leaves = bed ? [] : filterByRole(solids, 'leaf').filter(({ cut }) => cut !== 'cooked');
   const pasta = filterByRole(solids, 'pasta');
   const underlay = [...(bed ? [bed] : []), ...leaves, ...pasta];
@@ -68,7 +70,9 @@ export function drawMixture(stage: Stage, solids: Component[], region: Region): 
   tossComponents(canvas, leaves, shrinkRegion(region, -14), { coverage: 1.7 });
   tossComponents(canvas, pasta, region, { coverage: 2.1, finish: getCoating(scene), scale: 1.1 });
   const share = sumGrams(others) / (sumGrams(solids) + sumGrams(leaves) * 2 + 1);
-  const coverage = underlay.length > 0 ? share * 0.95 : 1.75;
+  const isSlaw = /slaw|remoulade|grated|beansprouts|thoran/.test(scene.title);
+  const pileCoverage = isSlaw ? 4 : 1.75;
+  const coverage = underlay.length > 0 ? share * 0.95 : pileCoverage;
   tossComponents(canvas, others, shrinkRegion(region, underlay.length > 0 ? 12 : 0), {
     coverage,
     finish: getLightCoating(scene),

@@ -63,7 +63,7 @@ interface Fold {
 }
 
 /** The upper half of a round that is folded over a filling. The fold runs along x, and the opening faces -y. */
-export function drawFoldedHalf(canvas: Canvas, { pose, radius, color, browning }: Fold): void {
+function drawFoldedHalf(canvas: Canvas, { pose, radius, color, browning }: Fold): void {
   drawStamp(
     canvas,
     { ...pose, elevation: canvas.getRestingHeight(toWorldPoint(pose, 0, -radius / 2), radius / 2, 0.7) },
@@ -222,7 +222,9 @@ export function drawWrap(stage: Stage): void {
       );
     }
   } else if (
-    /quesadilla|pitta|pocket|dosa|crêpe|crepe|fold|lefse|oatcakes|piadina|gözleme/.test(scene.title)
+    /quesadilla|pitta|pocket|dosa|crêpe|crepe|fold|lefse|oatcakes|piadina|bolani|enfrijoladas|gözleme/.test(
+      scene.title,
+    )
   ) {
     for (const side of [-1, 1]) {
       const pose = { ...toWorldPoint(well, side * 128 - 82, side * 8 + 20), angle: well.angle + 1.3 };

@@ -17,7 +17,7 @@ import {
 import { tossComponents } from './scatter';
 
 /** A batter or dough once it has set, with the pieces that were folded into it. */
-export interface Crumb {
+interface Crumb {
   color: Color;
   browning: number;
   inclusions: Component[];
@@ -36,15 +36,29 @@ function toInclusion(component: Component): Component {
 }
 
 export function getCrumb(scene: Scene): Crumb {
-  const inclusions = rejectByRole(scene.pieces, 'bread', 'pastry', 'cheese', 'noodle', 'protein').map(
-    toInclusion,
+  const bulkSeeds = filterByRole(scene.toppings, 'seed').filter(({ grams }) => grams > 8);
+  const inclusions = rejectByRole(
+    [...scene.pieces, ...bulkSeeds],
+    'bread',
+    'pastry',
+    'cheese',
+    'noodle',
+    'protein',
+  ).map(toInclusion);
+  const binders = [...scene.pieces, ...bulkSeeds].filter(
+    component =>
+      hasRole(component, 'pastry', 'seed', 'grain', 'pulse', 'protein', 'cheese') ||
+      component.cut === 'grated',
   );
-  const binders = scene.pieces.filter(
-    component => hasRole(component, 'grain', 'pulse', 'protein', 'cheese') || component.cut === 'grated',
-  );
-  const flecks = filterByRole(inclusions, 'fruit', 'driedFruit', 'nut', 'vegetable', 'leaf', 'herb').filter(
-    ({ grams }) => grams > 1.5,
-  );
+  const flecks = filterByRole(
+    [...inclusions, ...filterByRole(scene.toppings, 'driedFruit', 'nut')],
+    'fruit',
+    'driedFruit',
+    'nut',
+    'vegetable',
+    'leaf',
+    'herb',
+  ).filter(({ grams }) => grams > 1.5);
   return {
     // Beaten egg colors a batter less than it colors an omelette.
     color: getMixtureColor([
@@ -66,7 +80,7 @@ export function shadeCutFace(fragment: Fragment, { color, fleckColors }: Crumb):
   for (let index = 0; index < fleckColors.length; index++) {
     fragment.mixColor(
       fleckColors[index],
-      smoothstep(0.44, 0.52, fragment.sampleNoise(23 - index * 5)) * 0.92,
+      smoothstep(0.36, 0.44, fragment.sampleNoise(23 - index * 5)) * 0.92,
     );
   }
   return pore;
@@ -120,12 +134,20 @@ export function drawCrust(canvas: Canvas, crumb: Crumb, placement: Placement, cr
 /** Presses the crumb's inclusions into the crust that is already drawn in `region`. */
 export function drawInclusions(canvas: Canvas, crumb: Crumb, region: Region, scale = 0.85): void {
   const ceiling = canvas.getHeight(region) + 2;
-  tossComponents(canvas, crumb.inclusions, region, {
-    coverage: crumb.inclusionCoverage,
-    maxReach: 14,
-    scale,
-    finish: { sauceColor: crumb.color, sauceAmount: 0.18, browning: crumb.browning * 0.9 },
-    getElevation: (point, painter) =>
-      Math.min(ceiling, canvas.getHeight(point)) - Math.min(5, painter.radius * 0.3),
-  });
+  const grains = filterByRole(crumb.inclusions, 'grain');
+  // Grains stay small and take the crumb's color, or pale flakes on a dark crust would pass for nuts.
+  const groups = [
+    { components: grains, sauceAmount: 0.55, scale: Math.min(scale, 0.8) },
+    { components: rejectByRole(crumb.inclusions, 'grain'), sauceAmount: 0.16, scale },
+  ];
+  for (const { components, sauceAmount, scale: groupScale } of groups) {
+    tossComponents(canvas, components, region, {
+      coverage: (crumb.inclusionCoverage * sumGrams(components)) / sumGrams(crumb.inclusions),
+      maxReach: 14,
+      scale: groupScale,
+      finish: { sauceColor: crumb.color, sauceAmount, browning: crumb.browning * 0.9 },
+      getElevation: (point, painter) =>
+        Math.min(ceiling, canvas.getHeight(point)) - Math.min(5, painter.radius * 0.2),
+    });
+  }
 }

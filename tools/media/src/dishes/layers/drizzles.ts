@@ -1,10 +1,20 @@
 import type { Canvas } from '../engine/canvas';
 import { createColorRange, WHITE, type Color } from '../engine/color';
-import { createBoxOutline, getBoundingRadius, toWorldPoint, type Region } from '../engine/geometry';
+import {
+  createBoxOutline,
+  getArea,
+  getBoundingRadius,
+  shrinkRegion,
+  toWorldPoint,
+  type Region,
+} from '../engine/geometry';
 import { FULL_TURN, getDomeHeight, getLength, getPeriodicOffset, smoothstep } from '../engine/math';
 import { drawDecal } from '../engine/stamp';
 import { drawTube } from '../engine/tube';
 import { pickPoint } from './scatter';
+
+const DUSTING_OVERSHOOT = 60;
+const AREA_PER_SPECK = 130;
 
 /** A spiral of cream or purée, stirred into a level surface. */
 export function drawSwirl(canvas: Canvas, region: Region, color: Color, widthScale = 1): void {
@@ -110,26 +120,22 @@ export function drawClarity(canvas: Canvas, region: Region): void {
   );
 }
 
-/** A sifted powder, densest at the centre of `region`. */
+/** Sifted powder as evenly spread specks. On a round, pale dish a spot resembles a breast, and a stripe a scar. */
 export function drawDusting(canvas: Canvas, region: Region, color: Color): void {
-  const outline = createBoxOutline(region);
-  const size = Math.min(region.halfWidth, region.halfHeight);
-  drawDecal(canvas, region, {
-    radius: getBoundingRadius(region),
-    shader: fragment => {
-      const density =
-        smoothstep(0, size, outline(fragment.x, fragment.y)) * (0.75 + fragment.sampleNoise(60) * 0.2);
-      fragment.mixColor(
-        color,
-        density * 0.3 +
-          smoothstep(0.6, 0.95, density * 0.7 + fragment.sampleNoise(2.2)) *
-            0.6 *
-            smoothstep(0, 0.1, density),
-      );
-      fragment.gloss *= 1 - Math.min(1, density);
-      return density > 0;
-    },
-  });
+  const dustedRegion = shrinkRegion(region, -DUSTING_OVERSHOOT);
+  for (let count = getArea(dustedRegion) / AREA_PER_SPECK; count > 0; count--) {
+    const radius = 1 + canvas.random.nextFloat() ** 3 * 1.5;
+    drawDecal(canvas, pickPoint(canvas.random, dustedRegion, canvas.random.nextFloat(0, DUSTING_OVERSHOOT)), {
+      radius,
+      shader: fragment => {
+        fragment.mixColor(
+          color,
+          smoothstep(radius + 0.4, radius - 0.6, getLength(fragment.x, fragment.y)) * 0.7,
+        );
+        return true;
+      },
+    });
+  }
 }
 
 /** Patches of melted, browned cheese. */

@@ -8,7 +8,7 @@ const MANIFEST_PATH = path.join(import.meta.dirname, 'manifest.json');
 const HASH_LENGTH = 10;
 
 /** For each recipe id, the hash of the scene that its picture shows. */
-export type Manifest = Record<string, string>;
+type Manifest = Record<string, string>;
 
 /** Covers the scene's data and not the drawing code, so that a refactoring does not invalidate every picture. */
 export function hashScene(scene: Scene): string {

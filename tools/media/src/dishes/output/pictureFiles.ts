@@ -17,7 +17,9 @@ export function getPicturePath(recipeId: string): string {
 }
 
 export async function encodePicture(pixels: Uint8Array): Promise<Buffer> {
-  const { data, info } = await sharp(pixels, { raw: { width: CANVAS_WIDTH, height: CANVAS_HEIGHT, channels: 3 } })
+  const { data, info } = await sharp(pixels, {
+    raw: { width: CANVAS_WIDTH, height: CANVAS_HEIGHT, channels: 3 },
+  })
     .resize(PICTURE_WIDTH)
     .raw()
     .toBuffer({ resolveWithObject: true });

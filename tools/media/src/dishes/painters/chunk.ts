@@ -4,7 +4,7 @@ import { getBevelHeight, getPulse, smoothstep } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 import type { Painter } from './painter';
 
-export interface ChunkOptions {
+interface ChunkOptions {
   /** Half the side length. */
   size: number;
   colors: ColorRange;

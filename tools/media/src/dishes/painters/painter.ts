@@ -17,7 +17,7 @@ export interface Painter {
 }
 
 /** The placement of a piece that consists of several shapes. */
-export type GroupPlacement = Placement & Pose & { scale: number; elevation: number };
+type GroupPlacement = Placement & Pose & { scale: number; elevation: number };
 
 export function varyScale(canvas: Canvas, placement: Placement, spread = 0.14): Placement {
   return { ...placement, scale: (placement.scale ?? 1) * (1 + canvas.random.nextOffset(spread)) };

@@ -75,6 +75,16 @@ describe('buildScene', () => {
     expect(listIds(scene.pieces)).toEqual(['chickpeas']);
   });
 
+  it('keeps the pasta whole when a sauce is blended with its cooking water', () => {
+    const scene = buildTestScene({
+      form: 'short_pasta',
+      ingredients: ['160 g penne', '50 g cashews'],
+      steps: ['Blend the cashews with a splash of the penne water.'],
+    });
+
+    expect(listIds(scene.pieces)).toEqual(['penne']);
+  });
+
   it('colors the base in proportion to the quantity of a blended ingredient', () => {
     const getDistanceFromBeetroot = grams => {
       const scene = buildTestScene({

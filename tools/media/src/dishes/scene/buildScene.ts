@@ -76,7 +76,18 @@ function createComponent(
   };
 }
 
+/** True for a topping that is cooked in the dish and dyes all of it. */
+function isStaining({ ingredientId }: Component, { form }: RecipeSource): boolean {
+  return (
+    ['stew', 'chunky_soup', 'rice_dish'].includes(form) &&
+    /beetroot|red-cabbage|cherries|saffron/.test(ingredientId)
+  );
+}
+
 function isInBase(component: Component, recipe: RecipeSource, preparation: Preparation): boolean {
+  if (hasRole(component, 'pasta', 'noodle')) {
+    return recipe.texture === 'smooth';
+  }
   if (hasRole(component, 'bread', 'pastry')) {
     return BREAD_BOUND_TITLE.test(recipe.title) || recipe.texture === 'smooth';
   }
@@ -87,6 +98,13 @@ function isInBase(component: Component, recipe: RecipeSource, preparation: Prepa
   ) {
     return false;
   }
+  if (
+    component.cut === 'pureed' &&
+    recipe.toppings.includes(component.ingredientId) &&
+    / with .*(sauce|purée|compote)/.test(recipe.title)
+  ) {
+    return false;
+  }
   if (preparation.blendedIds.has(component.ingredientId)) {
     return true;
   }
@@ -94,10 +112,13 @@ function isInBase(component: Component, recipe: RecipeSource, preparation: Prepa
     PUREED_FORMS.includes(recipe.form) || recipe.texture === 'smooth' || /smoothie/i.test(recipe.title);
   if (recipe.toppings.includes(component.ingredientId)) {
     // A garnish is a few grams. The rest of a main ingredient is in the purée.
-    return isPureed && component.grams > 70;
+    return (isPureed && component.grams > 70) || isStaining(component, recipe);
   }
   const isMelted = hasRole(component, 'cheese') && MELTING_FORMS.includes(recipe.form);
-  const isMashed = recipe.form === 'mash' && /potato$|swede|turnip|apple/.test(component.ingredientId);
+  const isMashed = /ganoush|pâté/.test(recipe.title)
+    ? /aubergine|mackerel/.test(component.ingredientId)
+    : recipe.form === 'mash' &&
+      /potato$|celeriac|cauliflower|carrot|swede|turnip|apple/.test(component.ingredientId);
   return (
     isPureed || isMelted || isMashed || hasRole(component, ...DISSOLVING_ROLES) || !getPainter(component)
   );

@@ -32,7 +32,7 @@ const BATTER_FORMS: DishForm[] = [
   'smooth_soup',
 ];
 
-const MEATBALL_TITLE = /balls|k[oö]ft|keft|albóndigas|polpett|frikadel|quenelle|wedding/i;
+const MEATBALL_TITLE = /balls|meatball|k[oö]ft|keft|albóndigas|polpett|frikadel|quenelle|wedding/i;
 const DUMPLING_TITLE = /dumpling|spätzle|gnocchi|gnudi|hand-torn|polenta chips/i;
 
 interface CutContext {
@@ -49,14 +49,16 @@ function selectEggCut({ form, title, steps, toppings }: RecipeSource): keyof Cut
   if (BATTER_FORMS.includes(form) || (/omelette|frittata|custard/i.test(title) && form === 'omelette')) {
     return 'default';
   }
-  if (/scrambl|fried rice|egg.drop|bhurji|soft curds|egg ribbons/.test(text)) {
+  if (/scrambl|fried rice|egg.drop|stracciatella|bhurji|soft curds|egg ribbons/.test(text)) {
     return 'crumbled';
   }
   if (/boiled egg|(boil|peel|shell|lower in|lower|halve|quarter) the eggs?\b|hard-boil/.test(text)) {
     return 'halved';
   }
   if (
-    /(poached|fried|baked) eggs?\b(?! custard)|shakshuka|huevos|\b(crack|break)\b[^.]*\begg/.test(text) &&
+    /(poached|fried|baked) eggs?\b(?! custard)|shakshuka|huevos|changua|\b(crack|break)\b[^.]*\begg/.test(
+      text,
+    ) &&
     !/\b(beat|whisk)\b[^.]*\begg/.test(text)
   ) {
     return 'portion';

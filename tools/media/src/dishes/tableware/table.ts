@@ -44,7 +44,8 @@ export function drawTable(canvas: Canvas, { surface, tableColor }: Theme): void 
     canvas,
     { x: 0, y: canvas.random.nextOffset(80), angle: canvas.random.nextOffset(0.25), elevation: 0 },
     {
-      radius: TABLE_RADIUS, isBackground: true,
+      radius: TABLE_RADIUS,
+      isBackground: true,
       gloss: 0,
       material: 'tableware',
       depthTolerance: Infinity,
@@ -82,7 +83,8 @@ export function drawLinen(canvas: Canvas, { linenColor, side }: Theme): void {
     elevation: 0,
   };
   drawStamp(canvas, placement, {
-    radius: 350, isBackground: true,
+    radius: 350,
+    isBackground: true,
     gloss: 0,
     material: 'tableware',
     shader: fragment => {
