@@ -147,6 +147,9 @@ test('the longest titles, their swap actions and the next appointment fit withou
   await expect(app.getByText('Oncology review')).toBeVisible();
   await app.checkScreen('coach-longest-titles');
   await expect(app.getByRole('list', "Today's goals")).toBeInViewport({ ratio: 1 });
+  const swapBox = await app.getByRole('button', 'Swap your mind goal').boundingBox();
+  const chatButtonBox = await app.getByRole('button', 'Side effects').boundingBox();
+  expect(swapBox.y + swapBox.height).toBeLessThanOrEqual(chatButtonBox.y);
 });
 
 test('low energy in one tap makes only the undone goals gentle', async ({ app }) => {
@@ -171,6 +174,21 @@ test('a goal is swapped for something gentler offline, on a narrow phone', async
   await app.pressButton(/^Something gentler/);
 
   await expect(getGoalLink(app, 'Exercise')).toContainText('Easier going, as you asked');
+});
+
+test('with reduced motion, the sprig opens in one step', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.signInAsNewUser();
+  const observedTransforms = await page.getByTestId('day-sprig').evaluateHandle(sprig => {
+    const transforms = new Set([sprig.style.transform]);
+    new MutationObserver(() => transforms.add(sprig.style.transform)).observe(sprig, { attributes: true });
+    return transforms;
+  });
+  await tickAllGoals(app);
+
+  await expect
+    .poll(() => observedTransforms.evaluate(transforms => [...transforms]))
+    .toEqual(['scale(1) rotate(0deg)', 'scale(1.2) rotate(-12deg)']);
 });
 
 test('a habit opens its recipe and is ticked there without cooking', async ({ app }) => {

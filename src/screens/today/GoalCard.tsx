@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', overflow: 'hidden' },
   summary: { flex: 1, flexDirection: 'row', minHeight: 102 },
   picture: { width: '30%', maxWidth: 160 },
-  text: { paddingVertical: space.xs, paddingLeft: space.sm },
+  text: { paddingVertical: 5, paddingLeft: space.sm },
   longTitle: { fontSize: 14, lineHeight: 17 },
   reason: { lineHeight: 17 },
   actions: { paddingTop: space.xs, paddingHorizontal: space.xs },
