@@ -105,8 +105,13 @@ test('a recipe can be taken off the shopping list again', async ({ app }) => {
   await app.checkScreen('shopping-list-empty');
 });
 
-test('search, a recipe and the shopping list work after a restart offline', async ({ app, page }) => {
+test('search, a recipe, its picture and the shopping list work after a restart offline', async ({
+  app,
+  page,
+}) => {
+  const picture = page.locator('img[src^="blob:"]').filter({ visible: true });
   await openFlatbreadsForThree(app);
+  await expect(picture).toHaveCount(1);
   await app.setOffline(true);
   await app.pressButton('Add to list');
   await expect(app.getByRole('button', 'See list')).toBeVisible();
@@ -114,6 +119,7 @@ test('search, a recipe and the shopping list work after a restart offline', asyn
   await page.reload();
   await openRecipe(app, FLATBREAD_TITLE);
 
+  await expect(picture).toHaveCount(1);
   await app.pressButton('See list');
   await expect(app.getByText('8 things to buy')).toBeVisible();
 });
