@@ -1,40 +1,18 @@
 import { beforeEach, describe, expect, it } from '@jest/globals';
-import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { launchCamera } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
 
+import { createFakeContext, mockPickedPhoto, writeCacheFile } from '../../test/native/fakePhotoLibraries';
 import { ensureCacheDirectory } from './cacheDirectories';
 import { createPhonePhotos } from './phonePhotos';
-
-function writeCacheFile(name, content) {
-  const file = new File(ensureCacheDirectory(), name);
-  file.write(content);
-  return file;
-}
 
 const listCacheNames = () =>
   ensureCacheDirectory()
     .list()
     .map(entry => entry.name);
 
-/** A manipulator context whose saved file describes how it was encoded. */
-function createFakeContext(size) {
-  const saveAsync = async ({ format, compress }) => ({
-    uri: writeCacheFile('encoded.jpg', `${format} ${size.width}x${size.height} ${compress}`).uri,
-  });
-  const release = () => undefined;
-  return { resize: createFakeContext, renderAsync: async () => ({ ...size, saveAsync, release }), release };
-}
-
-beforeEach(() => {
-  const pickFile = async () => ({
-    assets: [{ uri: writeCacheFile('picked.jpg', 'heic').uri, type: 'image/jpg', width: 400, height: 300 }],
-  });
-  launchCamera.mockImplementation(pickFile);
-  launchImageLibrary.mockImplementation(pickFile);
-  ImageManipulator.manipulate.mockImplementation(() => createFakeContext({ width: 300, height: 400 }));
-});
+beforeEach(mockPickedPhoto);
 
 describe('createPhonePhotos', () => {
   it('converts a HEIC named .jpg to JPEG', async () => {

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
-import { configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import { t } from 'i18next';
 import Config from 'react-native-config';
@@ -8,6 +8,7 @@ import { PhoneApp } from '../../App';
 import { openEncryptedRealm } from '../../src/native/encryptedRealm';
 import { createPhoneDevice } from '../../src/native/phoneDevice';
 import { AppLock } from '../../src/session/appLock';
+import { mockPickedPhoto } from './fakePhotoLibraries';
 import { realmFiles } from './fakeRealm';
 import { listWebOnlyUsages } from './webOnlyUsages';
 
@@ -61,4 +62,21 @@ it('shows the lock screen in place of the tabs when the launch prompt is cancell
 
   expect(await screen.findByText(t('appLock.screen.title'))).toBeVisible();
   expect(screen.queryAllByRole('tab')).toHaveLength(0);
+});
+
+it('renders a picked photo in the zoom viewer', async () => {
+  mockPickedPhoto();
+  render(<PhoneApp />);
+  await signIn();
+  await pressByRole('tab', 'More');
+  await pressByRole('button', `${t('wallet.title')}. ${t('wallet.description')}`);
+  await pressByRole('button', t('wallet.add'));
+  await pressByRole('button', t('wallet.photo.camera'));
+  await pressByRole('button', t('wallet.viewer.open'));
+  fireEvent(screen.getByTestId('zoom-viewport'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 600 } },
+  });
+
+  expect(await screen.findByLabelText(t('wallet.viewer.imageLabel'))).toBeVisible();
+  expect(listWebOnlyUsages(screen.toJSON())).toEqual([]);
 });

@@ -30,7 +30,7 @@ header { background: var(--brand); color: var(--onBrand); }
 header div, main, footer { max-width: 56rem; margin: 0 auto; padding: 16px; }
 header div { display: flex; align-items: center; gap: 10px; font-size: 1.375rem; font-weight: 700; }
 header svg { width: 40px; height: 40px; color: var(--onBrandLeaf); }
-h1 { font-size: 1.75rem; line-height: 1.25; overflow-wrap: anywhere; }
+h1 { font-size: clamp(1.375rem, 6vw, 1.75rem); line-height: 1.25; overflow-wrap: anywhere; }
 p, footer { color: var(--textSecondary); }
 footer { padding-bottom: 32px; font-size: 0.875rem; text-align: center; }
 img { display: block; max-width: 100%; margin: 0 auto; border: 1px solid var(--border); border-radius: 6px; }

@@ -70,6 +70,7 @@ export function ZoomViewer({
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Stack>
       <View
+        testID="zoom-viewport"
         style={styles.viewport}
         onLayout={({ nativeEvent: { layout } }) =>
           setViewportSize({ width: layout.width, height: layout.height })
