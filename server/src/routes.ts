@@ -3,6 +3,8 @@ import { registerAccountRoutes } from './features/accounts/accountRoutes';
 import { registerModerationRoutes } from './features/community/moderationRoutes';
 import { registerPostRoutes } from './features/community/postRoutes';
 import { registerContentRoutes } from './features/content/contentRoutes';
+import { registerDeletionRoutes } from './features/deletion/deletionRoutes';
+import { registerExportRoutes } from './features/export/exportRoutes';
 import { registerFindingRoutes } from './features/findings/findingRoutes';
 import { registerHealthRoutes } from './features/health/healthRoutes';
 import { registerLicenceRoutes } from './features/licences/licenceRoutes';
@@ -17,6 +19,8 @@ import type { Api } from './http/api';
 export function registerRoutes(api: Api, dependencies: Dependencies): void {
   registerAccountRoutes(api, dependencies);
   registerContentRoutes(api, dependencies);
+  registerDeletionRoutes(api, dependencies);
+  registerExportRoutes(api, dependencies);
   registerFindingRoutes(api, dependencies);
   registerHealthRoutes(api, dependencies);
   registerLicenceRoutes(api, dependencies);

@@ -3,6 +3,7 @@ import type { FeedStore } from './features/community/feedStore';
 import type { MessageStore } from './features/community/messageStore';
 import type { ModerationStore } from './features/community/moderationStore';
 import type { ContentStore } from './features/content/contentStore';
+import type { ExportStore } from './features/export/exportStore';
 import type { FindingStore } from './features/findings/findingStore';
 import type { LicenceStore } from './features/licences/licenceStore';
 import type { PasswordResetStore } from './features/passwordResets/passwordResetStore';
@@ -15,6 +16,7 @@ import type { ShareStore } from './features/shares/shareStore';
 export interface FeatureStores {
   attempts: AttemptStore;
   content: ContentStore;
+  exportRows: ExportStore;
   findings: FindingStore;
   licences: LicenceStore;
   feeds: FeedStore;

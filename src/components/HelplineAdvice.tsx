@@ -1,19 +1,13 @@
 import type { UrgencyLevel } from '@sorrel/domain';
-import sortBy from 'lodash/sortBy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice } from '../context/appContexts';
-import { useContent } from '../hooks/useContent';
 import { useDialNumber } from '../hooks/useDialNumber';
-import { usePreferences, useSetPreference } from '../hooks/usePreferences';
+import { UNLISTED_COUNTRY_CODE, useHelpline } from '../hooks/useHelpline';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { Stack } from './Stack';
-
-/** The user-assigned ISO 3166-1 code for an unknown region. It stops the device's region from applying. */
-const UNLISTED_COUNTRY_CODE = 'ZZ';
 
 interface HelplineAdviceProps {
   urgency: UrgencyLevel;
@@ -23,15 +17,9 @@ interface HelplineAdviceProps {
 /** Emergency and crisis advice. It shows numbers only for a chosen country or the device's region. */
 export function HelplineAdvice({ urgency, showsCrisisLine }: HelplineAdviceProps): ReactElement {
   const { t } = useTranslation();
-  const { telephony } = useDevice();
   const dialNumber = useDialNumber();
-  const helplines = sortBy(useContent('helplines'), 'countryName');
-  const preferences = usePreferences();
-  const setCountryCode = useSetPreference('helplineCountry');
+  const { helplines, helpline, setCountryCode } = useHelpline();
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
-
-  const countryCode = preferences && (preferences.helplineCountry ?? telephony.getRegionCode());
-  const helpline = helplines.find(({ id }) => id === countryCode);
 
   function chooseCountry(chosenCode: string): void {
     setCountryCode(chosenCode);

@@ -4,7 +4,7 @@ import uniqueId from 'lodash/uniqueId';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
-import type { SharedFile, Sharing } from '../device/sharing';
+import type { SharedDownload, SharedFile, Sharing } from '../device/sharing';
 import { deleteIfExists, ensureCacheDirectory } from './cacheDirectories';
 
 const SHARED_FILES_DIRECTORY = 'sharedFiles';
@@ -13,12 +13,10 @@ const RESERVED_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%]/g;
 // Android resolves when the user selects a target app, before that app has read the file.
 const ANDROID_RETENTION_MS = 2 * millisecondsInMinute;
 
-async function shareFile({ fileName, mimeType, content, message }: SharedFile): Promise<void> {
+async function withTemporaryFile(fileName: string, work: (file: File) => Promise<void>): Promise<void> {
   const directory = ensureCacheDirectory(SHARED_FILES_DIRECTORY, uniqueId());
   try {
-    const file = new File(directory, fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));
-    file.write(content);
-    await Share.open({ url: file.uri, type: mimeType, message, failOnCancel: false });
+    await work(new File(directory, fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-')));
   } finally {
     if (Platform.OS === 'android') {
       setTimeout(() => deleteIfExists(directory), ANDROID_RETENTION_MS);
@@ -26,6 +24,31 @@ async function shareFile({ fileName, mimeType, content, message }: SharedFile): 
       deleteIfExists(directory);
     }
   }
+}
+
+function shareFile({ fileName, mimeType, content, message }: SharedFile): Promise<void> {
+  return withTemporaryFile(fileName, async file => {
+    file.write(content);
+    await Share.open({ url: file.uri, type: mimeType, message, failOnCancel: false });
+  });
+}
+
+function shareDownload({
+  url,
+  headers,
+  fileName,
+  mimeType,
+  signal,
+  onProgress,
+}: SharedDownload): Promise<void> {
+  return withTemporaryFile(fileName, async file => {
+    await File.downloadFileAsync(url, file, {
+      headers,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    });
+    await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });
+  });
 }
 
 async function shareText(message: string): Promise<void> {
@@ -36,5 +59,5 @@ async function shareText(message: string): Promise<void> {
 export function createPhoneSharing(): Sharing {
   // Removes the files of a process that was killed while sharing.
   ensureCacheDirectory(SHARED_FILES_DIRECTORY).delete();
-  return { shareFile, shareText };
+  return { shareDownload, shareFile, shareText };
 }

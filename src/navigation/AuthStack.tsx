@@ -7,6 +7,7 @@ import { ResetRequestScreen } from '../screens/auth/ResetRequestScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { PrivacyScreen } from '../screens/settings/information/PrivacyScreen';
 import type { AuthRoutes } from './routes';
 
 const { Navigator, Screen } = createNativeStackNavigator<AuthRoutes>();
@@ -23,6 +24,7 @@ export function AuthStack({ initialRouteName }: { initialRouteName: 'Welcome' | 
       <Screen name="SignIn" component={SignInScreen} />
       <Screen name="ResetRequest" component={ResetRequestScreen} />
       <Screen name="ResetConfirmation" component={ResetConfirmationScreen} />
+      <Screen name="Privacy" component={PrivacyScreen} />
     </Navigator>
   );
 }

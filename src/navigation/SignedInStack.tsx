@@ -42,6 +42,15 @@ import { CookingScreen } from '../screens/nutrition/cooking/CookingScreen';
 import { RecipeScreen } from '../screens/nutrition/recipe/RecipeScreen';
 import { NutritionTopicsScreen } from '../screens/nutrition/topics/NutritionTopicsScreen';
 import { PlateScreen } from '../screens/nutrition/topics/PlateScreen';
+import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
+import { DeletionConfirmationScreen } from '../screens/settings/data/DeletionConfirmationScreen';
+import { DeletionScreen } from '../screens/settings/data/DeletionScreen';
+import { ExportScreen } from '../screens/settings/data/ExportScreen';
+import { AboutScreen } from '../screens/settings/information/AboutScreen';
+import { CreditsScreen } from '../screens/settings/information/CreditsScreen';
+import { DisclaimerScreen } from '../screens/settings/information/DisclaimerScreen';
+import { PrivacyScreen } from '../screens/settings/information/PrivacyScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShoppingListScreen } from '../screens/shopping/ShoppingListScreen';
 import { ArticleScreen } from '../screens/article/ArticleScreen';
 import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen';
@@ -105,6 +114,12 @@ export function SignedInStack(): ReactElement {
           <Screen name="MyPosts" component={MyPostsScreen} />
           <Screen name="Post" component={PostScreen} />
 
+          <Screen name="Settings" component={SettingsScreen} />
+          <Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Screen name="About" component={AboutScreen} />
+          <Screen name="Disclaimer" component={DisclaimerScreen} />
+          <Screen name="Credits" component={CreditsScreen} />
+
           <Screen name="ProfileOverview" component={ProfileOverviewScreen} />
           <Screen name="ProfileEdit" component={ProfileEditScreen} />
 
@@ -148,6 +163,10 @@ export function SignedInStack(): ReactElement {
       <Group navigationKey={stage}>
         <Screen name="Renewal" component={RenewalScreen} />
         <Screen name="ShareLinks" component={ShareLinksScreen} />
+        <Screen name="Export" component={ExportScreen} />
+        <Screen name="Deletion" component={DeletionScreen} />
+        <Screen name="DeletionConfirmation" component={DeletionConfirmationScreen} />
+        <Screen name="Privacy" component={PrivacyScreen} />
       </Group>
     </Navigator>
   );

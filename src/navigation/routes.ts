@@ -10,6 +10,7 @@ export type AuthRoutes = {
   SignIn: { email?: string } | undefined;
   ResetRequest: { email: string };
   ResetConfirmation: { email: string };
+  Privacy: undefined;
 };
 
 export type SetupRoutes = {
@@ -44,6 +45,16 @@ export type AppRoutes = {
   Compose: { kind: MessageKind; parentId: string };
   MyPosts: undefined;
   BlockedMembers: undefined;
+
+  Settings: undefined;
+  ChangePassword: undefined;
+  Export: undefined;
+  Deletion: undefined;
+  DeletionConfirmation: undefined;
+  About: undefined;
+  Disclaimer: undefined;
+  Privacy: undefined;
+  Credits: undefined;
 
   ProfileOverview: undefined;
   ProfileEdit: { stepName: ProfileStepName };

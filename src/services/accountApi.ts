@@ -1,4 +1,11 @@
-import type { ActivationRequest, Licence, Profile } from '@sorrel/domain';
+import type {
+  Account,
+  ActivationRequest,
+  DeletionRequest,
+  Licence,
+  PasswordChange,
+  Profile,
+} from '@sorrel/domain';
 
 import type { ApiClient } from './apiClient';
 
@@ -12,4 +19,20 @@ export function putProfile(api: ApiClient, profile: Profile): Promise<Profile> {
 
 export function patchProfile(api: ApiClient, changes: Partial<Profile>): Promise<Profile> {
   return api.requestBody({ method: 'PATCH', url: '/me/profile', data: changes });
+}
+
+export function fetchAccount(api: ApiClient): Promise<Account> {
+  return api.requestBody({ method: 'GET', url: '/me' });
+}
+
+export function changePassword(api: ApiClient, change: PasswordChange): Promise<void> {
+  return api.requestBody({ method: 'POST', url: '/me/password', data: change });
+}
+
+export function requestDeletion(api: ApiClient, request: DeletionRequest): Promise<void> {
+  return api.requestBody({ method: 'POST', url: '/me/deletion', data: request });
+}
+
+export function getExportPath(timeZone: string): string {
+  return `/me/export?timeZone=${encodeURIComponent(timeZone)}`;
 }

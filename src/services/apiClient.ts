@@ -43,6 +43,13 @@ export class ApiClient {
     return this.sendWithToken<Body>(config);
   }
 
+  /** For a native download, which cannot retry after a 401. The access token is refreshed first. */
+  async createDownloadHeaders(): Promise<Record<string, string>> {
+    this.pendingRefresh ??= this.refreshTokens();
+    await this.pendingRefresh;
+    return { Authorization: `Bearer ${this.tokens.accessToken}` };
+  }
+
   revokeSession(): Promise<void> {
     return revokeTokens(this.http, this.tokens.refreshToken);
   }

@@ -10,6 +10,7 @@ function acceptNextPrompt(app: AppDriver) {
 async function signInAndEnableLock(app: AppDriver) {
   const user = await app.signInAsNewUser();
   await app.openTab('More');
+  await app.pressButton(/^Settings/);
   acceptNextPrompt(app);
   await app.getByRole('switch', /^App lock/).click();
   await expect(app.getByRole('switch', /^App lock/)).toBeChecked();
@@ -35,7 +36,9 @@ test('the app lock hides the app on launch until the prompt succeeds', async ({ 
   await expect(app.getByRole('tab', 'Today')).toBeVisible();
 });
 
-test('a minute in the background locks the app, and unlocking returns to the same tab', async ({ app }) => {
+test('a minute in the background locks the app, and unlocking returns to the same screen', async ({
+  app,
+}) => {
   await signInAndEnableLock(app);
   await setVisibility(app, 'hidden');
   await app.advanceClock({ minutes: 1 });

@@ -221,7 +221,9 @@ test('the streak can be hidden', async ({ app, server }) => {
   await app.signIn(user.email);
   await expect(app.getByText('1 day so far')).toBeVisible();
   await app.openTab('More');
+  await app.pressButton(/^Settings/);
   await app.getByRole('switch', /^Show my streak/).click();
+  await app.pressButton('Back');
   await app.openTab('Today');
 
   await expect(app.getByText('One small step is enough')).toBeVisible();

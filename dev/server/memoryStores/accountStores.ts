@@ -6,9 +6,11 @@ import type { LicenceStore } from '../../../server/src/features/licences/licence
 import type { PasswordResetStore } from '../../../server/src/features/passwordResets/passwordResetStore';
 import type { AttemptStore } from '../../../server/src/features/rateLimits/attemptStore';
 import type { SessionStore } from '../../../server/src/features/sessions/sessionStore';
+import { deleteUserRows } from './deleteUserRows';
 import { deleteRows, selectRows, updateRow, type MemoryTables } from './memoryTables';
 
-export function createMemoryUserStore({ users }: MemoryTables): UserStore {
+export function createMemoryUserStore(tables: MemoryTables): UserStore {
+  const { users } = tables;
   return {
     findById: async id => users.get(id),
     findByEmail: async email => selectRows(users, user => user.email === email)[0],
@@ -27,6 +29,10 @@ export function createMemoryUserStore({ users }: MemoryTables): UserStore {
       return true;
     },
     updatePasswordHash: async (id, passwordHash) => updateRow(users, id, { passwordHash }),
+    async deleteById(id) {
+      deleteUserRows(tables, id);
+      return users.delete(id);
+    },
   };
 }
 
@@ -44,6 +50,8 @@ export function createMemorySessionStore({ sessions, licences }: MemoryTables): 
     update: async session => updateRow(sessions, session.id, session),
     deleteById: async id => void sessions.delete(id),
     deleteByUser: async userId => deleteRows(sessions, session => session.userId === userId),
+    deleteOthers: async (userId, keptSessionId) =>
+      deleteRows(sessions, session => session.userId === userId && session.id !== keptSessionId),
   };
 }
 

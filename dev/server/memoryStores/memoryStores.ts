@@ -15,6 +15,7 @@ import {
   createMemoryMessageStore,
   createMemoryModerationStore,
 } from './communityStores';
+import { createMemoryExportStore } from './exportStore';
 import { MemoryTables } from './memoryTables';
 import { createMemoryRecordStore } from './recordStore';
 import { createMemoryFindingStore, createMemoryShareStore } from './walletStores';
@@ -29,6 +30,7 @@ export function createMemoryStores(content: Partial<ContentTables>): Stores {
       getVersion: async () => 'in-memory',
       listRows: async table => sortBy(content[table], row => row.id),
     },
+    exportRows: createMemoryExportStore(tables),
     findings: createMemoryFindingStore(tables),
     licences: createMemoryLicenceStore(tables),
     feeds: createMemoryFeedStore(tables),

@@ -10,6 +10,7 @@ export const API_ERRORS = {
   account_deleted: { status: 401, message: 'The account no longer exists' },
   licence_required: { status: 403, message: 'An activation code is required' },
   licence_expired: { status: 403, message: 'The licence has expired' },
+  wrong_password: { status: 403, message: 'Wrong password' },
   not_found: { status: 404, message: 'Not found' },
   email_taken: { status: 409, message: 'An account with this e-mail address exists' },
   nickname_taken: { status: 409, message: 'The nickname is taken' },

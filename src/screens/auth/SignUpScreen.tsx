@@ -51,6 +51,12 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
       />
       <Button
         variant="link"
+        icon="shield-lock-outline"
+        label={t('information.privacy.link')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <Button
+        variant="link"
         label={t('auth.signUp.signIn')}
         onPress={() => navigation.navigate('SignIn', { email: getValues('email') })}
       />

@@ -65,6 +65,12 @@ export const resetConfirmationSchema = object({
 });
 export type ResetConfirmation = InferType<typeof resetConfirmationSchema>;
 
+export const passwordChangeSchema = object({ currentPassword: passwordField, newPassword: newPasswordField });
+export type PasswordChange = InferType<typeof passwordChangeSchema>;
+
+export const deletionRequestSchema = object({ password: passwordField });
+export type DeletionRequest = InferType<typeof deletionRequestSchema>;
+
 export const refreshRequestSchema = object({ refreshToken: string().required().max(200) });
 
 export const tokenPairSchema = object({

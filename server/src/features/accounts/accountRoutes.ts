@@ -1,8 +1,9 @@
-import { accountSchema, profileSchema } from '@sorrel/domain';
+import { accountSchema, passwordChangeSchema, profileSchema } from '@sorrel/domain';
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
 import { getAccount, saveProfile } from './accounts';
+import { changePassword } from './changePassword';
 
 export function registerAccountRoutes(api: Api, dependencies: Dependencies): void {
   api.get(
@@ -34,5 +35,17 @@ export function registerAccountRoutes(api: Api, dependencies: Dependencies): voi
       },
     },
     request => saveProfile(dependencies, request.caller.userId, request.body),
+  );
+
+  api.post(
+    '/me/password',
+    {
+      config: { access: 'account' },
+      schema: { summary: 'Change the password and end the other sessions', body: passwordChangeSchema },
+    },
+    async (request, reply) => {
+      await changePassword(dependencies, request.caller, request.body);
+      return reply.status(204).send();
+    },
   );
 }

@@ -31,6 +31,18 @@ export async function findUserByCredentials(
   return user;
 }
 
+/** For a signed-in user. Refuses with a 403, because a client answers a 401 by refreshing its tokens. */
+export async function confirmPassword(
+  dependencies: Dependencies,
+  userId: string,
+  password: string,
+): Promise<void> {
+  const { email } = await getAccount(dependencies, userId);
+  if (!(await findUserByCredentials(dependencies, { email, password }))) {
+    throw new ApiError('wrong_password');
+  }
+}
+
 export async function registerUser(
   { stores, clock }: Dependencies,
   credentials: LoginRequest,

@@ -20,6 +20,8 @@ export interface UserStore {
   /** False when `nicknameKey` is taken. */
   updateProfile(id: string, profile: Profile, nicknameKey: string): Promise<boolean>;
   updatePasswordHash(id: string, passwordHash: string): Promise<void>;
+  /** Cascades to every row that refers to the user. False when `id` does not exist. */
+  deleteById(id: string): Promise<boolean>;
 }
 
 export function createUserStore(database: Database): UserStore {
@@ -49,6 +51,10 @@ export function createUserStore(database: Database): UserStore {
     },
     async updatePasswordHash(id, passwordHash) {
       await tables.updateTable('users').set({ passwordHash }).where('id', '=', id).execute();
+    },
+    async deleteById(id) {
+      const result = await tables.deleteFrom('users').where('id', '=', id).executeTakeFirst();
+      return result.numDeletedRows === 1n;
     },
   };
 }

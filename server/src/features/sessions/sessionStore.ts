@@ -25,6 +25,7 @@ export interface SessionStore {
   update(session: Session): Promise<void>;
   deleteById(id: string): Promise<void>;
   deleteByUser(userId: string): Promise<void>;
+  deleteOthers(userId: string, keptSessionId: string): Promise<void>;
 }
 
 export function createSessionStore(database: Database): SessionStore {
@@ -55,6 +56,13 @@ export function createSessionStore(database: Database): SessionStore {
     },
     async deleteByUser(userId) {
       await tables.deleteFrom('sessions').where('userId', '=', userId).execute();
+    },
+    async deleteOthers(userId, keptSessionId) {
+      await tables
+        .deleteFrom('sessions')
+        .where('userId', '=', userId)
+        .where('id', '!=', keptSessionId)
+        .execute();
     },
   };
 }

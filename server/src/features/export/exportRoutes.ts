@@ -1,0 +1,39 @@
+import { object, string } from 'yup';
+
+import type { Dependencies } from '../../dependencies';
+import type { Api } from '../../http/api';
+import { consumeAttempt, type RateLimit } from '../rateLimits/rateLimits';
+import { createExportStream } from './exportArchive';
+
+export const EXPORT_RATE_LIMIT: RateLimit = { name: 'export', maxAttempts: 30, windowMin: 60 };
+
+function isTimeZone(timeZone: string | undefined): boolean {
+  try {
+    new Intl.DateTimeFormat('en-GB', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const exportQuerySchema = object({
+  timeZone: string().test('timeZone', 'timeZone must be an IANA time zone', isTimeZone),
+});
+
+export function registerExportRoutes(api: Api, dependencies: Dependencies): void {
+  api.get(
+    '/me/export',
+    {
+      config: { access: 'account' },
+      schema: { summary: 'Download all own data as a ZIP archive', querystring: exportQuerySchema },
+    },
+    async ({ caller, query: { timeZone = 'UTC' } }, reply) => {
+      await consumeAttempt(dependencies, EXPORT_RATE_LIMIT, caller.userId);
+      const archiveStream = await createExportStream(dependencies, caller.userId, timeZone);
+      return reply
+        .type('application/zip')
+        .header('content-disposition', 'attachment; filename="sorrel-export.zip"')
+        .send(archiveStream);
+    },
+  );
+}
