@@ -30,7 +30,8 @@ export function VideoOutput({
 
   return (
     <>
-      <ContentImage imageUrl={posterUrl} placeholderIcon="play-circle-outline" style={styles.frame}>
+      <View style={styles.frame}>
+        <ContentImage imageUrl={posterUrl} placeholderIcon="play-circle-outline" style={styles.poster} />
         {uri !== undefined && (
           <View aria-hidden style={StyleSheet.absoluteFill}>
             <NativePlayer
@@ -44,7 +45,7 @@ export function VideoOutput({
             />
           </View>
         )}
-      </ContentImage>
+      </View>
       {uri !== undefined && (
         <Button
           variant="link"
@@ -58,5 +59,15 @@ export function VideoOutput({
 }
 
 const useStyles = createUseStyles(colors => ({
-  frame: { aspectRatio: 16 / 9, borderRadius: radius.card, borderWidth: 1, borderColor: colors.border },
+  frame: {
+    aspectRatio: 16 / 9,
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.leafSurface,
+  },
+  // Fits a 4:3 poster into the 16:9 frame without cropping.
+  poster: { flex: 1, width: '75%' },
 }));

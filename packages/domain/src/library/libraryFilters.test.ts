@@ -79,6 +79,17 @@ describe('filterLibraryItems', () => {
 });
 
 describe('listRecommendedItems', () => {
+  it('omits an item for another therapy that covers an own side effect', () => {
+    const profile = { ...TEST_PROFILE, therapyPhase: 'chemotherapy', sideEffects: ['fatigue'] };
+    const item = {
+      ...ITEM_DEFAULTS,
+      topic: 'aftercare',
+      therapyTags: ['aftercare'],
+      sideEffects: ['fatigue'],
+    };
+    expect(listRecommendedItems([item], profile)).toEqual([]);
+  });
+
   it('omits the topic metastatic, even for a profile with bone metastases', () => {
     const profile = { ...TEST_PROFILE, sideEffects: ['fatigue'], precautions: ['bone_metastases'] };
     expect(getIds(listRecommendedItems(ITEMS, profile))).toEqual(['rest']);

@@ -54,13 +54,16 @@ export function filterLibraryItems(
   return search.findMatches(query, sortBy(candidates, [getTopicRank, 'sortIndex']));
 }
 
+/** An item that is written for other therapies is not relevant, even if it covers one of the side effects. */
+function isRelevant({ therapyTags, sideEffects }: LibraryItem, profile: HealthProfile): boolean {
+  return therapyTags.length > 0
+    ? intersection(therapyTags, listTherapies(profile)).length > 0
+    : intersection(sideEffects, profile.sideEffects).length > 0;
+}
+
 /** The items tagged with a therapy or side effect of `profile`: videos, then audio, then texts. */
 export function listRecommendedItems(items: readonly LibraryItem[], profile: HealthProfile): LibraryItem[] {
-  const profileTags = [...listTherapies(profile), ...profile.sideEffects];
-  const relevantItems = items.filter(
-    ({ topic, therapyTags, sideEffects }) =>
-      topic !== OPT_IN_TOPIC && intersection([...therapyTags, ...sideEffects], profileTags).length > 0,
-  );
+  const relevantItems = items.filter(item => item.topic !== OPT_IN_TOPIC && isRelevant(item, profile));
   return sortBy(relevantItems, [item => FORMAT_RANKS[item.format], getTopicRank, 'sortIndex']);
 }
 

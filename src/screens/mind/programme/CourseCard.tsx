@@ -50,6 +50,6 @@ export function CourseCard({
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', marginTop: space.xs },
-  cover: { aspectRatio: 5 / 2, justifyContent: 'flex-end', padding: space.sm },
+  cover: { aspectRatio: 2, justifyContent: 'flex-end', padding: space.sm },
   body: { padding: space.md, paddingBottom: space.xs },
 });

@@ -76,7 +76,11 @@ export function ProgrammeCard(): ReactElement | null {
       <Stack row aria-hidden gap="xs" align="flex-start">
         {Object.entries(unitsByCourseNo).map(([courseNo, courseUnits]) => (
           <Stack key={courseNo} fill gap="xxs">
-            <Meter fraction={countCompletedUnits(courseUnits) / courseUnits.length} trackColor="onSummary" />
+            <Meter
+              fraction={countCompletedUnits(courseUnits) / courseUnits.length}
+              color="onSummaryAccent"
+              trackColor="summaryBorder"
+            />
             <AppText variant="caption" color="onSummarySecondary">
               {t('mind.programme.course', { number: courseNo })}
             </AppText>

@@ -7,7 +7,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { ContentImage } from '../../../components/ContentImage';
-import { EmptyState } from '../../../components/EmptyState';
+import { Icon } from '../../../components/Icon';
 import { RecordingNote } from '../../../components/player/RecordingNote';
 import type { Playback } from '../../../components/player/usePlayback';
 import { Stack } from '../../../components/Stack';
@@ -30,23 +30,9 @@ interface ListeningViewProps {
 export function ListeningView({ session, playback, spokenText }: ListeningViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const caption = spokenText ?? session.introduction;
+  const hasEnded = playback.status === 'ended';
+  const caption = hasEnded ? t('mind.session.finishedMessage') : (spokenText ?? session.introduction);
 
-  if (playback.status === 'ended') {
-    return (
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <EmptyState
-          icon="check"
-          title={t('mind.session.finishedTitle')}
-          message={t('mind.session.finishedMessage')}
-        />
-        {session.suggestion !== null && (
-          <SuggestionCard title={t('mind.unit.suggestion')} suggestion={session.suggestion} />
-        )}
-        <NextUnitNotice sessionId={session.id} />
-      </ScrollView>
-    );
-  }
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       <SuitabilityNotice item={session} />
@@ -57,17 +43,34 @@ export function ListeningView({ session, playback, spokenText }: ListeningViewPr
           />
         </ContentImage>
         <Animated.View key={caption} entering={CAPTION_FADE} style={styles.captionArea}>
+          {hasEnded && (
+            <Stack row gap="xs" justify="center">
+              <Icon name="check-circle" color="onSummaryAccent" />
+              <AppText role="heading" variant="heading" color="onSummary">
+                {t('mind.session.finishedTitle')}
+              </AppText>
+            </Stack>
+          )}
           <AppText color="onSummary" align="center" style={styles.caption}>
             {caption}
           </AppText>
         </Animated.View>
       </View>
-      <Stack gap="none">
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('mind.session.reassurance')}
-        </AppText>
-        <RecordingNote playback={playback} />
-      </Stack>
+      {hasEnded ? (
+        <>
+          <NextUnitNotice sessionId={session.id} />
+          {session.suggestion !== null && (
+            <SuggestionCard title={t('mind.unit.suggestion')} suggestion={session.suggestion} />
+          )}
+        </>
+      ) : (
+        <Stack gap="none">
+          <AppText variant="caption" color="textSecondary" align="center">
+            {t('mind.session.reassurance')}
+          </AppText>
+          <RecordingNote playback={playback} />
+        </Stack>
+      )}
     </ScrollView>
   );
 }
@@ -75,9 +78,11 @@ export function ListeningView({ session, playback, spokenText }: ListeningViewPr
 const useStyles = createUseStyles(colors => ({
   content: { flexGrow: 1, gap: space.sm, padding: space.md, paddingTop: space.xs },
   card: { flexGrow: 1, overflow: 'hidden', borderRadius: radius.hero, backgroundColor: colors.summary },
-  cover: { aspectRatio: 4 / 3, padding: space.sm },
+  cover: { flexGrow: 1, minHeight: 140, padding: space.sm },
   captionArea: {
-    flexGrow: 1,
+    // Fits five lines, so that the cover keeps its size from one caption to the next.
+    minHeight: 172,
+    gap: space.xs,
     justifyContent: 'center',
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
