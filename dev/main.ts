@@ -4,6 +4,7 @@ import { migrateDatabase } from '../server/src/database/migrate';
 import { createPostgresStores } from '../server/src/database/postgresStores';
 import { loadContentTables } from '../server/src/features/content/contentSources';
 import { seedContent } from '../server/src/features/content/seedContent';
+import { assessContentPools } from '../server/src/features/staff/assessContentPools';
 import type { Mailer } from '../server/src/mailer';
 import { DEV_DATABASE_URL, ensureDevDatabase } from './server/databases';
 import { startDevServer } from './server/devServer';
@@ -21,6 +22,7 @@ runCommand(async () => {
   const database = connectDatabase(DEV_DATABASE_URL);
   await migrateDatabase(database);
   await seedContent(database, loadContentTables());
+  await assessContentPools(database);
 
   const server = await startDevServer({
     stores: createPostgresStores(database),

@@ -5,6 +5,8 @@ import { migrateDatabase } from '../database/migrate';
 import { checkContent } from '../features/content/checkContent';
 import { loadContentTables } from '../features/content/contentSources';
 import { seedContent } from '../features/content/seedContent';
+import { assessContentPools } from '../features/staff/assessContentPools';
+import { listSetupWarnings } from '../features/staff/listSetupWarnings';
 import { environmentSchema, readEnvironment } from '../settings';
 import { runCommand } from './runCommand';
 
@@ -18,6 +20,10 @@ runCommand(async () => {
   await withDatabase(DATABASE_URL, async database => {
     await migrateDatabase(database);
     await seedContent(database, tables);
+    await assessContentPools(database);
+    for (const warning of await listSetupWarnings(database)) {
+      console.warn(warning);
+    }
   });
   const rowCounts = map(tables, (rows, table) => `${rows.length} ${table}`);
   console.log(`The database is up to date: ${rowCounts.join(', ')}.`);

@@ -4,6 +4,7 @@ import snakeCase from 'lodash/snakeCase';
 import uniq from 'lodash/uniq';
 
 import type { Database } from '../../database/connection';
+import { seedValidationRules } from '../staff/seedValidationRules';
 import type { ContentRow, ContentTables } from './contentStore';
 
 function joinColumns(columns: string[], qualifier = ''): RawBuilder<unknown> {
@@ -30,6 +31,7 @@ async function seedTable(database: Database, tableName: string, rows: ContentRow
 export function seedContent(database: Database, tables: Partial<ContentTables>): Promise<void> {
   return database.transaction().execute(async transaction => {
     await sql`set local sorrel.seeding = 'on'`.execute(transaction);
+    await seedValidationRules(transaction);
     for (const [tableName, rows] of Object.entries(tables)) {
       await seedTable(transaction, tableName, rows);
     }

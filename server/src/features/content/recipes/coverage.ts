@@ -19,7 +19,7 @@ function matchChemotherapyProfile(diets: Diet[], sideEffects: SideEffect[]): Rec
     isSuitable(recipe, { therapyPhase: 'chemotherapy', otherTherapies: [], sideEffects, diets, precautions: [], fitnessLevel: 1 });
 }
 
-const COVERAGE_TARGETS: [label: string, minCount: number, predicate: RecipePredicate][] = [
+export const COVERAGE_TARGETS: [label: string, minCount: number, predicate: RecipePredicate][] = [
   ['recipes', 1200, () => true],
   ['nausea', 100, matchHelpsWith('nausea')],
   ['sore_mouth', 100, matchHelpsWith('sore_mouth')],
