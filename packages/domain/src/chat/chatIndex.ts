@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { ChatTopic } from './chatTopic';
 import type { ParsedVocabulary } from './keywords/analyseMessage';
+import { KEYWORD_PATTERN } from './keywords/findKeywordErrors';
 import { parseKeyword, parsePhrase, splitList, type Keyword } from './keywords/parseKeyword';
 import { createSpellingIndex, type SpellingIndex } from './text/correctSpelling';
 import { FILLER_WORDS } from './text/functionWords';
@@ -27,7 +28,9 @@ export interface ChatIndex extends ParsedVocabulary {
 
 /** A topic's title is always one of its keywords. */
 function listKeywords(topic: ChatTopic): string[] {
-  return [splitWords(topic.sideEffect).join(' '), ...topic.keywords];
+  // A malformed keyword such as "?" would match the punctuation of any message.
+  const validKeywords = topic.keywords.filter(keyword => KEYWORD_PATTERN.test(keyword));
+  return [splitWords(topic.sideEffect).join(' '), ...validKeywords];
 }
 
 function createEntry(topic: ChatTopic): ChatIndexEntry {
