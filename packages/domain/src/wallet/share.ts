@@ -38,7 +38,7 @@ export function getShareExpiry(createdAt: Date, days: ShareLifetimeDays): Date {
   return addHours(createdAt, days * 24);
 }
 
-export type ShareStatus = 'live' | 'expired' | 'revoked';
+type ShareStatus = 'live' | 'expired' | 'revoked';
 
 export function getShareStatus(
   share: { revoked: boolean; expiresAt: Date | string },
