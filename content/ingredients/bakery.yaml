@@ -38,8 +38,8 @@
   nutrients: { kcal: 272, protein: 10.75, fat: 2.42, saturatedFat: 0.53, carbohydrate: 49.68, sugars: 4.62, fibre: 2.2, salt: 1.5, calciumMg: 52, ironMg: 3.91 }
 
 - id: rye-bread
-  name: slice of rye bread
-  pluralName: slices of rye bread
+  name: slice of unseeded rye bread
+  pluralName: slices of unseeded rye bread
   terms: [rye bread, bread, toast, rye]
   aisle: bakery
   origins: [plant]
@@ -56,7 +56,7 @@
   terms: [gluten free bread, bread, toast]
   aisle: bakery
   origins: [egg]
-  allergens: [egg, soy]
+  allergens: [egg, soy, lupin]
   traits: []
   groups: [plain_starch]
   gramsPerPiece: 33
@@ -69,7 +69,7 @@
   terms: [vegan gluten free bread, bread, toast]
   aisle: bakery
   origins: [plant]
-  allergens: []
+  allergens: [lupin]
   traits: []
   groups: [plain_starch]
   gramsPerPiece: 33
@@ -148,7 +148,7 @@
   terms: [bagel]
   aisle: bakery
   origins: [plant]
-  allergens: [gluten]
+  allergens: [gluten, sesame]
   traits: []
   groups: [plain_starch]
   gramsPerPiece: 85

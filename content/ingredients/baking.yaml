@@ -224,7 +224,8 @@
   nutrients: { kcal: 56, protein: 0.03, fat: 0, saturatedFat: 0, carbohydrate: 14.4, sugars: 14.4, fibre: 0, salt: 0.01, calciumMg: 3, ironMg: 0.05 }
 
 - id: rose-water
-  name: rose water
+  name: alcohol-free rose water
+  terms: [rose water]
   aisle: baking
   origins: [plant]
   allergens: []
@@ -254,7 +255,7 @@
   aisle: baking
   origins: [dairy]
   allergens: [milk, soy]
-  traits: [caffeine]
+  traits: [caffeine, lactose]
   traitMinGrams: 6
   usdaId: '19904' # Chocolate, dark, 70-85% cacao solids
   nutrients: { kcal: 598, protein: 7.79, fat: 42.63, saturatedFat: 24.49, carbohydrate: 35, sugars: 23.99, fibre: 10.9, salt: 0.05, calciumMg: 73, ironMg: 11.9 }
@@ -310,7 +311,7 @@
   terms: [gelatine]
   aisle: baking
   origins: [meat, pork]
-  allergens: []
+  allergens: [sulphite]
   traits: []
   gramsPerTeaspoon: 3
   usdaId: '19177' # Gelatins, dry powder, unsweetened

@@ -78,7 +78,7 @@
   nutrients: { kcal: 46, protein: 4, fat: 2.3, saturatedFat: 0.21, carbohydrate: 1.24, sugars: 0.41, fibre: 0.5, salt: 0.09, calciumMg: 124, ironMg: 0.46 }
 
 - id: coconut-yoghurt
-  name: soya-free coconut yoghurt
+  name: dairy-free, soya-free coconut yoghurt
   terms: [coconut yoghurt, yoghurt]
   aisle: chilled
   origins: [plant]
@@ -128,7 +128,7 @@
   terms: [tofu]
   aisle: chilled
   origins: [plant]
-  allergens: [soy]
+  allergens: [soy, gluten]
   traits: []
   usdaId: '16126' # Tofu, firm, prepared with calcium sulfate and magnesium chloride (nigari)
   isUsdaSubstitute: true
@@ -136,7 +136,8 @@
   nutrients: { kcal: 78, protein: 9.04, fat: 4.17, saturatedFat: 0.79, carbohydrate: 1.95, sugars: 0.6, fibre: 0.9, salt: 0.9, calciumMg: 201, ironMg: 1.61 }
 
 - id: tempeh
-  name: tempeh
+  name: plain gluten-free tempeh
+  terms: [tempeh]
   aisle: chilled
   origins: [plant]
   allergens: [soy]
@@ -172,8 +173,8 @@
   nutrients: { kcal: 158, protein: 5.8, fat: 0.93, saturatedFat: 0.18, carbohydrate: 29.06, sugars: 0.56, fibre: 1.8, salt: 0.9, calciumMg: 7, ironMg: 1.28 }
 
 - id: filo-pastry
-  name: filo pastry
-  terms: [filo, pastry]
+  name: dairy-free filo pastry
+  terms: [filo, pastry, filo pastry]
   aisle: chilled
   origins: [plant]
   allergens: [gluten]
@@ -192,7 +193,7 @@
   nutrients: { kcal: 551, protein: 7.3, fat: 38.1, saturatedFat: 9.64, carbohydrate: 43.6, sugars: 0.74, fibre: 1.5, salt: 0.62, calciumMg: 10, ironMg: 2.56 }
 
 - id: shortcrust-pastry
-  name: dairy-free shortcrust pastry
+  name: vegan shortcrust pastry
   terms: [shortcrust pastry, pastry]
   aisle: chilled
   origins: [plant]

@@ -217,7 +217,7 @@
   nutrients: { kcal: 198, protein: 2.44, fat: 19.35, saturatedFat: 10.14, carbohydrate: 4.63, sugars: 3.41, fibre: 0, salt: 0.08, calciumMg: 101, ironMg: 0.07 }
 
 - id: creme-fraiche
-  name: half-fat crème fraîche
+  name: pasteurised half-fat crème fraîche
   terms: [creme fraiche, crème fraîche]
   aisle: dairy_and_eggs
   origins: [dairy]
@@ -264,7 +264,7 @@
   nutrients: { kcal: 98, protein: 11.12, fat: 4.3, saturatedFat: 1.72, carbohydrate: 3.38, sugars: 2.67, fibre: 0, salt: 0.91, calciumMg: 83, ironMg: 0.07 }
 
 - id: ricotta
-  name: pasteurised ricotta
+  name: pasteurised vegetarian ricotta
   terms: [ricotta, cheese]
   aisle: dairy_and_eggs
   origins: [dairy]
@@ -332,8 +332,8 @@
   nutrients: { kcal: 351, protein: 25.58, fat: 26.62, saturatedFat: 17.08, carbohydrate: 2.14, sugars: 0.56, fibre: 0, salt: 2.7, calciumMg: 756, ironMg: 0.52 }
 
 - id: paneer
-  name: paneer
-  terms: [cheese]
+  name: pasteurised paneer
+  terms: [cheese, paneer]
   aisle: dairy_and_eggs
   origins: [dairy]
   allergens: [milk]
@@ -358,8 +358,8 @@
   name: pasteurised vegetarian hard cheese
   terms: [italian hard cheese, hard cheese, cheese]
   aisle: dairy_and_eggs
-  origins: [dairy]
-  allergens: [milk]
+  origins: [dairy, egg]
+  allergens: [milk, egg]
   traits: []
   gramsPerTeaspoon: 1.7
   usdaId: '01033' # Cheese, parmesan, hard

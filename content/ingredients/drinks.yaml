@@ -66,7 +66,7 @@
   aisle: drinks
   origins: [plant]
   allergens: []
-  traits: [caffeine]
+  traits: [caffeine, strong_smell]
   gramsPerTeaspoon: 1.5
   usdaId: '14214' # Beverages, coffee, instant, regular, powder
   nutrients: { kcal: 353, protein: 12.2, fat: 0.5, saturatedFat: 0.2, carbohydrate: 75.4, sugars: 0, fibre: 0, salt: 0.09, calciumMg: 141, ironMg: 4.41 }
@@ -77,7 +77,7 @@
   aisle: drinks
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [strong_smell]
   gramsPerTeaspoon: 1.5
   usdaId: '14218' # Beverages, coffee, instant, decaffeinated, powder
   nutrients: { kcal: 351, protein: 11.6, fat: 0.2, saturatedFat: 0.1, carbohydrate: 76, sugars: 0, fibre: 0, salt: 0.06, calciumMg: 140, ironMg: 3.8 }
@@ -126,7 +126,8 @@
   aisle: drinks
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [acidic]
+  traitMinGrams: 50
   gramsPerTeaspoon: 5
   gramsPerMl: 1
   usdaId: '14121' # Beverages, carbonated, club soda

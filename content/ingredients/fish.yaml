@@ -156,7 +156,7 @@
   nutrients: { kcal: 71, protein: 13.61, fat: 1.01, saturatedFat: 0.26, carbohydrate: 0.91, sugars: 0, fibre: 0, salt: 1.42, calciumMg: 54, ironMg: 0.21 }
 
 - id: mussels
-  name: cooked shelled mussels
+  name: plain cooked shelled mussels
   terms: [mussels]
   aisle: fish
   origins: [shellfish]

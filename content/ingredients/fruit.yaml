@@ -5,7 +5,8 @@
   aisle: fruit
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [polyols]
+  traitMinGrams: 60
   groups: [produce]
   gramsPerPiece: 150
   usdaId: '09003' # Apples, raw, with skin
@@ -112,8 +113,8 @@
   nutrients: { kcal: 25, protein: 0.42, fat: 0.07, saturatedFat: 0.01, carbohydrate: 8.02, sugars: 1.69, fibre: 0.4, salt: 0.01, calciumMg: 14, ironMg: 0.09 }
 
 - id: lemon-juice
-  name: lemon juice
-  terms: [lemon]
+  name: fresh lemon juice
+  terms: [lemon, lemon juice]
   aisle: fruit
   origins: [plant]
   allergens: []
@@ -126,8 +127,8 @@
   nutrients: { kcal: 22, protein: 0.35, fat: 0.24, saturatedFat: 0.04, carbohydrate: 6.6, sugars: 2.52, fibre: 0.3, salt: 0, calciumMg: 6, ironMg: 0.08 }
 
 - id: lime-juice
-  name: lime juice
-  terms: [lime]
+  name: fresh lime juice
+  terms: [lime, lime juice]
   aisle: fruit
   origins: [plant]
   allergens: []
@@ -194,7 +195,8 @@
   aisle: fruit
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [acidic]
+  traitMinGrams: 30
   groups: [produce]
   usdaId: '09050' # Blueberries, raw
   nutrients: { kcal: 57, protein: 0.74, fat: 0.33, saturatedFat: 0.03, carbohydrate: 12.09, sugars: 9.96, fibre: 2.4, salt: 0, calciumMg: 6, ironMg: 0.28 }
@@ -242,7 +244,7 @@
   aisle: fruit
   origins: [plant]
   allergens: []
-  traits: [polyols]
+  traits: [polyols, acidic]
   traitMinGrams: 30
   groups: [produce]
   usdaId: '09070' # Cherries, sweet, raw
@@ -254,7 +256,8 @@
   aisle: fruit
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [acidic]
+  traitMinGrams: 60
   groups: [produce]
   usdaId: '09132' # Grapes, red or green (European type, such as Thompson seedless), raw
   nutrients: { kcal: 69, protein: 0.72, fat: 0.16, saturatedFat: 0.05, carbohydrate: 17.2, sugars: 15.48, fibre: 0.9, salt: 0.01, calciumMg: 10, ironMg: 0.36 }
@@ -322,7 +325,7 @@
   aisle: fruit
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [rough]
   groups: [produce]
   gramsPerPiece: 50
   usdaId: '09089' # Figs, raw

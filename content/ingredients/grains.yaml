@@ -40,7 +40,7 @@
   aisle: grains
   origins: [plant]
   allergens: [gluten]
-  traits: []
+  traits: [rough]
   groups: [wholegrain]
   gramsPerTeaspoon: 1.2
   usdaId: '20077' # Wheat bran, crude
@@ -162,7 +162,7 @@
   nutrients: { kcal: 357, protein: 14.73, fat: 1.08, saturatedFat: 0.16, carbohydrate: 68.7, sugars: 2.5, fibre: 6.2, salt: 0.02, calciumMg: 21, ironMg: 1.96 }
 
 - id: cooked-white-rice
-  name: ready-cooked white rice
+  name: soya-free ready-cooked white rice
   terms: [rice]
   aisle: grains
   origins: [plant]
@@ -173,7 +173,7 @@
   nutrients: { kcal: 130, protein: 2.69, fat: 0.28, saturatedFat: 0.08, carbohydrate: 27.77, sugars: 0.05, fibre: 0.4, salt: 0, calciumMg: 10, ironMg: 0.2 }
 
 - id: cooked-brown-rice
-  name: ready-cooked brown rice
+  name: soya-free ready-cooked brown rice
   terms: [rice]
   aisle: grains
   origins: [plant]
@@ -230,8 +230,8 @@
   nutrients: { kcal: 378, protein: 11.02, fat: 4.22, saturatedFat: 0.72, carbohydrate: 64.35, sugars: 0.4, fibre: 8.5, salt: 0.01, calciumMg: 8, ironMg: 3.01 }
 
 - id: millet-flakes
-  name: millet flakes
-  terms: [millet]
+  name: gluten-free millet flakes
+  terms: [millet, millet flakes]
   aisle: grains
   origins: [plant]
   allergens: []
@@ -321,7 +321,7 @@
   nutrients: { kcal: 376, protein: 12.76, fat: 0.64, saturatedFat: 0.12, carbohydrate: 72.43, sugars: 0.3, fibre: 5, salt: 0.03, calciumMg: 24, ironMg: 1.08 }
 
 - id: polenta
-  name: quick-cook polenta
+  name: gluten-free quick-cook polenta
   terms: [polenta, cornmeal]
   aisle: grains
   origins: [plant]
@@ -357,8 +357,8 @@
   nutrients: { kcal: 358, protein: 0.19, fat: 0.02, saturatedFat: 0.01, carbohydrate: 87.79, sugars: 3.35, fibre: 0.9, salt: 0, calciumMg: 20, ironMg: 1.58 }
 
 - id: spaghetti
-  name: spaghetti
-  terms: [pasta]
+  name: dried spaghetti
+  terms: [pasta, spaghetti]
   aisle: grains
   origins: [plant]
   allergens: [gluten]
@@ -368,8 +368,8 @@
   nutrients: { kcal: 371, protein: 13.04, fat: 1.51, saturatedFat: 0.28, carbohydrate: 71.47, sugars: 2.67, fibre: 3.2, salt: 0.01, calciumMg: 21, ironMg: 1.3 }
 
 - id: linguine
-  name: linguine
-  terms: [pasta]
+  name: dried linguine
+  terms: [pasta, linguine]
   aisle: grains
   origins: [plant]
   allergens: [gluten]
@@ -390,8 +390,8 @@
   nutrients: { kcal: 384, protein: 14.16, fat: 4.44, saturatedFat: 1.18, carbohydrate: 67.97, sugars: 1.88, fibre: 3.3, salt: 0.05, calciumMg: 35, ironMg: 1.9 }
 
 - id: penne
-  name: penne
-  terms: [pasta]
+  name: dried penne
+  terms: [pasta, penne]
   aisle: grains
   origins: [plant]
   allergens: [gluten]
@@ -401,8 +401,8 @@
   nutrients: { kcal: 371, protein: 13.04, fat: 1.51, saturatedFat: 0.28, carbohydrate: 71.47, sugars: 2.67, fibre: 3.2, salt: 0.01, calciumMg: 21, ironMg: 1.3 }
 
 - id: fusilli
-  name: fusilli
-  terms: [pasta]
+  name: dried fusilli
+  terms: [pasta, fusilli]
   aisle: grains
   origins: [plant]
   allergens: [gluten]
@@ -445,7 +445,7 @@
   nutrients: { kcal: 371, protein: 13.04, fat: 1.51, saturatedFat: 0.28, carbohydrate: 71.47, sugars: 2.67, fibre: 3.2, salt: 0.01, calciumMg: 21, ironMg: 1.3 }
 
 - id: soup-pasta
-  name: tiny soup pasta
+  name: tiny egg-free soup pasta
   terms: [soup pasta, pasta]
   aisle: grains
   origins: [plant]
@@ -456,9 +456,9 @@
   nutrients: { kcal: 371, protein: 13.04, fat: 1.51, saturatedFat: 0.28, carbohydrate: 71.47, sugars: 2.67, fibre: 3.2, salt: 0.01, calciumMg: 21, ironMg: 1.3 }
 
 - id: lasagne-sheet
-  name: lasagne sheet
-  pluralName: lasagne sheets
-  terms: [lasagne, pasta]
+  name: egg-free lasagne sheet
+  pluralName: egg-free lasagne sheets
+  terms: [lasagne, pasta, lasagne sheet]
   aisle: grains
   origins: [plant]
   allergens: [gluten]
@@ -610,8 +610,9 @@
   nutrients: { kcal: 387, protein: 8.2, fat: 2.8, saturatedFat: 0.57, carbohydrate: 77.3, sugars: 0.89, fibre: 4.2, salt: 0.81, calciumMg: 11, ironMg: 1.49 }
 
 - id: oatcake
-  name: oatcake
-  pluralName: oatcakes
+  name: dairy-free oatcake
+  pluralName: dairy-free oatcakes
+  terms: [oatcake]
   aisle: grains
   origins: [plant]
   allergens: [gluten]
@@ -623,9 +624,9 @@
   nutrients: { kcal: 427, protein: 10.58, fat: 14.13, saturatedFat: 2.06, carbohydrate: 59.25, sugars: 1.19, fibre: 10.3, salt: 1.76, calciumMg: 36, ironMg: 3.34 }
 
 - id: rye-crispbread
-  name: rye crispbread
-  pluralName: rye crispbreads
-  terms: [crispbread]
+  name: unseeded rye crispbread
+  pluralName: unseeded rye crispbreads
+  terms: [crispbread, rye crispbread]
   aisle: grains
   origins: [plant]
   allergens: [gluten]

@@ -73,7 +73,7 @@
   nutrients: { kcal: 30, protein: 3.27, fat: 0.73, saturatedFat: 0.15, carbohydrate: 1.85, sugars: 1.85, fibre: 2.5, salt: 0.01, calciumMg: 92, ironMg: 1.6 }
 
 - id: thyme
-  name: fresh thyme leaves
+  name: fresh thyme
   terms: [thyme, herbs]
   aisle: herbs
   origins: [plant]

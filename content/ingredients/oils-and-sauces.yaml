@@ -115,11 +115,11 @@
   nutrients: { kcal: 88, protein: 0.49, fat: 0, saturatedFat: 0, carbohydrate: 17.03, sugars: 14.95, fibre: 0, salt: 0.06, calciumMg: 27, ironMg: 0.72 }
 
 - id: rice-vinegar
-  name: rice vinegar
-  terms: [vinegar]
+  name: gluten-free rice vinegar
+  terms: [vinegar, rice vinegar]
   aisle: oils_and_sauces
   origins: [plant]
-  allergens: []
+  allergens: [sulphite]
   traits: [acidic]
   traitMinGrams: 1
   gramsPerTeaspoon: 5
@@ -155,7 +155,8 @@
   nutrients: { kcal: 60, protein: 10.51, fat: 0.1, saturatedFat: 0.01, carbohydrate: 4.77, sugars: 1.7, fibre: 0.8, salt: 13.96, calciumMg: 20, ironMg: 2.38 }
 
 - id: fish-sauce
-  name: fish sauce
+  name: gluten-free fish sauce
+  terms: [fish sauce]
   aisle: oils_and_sauces
   origins: [fish]
   allergens: [fish]
@@ -168,8 +169,8 @@
 - id: oyster-sauce
   name: oyster sauce
   aisle: oils_and_sauces
-  origins: [shellfish]
-  allergens: [gluten, soy, mollusc]
+  origins: [shellfish, fish]
+  allergens: [gluten, soy, mollusc, fish]
   traits: [salty]
   traitMinGrams: 6
   gramsPerTeaspoon: 6
@@ -183,7 +184,8 @@
   aisle: oils_and_sauces
   origins: [plant]
   allergens: [gluten, soy, sesame]
-  traits: []
+  traits: [salty]
+  traitMinGrams: 10
   gramsPerTeaspoon: 5.35
   gramsPerMl: 1.07
   usdaId: '06175' # Sauce, hoisin, ready-to-serve
@@ -193,7 +195,7 @@
   name: Worcestershire sauce
   aisle: oils_and_sauces
   origins: [fish]
-  allergens: [gluten, fish]
+  allergens: [gluten, fish, soy]
   traits: [acidic]
   traitMinGrams: 2
   gramsPerTeaspoon: 5.65
@@ -234,7 +236,7 @@
   origins: [plant]
   allergens: [mustard, sulphite]
   traits: [spicy]
-  traitMinGrams: 3
+  traitMinGrams: 2
   gramsPerTeaspoon: 5
   usdaId: '02046' # Mustard, prepared, yellow
   isUsdaSubstitute: true
@@ -283,7 +285,7 @@
   terms: [harissa]
   aisle: oils_and_sauces
   origins: [plant]
-  allergens: []
+  allergens: [sulphite]
   traits: [spicy]
   groups: [spice]
   gramsPerTeaspoon: 5
@@ -293,8 +295,8 @@
   nutrients: { kcal: 93, protein: 1.93, fat: 0.93, saturatedFat: 0, carbohydrate: 16.96, sugars: 15.11, fibre: 2.2, salt: 5.31, calciumMg: 18, ironMg: 1.64 }
 
 - id: chipotle-paste
-  name: chipotle paste
-  terms: [chipotle]
+  name: gluten-free chipotle paste
+  terms: [chipotle, chipotle paste]
   aisle: oils_and_sauces
   origins: [plant]
   allergens: [sulphite]
@@ -336,7 +338,7 @@
   terms: [curry paste]
   aisle: oils_and_sauces
   origins: [fish, shellfish]
-  allergens: [fish, crustacean]
+  allergens: [fish, crustacean, soy]
   traits: [strong_smell, spicy]
   groups: [spice]
   gramsPerTeaspoon: 5
@@ -346,7 +348,7 @@
   nutrients: { kcal: 93, protein: 1.93, fat: 0.93, saturatedFat: 0, carbohydrate: 16.96, sugars: 15.11, fibre: 2.2, salt: 8, calciumMg: 18, ironMg: 1.64 }
 
 - id: vegan-thai-green-curry-paste
-  name: vegan gluten-free Thai green curry paste
+  name: vegan Thai green curry paste without gluten or soya
   terms: [vegan thai green curry paste, curry paste]
   aisle: oils_and_sauces
   origins: [plant]
@@ -360,7 +362,7 @@
   nutrients: { kcal: 93, protein: 1.93, fat: 0.93, saturatedFat: 0, carbohydrate: 16.96, sugars: 15.11, fibre: 2.2, salt: 8, calciumMg: 18, ironMg: 1.64 }
 
 - id: vegan-thai-red-curry-paste
-  name: vegan gluten-free Thai red curry paste
+  name: vegan Thai red curry paste without gluten or soya
   terms: [vegan thai red curry paste, curry paste]
   aisle: oils_and_sauces
   origins: [plant]
@@ -378,7 +380,7 @@
   terms: [tamarind]
   aisle: oils_and_sauces
   origins: [plant]
-  allergens: []
+  allergens: [sulphite]
   traits: [acidic]
   gramsPerTeaspoon: 5
   usdaId: '09322' # Tamarinds, raw
@@ -420,11 +422,11 @@
   nutrients: { kcal: 325, protein: 40.44, fat: 7.61, saturatedFat: 1, carbohydrate: 14.32, sugars: 0, fibre: 26.9, salt: 0.13, calciumMg: 30, ironMg: 2.17 }
 
 - id: vegetable-stock
-  name: low-salt vegetable stock
+  name: low-salt vegan stock
   terms: [vegetable stock, stock]
   aisle: oils_and_sauces
   origins: [plant]
-  allergens: [gluten, celery]
+  allergens: [gluten, celery, soy]
   traits: []
   gramsPerTeaspoon: 5
   gramsPerMl: 1
@@ -434,7 +436,7 @@
   nutrients: { kcal: 5, protein: 0.24, fat: 0.07, saturatedFat: 0.03, carbohydrate: 0.93, sugars: 0.55, fibre: 0, salt: 0.2, calciumMg: 3, ironMg: 0.06 }
 
 - id: gluten-free-vegetable-stock
-  name: low-salt gluten-free vegan stock
+  name: low-salt vegan stock without gluten or soya
   terms: [gluten free vegetable stock, stock]
   aisle: oils_and_sauces
   origins: [plant]
@@ -448,7 +450,7 @@
   nutrients: { kcal: 5, protein: 0.24, fat: 0.07, saturatedFat: 0.03, carbohydrate: 0.93, sugars: 0.55, fibre: 0, salt: 0.2, calciumMg: 3, ironMg: 0.06 }
 
 - id: free-from-vegetable-stock
-  name: low-salt vegan stock without gluten or celery
+  name: low-salt vegan stock without gluten, celery or soya
   terms: [free from vegetable stock, stock]
   aisle: oils_and_sauces
   origins: [plant]
@@ -462,11 +464,11 @@
   nutrients: { kcal: 5, protein: 0.24, fat: 0.07, saturatedFat: 0.03, carbohydrate: 0.93, sugars: 0.55, fibre: 0, salt: 0.2, calciumMg: 3, ironMg: 0.06 }
 
 - id: chicken-stock
-  name: low-salt chicken stock
+  name: low-salt chicken stock without milk or egg
   terms: [chicken stock, stock]
   aisle: oils_and_sauces
   origins: [meat]
-  allergens: [gluten, celery]
+  allergens: [gluten, celery, soy]
   traits: []
   gramsPerTeaspoon: 5
   gramsPerMl: 1
@@ -476,11 +478,11 @@
   nutrients: { kcal: 16, protein: 2, fat: 0.6, saturatedFat: 0.18, carbohydrate: 1.2, sugars: 0.13, fibre: 0, salt: 0.2, calciumMg: 4, ironMg: 0.21 }
 
 - id: gluten-free-chicken-stock
-  name: low-salt gluten-free chicken stock
+  name: low-salt chicken stock without gluten, milk or egg
   terms: [gluten free chicken stock, chicken stock, stock]
   aisle: oils_and_sauces
   origins: [meat]
-  allergens: [celery]
+  allergens: [celery, soy]
   traits: []
   gramsPerTeaspoon: 5
   gramsPerMl: 1
@@ -490,11 +492,11 @@
   nutrients: { kcal: 16, protein: 2, fat: 0.6, saturatedFat: 0.18, carbohydrate: 1.2, sugars: 0.13, fibre: 0, salt: 0.2, calciumMg: 4, ironMg: 0.21 }
 
 - id: beef-stock
-  name: low-salt beef stock
+  name: low-salt dairy-free beef stock
   terms: [beef stock, stock]
   aisle: oils_and_sauces
   origins: [meat]
-  allergens: [gluten, celery]
+  allergens: [gluten, celery, soy]
   traits: []
   gramsPerTeaspoon: 5
   gramsPerMl: 1
@@ -504,8 +506,8 @@
   nutrients: { kcal: 7, protein: 1.14, fat: 0.22, saturatedFat: 0.11, carbohydrate: 0.04, sugars: 0, fibre: 0, salt: 0.2, calciumMg: 6, ironMg: 0.17 }
 
 - id: fish-stock
-  name: fish stock
-  terms: [stock]
+  name: dairy-free fish stock
+  terms: [stock, fish stock]
   aisle: oils_and_sauces
   origins: [fish, shellfish]
   allergens: [gluten, fish, crustacean, mollusc, celery]
@@ -516,13 +518,13 @@
   nutrients: { kcal: 16, protein: 2.26, fat: 0.81, saturatedFat: 0.2, carbohydrate: 0, sugars: 0, fibre: 0, salt: 0.39, calciumMg: 3, ironMg: 0.01 }
 
 - id: nori
-  name: nori sheet
-  pluralName: nori sheets
-  terms: [nori]
+  name: plain nori sheet
+  pluralName: plain nori sheets
+  terms: [nori, nori sheet]
   aisle: oils_and_sauces
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [rough]
   gramsPerPiece: 2.5
   usdaId: '11446' # Seaweed, laver, raw
   isUsdaSubstitute: true

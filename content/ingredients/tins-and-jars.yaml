@@ -3,7 +3,7 @@
   terms: [chickpeas]
   aisle: tins_and_jars
   origins: [plant]
-  allergens: []
+  allergens: [sulphite]
   traits: []
   groups: [pulse]
   usdaId: '16359' # Chickpeas (garbanzo beans, bengal gram), mature seeds, canned, drained, rinsed in tap water
@@ -14,7 +14,7 @@
   terms: [cannellini beans, beans, cannellini]
   aisle: tins_and_jars
   origins: [plant]
-  allergens: []
+  allergens: [sulphite]
   traits: []
   groups: [pulse]
   usdaId: '16051' # Beans, white, mature seeds, canned
@@ -26,7 +26,7 @@
   terms: [butter beans, beans]
   aisle: tins_and_jars
   origins: [plant]
-  allergens: []
+  allergens: [sulphite]
   traits: []
   groups: [pulse]
   usdaId: '16072' # Lima beans, large, mature seeds, cooked, boiled, without salt
@@ -179,7 +179,7 @@
   terms: [red peppers, peppers]
   aisle: tins_and_jars
   origins: [plant]
-  allergens: []
+  allergens: [sulphite]
   traits: [acidic]
   traitMinGrams: 20
   groups: [produce]
@@ -295,7 +295,7 @@
   terms: [coconut milk]
   aisle: tins_and_jars
   origins: [plant]
-  allergens: []
+  allergens: [sulphite]
   traits: []
   gramsPerTeaspoon: 4.9
   gramsPerMl: 0.98
@@ -308,7 +308,7 @@
   terms: [light coconut milk, coconut milk]
   aisle: tins_and_jars
   origins: [plant]
-  allergens: []
+  allergens: [sulphite]
   traits: []
   gramsPerTeaspoon: 5
   gramsPerMl: 1
@@ -422,7 +422,8 @@
   aisle: tins_and_jars
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [polyols]
+  traitMinGrams: 60
   groups: [produce]
   usdaId: '09164' # Litchis, raw
   isUsdaSubstitute: true
@@ -526,7 +527,7 @@
   terms: [treacle]
   aisle: tins_and_jars
   origins: [plant]
-  allergens: []
+  allergens: [sulphite]
   traits: []
   gramsPerTeaspoon: 7
   gramsPerMl: 1.4
@@ -549,7 +550,7 @@
   terms: [jam]
   aisle: tins_and_jars
   origins: [plant]
-  allergens: []
+  allergens: [sulphite]
   traits: []
   gramsPerTeaspoon: 6.7
   usdaId: '19719' # Jams and preserves, apricot

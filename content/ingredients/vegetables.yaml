@@ -57,7 +57,8 @@
   aisle: vegetables
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [strong_smell]
+  traitMinGrams: 80
   groups: [produce]
   gramsPerPiece: 150
   usdaId: '11246' # Leeks, (bulb and lower leaf-portion), raw

@@ -23,8 +23,8 @@
     - 1 lime, washed and cut into wedges
   steps:
     - Blend the tomatoes, onion, garlic and chipotle paste. Cook the purée in half the oil over a medium-high heat for 8 minutes, until thick and dark.
-    - Add the stock and simmer for 15 minutes.
-    - Meanwhile, toss the tortillas with the remaining oil and bake at 200 °C (180 °C fan) for 9 minutes, until they snap.
+    - Heat the oven to 200 °C (180 °C fan). Add the stock and simmer for 15 minutes.
+    - Meanwhile, toss the tortillas with the remaining oil and bake for 9 minutes, until they snap.
     - Put the avocado in the bowls, pour in the broth and top with the crisp strips, coriander and lime.
 
 - title: Yucatán lime and turkey soup
@@ -48,7 +48,7 @@
     - 1 green-pepper, finely diced
     - 2 tomato, diced
     - 1 tbsp olive-oil
-    - 3 lime, washed
+    - 2 lime, washed
     - 6 radishes, washed and thinly sliced
     - 16 g coriander, washed and chopped
   steps:
@@ -96,7 +96,7 @@
   ingredients:
     - 2 chicken-breast
     - 3 potato, floury, peeled and thinly sliced
-    - 3 spring-onion, left whole
+    - 3 spring-onion (infused), left whole
     - 1500 ml gluten-free-chicken-stock
     - 300 g new-potatoes, halved
     - 2 corn-on-the-cob, cut into rounds
@@ -156,12 +156,12 @@
     - 1500 ml free-from-vegetable-stock
     - 4 spring-onion, chopped
     - 3 garlic, chopped
-    - 5 g thyme, tied in a bundle
+    - 5 g thyme (infused), tied in a bundle
     - 200 ml coconut-milk
     - 3 corn-on-the-cob, cut into thick wheels
     - 2 carrot, sliced
     - 1 sweet-potato, peeled and cubed
-    - 1 red-chilli, whole
+    - 1 red-chilli (infused), whole
     - 15 g coriander, washed and chopped
   steps:
     - Boil the split peas fast in the stock for 10 minutes. Add the spring onions, garlic and thyme, cover and simmer for 40 minutes, until they crush easily.
@@ -214,9 +214,9 @@
     - 1 carrot, sliced
     - 1100 ml gluten-free-vegetable-stock
     - 4 pinch allspice
-    - 4 g thyme, on the sprig
-    - 1 red-chilli, whole and unbroken
-    - 3 spring-onion, sliced
+    - 4 g thyme (infused), on the sprig
+    - 1 red-chilli (infused), whole and unbroken
+    - 3 spring-onion, washed and sliced
     - 4 pinch salt
     - 3 sea-bass, skinned and cut into pieces
   steps:
@@ -247,7 +247,7 @@
     - 2 potato, peeled and cubed
     - 800 ml gluten-free-vegetable-stock
     - 400 g chopped-tomatoes
-    - 3 cod, skinless
+    - 3 cod
   steps:
     - Sweat the celery, green pepper and onion in the oil over a medium heat for 8 minutes, then stir in the paprika and thyme.
     - Add the potatoes and stock and simmer for 12 minutes, until just tender. Add the tomatoes and cook for 6 minutes more.
@@ -299,7 +299,7 @@
     - 2 chicken-thigh
     - 1 carrot, peeled and diced small
     - 1 celery, left whole
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 800 ml chicken-stock
     - 70 g egg-noodles, fine, crushed
     - 3 g parsley, washed and very finely chopped

@@ -48,7 +48,7 @@
     - 220 g white-cabbage, washed and finely shredded
     - 1 carrot, peeled and cut in matchsticks
     - 2 tsp fish-sauce
-    - 15 g mint, torn
+    - 15 g mint, washed and torn
     - 30 g peanuts, crushed
   steps:
     - Slip the chicken into simmering water and cook gently for 15 minutes, until cooked through. Cool it on a board for 10 minutes.
@@ -78,8 +78,8 @@
     - 2 tbsp lime-juice
     - 60 g round-lettuce, washed and shredded
     - 0.4 cucumber, washed and cut in batons
-    - 10 g mint
-    - 10 g coriander
+    - 10 g mint, washed
+    - 10 g coriander, washed
   steps:
     - Mix the pork with the lemongrass, oil and half each of the fish sauce and sugar. Marinate in the fridge for 20 minutes.
     - Meanwhile, boil the noodles for 3 minutes and rinse cold. Stir the remaining fish sauce and sugar with the lime juice and the same amount of water.
@@ -99,16 +99,16 @@
   activeMinutes: 15
   toppings: [beef-steak, cherry-tomatoes, cucumber, mint, red-chilli]
   ingredients:
-    - 2.5 tbsp lime-juice
+    - 2 tbsp lime-juice
     - 2 tsp fish-sauce
     - 2 tsp brown-sugar
-    - 0.5 red-chilli, sliced
+    - 0.5 red-chilli, washed and sliced
     - 2 tsp rapeseed-oil
     - 280 g beef-steak, cut in thin strips across the grain
     - 0.5 cucumber, washed and sliced
     - 10 cherry-tomatoes, washed and halved
     - 1 celery, washed and finely sliced
-    - 20 g mint, leaves picked
+    - 20 g mint, washed, leaves picked
   steps:
     - Stir the lime juice, fish sauce, sugar and chilli in a large bowl.
     - Get the oil very hot in a wide pan and sear the beef for 4 minutes, turning once, until browned and no longer pink.
@@ -134,7 +134,7 @@
     - 2 tsp fish-sauce
     - 0.5 tsp chilli-flakes
     - 2 tbsp lime-juice
-    - 20 g coriander, chopped
+    - 20 g coriander, washed and chopped
     - 2 little-gem, washed and separated
   steps:
     - Toast the rice in a dry pan over a medium heat for 5 minutes, until deep gold. Pound it to a fine powder in a mortar.
@@ -156,13 +156,13 @@
   toppings: [prawns, tomato, coriander, peanuts]
   ingredients:
     - 100 g glass-noodles
-    - 170 g prawns, peeled
-    - 3 tbsp lime-juice
+    - 170 g prawns
+    - 2 tbsp lime-juice
     - 1 tsp fish-sauce
     - 2 tsp sweet-chilli-sauce
     - 1 tomato, washed and cut in thin wedges
     - 2 spring-onion, washed and shredded
-    - 12 g coriander, torn
+    - 12 g coriander, washed and torn
     - 20 g peanuts, chopped
   steps:
     - Simmer the noodles for 4 minutes, until see-through. Lift them into a sieve with tongs, rinse and snip shorter.
@@ -191,7 +191,7 @@
     - 1 mango, washed, peeled and cut in strips
     - 150 g chinese-leaf, washed and shredded
     - 2 tbsp lime-juice
-    - 15 g basil
+    - 15 g basil, washed
   steps:
     - Dust the tofu with the cornflour and cook in the oil over a medium-high heat for 8 minutes, turning, until crusty.
     - Add the cashews for 2 minutes to colour. Take off the heat and shake in the tamari.
@@ -332,7 +332,7 @@
     - 1 red-pepper, washed and thinly sliced
     - 100 g romaine-lettuce, washed and sliced
     - 1 tbsp lime-juice
-    - 15 g coriander
+    - 15 g coriander, washed
   steps:
     - Simmer the tempeh in water for 5 minutes to take away any bitterness, and dry it on a cloth.
     - Cook it in the oil over a medium-high heat for 6 minutes, until golden and piping hot. Add the tamari and sugar and toss for 30 seconds, until lacquered.
@@ -385,7 +385,7 @@
     - 180 g paneer, cubed
     - 1 green-pepper, cut in squares
     - 0.5 red-onion, cut in petals
-    - 15 g mint, chopped
+    - 15 g mint, washed and chopped
     - 1 tbsp mango-chutney
     - 70 g spinach, washed
   steps:

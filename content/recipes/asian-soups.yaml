@@ -209,7 +209,7 @@
   toppings: [mooli, pork-fillet]
   ingredients:
     - 300 g mooli, peeled and cut into chunks
-    - 15 g ginger, sliced and bruised
+    - 15 g ginger (infused), sliced and bruised
     - 850 ml gluten-free-chicken-stock
     - 50 g jasmine-rice, well rinsed
     - 160 g pork-fillet, very thinly sliced
@@ -285,7 +285,7 @@
   ingredients:
     - 300 g udon-noodles
     - 500 ml vegetable-stock
-    - 10 g ginger, sliced
+    - 10 g ginger (infused), sliced
     - 0.5 tsp soy-sauce
     - 1 tsp caster-sugar
     - 2 tsp cornflour
@@ -416,12 +416,12 @@
   toppings: [prawns, cherry-tomatoes, coriander, red-chilli]
   ingredients:
     - 650 ml water
-    - 2 lemongrass, bashed and cut into lengths
-    - 20 g ginger, sliced
-    - 1 red-chilli, split
+    - 2 lemongrass (infused), bashed and cut into lengths
+    - 20 g ginger (infused), sliced
+    - 1 red-chilli (infused), washed, split
     - 100 g oyster-mushrooms, torn
     - 8 cherry-tomatoes, halved
-    - 180 g prawns, peeled
+    - 180 g prawns
     - 1 tsp fish-sauce
     - 1 tsp brown-sugar
     - 2 tbsp lime-juice
@@ -446,8 +446,8 @@
   ingredients:
     - 400 ml light-coconut-milk
     - 300 ml free-from-vegetable-stock
-    - 2 lemongrass, bruised
-    - 20 g ginger, cut into coins
+    - 2 lemongrass (infused), bruised
+    - 20 g ginger (infused), cut into coins
     - 2 shallot, sliced
     - 220 g mushrooms, halved
     - 80 g mangetout
@@ -496,10 +496,10 @@
   activeMinutes: 18
   toppings: [chicken-breast, mint, coriander, lime]
   ingredients:
-    - 0.5 onion
-    - 20 g ginger, split lengthways
-    - 2 star-anise
-    - 1 cinnamon-stick
+    - 0.5 onion (infused)
+    - 20 g ginger (infused), split lengthways
+    - 2 star-anise (infused)
+    - 1 cinnamon-stick (infused)
     - 900 ml gluten-free-chicken-stock
     - 1 chicken-breast
     - 110 g rice-noodles
@@ -526,9 +526,9 @@
   activeMinutes: 18
   toppings: [shiitake-mushrooms, basil, beansprouts, red-chilli]
   ingredients:
-    - 3 star-anise
-    - 1 tsp fennel-seeds
-    - 2 shallot, halved
+    - 3 star-anise (infused)
+    - 1 tsp fennel-seeds (infused)
+    - 2 shallot (infused), halved
     - 200 g shiitake-mushrooms, stalks and caps separated
     - 900 ml gluten-free-vegetable-stock
     - 2 tsp rapeseed-oil
@@ -620,7 +620,7 @@
     - 2 tsp turmeric
     - 2 tsp ground-coriander
     - 1.5 tbsp rapeseed-oil
-    - 2 lemongrass, bruised
+    - 2 lemongrass (infused), bruised
     - 5 chicken-thigh
     - 1500 ml gluten-free-chicken-stock
     - 2 egg
@@ -677,9 +677,9 @@
     - 0.5 red-onion, cut into wedges
     - 700 ml water
     - 2 tbsp tamarind-paste
-    - 8 radishes, halved
+    - 8 radishes, washed and halved
     - 120 g green-beans, halved
-    - 1 green-chilli, left whole
+    - 1 green-chilli, washed, left whole
     - 2 salmon, halved
     - 2 tsp fish-sauce
   steps:
@@ -701,7 +701,7 @@
   activeMinutes: 6
   toppings: [carrot]
   ingredients:
-    - 2 lemongrass, split and bruised
+    - 2 lemongrass (infused), split and bruised
     - 1 carrot, peeled and finely grated
     - 750 ml free-from-vegetable-stock
     - 100 g rice-vermicelli, crushed into short lengths

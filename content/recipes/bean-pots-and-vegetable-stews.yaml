@@ -77,7 +77,7 @@
     - 300 g celeriac, peeled and cubed
     - 4 garlic, crushed
     - 2 tbsp tomato-puree
-    - 2 tsp thyme, leaves only
+    - 2 tsp thyme, washed, leaves only
     - 720 g haricot-beans, rinsed
     - 500 ml vegetable-stock
     - 80 g breadcrumbs
@@ -134,7 +134,7 @@
     - 5 garlic, chopped
     - 1 tbsp smoked-paprika
     - 2 tsp ground-cumin
-    - 2 bay-leaf
+    - 2 bay-leaf (infused)
     - 720 g black-beans, rinsed
     - 500 ml free-from-vegetable-stock
     - 240 g long-grain-rice
@@ -250,7 +250,7 @@
     - 2 tbsp tomato-puree
     - 900 ml vegetable-stock
     - 160 g puy-lentils, rinsed
-    - 2 tsp thyme, leaves only
+    - 2 tsp thyme, washed, leaves only
     - 600 g new-potatoes
     - 180 g chestnuts
     - 2 tbsp balsamic-vinegar
@@ -309,9 +309,9 @@
     - 220 g peas
     - 200 ml free-from-vegetable-stock
     - 160 g artichoke-hearts, quartered
-    - 1 little-gem, shredded
+    - 1 little-gem, washed and shredded
     - 12 g mint, washed and torn
-    - 1 tsp lemon-zest
+    - 1 tsp lemon-zest, from washed fruit
     - 2 vegan-gluten-free-bread, toasted
   steps:
     - Let the spring onions wilt in half the oil over a medium heat for 2 minutes.
@@ -366,7 +366,7 @@
     - 220 g kale, stalks removed, torn
     - 1 tbsp nutritional-yeast
     - 1 tbsp lemon-juice
-    - 1 tsp lemon-zest
+    - 1 tsp lemon-zest, from washed fruit
   steps:
     - Warm most of the oil with the garlic and rosemary over a medium-low heat for 3 minutes, until the garlic is straw-coloured.
     - Add the beans and water and boil briskly for 4 minutes, so that the broth turns cloudy.
@@ -417,7 +417,7 @@
   toppings: [soured-cream, paprika]
   ingredients:
     - 3 potato, peeled, in 1 cm slices
-    - 2 bay-leaf
+    - 2 bay-leaf (infused)
     - 350 ml water
     - 4 pinch salt
     - 2 tbsp rice-flour
@@ -513,15 +513,15 @@
     - 700 g butternut-squash, peeled, in 3 cm chunks
     - 480 g chickpeas, rinsed
     - 500 ml free-from-vegetable-stock
-    - 5 dates, stoned and quartered
+    - 5 dates, quartered
     - 200 g quinoa, rinsed
     - 1 tbsp lemon-juice
     - 15 g coriander, washed
   steps:
     - Cook the onions in the oil over a medium heat for 8 minutes, until their layers loosen. Stir in the ginger, cinnamon and harissa.
     - Add the squash, chickpeas and stock, cover and simmer on low for 15 minutes.
-    - Drop in the dates and cook uncovered for 12 minutes, until the squash is tender and the sauce is syrupy.
     - Meanwhile, boil the quinoa for 14 minutes, until the little tails show, and drain well.
+    - Drop in the dates and cook uncovered for 12 minutes, until the squash is tender and the sauce is syrupy.
     - Add the lemon juice to the tagine and serve on the quinoa with the coriander.
 
 - title: Maghmour, Lebanese aubergine stew
@@ -561,7 +561,7 @@
   temperature: hot
   form: stew
   servings: 4
-  minutes: 90
+  minutes: 95
   activeMinutes: 25
   toppings: [aubergine, lime]
   ingredients:
@@ -575,7 +575,7 @@
     - 4 tbsp tomato-puree
     - 14 pinch salt
     - 240 g basmati-rice
-    - 2 lime
+    - 2 lime, washed
   steps:
     - Brown the onions in half the oil over a medium heat for 12 minutes. Add the turmeric, cinnamon, split peas and water, boil for 10 minutes, then cover and simmer for 40 minutes, until tender.
     - Meanwhile, heat the oven to 220 °C (200 °C fan), brush the aubergines with the remaining oil and roast for 25 minutes, until bronzed.
@@ -600,7 +600,7 @@
     - 25 g butter
     - 4 garlic, crushed
     - 0.5 tsp turmeric
-    - 50 g dill, finely chopped
+    - 50 g dill, washed and finely chopped
     - 300 ml water
     - 5 pinch salt
     - 110 g basmati-rice
@@ -737,11 +737,11 @@
   temperature: hot
   form: stew
   servings: 2
-  minutes: 45
+  minutes: 50
   activeMinutes: 15
   toppings: [plantain]
   ingredients:
-    - 2 plantain, ripe and mostly black, thickly sliced
+    - 2 plantain, mostly black, thickly sliced
     - 2 tbsp rapeseed-oil
     - 1 onion, sliced
     - 20 g ginger, grated
@@ -774,9 +774,9 @@
     - 3 tbsp tomato-puree
     - 3 garlic, crushed
     - 3 sweet-potato, peeled, in chunks
-    - 1 red-chilli, whole and pricked
+    - 1 red-chilli (infused), whole and pricked
     - 900 ml free-from-vegetable-stock
-    - 140 g peanut-butter, smooth
+    - 140 g peanut-butter
     - 200 g spring-greens, shredded
     - 200 g long-grain-rice
     - 1 tbsp lime-juice
@@ -863,7 +863,7 @@
     - 3 garlic, crushed
     - 1 tbsp thyme, leaves only
     - 1 tsp allspice
-    - 1 red-chilli, whole
+    - 1 red-chilli (infused), whole
     - 500 g pumpkin, peeled, in chunks
     - 2 plantain, just yellow, thickly sliced
     - 480 g kidney-beans, rinsed
@@ -929,7 +929,7 @@
     - 300 g pinto-beans, rinsed
     - 180 g sweetcorn
     - 4 radishes, washed and sliced
-    - 1 lime, halved
+    - 1 lime, washed, halved
   steps:
     - Toast the pumpkin seeds in a dry saucepan over a medium heat for 3 minutes, until they swell and pop.
     - Blend them with the green pepper, chilli, spring onions, most of the coriander, the oregano and a ladleful of the stock until smooth.

@@ -24,9 +24,9 @@
     - 80 ml semi-skimmed-milk
   steps:
     - Brown the mince in a non-stick pan over a high heat for 5 minutes. Add the onion, carrots and celery and cook on medium for 6 minutes.
-    - Stir in the tomato purée, lentils, stock and tamari. Simmer for 20 minutes, until thick and the beef is cooked through.
+    - Heat the oven to 200 °C (180 °C fan). Stir in the tomato purée, lentils, stock and tamari. Simmer for 20 minutes, until thick and the beef is cooked through.
     - Meanwhile, boil the potatoes for 18 minutes, let them steam dry and mash with the butter and milk.
-    - Put the filling in a dish, top with the mash and rough it up with a fork. Bake at 200 °C (180 °C fan) for 25 minutes, until the ridges brown.
+    - Put the filling in a dish, top with the mash and rough it up with a fork. Bake for 25 minutes, until the ridges brown.
 
 - title: Beef stroganoff
   introduction: Seared strips and mushrooms in soured cream, on the table as soon as the noodles are.
@@ -76,9 +76,9 @@
     - 3 tbsp red-wine-vinegar
     - 300 g passata
     - 450 ml water
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 2 pinch ground-cloves
-    - 2 bay-leaf
+    - 2 bay-leaf (infused)
     - 0.5 tsp salt
     - 700 g new-potatoes
   steps:
@@ -132,7 +132,7 @@
     - 200 g pork-mince
     - 0.5 tsp allspice
     - 600 g potato, peeled and cubed
-    - 100 g cranberries
+    - 100 g cranberries, washed
     - 2 tbsp caster-sugar
     - 30 g butter
     - 1 tbsp plain-flour
@@ -167,7 +167,7 @@
     - 2 tbsp capers, rinsed
     - 1 tbsp lemon-juice
     - 60 g creme-fraiche
-    - 12 g parsley, chopped
+    - 12 g parsley, washed and chopped
   steps:
     - Wet the bread, squeeze it out and knead it with the mince, egg and anchovies. Shape into balls 4 cm across.
     - Poach in the gently simmering stock for 14 minutes, until cooked through and piping hot, then lift them out.
@@ -197,12 +197,12 @@
     - 400 g passata
     - 300 ml gluten-free-chicken-stock
     - 80 g soured-cream
-    - 10 g dill, chopped
+    - 10 g dill, washed and chopped
   steps:
-    - Boil the cabbage leaves for 3 minutes, until floppy, then lift out and pare down the thick ribs. Boil the rice in the same water for 7 minutes and drain.
+    - Heat the oven to 180 °C (160 °C fan). Boil the cabbage leaves for 3 minutes, until floppy, then lift out and pare down the thick ribs. Boil the rice in the same water for 7 minutes and drain.
     - Meanwhile, soften the onion in the butter over a medium heat for 7 minutes.
     - Mix the rice, onion, pork and salt. Put a heaped spoonful on each leaf, fold in the sides and turn up into a snug parcel.
-    - Pack seam down in a dish and pour on the passata and stock. Cover and bake at 180 °C (160 °C fan) for 65 minutes, until the filling is cooked through.
+    - Pack seam down in a dish and pour on the passata and stock. Cover and bake for 65 minutes, until the filling is cooked through.
     - Serve with the sauce, soured cream and dill.
 
 - title: Chilli con carne
@@ -273,7 +273,7 @@
   temperature: hot
   form: stir_fry
   servings: 2
-  minutes: 50
+  minutes: 55
   activeMinutes: 20
   toppings: [beef-steak, potato, tomato, red-onion, coriander]
   ingredients:
@@ -285,9 +285,9 @@
     - 2 tomato, in wedges
     - 4 tsp soy-sauce
     - 1 tbsp red-wine-vinegar
-    - 12 g coriander, chopped
+    - 12 g coriander, washed and chopped
   steps:
-    - Dry the potatoes, coat in half the oil and bake at 220 °C (200 °C fan) for 32 minutes, turning once, until golden.
+    - Heat the oven to 220 °C (200 °C fan). Dry the potatoes, coat in half the oil and bake for 32 minutes, turning once, until golden.
     - Get the remaining oil very hot in a wok and sear the beef for 3 minutes. Add the onion and chilli for 2 minutes.
     - Add the tomatoes, soy sauce and vinegar and toss for 2 minutes, until the beef is cooked through but the tomatoes hold their shape.
     - Tumble in the chips and coriander and serve at once.
@@ -391,9 +391,9 @@
   ingredients:
     - 450 g stewing-beef, cubed
     - 1 tbsp rapeseed-oil
-    - 3 lemongrass, bruised
+    - 3 lemongrass (infused), bruised
     - 25 g ginger, grated
-    - 3 star-anise
+    - 3 star-anise (infused)
     - 3 tbsp tomato-puree
     - 400 ml coconut-water
     - 500 ml gluten-free-chicken-stock
@@ -461,13 +461,13 @@
     - 2 tbsp mango-chutney
     - 40 g sultanas
     - 2 egg
-    - 4 bay-leaf
+    - 4 bay-leaf (infused)
     - 200 g basmati-rice
     - 0.5 tsp turmeric
   steps:
-    - Leave the bread in the milk while you soften the onion in the oil over a medium heat for 6 minutes. Add the beef and curry powder and cook for 6 minutes, until no longer pink.
+    - Heat the oven to 180 °C (160 °C fan). Leave the bread in the milk while you soften the onion in the oil over a medium heat for 6 minutes. Add the beef and curry powder and cook for 6 minutes, until no longer pink.
     - Squeeze the bread, saving the milk, and mash it into the meat with the chutney and sultanas. Press level in a baking dish.
-    - Beat the eggs into the milk, pour over and float the bay leaves on top. Bake at 180 °C (160 °C fan) for 35 minutes, until set.
+    - Beat the eggs into the milk, pour over and float the bay leaves on top. Bake for 35 minutes, until set.
     - Meanwhile, boil the rice with the turmeric for 10 minutes and drain. Lift off the bay as you serve.
 
 - title: Suya beef skewers with tomato and onion
@@ -491,7 +491,7 @@
     - 4 pinch salt
     - 200 g beef-steak, in long thin slices
     - 1 tbsp rapeseed-oil
-    - 1 plantain, ripe, peeled and sliced
+    - 1 plantain, peeled and sliced
     - 2 tomato, washed and sliced
     - 0.5 red-onion, in thin rings
   steps:
@@ -522,11 +522,11 @@
     - 4 pinch salt
     - 220 g peas
     - 110 g brown-rice
-    - 12 g mint, chopped
+    - 12 g mint, washed and chopped
   steps:
     - Start the lamb and onion in a dry pan over a medium-high heat and cook for 9 minutes, until browned. Spoon off any spare fat.
-    - Add the ginger, garlic, garam masala, tomatoes, salt and a splash of water. Cover and simmer for 15 minutes.
     - Meanwhile, boil the rice for 25 minutes, until tender, then drain and cover it.
+    - Add the ginger, garlic, garam masala, tomatoes, salt and a splash of water. Cover and simmer for 15 minutes.
     - Stir in the peas for 5 minutes, until they are tender and the mince is cooked through. Fold in the mint and serve with the rice.
 
 - title: Lancashire hotpot
@@ -549,13 +549,13 @@
     - 900 g potato, peeled and sliced 4 mm thick
     - 2 onion, sliced
     - 3 carrot, sliced
-    - 3 g thyme, leaves only
+    - 3 g thyme, washed, leaves only
     - 450 ml gluten-free-chicken-stock
     - 30 g butter, melted
   steps:
-    - Toss the lamb with the cornflour, salt and black pepper.
+    - Heat the oven to 170 °C (150 °C fan). Toss the lamb with the cornflour, salt and black pepper.
     - Line a casserole with a third of the potatoes. Add the lamb, onions, carrots and most of the thyme, and pour in the stock.
-    - Overlap the remaining potatoes on top and brush with the butter. Cover and bake at 170 °C (150 °C fan) for 100 minutes, until the meat is tender and cooked through.
+    - Overlap the remaining potatoes on top and brush with the butter. Cover and bake for 100 minutes, until the meat is tender and cooked through.
     - Uncover, raise the heat to 210 °C (190 °C fan) and brown for 25 minutes. Sprinkle with the last of the thyme.
 
 - title: Shepherd's pie with parsnip top
@@ -584,9 +584,9 @@
     - 6 pinch salt
   steps:
     - Brown the lamb in its own fat over a medium-high heat for 6 minutes and pour off the excess. Stir in the leek, swede, rosemary and flour.
-    - Add the stock and simmer for 20 minutes, until the swede is tender and the meat is cooked through. Mix in the peas.
+    - Heat the oven to 200 °C (180 °C fan). Add the stock and simmer for 20 minutes, until the swede is tender and the meat is cooked through. Mix in the peas.
     - Meanwhile, boil the parsnips and potatoes for 17 minutes, drain and mash with the milk and salt.
-    - Spoon the mash over the lamb in a pie dish, edges first. Bake at 200 °C (180 °C fan) for 25 minutes, until gravy bubbles up at the sides.
+    - Spoon the mash over the lamb in a pie dish, edges first. Bake for 25 minutes, until gravy bubbles up at the sides.
 
 - title: Moussaka
   introduction: Roasted aubergine, cinnamon lamb and a thick layer of cheese sauce.
@@ -614,7 +614,7 @@
     - 60 g italian-hard-cheese, grated
     - 1 egg
   steps:
-    - Brush the aubergines and potatoes with the oil and roast on trays at 210 °C (190 °C fan) for 25 minutes, until tender.
+    - Heat the oven to 210 °C (190 °C fan). Brush the aubergines and potatoes with the oil and roast on trays for 25 minutes, until tender.
     - Meanwhile, brown the lamb with the onion over a medium-high heat for 8 minutes. Add the cinnamon and tomatoes and simmer for 15 minutes, until thick.
     - Whisk the butter, flour and milk over a medium heat for 7 minutes, until thickened. Off the heat, beat in most of the cheese, then the egg.
     - Layer the potatoes, half the aubergine, the lamb and the remaining aubergine. Cover with the sauce and the rest of the cheese.
@@ -643,9 +643,9 @@
     - 3 g rosemary
     - 50 g feta
   steps:
-    - Mix the lamb, potatoes, red pepper and garlic with the lemon juice, oil, oregano and rosemary.
+    - Heat the oven to 160 °C (140 °C fan). Mix the lamb, potatoes, red pepper and garlic with the lemon juice, oil, oregano and rosemary.
     - Pile each serving on a double sheet of baking paper, add a splash of water and tie shut with string.
-    - Bake in a tin at 160 °C (140 °C fan) for 2 hours, until the lamb falls apart.
+    - Bake in a tin for 2 hours, until the lamb falls apart.
     - Open the parcels, minding the steam, crumble in the feta and return to the oven for 10 minutes.
 
 - title: Lamb and apricot tagine
@@ -694,8 +694,8 @@
     - 400 g lamb-leg, diced
     - 1 tsp turmeric
     - 3 tbsp rapeseed-oil
-    - 150 g parsley, finely chopped
-    - 100 g coriander, finely chopped
+    - 150 g parsley, washed and finely chopped
+    - 100 g coriander, washed and finely chopped
     - 1 leek, with its green top, finely chopped
     - 100 g spinach, chopped
     - 600 ml water
@@ -726,8 +726,8 @@
     - 2 onion, sliced
     - 420 g lamb-leg, cubed
     - 2 tbsp ghee
-    - 60 g parsley, chopped
-    - 30 g mint, chopped
+    - 60 g parsley, washed and chopped
+    - 30 g mint, washed and chopped
     - 500 ml water
     - 2 pinch saffron
     - 0.5 tsp salt
@@ -737,8 +737,9 @@
   steps:
     - Cook the onions and lamb in the ghee over a medium-high heat for 10 minutes, until golden. Stir in the parsley and most of the mint for 3 minutes.
     - Add the water, saffron and salt, cover and simmer gently for 80 minutes, until the lamb is tender and cooked through.
-    - Lay the rhubarb on top, sprinkle with the sugar and cover for 8 minutes. Do not stir, so that it softens in whole pieces.
-    - Meanwhile, boil the basmati rice for 10 minutes and drain. Spoon the stew over it and add the remaining mint.
+    - Put the basmati rice on to boil for 10 minutes, until tender.
+    - Meanwhile, lay the rhubarb on top of the stew, sprinkle with the sugar and cover for 8 minutes. Do not stir, so that it softens in whole pieces.
+    - Spoon the stew over the drained rice and add the remaining mint.
 
 - title: Kofta baked in tahini
   introduction: Spiced meat and sliced potatoes under a nutty sauce that thickens in the oven.
@@ -757,7 +758,7 @@
     - 1 tbsp olive-oil
     - 400 g beef-mince
     - 1 onion, grated and squeezed
-    - 25 g parsley, finely chopped
+    - 25 g parsley, washed and finely chopped
     - 1.5 tsp allspice
     - 0.5 tsp salt
     - 90 g tahini
@@ -765,7 +766,7 @@
     - 200 ml water
     - 15 g pine-nuts
   steps:
-    - Toss the potatoes with the oil in a wide dish and bake at 210 °C (190 °C fan) for 22 minutes.
+    - Heat the oven to 210 °C (190 °C fan). Toss the potatoes with the oil in a wide dish and bake for 22 minutes.
     - Meanwhile, knead the beef with the onion, most of the parsley, the allspice and salt, and shape into short, fat fingers. Whisk the tahini, lemon juice and water until smooth.
     - Lay the kofta on the potatoes and bake for 12 minutes, until browned.
     - Pour on the sauce, add the pine nuts and bake for 10 minutes, until bubbling and cooked through. Finish with the remaining parsley.
@@ -794,11 +795,11 @@
     - 1 tsp chilli-flakes
     - 50 g parsley, washed
     - 2 tsp sumac
-    - 1 lemon
+    - 1 lemon, washed
   steps:
     - Knead the flour, yeast, half the salt and the water for 7 minutes. Cover and leave to double for 1 hour.
     - Meanwhile, chop the red pepper and half the onion very finely, squeeze dry and mix with the lamb, tomato purée, chilli flakes and remaining salt.
-    - Heat baking trays at 240 °C (220 °C fan) for 15 minutes. Flatten the dough into rounds 20 cm across and 2 mm thick, and press the meat thinly right to the edges.
+    - Heat the oven to 240 °C (220 °C fan) for 15 minutes, with baking trays inside. Flatten the dough into rounds 20 cm across and 2 mm thick, and press the meat thinly right to the edges.
     - Bake in batches for 7 minutes, until the rims brown and the lamb is cooked through.
     - Slice the remaining onion, toss with the parsley, sumac and the juice of the lemon, and fold inside each one.
 
@@ -854,7 +855,7 @@
     - 0.5 red-onion, sliced
     - 1 tbsp cumin-seeds, lightly crushed
     - 0.5 tsp chilli-flakes
-    - 15 g coriander, roughly chopped
+    - 15 g coriander, washed and roughly chopped
   steps:
     - Boil the rice for 12 minutes, until the grains are tender, then drain.
     - Meanwhile, mix the lamb with the soy sauce and cornflour. Sear in the oil in a very hot wok for 3 minutes, then add the peppers and onion for 3 minutes.
@@ -896,7 +897,7 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 50
+  minutes: 55
   activeMinutes: 10
   toppings: [pork-loin, pear, fennel, chickpeas, sage]
   ingredients:
@@ -904,12 +905,12 @@
     - 2 pear, cored and quartered
     - 4 tsp olive-oil
     - 2 pork-loin
-    - 3 g sage, shredded
+    - 3 g sage, washed and shredded
     - 3 pinch salt
     - 200 g chickpeas, rinsed
     - 2 tsp cider-vinegar
   steps:
-    - Roast the fennel and pears in most of the oil at 210 °C (190 °C fan) for 20 minutes, until starting to colour.
+    - Heat the oven to 210 °C (190 °C fan). Roast the fennel and pears in most of the oil for 20 minutes, until starting to colour.
     - Rub the pork with the sage, salt and remaining oil. Stir the chickpeas into the tin and lay the pork on top.
     - Roast for 16 minutes, until the juices run clear at the thickest part.
     - Sprinkle with the vinegar and rest for 3 minutes before serving.
@@ -969,9 +970,9 @@
     - 120 g long-grain-rice
   steps:
     - Stir the vinegar, sugar, tomato purée, soy sauce and water together. Shake the pork in the cornflour.
-    - Stir-fry the pork in the oil over a high heat for 6 minutes, until crusted. Add the green pepper, pineapple and ginger for 3 minutes.
-    - Meanwhile, give the rice 12 minutes in a pan of boiling water, then drain.
-    - Pour the sauce into the wok and toss for 2 minutes, until it shines and the pork is cooked through. Spoon over the rice.
+    - Give the rice 12 minutes in a pan of boiling water, until tender.
+    - Meanwhile, stir-fry the pork in the oil over a high heat for 6 minutes, until crusted. Add the green pepper, pineapple and ginger for 3 minutes.
+    - Pour the sauce into the wok and toss for 2 minutes, until it shines and the pork is cooked through. Spoon over the drained rice.
 
 - title: Char siu pork with pak choi
   introduction: Lacquered with hoisin and honey, then sliced thinly over rice.
@@ -982,7 +983,7 @@
   temperature: hot
   form: bowl
   servings: 4
-  minutes: 165
+  minutes: 170
   activeMinutes: 15
   toppings: [pork-fillet, pak-choi]
   ingredients:
@@ -996,8 +997,8 @@
     - 400 g pak-choi, halved
     - 2 tsp sesame-oil
   steps:
-    - Mix the hoisin, soy sauce, five-spice and garlic, turn the pork in it and refrigerate for 2 hours.
-    - Put the pork and its marinade in a small lined tin with a splash of water and roast at 210 °C (190 °C fan) for 15 minutes.
+    - Mix the hoisin, soy sauce, five-spice and garlic, turn the pork in it and refrigerate for 2 hours. Towards the end, heat the oven to 210 °C (190 °C fan).
+    - Put the pork and its marinade in a small lined tin with a splash of water and roast for 15 minutes.
     - Baste, brush with the honey and roast for 12 minutes, until sticky and cooked through. Rest it for 5 minutes.
     - Meanwhile, boil the rice for 11 minutes. Steam the pak choi for 4 minutes and dress it with the sesame oil.
     - Carve the pork over the drained rice and pak choi and pour on the glaze from the tin.
@@ -1134,8 +1135,8 @@
     - 12 corn-tortilla
     - 15 g coriander, washed
   steps:
-    - Whisk the orange juice, half the lime juice, the paprika, allspice, garlic, oil and salt in a small casserole, and turn the pork in it.
-    - Seal with foil and a lid and bake at 150 °C (130 °C fan) for 2 hours, until the meat falls apart.
+    - Heat the oven to 150 °C (130 °C fan). Whisk the orange juice, half the lime juice, the paprika, allspice, garlic, oil and salt in a small casserole, and turn the pork in it.
+    - Seal with foil and a lid and bake for 2 hours, until the meat falls apart.
     - Meanwhile, scald the onion with boiling water, drain and chill in the remaining lime juice until bright pink.
     - Shred the pork into its juices. Warm the tortillas in a dry pan for 30 seconds each and top with the pork, onion and coriander.
 
@@ -1157,7 +1158,7 @@
     - 1.5 tsp smoked-paprika
     - 1 tsp ground-coriander
     - 4 tsp olive-oil
-    - 1 lemon
+    - 1 lemon, washed
     - 2 garlic, sliced
     - 320 g chickpeas, rinsed
     - 150 g spinach

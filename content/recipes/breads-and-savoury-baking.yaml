@@ -32,7 +32,7 @@
   temperature: warm
   form: loaf
   servings: 8
-  minutes: 75
+  minutes: 85
   activeMinutes: 10
   toppings: [oats]
   ingredients:
@@ -93,7 +93,7 @@
     - 1.3 tsp salt
     - 400 ml water, lukewarm
     - 4 tbsp olive-oil
-    - 6 g rosemary, in small sprigs
+    - 6 g rosemary, washed, in small sprigs
     - 3 g sage, torn
   steps:
     - Stir the flour, semolina, yeast, salt and water until no dry patches remain. Cover and rest for 30 minutes.
@@ -128,8 +128,8 @@
   steps:
     - Whisk the water, treacle, vinegar and yeast in a big bowl.
     - Beat in the rye flour, strong white flour, linseed and salt, with most of the sunflower seeds and pumpkin seeds. It will be a heavy, sticky paste.
-    - Pack into a lined 23 cm loaf tin, smooth with a wet spoon and press on the remaining seeds. Cover for 2 hours, until risen and pitted with pinholes.
-    - Bake in an oven heated to 180 °C (160 °C fan) for 75 minutes, until very dark and a skewer comes out almost dry.
+    - Pack into a lined 23 cm loaf tin, smooth with a wet spoon and press on the remaining seeds. Cover for 2 hours, until risen and pitted with pinholes. Towards the end, heat the oven to 180 °C (160 °C fan).
+    - Bake for 75 minutes, until very dark and a skewer comes out almost dry.
     - Turn out, wrap in a cloth and leave for at least 4 hours, as it is gummy if cut warm.
 
 - title: Spelt and walnut loaf
@@ -168,7 +168,7 @@
   temperature: room
   form: loaf
   servings: 12
-  minutes: 320
+  minutes: 325
   activeMinutes: 10
   toppings: [pumpkin-seeds, gluten-free-oats]
   ingredients:
@@ -197,7 +197,7 @@
   temperature: warm
   form: cake
   servings: 8
-  minutes: 50
+  minutes: 55
   activeMinutes: 10
   ingredients:
     - 250 g polenta, fine
@@ -431,7 +431,7 @@
     - 225 g self-raising-flour
     - 40 g butter, cold and diced
     - 140 g cheddar, mature, grated
-    - 12 g chives, snipped
+    - 12 g chives, washed and snipped
     - 1 tsp dijon-mustard
     - 140 ml semi-skimmed-milk
   steps:
@@ -457,7 +457,7 @@
     - 2 egg
     - 200 g natural-yoghurt
     - 3 tbsp olive-oil
-    - 10 g dill, chopped
+    - 10 g dill, washed and chopped
     - 220 g self-raising-flour
     - 45 g milk-powder
     - 130 g feta, crumbled
@@ -609,7 +609,7 @@
     - 220 g plain-flour
     - 2 tsp baking-powder
     - 120 g gouda, grated
-    - 60 g black-olives, stoned and halved
+    - 60 g black-olives, halved
     - 60 g sun-dried-tomatoes, chopped
     - 1 tsp mixed-herbs
   steps:

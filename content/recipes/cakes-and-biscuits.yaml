@@ -123,8 +123,8 @@
   toppings: [lemon-zest, thyme]
   ingredients:
     - 170 g caster-sugar
-    - 1 tbsp lemon-zest
-    - 2 tsp thyme, leaves picked
+    - 1 tbsp lemon-zest, from washed fruit
+    - 2 tsp thyme, washed, leaves picked
     - 3 egg
     - 180 g natural-yoghurt
     - 6 tbsp rapeseed-oil
@@ -151,18 +151,18 @@
   toppings: [dates]
   ingredients:
     - 400 ml oat-drink
-    - 12 dates, stoned and chopped
+    - 12 dates, chopped
     - 0.5 tsp bicarbonate-of-soda
     - 70 g wheat-bran
     - 4 tbsp rapeseed-oil
-    - 2 tsp orange-zest
+    - 2 tsp orange-zest, from washed fruit
     - 190 g self-raising-flour
   steps:
     - Heat the oat drink over a medium heat for 3 minutes, until nearly boiling. Take it off and add the dates, bicarbonate of soda and bran.
     - Leave to soften for 15 minutes, and heat the oven to 170 °C (150 °C fan).
     - Squash the dates roughly with a fork, then mix in the oil, orange zest and flour.
     - Spread in a lined 21 cm loaf tin and bake for 55 minutes, until the crack along the top looks dry.
-    - Slice after 35 minutes, and have a big mug of something with it.
+    - Slice after 35 minutes, and have something to drink with it.
 
 - title: Carrot cake with quark frosting
   introduction: A softly spiced square of cake sits under a topping that is fresh rather than sugary.
@@ -294,7 +294,7 @@
     - 120 g polenta, fine
     - 150 g ground-almonds
     - 1.5 tsp baking-powder
-    - 2 tsp lemon-zest
+    - 2 tsp lemon-zest, from washed fruit
     - 6 plum, halved and stoned
   steps:
     - Heat the oven to 170 °C (150 °C fan). Beat the eggs and sugar with an electric whisk for 4 minutes, until pale, then trickle in the oil with the beaters running.
@@ -542,7 +542,7 @@
     - 80 g apple-puree
     - 200 g plain-flour
     - 3 tsp baking-powder
-    - 180 g blueberries
+    - 180 g blueberries, washed
   steps:
     - Soak most of the oats in the buttermilk for 15 minutes while the oven heats to 200 °C (180 °C fan).
     - Beat in the egg, oil, sugar and apple purée.
@@ -598,7 +598,7 @@
     - 1 tsp vanilla
     - 180 g self-raising-flour
     - 50 g ground-almonds
-    - 150 g raspberries
+    - 150 g raspberries, washed
   steps:
     - Heat the oven to 190 °C (170 °C fan) and beat the ricotta until smooth. Add the eggs, sugar, butter and vanilla.
     - Fold in the flour and almonds to make a thick batter.
@@ -625,7 +625,7 @@
     - 200 g soya-yoghurt
     - 80 ml soya-drink
     - 6 tbsp rapeseed-oil
-    - 4 tsp lemon-zest
+    - 4 tsp lemon-zest, from washed fruit
     - 4 tbsp lemon-juice
   steps:
     - Heat the oven to 190 °C (170 °C fan). Mix the flour, baking powder and poppy seeds with most of the sugar.
@@ -667,7 +667,7 @@
   temperature: room
   form: muffins
   servings: 8
-  minutes: 42
+  minutes: 45
   activeMinutes: 15
   ingredients:
     - 320 g self-raising-flour
@@ -752,7 +752,7 @@
     - 1 tbsp honey
     - 120 g plain-flour
     - 1 tsp baking-powder
-    - 1 tsp lemon-zest
+    - 1 tsp lemon-zest, from washed fruit
     - 70 g butter, melted
   steps:
     - Whisk the eggs, sugar and honey for 3 minutes, until pale. Fold in the flour, baking powder and lemon zest, then most of the butter.
@@ -849,7 +849,7 @@
   activeMinutes: 20
   toppings: [oats, dates]
   ingredients:
-    - 18 dates, stoned and chopped
+    - 18 dates, chopped
     - 200 ml water
     - 1 tbsp lemon-juice
     - 190 g oats
@@ -872,7 +872,7 @@
   temperature: room
   form: bars
   servings: 9
-  minutes: 75
+  minutes: 80
   activeMinutes: 12
   toppings: [sesame-seeds, dark-chocolate]
   ingredients:
@@ -926,7 +926,7 @@
   temperature: room
   form: biscuits
   servings: 12
-  minutes: 45
+  minutes: 50
   activeMinutes: 14
   toppings: [raisins, oats]
   ingredients:
@@ -1008,7 +1008,7 @@
   ingredients:
     - 2 egg
     - 120 g caster-sugar
-    - 2 tsp orange-zest
+    - 2 tsp orange-zest, from washed fruit
     - 250 g plain-flour
     - 1 tsp baking-powder
     - 80 g pistachios
@@ -1076,7 +1076,7 @@
   temperature: warm
   form: biscuits
   servings: 8
-  minutes: 30
+  minutes: 35
   activeMinutes: 8
   toppings: [peanuts]
   ingredients:
@@ -1131,7 +1131,7 @@
   ingredients:
     - 7 tbsp olive-oil
     - 130 ml orange-juice
-    - 1 tbsp orange-zest
+    - 1 tbsp orange-zest, from washed fruit
     - 80 g caster-sugar
     - 2 tsp fennel-seeds, crushed
     - 350 g plain-flour

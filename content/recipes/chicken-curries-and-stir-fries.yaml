@@ -38,7 +38,7 @@
   temperature: hot
   form: plate
   servings: 2
-  minutes: 155
+  minutes: 160
   activeMinutes: 15
   toppings: [chicken-thigh, cucumber, mint]
   ingredients:
@@ -54,8 +54,8 @@
     - 0.5 cucumber, washed and grated
     - 15 g mint, washed and chopped
   steps:
-    - Mix a quarter of the yoghurt with the garam masala, paprika, ginger, garlic, lemon juice and salt. Work it into the chicken and chill for 2 hours.
-    - Roast on a rack over a lined tray at 230 °C (210 °C fan) for 22 minutes, until dark at the tips and the juices run clear.
+    - Mix a quarter of the yoghurt with the garam masala, paprika, ginger, garlic, lemon juice and salt. Work it into the chicken and chill for 2 hours. Towards the end, heat the oven to 230 °C (210 °C fan).
+    - Roast on a rack over a lined tray for 22 minutes, until dark at the tips and the juices run clear.
     - Meanwhile, boil the rice for 10 minutes and drain. Squeeze the cucumber and stir it into the remaining yoghurt with the mint.
     - Slice the chicken over the rice, with a generous helping of raita.
 
@@ -85,9 +85,9 @@
     - 80 g natural-yoghurt
   steps:
     - Crackle the cumin seeds in the oil over a medium heat, then add the onion, garlic and chilli and cook for 8 minutes, until browning.
+    - Meanwhile, boil the brown rice for 25 minutes, until tender with a little chew.
     - Add the chicken and ground coriander and stir for 4 minutes.
     - Tip in the spinach, salt and a good splash of water. Cover and simmer for 20 minutes, stirring now and then, until the chicken is cooked through.
-    - Meanwhile, boil the brown rice for 25 minutes, until tender with a little chew.
     - Ripple the yoghurt through the curry and serve with the drained rice.
 
 - title: Keralan chicken and potato ishtu
@@ -104,10 +104,10 @@
   toppings: [chicken-thigh, potato, carrot]
   ingredients:
     - 1 tbsp coconut-oil
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 1 onion, sliced
     - 30 g ginger, in matchsticks
-    - 1 green-chilli, slit
+    - 1 green-chilli (infused), slit
     - 5 chicken-thigh, quartered
     - 700 g potato, peeled and cubed
     - 2 carrot, sliced
@@ -140,8 +140,8 @@
     - 100 g sugar-snap-peas
     - 120 g jasmine-rice
     - 1 tsp fish-sauce
-    - 0.5 lime
-    - 15 g basil
+    - 0.5 lime, washed
+    - 15 g basil, washed
   steps:
     - Boil a ladle of the coconut milk with the curry paste over a medium-high heat for 3 minutes, until thick and fragrant.
     - Add the remaining coconut milk and the aubergine and simmer for 8 minutes.
@@ -164,14 +164,14 @@
   ingredients:
     - 130 g jasmine-rice
     - 3 garlic, chopped
-    - 1 red-chilli, chopped
+    - 1 red-chilli, washed and chopped
     - 2 tsp rapeseed-oil
     - 250 g chicken-mince
     - 120 g green-beans, in 1 cm lengths
     - 1 tbsp oyster-sauce
     - 2 tsp soy-sauce
     - 1 tsp brown-sugar
-    - 25 g basil
+    - 25 g basil, washed
   steps:
     - Put the rice on to boil for 11 minutes, until soft, then drain it.
     - Meanwhile, sizzle the garlic and chilli in the oil in a hot wok for 30 seconds. Add the mince and beans and stir-fry for 7 minutes, until no pink remains.
@@ -255,7 +255,7 @@
     - 80 ml cider-vinegar
     - 7 tsp tamari
     - 200 ml water
-    - 4 bay-leaf
+    - 4 bay-leaf (infused)
     - 1 tsp black-pepper
     - 2 tsp brown-sugar
     - 300 g green-beans, halved
@@ -263,8 +263,9 @@
   steps:
     - Sear the chicken in the oil over a medium-high heat for 6 minutes, adding the garlic when you turn it.
     - Add the vinegar, tamari, water, bay, black pepper and sugar. Cover and simmer on low for 25 minutes.
-    - Drop in the beans and boil uncovered for 10 minutes, until the sauce has halved and the chicken is cooked through.
-    - Meanwhile, boil the rice for 12 minutes. Drain it and spoon the adobo on top, leaving the bay behind.
+    - Put the rice on to boil for 12 minutes, until tender.
+    - Meanwhile, drop the beans into the adobo and boil uncovered for 10 minutes, until the sauce has halved and the chicken is cooked through.
+    - Drain the rice and spoon the adobo on top, leaving the bay behind.
 
 - title: Teriyaki chicken with broccoli
   introduction: The glaze reduces in the pan to a shine in a couple of minutes.
@@ -319,7 +320,7 @@
     - 120 g sushi-rice
     - 2 tsp soy-sauce
   steps:
-    - Brush the chicken with the mayonnaise and press it into the breadcrumbs. Bake at 210 °C (190 °C fan) for 22 minutes, until golden with no pink inside.
+    - Heat the oven to 210 °C (190 °C fan). Brush the chicken with the mayonnaise and press it into the breadcrumbs. Bake for 22 minutes, until golden with no pink inside.
     - Meanwhile, soften the carrots and onion in the oil over a medium heat for 5 minutes. Add the curry powder, apple and stock and simmer for 15 minutes.
     - Meanwhile, boil the sushi rice for 14 minutes, until tender and a little sticky, and drain.
     - Blend the carrot mixture with the soy sauce. Slice the chicken, set it on the rice and pour the sauce around it.
@@ -454,9 +455,10 @@
     - 2 sweet-potato, in 1 cm batons
     - 300 g white-cabbage, roughly chopped
     - 2 tsp sesame-seeds
+    - 120 ml water
   steps:
     - Coat the chicken in the gochujang, soy sauce, garlic and curry powder.
-    - Put the oil in a wide pan and layer in the sweet potatoes, cabbage and chicken. Add a small glass of water, cover and cook over a medium heat for 12 minutes.
+    - Put the oil in a wide pan and layer in the sweet potatoes, cabbage and chicken. Add the water, cover and cook over a medium heat for 12 minutes.
     - Uncover and turn everything for 8 minutes, until the sauce clings, the sweet potato is tender and the chicken is cooked through.
     - Shake the sesame seeds over and serve from the pan.
 
@@ -469,7 +471,7 @@
   temperature: hot
   form: plate
   servings: 2
-  minutes: 100
+  minutes: 105
   activeMinutes: 15
   toppings: [chicken-thigh, pineapple, kidney-beans]
   ingredients:
@@ -485,8 +487,8 @@
     - 110 g long-grain-rice
     - 120 g kidney-beans, rinsed
   steps:
-    - Blend the spring onions, chilli, allspice, thyme, lime juice, tamari and oil to a paste. Rub it over the chicken and chill for 1 hour.
-    - Roast with the pineapple at 220 °C (200 °C fan) for 25 minutes, until well browned and the juices run clear.
+    - Blend the spring onions, chilli, allspice, thyme, lime juice, tamari and oil to a paste. Rub it over the chicken and chill for 1 hour. Towards the end, heat the oven to 220 °C (200 °C fan).
+    - Roast with the pineapple for 25 minutes, until well browned and the juices run clear.
     - Meanwhile, boil the rice for 12 minutes, with the beans for the last 4 minutes, and drain.
     - Chop the chicken and serve it with the pineapple, rice and tin juices.
 
@@ -510,7 +512,7 @@
     - 15 g ginger, grated
     - 2 tbsp rapeseed-oil
     - 250 ml gluten-free-chicken-stock
-    - 1 red-chilli, left whole
+    - 1 red-chilli (infused), left whole
     - 40 g green-olives
     - 260 g jasmine-rice
   steps:
@@ -576,7 +578,7 @@
     - 300 ml coconut-milk
     - 260 g basmati-rice
     - 2 tbsp lemon-juice
-    - 25 g coriander, chopped
+    - 25 g coriander, washed and chopped
   steps:
     - Rub the chicken with the turmeric, salt and half the oil, and grill on high for 12 minutes, turning once, until well coloured.
     - Meanwhile, blend the onion, tomatoes, chilli and cumin. Cook the paste in the remaining oil over a medium heat for 10 minutes, until nearly dry.

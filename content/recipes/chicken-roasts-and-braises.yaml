@@ -7,7 +7,7 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 55
+  minutes: 60
   activeMinutes: 10
   toppings: [chicken-thigh, new-potatoes, courgette, lemon, thyme]
   ingredients:
@@ -17,10 +17,10 @@
     - 3 chicken-thigh, halved
     - 1 courgette, thickly sliced
     - 4 garlic, unpeeled
-    - 5 g thyme
-    - 1 lemon, in wedges
+    - 5 g thyme, washed
+    - 1 lemon, washed, in wedges
   steps:
-    - Toss the potatoes in a tin with half the oil and the salt. Roast at 200 °C (180 °C fan) for 15 minutes.
+    - Heat the oven to 200 °C (180 °C fan). Toss the potatoes in a tin with half the oil and the salt. Roast for 15 minutes.
     - Turn the chicken, courgette, garlic and thyme in the remaining oil and add them to the tin with the lemon.
     - Roast for 30 minutes more, until the chicken is golden and its juices run clear.
     - Squeeze the soft garlic and roasted lemon into the tin and stir to coat everything.
@@ -75,7 +75,7 @@
     - 120 ml gluten-free-chicken-stock
     - 80 g creme-fraiche
     - 1 tsp dijon-mustard
-    - 8 g tarragon, chopped
+    - 8 g tarragon, washed and chopped
   steps:
     - Cook the chicken in the butter over a medium heat for 6 minutes, turning once, until lightly golden.
     - Meanwhile, boil the rice for 12 minutes, until tender, and drain it well.
@@ -97,8 +97,8 @@
   ingredients:
     - 6 chicken-thigh
     - 900 ml gluten-free-chicken-stock
-    - 2 bay-leaf
-    - 3 g thyme, sprigs
+    - 2 bay-leaf (infused)
+    - 3 g thyme (infused), sprigs
     - 600 g potato, peeled and quartered
     - 3 carrot, peeled and sliced
     - 2 turnip, peeled and cut into wedges
@@ -161,10 +161,10 @@
     - 135 g filo-pastry
     - 1 tbsp rapeseed-oil
   steps:
-    - Soften the leeks in the butter over a medium heat for 7 minutes. Add the chicken and stir for 4 minutes, until white all over.
+    - Heat the oven to 190 °C (170 °C fan). Soften the leeks in the butter over a medium heat for 7 minutes. Add the chicken and stir for 4 minutes, until white all over.
     - Sprinkle in the flour, then add the milk little by little and simmer for 4 minutes, until thick. Mix in the Cheddar and mustard.
     - Tip into a pie dish. Brush the filo with the oil, scrunch each sheet loosely and cover the filling.
-    - Bake at 190 °C (170 °C fan) for 25 minutes, until the pastry is deep gold and the chicken is cooked through.
+    - Bake for 25 minutes, until the pastry is deep gold and the chicken is cooked through.
 
 - title: Chicken and dumplings
   introduction: Fluffy dumplings steam on top of a mild, thick stew.
@@ -216,7 +216,7 @@
     - 2 tbsp lemon-juice
     - 1 tbsp capers, rinsed
     - 15 g butter
-    - 12 g parsley, chopped
+    - 12 g parsley, washed and chopped
     - 2 sourdough
   steps:
     - Split the chicken into cutlets, flatten them to 1 cm under baking paper and dust with the flour.
@@ -246,11 +246,11 @@
     - 200 g cucumber, washed and thinly sliced
     - 40 g soured-cream
     - 2 tsp white-wine-vinegar
-    - 6 g dill, chopped
+    - 6 g dill, washed and chopped
   steps:
-    - Stir the breadcrumbs and oil in a frying pan over a medium heat for 4 minutes, until pale gold, and tip on to a plate.
+    - Heat the oven to 220 °C (200 °C fan). Stir the breadcrumbs and oil in a frying pan over a medium heat for 4 minutes, until pale gold, and tip on to a plate.
     - Beat the chicken out to 1 cm thick. Coat it in the flour, then the egg, then the crumbs.
-    - Bake on a rack at 220 °C (200 °C fan) for 15 minutes, until crisp and cooked through.
+    - Bake on a rack for 15 minutes, until crisp and cooked through.
     - Meanwhile, squeeze the cucumber in a clean cloth and dress it with the soured cream, vinegar and dill. Heap beside the schnitzels.
 
 - title: Chicken paprikash
@@ -335,7 +335,7 @@
     - 3 chicken-thigh, slashed
     - 50 g watercress, washed
   steps:
-    - Coat the sweet potatoes in half the oil and give them 10 minutes in the oven at 210 °C (190 °C fan).
+    - Heat the oven to 210 °C (190 °C fan). Coat the sweet potatoes in half the oil and give them 10 minutes in the oven.
     - Meanwhile, blend the peppers, chilli, garlic, paprika, vinegar and remaining oil, and rub the sauce into the chicken.
     - Add the chicken and all its sauce to the tin. Roast for 28 minutes, until the edges darken and the juices run clear.
     - Slice the chicken and serve with the wedges and watercress.
@@ -359,7 +359,7 @@
     - 2 onion, finely chopped
     - 3 tomato, grated
     - 14 prunes
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 350 ml gluten-free-chicken-stock
     - 480 g haricot-beans, rinsed
   steps:
@@ -389,9 +389,9 @@
     - 6 chicken-thigh
     - 700 g potato, peeled and cut into wedges
     - 400 ml water
-    - 1 lemon, thinly sliced
+    - 1 lemon, washed, thinly sliced
     - 80 g green-olives
-    - 25 g coriander, chopped
+    - 25 g coriander, washed and chopped
   steps:
     - Cook the onions and garlic in the oil over a medium heat for 8 minutes. Stir in the ginger and saffron and turn the chicken in the mixture.
     - Tuck in the potatoes, add the water, cover and simmer on low for 30 minutes.
@@ -419,9 +419,9 @@
     - 2 pinch salt
     - 2 wholemeal-pitta
     - 15 g pine-nuts
-    - 8 g parsley, chopped
+    - 8 g parsley, washed and chopped
   steps:
-    - Rub the chicken with a little of the oil, the allspice and a quarter of the sumac. Roast at 200 °C (180 °C fan) for 25 minutes, until the juices run clear.
+    - Heat the oven to 200 °C (180 °C fan). Rub the chicken with a little of the oil, the allspice and a quarter of the sumac. Roast for 25 minutes, until the juices run clear.
     - Meanwhile, stew the onions and salt in the remaining oil over a low heat for 22 minutes, until meltingly soft. Stir in the rest of the sumac.
     - Spread the onions over the pittas and top with the torn chicken, its juices and the pine nuts.
     - Return to the oven for 5 minutes to crisp the edges, then add the parsley.
@@ -493,7 +493,7 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 60
+  minutes: 65
   activeMinutes: 10
   toppings: [chicken-thigh, parsnip, carrot, swede]
   ingredients:
@@ -507,7 +507,7 @@
     - 2 g rosemary, chopped
     - 3 chicken-thigh
   steps:
-    - Spread the parsnips, carrots and swede in a large tin with the oil and salt, and roast at 200 °C (180 °C fan) for 20 minutes.
+    - Heat the oven to 200 °C (180 °C fan). Spread the parsnips, carrots and swede in a large tin with the oil and salt, and roast for 20 minutes.
     - Stir the honey, mustard and rosemary together and smear over the chicken.
     - Sit the chicken on the roots and roast for 28 minutes, until glossy and cooked through. Turn the vegetables in the sticky juices before serving.
 
@@ -552,8 +552,8 @@
   ingredients:
     - 200 g chicken-thigh, trimmed
     - 420 ml lactose-free-milk
-    - 3 g sage, whole leaves
-    - 1 bay-leaf
+    - 3 g sage (infused), whole leaves
+    - 1 bay-leaf (infused)
     - 2 pinch salt
     - 100 g polenta
     - 10 g italian-hard-cheese, finely grated
@@ -577,7 +577,7 @@
   toppings: [chicken-breast, new-potatoes, parsley, radishes]
   ingredients:
     - 2 chicken-breast
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 350 g new-potatoes, halved
     - 20 g parsley, washed
     - 8 g basil, washed
@@ -600,7 +600,7 @@
   temperature: hot
   form: plate
   servings: 2
-  minutes: 50
+  minutes: 55
   activeMinutes: 15
   toppings: [chicken-breast, new-potatoes, spinach]
   ingredients:
@@ -609,11 +609,11 @@
     - 100 g spinach
     - 100 g ricotta
     - 25 g italian-hard-cheese, grated
-    - 1 tsp lemon-zest
+    - 1 tsp lemon-zest, from washed fruit
     - 2 chicken-breast
     - 2 pinch black-pepper
   steps:
-    - Slick the potatoes with most of the oil and start them in the oven at 200 °C (180 °C fan) for 10 minutes.
+    - Heat the oven to 200 °C (180 °C fan). Slick the potatoes with most of the oil and start them in the oven for 10 minutes.
     - Meanwhile, wilt the spinach with a kettle of boiling water, cool, squeeze dry and chop. Mix with the ricotta, hard cheese and zest.
     - Cut a deep pocket in each chicken breast, fill and close with a cocktail stick. Rub with the remaining oil and the black pepper.
     - Bake among the potatoes for 27 minutes, until the meat is cooked through and the filling is piping hot. Remove the sticks.
@@ -697,9 +697,9 @@
     - 600 ml gluten-free-chicken-stock
     - 720 g cannellini-beans, rinsed
     - 200 g sweetcorn
-    - 1 lime
+    - 1 lime, washed
     - 80 g soured-cream
-    - 15 g coriander
+    - 15 g coriander, washed
   steps:
     - Soften the onion, green pepper and chillies in the oil over a medium heat for 6 minutes, adding the cumin at the end.
     - Add the chicken and stock and simmer, covered, for 22 minutes, until cooked through. Lift out the meat and shred it.
@@ -744,7 +744,7 @@
   temperature: hot
   form: wrap
   servings: 2
-  minutes: 30
+  minutes: 35
   activeMinutes: 10
   toppings: [chicken-breast, red-pepper, yellow-pepper, red-onion]
   ingredients:
@@ -756,10 +756,10 @@
     - 2 tsp smoked-paprika
     - 1 tsp ground-cumin
     - 2 tortilla-wrap
-    - 1 lime
+    - 1 lime, washed
     - 60 g natural-yoghurt
   steps:
-    - On a large tray, toss the chicken, red pepper, yellow pepper and onion with the oil, paprika and cumin.
-    - Roast in a single layer at 220 °C (200 °C fan) for 18 minutes, until the vegetables catch and the chicken has no pink inside.
+    - Heat the oven to 220 °C (200 °C fan). On a large tray, toss the chicken, red pepper, yellow pepper and onion with the oil, paprika and cumin.
+    - Roast in a single layer for 18 minutes, until the vegetables catch and the chicken has no pink inside.
     - Lay the tortillas on top for 1 minute to warm through.
     - Squeeze the lime over the tray, spread the tortillas with the yoghurt, then fill and fold.

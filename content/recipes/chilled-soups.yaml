@@ -11,9 +11,9 @@
   activeMinutes: 15
   toppings: [olive-oil]
   ingredients:
-    - 6 tomato, chilled, washed and quartered
-    - 0.5 cucumber, washed, peeled and chopped
-    - 0.5 green-pepper, washed and deseeded
+    - 6 tomato (sieved), chilled, washed and quartered
+    - 0.5 cucumber (sieved), washed, peeled and chopped
+    - 0.5 green-pepper (sieved), washed and deseeded
     - 0.5 garlic
     - 1 tbsp sherry-vinegar
     - 4 pinch salt
@@ -137,7 +137,7 @@
   activeMinutes: 10
   toppings: [buttermilk]
   ingredients:
-    - 320 g peas
+    - 320 g peas (sieved)
     - 5 ice
     - 400 ml buttermilk, cold
     - 4 g mint, washed, leaves only
@@ -186,7 +186,7 @@
     - 500 g cherries, stoned
     - 700 ml water
     - 2 tbsp caster-sugar
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 1 pinch ground-cloves
     - 1.5 tbsp cornflour
     - 150 ml soured-cream
@@ -216,7 +216,7 @@
     - 4 pinch cardamom
     - 550 ml free-from-vegetable-stock
     - 200 ml orange-juice, cold
-    - 1 tsp orange-zest
+    - 1 tsp orange-zest, from washed fruit
   steps:
     - Sweat the carrots and shallot with the oil and cardamom over a low heat for 5 minutes, without letting them colour.
     - Add the stock and simmer under a lid for 20 minutes, until very soft, then cool the pan in a sink of cold water for 15 minutes.

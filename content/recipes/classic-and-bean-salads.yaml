@@ -45,7 +45,7 @@
     - 1 tbsp red-wine-vinegar
     - 1 tsp dijon-mustard
     - 2 tomato, washed and quartered
-    - 120 g tinned-tuna, drained
+    - 120 g tinned-tuna
     - 30 g black-olives
   steps:
     - Boil the potatoes for 11 minutes, then add the beans and cook for 4 minutes more, until both are tender.
@@ -90,7 +90,7 @@
   temperature: room
   form: salad
   servings: 2
-  minutes: 35
+  minutes: 40
   activeMinutes: 10
   toppings: [tomato, sourdough, basil]
   ingredients:
@@ -101,10 +101,10 @@
     - 3 tbsp olive-oil
     - 1 tbsp red-wine-vinegar
     - 1 celery, washed and sliced
-    - 20 g basil
+    - 20 g basil, washed
   steps:
-    - Mix the tomatoes, shallot and salt in a large bowl so that the juices start to run.
-    - Tear the sourdough on to a tray and bake at 180 °C (160 °C fan) for 10 minutes, until dry but still pale.
+    - Heat the oven to 180 °C (160 °C fan). Mix the tomatoes, shallot and salt in a large bowl so that the juices start to run.
+    - Tear the sourdough on to a tray and bake for 10 minutes, until dry but still pale.
     - Stir the oil and vinegar into the tomatoes, then fold in the sourdough and celery. Leave for 15 minutes, until the crusts give when pressed.
     - Tear in the basil and turn everything once more.
 
@@ -129,7 +129,7 @@
     - 2 tomato, washed
     - 0.5 cucumber, washed
     - 6 radishes, washed
-    - 15 g mint, leaves picked
+    - 15 g mint, washed, leaves picked
   steps:
     - Split the pittas open, brush with a little of the oil and grill on a medium heat for 2 minutes a side, until they snap.
     - Whisk the remaining oil with the lemon juice and most of the sumac in a salad bowl.
@@ -184,7 +184,7 @@
     - 1 avocado, diced
     - 8 cherry-tomatoes, washed and halved
     - 40 g cheddar, crumbled
-    - 5 g chives, snipped
+    - 5 g chives, washed and snipped
   steps:
     - Lower the eggs into boiling water and cook for 10 minutes, until hard-boiled. Chill in cold water, then shell and chop.
     - Meanwhile, rub the turkey with the paprika and a little of the oil. Cook in a pan over a medium-high heat for 4 minutes a side, until no longer pink inside, and dice.
@@ -208,8 +208,8 @@
     - 320 g cannellini-beans, rinsed
     - 2 tbsp olive-oil
     - 1.5 tbsp lemon-juice
-    - 15 g parsley, chopped
-    - 150 g tinned-tuna, drained
+    - 15 g parsley, washed and chopped
+    - 150 g tinned-tuna
     - 2 pinch black-pepper
   steps:
     - Soak the onion in very cold water for 8 minutes to make it mild, then pat dry.
@@ -231,13 +231,13 @@
   ingredients:
     - 140 g puy-lentils, rinsed
     - 2 carrot, finely diced
-    - 2 g thyme
+    - 2 g thyme (infused), washed
     - 1 shallot, minced
     - 1 tbsp sherry-vinegar
     - 2 tsp wholegrain-mustard
     - 1.5 tbsp olive-oil
     - 50 g watercress, washed
-    - 80 g goats-cheese, pasteurised and rindless
+    - 80 g goats-cheese
   steps:
     - Cover the lentils, carrots and thyme generously with water and simmer over a medium-low heat for 22 minutes, until tender but whole.
     - Meanwhile, steep the shallot in the vinegar, then whisk in the mustard and oil.
@@ -292,7 +292,7 @@
     - 240 g black-beans, rinsed
     - 1 red-pepper, washed and diced
     - 2 spring-onion, washed and sliced
-    - 15 g coriander, chopped
+    - 15 g coriander, washed and chopped
   steps:
     - Simmer the sweetcorn for 3 minutes, until plump, then cool it in a sieve under running water.
     - Whisk the lime juice with the oil, cumin and salt.
@@ -319,7 +319,7 @@
     - 240 g chickpeas, rinsed
     - 2 tomato, washed and diced
     - 0.5 red-onion, finely chopped
-    - 15 g coriander, chopped
+    - 15 g coriander, washed and chopped
     - 15 g puffed-rice
   steps:
     - Boil the potato for 7 minutes, until a knife tip slips in. Drain and rinse to cool.
@@ -348,7 +348,7 @@
     - 1.5 tbsp white-wine-vinegar
     - 240 g haricot-beans, rinsed
     - 1 tomato, washed and diced
-    - 20 g parsley, chopped
+    - 20 g parsley, washed and chopped
   steps:
     - Cook the eggs at a gentle boil for 10 minutes, until hard-boiled, then cool them in cold water.
     - Meanwhile, scrunch the onion with the sumac and salt until limp and pink.
@@ -368,10 +368,10 @@
   activeMinutes: 10
   toppings: [black-eyed-beans, yellow-pepper, tomato, parsley]
   ingredients:
-    - 3 tbsp lime-juice
+    - 2 tbsp lime-juice
     - 2 tbsp rapeseed-oil
-    - 0.5 red-chilli, deseeded and minced
-    - 25 g parsley, chopped
+    - 0.5 red-chilli, washed, deseeded and minced
+    - 25 g parsley, washed and chopped
     - 3 pinch salt
     - 360 g black-eyed-beans, rinsed
     - 1 yellow-pepper, washed
@@ -399,10 +399,10 @@
     - 220 g broad-beans
     - 160 g peas
     - 180 g ricotta
-    - 1 tsp lemon-zest
+    - 1 tsp lemon-zest, from washed fruit
     - 2 pinch salt
     - 1 tbsp olive-oil
-    - 12 g mint, torn
+    - 12 g mint, washed and torn
     - 30 g rocket, washed
   steps:
     - Boil the broad beans for 2 minutes, add the peas and give them 3 minutes more, until tender. Plunge into cold water and drain.

@@ -159,7 +159,7 @@
     - 120 g blackberries, washed
     - 130 g soya-yoghurt
     - 70 ml soya-drink
-    - 1 dates, stoned
+    - 1 dates
     - 3 tbsp ground-linseed
   steps:
     - Save a few blackberries and blend the others with the yoghurt, soya drink and date until no flecks of date remain.
@@ -175,7 +175,7 @@
   temperature: room
   form: bowl
   servings: 8
-  minutes: 70
+  minutes: 75
   activeMinutes: 10
   toppings: [pecans, oats]
   ingredients:
@@ -201,7 +201,7 @@
   temperature: room
   form: bowl
   servings: 8
-  minutes: 80
+  minutes: 85
   activeMinutes: 10
   toppings: [buckwheat, pumpkin-seeds]
   ingredients:
@@ -373,8 +373,8 @@
   ingredients:
     - 1 black-tea
     - 200 ml water, boiling
-    - 14 prunes, stoned
-    - 1 tsp orange-zest
+    - 14 prunes
+    - 1 tsp orange-zest, from washed fruit
     - 300 g greek-yoghurt
     - 4 tbsp ground-linseed
     - 30 g almonds, chopped
@@ -401,8 +401,8 @@
     - 8 dried-figs, halved
     - 16 dried-apricots
     - 3 pear, cored and cut in wedges
-    - 2 star-anise
-    - 1 cinnamon-stick
+    - 2 star-anise (infused)
+    - 1 cinnamon-stick (infused)
   steps:
     - Steep the rooibos in the water in a saucepan for 5 minutes and take out the bag.
     - Add the figs, apricots, pears, star anise and cinnamon. Cover and simmer on low for 20 minutes, until a spoon cuts the pears.
@@ -517,7 +517,7 @@
   activeMinutes: 5
   ingredients:
     - 160 g silken-tofu, chilled and drained
-    - 110 g tinned-peaches, drained
+    - 110 g tinned-peaches
     - 0.5 banana, ripe
     - 20 g puffed-rice
     - 2 tsp cashew-butter
@@ -544,7 +544,7 @@
     - 0.5 tsp cinnamon
     - 150 ml water, boiling
     - 3 clementine
-    - 3 dates, stoned and sliced
+    - 3 dates, sliced
     - 20 g almonds, chopped
   steps:
     - Rub the couscous with the oil and cinnamon, pour on the water and cover with a plate for 6 minutes.

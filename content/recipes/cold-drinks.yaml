@@ -32,7 +32,7 @@
   activeMinutes: 5
   toppings: [mint]
   ingredients:
-    - 6 g mint, washed, leaves only
+    - 6 g mint (infused), washed, leaves only
     - 1 pinch salt
     - 230 g natural-yoghurt
     - 130 ml water, very cold
@@ -96,7 +96,7 @@
     - 220 ml soya-drink, cold
     - 120 g blueberries, washed and chilled
     - 1.5 tbsp almond-butter
-    - 1 dates, stoned
+    - 1 dates
     - 0.5 tsp vanilla
   steps:
     - Pour the soya drink into the blender before the blueberries, almond butter, date and vanilla, so that nothing sticks under the blades.
@@ -117,7 +117,7 @@
     - 15 g dark-chocolate, chopped
     - 220 ml whole-milk, cold
     - 2 tbsp milk-powder
-    - 1.5 tbsp peanut-butter, smooth
+    - 1.5 tbsp peanut-butter
     - 1 tsp golden-syrup
   steps:
     - Microwave the chocolate with a splash of the whole milk on medium power for 30 seconds and stir until melted.
@@ -157,7 +157,7 @@
   activeMinutes: 5
   toppings: [cinnamon]
   ingredients:
-    - 2 dates, stoned and torn
+    - 2 dates, torn
     - 1.5 tbsp tahini
     - 240 ml soya-drink, cold
     - 2 ice
@@ -198,7 +198,7 @@
   minutes: 14
   activeMinutes: 4
   ingredients:
-    - 5 prunes, stoned
+    - 5 prunes
     - 1 tbsp cocoa
     - 50 ml water, freshly boiled
     - 220 ml almond-drink, cold
@@ -262,7 +262,7 @@
   minutes: 7
   activeMinutes: 7
   ingredients:
-    - 80 g raspberries, washed
+    - 80 g raspberries (sieved), washed
     - 1 tbsp honey
     - 130 g skyr
     - 140 ml whole-milk, cold
@@ -324,7 +324,7 @@
   activeMinutes: 6
   toppings: [coconut-yoghurt]
   ingredients:
-    - 70 g cooked-beetroot, plain, chopped
+    - 70 g cooked-beetroot, chopped
     - 100 g blackberries, washed
     - 140 ml apple-juice, cold
     - 1 tsp lemon-juice
@@ -431,7 +431,7 @@
   minutes: 25
   activeMinutes: 7
   ingredients:
-    - 52 g cashews, unsalted
+    - 52 g cashews
     - 400 ml water, very cold
     - 1.5 tbsp maple-syrup
     - 1 tsp vanilla
@@ -455,7 +455,7 @@
   toppings: [cinnamon]
   ingredients:
     - 35 g long-grain-rice
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 350 ml water
     - 1.5 tbsp caster-sugar
     - 300 ml rice-drink, cold
@@ -498,7 +498,7 @@
   minutes: 8
   activeMinutes: 8
   ingredients:
-    - 450 g watermelon, washed before cutting, cubed
+    - 450 g watermelon (sieved), washed before cutting, cubed
     - 200 ml water, cold
     - 2 tsp caster-sugar
     - 2 g basil, washed
@@ -519,8 +519,8 @@
   minutes: 20
   activeMinutes: 5
   ingredients:
-    - 0.5 cucumber, well washed
-    - 12 g mint, well washed
+    - 0.5 cucumber (infused), well washed
+    - 12 g mint (infused), well washed
     - 550 ml water, cold
     - 4 ice
   steps:
@@ -539,9 +539,9 @@
   minutes: 175
   activeMinutes: 10
   ingredients:
-    - 70 g pearl-barley
+    - 70 g pearl-barley (infused)
     - 1200 ml water
-    - 2 tsp lemon-zest
+    - 2 tsp lemon-zest (infused), from washed fruit
     - 3 tbsp caster-sugar
     - 5 tbsp lemon-juice
   steps:
@@ -561,7 +561,7 @@
   minutes: 16
   activeMinutes: 6
   ingredients:
-    - 22 g ginger, coarsely grated
+    - 22 g ginger (infused), coarsely grated
     - 2 tbsp brown-sugar
     - 80 ml water
     - 6 ice
@@ -604,7 +604,7 @@
   minutes: 90
   activeMinutes: 6
   ingredients:
-    - 2 lemongrass, sliced
+    - 2 lemongrass (infused), sliced
     - 500 ml water
     - 2 tsp caster-sugar
     - 2 green-tea
@@ -628,7 +628,7 @@
   toppings: [mint]
   ingredients:
     - 2 tsp elderflower-cordial
-    - 100 ml apple-juice, cloudy and pasteurised
+    - 100 ml apple-juice, cloudy
     - 3 ice
     - 140 ml sparkling-water, cold
     - 1 g mint, a washed sprig
@@ -658,7 +658,7 @@
     - Add the ice and pulse to a fine snow. Drink it through a wide straw before it melts.
 
 - title: Nimbu pani with cumin
-  introduction: India's street-stall limeade is sweet, sour and salty all at once.
+  introduction: India's street-stall lemonade is sweet, sour and salty all at once.
   meal: drink
   cuisine: south_asian
   method: no_cook
@@ -671,13 +671,13 @@
   toppings: [ground-cumin]
   ingredients:
     - 3 pinch ground-cumin
-    - 1.5 tbsp lime-juice
+    - 1.5 tbsp lemon-juice
     - 1 tbsp caster-sugar
     - 1 pinch salt
     - 280 ml water, very cold
   steps:
     - Shake the cumin in a small dry pan over a medium heat for 30 seconds, until a shade darker.
-    - Stir the lime juice, sugar and salt into the water until it clears, and sprinkle the toasted spice on top.
+    - Stir the lemon juice, sugar and salt into the water until it clears, and sprinkle the toasted spice on top.
 
 - title: Tamarind cooler
   introduction: Amber and tangy, with a flavour somewhere between dates and sherbet.
@@ -715,8 +715,8 @@
     - 80 g caster-sugar
     - 1000 ml water, cold
     - 3 tbsp white-wine-vinegar
-    - 25 g mint, washed
-    - 0.5 cucumber, washed and grated
+    - 25 g mint (infused), washed
+    - 0.5 cucumber (infused), washed and grated
     - 12 ice
   steps:
     - Barely cover the sugar with some of the water and dissolve it over a medium heat. Add the vinegar and simmer for 8 minutes, until syrupy.
@@ -735,7 +735,7 @@
   minutes: 6
   activeMinutes: 6
   ingredients:
-    - 110 g tinned-lychees, drained
+    - 110 g tinned-lychees (sieved)
     - 120 ml coconut-water, cold
     - 0.2 tsp rose-water
     - 6 ice
@@ -755,7 +755,7 @@
   minutes: 5
   activeMinutes: 5
   ingredients:
-    - 2 passion-fruit, washed and halved
+    - 2 passion-fruit (sieved), washed and halved
     - 110 ml orange-juice, cold
     - 3 ice
     - 130 ml sparkling-water
@@ -775,7 +775,7 @@
   minutes: 188
   activeMinutes: 7
   ingredients:
-    - 150 g grapes, black and seedless, washed
+    - 150 g grapes, black, washed
     - 110 ml water, cold
     - 1 g mint, washed
     - 2 ice
@@ -797,7 +797,7 @@
   toppings: [nutmeg]
   ingredients:
     - 15 g oats
-    - 2 tbsp peanut-butter, smooth
+    - 2 tbsp peanut-butter
     - 260 ml soya-drink, very cold
     - 1 tbsp brown-sugar
     - 0.5 tsp vanilla
@@ -840,7 +840,7 @@
   minutes: 5
   activeMinutes: 5
   ingredients:
-    - 110 g tinned-apricots, drained
+    - 110 g tinned-apricots
     - 1 tsp honey
     - 130 g low-fat-yoghurt
     - 90 ml semi-skimmed-milk, cold
@@ -853,7 +853,7 @@
   meal: drink
   cuisine: turkish
   method: no_cook
-  texture: smooth
+  texture: soft
   temperature: cold
   form: cold_drink
   servings: 1
@@ -863,7 +863,7 @@
     - 3 dried-figs, stalks removed, chopped
     - 20 g walnuts
     - 250 ml almond-drink, cold
-    - 4 pinch orange-zest
+    - 4 pinch orange-zest, from washed fruit
     - 2 ice
   steps:
     - Soak the figs and walnuts together in boiling water for 12 minutes, then drain, which takes away any bitterness.
@@ -881,7 +881,7 @@
   minutes: 7
   activeMinutes: 7
   ingredients:
-    - 1 tbsp hemp-seeds, shelled
+    - 1 tbsp hemp-seeds
     - 200 ml soya-drink, cold
     - 50 g silken-tofu, from a newly opened pack
     - 0.5 banana
@@ -904,7 +904,7 @@
   ingredients:
     - 30 g oats
     - 550 ml lactose-free-milk
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 1 pinch ground-cloves
     - 1.5 tbsp brown-sugar
   steps:

@@ -107,7 +107,7 @@
   ingredients:
     - 150 g red-lentils, rinsed
     - 400 ml water
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 0.5 tsp turmeric
     - 200 ml light-coconut-milk
     - 100 g spinach
@@ -202,7 +202,7 @@
     - 1 tbsp coconut-oil
     - 1 tsp mustard-seeds
     - 15 g ginger, shredded
-    - 1 red-chilli, sliced
+    - 1 red-chilli, washed and sliced
     - 1 tbsp lime-juice
   steps:
     - Put the moong dal, water and turmeric over a medium-low heat and simmer for 22 minutes, until the dal starts to break up.
@@ -449,7 +449,7 @@
     - 110 g basmati-rice, rinsed
     - 2 tsp ghee
     - 0.5 tsp cumin-seeds
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 5 g coriander, washed and chopped
   steps:
     - Whisk the yoghurt and gram flour in a cold pan until free of lumps, then whisk in the water, ginger, sugar and salt.
@@ -532,7 +532,7 @@
   ingredients:
     - 2 tsp coconut-oil
     - 1 red-onion, sliced
-    - 1 green-chilli, sliced
+    - 1 green-chilli, washed and sliced
     - 2 garlic, sliced
     - 2 tsp ground-coriander
     - 4 pinch cinnamon
@@ -561,11 +561,11 @@
   activeMinutes: 10
   toppings: [cashews, peas]
   ingredients:
-    - 90 g cashews, unsalted
+    - 90 g cashews
     - 1 tsp rapeseed-oil
     - 1 onion, finely chopped
-    - 1 lemongrass, bruised
-    - 1 tsp curry-powder, mild
+    - 1 lemongrass (infused), bruised
+    - 1 tsp curry-powder
     - 4 pinch cardamom
     - 200 ml light-coconut-milk
     - 150 ml water
@@ -602,9 +602,9 @@
     - 200 ml passata
     - 2 wholemeal-roll, split
     - 12 g coriander, washed and chopped
-    - 1 lime, in wedges
+    - 1 lime, washed, in wedges
   steps:
-    - Boil the potato and cauliflower for 15 minutes, adding the peas for the last 4 minutes, until all are very soft. Drain, saving a mugful of the water.
+    - Boil the potato and cauliflower for 15 minutes, adding the peas for the last 4 minutes, until all are very soft. Drain, saving some of the water.
     - Meanwhile, melt most of the dairy-free spread over a medium heat and cook most of the onion with the green pepper for 8 minutes, until soft. Stir in the garam masala, paprika and passata.
     - Add the boiled vegetables and mash them in the pan. Simmer for 10 minutes, loosening with the saved water, until thick and spoonable.
     - Toast the rolls in the remaining dairy-free spread in a hot pan for 2 minutes. Serve with the bhaji, topped with the remaining onion, the coriander and lime.
@@ -654,7 +654,7 @@
   ingredients:
     - 3 tbsp rapeseed-oil
     - 2 onion, thinly sliced
-    - 480 g jackfruit, drained and squeezed
+    - 480 g jackfruit, squeezed
     - 25 g ginger, grated
     - 4 garlic, crushed
     - 4 tsp garam-masala
@@ -712,11 +712,11 @@
   activeMinutes: 15
   toppings: [new-potatoes, peanuts]
   ingredients:
-    - 80 g peanuts, unsalted
+    - 80 g peanuts
     - 400 ml coconut-milk
     - 3 tbsp vegan-thai-red-curry-paste
-    - 1 cinnamon-stick
-    - 2 star-anise
+    - 1 cinnamon-stick (infused)
+    - 2 star-anise (infused)
     - 0.5 tsp cardamom
     - 600 g new-potatoes, halved
     - 6 shallot, halved
@@ -750,7 +750,7 @@
     - 1 red-chilli, deseeded
     - 0.5 tsp turmeric
     - 2 tsp rapeseed-oil
-    - 1 lemongrass, bruised
+    - 1 lemongrass (infused), bruised
     - 250 ml light-coconut-milk
     - 300 ml free-from-vegetable-stock
     - 4 pinch salt
@@ -761,8 +761,9 @@
   steps:
     - Blend the shallots, garlic, chilli and turmeric to a paste. Cook it in the oil with the lemongrass over a medium heat for 5 minutes, until the raw smell has gone.
     - Add the coconut milk, stock, salt and tempeh and simmer gently for 8 minutes.
+    - Meanwhile, put the rice on to boil for 11 minutes, until soft.
     - Add the beans and cabbage and cook for 8 minutes more, until they are tender and the tempeh is piping hot.
-    - Meanwhile, boil the rice for 11 minutes, until soft. Drain, press into bowls and ladle the stew around it, leaving out the lemongrass.
+    - Drain the rice, press it into bowls and ladle the stew around it, leaving out the lemongrass.
 
 - title: Vietnamese sweet potato and lemongrass curry
   introduction: Light, golden and brothy, it is ladled over noodles and heaped with herbs.
@@ -781,13 +782,13 @@
     - 2 sweet-potato, peeled, in chunks
     - 1 carrot, thickly sliced
     - 2 shallot, chopped
-    - 2 lemongrass, bruised
+    - 2 lemongrass (infused), bruised
     - 1 tbsp curry-powder
     - 400 ml free-from-vegetable-stock
     - 200 ml light-coconut-milk
     - 100 g rice-vermicelli
     - 14 g basil, washed
-    - 1 lime, halved
+    - 1 lime, washed, halved
   steps:
     - Sear the sweet potatoes and carrot in the oil over a medium-high heat for 5 minutes, which helps them keep their shape.
     - Lower the heat and stir in the shallots, lemongrass and curry powder for 2 minutes. Add the stock, cover and simmer for 15 minutes, until the vegetables are soft.
@@ -810,7 +811,7 @@
     - 4 tsp rapeseed-oil
     - 1 onion, in wedges
     - 2 tbsp plain-flour
-    - 1 tbsp curry-powder, mild
+    - 1 tbsp curry-powder
     - 250 ml vegetable-stock
     - 250 ml water
     - 2 carrot, in chunks
@@ -839,8 +840,8 @@
   toppings: [potato]
   ingredients:
     - 1.5 potato, peeled, in 1 cm dice
-    - 10 g ginger, sliced
-    - 1 cinnamon-stick
+    - 10 g ginger (infused), sliced
+    - 1 cinnamon-stick (infused)
     - 300 ml water
     - 4 pinch salt
     - 120 g rice-noodles, broken short
@@ -868,7 +869,7 @@
     - 30 g ginger, sliced
     - 4 garlic
     - 2 tbsp rapeseed-oil
-    - 2 bay-leaf
+    - 2 bay-leaf (infused)
     - 1 tbsp ground-coriander
     - 0.5 tsp chilli-powder
     - 3 pinch ground-cloves

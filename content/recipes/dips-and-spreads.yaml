@@ -73,7 +73,7 @@
     - 1.5 tsp ground-cumin
     - 1 tsp chilli-flakes
     - 1 tbsp olive-oil
-    - 6 g mint
+    - 6 g mint, washed
     - 2 little-gem, washed and separated
   steps:
     - Toast the walnuts in a dry pan over a medium heat for 4 minutes, until they smell sweet.
@@ -98,7 +98,7 @@
     - 0.5 garlic, grated
     - 1 tsp white-wine-vinegar
     - 2 pinch salt
-    - 6 g mint, chopped
+    - 6 g mint, washed and chopped
     - 1 tsp olive-oil
     - 2 carrot, washed, peeled and cut in sticks
   steps:
@@ -115,20 +115,20 @@
   temperature: room
   form: dip
   servings: 3
-  minutes: 18
+  minutes: 25
   activeMinutes: 12
   toppings: [corn-tortilla, coriander, green-chilli]
   ingredients:
     - 5 corn-tortilla
     - 2 tsp rapeseed-oil
     - 0.3 onion, finely chopped
-    - 0.5 green-chilli, finely chopped
-    - 15 g coriander, chopped
+    - 0.5 green-chilli, washed and finely chopped
+    - 15 g coriander, washed and chopped
     - 3 pinch salt
     - 2 avocado, ripe
     - 1.5 tbsp lime-juice
   steps:
-    - Brush the tortillas with the oil, stack them and cut into triangles. Bake in a single layer at 190 °C (170 °C fan) for 11 minutes, until curled and crisp.
+    - Heat the oven to 190 °C (170 °C fan). Brush the tortillas with the oil, stack them and cut into triangles. Bake in a single layer for 11 minutes, until curled and crisp.
     - Meanwhile, crush the onion, chilli and half the coriander with the salt until juicy.
     - Mash in the avocados roughly, then add the lime juice and remaining coriander. Serve with the chips.
 
@@ -148,7 +148,7 @@
     - 1.5 potato, waxy, peeled and cut in thick fingers
     - 160 g cooked-beetroot, the kind without vinegar
     - 140 g greek-yoghurt
-    - 4 g dill, fronds only
+    - 4 g dill, washed, fronds only
     - 1 pinch salt
   steps:
     - Simmer the potatoes for 10 minutes, until tender but unbroken, then cool them in cold water for 4 minutes.
@@ -172,7 +172,7 @@
     - 110 g ricotta
     - 30 ml whole-milk
     - 2 tsp honey
-    - 1 g thyme, leaves picked
+    - 1 g thyme, washed, leaves picked
     - 1 pear, washed, cored and sliced
   steps:
     - Rinse the feta, crumble it into a small processor and blitz to fine crumbs.
@@ -195,7 +195,7 @@
     - 200 g edamame
     - 1.5 tbsp lime-juice
     - 6 g ginger, chopped
-    - 10 g coriander
+    - 10 g coriander, washed
     - 2 tsp sesame-oil
     - 3 pinch salt
     - 12 radishes, washed and halved
@@ -219,9 +219,9 @@
   ingredients:
     - 70 g cream-cheese
     - 1 tsp horseradish-sauce
-    - 1 tsp lemon-zest
-    - 120 g tinned-mackerel, drained
-    - 4 g chives, snipped
+    - 1 tsp lemon-zest, from washed fruit
+    - 120 g tinned-mackerel
+    - 4 g chives, washed and snipped
     - 6 oatcake
   steps:
     - Soften the cream cheese with a fork and work in the horseradish and lemon zest.
@@ -245,7 +245,7 @@
     - 1 tbsp olive-oil
     - 2 shallot, chopped
     - 300 g chestnut-mushrooms, sliced
-    - 3 g thyme, leaves picked
+    - 3 g thyme, washed, leaves picked
     - 2 tsp tamari
     - 1 tsp balsamic-vinegar
     - 160 g chicory, washed and separated
@@ -298,7 +298,7 @@
     - 2 tbsp orange-juice
     - 1 tbsp lime-juice
     - 5 pinch salt
-    - 16 g coriander, chopped
+    - 16 g coriander, washed and chopped
     - 1 cucumber, washed and cut in spears
   steps:
     - Shake the pumpkin seeds in a dry pan over a medium heat for 4 minutes, until they swell and pop. Grind nearly all to a meal.
@@ -319,14 +319,14 @@
   toppings: [spring-onion, almonds, parsley]
   ingredients:
     - 55 g almonds
-    - 15 spring-onion, trimmed
+    - 15 spring-onion, washed, trimmed
     - 6 cherry-tomatoes
     - 2 tbsp olive-oil
     - 130 g roasted-peppers
     - 1 garlic
     - 2 tsp sherry-vinegar
     - 1 tsp smoked-paprika
-    - 6 g parsley, chopped
+    - 6 g parsley, washed and chopped
   steps:
     - Brown the almonds under a medium grill for 3 minutes and tip them into a blender.
     - Rub the spring onions and tomatoes with a little oil and grill on high for 7 minutes, turning, until limp and black in patches.
@@ -342,7 +342,7 @@
   temperature: room
   form: dip
   servings: 3
-  minutes: 68
+  minutes: 70
   activeMinutes: 12
   toppings: [tahini, avocado]
   ingredients:
@@ -354,7 +354,7 @@
     - 90 ml water
     - 1 avocado, ripe, cut in thick wedges
   steps:
-    - Seal the carrots in a foil parcel with the oil, ground coriander and salt. Roast at 200 °C (180 °C fan) for 40 minutes, until they squash through the foil.
+    - Heat the oven to 200 °C (180 °C fan). Seal the carrots in a foil parcel with the oil, ground coriander and salt. Roast for 40 minutes, until they squash through the foil.
     - Open it, minding the steam, and cool for 15 minutes.
     - Blend with the water and most of the tahini until velvety. Drizzle with the remainder and eat with the avocado and a fork.
 
@@ -367,7 +367,7 @@
   temperature: room
   form: dip
   servings: 2
-  minutes: 35
+  minutes: 40
   activeMinutes: 16
   toppings: [pineapple, plantain, red-chilli, mint]
   ingredients:
@@ -376,12 +376,12 @@
     - 2 pinch salt
     - 180 g pineapple, finely diced
     - 1 spring-onion, washed and minced
-    - 0.5 red-chilli, deseeded and minced
+    - 0.5 red-chilli, washed, deseeded and minced
     - 2 tsp lime-juice
-    - 8 g mint, chopped
+    - 8 g mint, washed and chopped
   steps:
-    - Score and prise off the plantain skin, slice the flesh 2 mm thick and toss with the oil and salt.
-    - Bake on lined trays at 190 °C (170 °C fan) for 18 minutes, turning once, until golden. They harden in 5 minutes on a rack.
+    - Heat the oven to 190 °C (170 °C fan). Score and prise off the plantain skin, slice the flesh 2 mm thick and toss with the oil and salt.
+    - Bake on lined trays for 18 minutes, turning once, until golden. They harden in 5 minutes on a rack.
     - Meanwhile, mix the pineapple, spring onion, chilli, lime juice and mint, ready to spoon on to the crisps.
 
 - title: Warm artichoke and cheese dip
@@ -393,7 +393,7 @@
   temperature: warm
   form: dip
   servings: 4
-  minutes: 38
+  minutes: 45
   activeMinutes: 8
   toppings: [cheddar, artichoke-hearts, celery]
   ingredients:
@@ -404,8 +404,8 @@
     - 100 g cheddar, grated
     - 4 celery, washed and cut in sticks
   steps:
-    - Squeeze the artichokes dry and chop them. Mix with the cream cheese, yoghurt, garlic granules and most of the Cheddar.
-    - Smooth into a small ovenproof dish, cover with the last of the Cheddar and bake at 190 °C (170 °C fan) for 20 minutes, until brown round the rim.
+    - Heat the oven to 190 °C (170 °C fan). Squeeze the artichokes dry and chop them. Mix with the cream cheese, yoghurt, garlic granules and most of the Cheddar.
+    - Smooth into a small ovenproof dish, cover with the last of the Cheddar and bake for 20 minutes, until brown round the rim.
     - Wait 10 minutes, until just warm, and dig in with the celery.
 
 - title: Red lentil and apricot spread
@@ -455,7 +455,7 @@
     - 4 pinch caraway-seeds, crushed
     - 1 gherkin, finely chopped
     - 4 rye-crispbread
-    - 4 g chives, snipped
+    - 4 g chives, washed and snipped
   steps:
     - Beat the butter until pale, then beat in the quark a spoonful at a time so that it stays smooth.
     - Stir in the paprika, mustard, caraway and gherkin until evenly coloured.
@@ -475,11 +475,11 @@
   toppings: [chives, sweet-potato]
   ingredients:
     - 1.5 sweet-potato, peeled and cut in thick batons
-    - 100 g cashew-butter, smooth
+    - 100 g cashew-butter
     - 120 g soya-yoghurt
     - 1 tbsp nutritional-yeast
     - 2 pinch salt
-    - 8 g chives, very finely snipped
+    - 8 g chives, washed, very finely snipped
   steps:
     - Simmer the sweet potatoes for 8 minutes, until soft but still holding their shape. Drain and cool on a plate for 15 minutes.
     - Meanwhile, whisk the cashew butter with the soya yoghurt, nutritional yeast and salt. It will stiffen at first, so add cold water until it relaxes.

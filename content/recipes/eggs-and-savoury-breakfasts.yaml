@@ -42,7 +42,7 @@
     - 300 g chard, washed
     - 1 leek, sliced
     - 1 tbsp olive-oil
-    - 14 g dill, chopped
+    - 14 g dill, washed and chopped
     - 2 tsp lemon-juice
     - 4 egg
     - 60 g feta
@@ -92,9 +92,9 @@
   ingredients:
     - 3 egg
     - 1 pinch salt
-    - 3 g chives, finely snipped
-    - 3 g parsley, finely chopped
-    - 1 g tarragon, finely chopped
+    - 3 g chives, washed and finely snipped
+    - 3 g parsley, washed and finely chopped
+    - 1 g tarragon, washed and finely chopped
     - 2 tsp butter
   steps:
     - Beat the eggs and salt until no strands of white remain, then add the tarragon and most of the chives and parsley.
@@ -117,7 +117,7 @@
   ingredients:
     - 2 tsp olive-oil
     - 110 g chestnut-mushrooms, sliced
-    - 1 g thyme, leaves only
+    - 1 g thyme, washed, leaves only
     - 1 pinch salt
     - 1 tbsp creme-fraiche
     - 3 egg, beaten
@@ -270,7 +270,7 @@
     - 4 tsp rapeseed-oil
     - 4 tomato, ripe, cut in wedges
     - 1 tsp caster-sugar
-    - 2 spring-onion, thinly sliced
+    - 2 spring-onion, washed and thinly sliced
   steps:
     - Cook the rice in a large pan of boiling water for 12 minutes, until tender, and drain.
     - Meanwhile, beat the eggs with half the salt. Scramble in half the oil in a wok on high for 1 minute, then lift out.
@@ -429,7 +429,7 @@
     - 2 tsp butter
     - 5 egg, beaten
     - 30 g cheddar, grated
-    - 4 g chives, snipped
+    - 4 g chives, washed and snipped
   steps:
     - Poach the haddock in the milk over a low heat for 5 minutes, until it flakes easily. Lift it out and check for bones.
     - Slake the cornflour with a little cold water, stir it into the milk for 2 minutes to thicken and add the flaked fish.
@@ -445,17 +445,17 @@
   temperature: warm
   form: bake
   servings: 2
-  minutes: 38
+  minutes: 45
   activeMinutes: 6
   toppings: [egg, tarragon]
   ingredients:
     - 1 tsp butter
     - 4 egg
     - 100 ml single-cream
-    - 2 g tarragon, finely chopped
+    - 2 g tarragon, washed and finely chopped
     - 15 g italian-hard-cheese, finely grated
   steps:
-    - Rub a ramekin for each person with the butter and stand them in a deep tin. Have the oven at 170 °C (150 °C fan).
+    - Heat the oven to 170 °C (150 °C fan). Rub a ramekin for each person with the butter and stand them in a deep tin.
     - Break in the eggs. Stir the cream with the tarragon and hard cheese and pour it over.
     - Fill the tin halfway with boiling water, cover with foil and bake for 22 minutes, until the yolks are firm.
     - Lift out and leave for 10 minutes, until just warm, then mash the eggs into the cream as you eat.
@@ -576,7 +576,7 @@
     - 4 egg
     - 12 g mint, washed and chopped
     - 2 pinch black-pepper
-    - 60 g goats-cheese, pasteurised and rindless
+    - 60 g goats-cheese
   steps:
     - Stir the peas and spring onions in the oil in a small ovenproof pan over a medium heat for 4 minutes, until bright and tender.
     - Beat the eggs with the black pepper and most of the mint, pour over and leave alone for 4 minutes.
@@ -629,9 +629,9 @@
     - 20 cherry-tomatoes, halved
     - 125 g mozzarella, torn
   steps:
-    - Whisk the eggs, milk and garlic, add the sourdough and most of the basil and leave for 20 minutes, pushing the bread under now and then.
+    - Heat the oven to 180 °C (160 °C fan). Whisk the eggs, milk and garlic, add the sourdough and most of the basil and leave for 20 minutes, pushing the bread under now and then.
     - Tip into a dish greased with half the oil. Tuck in the tomatoes and mozzarella and drizzle with the other half.
-    - Bake at 180 °C (160 °C fan) for 38 minutes, until a knife in the centre comes out clean. Scatter with the remaining basil.
+    - Bake for 38 minutes, until a knife in the centre comes out clean. Scatter with the remaining basil.
 
 - title: Kedgeree with parsley and lemon
   introduction: Buttery, lightly curried rice with smoky flakes of fish and quartered eggs.
@@ -649,10 +649,10 @@
     - 2 egg
     - 130 g basmati-rice, rinsed
     - 160 g smoked-haddock
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 4 tsp butter
     - 0.5 onion, finely chopped
-    - 2 tsp curry-powder, mild
+    - 2 tsp curry-powder
     - 15 g parsley, washed and chopped
     - 1 tbsp lemon-juice
   steps:
@@ -670,7 +670,7 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 46
+  minutes: 55
   activeMinutes: 10
   toppings: [egg, sweet-potato, kale]
   ingredients:
@@ -682,7 +682,7 @@
     - 70 g kale, stalks removed, torn
     - 4 egg
   steps:
-    - Toss the sweet potatoes and onion with the paprika, salt and most of the oil. Roast at 210 °C (190 °C fan) for 25 minutes, until browning.
+    - Heat the oven to 210 °C (190 °C fan). Toss the sweet potatoes and onion with the paprika, salt and most of the oil. Roast for 25 minutes, until browning.
     - Scrunch the kale with the remaining oil and a splash of water and stir it through.
     - Clear gaps on the tray, crack an egg into each and return to the oven for 10 minutes, until the yolks are firm.
 
@@ -935,7 +935,7 @@
   ingredients:
     - 230 ml whole-milk
     - 100 ml water
-    - 1 spring-onion, halved
+    - 1 spring-onion (infused), halved
     - 1 egg
     - 1 white-bread, crusts removed, torn
     - 2 g coriander, washed and very finely chopped
@@ -1015,7 +1015,7 @@
     - 85 ml water
     - 1 tsp rapeseed-oil
     - 2 egg, beaten
-    - 1 spring-onion, finely sliced
+    - 1 spring-onion, washed and finely sliced
     - 1 tsp sesame-seeds
     - 2 tsp hoisin-sauce
     - 30 g romaine-lettuce, washed

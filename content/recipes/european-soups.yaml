@@ -75,7 +75,7 @@
     - 6 onion, thinly sliced
     - 1 tbsp plain-flour
     - 1200 ml beef-stock
-    - 3 g thyme, leaves only
+    - 3 g thyme, washed, leaves only
     - 2 tsp balsamic-vinegar
     - 4 sourdough
     - 130 g gouda, grated
@@ -255,7 +255,7 @@
     - 1400 ml water
     - 1 onion, finely chopped
     - 4 garlic, sliced
-    - 2 bay-leaf
+    - 2 bay-leaf (infused)
     - 200 ml passata
     - 4 tbsp olive-oil
     - 2 tsp dried-oregano
@@ -411,7 +411,7 @@
     - 4 chicken-thigh
     - 3 leek, washed and sliced, green and white kept apart
     - 1400 ml gluten-free-chicken-stock
-    - 2 bay-leaf
+    - 2 bay-leaf (infused)
     - 50 g basmati-rice
     - 4 pinch salt
     - 8 prunes, cut into strips
@@ -552,7 +552,7 @@
     - 450 g sweetheart-cabbage, shredded
     - 2 turnip, peeled and diced
     - 1300 ml free-from-vegetable-stock
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 1 onion, finely sliced
     - 2 carrot, coarsely grated
     - 2 tbsp rapeseed-oil
@@ -814,10 +814,10 @@
     - 3 garlic, chopped
     - 400 g chopped-tomatoes
     - 3 pinch saffron
-    - 1 tsp orange-zest
+    - 1 tsp orange-zest, from washed fruit
     - 900 ml gluten-free-vegetable-stock
     - 3 hake, skinned and cut into chunks
-    - 150 g prawns, peeled
+    - 150 g prawns
     - 15 g parsley, washed and chopped
   steps:
     - Cook the fennel, leek and garlic in the oil over a medium-low heat for 10 minutes, until sweet and yielding.

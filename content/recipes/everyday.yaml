@@ -18,7 +18,7 @@
     - 2 tsp olive-oil
     - 1 tbsp lemon-juice
     - 0.5 tsp ground-cumin
-    - 15 g parsley, chopped
+    - 15 g parsley, washed and chopped
   steps:
     - Keep back a little of the flour for rolling. Stir the rest with the baking powder and yoghurt, then knead for 2 minutes to a soft dough, adding a splash of water if it feels dry.
     - Cover the dough and let it rest for 10 minutes.
@@ -64,7 +64,7 @@
   ingredients:
     - 120 g jasmine-rice, rinsed
     - 900 ml water
-    - 10 g ginger, sliced
+    - 10 g ginger (infused), sliced
     - 200 g silken-tofu, cubed
     - 1 tsp tamari
     - 1 tsp sesame-oil
@@ -116,7 +116,7 @@
     - 50 g cottage-cheese
     - 1 tsp butter
     - 1 wholemeal-bread
-    - 1 tbsp chives, snipped
+    - 1 tbsp chives, washed and snipped
   steps:
     - Beat the eggs with the cottage cheese, and put the bread in the toaster.
     - Melt the butter in a small non-stick pan over a medium-low heat. Pour in the eggs and fold slowly for 3 to 4 minutes, until set with no liquid left.
@@ -192,7 +192,7 @@
     - 2 tsp ground-cumin
     - 260 g red-lentils, rinsed
     - 1300 ml free-from-vegetable-stock
-    - 1 lemon
+    - 1 lemon, washed
     - 2 tsp dried-mint
   steps:
     - Warm most of the oil in a large pan over a medium heat. Soften the onion and carrots in it for 7 minutes.
@@ -242,7 +242,7 @@
     - 320 g peas
     - 120 g cannellini-beans, rinsed
     - 500 ml gluten-free-vegetable-stock
-    - 20 g basil
+    - 20 g basil, washed
   steps:
     - Soften the spring onions in the oil over a medium heat for 2 minutes.
     - Tip in the peas, beans and hot stock, and simmer for 5 minutes, until the peas are tender but still bright.
@@ -265,9 +265,9 @@
     - 800 ml chicken-stock
     - 1 chicken-breast
     - 1 carrot, peeled and finely diced
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 80 g orzo
-    - 1 tsp dill, finely chopped
+    - 1 tsp dill, washed and finely chopped
   steps:
     - Bring the stock to a gentle simmer with the carrot and bay leaf. Halve the chicken through its thickness and lower it in.
     - Poach over a low heat for 12 minutes, until no pink remains in the thickest part, then lift it on to a clean board.
@@ -316,11 +316,11 @@
   activeMinutes: 10
   toppings: [mint]
   ingredients:
-    - 1 cucumber, chilled
+    - 1 cucumber, washed, chilled
     - 1 avocado, ripe
     - 200 g greek-yoghurt
     - 100 ml water, cold
-    - 4 g mint
+    - 4 g mint, washed
     - 2 pinch salt
   steps:
     - Peel the cucumber, halve it lengthways and scrape out the seeds. Chop it roughly.
@@ -342,10 +342,10 @@
   ingredients:
     - 450 g watermelon, chilled, weighed without rind
     - 0.5 cucumber, washed
-    - 1 lime
+    - 1 lime, washed
     - 2 tsp olive-oil
     - 80 g feta
-    - 12 g mint
+    - 12 g mint, washed
     - 20 g pistachios, chopped
   steps:
     - Cut the watermelon into bite-sized chunks and the cucumber into half moons, and spread them over a plate.
@@ -365,7 +365,7 @@
   activeMinutes: 12
   toppings: [cooked-beetroot, orange, watercress]
   ingredients:
-    - 1 orange
+    - 1 orange, washed
     - 1 tsp dijon-mustard
     - 2 tsp red-wine-vinegar
     - 4 tsp olive-oil
@@ -394,8 +394,8 @@
     - 50 g parsley, washed
     - 15 g mint, washed
     - 3 tomato, finely diced
-    - 2 spring-onion, finely sliced
-    - 1 lemon
+    - 2 spring-onion, washed and finely sliced
+    - 1 lemon, washed
     - 5 tsp olive-oil
     - 4 pinch allspice
     - 3 pinch salt
@@ -441,7 +441,7 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 50
+  minutes: 55
   activeMinutes: 10
   toppings: [salmon, new-potatoes, fennel, dill, lemon]
   ingredients:
@@ -450,9 +450,9 @@
     - 1 tbsp rapeseed-oil
     - 3 pinch salt
     - 2 salmon
-    - 0.5 lemon
+    - 0.5 lemon, washed
     - 80 g natural-yoghurt
-    - 12 g dill, chopped
+    - 12 g dill, washed and chopped
   steps:
     - Heat the oven to 200 °C (180 °C fan). Toss the potatoes and fennel with the oil and salt in a roasting tin.
     - Roast for 25 minutes, until the edges are turning gold.
@@ -484,7 +484,7 @@
     - 150 g passata
     - 3 pinch salt
     - 120 g spinach, washed
-    - 8 g coriander
+    - 8 g coriander, washed
   steps:
     - Boil the rice in plenty of water for 11 minutes, until tender, then drain and cover.
     - Meanwhile, sizzle the garlic and ginger in the oil over a medium heat for 1 minute. Stir in the garam masala and turmeric, then the chickpeas, coconut milk, passata and salt, and simmer for 8 minutes.
@@ -506,7 +506,7 @@
   ingredients:
     - 450 g potato, peeled and cubed
     - 400 ml free-from-vegetable-stock
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 2 cod
     - 4 tsp olive-oil
   steps:
@@ -588,7 +588,7 @@
     - 2 garlic, sliced
     - 600 g passata
     - 280 g wholewheat-spaghetti
-    - 10 g basil
+    - 10 g basil, washed
   steps:
     - Mix the turkey, courgette, breadcrumbs, salt and half the oregano. Shape into balls 3 cm across, then wash your hands.
     - Brown the meatballs in the oil in a wide pan over a medium-high heat for 6 minutes, adding the garlic near the end.
@@ -614,8 +614,8 @@
     - 8 cherry-tomatoes, quartered
     - 1 tsp smoked-paprika
     - 0.5 avocado, diced
-    - 0.5 lime
-    - 8 g coriander, chopped
+    - 0.5 lime, washed
+    - 8 g coriander, washed and chopped
   steps:
     - Prick the sweet potatoes all over and microwave on full power for 9 to 11 minutes, turning once, until soft to the centre.
     - Stir the beans, tomatoes and paprika with a splash of water in a bowl. Cover and microwave for 3 minutes, until steaming.
@@ -631,7 +631,7 @@
   temperature: warm
   form: rice_dish
   servings: 2
-  minutes: 45
+  minutes: 50
   activeMinutes: 10
   toppings: [courgette]
   ingredients:
@@ -716,10 +716,11 @@
     - 90 ml lactose-free-milk
     - 2 tsp rapeseed-oil
     - 1 pinch nutmeg
+    - 2 pinch salt
   steps:
     - Boil the parsnip and potato together for 18 minutes, until both are falling apart.
     - Drain, then press through a ricer or sieve back into the pan.
-    - Beat in the milk, oil and nutmeg over a low heat. Take off the hob and leave for 5 minutes, until just warm.
+    - Beat in the milk, oil, salt and nutmeg over a low heat. Take off the hob and leave for 5 minutes, until just warm.
 
 - title: Green beans with lemon and almonds
   introduction: A sharp, toasty finish that wakes up a plain plate.
@@ -738,11 +739,12 @@
     - 20 g flaked-almonds
     - 2 tsp olive-oil
     - 0.5 lemon, washed
-    - 5 g tarragon, chopped
+    - 5 g tarragon, washed and chopped
+    - 2 pinch salt
   steps:
     - Boil the green beans for 5 minutes, until tender with a little bite.
     - Meanwhile, shake the almonds in a dry pan over a medium heat for 3 minutes, until pale gold.
-    - Drain the beans and toss with the oil, tarragon, a little lemon zest and a good squeeze of the juice. Scatter the almonds over.
+    - Drain the beans and toss with the oil, salt, tarragon, a little lemon zest and a good squeeze of the juice. Scatter the almonds over.
 
 - title: Cardamom-scented rice
   introduction: Fluffy white rice with a faint perfume, easy on an unsettled stomach.
@@ -783,7 +785,7 @@
     - 240 g butter-beans, rinsed
     - 1 tbsp olive-oil
     - 1 tbsp lemon-juice
-    - 1 tsp rosemary, finely chopped
+    - 1 tsp rosemary, washed and finely chopped
     - 2 tbsp water
     - 1 yellow-pepper, washed
   steps:
@@ -849,7 +851,7 @@
   activeMinutes: 3
   toppings: [ginger]
   ingredients:
-    - 16 g ginger, thinly sliced
+    - 16 g ginger (infused), thinly sliced
     - 550 ml water
     - 2 tsp honey
   steps:
@@ -988,9 +990,9 @@
   minutes: 310
   activeMinutes: 10
   ingredients:
-    - 450 g honeydew-melon, weighed without rind
+    - 450 g honeydew-melon (sieved), weighed without rind
     - 100 ml coconut-water
-    - 4 g mint
+    - 4 g mint, washed
     - 1 tbsp maple-syrup
   steps:
     - Blend the melon, coconut water, mint and maple syrup until liquid, then pour through a sieve into a jug.

@@ -16,7 +16,7 @@
     - 2 tbsp creme-fraiche
     - 1 tbsp horseradish-sauce
     - 2 tsp lemon-juice
-    - 8 g chives, snipped
+    - 8 g chives, washed and snipped
     - 50 g watercress, washed
   steps:
     - Simmer the potatoes for 14 minutes, until they slide off a knife.
@@ -38,11 +38,11 @@
   toppings: [trout, apple, watercress, dill]
   ingredients:
     - 2 trout
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 1 tbsp cider-vinegar
     - 1 tbsp rapeseed-oil
     - 1 tsp wholegrain-mustard
-    - 12 g dill, chopped
+    - 12 g dill, washed and chopped
     - 1 apple, washed
     - 80 g watercress, washed
     - 15 g pumpkin-seeds
@@ -67,10 +67,10 @@
     - 4 tomato, washed
     - 2 tsp capers, rinsed
     - 1 shallot
-    - 12 g parsley
+    - 12 g parsley, washed
     - 1 tbsp olive-oil
     - 2 tsp sherry-vinegar
-    - 180 g tinned-sardines, drained
+    - 180 g tinned-sardines
     - 2 pinch smoked-paprika
   steps:
     - Slice the tomatoes and overlap them on a large plate.
@@ -90,14 +90,14 @@
   activeMinutes: 15
   toppings: [prawns, papaya, avocado, passion-fruit, mint]
   ingredients:
-    - 220 g prawns, peeled
+    - 220 g prawns
     - 3 pinch allspice
     - 1 tbsp olive-oil
     - 2 passion-fruit
     - 1 tbsp lime-juice
     - 250 g papaya, washed, peeled and deseeded
     - 1 avocado
-    - 12 g mint, leaves picked
+    - 12 g mint, washed, leaves picked
   steps:
     - Toss the prawns with the allspice and half the oil. Cook in a hot pan for 4 minutes, until curled and opaque, then set aside for 5 minutes.
     - Scoop the passion fruit pulp into the lime juice and remaining oil.
@@ -121,9 +121,9 @@
     - 300 g chickpeas, rinsed
     - 100 g roasted-peppers, torn
     - 0.5 tsp smoked-paprika
-    - 250 g squid, cleaned and cut in rings
+    - 250 g squid, cut in rings
     - 1.5 tbsp lemon-juice
-    - 30 g parsley, leaves picked
+    - 30 g parsley, washed, leaves picked
   steps:
     - Warm half the oil with the garlic over a medium heat. Add the chickpeas, roasted peppers and paprika, stir for 3 minutes and tip into a bowl.
     - Wipe the pan and turn the heat to high. Dry the squid well and sear it in the remaining oil for 2 minutes, until opaque and lightly caught.
@@ -147,8 +147,8 @@
     - 1.5 tbsp mayonnaise
     - 50 g natural-yoghurt
     - 1 tbsp lemon-juice
-    - 170 g tinned-crab, drained
-    - 8 g dill, in sprigs
+    - 170 g tinned-crab
+    - 8 g dill, washed, in sprigs
   steps:
     - Boil the potatoes whole for 18 minutes, until tender. Sit them in cold water for 8 minutes, then cut into coins.
     - Meanwhile, shave the fennel as thinly as you can into a bowl of very cold water, where it will curl.
@@ -172,9 +172,9 @@
     - 100 ml buttermilk
     - 60 g greek-yoghurt
     - 1 tsp dijon-mustard
-    - 8 g mint, finely chopped
+    - 8 g mint, washed and finely chopped
     - 2 little-gem, washed and cut in wedges
-    - 210 g tinned-salmon, drained
+    - 210 g tinned-salmon
   steps:
     - Give the peas 3 minutes in boiling water, until tender, then cool them quickly in cold.
     - Shake the buttermilk, yoghurt, mustard and most of the mint in a lidded jar.
@@ -199,7 +199,7 @@
     - 80 g low-fat-yoghurt
     - 1 tbsp mayonnaise
     - 2 tsp white-wine-vinegar
-    - 5 g tarragon, chopped
+    - 5 g tarragon, washed and chopped
     - 140 g grapes, washed and halved
     - 10 g flaked-almonds
   steps:
@@ -252,7 +252,7 @@
     - 1 tbsp olive-oil
     - 120 g halloumi, sliced
     - 60 g rocket, washed
-    - 12 g mint, leaves picked
+    - 12 g mint, washed, leaves picked
     - 1 tbsp lime-juice
     - 20 g pistachios, crushed
   steps:
@@ -273,7 +273,7 @@
   activeMinutes: 8
   toppings: [peach, mozzarella, basil]
   ingredients:
-    - 16 g basil
+    - 16 g basil, washed
     - 1 pinch salt
     - 1 tbsp olive-oil
     - 3 peach, washed
@@ -354,7 +354,7 @@
     - 100 g pineapple
     - 0.5 red-pepper, washed
     - 160 g cottage-cheese
-    - 4 g chives, snipped
+    - 4 g chives, washed and snipped
     - 3 rice-cake
   steps:
     - Dice the pineapple and red pepper small and blot them on kitchen paper.
@@ -370,7 +370,7 @@
   temperature: room
   form: toast
   servings: 2
-  minutes: 20
+  minutes: 30
   activeMinutes: 8
   toppings: [tomato, feta, capers, dried-oregano]
   ingredients:
@@ -381,7 +381,7 @@
     - 1 tsp capers, rinsed
     - 1.5 tsp dried-oregano
   steps:
-    - Bake the bread straight on the oven shelf at 190 °C (170 °C fan) for 12 minutes, until dry and hard.
+    - Heat the oven to 190 °C (170 °C fan). Bake the bread straight on the oven shelf for 12 minutes, until dry and hard.
     - Meanwhile, halve the tomatoes and grate them coarsely, throwing away the skins.
     - Moisten the rusks with half the oil, pile on the pulp and wait 3 minutes for the juice to sink in.
     - Crumble the feta on top, then add the capers, oregano and the rest of the oil.

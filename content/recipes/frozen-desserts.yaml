@@ -54,7 +54,7 @@
   minutes: 270
   activeMinutes: 18
   ingredients:
-    - 350 g raspberries, washed
+    - 350 g raspberries (sieved), washed
     - 60 g caster-sugar
     - 2 tbsp honey
     - 450 g greek-yoghurt
@@ -80,8 +80,8 @@
   ingredients:
     - 450 ml water
     - 95 g caster-sugar
-    - 2 tsp lemon-zest
-    - 25 g basil, washed
+    - 2 tsp lemon-zest (infused), from washed fruit
+    - 25 g basil (infused), washed
     - 8 tbsp lemon-juice
   steps:
     - Heat the water, sugar and lemon zest over a medium heat for 4 minutes, until it just boils.
@@ -101,7 +101,7 @@
   minutes: 200
   activeMinutes: 14
   ingredients:
-    - 700 g watermelon, washed, rind and pips removed
+    - 700 g watermelon (sieved), washed, rind and pips removed
     - 40 g caster-sugar
     - 60 ml water
     - 0.5 tsp rose-water
@@ -126,7 +126,7 @@
     - 5 pear, very ripe, peeled, cored and chopped
     - 180 ml water
     - 70 g caster-sugar
-    - 10 g ginger, in thick slices
+    - 10 g ginger (infused), in thick slices
   steps:
     - Cook the pears, water, sugar and ginger under a lid over a medium-low heat for 12 minutes, until the fruit is soft and glassy.
     - Take out the ginger, blend the rest and pass it through a fine sieve. Cool for 30 minutes.
@@ -219,7 +219,7 @@
   activeMinutes: 12
   ingredients:
     - 300 g silken-tofu, drained
-    - 140 g peanut-butter, smooth
+    - 140 g peanut-butter
     - 120 ml maple-syrup
     - 220 ml soya-drink
     - 1 pinch salt
@@ -265,7 +265,7 @@
   minutes: 165
   activeMinutes: 8
   ingredients:
-    - 30 g ginger, thinly sliced
+    - 30 g ginger (infused), thinly sliced
     - 400 ml water
     - 2 tbsp golden-syrup
     - 2 tbsp lemon-juice
@@ -290,7 +290,7 @@
     - 150 ml single-cream
     - 25 g icing-sugar
     - 0.5 tsp vanilla
-    - 400 g tinned-peaches, drained
+    - 400 g tinned-peaches
   steps:
     - Stir the cream, icing sugar and vanilla, and share half of it between lolly moulds. Freeze for 45 minutes, until firm on top.
     - Blend the peaches with the other half until completely smooth.
@@ -309,7 +309,7 @@
   activeMinutes: 12
   toppings: [mint]
   ingredients:
-    - 500 g pineapple, ripe, peeled, cored and chopped
+    - 500 g pineapple (sieved), ripe, peeled, cored and chopped
     - 80 ml water
     - 2 tbsp caster-sugar
     - 1 tbsp lime-juice
@@ -331,8 +331,8 @@
   minutes: 310
   activeMinutes: 8
   ingredients:
-    - 1 cucumber, washed
-    - 200 ml apple-juice, pasteurised
+    - 1 cucumber (sieved), washed
+    - 200 ml apple-juice
     - 120 g apple-puree
     - 1 tbsp maple-syrup
   steps:
@@ -352,7 +352,7 @@
   minutes: 335
   activeMinutes: 12
   ingredients:
-    - 300 g strawberries, hulled and chopped
+    - 300 g strawberries (sieved), hulled and chopped
     - 2 tsp caster-sugar
     - 250 ml whole-milk
     - 80 g condensed-milk
@@ -466,7 +466,7 @@
   minutes: 335
   activeMinutes: 14
   ingredients:
-    - 220 g blueberries
+    - 220 g blueberries (sieved)
     - 3 tbsp honey
     - 320 g skyr
     - 90 ml whole-milk
@@ -490,7 +490,7 @@
   toppings: [orange-zest]
   ingredients:
     - 100 g caster-sugar
-    - 1 tbsp orange-zest
+    - 1 tbsp orange-zest (infused), from washed fruit
     - 300 ml orange-juice
     - 1 tbsp lemon-juice
     - 350 ml buttermilk

@@ -12,7 +12,7 @@
   toppings: [oats, blackberries, hazelnuts]
   ingredients:
     - 3 cooking-apple, peeled, cored and sliced
-    - 250 g blackberries
+    - 250 g blackberries, washed
     - 100 g brown-sugar
     - 130 g wholemeal-flour
     - 85 g dairy-free-spread, cold
@@ -38,7 +38,7 @@
   toppings: [dates]
   ingredients:
     - 2 cooking-apple, washed
-    - 3 dates, stoned and chopped
+    - 3 dates, chopped
     - 2 tsp dairy-free-spread
     - 0.5 tsp mixed-spice
     - 80 ml apple-juice
@@ -64,7 +64,7 @@
     - 500 ml water
     - 45 g caster-sugar
     - 2 tsp vanilla
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 4 pear, just ripe, peeled, halved and cored
   steps:
     - Bring the water, sugar, vanilla and bay leaf to a simmer in a pan that will hold the fruit closely.
@@ -81,12 +81,12 @@
   temperature: warm
   form: traybake
   servings: 2
-  minutes: 42
+  minutes: 50
   activeMinutes: 7
   toppings: [plum, star-anise]
   ingredients:
     - 5 plum, halved and stoned
-    - 2 star-anise
+    - 2 star-anise (infused)
     - 6 g ginger, sliced
     - 4 tbsp orange-juice
     - 1 tbsp brown-sugar
@@ -130,7 +130,7 @@
   temperature: hot
   form: stuffed
   servings: 2
-  minutes: 25
+  minutes: 30
   activeMinutes: 7
   toppings: [fig, ricotta, honey]
   ingredients:
@@ -153,7 +153,7 @@
   temperature: warm
   form: stuffed
   servings: 4
-  minutes: 55
+  minutes: 60
   activeMinutes: 12
   toppings: [peach, flaked-almonds]
   ingredients:
@@ -178,7 +178,7 @@
   temperature: warm
   form: plate
   servings: 2
-  minutes: 28
+  minutes: 35
   activeMinutes: 4
   toppings: [banana, maple-syrup]
   ingredients:
@@ -251,13 +251,13 @@
   activeMinutes: 15
   toppings: [papaya, pineapple, kiwi, tinned-lychees]
   ingredients:
-    - 2 lemongrass, bashed and chopped
+    - 2 lemongrass (infused), bashed and chopped
     - 100 ml water
     - 4 tsp caster-sugar
     - 250 g papaya, washed, peeled and deseeded
     - 200 g pineapple, peeled and cored
     - 2 kiwi, washed and peeled
-    - 100 g tinned-lychees, drained
+    - 100 g tinned-lychees
     - 1 tbsp lime-juice
   steps:
     - Simmer the lemongrass, water and sugar over a low heat for 5 minutes, until strongly scented, and leave to infuse for 15 minutes.
@@ -381,7 +381,7 @@
   minutes: 60
   activeMinutes: 20
   ingredients:
-    - 10 dates, stoned and chopped
+    - 10 dates, chopped
     - 220 ml water, boiling
     - 1 tsp bicarbonate-of-soda
     - 90 g butter, soft
@@ -412,7 +412,7 @@
   ingredients:
     - 45 g butter, soft
     - 100 g caster-sugar
-    - 1 tbsp lemon-zest
+    - 1 tbsp lemon-zest, from washed fruit
     - 2 egg, separated
     - 50 g self-raising-flour
     - 5 tbsp lemon-juice
@@ -436,7 +436,7 @@
   activeMinutes: 14
   toppings: [tinned-peaches]
   ingredients:
-    - 720 g tinned-peaches, drained, a little juice kept
+    - 720 g tinned-peaches, a little juice kept
     - 2 tsp cornflour
     - 1 tsp ground-ginger
     - 170 g self-raising-flour
@@ -542,7 +542,7 @@
   activeMinutes: 15
   toppings: [apricot]
   ingredients:
-    - 250 g shortcrust-pastry, dairy-free
+    - 250 g shortcrust-pastry
     - 35 g ground-almonds
     - 45 g caster-sugar
     - 12 apricot, stoned and quartered
@@ -563,7 +563,7 @@
   temperature: cold
   form: bake
   servings: 5
-  minutes: 210
+  minutes: 215
   activeMinutes: 8
   toppings: [cinnamon]
   ingredients:

@@ -20,7 +20,7 @@
     - 2 tbsp olive-oil
     - 2 tbsp lemon-juice
     - 3 spring-onion, washed and finely sliced
-    - 40 g parsley, finely chopped
+    - 40 g parsley, washed and finely chopped
     - 2 little-gem, washed
   steps:
     - Simmer the bulgur in the water over a low heat for 3 minutes. Cover and leave off the heat for 15 minutes, until swollen and dry.
@@ -37,7 +37,7 @@
   temperature: warm
   form: salad
   servings: 2
-  minutes: 45
+  minutes: 55
   activeMinutes: 12
   toppings: [carrot, dates, freekeh, dill]
   ingredients:
@@ -46,11 +46,11 @@
     - 1 tsp cumin-seeds
     - 3 pinch salt
     - 120 g freekeh, rinsed
-    - 3 dates, stoned and sliced
+    - 3 dates, sliced
     - 3 tbsp orange-juice
-    - 12 g dill, chopped
+    - 12 g dill, washed and chopped
   steps:
-    - Roll the carrots in half the oil with the cumin seeds and salt. Roast at 210 °C (190 °C fan) for 28 minutes, until wrinkled and brown at the tips.
+    - Heat the oven to 210 °C (190 °C fan). Roll the carrots in half the oil with the cumin seeds and salt. Roast for 28 minutes, until wrinkled and brown at the tips.
     - Meanwhile, boil the freekeh for 20 minutes, until pleasantly chewy, and soak the dates in the orange juice.
     - Drain the freekeh and tip it into the roasting tin with the dates, their juice and the remaining oil, scraping up the sticky bits.
     - Cool for 8 minutes, until just warm, then add the dill.
@@ -74,7 +74,7 @@
     - 300 ml vegetable-stock
     - 8 dried-apricots, sliced
     - 1 tbsp lemon-juice
-    - 15 g mint, shredded
+    - 15 g mint, washed and shredded
     - 40 g rocket, washed
     - 35 g pistachios, chopped
   steps:
@@ -103,7 +103,7 @@
     - 0.5 tsp caraway-seeds
     - 4 pinch salt
     - 1 tbsp cider-vinegar
-    - 30 g parsley, leaves picked
+    - 30 g parsley, washed, leaves picked
     - 20 g sunflower-seeds
   steps:
     - Simmer the barley in plenty of water for 35 minutes, until plump with a little chew, and drain.
@@ -120,7 +120,7 @@
   temperature: warm
   form: salad
   servings: 2
-  minutes: 50
+  minutes: 55
   activeMinutes: 12
   toppings: [butternut-squash, pearled-spelt, sage, pumpkin-seeds]
   ingredients:
@@ -129,11 +129,11 @@
     - 2 tbsp olive-oil
     - 3 pinch salt
     - 130 g pearled-spelt
-    - 6 g sage, leaves picked
+    - 6 g sage, washed, leaves picked
     - 20 g pumpkin-seeds
     - 1 tbsp balsamic-vinegar
   steps:
-    - Spread the squash and onion on a tray with the salt and most of the oil. Roast at 200 °C (180 °C fan) for 25 minutes, until soft.
+    - Heat the oven to 200 °C (180 °C fan). Spread the squash and onion on a tray with the salt and most of the oil. Roast for 25 minutes, until soft.
     - Meanwhile, boil the spelt for 20 minutes, until the grains begin to split, then drain.
     - Rub the sage and pumpkin seeds with the last of the oil, scatter them on the tray and roast for 5 minutes more, until crisp.
     - Fold everything together with the vinegar and rest for 8 minutes, until just warm.
@@ -155,11 +155,11 @@
     - 40 g pecans
     - 40 g dried-cranberries
     - 1 tbsp cider-vinegar
-    - 1 tsp orange-zest
+    - 1 tsp orange-zest, from washed fruit
     - 1 tbsp olive-oil
     - 3 pinch salt
     - 2 celery, washed and thinly sliced
-    - 12 g parsley, chopped
+    - 12 g parsley, washed and chopped
   steps:
     - Simmer the wild rice in a deep pan of water for 45 minutes, until most grains have burst to show their pale insides.
     - Meanwhile, toast the pecans in a dry pan over a medium heat for 3 minutes, until fragrant. Soak the cranberries with the vinegar, orange zest, oil and salt.
@@ -213,7 +213,7 @@
     - 25 g green-olives, sliced
     - 1.5 tbsp olive-oil
     - 2 tsp sherry-vinegar
-    - 20 g basil, torn
+    - 20 g basil, washed and torn
   steps:
     - Shake the millet in a dry saucepan over a medium heat for 3 minutes, until it smells toasty.
     - Pour in the water carefully, as it will spit. Cover and cook on low for 15 minutes, until absorbed, then rake on to a plate and cool for 10 minutes.
@@ -239,7 +239,7 @@
     - 3 pinch salt
     - 1 tbsp rapeseed-oil
     - 1 tbsp lemon-juice
-    - 15 g dill, chopped
+    - 15 g dill, washed and chopped
   steps:
     - Simmer the buckwheat in lots of water for 10 minutes, until tender but not burst.
     - Rinse until cold, then leave it in the sieve for 10 minutes to drip dry.
@@ -263,10 +263,10 @@
     - 160 g asparagus, sliced on the slant
     - 50 g peas
     - 1 tbsp olive-oil
-    - 1 tsp lemon-zest
+    - 1 tsp lemon-zest, from washed fruit
     - 1 tbsp lemon-juice
     - 2 pinch salt
-    - 8 g chives, snipped
+    - 8 g chives, washed and snipped
   steps:
     - Boil the orzo for 6 minutes. Drop in the asparagus and peas and boil for another 3 minutes, until all are just tender.
     - Drain in a fine sieve and cool under the tap, shaking well afterwards.
@@ -286,7 +286,7 @@
   toppings: [cherry-tomatoes, mozzarella, basil]
   ingredients:
     - 140 g fusilli
-    - 35 g basil
+    - 35 g basil, washed
     - 20 g pine-nuts
     - 20 g italian-hard-cheese, grated
     - 0.5 garlic
@@ -314,7 +314,7 @@
   ingredients:
     - 130 g long-grain-rice
     - 80 g peas
-    - 110 g tinned-tuna, drained
+    - 110 g tinned-tuna
     - 120 g artichoke-hearts, quartered
     - 1 gherkin, diced
     - 0.5 red-pepper, washed and diced
@@ -344,7 +344,7 @@
     - 200 g cantaloupe-melon, washed, peeled and cubed
     - 1 tbsp olive-oil
     - 3 pinch salt
-    - 3 g mint, finely shredded
+    - 3 g mint, washed and finely shredded
   steps:
     - Poach the chicken in barely bubbling water for 15 minutes, until no pink remains in the thickest part. A lid keeps the smell down.
     - Meanwhile, boil the rice for 11 minutes, until soft, and rinse it cold straight away.

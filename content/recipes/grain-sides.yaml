@@ -59,7 +59,7 @@
   ingredients:
     - 250 g basmati-rice, well rinsed
     - 2 tbsp rapeseed-oil
-    - 60 g dill, finely chopped
+    - 60 g dill, washed and finely chopped
     - 6 pinch salt
     - 2 pinch saffron
   steps:
@@ -81,7 +81,7 @@
   activeMinutes: 12
   toppings: [coriander]
   ingredients:
-    - 35 g coriander
+    - 35 g coriander, washed
     - 60 g spinach
     - 1 green-chilli, deseeded
     - 0.5 onion
@@ -136,7 +136,7 @@
   ingredients:
     - 2 carrot, peeled and finely grated
     - 1 tbsp rapeseed-oil
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 170 g basmati-rice, rinsed
     - 380 ml water
     - 4 pinch salt
@@ -200,20 +200,21 @@
   temperature: hot
   form: traybake
   servings: 4
-  minutes: 110
+  minutes: 115
   activeMinutes: 18
   toppings: [polenta, rosemary]
   ingredients:
     - 350 ml free-from-vegetable-stock
     - 280 ml water
     - 170 g polenta, quick-cooking
-    - 4 g rosemary, finely chopped
+    - 4 g rosemary, washed and finely chopped
     - 2 tbsp olive-oil
+    - 4 pinch salt
   steps:
-    - Boil the stock and water and whisk in the rosemary and nearly all the polenta. Stir on low for 5 minutes, until very stiff.
-    - Press into a lined tin, 2 cm deep, and chill for 1 hour, until solid.
+    - Boil the stock, water and salt and whisk in the rosemary and nearly all the polenta. Stir on low for 5 minutes, until very stiff.
+    - Press into a lined tin, 2 cm deep, and chill for 1 hour, until solid. Towards the end, heat the oven to 220 °C (200 °C fan).
     - Cut into fingers, brush with the oil and roll in the dry polenta you kept.
-    - Bake at 220 °C (200 °C fan) for 30 minutes, turning once, until they sound hollow when tapped.
+    - Bake for 30 minutes, turning once, until they sound hollow when tapped.
 
 - title: Ugali
   introduction: East Africa's firm maize staple is completely plain, and made for pinching off and scooping.
@@ -251,7 +252,7 @@
     - 130 g polenta, fine
     - 700 ml water
     - 100 g okra, very thinly sliced
-    - 2 g thyme, on the sprig
+    - 2 g thyme (infused), on the sprig
     - 4 pinch salt
     - 1.5 tbsp dairy-free-spread
   steps:
@@ -275,10 +276,11 @@
     - 110 g couscous
     - 2 tsp olive-oil
     - 150 ml vegetable-stock, boiling
-    - 10 g parsley
-    - 6 g mint
+    - 10 g parsley, washed
+    - 6 g mint, washed
+    - 2 pinch salt
   steps:
-    - Rub the couscous with the oil in a bowl so that the grains stay separate. Pour on the stock and cover with a plate for 5 minutes, until absorbed.
+    - Rub the couscous with the oil and salt in a bowl so that the grains stay separate. Pour on the stock and cover with a plate for 5 minutes, until absorbed.
     - Meanwhile, chop the parsley and mint leaves finely.
     - Scratch the grains loose with a fork, from the top down, and toss the herbs through.
 
@@ -302,9 +304,10 @@
     - 2 tomato, grated
     - 230 g bulgur, coarse
     - 400 ml vegetable-stock
+    - 4 pinch salt
   steps:
     - Cook the onion and green pepper in the oil over a medium heat for 6 minutes, until soft. Stir in the tomato purée for 1 minute, until it darkens.
-    - Add the grated tomatoes, bulgur and stock, cover and simmer on low for 12 minutes, until no liquid shows.
+    - Add the grated tomatoes, bulgur, salt and stock, cover and simmer on low for 12 minutes, until no liquid shows.
     - Take off the heat, lay kitchen paper under the lid and rest for 10 minutes before fluffing.
 
 - title: Buckwheat with golden onions
@@ -419,8 +422,8 @@
     - 150 ml lactose-free-milk
     - 4 tsp rapeseed-oil
   steps:
-    - Whisk the flour, salt and eggs to a paste, then thin it gradually with the milk. Rest the batter in a jug for 30 minutes.
-    - Meanwhile, share the oil between most of the holes of a muffin tin and heat it at 220 °C (200 °C fan) for 10 minutes.
+    - Heat the oven to 220 °C (200 °C fan). Whisk the flour, salt and eggs to a paste, then thin it gradually with the milk. Rest the batter in a jug for 30 minutes.
+    - Meanwhile, share the oil between most of the holes of a muffin tin and heat it in the oven for 10 minutes.
     - Carefully half fill the oiled holes, where the batter should sizzle.
     - Bake for 22 minutes without opening the door, until well risen, brown and set.
 
@@ -462,11 +465,12 @@
     - 160 g quinoa, rinsed and drained
     - 1 tbsp olive-oil
     - 300 ml free-from-vegetable-stock
-    - 24 g parsley, finely chopped
-    - 2 tsp lemon-zest
+    - 24 g parsley, washed and finely chopped
+    - 2 tsp lemon-zest, from washed fruit
+    - 3 pinch salt
   steps:
     - Stir the quinoa in the oil over a medium-high heat for 4 minutes, until dry and crackling.
-    - Add the stock, cover and turn to low for 14 minutes, until each grain shows a white ring.
+    - Add the stock and salt, cover and turn to low for 14 minutes, until each grain shows a white ring.
     - Stand for 5 minutes, then lift the parsley and lemon zest through with a fork.
 
 - title: Refried pinto beans
@@ -510,10 +514,10 @@
     - 40 g cheddar, grated
     - 2 egg
   steps:
-    - Grease a deep baking dish with the butter. Heat the milk until steaming, whisk in the polenta and salt and stir on low for 4 minutes, until thick.
+    - Heat the oven to 180 °C (160 °C fan). Grease a deep baking dish with the butter. Heat the milk until steaming, whisk in the polenta and salt and stir on low for 4 minutes, until thick.
     - Mix in the Cheddar and cool for 8 minutes. Separate the eggs and beat the yolks into the pan.
     - Whisk the whites to soft peaks, fold them in and scrape into the dish.
-    - Bake at 180 °C (160 °C fan) for 30 minutes, until puffed and set in the centre.
+    - Bake for 30 minutes, until puffed and set in the centre.
     - Let it sink for 15 minutes, until just warm, and serve with a spoon.
 
 - title: Steamed semolina idli
@@ -564,9 +568,9 @@
     - 10 g butter, melted
   steps:
     - Bring the milk and nutmeg to a simmer, pour in the semolina in a stream and stir on low for 6 minutes, until the spoon stands up.
-    - Off the heat, beat in most of the hard cheese and the egg yolk. Spread 1 cm thick on wet baking paper and chill for 30 minutes.
+    - Heat the oven to 190 °C (170 °C fan). Off the heat, beat in most of the hard cheese and the egg yolk. Spread 1 cm thick on wet baking paper and chill for 30 minutes.
     - Stamp out rounds with a glass and overlap them in a dish, with the trimmings hidden underneath. Top with the butter and remaining cheese.
-    - Cover and bake at 190 °C (170 °C fan) for 22 minutes, until piping hot, then leave for 12 minutes, until just warm.
+    - Cover and bake for 22 minutes, until piping hot, then leave for 12 minutes, until just warm.
 
 - title: Garlic rice, Filipino style
   introduction: Sinangag is scented right through and topped with crunchy golden bits.
@@ -610,7 +614,7 @@
     - 2 tbsp olive-oil
     - 2 tsp tomato-puree
     - 200 g green-lentils, rinsed
-    - 2 bay-leaf
+    - 2 bay-leaf (infused)
     - 700 ml water
     - 7 pinch salt
   steps:

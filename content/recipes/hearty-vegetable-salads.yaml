@@ -7,7 +7,7 @@
   temperature: room
   form: salad
   servings: 2
-  minutes: 35
+  minutes: 45
   activeMinutes: 12
   toppings: [chickpeas, kale, tahini]
   ingredients:
@@ -21,7 +21,7 @@
     - 1 tbsp nutritional-yeast
     - 1 tsp maple-syrup
   steps:
-    - Rub the chickpeas dry in a cloth and toss with the oil and paprika. Roast at 210 °C (190 °C fan) for 25 minutes, until they rattle.
+    - Heat the oven to 210 °C (190 °C fan). Rub the chickpeas dry in a cloth and toss with the oil and paprika. Roast for 25 minutes, until they rattle.
     - Meanwhile, shred the kale and knead it with the salt and half the lemon juice for 2 minutes, until dark and shrunken.
     - Stir the tahini, nutritional yeast, maple syrup and remaining lemon juice with cold water until it flows.
     - Coat the leaves well and tip the chickpeas over at the last moment.
@@ -35,7 +35,7 @@
   temperature: warm
   form: salad
   servings: 2
-  minutes: 45
+  minutes: 55
   activeMinutes: 10
   toppings: [cauliflower, raisins, capers, parsley]
   ingredients:
@@ -45,9 +45,9 @@
     - 1.5 tbsp red-wine-vinegar
     - 1 tbsp capers, rinsed
     - 200 g cooked-lentils, rinsed
-    - 20 g parsley, chopped
+    - 20 g parsley, washed and chopped
   steps:
-    - Toss the cauliflower in the oil and roast, flat sides down, at 220 °C (200 °C fan) for 25 minutes, until deep brown underneath.
+    - Heat the oven to 220 °C (200 °C fan). Toss the cauliflower in the oil and roast, flat sides down, for 25 minutes, until deep brown underneath.
     - Meanwhile, plump the raisins in the vinegar with a splash of boiling water.
     - Pour them over the hot tray, stir in the capers and lentils and leave for 10 minutes, until just warm.
     - Turn the parsley through as you serve.
@@ -61,7 +61,7 @@
   temperature: warm
   form: salad
   servings: 2
-  minutes: 45
+  minutes: 55
   activeMinutes: 10
   toppings: [sweet-potato, green-lentils, coconut-yoghurt, coriander]
   ingredients:
@@ -71,10 +71,10 @@
     - 110 g green-lentils, rinsed
     - 1.5 tbsp lemon-juice
     - 2 pinch salt
-    - 15 g coriander, chopped
+    - 15 g coriander, washed and chopped
     - 60 g coconut-yoghurt
   steps:
-    - Smear the sweet potatoes with the harissa and half the oil. Roast at 200 °C (180 °C fan) for 28 minutes, until soft with dark edges.
+    - Heat the oven to 200 °C (180 °C fan). Smear the sweet potatoes with the harissa and half the oil. Roast for 28 minutes, until soft with dark edges.
     - Meanwhile, simmer the lentils for 25 minutes, until no longer chalky. Drain and season with the lemon juice, salt and remaining oil.
     - Mix them gently together and cool for 8 minutes, until just warm.
     - Add the coriander and blobs of coconut yoghurt.
@@ -115,20 +115,20 @@
   temperature: warm
   form: salad
   servings: 2
-  minutes: 50
+  minutes: 60
   activeMinutes: 12
   toppings: [parsnip, pear, hazelnuts, chicory]
   ingredients:
     - 3 parsnip, cut in long wedges
     - 1.5 tbsp rapeseed-oil
-    - 3 g thyme, leaves picked
+    - 3 g thyme, washed, leaves picked
     - 3 pinch salt
     - 2 pear, cored and quartered
     - 35 g hazelnuts
     - 1 tbsp sherry-vinegar
     - 120 g chicory, washed and separated
   steps:
-    - Roast the parsnips with the oil, thyme and salt at 200 °C (180 °C fan) for 15 minutes.
+    - Heat the oven to 200 °C (180 °C fan). Roast the parsnips with the oil, thyme and salt for 15 minutes.
     - Turn them, add the pears and roast for 18 minutes more, until both are golden. Put the hazelnuts in a corner of the tin for the last 5 minutes.
     - Sprinkle with the vinegar and leave for 8 minutes, until just warm.
     - Crack the nuts under a mug and arrange everything among the chicory leaves.
@@ -142,7 +142,7 @@
   temperature: room
   form: salad
   servings: 2
-  minutes: 55
+  minutes: 65
   activeMinutes: 12
   toppings: [aubergine, chickpeas, greek-yoghurt, mint]
   ingredients:
@@ -153,9 +153,9 @@
     - 1 tsp ground-coriander
     - 180 g greek-yoghurt
     - 0.5 garlic, grated
-    - 18 g mint, torn
+    - 18 g mint, washed and torn
   steps:
-    - Brush the aubergines with most of the oil, sprinkle with the salt and roast at 220 °C (200 °C fan) for 22 minutes.
+    - Heat the oven to 220 °C (200 °C fan). Brush the aubergines with most of the oil, sprinkle with the salt and roast for 22 minutes.
     - Flip them, add the chickpeas tossed in the ground coriander and remaining oil, and roast for 10 minutes, until the rounds are brown and yielding. Cool for 15 minutes.
     - Stir the garlic into the yoghurt and spread it on a platter.
     - Overlap the aubergine on it and bury under the chickpeas and mint.
@@ -208,7 +208,7 @@
     - 3 gherkin, finely diced
     - 3 tbsp mayonnaise
     - 3 tbsp soured-cream
-    - 8 g dill, chopped
+    - 8 g dill, washed and chopped
   steps:
     - Simmer the potatoes and carrots for 6 minutes, add the peas and cook for 3 minutes more, until tender with their corners intact.
     - Meanwhile, boil the eggs in a small pan for 10 minutes, until hard-boiled.
@@ -261,7 +261,7 @@
     - 1 tsp dijon-mustard
     - 2 tsp capers, chopped
     - 260 g butter-beans, rinsed
-    - 3 g tarragon, leaves picked
+    - 3 g tarragon, washed, leaves picked
   steps:
     - Boil the eggs for 11 minutes, until hard-boiled and firm enough to grate. Cool them under the tap.
     - Meanwhile, simmer the asparagus for 4 minutes, until a spear droops slightly when lifted. Refresh and dry.
@@ -288,7 +288,7 @@
     - 10 cherry-tomatoes, washed and quartered
     - 2 tsp cider-vinegar
     - 3 pinch salt
-    - 15 g basil
+    - 15 g basil, washed
   steps:
     - Slice the kernels from the corn and cook them with the courgette in the oil over a high heat for 6 minutes, until speckled.
     - Meanwhile, boil the broad beans for 5 minutes, until tender, and drain.

@@ -36,7 +36,7 @@
   activeMinutes: 12
   toppings: [orange, fennel, black-olives]
   ingredients:
-    - 2 orange, a sweet variety
+    - 2 orange, washed, a sweet variety
     - 1 fennel, washed
     - 1 tbsp olive-oil
     - 35 g black-olives, torn
@@ -64,7 +64,7 @@
     - 0.5 tsp caster-sugar
     - 1 tbsp rapeseed-oil
     - 4 carrot, washed and peeled
-    - 8 g parsley, finely chopped
+    - 8 g parsley, washed and finely chopped
   steps:
     - Whisk the mustard, lemon juice and sugar, then the oil, until cloudy and thick.
     - Grate the carrots on the fine side of the grater, in long strokes, and fluff them through the dressing with the parsley.
@@ -89,7 +89,7 @@
     - 3 tbsp creme-fraiche
     - 1 tbsp dijon-mustard
     - 1 gherkin, minced
-    - 8 g parsley, chopped
+    - 8 g parsley, washed and chopped
   steps:
     - Cut the celeriac into the thinnest matchsticks you can, or grate it coarsely. Toss at once with the lemon juice and leave for 8 minutes to become bendy.
     - Stir the mayonnaise, crème fraîche and mustard together and work it through until every strand is coated.
@@ -139,7 +139,7 @@
     - 3 tbsp white-wine-vinegar
     - 2 tbsp caster-sugar
     - 75 ml water
-    - 8 g dill, chopped
+    - 8 g dill, washed and chopped
   steps:
     - Slice the cucumber thin enough to see through and layer it in a dish with the salt. Weigh it down with a plate and a heavy tin for 30 minutes.
     - Stir the vinegar, sugar and water until the liquid is clear.
@@ -185,11 +185,11 @@
   toppings: [kohlrabi, cherry-tomatoes, peanuts, red-chilli]
   ingredients:
     - 1 garlic
-    - 0.5 red-chilli
+    - 0.5 red-chilli, washed
     - 1 tbsp brown-sugar
     - 60 g mangetout, washed and sliced
     - 8 cherry-tomatoes, washed and halved
-    - 2.5 tbsp lime-juice
+    - 2 tbsp lime-juice
     - 1 tbsp tamari
     - 300 g kohlrabi, washed, peeled and cut in fine strips
     - 30 g peanuts, crushed
@@ -242,9 +242,10 @@
     - 1 tbsp olive-oil
     - 200 g chicory, washed
     - 1 pear, washed and thinly sliced
+    - 1 pinch salt
   steps:
     - Stir the walnuts and maple syrup in a small pan over a medium heat for 3 minutes, until dry and shiny. Harden on baking paper for 5 minutes.
-    - Beat the vinegar, mustard and oil in a serving bowl.
+    - Beat the vinegar, mustard, salt and oil in a serving bowl.
     - Pull off the outer chicory leaves, quarter the hearts, and turn them in the dressing with the pear. Snap the walnuts over.
 
 - title: Kachumbari with avocado
@@ -263,9 +264,9 @@
     - 0.5 red-onion, finely sliced
     - 3 pinch salt
     - 3 tomato, washed and thinly sliced
-    - 0.5 green-chilli, deseeded and sliced
+    - 0.5 green-chilli, washed, deseeded and sliced
     - 1 tbsp lemon-juice
-    - 10 g coriander, chopped
+    - 10 g coriander, washed and chopped
     - 1 avocado, cubed
   steps:
     - Rub the onion with the salt, wait 5 minutes, then rinse and squeeze it to take out the harshness.
@@ -290,10 +291,10 @@
     - 2 carrot, washed and grated
     - 2 tsp coconut-oil
     - 1 tsp mustard-seeds
-    - 0.5 green-chilli, chopped
+    - 0.5 green-chilli, washed and chopped
     - 1 tbsp lemon-juice
     - 3 pinch salt
-    - 10 g coriander, chopped
+    - 10 g coriander, washed and chopped
   steps:
     - Boil the dal for 12 minutes, until tender but still in separate grains. Rinse cold and drain.
     - Dampen the desiccated coconut with a splash of boiling water and mix it with the dal and carrots.
@@ -318,7 +319,7 @@
     - 1 tbsp olive-oil
     - 2 pinch salt
     - 20 g pine-nuts, ready toasted
-    - 6 g basil, small leaves
+    - 6 g basil, washed, small leaves
   steps:
     - Run a peeler down the courgettes and lay the ribbons flat over a big plate.
     - Sprinkle evenly with the lemon juice, oil and salt. Chill for 10 minutes, until limp and glistening.
@@ -337,10 +338,10 @@
   activeMinutes: 10
   toppings: [persimmon, watercress, pumpkin-seeds]
   ingredients:
-    - 10 g ginger
+    - 10 g ginger (infused)
     - 2 tsp rice-vinegar
     - 1 tbsp rapeseed-oil
-    - 1 pinch salt
+    - 2 pinch salt
     - 2 persimmon, firm, washed
     - 70 g watercress, washed
     - 20 g pumpkin-seeds
@@ -389,7 +390,7 @@
   ingredients:
     - 3 green-pepper
     - 3 tomato
-    - 1 green-chilli
+    - 1 green-chilli, washed
     - 2 garlic, unpeeled
     - 1 tsp caraway-seeds, finely crushed
     - 2 tsp ground-coriander
@@ -422,7 +423,7 @@
     - 1 tsp ground-cumin
     - 1 tsp paprika
     - 3 pinch salt
-    - 20 g coriander, chopped
+    - 20 g coriander, washed and chopped
   steps:
     - Boil the carrots with the whole garlic clove for 12 minutes, until soft right through.
     - Lift out the garlic and mash it with the oil, lemon juice, cumin, paprika and salt.
@@ -497,7 +498,7 @@
     - 2 tsp elderflower-cordial
     - 1 tsp olive-oil
     - 1 pinch salt
-    - 6 g basil
+    - 6 g basil, washed
   steps:
     - Cut the melon from its rind in thin slivers. Peel the cucumber, scoop out its seeds and slice into crescents.
     - Turn both in the cordial, oil and salt.
@@ -522,8 +523,8 @@
     - 2 tsp red-wine-vinegar
     - 4 tomato, washed and cut in wedges
     - 0.4 cucumber, washed and thickly sliced
-    - 10 g coriander, torn
-    - 6 g basil, torn
+    - 10 g coriander, washed and torn
+    - 6 g basil, washed and torn
   steps:
     - Grind the walnuts, garlic and salt in a mortar until oily and clumping.
     - Stir in the vinegar, then cold water by the spoonful, until the paste turns pale and drops easily.
@@ -547,7 +548,7 @@
     - 1 tbsp mayonnaise
     - 2 pinch garlic-granules
     - 1 pinch salt
-    - 10 g chives, finely snipped
+    - 10 g chives, washed and finely snipped
     - 3 radishes, washed and finely sliced
   steps:
     - Separate the lettuce and dry the leaves gently in a cloth, since dressing slides off wet ones.
@@ -571,7 +572,7 @@
     - 80 g beansprouts
     - 35 g desiccated-coconut
     - 60 ml water
-    - 0.5 red-chilli, minced
+    - 0.5 red-chilli, washed, minced
     - 8 g ginger, grated
     - 1 tsp brown-sugar
     - 3 pinch salt

@@ -14,7 +14,7 @@
     - 2.5 potato, floury, peeled and quartered
     - 160 ml whole-milk
     - 25 g milk-powder
-    - 5 spring-onion, finely sliced
+    - 5 spring-onion, washed and finely sliced
     - 3 pinch salt
     - 20 g butter
   steps:
@@ -65,7 +65,7 @@
     - 2.5 potato, peeled and cut in chunks
     - 35 g butter
     - 5 pinch salt
-    - 8 g chives, very finely snipped
+    - 8 g chives, washed, very finely snipped
   steps:
     - Give the swede a head start of 10 minutes in boiling water. Add the potatoes and cook for 18 minutes more, until both are falling apart.
     - Drain and shake over a low heat for 1 minute, as swede holds a lot of water.
@@ -154,7 +154,7 @@
     - 550 g celeriac, peeled and cut in small cubes
     - 1.5 tbsp rapeseed-oil
     - 200 ml free-from-vegetable-stock
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 1 apple, peeled, cored and chopped
   steps:
     - Turn the celeriac in the oil over a medium heat for 3 minutes, without browning it.
@@ -177,7 +177,7 @@
     - 320 g peas
     - 120 ml free-from-vegetable-stock
     - 1 tbsp dairy-free-spread
-    - 6 g mint, leaves only
+    - 6 g mint, washed, leaves only
   steps:
     - Cook the peas in the stock in a covered pan over a medium heat for 8 minutes, until the skins are quite soft.
     - Add the dairy-free spread and most of the mint and pulse with a stick blender until no whole peas remain.
@@ -197,7 +197,7 @@
   toppings: [olive-oil]
   ingredients:
     - 1.5 tbsp olive-oil
-    - 3 g rosemary, on the sprig
+    - 3 g rosemary (infused), on the sprig
     - 240 g cannellini-beans, rinsed
     - 100 ml water
     - 1 pinch salt
@@ -222,7 +222,7 @@
     - 220 g yellow-split-peas, well rinsed
     - 800 ml water
     - 1 red-onion, quartered
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 5 pinch salt
     - 3 tbsp olive-oil
   steps:
@@ -317,14 +317,14 @@
   ingredients:
     - 2 onion, thinly sliced
     - 2 tbsp olive-oil
-    - 4 g thyme, leaves picked
+    - 4 g thyme, washed, leaves picked
     - 5 potato, peeled and thinly sliced
     - 3 pinch black-pepper
     - 400 ml free-from-vegetable-stock, hot
   steps:
-    - Soften the onions with the thyme in half the oil over a medium heat for 8 minutes, until straw coloured.
+    - Heat the oven to 190 °C (170 °C fan). Soften the onions with the thyme in half the oil over a medium heat for 8 minutes, until straw coloured.
     - Layer them in a dish with the potatoes and black pepper, ending with neat overlapping slices. Pour in the stock and brush with the remaining oil.
-    - Cover with foil and bake at 190 °C (170 °C fan) for 35 minutes.
+    - Cover with foil and bake for 35 minutes.
     - Uncover and bake for 30 minutes more, until browned and a knife meets no resistance.
 
 - title: Gratin dauphinois
@@ -348,9 +348,9 @@
     - 4 potato, peeled and very thinly sliced
     - 70 g cheddar, grated
   steps:
-    - Heat the milk and cream with the garlic, nutmeg and salt. Add the potatoes, unrinsed, and simmer gently for 8 minutes, nudging them, until the liquid thickens.
+    - Heat the oven to 160 °C (140 °C fan). Heat the milk and cream with the garlic, nutmeg and salt. Add the potatoes, unrinsed, and simmer gently for 8 minutes, nudging them, until the liquid thickens.
     - Slide it all into a baking dish, level it and scatter with the Cheddar.
-    - Cover and bake at 160 °C (140 °C fan) for 55 minutes, until the centre is meltingly tender.
+    - Cover and bake for 55 minutes, until the centre is meltingly tender.
     - Stand for 20 minutes, until just warm and settled enough to cut.
 
 - title: Greek lemon potatoes
@@ -362,7 +362,7 @@
   temperature: hot
   form: traybake
   servings: 4
-  minutes: 75
+  minutes: 80
   activeMinutes: 10
   toppings: [potato, dried-oregano]
   ingredients:
@@ -374,8 +374,8 @@
     - 1 tbsp dried-oregano
     - 6 g rosemary, on the sprig
   steps:
-    - Fit the potatoes snugly in a metal tin and pour over the stock, lemon juice and oil. Stir in the garlic, oregano and rosemary.
-    - Roast at 200 °C (180 °C fan) for 40 minutes, until most of the liquid has gone.
+    - Heat the oven to 200 °C (180 °C fan). Fit the potatoes snugly in a metal tin and pour over the stock, lemon juice and oil. Stir in the garlic, oregano and rosemary.
+    - Roast for 40 minutes, until most of the liquid has gone.
     - Turn carefully and roast for 25 minutes more, until sticky and bronzed along the edges. Scrape the juices over to serve.
 
 - title: Patatas bravas from the oven
@@ -387,7 +387,7 @@
   temperature: hot
   form: traybake
   servings: 3
-  minutes: 48
+  minutes: 55
   activeMinutes: 14
   toppings: [potato, passata, smoked-paprika]
   ingredients:
@@ -400,7 +400,7 @@
     - 180 ml passata
     - 1 tsp sherry-vinegar
   steps:
-    - Rinse and dry the potatoes, and toss with the salt and most of the oil. Roast well apart at 220 °C (200 °C fan) for 38 minutes, shaking once, until crisp.
+    - Heat the oven to 220 °C (200 °C fan). Rinse and dry the potatoes, and toss with the salt and most of the oil. Roast well apart for 38 minutes, shaking once, until crisp.
     - Meanwhile, sizzle the garlic in the remaining oil for 1 minute. Stir in the paprika, chilli powder and passata and simmer on low for 10 minutes, until thick.
     - Sharpen the sauce with the vinegar and spoon it over the middle of the pile.
 
@@ -418,13 +418,13 @@
   toppings: [new-potatoes, bay-leaf]
   ingredients:
     - 600 g new-potatoes, large ones
-    - 6 bay-leaf, halved
+    - 6 bay-leaf (infused), halved
     - 2 tbsp rapeseed-oil
     - 5 pinch salt
   steps:
-    - Sit each potato in a wooden spoon and slice down at 3 mm intervals. The rim stops the knife from going through.
+    - Heat the oven to 200 °C (180 °C fan). Sit each potato in a wooden spoon and slice down at 3 mm intervals. The rim stops the knife from going through.
     - Slot a piece of bay leaf into each, brush with half the oil and sprinkle with the salt.
-    - Roast at 200 °C (180 °C fan) for 25 minutes. Brush the rest of the oil into the opening cuts and roast for 25 minutes more, until crisp outside and soft within.
+    - Roast for 25 minutes. Brush the rest of the oil into the opening cuts and roast for 25 minutes more, until crisp outside and soft within.
     - Pull out the leaves before eating.
 
 - title: Bombay potatoes
@@ -448,7 +448,7 @@
     - 1 tomato, chopped
     - 0.5 tsp chilli-powder
     - 5 pinch salt
-    - 18 g coriander, chopped
+    - 18 g coriander, washed and chopped
   steps:
     - Boil the potatoes with the turmeric for 9 minutes, until barely tender, and let them steam dry in the colander.
     - Heat the oil on medium-high and add the mustard seeds and cumin seeds. When they crackle, add the tomato, chilli powder and salt and cook for 3 minutes to a paste.
@@ -463,7 +463,7 @@
   temperature: hot
   form: traybake
   servings: 3
-  minutes: 42
+  minutes: 50
   activeMinutes: 12
   toppings: [potato, coriander, red-chilli]
   ingredients:
@@ -471,11 +471,11 @@
     - 2 tbsp olive-oil
     - 4 pinch salt
     - 3 garlic, minced
-    - 1 red-chilli, deseeded and chopped
-    - 30 g coriander, chopped with its stalks
+    - 1 red-chilli, washed, deseeded and chopped
+    - 30 g coriander, washed, chopped with its stalks
     - 1 tbsp lemon-juice
   steps:
-    - Coat the potatoes with the salt and half the oil and roast at 230 °C (210 °C fan) for 28 minutes, until golden on every side.
+    - Heat the oven to 230 °C (210 °C fan). Coat the potatoes with the salt and half the oil and roast for 28 minutes, until golden on every side.
     - When they are nearly done, stir the garlic and chilli in the remaining oil in a big pan over a medium heat for 2 minutes. Add half the coriander to wilt.
     - Tip in the potatoes and toss with the lemon juice and the rest of the coriander.
 
@@ -493,7 +493,7 @@
   toppings: [new-potatoes, dill]
   ingredients:
     - 380 g new-potatoes, small, scrubbed
-    - 12 g dill
+    - 12 g dill, washed
     - 18 g butter
     - 2 pinch salt
   steps:
@@ -534,7 +534,7 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 40
+  minutes: 50
   activeMinutes: 8
   toppings: [sweet-potato, smoked-paprika]
   ingredients:
@@ -545,9 +545,9 @@
     - 0.5 tsp garlic-granules
     - 2 pinch salt
   steps:
-    - Cut the sweet potatoes lengthways into wedges, keeping the skin, and rub them with the oil.
+    - Heat the oven to 220 °C (200 °C fan). Cut the sweet potatoes lengthways into wedges, keeping the skin, and rub them with the oil.
     - Mix the polenta, paprika, garlic granules and salt and shake it over until they are evenly dusty.
-    - Stand them skin side down on a tray and roast at 220 °C (200 °C fan) for 30 minutes, until the points darken and the middles are soft.
+    - Stand them skin side down on a tray and roast for 30 minutes, until the points darken and the middles are soft.
 
 - title: Swabian potato salad with broth
   introduction: Hot stock and the potatoes' own starch make the dressing in southern Germany.
@@ -568,10 +568,11 @@
     - 2 tbsp white-wine-vinegar
     - 2 tsp dijon-mustard
     - 2 tbsp rapeseed-oil
-    - 12 g chives, snipped
+    - 12 g chives, washed and snipped
+    - 5 pinch salt
   steps:
     - Boil the potatoes in their skins for 20 minutes, until tender. Peel them as soon as you can hold them and slice thinly.
-    - Simmer the onion in the stock for 2 minutes, whisk in the vinegar and mustard and pour it over the slices.
+    - Simmer the onion in the stock for 2 minutes, whisk in the vinegar, mustard and salt and pour it over the slices.
     - Leave for 30 minutes, turning occasionally, until nearly all has soaked in.
     - Only then fold in the oil and chives. It should look wet and glossy.
 

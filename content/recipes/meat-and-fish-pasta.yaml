@@ -18,7 +18,7 @@
     - 400 g beef-mince
     - 120 ml whole-milk
     - 800 g chopped-tomatoes
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 6 pinch salt
     - 300 g wholewheat-spaghetti
     - 30 g italian-hard-cheese, grated
@@ -53,11 +53,12 @@
     - 14 lasagne-sheet
     - 200 g mozzarella, torn
     - 6 g basil, washed
+    - 150 ml water
   steps:
-    - Brown the beef and garlic in the oil over a high heat for 6 minutes. Add the passata, oregano, salt and a small glass of water and simmer for 15 minutes, until cooked through.
+    - Heat the oven to 190 °C (170 °C fan). Brown the beef and garlic in the oil over a high heat for 6 minutes. Add the passata, oregano, salt and water and simmer for 15 minutes, until cooked through.
     - Beat the spinach into the ricotta with the nutmeg.
     - Layer meat sauce, lasagne and ricotta in a deep dish until all are used, ending with sauce. Cover with the mozzarella.
-    - Bake under foil at 190 °C (170 °C fan) for 30 minutes, then uncovered for 15 minutes, until a knife passes easily through the pasta.
+    - Bake under foil for 30 minutes, then uncovered for 15 minutes, until a knife passes easily through the pasta.
     - Let it settle for 10 minutes and add the basil.
 
 - title: Giouvetsi, lamb baked with orzo
@@ -77,15 +78,15 @@
     - 1 red-onion, grated
     - 2 tbsp olive-oil
     - 4 tbsp tomato-puree
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 0.5 tsp allspice
     - 0.5 tsp salt
     - 850 ml water
     - 260 g orzo
     - 40 g italian-hard-cheese, grated
   steps:
-    - Brown the lamb and onion in the oil in a casserole over a medium-high heat for 8 minutes. Stir in the tomato purée, cinnamon, allspice and salt.
-    - Add the water, bring to the boil and cover. Bake at 170 °C (150 °C fan) for 80 minutes, until the meat falls apart.
+    - Heat the oven to 170 °C (150 °C fan). Brown the lamb and onion in the oil in a casserole over a medium-high heat for 8 minutes. Stir in the tomato purée, cinnamon, allspice and salt.
+    - Add the water, bring to the boil and cover. Bake for 80 minutes, until the meat falls apart.
     - Stir in the orzo, with a splash more boiling water if it is not covered. Bake without the lid for 20 minutes, stirring once, until tender.
     - Remove the cinnamon, rest for 5 minutes and serve with the cheese.
 
@@ -140,10 +141,10 @@
     - 0.5 tsp garlic-granules
     - 110 g cheddar, grated
   steps:
-    - Boil the fusilli for 8 minutes, with the broccoli for the last 2 minutes, and drain.
+    - Heat the oven to 200 °C (180 °C fan). Boil the fusilli for 8 minutes, with the broccoli for the last 2 minutes, and drain.
     - Meanwhile, cook the chicken in the butter over a medium heat for 5 minutes. Dust with the flour and stir.
     - Add the milk gradually with the garlic granules and simmer for 4 minutes. Melt in half the Cheddar and fold in the pasta and broccoli.
-    - Top with the remaining cheese in a dish and bake at 200 °C (180 °C fan) for 20 minutes, until golden and the chicken is cooked through.
+    - Top with the remaining cheese in a dish and bake for 20 minutes, until golden and the chicken is cooked through.
 
 - title: One-pan lemon chicken orzo
   introduction: Creamy without any cream, and fresh with dill and lemon.
@@ -163,8 +164,8 @@
     - 1 garlic, chopped
     - 140 g orzo
     - 360 ml chicken-stock
-    - 0.5 lemon
-    - 12 g dill, chopped
+    - 0.5 lemon, washed
+    - 12 g dill, washed and chopped
     - 30 g feta
   steps:
     - Brown the chicken in the oil in a deep frying pan over a medium-high heat for 6 minutes. Stir in the garlic and orzo for 1 minute.
@@ -188,7 +189,7 @@
     - 1 carrot, peeled and finely grated
     - 180 ml lactose-free-milk
     - 150 ml chicken-stock
-    - 1 g rosemary, a whole sprig
+    - 1 g rosemary (infused), a whole sprig
     - 130 g tagliatelle, broken short
     - 10 g italian-hard-cheese, finely grated
   steps:
@@ -243,9 +244,9 @@
     - 4 tsp olive-oil
     - 250 g chopped-tomatoes
     - 1 tbsp capers, rinsed
-    - 140 g tinned-tuna, drained
-    - 1 tsp lemon-zest
-    - 12 g basil
+    - 140 g tinned-tuna
+    - 1 tsp lemon-zest, from washed fruit
+    - 12 g basil, washed
   steps:
     - Drop the spaghetti into boiling water for 10 minutes, until just tender.
     - Meanwhile, soften the shallot in the oil over a medium heat for 3 minutes. Add the tomatoes and capers and simmer for 6 minutes.
@@ -271,14 +272,14 @@
     - 550 ml whole-milk
     - 220 g egg-noodles
     - 120 g peas
-    - 240 g tinned-tuna, drained
+    - 240 g tinned-tuna
     - 70 g cheddar, grated
     - 25 g breadcrumbs
   steps:
-    - Cook the mushrooms and celery in the butter over a medium-high heat for 7 minutes. Stir in the flour, then the milk, and simmer for 4 minutes.
+    - Heat the oven to 190 °C (170 °C fan). Cook the mushrooms and celery in the butter over a medium-high heat for 7 minutes. Stir in the flour, then the milk, and simmer for 4 minutes.
     - Meanwhile, boil the noodles and peas for 3 minutes, so that they are still a little firm, and drain.
     - Combine both with the tuna in a baking dish and cover with the Cheddar and breadcrumbs.
-    - Bake at 190 °C (170 °C fan) for 20 minutes, until crisp on top and bubbling beneath.
+    - Bake for 20 minutes, until crisp on top and bubbling beneath.
 
 - title: Pasta con le sarde, with sardines and fennel
   introduction: Palermo's sweet and savoury pasta, with sultanas, saffron and pine nuts.
@@ -299,8 +300,8 @@
     - 1 fennel, finely chopped
     - 4 tsp olive-oil
     - 140 g spaghetti
-    - 160 g tinned-sardines, drained
-    - 12 g dill, chopped
+    - 160 g tinned-sardines
+    - 12 g dill, washed and chopped
   steps:
     - Cover the sultanas and saffron with a little boiling water. Brown the pine nuts in a dry pan over a medium heat for 2 minutes and set aside.
     - Cook the fennel in the oil on medium-low for 12 minutes, until very soft.
@@ -324,8 +325,8 @@
     - 200 g salmon, skinned and cut into large cubes
     - 140 g peas
     - 70 g cream-cheese
-    - 1 tsp lemon-zest
-    - 6 g chives, snipped
+    - 1 tsp lemon-zest, from washed fruit
+    - 6 g chives, washed and snipped
   steps:
     - Boil the pasta in a roomy pan for 7 minutes.
     - Add the salmon and peas and simmer gently for 5 minutes, until the fish is opaque in the middle and the shells are tender.
@@ -345,12 +346,12 @@
   toppings: [tinned-crab, rocket, red-chilli, parsley]
   ingredients:
     - 160 g linguine
-    - 0.5 red-chilli, finely chopped
+    - 0.5 red-chilli, washed and finely chopped
     - 1 garlic, finely chopped
     - 2 tbsp olive-oil
-    - 170 g tinned-crab, drained
-    - 1 lemon
-    - 12 g parsley, chopped
+    - 170 g tinned-crab
+    - 1 lemon, washed
+    - 12 g parsley, washed and chopped
     - 40 g rocket, washed
   steps:
     - Cook the linguine in plenty of boiling water for 9 minutes.
@@ -376,7 +377,7 @@
     - 150 g linguine
     - 200 g prawns
     - 2 pinch black-pepper
-    - 4 g mint, shredded
+    - 4 g mint, washed and shredded
   steps:
     - Cook the courgettes and garlic in the butter over a medium-high heat for 8 minutes, until collapsed and jammy.
     - Meanwhile, boil the linguine for 9 minutes, until it has only a little bite.
@@ -422,7 +423,7 @@
   toppings: [mussels, cherry-tomatoes, parsley]
   ingredients:
     - 160 g spaghetti
-    - 25 g parsley, stalks and leaves chopped separately
+    - 25 g parsley, washed, stalks and leaves chopped separately
     - 2 garlic, chopped
     - 10 cherry-tomatoes, halved
     - 2 tbsp olive-oil
@@ -476,7 +477,7 @@
     - 1 tbsp rapeseed-oil
     - 1 carrot, in matchsticks
     - 150 g beansprouts, rinsed
-    - 4 spring-onion, in lengths
+    - 4 spring-onion, washed, in lengths
     - 4 tsp soy-sauce
     - 1 tbsp oyster-sauce
   steps:
@@ -507,9 +508,9 @@
     - 4 tsp rapeseed-oil
     - 2 egg
     - 140 g beansprouts, rinsed
-    - 14 g chives, in lengths
+    - 14 g chives, washed, in lengths
     - 25 g peanuts, crushed
-    - 1 lime, in wedges
+    - 1 lime, washed, in wedges
   steps:
     - Soak the noodles in hot water for 8 minutes, until bendy, and drain. Stir the tamarind, sugar and fish sauce with a good splash of water.
     - Stir-fry the prawns and shallots in the oil over a high heat for 3 minutes, until opaque. Push aside, crack in the eggs and scramble for 1 minute, until set.
@@ -649,7 +650,7 @@
     - 140 g chinese-leaf, shredded
     - 2 tsp tamari
     - 120 g rice-vermicelli
-    - 0.5 lime
+    - 0.5 lime, washed
   steps:
     - Simmer the chicken in the stock in a covered wok for 15 minutes, turning once, until no pink remains. Lift it out and shred it.
     - Cook the carrot, celery and Chinese leaf in the broth for 3 minutes, then scoop them out too.
@@ -679,7 +680,7 @@
     - 120 g egg-noodles
     - 1 shallot, thinly sliced
     - 12 g coriander, washed
-    - 1 lime, in wedges
+    - 1 lime, washed, in wedges
   steps:
     - Stir the curry paste and curry powder with the thick top of the coconut milk over a medium heat for 3 minutes, until it splits.
     - Add the chicken, stock, fish sauce, sugar and remaining coconut milk. Cover and simmer for 22 minutes, until cooked through, then pull the meat into pieces.

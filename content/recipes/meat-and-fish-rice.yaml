@@ -12,8 +12,8 @@
   toppings: [chicken-breast, cucumber]
   ingredients:
     - 250 g chicken-breast
-    - 20 g ginger, sliced
-    - 2 spring-onion
+    - 20 g ginger (infused), sliced
+    - 2 spring-onion (infused)
     - 600 ml water
     - 130 g jasmine-rice, rinsed
     - 2 tsp tamari
@@ -101,7 +101,7 @@
     - 3 tbsp ghee
     - 280 g basmati-rice, rinsed
     - 3 pinch saffron
-    - 30 g mint, torn
+    - 30 g mint, washed and torn
   steps:
     - Mix the chicken with the yoghurt, ginger, garlic, garam masala and salt, and keep it in the fridge.
     - Cook the onions in the ghee in a casserole over a medium heat for 20 minutes, until deep brown. Remove half, add the chicken and cook for 10 minutes.
@@ -132,7 +132,7 @@
     - 4 pinch salt
     - 200 g butter-beans, rinsed
     - 300 g paella-rice
-    - 3 g rosemary, sprigs
+    - 3 g rosemary, washed, sprigs
   steps:
     - Brown the chicken thoroughly in the oil in your widest pan over a medium-high heat for 9 minutes.
     - Add the green beans for 3 minutes, then the tomatoes and paprika for 3 minutes, until dry.
@@ -152,7 +152,7 @@
   activeMinutes: 20
   toppings: [chicken-thigh, red-pepper, peas, coriander]
   ingredients:
-    - 70 g coriander
+    - 70 g coriander, washed
     - 3 garlic
     - 1 green-chilli, deseeded
     - 550 ml gluten-free-chicken-stock
@@ -197,9 +197,9 @@
     - 0.5 tsp salt
   steps:
     - Blend the peppers, tomatoes, onion and chilli until smooth.
-    - Stir the tomato purée in most of the oil in a casserole over a medium heat for 2 minutes. Add the blended mixture and curry powder and reduce for 14 minutes, until thick.
+    - Heat the oven to 190 °C (170 °C fan). Stir the tomato purée in most of the oil in a casserole over a medium heat for 2 minutes. Add the blended mixture and curry powder and reduce for 14 minutes, until thick.
     - Stir in the rice and stock, bring to the boil and cover tightly. Rub the chicken with the thyme, salt and remaining oil on a tray.
-    - Bake both at 190 °C (170 °C fan) for 30 minutes, until the rice is tender and the chicken juices run clear.
+    - Bake both for 30 minutes, until the rice is tender and the chicken juices run clear.
     - Let the rice stand for 8 minutes before fluffing it and adding the chicken.
 
 - title: Trinidad pelau with chicken and beans
@@ -218,7 +218,7 @@
     - 2 tbsp brown-sugar
     - 1 tbsp rapeseed-oil
     - 5 chicken-thigh, halved and patted dry
-    - 5 spring-onion, sliced
+    - 5 spring-onion, washed and sliced
     - 4 g thyme, leaves only
     - 240 g brown-rice, rinsed
     - 480 g black-eyed-beans, rinsed
@@ -256,7 +256,7 @@
     - 0.5 tsp salt
     - 25 g flaked-almonds
   steps:
-    - Brush the aubergines with most of the oil and roast at 220 °C (200 °C fan) for 25 minutes, until bronzed.
+    - Heat the oven to 220 °C (200 °C fan). Brush the aubergines with most of the oil and roast for 25 minutes, until bronzed.
     - Meanwhile, dust the chicken with the allspice and brown it in the remaining oil over a medium-high heat for 7 minutes.
     - Line the base of a saucepan with baking paper. Layer in the tomatoes, aubergine, chicken and rice, and pour on the stock mixed with the turmeric and salt.
     - Bring to a simmer, cover and cook on low for 25 minutes, until the rice is dry and the chicken is cooked through.
@@ -285,10 +285,10 @@
     - 30 g dried-cranberries, chopped
     - 15 g pistachios, sliced
   steps:
-    - Simmer the chicken in water for 17 minutes, until cooked through, and tear it into strips.
+    - Heat the oven to 200 °C (180 °C fan). Simmer the chicken in water for 17 minutes, until cooked through, and tear it into strips.
     - Meanwhile, parboil the rice for 6 minutes and drain. Dissolve the saffron in a splash of boiling water.
     - Beat the yoghurt, yolks, salt, saffron and half the butter, and fold in the rice. Coat a glass baking dish with the remaining butter.
-    - Press in half the rice, add the chicken and press the rest on top. Cover and bake at 200 °C (180 °C fan) for 65 minutes, until set and deep gold underneath.
+    - Press in half the rice, add the chicken and press the rest on top. Cover and bake for 65 minutes, until set and deep gold underneath.
     - Wait 10 minutes, turn out and decorate with the cranberries and pistachios.
 
 - title: Chicken and squash risotto
@@ -308,7 +308,7 @@
     - 150 g chicken-mince
     - 125 g risotto-rice
     - 550 ml gluten-free-chicken-stock, hot
-    - 1 g sage, whole leaves
+    - 1 g sage (infused), whole leaves
     - 12 g italian-hard-cheese, finely grated
   steps:
     - Soften the squash in the butter over a medium-low heat for 4 minutes. Add the mince with a splash of the stock and break it up finely, without browning.
@@ -419,16 +419,17 @@
     - 200 g beef-mince
     - 0.5 onion, grated
     - 2 tsp paprika
-    - 8 g parsley, chopped
+    - 8 g parsley, washed and chopped
     - 5 pinch salt
     - 4 yellow-pepper, small
     - 250 g passata
     - 1 tbsp olive-oil
+    - 120 ml water
   steps:
-    - Boil the rice for 6 minutes, rinse it cold and mix with the beef, onion, half the paprika, most of the parsley and the salt.
+    - Heat the oven to 190 °C (170 °C fan). Boil the rice for 6 minutes, rinse it cold and mix with the beef, onion, half the paprika, most of the parsley and the salt.
     - Cut lids from the peppers, pull out the cores and fill loosely. Stand them in a snug dish with their lids on.
-    - Stir the passata with the oil, remaining paprika and a small glass of water and pour around them.
-    - Cover and bake at 190 °C (170 °C fan) for 50 minutes, then uncover for 15 minutes, until wrinkled and the filling is cooked through. Add the remaining parsley.
+    - Stir the passata with the oil, remaining paprika and water and pour around them.
+    - Cover and bake for 50 minutes, then uncover for 15 minutes, until wrinkled and the filling is cooked through. Add the remaining parsley.
 
 - title: Pineapple fried rice with prawns
   introduction: Sweet, golden and studded with cashews, and quick with a pouch of rice.
@@ -483,7 +484,7 @@
     - 220 g prawns
     - 200 g squid, in rings
     - 150 g mussels
-    - 30 g coriander, chopped
+    - 30 g coriander, washed and chopped
   steps:
     - Soften the onion and garlic in the oil over a medium heat for 7 minutes. Add the tomatoes and chilli and cook for 6 minutes, to a pulp.
     - Add the rice, stock and water and simmer uncovered for 14 minutes, stirring from time to time.
@@ -539,7 +540,7 @@
     - 2 hake
     - 3 pinch salt
     - 15 g flaked-almonds
-    - 0.5 lemon
+    - 0.5 lemon, washed
   steps:
     - Cook the onions in the oil over a medium heat for 22 minutes, until very dark but not burnt. Set a third aside.
     - Add half the cumin, the cinnamon and stock and simmer for 3 minutes. Stir in the rice, cover and cook on low for 5 minutes.
@@ -559,7 +560,7 @@
   activeMinutes: 30
   toppings: [hake, carrot, white-cabbage, sweet-potato]
   ingredients:
-    - 25 g parsley
+    - 25 g parsley, washed
     - 1 red-chilli, deseeded
     - 4 hake
     - 2 onion, chopped

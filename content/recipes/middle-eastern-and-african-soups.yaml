@@ -163,8 +163,8 @@
     - 240 g kidney-beans, rinsed
     - 240 g cooked-lentils, rinsed
     - 250 g spinach, washed and chopped
-    - 60 g parsley, chopped
-    - 30 g dill, chopped
+    - 60 g parsley, washed and chopped
+    - 30 g dill, washed and chopped
     - 120 g linguine, broken in half
     - 120 g greek-yoghurt
   steps:
@@ -219,7 +219,7 @@
     - 0.5 tsp salt
     - 3 tbsp olive-oil
     - 5 garlic, crushed
-    - 30 g coriander, chopped
+    - 30 g coriander, washed and chopped
     - 5 tbsp lemon-juice
   steps:
     - Simmer the lentils in the water over a medium heat for 15 minutes.
@@ -275,9 +275,9 @@
     - 3 garlic, grated
     - 0.7 tsp salt
     - 1200 ml water
-    - 4 tomato, whole
+    - 4 tomato (sieved), whole
     - 1 onion, halved
-    - 0.5 aubergine, peeled
+    - 0.5 aubergine (sieved), peeled
     - 1 red-chilli, stalk removed
     - 1 tbsp tomato-puree
   steps:

@@ -12,9 +12,9 @@
   toppings: [dill, natural-yoghurt, watercress]
   ingredients:
     - 300 g potato, peeled and cubed
-    - 200 g tinned-salmon, drained
-    - 12 g dill, chopped
-    - 1 tsp lemon-zest
+    - 200 g tinned-salmon
+    - 12 g dill, washed and chopped
+    - 1 tsp lemon-zest, from washed fruit
     - 1 egg, beaten
     - 35 g breadcrumbs
     - 1 tbsp rapeseed-oil
@@ -39,7 +39,7 @@
   activeMinutes: 10
   toppings: [salmon, cucumber, new-potatoes, mint]
   ingredients:
-    - 0.5 lemon, sliced
+    - 0.5 lemon, washed, sliced
     - 2 salmon
     - 260 g new-potatoes, halved
     - 140 g cucumber, washed, deseeded and diced
@@ -61,7 +61,7 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 42
+  minutes: 50
   activeMinutes: 10
   toppings: [salmon, brussels-sprouts, new-potatoes]
   ingredients:
@@ -72,7 +72,7 @@
     - 1 tbsp wholegrain-mustard
     - 2 salmon
   steps:
-    - Turn the potatoes and sprouts in the oil and set them cut side down on a tray. Roast at 200 °C (180 °C fan) for 20 minutes.
+    - Heat the oven to 200 °C (180 °C fan). Turn the potatoes and sprouts in the oil and set them cut side down on a tray. Roast for 20 minutes.
     - Mix the maple syrup with the mustard. Clear a space for the salmon and spoon the glaze on thickly.
     - Roast for 13 minutes, until the fish flakes easily, then nudge the sprouts through any glaze that has run.
 
@@ -97,8 +97,8 @@
     - 4 tsp olive-oil
     - 2 tsp dijon-mustard
     - 1 tbsp sherry-vinegar
-    - 12 g parsley, chopped
-    - 4 g tarragon, chopped
+    - 12 g parsley, washed and chopped
+    - 4 g tarragon, washed and chopped
   steps:
     - Simmer the lentils, carrots and shallot in plenty of water for 23 minutes, until tender but whole.
     - Meanwhile, season the salmon with the salt and cook skin down in a little of the oil over a medium heat for 6 minutes. Turn and give it 4 minutes, until opaque in the middle.
@@ -145,17 +145,17 @@
   ingredients:
     - 200 g frozen-spinach
     - 110 g ricotta
-    - 6 g dill, chopped
+    - 6 g dill, washed and chopped
     - 2 pinch black-pepper
     - 90 g filo-pastry
     - 15 g butter, melted
     - 2 salmon, skinned
     - 1 tsp poppy-seeds
   steps:
-    - Cook the spinach in a covered pan over a medium heat for 5 minutes, then press it very dry in a sieve. Mix with the ricotta, dill and black pepper.
+    - Heat the oven to 200 °C (180 °C fan). Cook the spinach in a covered pan over a medium heat for 5 minutes, then press it very dry in a sieve. Mix with the ricotta, dill and black pepper.
     - Brush the filo with most of the butter and stack a double layer for each serving. Add the salmon, cover with the spinach and fold up, tucking in the ends.
     - Brush with the last of the butter and sprinkle with the poppy seeds.
-    - Bake seam down at 200 °C (180 °C fan) for 23 minutes, until crisp and the fish is cooked through.
+    - Bake seam down for 23 minutes, until crisp and the fish is cooked through.
 
 - title: Tikka salmon with kachumber salad
   introduction: Spiced, grilled fish with a finely chopped salad sharpened by lime.
@@ -179,7 +179,7 @@
     - 0.5 cucumber, washed
     - 2 tomato, washed
     - 0.5 red-onion
-    - 1 lime
+    - 1 lime, washed
     - 12 g coriander, washed
   steps:
     - Stir the yoghurt with the garam masala, turmeric and half the salt, and coat the salmon.
@@ -202,15 +202,15 @@
   ingredients:
     - 320 g potato, peeled and thinly sliced
     - 15 g butter
-    - 140 g tinned-salmon, drained
+    - 140 g tinned-salmon
     - 2 egg
     - 200 ml whole-milk
-    - 5 g dill, finely chopped
+    - 5 g dill, washed and finely chopped
   steps:
-    - Simmer the potato slices for 9 minutes, until tender, and drain them carefully.
+    - Heat the oven to 180 °C (160 °C fan). Simmer the potato slices for 9 minutes, until tender, and drain them carefully.
     - Grease a small dish with some of the butter. Mash the salmon finely, so that no bone can be felt, and sandwich it between layers of potato.
     - Whisk the eggs, milk and dill, pour over and dot with the remaining butter.
-    - Cover and bake at 180 °C (160 °C fan) for 35 minutes, until set in the centre. Stand for 15 minutes, until just warm.
+    - Cover and bake for 35 minutes, until set in the centre. Stand for 15 minutes, until just warm.
 
 - title: Trout with almonds and green beans
   introduction: Almonds browned in butter are all the sauce that trout needs.
@@ -279,12 +279,12 @@
   toppings: [mackerel, gooseberries, new-potatoes, chives]
   ingredients:
     - 350 g new-potatoes, quartered
-    - 180 g gooseberries, topped and tailed
+    - 180 g gooseberries, washed, topped and tailed
     - 1 tbsp caster-sugar
     - 0.5 tsp fennel-seeds, crushed
     - 2 mackerel
     - 2 pinch salt
-    - 12 g chives, snipped
+    - 12 g chives, washed and snipped
   steps:
     - Cook the potatoes in boiling water for 14 minutes, until soft in the middle.
     - Meanwhile, simmer the gooseberries, sugar and fennel seeds with a splash of water for 8 minutes, then crush to a rough sauce.
@@ -310,7 +310,7 @@
     - 0.5 red-onion, sliced
     - 1 tsp paprika
     - 1 tsp ground-coriander
-    - 2 bay-leaf
+    - 2 bay-leaf (infused)
     - 3 tbsp sherry-vinegar
     - 100 ml orange-juice
     - 240 g butter-beans, rinsed
@@ -339,7 +339,7 @@
     - 1 tsp curry-powder
     - 300 g chopped-tomatoes
     - 130 g long-grain-rice
-    - 180 g tinned-sardines, drained
+    - 180 g tinned-sardines
   steps:
     - Cook the onion in the oil over a medium-high heat for 4 minutes, then stir in the ginger, chilli and curry powder.
     - Meanwhile, boil the rice for 12 minutes, until it has no hard centre, and drain.
@@ -393,7 +393,7 @@
     - 2 tbsp red-wine-vinegar
     - 2 tsp caster-sugar
     - 240 g borlotti-beans, rinsed
-    - 12 g mint, torn
+    - 12 g mint, washed and torn
   steps:
     - Cook the onions with most of the oil and a splash of water in a covered pan over a medium heat for 10 minutes, until limp.
     - Meanwhile, season the tuna with the salt and sear it in the remaining oil for 4 minutes, turning once, until cooked through.
@@ -415,7 +415,7 @@
   ingredients:
     - 500 g potato, large, scrubbed
     - 100 g sweetcorn
-    - 150 g tinned-tuna, drained
+    - 150 g tinned-tuna
     - 1 tbsp mayonnaise
     - 50 g greek-yoghurt
     - 1 spring-onion, washed and sliced
@@ -444,7 +444,7 @@
     - 160 g prawns
     - 340 g butter-beans, rinsed
     - 1 tsp sherry-vinegar
-    - 12 g parsley, chopped
+    - 12 g parsley, washed and chopped
   steps:
     - Soften the red pepper in the oil over a medium heat for 4 minutes, adding the garlic for the last 2 minutes.
     - Add the paprika and prawns and turn for 3 minutes, until pink and opaque.
@@ -471,7 +471,7 @@
     - 80 g spinach
     - 170 g prawns
     - 55 g feta
-    - 12 g dill, chopped
+    - 12 g dill, washed and chopped
   steps:
     - Heat the garlic and fennel seeds in the oil for 1 minute, add the tomatoes and cook over a medium-high heat for 7 minutes, until saucy.
     - Meanwhile, boil the rice for 12 minutes and shake it dry in a sieve.
@@ -551,12 +551,12 @@
   ingredients:
     - 220 ml whole-milk
     - 200 ml water
-    - 90 g polenta, quick-cook
+    - 90 g polenta
     - 45 g cheddar, grated
     - 180 g prawns
     - 0.5 tsp smoked-paprika
     - 12 g butter
-    - 2 spring-onion, sliced
+    - 2 spring-onion, washed and sliced
     - 1 tsp lemon-juice
   steps:
     - Bring the milk and water to a simmer, rain in the polenta and whisk over a low heat for 6 minutes, until thick. Stir in the Cheddar and cover.
@@ -614,7 +614,7 @@
     - 3 egg
     - 160 g prawns
     - 1 tsp rapeseed-oil
-    - 4 g chives, snipped
+    - 4 g chives, washed and snipped
   steps:
     - Boil the rice for 11 minutes, drain and keep it hot under a lid.
     - Meanwhile, stir the cornflour into the water and beat in the eggs. Cook the prawns in the oil in a non-stick pan over a medium heat for 3 minutes, until opaque.
@@ -638,11 +638,11 @@
     - 2 garlic, sliced
     - 4 tsp olive-oil
     - 300 g chopped-tomatoes
-    - 1 tsp orange-zest
+    - 1 tsp orange-zest, from washed fruit
     - 200 g haricot-beans, rinsed
     - 150 ml water
     - 200 g mussels
-    - 12 g parsley, chopped
+    - 12 g parsley, washed and chopped
   steps:
     - Cook the fennel and garlic in the oil in a covered pan over a medium heat for 5 minutes, until wilted.
     - Add the tomatoes, zest, beans and water and simmer briskly for 6 minutes.
@@ -663,7 +663,7 @@
   ingredients:
     - 1 onion, finely sliced
     - 2 tbsp olive-oil
-    - 300 g squid, cleaned and cut into rings
+    - 300 g squid, cut into rings
     - 200 g passata
     - 200 ml water
     - 3 pinch salt
@@ -690,11 +690,11 @@
   toppings: [scallops]
   ingredients:
     - 200 g potato, peeled and finely diced
-    - 240 g peas
+    - 240 g peas (sieved)
     - 180 g scallops, side muscle removed
     - 25 g butter
     - 60 ml single-cream
-    - 2 g mint, leaves only
+    - 2 g mint, washed, leaves only
   steps:
     - Boil the potato for 11 minutes, until soft, and drain. Give the peas the last 5 minutes of that time in a second pan.
     - Meanwhile, cover the scallops, butter and a splash of water in a small pan and poach on low for 6 minutes, turning once, until opaque to the centre.
@@ -721,11 +721,11 @@
     - 40 g breadcrumbs
     - 4 tsp rapeseed-oil
     - 180 g mango, peeled and diced
-    - 0.5 red-chilli, finely chopped
+    - 0.5 red-chilli, washed and finely chopped
     - 1 tbsp lime-juice
     - 12 g coriander, washed and chopped
   steps:
-    - Boil the potato for 12 minutes, drain, mash and spread out to lose its steam.
+    - Heat the oven to 210 °C (190 °C fan). Boil the potato for 12 minutes, drain, mash and spread out to lose its steam.
     - Fold in the crab, yolk and spring onions and shape into cakes 7 cm across. Moisten the breadcrumbs with the oil and press them all over.
-    - Bake at 210 °C (190 °C fan) for 20 minutes, turning once, until golden and piping hot.
+    - Bake for 20 minutes, turning once, until golden and piping hot.
     - Meanwhile, mix the mango, chilli, lime juice and coriander to serve with them.

@@ -7,7 +7,7 @@
   temperature: hot
   form: bake
   servings: 4
-  minutes: 48
+  minutes: 50
   activeMinutes: 10
   toppings: [pear]
   ingredients:
@@ -74,9 +74,9 @@
     - 1 tsp butter
     - 3 tbsp soured-cream
   steps:
-    - Blend the cottage cheese, eggs and sugar until smooth. Stir in the semolina and sultanas and leave for 15 minutes to swell.
+    - Heat the oven to 180 °C (160 °C fan). Blend the cottage cheese, eggs and sugar until smooth. Stir in the semolina and sultanas and leave for 15 minutes to swell.
     - Rub a small baking dish with the butter, pour in the mixture and brush the soured cream over the top.
-    - Bake at 180 °C (160 °C fan) for 40 minutes, until set in the middle and patchily golden.
+    - Bake for 40 minutes, until set in the middle and patchily golden.
     - It slices best after 15 minutes, when just warm.
 
 - title: Scotch pancakes with honey
@@ -145,7 +145,7 @@
     - 2 egg, separated
     - 160 g ricotta
     - 80 ml semi-skimmed-milk
-    - 2 tsp lemon-zest
+    - 2 tsp lemon-zest, from washed fruit
     - 75 g self-raising-flour
     - 1 tsp butter
     - 1 tbsp lemon-juice
@@ -225,7 +225,7 @@
     - 150 ml whole-milk
     - 200 g rhubarb, cut in fingers
     - 2.5 tbsp caster-sugar
-    - 1 tsp orange-zest
+    - 1 tsp orange-zest, from washed fruit
     - 1 tbsp butter
   steps:
     - Put an ovenproof frying pan in the oven as it heats to 220 °C (200 °C fan). Whisk the eggs, flour and milk until frothy.
@@ -308,7 +308,7 @@
     - 2 pinch nutmeg
     - 2 tsp olive-oil
     - 120 g cottage-cheese
-    - 4 g chives, snipped
+    - 4 g chives, washed and snipped
   steps:
     - Whizz the oats, spinach, eggs, milk, baking powder and nutmeg for 1 minute, until evenly green.
     - Heat a little of the oil in a large pan on medium and pour in saucer-sized rounds.
@@ -467,7 +467,7 @@
     - 0.5 red-pepper, finely diced
     - 0.5 green-pepper, finely diced
     - 0.5 red-onion, finely diced
-    - 14 g coriander, chopped
+    - 14 g coriander, washed and chopped
     - 3 pinch bicarbonate-of-soda
     - 1 tbsp rapeseed-oil
   steps:
@@ -495,7 +495,7 @@
     - 2 tbsp caster-sugar
     - 1 tbsp butter
     - 4 plum, stoned and quartered
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 1 tsp icing-sugar
   steps:
     - Separate the eggs and beat the yolks with the milk and flour. Whisk the whites stiff with a third of the caster sugar and fold together.
@@ -512,7 +512,7 @@
   temperature: hot
   form: bake
   servings: 4
-  minutes: 45
+  minutes: 50
   activeMinutes: 8
   toppings: [strawberries, blueberries, raspberry-jam]
   ingredients:
@@ -645,8 +645,8 @@
   ingredients:
     - 2 egg
     - 1 shallot, very finely chopped
-    - 0.5 green-chilli, finely chopped
-    - 8 g coriander, chopped
+    - 0.5 green-chilli, washed and finely chopped
+    - 8 g coriander, washed and chopped
     - 3 pinch turmeric
     - 4 pinch garam-masala
     - 2 white-bread
@@ -678,7 +678,7 @@
   steps:
     - Boil the potatoes for 14 minutes, until tender. Drain well and mash with the salt and most of the dairy-free spread.
     - While still warm, work in most of the flour. Roll out on the rest into rounds 5 mm thick, prick all over and cut in quarters.
-    - Cook in a dry pan over a medium heat for 3 minutes a side, until dappled brown.
+    - Cook in a dry pan over a medium heat for 6 minutes, turning once, until dappled brown.
     - Meanwhile, dot the tomatoes with the remaining dairy-free spread and the black pepper and grill on high for 7 minutes, until soft enough to squash on to the scones.
 
 - title: Irish boxty with apple

@@ -14,7 +14,7 @@
     - 45 g ground-rice
     - 300 ml gluten-free-oat-drink
     - 0.5 tsp vanilla
-    - 90 g tinned-peaches, drained
+    - 90 g tinned-peaches
   steps:
     - Whisk the ground rice into the cold oat drink in a small pan. Stir over a medium-low heat for 6 minutes, until thick with no grittiness.
     - Beat in the vanilla, pour into a bowl and leave for 6 minutes, until just warm.
@@ -83,14 +83,14 @@
     - 80 g polenta, fine
     - 100 ml water
     - 550 ml whole-milk
-    - 1 bay-leaf
-    - 1 cinnamon-stick
+    - 1 bay-leaf (infused)
+    - 1 cinnamon-stick (infused)
     - 3 tbsp condensed-milk
     - 2 pinch nutmeg
   steps:
     - Stir the polenta and water to a paste while the milk comes to a simmer with the bay leaf and cinnamon stick.
     - Whisk in the paste and cook over a low heat for 12 minutes, whisking often, until it feels smooth on the tongue.
-    - Remove the whole spices and stir in the condensed milk. Leave in bowls for 5 minutes, until just warm, then dust with the nutmeg.
+    - Remove the leaf and stick and stir in the condensed milk. Leave in bowls for 5 minutes, until just warm, then dust with the nutmeg.
 
 - title: Plantain porridge with nutmeg
   introduction: Green plantain, blended raw, cooks to a velvety porridge with no grain at all.
@@ -155,7 +155,7 @@
   activeMinutes: 9
   toppings: [tahini, sesame-seeds]
   ingredients:
-    - 2 dates, stoned and chopped
+    - 2 dates, chopped
     - 60 ml water
     - 50 g oats
     - 240 ml soya-drink
@@ -264,8 +264,8 @@
     - 20 g hazelnuts, chopped
   steps:
     - Cover the barley with the water and simmer over a low heat, lid on, for 30 minutes.
-    - Add the oat drink and cook uncovered for 20 minutes, stirring now and then, until plump and creamy.
-    - Meanwhile, sprinkle the plums with the sugar and allspice and bake at 190 °C (170 °C fan) for 18 minutes, until slumped.
+    - Heat the oven to 190 °C (170 °C fan). Add the oat drink and cook uncovered for 20 minutes, stirring now and then, until plump and creamy.
+    - Meanwhile, sprinkle the plums with the sugar and allspice and bake for 18 minutes, until slumped.
     - Spoon the plums and their syrup over the barley and scatter with the hazelnuts.
 
 - title: Oat bran porridge with stewed figs
@@ -283,7 +283,7 @@
   ingredients:
     - 2 dried-figs, stalks removed, sliced
     - 100 ml water
-    - 0.5 tsp orange-zest
+    - 0.5 tsp orange-zest, from washed fruit
     - 40 g oat-bran
     - 280 ml semi-skimmed-milk
   steps:
@@ -352,7 +352,7 @@
   activeMinutes: 12
   ingredients:
     - 45 g millet-flakes
-    - 8 g ginger, peeled and sliced
+    - 8 g ginger (sieved), peeled and sliced
     - 1 pinch ground-cloves
     - 400 ml water
     - 1 tbsp brown-sugar
@@ -377,7 +377,7 @@
   ingredients:
     - 150 ml rice-drink
     - 150 ml water
-    - 45 g polenta, quick-cook
+    - 45 g polenta
     - 1 tsp dairy-free-spread
     - 70 g apple-puree
     - 1 tsp maple-syrup
@@ -517,7 +517,7 @@
   ingredients:
     - 100 g jasmine-rice, rinsed
     - 950 ml water
-    - 8 g ginger, in thick slices
+    - 8 g ginger (infused), in thick slices
     - 1.5 haddock, skinned and boned
     - 1 tsp cornflour
     - 2 tsp rapeseed-oil
@@ -544,7 +544,7 @@
     - 1 tsp rapeseed-oil
     - 12 g ginger, finely grated
     - 100 g pudding-rice
-    - 2 chicken-thigh, skinless and boneless
+    - 2 chicken-thigh, boneless
     - 250 ml gluten-free-chicken-stock
     - 550 ml water
     - 1 pinch saffron

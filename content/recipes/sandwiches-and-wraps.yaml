@@ -108,7 +108,7 @@
   toppings: [chicken-breast, coriander, flaked-almonds]
   ingredients:
     - 1.5 chicken-breast
-    - 1.5 tsp curry-powder, mild
+    - 1.5 tsp curry-powder
     - 90 g greek-yoghurt
     - 1 tbsp mango-chutney
     - 20 g sultanas
@@ -135,7 +135,7 @@
   ingredients:
     - 0.3 cucumber, washed and finely sliced
     - 2 tsp white-wine-vinegar
-    - 160 g tinned-salmon, drained
+    - 160 g tinned-salmon
     - 100 g ricotta
     - 5 g chives, washed and snipped
     - 2 bagel, split
@@ -162,9 +162,9 @@
     - 4 tsp olive-oil
     - 2 tsp red-wine-vinegar
     - 1 tomato, washed and sliced
-    - 110 g tinned-tuna, drained
+    - 110 g tinned-tuna
     - 4 radishes, washed and sliced
-    - 20 g black-olives, stoned and halved
+    - 20 g black-olives, halved
     - 8 g basil, washed
   steps:
     - Cook the eggs in boiling water for 10 minutes, until hard-boiled. Cool under the tap, shell and slice.
@@ -264,7 +264,7 @@
   temperature: hot
   form: wrap
   servings: 2
-  minutes: 36
+  minutes: 45
   activeMinutes: 14
   toppings: [aubergine, egg, tomato, tahini]
   ingredients:
@@ -278,7 +278,7 @@
     - 12 g parsley, washed and chopped
     - 1 tbsp mango-chutney
   steps:
-    - Brush the aubergine with the oil and roast at 220 °C (200 °C fan) for 26 minutes, turning once, until bronzed and creamy inside.
+    - Heat the oven to 220 °C (200 °C fan). Brush the aubergine with the oil and roast for 26 minutes, turning once, until bronzed and creamy inside.
     - Meanwhile, simmer the eggs for 10 minutes, until hard-boiled, then peel and slice. Thin the tahini with the lemon juice and cold water until it pours.
     - Open the pittas and fill with alternate layers of aubergine, egg, tomato and parsley, adding tahini sauce and chutney as you go.
 
@@ -321,7 +321,7 @@
   toppings: [chickpeas, red-cabbage, tahini]
   ingredients:
     - 240 g chickpeas, rinsed and dried well
-    - 25 g parsley
+    - 25 g parsley, washed
     - 1 garlic
     - 1 tsp ground-cumin
     - 1 tsp ground-coriander
@@ -333,8 +333,8 @@
     - 1.5 tbsp tahini
     - 2 wholemeal-pitta
   steps:
-    - Pulse the chickpeas, parsley, garlic, cumin, ground coriander, gram flour and salt to a rubble that holds when squeezed.
-    - Form discs 5 cm across, turn them in the oil on a tray and bake at 210 °C (190 °C fan) for 22 minutes, flipping halfway, until brown.
+    - Heat the oven to 210 °C (190 °C fan). Pulse the chickpeas, parsley, garlic, cumin, ground coriander, gram flour and salt to a rubble that holds when squeezed.
+    - Form discs 5 cm across, turn them in the oil on a tray and bake for 22 minutes, flipping halfway, until brown.
     - Meanwhile, rub half the lemon juice into the cabbage. Stir the rest into the tahini with enough water to loosen it.
     - Stuff the pittas with the cabbage and falafel and pour the sauce in.
 
@@ -382,15 +382,15 @@
     - 1 tsp ground-cumin
     - 0.5 tsp allspice
     - 4 pinch cardamom
-    - 3 chicken-thigh, skinless and boneless
+    - 3 chicken-thigh, boneless
     - 1 tbsp tahini
     - 2 tortilla-wrap
     - 1 gherkin, cut in strips
     - 12 g parsley, washed
   steps:
     - Mix the yoghurt, garlic and lemon juice. Stir the tahini into half of it for a sauce and refrigerate.
-    - Add the cumin, allspice and cardamom to the other half, coat the chicken and marinate in the fridge for 30 minutes.
-    - Open the thighs flat on a lined tray and roast at 220 °C (200 °C fan) for 24 minutes, until the juices run clear.
+    - Heat the oven to 220 °C (200 °C fan). Add the cumin, allspice and cardamom to the other half, coat the chicken and marinate in the fridge for 30 minutes.
+    - Open the thighs flat on a lined tray and roast for 24 minutes, until the juices run clear.
     - Carve into slivers and roll in the wraps with the sauce, gherkin and parsley.
 
 - title: Turkey and cranberry soft wrap
@@ -407,8 +407,8 @@
   toppings: [turkey-breast, cranberries]
   ingredients:
     - 200 g turkey-breast, in thin steaks
-    - 1 bay-leaf
-    - 60 g cranberries
+    - 1 bay-leaf (infused)
+    - 60 g cranberries, washed
     - 4 tsp caster-sugar
     - 2 tortilla-wrap
     - 30 g lactose-free-cream-cheese
@@ -452,7 +452,7 @@
   temperature: hot
   form: toast
   servings: 2
-  minutes: 26
+  minutes: 30
   activeMinutes: 13
   toppings: [pollock, round-lettuce]
   ingredients:
@@ -465,8 +465,8 @@
     - 4 white-bread
     - 30 g round-lettuce, washed
   steps:
-    - Cut the pollock into fingers 3 cm wide and pat dry. Smear with half the mayonnaise and press into the breadcrumbs.
-    - Bake on a lined tray at 220 °C (200 °C fan) for 13 minutes, turning once, until golden outside and opaque within.
+    - Heat the oven to 220 °C (200 °C fan). Cut the pollock into fingers 3 cm wide and pat dry. Smear with half the mayonnaise and press into the breadcrumbs.
+    - Bake on a lined tray for 13 minutes, turning once, until golden outside and opaque within.
     - Meanwhile, make the tartare from the yoghurt, capers, lemon juice and remaining mayonnaise.
     - Spread it on the bread and close round the lettuce and hot fish.
 
@@ -621,7 +621,7 @@
     - 1.5 chicken-breast, halved through its thickness
     - 4 tbsp natural-yoghurt
     - 3 g tarragon, washed and chopped
-    - 0.5 tsp lemon-zest
+    - 0.5 tsp lemon-zest, from washed fruit
     - 2 pinch salt
     - 2 tortilla-wrap
     - 50 g romaine-lettuce, washed and shredded
@@ -647,7 +647,7 @@
     - 160 g cooked-beetroot, diced
     - 130 g cooked-lentils, rinsed
     - 2 tsp balsamic-vinegar
-    - 70 g goats-cheese, pasteurised and rindless
+    - 70 g goats-cheese
     - 2 wholemeal-wrap
     - 30 g walnuts, chopped
     - 30 g watercress, well washed
@@ -669,7 +669,7 @@
   activeMinutes: 4
   toppings: [banana, peanut-butter]
   ingredients:
-    - 2.5 tsp peanut-butter, smooth
+    - 2.5 tsp peanut-butter
     - 1 tbsp soya-yoghurt
     - 2 pinch cinnamon
     - 1 tortilla-wrap
@@ -812,7 +812,7 @@
     - 6 g coriander, washed and chopped
   steps:
     - Work the masa harina, half the salt and the water into a soft dough and wait 5 minutes. Pat into cakes 1.5 cm thick, smoothing any cracks with wet hands.
-    - Cook in the oil in a covered pan on medium-low for 9 minutes a side, until they sound hollow when tapped.
+    - Cook in the oil in a covered pan on medium-low for 18 minutes, turning once, until they sound hollow when tapped.
     - Meanwhile, simmer the chicken in water for 15 minutes, until there is no pink at its thickest part, and shred it finely.
     - Mash the avocado with the mayonnaise, lime juice, coriander and remaining salt and add the chicken. Slit the arepas and fill them.
 
@@ -853,11 +853,11 @@
   temperature: hot
   form: toast
   servings: 2
-  minutes: 40
+  minutes: 45
   activeMinutes: 14
   toppings: [jackfruit, red-cabbage]
   ingredients:
-    - 240 g jackfruit, drained and rinsed
+    - 240 g jackfruit, rinsed
     - 120 g black-eyed-beans, rinsed
     - 150 ml passata
     - 1 tbsp black-treacle
@@ -868,9 +868,9 @@
     - 100 g red-cabbage, washed and finely shredded
     - 2 wholemeal-roll
   steps:
-    - Squeeze the jackfruit dry and pull it into strands with your fingers, slicing any firm cores.
+    - Heat the oven to 200 °C (180 °C fan). Squeeze the jackfruit dry and pull it into strands with your fingers, slicing any firm cores.
     - Mix in a roasting tin with the beans, passata, treacle, chipotle paste, garlic granules, oil and half the vinegar.
-    - Bake at 200 °C (180 °C fan) for 26 minutes, stirring once, until dark and tacky at the edges.
+    - Bake for 26 minutes, stirring once, until dark and tacky at the edges.
     - Scrunch the cabbage with the remaining vinegar and pile it into the rolls on top of the jackfruit.
 
 - title: Prawn and Little Gem roll
@@ -886,7 +886,7 @@
   activeMinutes: 10
   toppings: [prawns, little-gem, paprika]
   ingredients:
-    - 150 g prawns, raw and peeled
+    - 150 g prawns
     - 1.5 tbsp mayonnaise
     - 2 tbsp natural-yoghurt
     - 1.5 tsp tomato-puree
@@ -940,7 +940,7 @@
     - 140 g sushi-rice, well rinsed
     - 190 ml water
     - 1 tbsp rice-vinegar
-    - 110 g tinned-tuna, drained
+    - 110 g tinned-tuna
     - 1.5 tbsp mayonnaise
     - 1 tsp tamari
     - 4 nori
@@ -970,7 +970,7 @@
     - 1.5 potato, peeled and cubed
     - 1 leek, finely chopped
     - 5 tsp olive-oil
-    - 15 g coriander, chopped
+    - 15 g coriander, washed and chopped
     - 4 pinch black-pepper
   steps:
     - Make a firm dough from the water, half the salt and all but a dusting of the flour. Knead for 5 minutes and rest under a bowl for 30 minutes.
@@ -996,12 +996,12 @@
     - 2 red-pepper, quartered
     - 3 tbsp olive-oil
     - 240 g cannellini-beans, rinsed
-    - 50 g black-olives, stoned
+    - 50 g black-olives
     - 1 tbsp red-wine-vinegar
     - 10 wholemeal-bread
     - 20 g basil, washed
   steps:
-    - Brush the aubergine, courgettes and peppers with most of the oil. Roast at 220 °C (200 °C fan) for 30 minutes, until soft and browned, then cool for 15 minutes.
+    - Heat the oven to 220 °C (200 °C fan). Brush the aubergine, courgettes and peppers with most of the oil. Roast for 30 minutes, until soft and browned, then cool for 15 minutes.
     - Blend the beans, olives, vinegar and remaining oil to a paste and spread it on the bread.
     - Line a loaf tin with baking paper and then most of the slices, paste inwards. Pack with layers of vegetables and basil and cover with the other slices.
     - Wrap, set something heavy on top and refrigerate for 4 hours. Turn out and cut thickly with a serrated knife.
@@ -1157,8 +1157,8 @@
     - 2 tsp harissa
     - 4 tsp olive-oil
     - 2 wholemeal-roll
-    - 140 g tinned-tuna, drained
-    - 20 g green-olives, stoned and sliced
+    - 140 g tinned-tuna
+    - 20 g green-olives, sliced
   steps:
     - Boil the potato for 8 minutes, until tender. Rinse it cool, drain and toss with the lemon juice and parsley.
     - Let down the harissa with the oil and a splash of water and paint it inside the split rolls.

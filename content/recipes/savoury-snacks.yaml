@@ -39,7 +39,7 @@
     - 70 g cashews
     - 60 g almonds
     - 2 tbsp maple-syrup
-    - 1 tbsp rosemary, finely chopped
+    - 1 tbsp rosemary, washed and finely chopped
     - 3 pinch salt
   steps:
     - Toast the pecans, cashews and almonds in a wide dry pan over a medium heat for 5 minutes, tossing often, until patched with gold.
@@ -177,14 +177,14 @@
   temperature: room
   form: flatbread
   servings: 2
-  minutes: 20
+  minutes: 25
   activeMinutes: 5
   toppings: [zaatar]
   ingredients:
     - 2 white-pitta
     - 1 tbsp olive-oil
     - 2 tsp zaatar
-    - 0.5 tsp lemon-zest
+    - 0.5 tsp lemon-zest, from washed fruit
   steps:
     - While the oven heats to 190 °C (170 °C fan), cut round the edge of each pitta and peel the layers apart.
     - Mix the oil, za'atar and lemon zest and brush it over the rough sides, then snip into triangles.
@@ -229,12 +229,12 @@
   toppings: [egg]
   ingredients:
     - 4 egg
-    - 450 ml water
+    - 450 ml water (infused)
     - 2 black-tea
-    - 4 tsp tamari
-    - 2 star-anise
-    - 1 cinnamon-stick
-    - 1 tsp brown-sugar
+    - 4 tsp tamari (infused)
+    - 2 star-anise (infused)
+    - 1 cinnamon-stick (infused)
+    - 1 tsp brown-sugar (infused)
   steps:
     - Boil the eggs over a medium heat for 10 minutes, until hard-boiled, and rinse until cool enough to hold.
     - Tap each shell all over with the back of a spoon, so that it crazes but stays on.
@@ -384,7 +384,7 @@
   temperature: hot
   form: patties
   servings: 4
-  minutes: 50
+  minutes: 60
   activeMinutes: 12
   toppings: [onion, coriander]
   ingredients:
@@ -395,7 +395,7 @@
     - 1 tsp cumin-seeds
     - 0.5 tsp turmeric
     - 4 pinch chilli-powder
-    - 10 g coriander, chopped
+    - 10 g coriander, washed and chopped
     - 2 tbsp rapeseed-oil
   steps:
     - Scrunch the onions with the salt and leave for 15 minutes, until wet and floppy. Heat the oven to 210 °C (190 °C fan).
@@ -425,7 +425,7 @@
     - 4 tsp rapeseed-oil
     - 0.5 tsp bicarbonate-of-soda
     - 1 tsp mustard-seeds
-    - 1 green-chilli, sliced
+    - 1 green-chilli, washed and sliced
     - 1 tbsp caster-sugar
     - 15 g coriander, washed and chopped
     - 1 tbsp desiccated-coconut
@@ -482,7 +482,7 @@
     - 80 g feta
     - 150 g ricotta
     - 80 g mozzarella, drained and finely chopped
-    - 25 g parsley, finely chopped
+    - 25 g parsley, washed and finely chopped
     - 0.5 tsp dried-mint
     - 120 g filo-pastry
     - 4 tsp olive-oil
@@ -531,7 +531,7 @@
   activeMinutes: 8
   toppings: [mozzarella, cherry-tomatoes, basil]
   ingredients:
-    - 150 g mozzarella, pasteurised pearls, drained
+    - 150 g mozzarella, pearls, drained
     - 1 tsp olive-oil
     - 2 pinch dried-oregano
     - 10 cherry-tomatoes, washed
@@ -560,7 +560,7 @@
     - 2 tsp olive-oil
     - 2 tsp sesame-seeds
     - 4 tsp honey
-    - 1 tsp thyme, leaves picked
+    - 1 tsp thyme, washed, leaves picked
   steps:
     - Cut the halloumi into fingers 1.5 cm thick, rinse and dry them, and turn them in the cornflour.
     - Cook in the oil in a non-stick pan over a medium-high heat for 4 minutes, turning, until golden on every side.
@@ -579,12 +579,12 @@
   activeMinutes: 5
   toppings: [almond-butter, pistachios]
   ingredients:
-    - 4 dates, large and soft
+    - 4 dates, large
     - 2 tbsp almond-butter
     - 1 pinch cardamom
     - 10 g pistachios, finely chopped
   steps:
-    - Slit each date down its length, take out the stone and pinch the ends so that it gapes.
+    - Slit each date down its length and pinch the ends so that it gapes.
     - Stir the almond butter with the cardamom and spoon it into the gaps.
     - Press the sticky side into the pistachios. They keep in the fridge for up to 5 days.
 
@@ -624,7 +624,7 @@
   toppings: [tinned-salmon, dill, poppy-seeds]
   ingredients:
     - 1 cucumber, washed
-    - 170 g tinned-salmon, drained
+    - 170 g tinned-salmon
     - 90 g greek-yoghurt
     - 1 tsp horseradish-sauce
     - 6 g dill, washed and chopped
@@ -647,7 +647,7 @@
   activeMinutes: 7
   toppings: [tinned-sardines, radishes]
   ingredients:
-    - 95 g tinned-sardines, drained
+    - 95 g tinned-sardines
     - 60 g ricotta
     - 2 tsp lemon-juice
     - 0.5 gherkin, finely chopped
@@ -695,7 +695,7 @@
   ingredients:
     - 1.5 sweet-potato, peeled and cut into chunks
     - 120 ml light-coconut-milk
-    - 8 g ginger, sliced
+    - 8 g ginger (infused), sliced
     - 2 tsp brown-sugar
     - 0.5 tsp rice-flour
   steps:
@@ -736,7 +736,7 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 38
+  minutes: 45
   activeMinutes: 8
   toppings: [firm-tofu, sesame-seeds]
   ingredients:
@@ -793,7 +793,7 @@
     - 65 g cheddar, mild, finely grated
     - 3 egg
     - 2 tsp cornflour
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
   steps:
     - Heat the oven to 160 °C (140 °C fan). Warm the milk with the bay leaf over a low heat for 5 minutes, until steaming, then remove the leaf and stir in the Cheddar to melt.
     - Whisk the eggs with the cornflour, pour on the milk gradually and strain into ramekins.
@@ -839,7 +839,7 @@
   toppings: [mango, chilli-powder, lime]
   ingredients:
     - 1 mango, ripe, washed and chilled
-    - 3 pinch chilli-powder, mild
+    - 3 pinch chilli-powder
     - 1 pinch salt
     - 1 lime, washed
   steps:

@@ -34,18 +34,19 @@
   activeMinutes: 12
   toppings: [basil, olive-oil]
   ingredients:
-    - 10 tomato, halved
+    - 10 tomato (sieved), halved
     - 1 red-onion, cut into wedges
     - 4 garlic, unpeeled
     - 3 tbsp olive-oil
     - 500 ml free-from-vegetable-stock
     - 2 tsp balsamic-vinegar
     - 30 g basil, washed
+    - 6 pinch salt
   steps:
     - Heat the oven to 200 °C (180 °C fan) and lay the tomatoes cut side up in a tin, with the onion and garlic tucked between them.
     - Spoon over most of the oil and roast for 35 minutes, until slumped and browning at the rims.
     - Slip the garlic from its skins, scrape the whole tin into a pan with the stock and simmer over a medium heat for 5 minutes.
-    - Blend with the vinegar and most of the basil, then sieve. Finish with the remaining leaves and oil.
+    - Blend with the vinegar, salt and most of the basil, then sieve. Finish with the remaining leaves and oil.
 
 - title: Butternut and sage soup
   introduction: Roasted squash blends to velvet, with sage to keep its sweetness in check.
@@ -56,7 +57,7 @@
   temperature: warm
   form: smooth_soup
   servings: 4
-  minutes: 62
+  minutes: 65
   activeMinutes: 15
   ingredients:
     - 900 g butternut-squash, peeled and cubed
@@ -65,9 +66,10 @@
     - 600 ml free-from-vegetable-stock
     - 300 ml water
     - 5 g sage, leaves only
+    - 5 pinch salt
   steps:
-    - Toss the squash and shallots with the oil and roast at 200 °C (180 °C fan) for 35 minutes, turning once, until soft and golden at the corners.
-    - Tip them into a pan with the stock, water and sage and simmer over a low heat for 5 minutes, until the leaves have darkened.
+    - Heat the oven to 200 °C (180 °C fan). Toss the squash and shallots with the oil and roast for 35 minutes, turning once, until soft and golden at the corners.
+    - Tip them into a pan with the stock, water, salt and sage and simmer over a low heat for 5 minutes, until the leaves have darkened.
     - Blend until glossy and free of flecks, then cool in bowls for 8 minutes, until just warm.
 
 - title: Curried parsnip and apple soup
@@ -257,7 +259,7 @@
   temperature: hot
   form: smooth_soup
   servings: 4
-  minutes: 50
+  minutes: 55
   activeMinutes: 10
   toppings: [smoked-paprika]
   ingredients:
@@ -270,7 +272,7 @@
     - 300 ml water
     - 2 tsp sherry-vinegar
   steps:
-    - Rub the peppers and onion with the oil and roast skin side up at 220 °C (200 °C fan) for 30 minutes, until blistered and soft.
+    - Heat the oven to 220 °C (200 °C fan). Rub the peppers and onion with the oil and roast skin side up for 30 minutes, until blistered and soft.
     - Pull off any blackened skin with tongs, then put the vegetables in a pan with the beans, most of the paprika, the stock and the water.
     - Simmer over a medium heat for 8 minutes, until the beans begin to split.
     - Blend with the vinegar and serve with the remaining paprika shaken over.
@@ -310,16 +312,17 @@
   activeMinutes: 10
   toppings: [double-cream]
   ingredients:
-    - 350 g asparagus, woody ends removed, finely sliced
+    - 350 g asparagus (sieved), woody ends removed, finely sliced
     - 1 shallot, finely chopped
     - 15 g butter
     - 300 ml gluten-free-vegetable-stock
     - 150 ml water
-    - 3 g tarragon, leaves only
+    - 3 g tarragon, washed, leaves only
     - 3 tbsp double-cream
+    - 2 pinch salt
   steps:
     - Turn the asparagus and shallot in the butter over a medium heat for 3 minutes, until glossy and bright.
-    - Add the stock, water and tarragon and simmer for 7 minutes, until the stalks are quite soft.
+    - Add the stock, water, salt and tarragon and simmer for 7 minutes, until the stalks are quite soft.
     - Blend with most of the cream and push through a sieve to catch any strings.
     - Let it stand for 3 minutes, until just warm, and marble with the remaining cream.
 
@@ -336,12 +339,12 @@
   activeMinutes: 12
   toppings: [olive-oil]
   ingredients:
-    - 2 fennel, trimmed and thinly sliced
+    - 2 fennel (sieved), trimmed and thinly sliced
     - 2 tbsp olive-oil
     - 0.5 tsp salt
     - 450 g new-potatoes, peeled and sliced
     - 950 ml water
-    - 0.5 tsp lemon-zest
+    - 0.5 tsp lemon-zest, from washed fruit
   steps:
     - Stew the fennel with most of the oil and the salt in a covered pan over a low heat for 12 minutes, until floppy.
     - Add the potatoes and water and simmer for 18 minutes, until both vegetables mash against the side of the pan.
@@ -362,7 +365,7 @@
   ingredients:
     - 1 shallot, sliced
     - 1 tbsp dairy-free-spread
-    - 400 g sweetcorn
+    - 400 g sweetcorn (sieved)
     - 2 pinch turmeric
     - 300 ml free-from-vegetable-stock
     - 250 ml gluten-free-oat-drink
@@ -414,7 +417,7 @@
     - 1 shallot, chopped
     - 1 tbsp olive-oil
     - 200 g chestnuts
-    - 3 g thyme, on the sprig
+    - 3 g thyme (infused), on the sprig
     - 250 ml gluten-free-vegetable-stock
     - 450 ml water
   steps:
@@ -462,7 +465,7 @@
   toppings: [sesame-oil]
   ingredients:
     - 500 g pumpkin, peeled and cubed
-    - 8 g ginger, sliced
+    - 8 g ginger (infused), sliced
     - 250 ml water
     - 2.5 tsp miso
     - 200 ml soya-drink
@@ -570,7 +573,7 @@
   ingredients:
     - 2 tbsp olive-oil
     - 2 garlic, sliced
-    - 4 g rosemary, on the sprig
+    - 4 g rosemary (infused), on the sprig
     - 1 tbsp tomato-puree
     - 480 g chickpeas, rinsed
     - 700 ml free-from-vegetable-stock
@@ -642,12 +645,12 @@
   minutes: 50
   activeMinutes: 15
   ingredients:
-    - 8 celery, thinly sliced
+    - 8 celery (sieved), thinly sliced
     - 0.5 onion, chopped
     - 15 g butter
     - 0.5 potato, peeled and diced
     - 200 ml gluten-free-vegetable-stock
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 350 ml whole-milk
   steps:
     - Let the celery and onion sweat in the butter, covered, over a low heat for 12 minutes, until they have lost their crunch.
@@ -675,7 +678,7 @@
     - 500 ml free-from-vegetable-stock
     - 1 tbsp lemon-juice
     - 8 g parsley, washed and very finely chopped
-    - 0.5 tsp lemon-zest
+    - 0.5 tsp lemon-zest, from washed fruit
   steps:
     - Cook the spring onions and artichokes in the oil over a medium-high heat for 4 minutes, until touched with gold.
     - Add the beans and stock and bubble for 7 minutes, until the hearts come apart into petals.
@@ -746,7 +749,7 @@
   activeMinutes: 8
   ingredients:
     - 320 g potato, floury, peeled and thinly sliced
-    - 2 bay-leaf
+    - 2 bay-leaf (infused)
     - 300 ml water
     - 3 pinch salt
     - 200 ml rice-drink
@@ -891,7 +894,7 @@
     - 12 g butter
     - 55 g semolina
     - 400 ml water
-    - 1 star-anise
+    - 1 star-anise (infused)
     - 3 pinch salt
     - 300 ml lactose-free-milk
     - 2 tsp honey
@@ -963,7 +966,7 @@
     - 1.5 potato, peeled and diced
     - 200 ml water
     - 300 ml lactose-free-milk
-    - 1 cod, skinless
+    - 1 cod
     - 12 g butter
     - 2 pinch salt
     - 1 pinch nutmeg
@@ -1060,7 +1063,7 @@
   temperature: hot
   form: smooth_soup
   servings: 2
-  minutes: 55
+  minutes: 60
   activeMinutes: 12
   toppings: [smoked-paprika]
   ingredients:
@@ -1071,7 +1074,7 @@
     - 700 ml vegetable-stock
     - 1 tsp sherry-vinegar
   steps:
-    - Wrap the garlic in foil with a little of the oil and roast at 190 °C (170 °C fan) for 30 minutes, until squashy and tan.
+    - Heat the oven to 190 °C (170 °C fan). Wrap the garlic in foil with a little of the oil and roast for 30 minutes, until squashy and tan.
     - Turn the bread in the remaining oil in a pan over a medium heat for 4 minutes, until golden. Stir in most of the paprika off the heat.
     - Squeeze in the garlic, add the stock and simmer for 10 minutes, until the crusts disintegrate.
     - Blend with the vinegar and redden the top with the last of the paprika.
@@ -1117,7 +1120,7 @@
   ingredients:
     - 80 g moong-dal, well rinsed
     - 750 ml water
-    - 10 g ginger, sliced
+    - 10 g ginger (infused), sliced
     - 4 pinch turmeric
     - 2 tsp coconut-oil
     - 0.5 tsp ground-cumin

@@ -206,7 +206,7 @@
   activeMinutes: 15
   toppings: [cherries]
   ingredients:
-    - 150 g cherries, sweet, stoned
+    - 150 g cherries (sieved), sweet, stoned
     - 4 tsp caster-sugar
     - 480 ml semi-skimmed-milk
     - 0.5 tsp vanilla
@@ -276,7 +276,7 @@
   minutes: 58
   activeMinutes: 12
   ingredients:
-    - 20 g ginger, grated
+    - 20 g ginger (infused), grated
     - 440 ml lactose-free-milk
     - 5 tsp caster-sugar
     - 3 egg-white
@@ -300,7 +300,7 @@
   activeMinutes: 22
   toppings: [oat-drink]
   ingredients:
-    - 200 g cranberries
+    - 200 g cranberries (sieved)
     - 600 ml water
     - 80 g caster-sugar
     - 70 g semolina
@@ -351,7 +351,7 @@
   ingredients:
     - 45 g brown-sugar
     - 120 ml water
-    - 16 g ginger, sliced and bruised
+    - 16 g ginger (infused), sliced and bruised
     - 350 g silken-tofu, drained
   steps:
     - Simmer the sugar, water and ginger over a medium-low heat for 10 minutes, until it smells warm and looks like a thin syrup.
@@ -377,7 +377,7 @@
     - 45 g caster-sugar
     - 0.5 tsp vanilla
     - 320 ml buttermilk
-    - 200 g tinned-peaches, drained
+    - 200 g tinned-peaches
   steps:
     - Sprinkle the gelatine over a splash of cold water and let it swell for 5 minutes.
     - Heat the cream and sugar over a low heat for 3 minutes, until hot but not boiling. Off the heat, stir in the gelatine and vanilla until dissolved.
@@ -401,7 +401,7 @@
     - 1 tsp agar, powdered
     - 55 g caster-sugar
     - 150 ml water, boiling
-    - 230 g tinned-lychees, drained and finely chopped
+    - 230 g tinned-lychees, finely chopped
   steps:
     - Whisk the almond drink, agar and half the sugar in a pan. Bring to the boil and simmer over a medium-low heat for 3 minutes, until no specks cling to the spoon.
     - Pour into a shallow dish. Dissolve the other half of the sugar in the water and add the lychees.
@@ -468,7 +468,7 @@
   minutes: 18
   activeMinutes: 8
   ingredients:
-    - 3 dates, stoned
+    - 3 dates
     - 1 avocado, ripe, washed and chilled
     - 3 tbsp cocoa
     - 110 ml gluten-free-oat-drink, chilled
@@ -540,7 +540,7 @@
   activeMinutes: 15
   toppings: [gooseberries]
   ingredients:
-    - 400 g gooseberries, topped and tailed
+    - 400 g gooseberries, washed, topped and tailed
     - 50 g caster-sugar
     - 2 tbsp elderflower-cordial
     - 120 ml double-cream
@@ -560,7 +560,7 @@
   temperature: cold
   form: pudding
   servings: 4
-  minutes: 90
+  minutes: 95
   activeMinutes: 10
   toppings: [rhubarb]
   ingredients:
@@ -587,7 +587,7 @@
   minutes: 20
   activeMinutes: 8
   ingredients:
-    - 16 prunes, soft and stoned
+    - 16 prunes, soft
     - 120 ml water
     - 150 g natural-yoghurt, chilled
     - 0.5 tsp vanilla
@@ -615,7 +615,7 @@
     - 90 g caster-sugar
     - 5 tbsp lemon-juice
     - 150 g greek-yoghurt
-    - 1 tsp lemon-zest
+    - 1 tsp lemon-zest, from washed fruit
   steps:
     - Bring the cream and sugar slowly to the boil in a deep pan, then let it bubble over a medium heat for 3 minutes, stirring so that it does not climb.
     - Remove from the heat and add the lemon juice, which thickens it at once. Cool for 15 minutes.
@@ -808,9 +808,9 @@
   minutes: 125
   activeMinutes: 12
   ingredients:
-    - 300 g blueberries
+    - 300 g blueberries (sieved)
     - 450 ml water
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 35 g caster-sugar
     - 28 g cornflour
   steps:
@@ -833,7 +833,7 @@
   ingredients:
     - 180 ml water
     - 1 tsp agar, powdered
-    - 380 ml apple-juice, clear and pasteurised, at room temperature
+    - 380 ml apple-juice, clear, at room temperature
     - 3 tbsp elderflower-cordial
   steps:
     - Scatter the agar on the water in a small pan, bring to the boil and whisk over a medium heat for 2 minutes, until fully dissolved.
@@ -854,7 +854,7 @@
   activeMinutes: 18
   toppings: [clementine]
   ingredients:
-    - 9 clementine, washed
+    - 9 clementine (sieved), washed
     - 220 ml water
     - 1 tsp agar, powdered
     - 30 g caster-sugar
@@ -878,7 +878,7 @@
   ingredients:
     - 2 chamomile-tea
     - 320 ml water, boiling
-    - 250 g tinned-peaches, drained
+    - 250 g tinned-peaches
     - 2 tbsp maple-syrup
     - 1 tsp agar, powdered
   steps:
@@ -958,7 +958,7 @@
     - 120 g haricot-beans, rinsed
     - 10 dried-apricots, diced
     - 80 g caster-sugar
-    - 2 tsp orange-zest
+    - 2 tsp orange-zest, from washed fruit
     - 4 dried-figs, sliced
     - 40 g walnuts, chopped
     - 0.5 tsp cinnamon

@@ -14,7 +14,7 @@
     - 24 dried-apricots
     - 70 g desiccated-coconut
     - 30 g gluten-free-oats
-    - 1 tsp orange-zest
+    - 1 tsp orange-zest, from washed fruit
   steps:
     - Cover the apricots with boiling water for 5 minutes to plump them, then drain and pat dry.
     - Whizz them in a food processor with the oats, orange zest and most of the coconut for 1 minute, until the mixture clumps.
@@ -34,14 +34,14 @@
   toppings: [cocoa]
   ingredients:
     - 70 g hazelnuts
-    - 20 prunes, soft and stoned
+    - 20 prunes, soft
     - 2 tbsp ground-linseed
     - 4 tbsp cocoa
     - 0.5 tsp vanilla
   steps:
     - Grind the hazelnuts in a food processor for 1 minute, until fine and just starting to cling together.
     - Add the prunes, linseed, vanilla and most of the cocoa, and run the machine until you have a thick, dark paste.
-    - Roll into small truffles with damp palms and shake them in a bowl with the remaining cocoa. Have a glass of water with them.
+    - Roll into small truffles with damp palms and shake them in a bowl with the remaining cocoa. Have plenty of water with them.
 
 - title: Lemon and cashew bites
   introduction: Pale, zesty little squares taste surprisingly like cheesecake.
@@ -58,7 +58,7 @@
   ingredients:
     - 150 g cashews
     - 90 g sultanas
-    - 2 tsp lemon-zest
+    - 2 tsp lemon-zest, from washed fruit
     - 1 tbsp lemon-juice
     - 2 tsp coconut-oil
     - 1 pinch salt
@@ -109,7 +109,7 @@
     - 80 g sunflower-seeds
     - 70 g gluten-free-oats
     - 1 tsp ground-ginger
-    - 8 dates, soft and stoned
+    - 8 dates
     - 15 g ginger, finely grated
     - 2 tsp black-treacle
   steps:
@@ -207,7 +207,7 @@
     - 150 g sesame-seeds
     - 70 g honey
     - 60 g caster-sugar
-    - 0.5 tsp lemon-zest
+    - 0.5 tsp lemon-zest, from washed fruit
   steps:
     - Toast the sesame seeds in a dry saucepan over a medium heat for 4 minutes, until straw-coloured, and tip them out.
     - Boil the honey and sugar in the same pan over a medium heat for 5 minutes, until amber and a drop turns brittle in cold water, at about 150 °C.
@@ -229,7 +229,7 @@
   ingredients:
     - 400 g greek-yoghurt
     - 2 tbsp maple-syrup
-    - 1 tsp lemon-zest
+    - 1 tsp lemon-zest, from washed fruit
     - 80 g raspberries, washed
     - 100 g strawberries, washed and thinly sliced
     - 60 g blueberries, washed and halved

@@ -38,7 +38,7 @@
     - 150 g peas
     - 6 g mint, washed and chopped
     - 2 tsp olive-oil
-    - 0.5 tsp lemon-zest
+    - 0.5 tsp lemon-zest, from washed fruit
     - 1 spring-onion, washed and finely sliced
     - 2 sourdough
   steps:
@@ -111,7 +111,7 @@
     - 2 tsp lemon-juice
     - 2 wholemeal-bread
     - 1 tsp butter
-    - 90 g tinned-sardines, drained
+    - 90 g tinned-sardines
     - 8 g parsley, washed and roughly chopped
   steps:
     - Scrunch the shallot with the lemon juice to take away its sting.
@@ -153,18 +153,18 @@
   temperature: hot
   form: toast
   servings: 2
-  minutes: 28
+  minutes: 30
   activeMinutes: 6
   toppings: [grapes, ricotta, rosemary]
   ingredients:
-    - 220 g grapes, seedless, halved
+    - 220 g grapes, washed and halved
     - 2 tsp olive-oil
-    - 0.5 tsp rosemary, finely chopped
+    - 0.5 tsp rosemary, washed and finely chopped
     - 4 sourdough
     - 190 g ricotta
     - 1 tsp balsamic-vinegar
   steps:
-    - Roll the grapes in the oil and rosemary in a small tin and roast at 220 °C (200 °C fan) for 14 minutes, until wrinkled.
+    - Heat the oven to 220 °C (200 °C fan). Roll the grapes in the oil and rosemary in a small tin and roast for 14 minutes, until wrinkled.
     - Put the sourdough on the oven rack for the last 4 minutes to crisp, then spread it thickly with the ricotta.
     - Stir the vinegar into the sticky tin and scrape grapes and juices over the toast.
 
@@ -205,7 +205,7 @@
   toppings: [cannellini-beans, sage]
   ingredients:
     - 2 tbsp olive-oil
-    - 5 g sage, leaves only
+    - 5 g sage, washed, leaves only
     - 1 garlic, thinly sliced
     - 240 g cannellini-beans, rinsed
     - 120 ml water
@@ -258,7 +258,7 @@
     - 2 tsp horseradish-sauce
     - 4 rye-bread
     - 120 g cooked-beetroot, sliced
-    - 160 g tinned-mackerel, drained
+    - 160 g tinned-mackerel
     - 0.5 apple, washed and cut in matchsticks
     - 12 g dill, washed
   steps:
@@ -360,7 +360,7 @@
     - 1 pinch salt
     - 8 g basil, washed and torn
     - 2 sourdough
-    - 0.5 tsp lemon-zest
+    - 0.5 tsp lemon-zest, from washed fruit
   steps:
     - Boil the broad beans for 5 minutes, until tender, cool them under the tap and pinch off their grey jackets.
     - Pound half to a paste with the lemon juice, salt and most of the oil, then fold in the whole beans and basil.
@@ -425,7 +425,7 @@
   toppings: [cheddar, sweetcorn, tinned-tuna]
   ingredients:
     - 80 g sweetcorn
-    - 120 g tinned-tuna, drained
+    - 120 g tinned-tuna
     - 1 spring-onion, sliced
     - 1 tbsp mayonnaise
     - 2 tbsp greek-yoghurt
@@ -452,7 +452,7 @@
     - 100 g tinned-crab, well drained
     - 1.5 tbsp creme-fraiche
     - 2 tsp lime-juice
-    - 0.5 red-chilli, deseeded and finely chopped
+    - 0.5 red-chilli, washed, deseeded and finely chopped
     - 6 g coriander, washed and chopped
     - 2 wholemeal-bread
     - 0.2 cucumber, washed and thinly sliced
@@ -478,7 +478,7 @@
     - 1 tbsp lemon-juice
     - 2 tsp olive-oil
     - 4 sourdough
-    - 80 g goats-cheese, pasteurised and rindless
+    - 80 g goats-cheese
     - 8 g mint, washed and torn
     - 15 g pine-nuts
   steps:
@@ -576,7 +576,7 @@
     - 100 g artichoke-hearts, rinsed and sliced
     - 2 tsp olive-oil
     - 0.5 tsp dried-oregano
-    - 0.5 tsp lemon-zest
+    - 0.5 tsp lemon-zest, from washed fruit
     - 4 white-bread
     - 125 g mozzarella, torn
     - 25 g rocket, washed
@@ -594,11 +594,11 @@
   temperature: hot
   form: toast
   servings: 2
-  minutes: 25
+  minutes: 30
   activeMinutes: 8
   toppings: [sesame-seeds]
   ingredients:
-    - 100 g prawns, raw and peeled
+    - 100 g prawns
     - 1 spring-onion, chopped
     - 5 g ginger, grated
     - 1 tsp cornflour
@@ -607,6 +607,6 @@
     - 2 tsp rapeseed-oil
     - 2 tbsp sesame-seeds
   steps:
-    - Heat a baking tray in the oven at 210 °C (190 °C fan). Pulse the prawns, spring onion, ginger, cornflour and soy sauce to a sticky paste.
+    - Heat the oven to 210 °C (190 °C fan), with a baking tray inside. Pulse the prawns, spring onion, ginger, cornflour and soy sauce to a sticky paste.
     - Brush the underside of the bread with the oil, spread the paste on top and press it into the sesame seeds.
     - Cut in triangles and bake seed side up for 11 minutes, until the prawn layer is opaque throughout and the base is crisp.

@@ -19,8 +19,8 @@
     - 7 pinch salt
     - 120 g jasmine-rice
     - 1 green-pepper, diced
-    - 4 spring-onion, sliced
-    - 1 red-chilli, sliced
+    - 4 spring-onion, washed and sliced
+    - 1 red-chilli, washed and sliced
   steps:
     - Heat the oven to 220 °C (200 °C fan). Turn the tofu in most of the oil, then in the cornflour mixed with the five-spice, black pepper and salt.
     - Space it out on a lined tray and bake for 26 minutes, turning once, until the pieces rattle.
@@ -50,7 +50,7 @@
     - 3 celery, diced
     - 12 g ginger, sliced
     - 1 tsp chilli-flakes
-    - 40 g peanuts, unsalted
+    - 40 g peanuts
     - 250 g cooked-white-rice
   steps:
     - Stir the soy sauce, vinegar, sugar, cornflour and water together and keep by the hob.
@@ -81,7 +81,7 @@
     - 1 tbsp maple-syrup
     - 2 tsp rice-vinegar
     - 12 g ginger, grated
-    - 1 tsp orange-zest
+    - 1 tsp orange-zest, from washed fruit
   steps:
     - Dust the tofu with the cornflour and cook in the oil over a medium-high heat for 10 minutes, turning, until crusted. Lift it out.
     - Meanwhile, boil the rice for 12 minutes, steaming the broccoli in a covered sieve above it for the last 5 minutes, until both are tender.
@@ -112,8 +112,8 @@
     - 2 pinch black-pepper
   steps:
     - Brown the tofu in the oil over a medium-high heat for 6 minutes, turning once.
-    - Add the tomatoes, the white of the spring onions, the tamari, sugar and a splash of water. Cover and simmer for 8 minutes, until the tomatoes have become a loose sauce.
     - Meanwhile, cook the rice in boiling water for 11 minutes, until soft, then drain it into bowls.
+    - Add the tomatoes, the white of the spring onions, the tamari, sugar and a splash of water. Cover and simmer for 8 minutes, until the tomatoes have become a loose sauce.
     - Spoon on the tofu and finish with the green of the spring onions, the coriander and black pepper.
 
 - title: Korean braised tofu
@@ -379,7 +379,7 @@
     - 4 tsp rapeseed-oil
     - 5 garlic, chopped
     - 15 g ginger, chopped
-    - 1 red-chilli, chopped
+    - 1 red-chilli, washed and chopped
     - 2 tsp miso
     - 2 tsp soy-sauce
     - 4 tsp rice-vinegar
@@ -445,10 +445,9 @@
     - 1 tbsp hoisin-sauce
     - 50 ml water
   steps:
-    - Press the mushrooms into most of the oil in a very hot wok and cook for 6 minutes, turning once, until frilled with brown.
-    - Add the remaining oil, the onion, red pepper and black pepper and stir-fry for 4 minutes, until scorched but still crisp.
-    - Meanwhile, boil the rice for 11 minutes, until the grains are tender, and drain.
-    - Add the soy sauce, hoisin and water to the wok, toss for 1 minute to coat and tip over the rice.
+    - Put the rice on to boil for 11 minutes, until the grains are tender.
+    - Meanwhile, press the mushrooms into most of the oil in a very hot wok and cook for 6 minutes, turning once, until frilled with brown. Add the remaining oil, the onion, red pepper and black pepper and stir-fry for 4 minutes, until scorched but still crisp.
+    - Add the soy sauce, hoisin and water to the wok, toss for 1 minute to coat and tip over the drained rice.
 
 - title: Japchae, Korean glass noodles
   introduction: Springy sesame noodles are tossed with vegetables that each keep their own colour.
@@ -521,7 +520,7 @@
   toppings: [spring-onion, edamame]
   ingredients:
     - 3 tbsp rapeseed-oil
-    - 10 spring-onion, dried well and shredded lengthways
+    - 10 spring-onion, washed, dried well and shredded lengthways
     - 150 g spaghetti, thin if possible
     - 120 g edamame
     - 5 tsp soy-sauce
@@ -572,7 +571,7 @@
   ingredients:
     - 140 g rice-noodles, wide
     - 4 garlic
-    - 1 red-chilli
+    - 1 red-chilli, washed
     - 5 tsp rapeseed-oil
     - 120 g smoked-tofu, thinly sliced
     - 160 g long-stem-broccoli, split lengthways
@@ -607,7 +606,7 @@
     - 1 tbsp tomato-puree
     - 1 tbsp sweet-chilli-sauce
     - 1 tbsp soy-sauce
-    - 1 lime, halved
+    - 1 lime, washed, halved
   steps:
     - Fry the tofu in the oil in a wok over a high heat for 5 minutes, until golden.
     - Meanwhile, boil the noodles for 3 minutes, until they separate, and drain.
@@ -708,7 +707,7 @@
     - 110 g plain-flour
     - 30 g cornflour
     - 170 ml sparkling-water, very cold
-    - 6 spring-onion, split and cut in lengths
+    - 6 spring-onion, washed, split and cut in lengths
     - 1 carrot, coarsely grated
     - 0.5 courgette, in matchsticks
     - 2 tbsp rapeseed-oil

@@ -21,9 +21,9 @@
     - 900 g sweet-potato, peeled and cubed
   steps:
     - Soften the leek and carrots in half the oil over a medium heat for 6 minutes, then break in the turkey finely.
-    - Add the lentils, stock and herbs and simmer for 25 minutes, until the lentils dissolve and the meat is cooked through.
+    - Heat the oven to 180 °C (160 °C fan). Add the lentils, stock and herbs and simmer for 25 minutes, until the lentils dissolve and the meat is cooked through.
     - Meanwhile, boil the sweet potatoes for 15 minutes, drain and mash with the remaining oil.
-    - Spread the mash over the filling in a dish, cover with foil so that no crust forms and bake at 180 °C (160 °C fan) for 20 minutes.
+    - Spread the mash over the filling in a dish, cover with foil so that no crust forms and bake for 20 minutes.
     - Serve out and leave for 10 minutes, until just warm.
 
 - title: Turkey burgers with apple and sage
@@ -72,7 +72,7 @@
     - 1 tbsp olive-oil
     - 150 g mushrooms, sliced
     - 100 ml single-cream
-    - 5 g chives, snipped
+    - 5 g chives, washed and snipped
   steps:
     - Boil the potatoes for 13 minutes, until tender right through.
     - Meanwhile, season the turkey with the salt and cook in half the oil over a medium-high heat for 6 minutes, turning once, until cooked through. Lift out, then brown the mushrooms in the remaining oil for 5 minutes.
@@ -96,15 +96,15 @@
     - 250 g turkey-mince
     - 2 tbsp gram-flour
     - 1 tsp ground-cumin
-    - 12 g mint, chopped
+    - 12 g mint, washed and chopped
     - 4 pinch salt
     - 2 tsp olive-oil
     - 100 g quinoa, rinsed
     - 120 g greek-yoghurt
     - 2 tsp sumac
   steps:
-    - Wring the courgette dry in a cloth and work it into the turkey with the gram flour, cumin, most of the mint and the salt.
-    - Shape into stubby fingers, brush with the oil and bake at 220 °C (200 °C fan) for 18 minutes, until browned and cooked through.
+    - Heat the oven to 220 °C (200 °C fan). Wring the courgette dry in a cloth and work it into the turkey with the gram flour, cumin, most of the mint and the salt.
+    - Shape into stubby fingers, brush with the oil and bake for 18 minutes, until browned and cooked through.
     - Meanwhile, boil the quinoa for 14 minutes, until the grains uncurl, and drain. Stir the sumac into the yoghurt.
     - Set the koftas on the quinoa with the yoghurt and the last of the mint.
 
@@ -130,8 +130,8 @@
     - 440 g potato, peeled and cubed
     - 180 g carrot, peeled and thinly sliced
   steps:
-    - Mash the bread to a paste with half the milk. Mix in the turkey, egg, apple purée and salt with a light hand.
-    - Pat into a lined loaf tin, cover tightly with foil and bake at 180 °C (160 °C fan) for 50 minutes, until cooked through and piping hot in the centre.
+    - Heat the oven to 180 °C (160 °C fan). Mash the bread to a paste with half the milk. Mix in the turkey, egg, apple purée and salt with a light hand.
+    - Pat into a lined loaf tin, cover tightly with foil and bake for 50 minutes, until cooked through and piping hot in the centre.
     - Meanwhile, boil the potatoes and carrots in separate pans for 20 minutes, until very soft. Mash the potatoes with the remaining milk.
     - Rest the loaf for 10 minutes, then slice, moisten with its juices and serve just warm with the mash and carrots.
 
@@ -179,7 +179,7 @@
     - 400 g turkey-breast, cubed
     - 2 carrot, peeled and sliced
     - 500 ml gluten-free-chicken-stock
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 240 g long-grain-rice
     - 2 tbsp cornflour
     - 120 ml lactose-free-milk
@@ -215,6 +215,6 @@
     - 110 g rice-noodles
   steps:
     - Squeeze half the oranges and whisk the juice with the tamari and cornflour. Peel and slice the rest.
+    - Boil the noodles for 5 minutes, until supple, then drain and cover them.
     - Stir-fry the turkey in the oil over a high heat for 4 minutes. Add the ginger, sugar snaps and carrot for 3 minutes, until the meat is cooked through.
-    - Meanwhile, boil the noodles for 5 minutes, until supple, and drain.
     - Pour the sauce into the wok and let it thicken for 1 minute. Fold in the orange slices and serve on the noodles.

@@ -42,7 +42,7 @@
     - 650 g frozen-spinach, thawed and wrung dry
     - 170 g feta, crumbled
     - 3 egg, beaten
-    - 30 g dill, chopped
+    - 30 g dill, washed and chopped
     - 3 pinch nutmeg
     - 220 g filo-pastry
     - 2 tsp sesame-seeds
@@ -160,7 +160,7 @@
     - 240 g cooked-lentils, well drained
     - 40 g breadcrumbs
     - 1 tbsp soy-sauce
-    - 320 g puff-pastry, ready-rolled and dairy-free
+    - 320 g puff-pastry, ready-rolled
     - 20 ml soya-drink
     - 1 tsp poppy-seeds
   steps:
@@ -186,7 +186,7 @@
     - 2 tbsp rapeseed-oil
     - 1 onion, finely chopped
     - 160 g cashews, chopped
-    - 1 tbsp thyme, leaves only
+    - 1 tbsp thyme, washed, leaves only
     - 2 tbsp ground-linseed
     - 2 tsp yeast-extract
     - 120 ml water, hot
@@ -272,8 +272,8 @@
     - 3 pinch salt
     - 240 g cannellini-beans, rinsed
     - 2 tbsp dijon-mustard
-    - 320 g puff-pastry, ready-rolled and dairy-free
-    - 2 tsp thyme, leaves only
+    - 320 g puff-pastry, ready-rolled
+    - 2 tsp thyme, washed, leaves only
     - 1 tbsp olive-oil
     - 60 g rocket, washed
   steps:
@@ -301,7 +301,7 @@
     - 2 tsp honey
     - 1 tsp dried-thyme
     - 300 g shortcrust-pastry
-    - 170 g goats-cheese, pasteurised
+    - 170 g goats-cheese
     - 1 egg, beaten
     - 25 g walnuts, broken
   steps:
@@ -498,7 +498,7 @@
     - 400 g chopped-tomatoes
     - 140 g polenta, fine
     - 70 g masa-harina
-    - 2 tsp baking-powder, gluten-free
+    - 2 tsp baking-powder
     - 4 pinch salt
     - 300 ml gluten-free-oat-drink
     - 150 g sweetcorn
@@ -725,7 +725,7 @@
     - 180 g ricotta
     - 1 egg
     - 25 g italian-hard-cheese, grated
-    - 2 tsp lemon-zest
+    - 2 tsp lemon-zest, from washed fruit
     - 14 g basil, washed and shredded
     - 15 g pine-nuts
   steps:
@@ -808,7 +808,7 @@
     - 10 cherry-tomatoes
     - 110 g halloumi, sliced
     - 2 tsp honey
-    - 0.5 lemon
+    - 0.5 lemon, washed
   steps:
     - Heat the oven to 220 °C (200 °C fan). Toss the red peppers, onion and chickpeas with the oil and oregano and roast for 18 minutes.
     - Stir in the tomatoes, lay the halloumi on top and roast on the highest shelf for 14 minutes, until it is golden and the tomatoes have split.
@@ -917,7 +917,7 @@
     - 210 ml water, warm
     - 2.5 potato, peeled and sliced paper-thin
     - 8 tsp olive-oil
-    - 1 tbsp rosemary, leaves only
+    - 1 tbsp rosemary, washed, leaves only
   steps:
     - Beat the flour, yeast, half the salt and the water to a sticky dough. Cover and leave for 80 minutes, until bubbly and doubled.
     - Meanwhile, soak the potatoes in cold water for 30 minutes. Dry very well and toss with the rosemary, remaining salt and half the oil. Heat the oven to 240 °C (220 °C fan).
@@ -962,7 +962,7 @@
   temperature: hot
   form: flatbread
   servings: 2
-  minutes: 58
+  minutes: 65
   activeMinutes: 12
   toppings: [courgette, rocket, black-olives]
   ingredients:

@@ -129,7 +129,7 @@
   toppings: [avocado, red-chilli]
   ingredients:
     - 110 g gram-flour
-    - 0.5 tsp baking-powder, gluten-free
+    - 0.5 tsp baking-powder
     - 1 tsp ground-coriander
     - 4 pinch salt
     - 110 ml water
@@ -169,7 +169,7 @@
     - 10 pinch salt
     - 40 g parsley, washed and finely chopped
     - 3 little-gem, washed, leaves separated
-    - 2 lemon, in wedges
+    - 2 lemon, washed, in wedges
   steps:
     - Simmer the lentils in the water over a medium-low heat for 17 minutes, until collapsed but still wet. Stir in the bulgur, cover and leave off the heat for 20 minutes.
     - Meanwhile, cook the onion in the oil over a medium heat for 8 minutes, then add the tomato purée, harissa, cumin and salt for 2 minutes.

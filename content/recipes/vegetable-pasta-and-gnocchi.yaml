@@ -13,7 +13,7 @@
   ingredients:
     - 160 g spaghetti
     - 2 tbsp olive-oil
-    - 2 garlic, flattened
+    - 2 garlic (infused), flattened
     - 26 cherry-tomatoes, halved
     - 5 pinch salt
     - 16 g basil, washed
@@ -149,7 +149,7 @@
     - 55 g italian-hard-cheese, grated
     - 4 pinch black-pepper
   steps:
-    - Boil the linguine for 10 minutes, until tender, and save a mugful of its water.
+    - Boil the linguine for 10 minutes, until tender, and save some of its water.
     - Meanwhile, cook the courgettes in the oil over a medium-high heat for 8 minutes, until well browned, and dust with the smoked paprika. Beat the eggs with most of the hard cheese and the black pepper.
     - Turn the heat to low, add the pasta and half the saved water, then the eggs. Stir without stopping for 3 minutes, until the sauce is thick and the egg is cooked through.
     - Loosen with more of the water if it needs it, and add the remaining hard cheese.
@@ -170,7 +170,7 @@
     - 160 g spaghetti
     - 180 g ricotta
     - 25 g italian-hard-cheese, grated
-    - 2 tsp lemon-zest
+    - 2 tsp lemon-zest, from washed fruit
     - 4 tsp lemon-juice
     - 2 tsp olive-oil
     - 3 pinch salt
@@ -197,15 +197,15 @@
     - 20 g butter
     - 280 g chestnut-mushrooms, sliced
     - 1 shallot, finely chopped
-    - 2 tsp thyme, leaves only
+    - 2 tsp thyme, washed, leaves only
     - 3 pinch salt
     - 150 g tagliatelle
     - 70 g creme-fraiche
     - 25 g italian-hard-cheese, grated
   steps:
     - Let the butter foam in a large frying pan over a medium-high heat. Add the mushrooms and cook for 7 minutes, turning only once or twice, until brown and dry.
-    - Lower the heat and add the shallot, thyme and salt for 3 minutes.
     - Meanwhile, boil the tagliatelle for 7 minutes, until the ribbons are supple.
+    - Lower the heat and add the shallot, thyme and salt for 3 minutes.
     - Melt the crème fraîche into the mushrooms with a ladleful of pasta water, scraping the pan. Toss with the pasta and hard cheese for 1 minute.
 
 - title: Lentil ragù with wholewheat spaghetti
@@ -282,7 +282,7 @@
     - 1 potato, peeled, in 1 cm dice
     - 0.5 carrot, peeled and finely grated
     - 600 ml water
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 120 g soup-pasta
     - 55 g italian-hard-cheese, finely grated
   steps:
@@ -361,7 +361,7 @@
     - 150 g wholewheat-penne
     - 260 g cavolo-nero, stripped from the stalks
     - 3 garlic, peeled
-    - 100 ml soya-drink, unsweetened
+    - 100 ml soya-drink
     - 2 tbsp olive-oil
     - 2 tbsp nutritional-yeast
     - 4 pinch salt
@@ -417,7 +417,7 @@
     - 160 g penne
     - 55 g cashews
     - 1 garlic, peeled
-    - 200 g roasted-peppers, drained
+    - 200 g roasted-peppers
     - 0.5 tsp smoked-paprika
     - 1 tbsp tomato-puree
     - 30 g rocket, washed
@@ -469,7 +469,7 @@
   ingredients:
     - 150 g orzo
     - 200 g cooked-beetroot, not in vinegar
-    - 80 g goats-cheese, soft, pasteurised and rindless
+    - 80 g goats-cheese, soft
     - 80 ml whole-milk
     - 10 g butter
   steps:
@@ -495,7 +495,7 @@
     - 230 g asparagus, stalks sliced and tips left whole
     - 80 g mascarpone
     - 30 g italian-hard-cheese, grated
-    - 1 tsp lemon-zest
+    - 1 tsp lemon-zest, from washed fruit
     - 3 pinch salt
     - 4 g tarragon, washed and chopped
   steps:

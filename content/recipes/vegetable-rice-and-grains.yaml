@@ -43,7 +43,7 @@
     - 130 g risotto-rice
     - 750 ml gluten-free-vegetable-stock
     - 280 g peas, thawed
-    - 10 g parsley
+    - 10 g parsley, washed
     - 55 g italian-hard-cheese, grated
   steps:
     - Melt the butter over a medium-low heat and wilt the spring onions for 3 minutes.
@@ -126,7 +126,7 @@
     - 700 ml free-from-vegetable-stock, hot
     - 1 tbsp nutritional-yeast
     - 4 tsp lemon-juice
-    - 2 tsp lemon-zest
+    - 2 tsp lemon-zest, from washed fruit
     - 12 g dill, washed and chopped
   steps:
     - Stew the fennel with half the oil and the salt under a lid over a medium-low heat for 12 minutes, until translucent and sweet.
@@ -177,7 +177,7 @@
     - 1.5 potato, peeled and finely diced
     - 4 tsp olive-oil
     - 750 ml free-from-vegetable-stock
-    - 1 g rosemary, a small sprig
+    - 1 g rosemary (infused), a small sprig
     - 120 g risotto-rice
     - 2 pinch salt
   steps:
@@ -208,7 +208,7 @@
     - 950 ml free-from-vegetable-stock, hot
     - 3 pinch saffron
     - 350 g broad-beans
-    - 1 lemon, in wedges
+    - 1 lemon, washed, in wedges
   steps:
     - Brown the artichokes in the oil in your widest pan over a medium-high heat for 4 minutes and lift out.
     - Add the runner beans, tomatoes, garlic and smoked paprika and cook for 6 minutes, until the tomato is a dark paste.
@@ -231,7 +231,7 @@
     - 2 tbsp olive-oil
     - 1 onion, finely chopped
     - 0.5 green-pepper, finely diced
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 4 tomato, very ripe, chopped
     - 600 ml free-from-vegetable-stock
     - 130 g paella-rice
@@ -288,7 +288,7 @@
     - 1 onion, grated
     - 90 g risotto-rice
     - 12 g mint, washed and chopped
-    - 12 g parsley, chopped
+    - 12 g parsley, washed and chopped
     - 6 pinch salt
     - 1 potato, peeled, in thin wedges
     - 150 ml water
@@ -317,10 +317,10 @@
     - 120 g pudding-rice, rinsed
     - 25 g raisins
     - 0.5 tsp allspice
-    - 16 g mint, chopped
+    - 16 g mint, washed and chopped
     - 2 pinch salt
     - 350 ml water, hot
-    - 1 lemon, halved
+    - 1 lemon, washed, halved
   steps:
     - Cut out the chard stalks and dice a handful finely. Dip the leaves in boiling water for 1 minute, until limp.
     - Cook the onion and diced stalks in half the oil over a medium heat for 7 minutes, then stir in the rice, raisins, allspice, mint and salt.
@@ -407,7 +407,7 @@
     - 3 pinch saffron
     - 80 ml water, hot
     - 2 onion, sliced
-    - 6 dates, stoned and halved
+    - 6 dates, halved
     - 40 g raisins
     - 1 tsp cinnamon
   steps:
@@ -438,7 +438,7 @@
     - 20 g flaked-almonds
     - 1 tbsp olive-oil
     - 2 carrot, in fine matchsticks
-    - 2 tsp orange-zest
+    - 2 tsp orange-zest, from washed fruit
     - 1 tsp caster-sugar
     - 4 pinch cardamom
     - 35 g dried-cranberries
@@ -464,8 +464,8 @@
     - 480 g kidney-beans, rinsed
     - 250 ml coconut-milk
     - 320 ml water
-    - 4 spring-onion, bruised
-    - 4 g thyme, in sprigs
+    - 4 spring-onion (infused), bruised
+    - 4 g thyme (infused), in sprigs
     - 1 tsp allspice
     - 8 pinch salt
     - 260 g long-grain-rice, rinsed
@@ -499,7 +499,7 @@
     - 1 tsp cumin-seeds
     - 0.5 tsp cardamom
     - 2 pinch ground-cloves
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 130 g basmati-rice, rinsed
     - 300 ml free-from-vegetable-stock
     - 4 pinch salt
@@ -583,12 +583,12 @@
     - 160 g tempeh, finely diced
     - 3 shallot, sliced
     - 2 garlic, chopped
-    - 1 red-chilli, sliced
+    - 1 red-chilli, washed and sliced
     - 300 g cooked-white-rice
     - 4 tsp soy-sauce
     - 2 tsp black-treacle
     - 0.3 cucumber, washed and sliced
-    - 1 lime, halved
+    - 1 lime, washed, halved
   steps:
     - Stir-fry the tempeh in the oil over a medium-high heat for 5 minutes, until crisp and piping hot.
     - Add the shallots, garlic and chilli for 2 minutes, until they colour.
@@ -776,11 +776,11 @@
     - 3 tbsp olive-oil
     - 5 portobello-mushroom, thickly sliced
     - 2 garlic, chopped
-    - 2 tsp rosemary, finely chopped
+    - 2 tsp rosemary, washed and finely chopped
     - 4 pinch salt
     - 2 tsp balsamic-vinegar
     - 650 ml free-from-vegetable-stock
-    - 120 g polenta, quick-cook
+    - 120 g polenta
     - 2 tbsp nutritional-yeast
   steps:
     - Sear the mushrooms in half the oil over a high heat for 7 minutes, until dark. Add the garlic, rosemary and salt for 2 minutes, then the vinegar and a splash of the stock to make a little gravy.
@@ -801,7 +801,7 @@
   toppings: [mozzarella, dried-oregano]
   ingredients:
     - 780 ml water
-    - 200 g polenta, quick-cook
+    - 200 g polenta
     - 25 g butter
     - 50 g italian-hard-cheese, grated
     - 4 pinch salt
@@ -916,7 +916,7 @@
     - 150 g jasmine-rice, rinsed
     - 220 ml light-coconut-milk
     - 220 ml water
-    - 1 lemongrass, bruised and left whole
+    - 1 lemongrass (infused), bruised and left whole
     - 1 tsp brown-sugar
     - 4 pinch salt
     - 260 g pumpkin, peeled, in 1.5 cm dice

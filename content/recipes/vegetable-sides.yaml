@@ -7,7 +7,7 @@
   temperature: hot
   form: traybake
   servings: 4
-  minutes: 48
+  minutes: 55
   activeMinutes: 10
   toppings: [parsnip, maple-syrup]
   ingredients:
@@ -17,8 +17,8 @@
     - 2 tbsp maple-syrup
     - 2 tsp wholegrain-mustard
   steps:
-    - Quarter the parsnips lengthways, cutting out any woody core, and slick them with the oil and salt.
-    - Roast at 200 °C (180 °C fan) for 28 minutes, turning halfway, until tender and lightly coloured.
+    - Heat the oven to 200 °C (180 °C fan). Quarter the parsnips lengthways, cutting out any woody core, and slick them with the oil and salt.
+    - Roast for 28 minutes, turning halfway, until tender and lightly coloured.
     - Mix the maple syrup with the mustard, toss it through and return to the oven for 8 minutes, until sticky.
 
 - title: Tzimmes with prunes
@@ -37,14 +37,14 @@
     - 5 carrot, cut in thick rounds
     - 1.5 sweet-potato, peeled and cut in chunks
     - 12 prunes
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 180 ml orange-juice
     - 100 ml water
     - 1 tbsp olive-oil
     - 3 pinch salt
   steps:
-    - Put the carrots, sweet potatoes, prunes and cinnamon stick in a casserole with the orange juice, water, oil and salt.
-    - Bake with the lid on at 180 °C (160 °C fan) for 55 minutes, until the carrots are soft.
+    - Heat the oven to 180 °C (160 °C fan). Put the carrots, sweet potatoes, prunes and cinnamon stick in a casserole with the orange juice, water, oil and salt.
+    - Bake with the lid on for 55 minutes, until the carrots are soft.
     - Stir gently and bake uncovered for 15 minutes, until the juices are syrupy. Remove the cinnamon stick.
 
 - title: Braised red cabbage with cloves
@@ -117,7 +117,7 @@
     - 3 pinch salt
     - 2 tsp coconut-oil
     - 1 tsp mustard-seeds
-    - 1 green-chilli, slit
+    - 1 green-chilli, washed, slit
   steps:
     - Mix the cabbage, shallots, desiccated coconut, turmeric and salt, pressing firmly so that everything dampens.
     - Melt the coconut oil in a wok on a high heat and let the mustard seeds pop with the chilli for 30 seconds.
@@ -132,7 +132,7 @@
   temperature: hot
   form: traybake
   servings: 3
-  minutes: 35
+  minutes: 40
   activeMinutes: 10
   toppings: [brussels-sprouts, shallot]
   ingredients:
@@ -142,7 +142,7 @@
     - 3 pinch salt
     - 1.5 tbsp balsamic-vinegar
   steps:
-    - Let a tray get hot in the oven at 220 °C (200 °C fan) while you toss the sprouts and shallots with the oil and salt.
+    - Heat the oven to 220 °C (200 °C fan). Let a tray get hot in it while you toss the sprouts and shallots with the oil and salt.
     - Tip them on, cut sides down, loose leaves and all. Roast for 20 minutes, until dark underneath.
     - Splash with the vinegar, shake, and give them 2 minutes more to glaze.
 
@@ -166,10 +166,10 @@
     - 1 tsp dijon-mustard
     - 120 g cheddar, grated
   steps:
-    - Boil the cauliflower for 6 minutes, until nearly tender. Drain very well and put it in an ovenproof dish.
+    - Heat the oven to 200 °C (180 °C fan). Boil the cauliflower for 6 minutes, until nearly tender. Drain very well and put it in an ovenproof dish.
     - Melt the butter over a medium heat and stir in the flour for 1 minute. Whisk in the milk gradually and simmer for 4 minutes, until thick.
     - Off the heat, add the mustard and most of the Cheddar. Pour it over the florets and top with what is left.
-    - Bake at 200 °C (180 °C fan) for 20 minutes, until blistered with brown.
+    - Bake for 20 minutes, until blistered with brown.
 
 - title: Long-stem broccoli with chilli and garlic
   introduction: Blanched, then dragged through flavoured oil, as they do in southern Italy.
@@ -187,7 +187,7 @@
     - 240 g long-stem-broccoli
     - 1 tbsp olive-oil
     - 2 garlic, thinly sliced
-    - 0.5 red-chilli, thinly sliced
+    - 0.5 red-chilli, washed and thinly sliced
     - 2 pinch salt
   steps:
     - Split any fat broccoli stems and boil for 3 minutes, until bright and barely tender.
@@ -259,10 +259,11 @@
     - 1 tsp ground-coriander
     - 300 g kale, stalks removed
     - 90 ml free-from-vegetable-stock
+    - 3 pinch salt
   steps:
     - Cook the onion in the oil over a medium-high heat for 4 minutes, until its edges brown. Add the tomatoes and ground coriander for 3 minutes, until pulpy.
     - Meanwhile, roll the kale into tight bundles and cut into the finest shreds you can.
-    - Stir it in with the stock and cook for 7 minutes, until tender but still a strong green.
+    - Stir it in with the stock and salt and cook for 7 minutes, until tender but still a strong green.
 
 - title: Gomen, Ethiopian greens with ginger
   introduction: Sturdy leaves are stewed slowly with cardamom until mild and tender.
@@ -284,7 +285,7 @@
     - 4 pinch cardamom
     - 450 g spring-greens, chopped
     - 4 pinch salt
-    - 1 green-chilli, deseeded and cut in strips
+    - 1 green-chilli, washed, deseeded and cut in strips
   steps:
     - Stir the onion in a dry pot over a medium heat for 4 minutes, until it softens in its own moisture.
     - Add the oil, ginger, garlic and cardamom and cook for 2 minutes, until fragrant.
@@ -328,10 +329,10 @@
   toppings: [peas, little-gem, spring-onion]
   ingredients:
     - 20 g butter
-    - 3 spring-onion, cut in short lengths
+    - 3 spring-onion, washed, cut in short lengths
     - 250 g peas
     - 120 ml gluten-free-vegetable-stock
-    - 1 little-gem, cut in thick ribbons
+    - 1 little-gem, washed, cut in thick ribbons
   steps:
     - Melt half the butter on a low heat and soften the spring onions for 2 minutes.
     - Add the peas and stock, lay the lettuce on top and cover. Simmer for 7 minutes, until the leaves have sunk into the pan.
@@ -357,7 +358,7 @@
     - 1 tsp caster-sugar
     - 5 pinch salt
     - 120 ml water
-    - 6 g dill, chopped
+    - 6 g dill, washed and chopped
   steps:
     - Let the onion go translucent in the oil over a medium heat, about 6 minutes. Add the beans and turn them for 3 minutes, until they brighten.
     - Add the tomatoes, sugar, salt and water. Cover and cook on low for 45 minutes, until the beans are floppy and the sauce is thick.
@@ -372,7 +373,7 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 16
+  minutes: 30
   activeMinutes: 5
   toppings: [asparagus, orange-zest]
   ingredients:
@@ -380,10 +381,10 @@
     - 2 tsp olive-oil
     - 2 pinch salt
     - 4 pinch fennel-seeds, crushed
-    - 1.5 tsp orange-zest
+    - 1.5 tsp orange-zest, from washed fruit
   steps:
-    - Trim the dry ends from the asparagus and roll the spears on a tray with the oil, salt and fennel seeds.
-    - Roast at 220 °C (200 °C fan) for 10 minutes, until the tips frizzle and the stems wrinkle slightly.
+    - Heat the oven to 220 °C (200 °C fan). Trim the dry ends from the asparagus and roll the spears on a tray with the oil, salt and fennel seeds.
+    - Roast for 10 minutes, until the tips frizzle and the stems wrinkle slightly.
     - Scatter the orange zest over the hot tray and roll them once more.
 
 - title: Leeks vinaigrette
@@ -403,7 +404,7 @@
     - 1.5 tsp dijon-mustard
     - 2 tsp red-wine-vinegar
     - 1.5 tbsp olive-oil
-    - 5 g tarragon, chopped
+    - 5 g tarragon, washed and chopped
   steps:
     - Cut the leeks to fit your pan and simmer for 15 minutes, until a knife passes through the root end easily.
     - Drain on a cloth, press out the water and split them lengthways.
@@ -424,13 +425,13 @@
   ingredients:
     - 2 fennel, cut in thin wedges
     - 130 ml single-cream
-    - 0.5 tsp lemon-zest
+    - 0.5 tsp lemon-zest, from washed fruit
     - 30 g italian-hard-cheese, grated
     - 20 g breadcrumbs
   steps:
-    - Parboil the fennel for 8 minutes, until it starts to soften, then drain and pack into a small baking dish.
+    - Heat the oven to 190 °C (170 °C fan). Parboil the fennel for 8 minutes, until it starts to soften, then drain and pack into a small baking dish.
     - Stir the cream with the lemon zest and half the hard cheese and pour it over.
-    - Mix the other half with the breadcrumbs for the top. Bake at 190 °C (170 °C fan) for 25 minutes, until golden and bubbling at the sides.
+    - Mix the other half with the breadcrumbs for the top. Bake for 25 minutes, until golden and bubbling at the sides.
 
 - title: Slow-cooked courgettes with basil
   introduction: Given time, a heap of courgettes melts down to something sweet and almost spreadable.
@@ -449,7 +450,7 @@
     - 1.5 tbsp olive-oil
     - 2 pinch salt
     - 1 shallot, minced
-    - 8 g basil, finely shredded
+    - 8 g basil, washed and finely shredded
   steps:
     - Put the courgettes and shallot in a heavy pan with the oil and salt. Cover and let them stew in their own juice on a low heat for 25 minutes.
     - Uncover and cook for 12 minutes more, stirring, until they fall apart and the liquid has gone.
@@ -464,7 +465,7 @@
   temperature: hot
   form: stuffed
   servings: 2
-  minutes: 42
+  minutes: 50
   activeMinutes: 8
   toppings: [aubergine, sesame-seeds]
   ingredients:
@@ -475,7 +476,7 @@
     - 1 tsp rice-vinegar
     - 1 tsp sesame-seeds
   steps:
-    - Score the aubergine flesh deeply in diamonds and brush with the oil. Roast face down at 210 °C (190 °C fan) for 28 minutes, until the skins sag.
+    - Heat the oven to 210 °C (190 °C fan). Score the aubergine flesh deeply in diamonds and brush with the oil. Roast face down for 28 minutes, until the skins sag.
     - Mix the miso, sugar and vinegar with just enough water to spread.
     - Turn the halves over, coat them and grill on high for 4 minutes, until the glaze is piping hot and spotted brown. Sprinkle with the sesame seeds.
 
@@ -488,7 +489,7 @@
   temperature: room
   form: stew
   servings: 4
-  minutes: 75
+  minutes: 80
   activeMinutes: 20
   toppings: [aubergine, green-olives, celery, basil]
   ingredients:
@@ -502,9 +503,9 @@
     - 30 g sultanas
     - 2 tbsp red-wine-vinegar
     - 2 tsp caster-sugar
-    - 12 g basil
+    - 12 g basil, washed
   steps:
-    - Roast the aubergines in most of the oil at 220 °C (200 °C fan) for 28 minutes, until brown and soft.
+    - Heat the oven to 220 °C (200 °C fan). Roast the aubergines in most of the oil for 28 minutes, until brown and soft.
     - Meanwhile, cook the onion and celery in the remaining oil on medium for 8 minutes. Add the tomatoes, olives, capers and sultanas and simmer for 12 minutes, until jammy.
     - Stir in the aubergine, vinegar and sugar and cook for 4 minutes, until the sharp smell fades.
     - Let it cool for 30 minutes before adding the basil.
@@ -529,7 +530,7 @@
     - 1 garlic, sliced
     - 5 pinch salt
     - 200 ml passata
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
   steps:
     - Sweat the onion in the oil over a medium-low heat for 6 minutes.
     - Add the red peppers, yellow peppers, garlic and salt. Cover and cook for 15 minutes, until they slump.
@@ -544,7 +545,7 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 35
+  minutes: 40
   activeMinutes: 12
   toppings: [okra]
   ingredients:
@@ -556,9 +557,9 @@
     - 3 pinch salt
     - 1 tsp lime-juice
   steps:
-    - Quarter the okra lengthways and toss it in the oil.
+    - Heat the oven to 210 °C (190 °C fan). Quarter the okra lengthways and toss it in the oil.
     - Sift over the gram flour, garam masala, chilli powder and salt, tossing until no loose powder is left.
-    - Spread thinly on a large lined tray and bake at 210 °C (190 °C fan) for 22 minutes, turning once, until brown and brittle. Flick the lime juice over as you serve.
+    - Spread thinly on a large lined tray and bake for 22 minutes, turning once, until brown and brittle. Flick the lime juice over as you serve.
 
 - title: Mexican street corn
   introduction: Elotes are charred, slathered and rolled in cheese, so have a napkin ready.
@@ -578,7 +579,7 @@
     - 2 tsp mayonnaise
     - 2 tsp lime-juice
     - 30 g feta, finely crumbled
-    - 6 g coriander, chopped
+    - 6 g coriander, washed and chopped
     - 3 pinch chilli-powder
   steps:
     - Grill the corn close to a high heat for 12 minutes, turning often, until tender with some kernels blackened.
@@ -643,7 +644,7 @@
   temperature: hot
   form: traybake
   servings: 3
-  minutes: 28
+  minutes: 35
   activeMinutes: 6
   toppings: [plantain]
   ingredients:
@@ -652,9 +653,9 @@
     - 1 tsp ground-ginger
     - 2 pinch salt
   steps:
-    - Slit the plantain skins, peel them away and cut the flesh on the slant, 1 cm thick.
+    - Heat the oven to 200 °C (180 °C fan). Slit the plantain skins, peel them away and cut the flesh on the slant, 1 cm thick.
     - Mix the oil with the ginger and salt and brush both sides of each slice.
-    - Bake on a lined tray at 200 °C (180 °C fan) for 12 minutes, then flip and bake for 8 minutes more, until amber and soft.
+    - Bake on a lined tray for 12 minutes, then flip and bake for 8 minutes more, until amber and soft.
 
 - title: Roast beetroot with cumin and yoghurt
   introduction: Sweet, dense wedges bleed pink into the cold yoghurt beneath them.
@@ -665,7 +666,7 @@
   temperature: hot
   form: plate
   servings: 2
-  minutes: 62
+  minutes: 65
   activeMinutes: 10
   toppings: [beetroot, natural-yoghurt, cumin-seeds]
   ingredients:
@@ -676,7 +677,7 @@
     - 1 tsp honey
     - 120 g natural-yoghurt
   steps:
-    - Toss the beetroot with the oil and salt in a tin, seal with foil and roast at 200 °C (180 °C fan) for 35 minutes.
+    - Heat the oven to 200 °C (180 °C fan). Toss the beetroot with the oil and salt in a tin, seal with foil and roast for 35 minutes.
     - Uncover, stir in the cumin seeds and honey and roast for 15 minutes more, until tender and starting to shrivel.
     - Spread the yoghurt on a plate and tumble the wedges on to it with every seed from the tin.
 
@@ -696,12 +697,13 @@
     - 400 g mooli, thickly peeled and cut in rounds
     - 180 ml free-from-vegetable-stock
     - 220 ml water
-    - 12 g ginger, sliced
+    - 12 g ginger (infused), sliced
     - 1 tsp caster-sugar
     - 2 tsp cornflour
+    - 2 pinch salt
   steps:
     - Boil the mooli for 10 minutes and drain it, which removes the bitterness.
-    - Return it to the pan with the stock, water, ginger and sugar. Half cover and simmer on low for 35 minutes, until see-through and very soft.
+    - Return it to the pan with the stock, water, ginger, salt and sugar. Half cover and simmer on low for 35 minutes, until see-through and very soft.
     - Discard the ginger. Slake the cornflour in a little cold water and stir it in for 1 minute, until the broth is lightly thickened.
     - Cool in bowls for 12 minutes, until just warm inside.
 
@@ -724,7 +726,7 @@
     - 2 garlic, chopped
     - 2 pinch salt
     - 2 tsp sherry-vinegar
-    - 12 g parsley, chopped
+    - 12 g parsley, washed and chopped
   steps:
     - Heat the oil on high, add the halved mushrooms and leave them alone for 4 minutes, until brown beneath.
     - Add the oyster mushrooms and toss for 4 minutes, until their frills crisp. Stir in the garlic and salt for 1 minute.
@@ -770,7 +772,7 @@
     - 2 tsp brown-sugar
     - 360 g chicory, halved lengthways
     - 140 ml orange-juice
-    - 2 g thyme
+    - 2 g thyme, washed
     - 2 pinch salt
   steps:
     - Sprinkle the sugar over the oil in a frying pan and set the chicory on it, cut side down. Cook on medium for 5 minutes, until caramelised.
@@ -790,8 +792,8 @@
   activeMinutes: 8
   toppings: [artichoke-hearts, mint, parsley]
   ingredients:
-    - 8 g mint
-    - 8 g parsley
+    - 8 g mint, washed
+    - 8 g parsley, washed
     - 1 garlic
     - 280 g artichoke-hearts, well rinsed
     - 1.5 tbsp olive-oil
@@ -818,11 +820,11 @@
     - 4 tomato, halved round the middle
     - 2 pinch salt
     - 30 g breadcrumbs
-    - 12 g parsley, finely chopped
+    - 12 g parsley, washed and finely chopped
     - 1 tsp mixed-herbs
     - 1 garlic, grated
     - 1.5 tbsp olive-oil
   steps:
-    - Flick the seeds out of the tomatoes, sprinkle with the salt and drain upside down for 10 minutes.
+    - Heat the oven to 190 °C (170 °C fan). Flick the seeds out of the tomatoes, sprinkle with the salt and drain upside down for 10 minutes.
     - Rub the breadcrumbs with the parsley, mixed herbs, garlic and oil until damp, and heap on to the cut faces.
-    - Bake at 190 °C (170 °C fan) for 28 minutes, until the skins wrinkle and the tops are crisp.
+    - Bake for 28 minutes, until the skins wrinkle and the tops are crisp.

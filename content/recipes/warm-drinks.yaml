@@ -13,7 +13,7 @@
   ingredients:
     - 280 ml soya-drink
     - 4 pinch turmeric
-    - 6 g ginger, thinly sliced
+    - 6 g ginger (infused), thinly sliced
     - 2 tsp maple-syrup
     - 1 pinch cinnamon
   steps:
@@ -33,8 +33,8 @@
   activeMinutes: 7
   ingredients:
     - 300 ml water
-    - 12 g ginger, crushed
-    - 1 cinnamon-stick
+    - 12 g ginger (infused), crushed
+    - 1 cinnamon-stick (infused)
     - 4 pinch cardamom
     - 1 pinch ground-cloves
     - 2 black-tea
@@ -119,7 +119,7 @@
   minutes: 19
   activeMinutes: 4
   ingredients:
-    - 0.5 apple, washed and very thinly sliced
+    - 0.5 apple (infused), washed and very thinly sliced
     - 320 ml water
     - 1 chamomile-tea
     - 0.2 tsp vanilla
@@ -141,7 +141,7 @@
   activeMinutes: 4
   toppings: [mint]
   ingredients:
-    - 25 g mint, washed
+    - 25 g mint (infused), washed
     - 1 green-tea
     - 1 tbsp caster-sugar
     - 500 ml water, freshly boiled
@@ -161,8 +161,8 @@
   minutes: 18
   activeMinutes: 3
   ingredients:
-    - 1 tsp fennel-seeds
-    - 4 pinch ground-coriander
+    - 1 tsp fennel-seeds (infused)
+    - 4 pinch ground-coriander (infused)
     - 320 ml water
     - 0.5 tsp brown-sugar
   steps:
@@ -183,8 +183,8 @@
   ingredients:
     - 140 ml prune-juice
     - 90 ml water
-    - 1 star-anise
-    - 0.5 tsp orange-zest
+    - 1 star-anise (infused)
+    - 0.5 tsp orange-zest (infused), from washed fruit
     - 2 pinch ground-ginger
   steps:
     - Heat the prune juice and water with the star anise, orange zest and ginger over a medium-low heat for 4 minutes, until wisps of steam rise.
@@ -205,9 +205,9 @@
   ingredients:
     - 380 ml apple-juice
     - 120 ml water
-    - 100 g blackberries, washed
-    - 2 cinnamon-stick
-    - 1 bay-leaf
+    - 100 g blackberries (sieved), washed
+    - 2 cinnamon-stick (infused)
+    - 1 bay-leaf (infused)
     - 1 pinch ground-cloves
   steps:
     - Mull the apple juice, water, blackberries, cinnamon, bay leaf and cloves in a covered pan over a low heat for 12 minutes, until the berries have given up their colour.
@@ -316,11 +316,11 @@
   minutes: 58
   activeMinutes: 7
   ingredients:
-    - 4 cinnamon-stick
-    - 30 g ginger, sliced
+    - 4 cinnamon-stick (infused)
+    - 30 g ginger (infused), sliced
     - 900 ml water
     - 3 tbsp brown-sugar
-    - 1 persimmon, ripe, washed, peeled and sliced
+    - 1 persimmon (infused), ripe, washed, peeled and sliced
   steps:
     - Simmer the cinnamon and ginger in the water, covered, over a low heat for 30 minutes, until reddish brown.
     - Stir in the sugar, add the persimmon and steep off the heat, uncovered, for 20 minutes, until just warm.
@@ -338,7 +338,7 @@
   minutes: 30
   activeMinutes: 9
   ingredients:
-    - 40 g brown-rice
+    - 40 g brown-rice (infused)
     - 600 ml water
     - 0.5 tsp caster-sugar
   steps:
@@ -358,7 +358,7 @@
   minutes: 38
   activeMinutes: 4
   ingredients:
-    - 45 g basmati-rice, briefly rinsed
+    - 45 g basmati-rice (infused), briefly rinsed
     - 750 ml water
     - 3 pinch salt
   steps:
@@ -378,10 +378,10 @@
   minutes: 80
   activeMinutes: 10
   ingredients:
-    - 2 chicken-thigh, chopped
-    - 1 carrot, sliced
-    - 0.5 leek, washed and sliced
-    - 2 g thyme
+    - 2 chicken-thigh (infused), chopped
+    - 1 carrot (infused), sliced
+    - 0.5 leek (infused), washed and sliced
+    - 2 g thyme (infused)
     - 1200 ml water
     - 6 pinch salt
   steps:
@@ -449,7 +449,7 @@
     - 40 g quinoa
     - 1 apple, peeled, cored and chopped
     - 650 ml water
-    - 1 cinnamon-stick
+    - 1 cinnamon-stick (infused)
     - 1 pinch ground-cloves
     - 1 tbsp brown-sugar
   steps:

@@ -18,12 +18,12 @@
     - 80 g cheddar, grated
     - 200 g pollock, skinned, boned and cubed
     - 180 g salmon, skinned, boned and cubed
-    - 5 g chives, finely snipped
+    - 5 g chives, washed and finely snipped
   steps:
-    - Boil the potatoes for 16 minutes, until they fall off a fork, and drain well.
+    - Heat the oven to 190 °C (170 °C fan). Boil the potatoes for 16 minutes, until they fall off a fork, and drain well.
     - Meanwhile, whisk the butter, flour and most of the milk over a medium heat for 6 minutes, until thick and smooth.
     - Mash the potatoes with the Cheddar and remaining milk. Fold the pollock, salmon and chives into the sauce, pour into a dish and spread the mash on top.
-    - Tent with foil and bake at 190 °C (170 °C fan) for 35 minutes, until bubbling and the fish is opaque.
+    - Tent with foil and bake for 35 minutes, until bubbling and the fish is opaque.
     - Spoon on to plates and leave for 10 minutes, until just warm.
 
 - title: Oven fish and chips with crushed peas
@@ -35,7 +35,7 @@
   temperature: hot
   form: plate
   servings: 2
-  minutes: 55
+  minutes: 60
   activeMinutes: 20
   toppings: [haddock, potato, peas, lemon]
   ingredients:
@@ -47,9 +47,9 @@
     - 1 tbsp plain-flour
     - 1 egg, beaten
     - 200 g peas
-    - 0.5 lemon
+    - 0.5 lemon, washed
   steps:
-    - Rinse and dry the potatoes, toss with half the oil and the salt and bake at 220 °C (200 °C fan) for 25 minutes.
+    - Heat the oven to 220 °C (200 °C fan). Rinse and dry the potatoes, toss with half the oil and the salt and bake for 25 minutes.
     - Meanwhile, rub the remaining oil into the breadcrumbs. Dip the haddock in the flour, egg and crumbs in turn.
     - Turn the chips, add the fish to the tray and bake for 15 minutes, until the coating is crisp and the fish is cooked through.
     - Meanwhile, boil the peas for 4 minutes, drain and crush. Plate everything with wedges of the lemon.
@@ -72,7 +72,7 @@
     - 400 ml whole-milk
     - 25 g butter
     - 20 g plain-flour
-    - 14 g parsley, leaves very finely chopped
+    - 14 g parsley, washed, leaves very finely chopped
   steps:
     - Put the potatoes on to boil for 15 minutes, until completely soft.
     - Meanwhile, poach the haddock in the milk over a low heat for 6 minutes, until it flakes easily, and lift it out.
@@ -99,10 +99,10 @@
     - 2 pinch nutmeg
     - 35 g cheddar, grated
   steps:
-    - Boil the potatoes for 8 minutes, until just tender. Drain them over the spinach in a colander to wilt it, then press the leaves dry.
+    - Heat the oven to 200 °C (180 °C fan). Boil the potatoes for 8 minutes, until just tender. Drain them over the spinach in a colander to wilt it, then press the leaves dry.
     - Layer the potatoes, spinach and haddock in a shallow dish.
     - Spread with the crème fraîche, dust with the nutmeg and cover with the Cheddar.
-    - Bake at 200 °C (180 °C fan) for 22 minutes, until browned on top and the fish is cooked through.
+    - Bake for 22 minutes, until browned on top and the fish is cooked through.
 
 - title: Cod with a herb crust and tomatoes
   introduction: Green, lemony crumbs on top and bursting tomatoes underneath.
@@ -113,13 +113,13 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 20
+  minutes: 30
   activeMinutes: 7
   toppings: [cod, breadcrumbs, cherry-tomatoes, parsley]
   ingredients:
     - 30 g breadcrumbs
-    - 15 g parsley, finely chopped
-    - 1 tsp lemon-zest
+    - 15 g parsley, washed and finely chopped
+    - 1 tsp lemon-zest, from washed fruit
     - 4 tsp olive-oil
     - 16 cherry-tomatoes, halved
     - 240 g cannellini-beans, rinsed
@@ -176,9 +176,9 @@
     - 170 g cod, skinned
     - 3 egg, beaten
     - 20 g black-olives
-    - 6 g parsley, chopped
+    - 6 g parsley, washed and chopped
   steps:
-    - Rinse the potatoes, dry them well and toss with half the oil. Bake at 220 °C (200 °C fan) for 22 minutes, turning once, until pale gold.
+    - Heat the oven to 220 °C (200 °C fan). Rinse the potatoes, dry them well and toss with half the oil. Bake for 22 minutes, turning once, until pale gold.
     - Meanwhile, cook the onion in the remaining oil over a low heat for 12 minutes. Lay in the cod, cover for 7 minutes, until opaque, and break it into shreds.
     - Add the potatoes and eggs and fold over a medium-low heat for 3 minutes, until the egg is fully set.
     - Mound on plates and dot with the olives and parsley.
@@ -259,9 +259,9 @@
     - 10 g pine-nuts
     - 100 g basmati-rice
   steps:
-    - Cook the onions in the oil over a medium heat for 16 minutes, stirring often, until well browned.
+    - Heat the oven to 190 °C (170 °C fan). Cook the onions in the oil over a medium heat for 16 minutes, stirring often, until well browned.
     - Whisk the tahini with the lemon juice, water, cumin and salt. It will stiffen first, then turn smooth.
-    - Pour it over the cod in a snug dish and top with the onions and pine nuts. Bake at 190 °C (170 °C fan) for 18 minutes, until the fish flakes easily.
+    - Pour it over the cod in a snug dish and top with the onions and pine nuts. Bake for 18 minutes, until the fish flakes easily.
     - Meanwhile, boil the rice for 10 minutes and drain it, ready to soak up the sauce.
 
 - title: Hake in green sauce with peas
@@ -285,7 +285,7 @@
     - 120 g peas
     - 100 g asparagus, tips only
     - 300 g new-potatoes, sliced
-    - 20 g parsley, finely chopped
+    - 20 g parsley, washed and finely chopped
   steps:
     - Warm the garlic in the oil in a wide pan over a medium heat for 1 minute. Whisk the cornflour into the stock, pour it in and bring to a simmer.
     - Add the hake, peas and asparagus, cover and cook for 8 minutes, until the fish is opaque throughout.
@@ -301,11 +301,11 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 60
+  minutes: 65
   activeMinutes: 15
   toppings: [hake, potato, tomato, green-pepper]
   ingredients:
-    - 30 g coriander
+    - 30 g coriander, washed
     - 2 garlic
     - 1.5 tsp ground-cumin
     - 1 tsp paprika
@@ -317,8 +317,8 @@
     - 2 tomato, sliced
     - 2 hake
   steps:
-    - Blend the coriander, garlic, cumin, paprika, lemon juice, oil and salt to a rough paste.
-    - Toss half with the potatoes, green pepper and tomatoes in a dish. Add a splash of water, cover and bake at 200 °C (180 °C fan) for 35 minutes, until tender.
+    - Heat the oven to 200 °C (180 °C fan). Blend the coriander, garlic, cumin, paprika, lemon juice, oil and salt to a rough paste.
+    - Toss half with the potatoes, green pepper and tomatoes in a dish. Add a splash of water, cover and bake for 35 minutes, until tender.
     - Meanwhile, coat the hake in the remaining paste and keep it in the fridge.
     - Lay the fish on the vegetables and bake uncovered for 13 minutes, until it flakes easily.
 
@@ -340,9 +340,9 @@
     - 1 tbsp plain-flour
     - 2 tsp rapeseed-oil
     - 25 g butter
-    - 0.5 lemon
+    - 0.5 lemon, washed
     - 2 tsp capers, rinsed
-    - 12 g chives, snipped
+    - 12 g chives, washed and snipped
     - 60 g watercress, washed
   steps:
     - Simmer the potatoes for 13 minutes, until a knife meets no resistance.
@@ -365,7 +365,7 @@
   ingredients:
     - 200 g plaice, skinned and halved lengthways
     - 500 ml lactose-free-milk
-    - 1 bay-leaf
+    - 1 bay-leaf (infused)
     - 75 g ground-rice
     - 1 pinch nutmeg
   steps:
@@ -390,7 +390,7 @@
     - 1 courgette, peeled and coarsely grated
     - 2 plaice, skinned and boned
     - 18 g butter
-    - 2 g dill, sprigs
+    - 2 g dill, washed, sprigs
   steps:
     - Boil the rice for 15 minutes, until the grains crush between finger and thumb.
     - Meanwhile, pile the courgette on a sheet of baking paper for each serving and add the plaice, butter and dill. Fold shut and steam for 10 minutes, until the fish is opaque.
@@ -412,7 +412,7 @@
     - 130 g jasmine-rice, rinsed
     - 2 sea-bass
     - 15 g ginger, in fine shreds
-    - 2 spring-onion, in fine shreds
+    - 2 spring-onion, washed, in fine shreds
     - 2 tsp tamari
     - 0.5 tsp caster-sugar
     - 2 tsp sesame-oil
@@ -443,7 +443,7 @@
     - 250 ml water, boiling
     - 4 pinch salt
     - 2 sea-bass
-    - 12 g basil
+    - 12 g basil, washed
   steps:
     - Sizzle the garlic and chilli briefly in the oil in a deep frying pan, then add the tomatoes, potatoes, water and salt.
     - Cover and boil over a medium-high heat for 9 minutes, until the tomatoes collapse.
@@ -464,19 +464,19 @@
   ingredients:
     - 130 g jasmine-rice
     - 160 g chinese-leaf, sliced
-    - 1 lemongrass, split
+    - 1 lemongrass (infused), split
     - 2 sea-bass
     - 100 ml gluten-free-chicken-stock
     - 3 garlic, chopped
-    - 1 red-chilli, sliced
+    - 1 red-chilli, washed and sliced
     - 2 tsp brown-sugar
     - 2 tsp fish-sauce
-    - 2 lime
+    - 1 lime, washed
     - 12 g coriander, washed
   steps:
     - Start the rice in boiling water and give it 11 minutes before draining.
     - Meanwhile, make a bed of the Chinese leaf and lemongrass in a deep plate, add the sea bass and steam for 8 minutes, until the flesh is opaque.
-    - Simmer the stock with the garlic, chilli and sugar for 2 minutes. Off the heat, add the fish sauce and the juice of the limes.
+    - Simmer the stock with the garlic, chilli and sugar for 2 minutes. Off the heat, add the fish sauce and the juice of the lime.
     - Discard the lemongrass, flood the fish with the broth and top with the coriander. Eat with the rice.
 
 - title: Sea bass baked on sliced potatoes
@@ -488,20 +488,20 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 55
+  minutes: 60
   activeMinutes: 10
   toppings: [sea-bass, potato, thyme]
   ingredients:
     - 360 g potato, peeled and sliced 3 mm thick
-    - 2 bay-leaf
+    - 2 bay-leaf (infused)
     - 180 ml free-from-vegetable-stock
     - 1 tbsp olive-oil
     - 240 g sea-bass
     - 2 pinch salt
-    - 1 g thyme, leaves only
+    - 1 g thyme, washed, leaves only
   steps:
-    - Fan the potatoes over a shallow dish with the bay leaves and pour on the stock and half the oil.
-    - Bake at 200 °C (180 °C fan) for 35 minutes, until tender and most of the liquid has gone.
+    - Heat the oven to 200 °C (180 °C fan). Fan the potatoes over a shallow dish with the bay leaves and pour on the stock and half the oil.
+    - Bake for 35 minutes, until tender and most of the liquid has gone.
     - Rub the sea bass with the remaining oil, the salt and thyme. Lay it on top and bake for 9 minutes, until opaque. Leave the bay in the dish.
 
 - title: Pollock tacos with lime slaw
@@ -554,8 +554,8 @@
     - 1 tsp dried-oregano
     - 2 pollock
     - 120 g long-grain-rice
-    - 12 g parsley, chopped
-    - 0.5 lime
+    - 12 g parsley, washed and chopped
+    - 0.5 lime, washed
   steps:
     - Cook the onion and chilli in the oil over a medium heat for 5 minutes. Add the tomatoes, olives, capers and oregano and simmer for 12 minutes, until pulpy.
     - Meanwhile, boil the long-grain rice for 12 minutes and drain it.
@@ -641,8 +641,8 @@
     - 25 g breadcrumbs
     - 1 egg-yolk
     - 1.5 tsp ras-el-hanout
-    - 1 tsp lemon-zest
-    - 20 g coriander, finely chopped
+    - 1 tsp lemon-zest, from washed fruit
+    - 20 g coriander, washed and finely chopped
     - 110 g couscous
   steps:
     - Heat the garlic in the oil until fragrant, add the passata, peppers and a splash of water and simmer on medium-low for 10 minutes.
@@ -669,8 +669,8 @@
     - 1 tbsp rice-flour
     - 4 tsp rapeseed-oil
     - 110 g rice-vermicelli
-    - 6 spring-onion, in lengths
-    - 30 g dill, torn
+    - 6 spring-onion, washed, in lengths
+    - 30 g dill, washed and torn
     - 1.5 tsp fish-sauce
     - 2 tbsp lime-juice
     - 2 tsp caster-sugar
@@ -696,7 +696,7 @@
   ingredients:
     - 2 lemongrass, tender part finely sliced
     - 1 shallot
-    - 0.5 red-chilli, sliced
+    - 0.5 red-chilli, washed and sliced
     - 0.5 tsp turmeric
     - 180 ml coconut-milk
     - 2 tsp fish-sauce
@@ -728,7 +728,7 @@
     - 2 tsp coconut-oil
     - 3 shallot, sliced
     - 15 g ginger, shredded
-    - 1 green-chilli, split
+    - 1 green-chilli, washed, split
     - 0.5 tsp turmeric
     - 280 ml light-coconut-milk
     - 4 pinch salt
@@ -758,7 +758,7 @@
     - 4 tsp mustard-seeds, yellow if possible
     - 1 tbsp poppy-seeds
     - 150 ml water, warm
-    - 2 green-chilli
+    - 2 green-chilli, washed
     - 4 pinch salt
     - 60 g natural-yoghurt
     - 3 sea-bass, halved
@@ -766,11 +766,11 @@
     - 1 tbsp rapeseed-oil
     - 0.5 tsp nigella-seeds
     - 130 g basmati-rice
-    - 12 g coriander
+    - 12 g coriander, washed
   steps:
     - Soak the mustard seeds and poppy seeds in the water for 15 minutes. Blend smooth with half the chillies, the salt and yoghurt.
+    - Meanwhile, set the rice to boil for 10 minutes, until soft, then drain and cover it.
     - Rub the sea bass with the turmeric and sear it in the oil over a medium-high heat for 2 minutes, with the nigella seeds.
-    - Meanwhile, set the rice to boil for 10 minutes, until soft, and drain it.
     - Pour in the paste, add the remaining chilli whole and simmer on low for 6 minutes, until the fish is cooked through. Hard boiling makes it bitter. Spoon over the rice and add the coriander.
 
 - title: Moqueca, Brazilian fish stew
@@ -797,7 +797,7 @@
     - 2 tsp paprika
     - 300 ml coconut-milk
     - 240 g long-grain-rice
-    - 25 g coriander, chopped
+    - 25 g coriander, washed and chopped
   steps:
     - Sprinkle the cod with the lime juice and salt and put it in the fridge while you start the pot.
     - Layer the oil, onion, red pepper, yellow pepper and tomatoes in a wide pan. Add the paprika and coconut milk, cover and simmer on medium for 15 minutes.
@@ -819,7 +819,7 @@
   ingredients:
     - 120 g jasmine-rice
     - 220 ml free-from-vegetable-stock
-    - 8 g ginger, in thick slices
+    - 8 g ginger (infused), in thick slices
     - 200 g pollock, skinned, boned and sliced 1 cm thick
     - 1 tbsp cornflour
     - 180 g silken-tofu, cubed

@@ -1,10 +1,12 @@
+import sumBy from 'lodash/sumBy';
+
 import type { SideEffect } from '../profile/vocabulary';
 import { FOOD_EXCLUSIONS } from '../suitability/exclusions';
 import type { DishForm } from './dishVocabulary';
 import type { FoodTrait } from './foodTraits';
 import type { Meal } from './recipe';
 import type { RecipeSource } from './recipeSource';
-import { sumGroupGrams, type Serving } from './serving';
+import { getLineNutrient, sumFlavouringGrams, sumGroupGrams, type Serving } from './serving';
 
 /** The side effects that a recipe can help with. */
 export const FOOD_SIDE_EFFECTS = [
@@ -23,7 +25,16 @@ export type FoodSideEffect = (typeof FOOD_SIDE_EFFECTS)[number];
 
 // Per serving, in grams unless the name gives another unit.
 const FATIGUE = { maxActiveMinutes: 10, minKcal: 250, minProtein: 12 };
-const NAUSEA = { maxFat: 12, maxKcal: 450, maxFibre: 7, minGinger: 0.2, minPlainStarch: 25 };
+const NAUSEA = {
+  maxFat: 12,
+  maxSaturatedFat: 6,
+  maxSweetening: 18,
+  maxKcal: 450,
+  maxFibre: 7,
+  minGinger: 0.2,
+  minPlainStarch: 25,
+};
+const SORE_MOUTH = { maxGinger: 5 };
 const TASTE_CHANGE = { minHerbs: 6, minSeasoningWhenTart: 2 };
 const APPETITE_LOSS = {
   maxGrams: 400,
@@ -33,17 +44,48 @@ const APPETITE_LOSS = {
   minSmallDishProtein: 7,
 };
 const CONSTIPATION = { minMealFibre: 9, minSmallDishFibre: 5 };
-const DIARRHOEA = { maxFibre: 4, maxFat: 12, minPlainStarch: 20, minDrinkGrams: 150 };
+const DIARRHOEA = { maxFibre: 4, maxFat: 12, maxSweetening: 15, minPlainStarch: 20, minDrinkGrams: 150 };
 const WEIGHT_GAIN = { maxKcal: 450, minFibre: 6, minPlantFood: 200 };
 const BONE_HEALTH = { minCalciumMg: 250, minProtein: 8 };
 
 const FULL_MEALS: Meal[] = ['breakfast', 'soup', 'salad', 'main'];
 const DRY_FORMS: DishForm[] = ['wrap', 'flatbread', 'muffins', 'loaf', 'cake', 'bars', 'balls'];
+const RAW_FORMS: DishForm[] = ['salad', 'dip'];
 
 type HelpRule = (source: RecipeSource, serving: Serving, traits: FoodTrait[]) => boolean;
 
 function isCoolingDish({ temperature, form }: RecipeSource): boolean {
   return (temperature === 'cold' || temperature === 'frozen') && !DRY_FORMS.includes(form);
+}
+
+/** Raw onion and garlic smell and sting well below the `traitMinGrams` that suits them cooked. */
+function hasRawPungentIngredient({ method, form }: RecipeSource, serving: Serving): boolean {
+  const isRawDish = method === 'no_cook' || RAW_FORMS.includes(form);
+  return isRawDish && serving.lines.some(({ ingredient }) => ingredient.traits.includes('strong_smell'));
+}
+
+function hasSeafood(serving: Serving): boolean {
+  return serving.lines.some(
+    ({ ingredient: { origins } }) => origins.includes('fish') || origins.includes('shellfish'),
+  );
+}
+
+/** Nuts, seeds, pips and husks. Bread and grains are left out, because theirs is only a rough crust. */
+function hasCoarseIngredient(serving: Serving): boolean {
+  return serving.lines.some(
+    ({ line, ingredient }) =>
+      line.removal === undefined &&
+      ingredient.traits.includes('rough') &&
+      !ingredient.groups.includes('plain_starch'),
+  );
+}
+
+/** Sugars other than those of dairy foods and of the plain starches, which include banana and apple purée. */
+function sumSweeteningGrams(serving: Serving): number {
+  const lines = serving.lines.filter(
+    ({ ingredient }) => ingredient.aisle !== 'dairy_and_eggs' && !ingredient.groups.includes('plain_starch'),
+  );
+  return sumBy(lines, line => getLineNutrient(line, 'sugars'));
 }
 
 const HELP_RULES: Record<FoodSideEffect, HelpRule> = {
@@ -52,21 +94,36 @@ const HELP_RULES: Record<FoodSideEffect, HelpRule> = {
     nutrients.kcal >= FATIGUE.minKcal &&
     nutrients.protein >= FATIGUE.minProtein,
 
-  nausea: (source, serving) => {
-    const { fat, kcal, fibre } = serving.nutrients;
-    const isLight = fat <= NAUSEA.maxFat && kcal <= NAUSEA.maxKcal && fibre <= NAUSEA.maxFibre;
-    const hasGinger = sumGroupGrams(serving, ['ginger']) >= NAUSEA.minGinger;
+  nausea: (source, serving, traits) => {
+    const { fat, saturatedFat, kcal, fibre } = serving.nutrients;
+    const isLight =
+      fat <= NAUSEA.maxFat &&
+      saturatedFat <= NAUSEA.maxSaturatedFat &&
+      kcal <= NAUSEA.maxKcal &&
+      fibre <= NAUSEA.maxFibre;
+    // Cold dulls sweetness, so a sorbet helps where an equally sweet cake does not.
+    const isCloying = !isCoolingDish(source) && sumSweeteningGrams(serving) > NAUSEA.maxSweetening;
+    const isHotSeafood = traits.includes('served_hot') && hasSeafood(serving);
+    const isMild = !isHotSeafood && !traits.includes('caffeine') && !hasRawPungentIngredient(source, serving);
+    const hasGinger = sumFlavouringGrams(serving, ['ginger']) >= NAUSEA.minGinger;
     const isStarchy = sumGroupGrams(serving, ['plain_starch']) >= NAUSEA.minPlainStarch;
-    return isLight && (hasGinger || isStarchy || isCoolingDish(source));
+    return isLight && !isCloying && isMild && (hasGinger || isStarchy || isCoolingDish(source));
   },
 
-  // Its exclusions leave only soft, smooth and mild dishes, of which the moist ones help.
-  sore_mouth: source => !DRY_FORMS.includes(source.form),
+  // Its exclusions leave only soft and smooth dishes, of which the moist ones that do not sting help.
+  sore_mouth: (source, serving) => {
+    const isPlainRice = source.form === 'rice_dish' && source.meal === 'side';
+    const isMoist = !DRY_FORMS.includes(source.form) && !isPlainRice;
+    const isPungent =
+      sumFlavouringGrams(serving, ['ginger']) > SORE_MOUTH.maxGinger ||
+      hasRawPungentIngredient(source, serving);
+    return isMoist && !isPungent;
+  },
 
   taste_change: (source, serving, traits) => {
     const isSeasoned =
-      sumGroupGrams(serving, ['herb', 'spice', 'ginger']) >= TASTE_CHANGE.minSeasoningWhenTart;
-    const isRichInHerbs = sumGroupGrams(serving, ['herb']) >= TASTE_CHANGE.minHerbs;
+      sumFlavouringGrams(serving, ['herb', 'spice', 'ginger']) >= TASTE_CHANGE.minSeasoningWhenTart;
+    const isRichInHerbs = sumFlavouringGrams(serving, ['herb']) >= TASTE_CHANGE.minHerbs;
     return isRichInHerbs || (traits.includes('acidic') && (isSeasoned || isCoolingDish(source)));
   },
 
@@ -85,10 +142,16 @@ const HELP_RULES: Record<FoodSideEffect, HelpRule> = {
 
   diarrhoea: (source, serving, traits) => {
     const { fibre, fat } = serving.nutrients;
-    const isLight = fibre <= DIARRHOEA.maxFibre && fat <= DIARRHOEA.maxFat && !traits.includes('very_sweet');
+    const isLight =
+      fibre <= DIARRHOEA.maxFibre &&
+      fat <= DIARRHOEA.maxFat &&
+      sumSweeteningGrams(serving) <= DIARRHOEA.maxSweetening;
+    // Most strong-smelling vegetables (onion, garlic, cabbage) also cause wind.
+    const isBland =
+      !traits.includes('strong_smell') && !traits.includes('acidic') && !hasCoarseIngredient(serving);
     const isStarchy = sumGroupGrams(serving, ['plain_starch']) >= DIARRHOEA.minPlainStarch;
     const isFluid = source.meal === 'drink' && serving.grams >= DIARRHOEA.minDrinkGrams;
-    return isLight && (isStarchy || isFluid);
+    return isLight && isBland && (isStarchy || isFluid);
   },
 
   weight_gain: (source, serving, traits) =>

@@ -77,6 +77,42 @@ describe('deriveRecipe', () => {
     });
   });
 
+  describe('removed ingredients', () => {
+    const infused: Partial<RecipeSource> = {
+      ingredients: [{ ingredientId: 'food', qty: 200, unit: 'g', removal: 'infused' }],
+    };
+    const sieved: Partial<RecipeSource> = {
+      ingredients: [{ ingredientId: 'food', qty: 200, unit: 'g', removal: 'sieved' }],
+    };
+
+    it('counts a tenth of the nutrients of an infused ingredient', () => {
+      expect(deriveFixture({ nutrients: { protein: 20 } }, infused).nutrients.protein).toBe(2);
+    });
+
+    it('halves only the fibre of a sieved ingredient', () => {
+      expect(deriveFixture({ nutrients: { fibre: 6, sugars: 4 } }, sieved).nutrients).toMatchObject({
+        fibre: 3,
+        sugars: 4,
+      });
+    });
+
+    it('keeps the allergens of an infused ingredient', () => {
+      expect(deriveFixture({ allergens: ['celery'] }, infused).allergens).toEqual(['celery']);
+    });
+
+    it('weighs an infused ingredient in full for a flavour trait', () => {
+      expect(deriveFixture({ traits: ['spicy'], traitMinGrams: 100 }, infused).traits).toContain('spicy');
+    });
+
+    it('omits rough for a sieved ingredient', () => {
+      expect(deriveFixture({ traits: ['rough'] }, sieved).traits).not.toContain('rough');
+    });
+
+    it('does not count an infused starch as eaten', () => {
+      expect(deriveFixture({ groups: ['plain_starch'] }, infused).helpsWith).not.toContain('diarrhoea');
+    });
+  });
+
   describe('diets', () => {
     it.each([
       ['honey', 'vegetarian', 'vegan'],
@@ -183,6 +219,42 @@ describe('deriveRecipe', () => {
       ['osteoporosis', { nutrients: { calciumMg: 250, protein: 8 } }, {}],
     ])('derives %s', (sideEffect, ingredient, source) => {
       expect(deriveFixture(ingredient, source).helpsWith).toContain(sideEffect);
+    });
+
+    it.each<[string, string, IngredientOverrides, Partial<RecipeSource>]>([
+      ['nausea', 'hot fish', { origins: ['fish'] }, { temperature: 'hot' }],
+      ['nausea', 'caffeine', { traits: ['caffeine'] }, {}],
+      ['nausea', 'a rich dish', { nutrients: { fat: 7, saturatedFat: 7 } }, {}],
+      ['nausea', 'a little raw onion', { traits: ['strong_smell'], traitMinGrams: 500 }, { form: 'salad' }],
+      [
+        'sore_mouth',
+        'a little raw garlic',
+        { traits: ['strong_smell'], traitMinGrams: 500 },
+        { form: 'dip' },
+      ],
+      ['sore_mouth', 'strong ginger', { groups: ['ginger'] }, {}],
+      ['sore_mouth', 'plain rice', {}, { form: 'rice_dish', meal: 'side' }],
+      ['diarrhoea', 'a strong smell', { traits: ['strong_smell'] }, {}],
+      ['diarrhoea', 'an acidic dish', { traits: ['acidic'] }, {}],
+      ['diarrhoea', 'a drink with seeds', { groups: [], traits: ['rough'] }, { meal: 'drink', servings: 1 }],
+      [
+        'diarrhoea',
+        'a sweet drink',
+        { groups: [], nutrients: { sugars: 8 } },
+        { meal: 'drink', servings: 1 },
+      ],
+    ])('omits %s for %s', (sideEffect, _description, ingredient, source) => {
+      expect(deriveFixture({ groups: ['plain_starch'], ...ingredient }, source).helpsWith).not.toContain(
+        sideEffect,
+      );
+    });
+
+    it.each([
+      ['frozen', true],
+      ['room', false],
+    ] as const)('for a sweet dish at the temperature %s, includes nausea: %s', (temperature, expected) => {
+      const recipe = deriveFixture({ groups: ['ginger'], nutrients: { sugars: 20 } }, { temperature });
+      expect(recipe.helpsWith.includes('nausea')).toBe(expected);
     });
 
     it('omits a side effect that excludes one of the traits', () => {

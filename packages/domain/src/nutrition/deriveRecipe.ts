@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import round from 'lodash/round';
 import uniqBy from 'lodash/uniqBy';
 
@@ -35,7 +36,7 @@ function deriveRecipeIngredient(
     otherStepTerms.includes(normalizeTerm(term)),
   );
   return {
-    ...line,
+    ...omit(line, 'removal'),
     ...names,
     gramsPerUnit: round(gramsPerUnit, 3),
     aisle: ingredient.aisle,

@@ -5,7 +5,7 @@ import { listUncookedIngredients } from './doneness';
 import { FOOD_SAFETY_TRAITS, FOOD_TRAITS, type FoodTrait } from './foodTraits';
 import type { Meal } from './recipe';
 import type { RecipeSource } from './recipeSource';
-import type { Serving } from './serving';
+import type { Serving, WeighedLine } from './serving';
 
 // Per serving. A recipe above a limit has the trait.
 const FATTY_LIMIT_GRAMS = 17.5;
@@ -29,8 +29,8 @@ const TRAITS_AT_ANY_AMOUNT: FoodTrait[] = ['alcohol', 'cyp3a4_fruit', ...FOOD_SA
 const ROUGH_FORMS: DishForm[] = ['toast', 'biscuits'];
 
 /** Amounts add up: half the threshold of onion and half that of garlic make a strong smell. */
-function hasIngredientTrait(serving: Serving, trait: FoodTrait): boolean {
-  const lines = serving.lines.filter(({ ingredient }) => ingredient.traits.includes(trait));
+function hasIngredientTrait(allLines: WeighedLine[], trait: FoodTrait): boolean {
+  const lines = allLines.filter(({ ingredient }) => ingredient.traits.includes(trait));
   if (TRAITS_AT_ANY_AMOUNT.includes(trait)) {
     return lines.length > 0;
   }
@@ -45,7 +45,8 @@ function isRough(source: RecipeSource, serving: Serving): boolean {
     return true;
   }
   if (source.texture === 'soft') {
-    return hasIngredientTrait(serving, 'rough');
+    const eatenLines = serving.lines.filter(({ line }) => line.removal === undefined);
+    return hasIngredientTrait(eatenLines, 'rough');
   }
   // A smooth dish has its nuts and seeds blended or strained out, unless they are toppings.
   return serving.lines.some(
@@ -72,7 +73,7 @@ export function deriveTraits(source: RecipeSource, serving: Serving): FoodTrait[
     }
     return (
       dishTraits[trait] === true ||
-      hasIngredientTrait(serving, trait) ||
+      hasIngredientTrait(serving.lines, trait) ||
       uncookedIngredients.some(({ uncookedTrait }) => uncookedTrait === trait)
     );
   });

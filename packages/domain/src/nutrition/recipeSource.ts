@@ -1,10 +1,16 @@
-import { array, type InferType } from 'yup';
+import { array, string, type InferType } from 'yup';
 
 import { createContentIdField, createEnumField } from '../schemaFields';
 import { COOKING_METHODS, DISH_FORMS, SERVING_TEMPERATURES, TEXTURES } from './dishVocabulary';
 import { recipeIngredientSchema, recipeSchema } from './recipe';
 
-const ingredientLineSchema = recipeIngredientSchema.pick(['ingredientId', 'qty', 'unit', 'note']);
+/** `infused`: lifted or strained out before serving. `sieved`: eaten without its skins, pips or strings. */
+export const INGREDIENT_REMOVALS = ['infused', 'sieved'] as const;
+type IngredientRemoval = (typeof INGREDIENT_REMOVALS)[number];
+
+const ingredientLineSchema = recipeIngredientSchema
+  .pick(['ingredientId', 'qty', 'unit', 'note'])
+  .shape({ removal: string<IngredientRemoval>().oneOf(INGREDIENT_REMOVALS).optional() });
 export type IngredientLine = InferType<typeof ingredientLineSchema>;
 
 /** A recipe as an editor types it. `deriveRecipe` computes the rest from the ingredient table. */

@@ -9,6 +9,10 @@ import type { IngredientLine, RecipeSource } from './recipeSource';
 const TEASPOONS_PER_TABLESPOON = 3;
 const PINCHES_PER_TEASPOON = 16;
 
+// Estimates: the part of an `infused` ingredient that passes into the liquid, and of a `sieved` one's fibre that passes the sieve.
+const INFUSED_FRACTION = 0.1;
+const SIEVED_FIBRE_FRACTION = 0.5;
+
 export interface WeighedLine {
   line: IngredientLine;
   ingredient: Ingredient;
@@ -19,6 +23,7 @@ export interface WeighedLine {
 /** One serving of a recipe. Weights are those of the ingredients before cooking. */
 export interface Serving {
   lines: WeighedLine[];
+  /** Excludes the solids that are removed before serving, as does `nutrients`. */
   grams: number;
   nutrients: Nutrients;
 }
@@ -53,10 +58,20 @@ function weighLine(
   return { line, ingredient, gramsPerUnit, gramsPerServing: (line.qty * gramsPerUnit) / source.servings };
 }
 
+function getEatenGrams({ line, gramsPerServing }: WeighedLine): number {
+  return line.removal === 'infused' ? gramsPerServing * INFUSED_FRACTION : gramsPerServing;
+}
+
+/** The amount of the nutrient `key` that `weighedLine` contributes to one serving. */
+export function getLineNutrient(weighedLine: WeighedLine, key: keyof Nutrients): number {
+  const amount = (weighedLine.ingredient.nutrients[key] * getEatenGrams(weighedLine)) / 100;
+  return key === 'fibre' && weighedLine.line.removal === 'sieved' ? amount * SIEVED_FIBRE_FRACTION : amount;
+}
+
 function sumNutrients(lines: WeighedLine[]): Nutrients {
   const sumNutrient = (key: keyof Nutrients, precision: number): number =>
     round(
-      sumBy(lines, ({ ingredient, gramsPerServing }) => (ingredient.nutrients[key] * gramsPerServing) / 100),
+      sumBy(lines, line => getLineNutrient(line, key)),
       precision,
     );
   return {
@@ -76,12 +91,19 @@ function sumNutrients(lines: WeighedLine[]): Nutrients {
 /** Throws when a line has an unknown `ingredientId`, or a `unit` for which the ingredient has no weight. */
 export function computeServing(source: RecipeSource, ingredientsById: IngredientsById): Serving {
   const lines = source.ingredients.map(line => weighLine(line, source, ingredientsById));
-  return { lines, grams: sumBy(lines, line => line.gramsPerServing), nutrients: sumNutrients(lines) };
+  return { lines, grams: sumBy(lines, getEatenGrams), nutrients: sumNutrients(lines) };
 }
 
+function filterByGroup(serving: Serving, groups: FoodGroup[]): WeighedLine[] {
+  return serving.lines.filter(({ ingredient }) => ingredient.groups.some(group => groups.includes(group)));
+}
+
+/** The weight of `groups` that is eaten. */
 export function sumGroupGrams(serving: Serving, groups: FoodGroup[]): number {
-  const groupLines = serving.lines.filter(({ ingredient }) =>
-    ingredient.groups.some(group => groups.includes(group)),
-  );
-  return sumBy(groupLines, line => line.gramsPerServing);
+  return sumBy(filterByGroup(serving, groups), getEatenGrams);
+}
+
+/** The weight of `groups` that flavours the dish, including `infused` ingredients in full. */
+export function sumFlavouringGrams(serving: Serving, groups: FoodGroup[]): number {
+  return sumBy(filterByGroup(serving, groups), line => line.gramsPerServing);
 }

@@ -9,6 +9,8 @@ const ingredients = loadIngredients();
 
 const LINES = ['3 egg, beaten', '5 g butter'];
 const STEP = 'Cook the eggs in the butter for 4 minutes, until set.';
+const OVEN_STEP = 'Heat the oven to 160 °C (140 °C fan).';
+const BAKING_STEP = 'Bake the eggs in the butter for 4 minutes, until set.';
 const ENTRY = {
   title: 'Plain omelette', introduction: 'Quick and soft.', meal: 'breakfast', cuisine: 'french', method: 'pan_cook', texture: 'soft',
   temperature: 'hot', form: 'omelette', servings: 1, minutes: 8, activeMinutes: 5, ingredients: LINES, steps: [STEP],
@@ -28,6 +30,16 @@ describe('createRecipeSource', () => {
 
   it('derives the id from the title', () => {
     expect(createRecipe({ title: "Goat's cheese soufflé" }).id).toBe('goats-cheese-souffle');
+  });
+
+  it('strips Vietnamese accents from the id', () => {
+    expect(createRecipe({ title: 'Phở đậu hũ' }).id).toBe('pho-dau-hu');
+  });
+
+  it('parses the removal of an ingredient line', () => {
+    expect(createRecipe({ ingredients: ['5 g ginger (infused), sliced'] }).ingredients).toEqual([
+      { ingredientId: 'ginger', qty: 5, unit: 'g', removal: 'infused', note: 'sliced' },
+    ]);
   });
 
   it('sets imageUrl to null when the file is missing', () => {
@@ -58,7 +70,24 @@ describe('checkRecipes', () => {
     expect(checkRecipes([recipe], ingredients)).toEqual([]);
   });
 
+  it('does not add the heating of the oven to a step that overlaps it', () => {
+    const steps = [OVEN_STEP, 'Leave the eggs out for 10 minutes.', BAKING_STEP];
+    expect(checkRecipes([createRecipe({ steps, minutes: 16 })], ingredients)).toEqual([]);
+  });
+
   it.each([
+    ['steps imply 16 to', { steps: [OVEN_STEP, BAKING_STEP] }],
+    ['steps imply 10 to', { steps: ['Cook the eggs in the butter for 4 minutes a side, until set.'] }],
+    ['no step heats the oven', { steps: [STEP, 'Bake at 160 °C (140 °C fan).'] }],
+    ['parallel step 2 takes 9 minutes', { steps: [STEP, 'Meanwhile, warm a plate for 9 minutes.'] }],
+    ['says "dairy-free"', { ingredients: ['3 egg', '5 g butter, dairy-free'] }],
+    ['repeats "unsalted"', { ingredients: ['3 egg', '5 g butter, soft and unsalted'] }],
+    ['chives is eaten raw', { ingredients: [...LINES, '5 g chives'], toppings: ['chives'] }],
+    ['peas is frozen', { ingredients: [...LINES, '50 g peas'], method: 'no_cook' }],
+    ['ginger is removed', { ingredients: [...LINES, '5 g ginger'], steps: [STEP, 'Discard the ginger.'] }],
+    ['carrot is removed', { meal: 'drink', ingredients: ['1 carrot'], steps: ['Boil the carrot and strain.'] }],
+    ['lime per serving is 30', { ingredients: [...LINES, '1 lime'] }],
+    ['outside 0.4 to 2.2', { meal: 'main', ingredients: ['1 egg', '5 g butter'] }],
     ['unknown ingredient truffle', { ingredients: [...LINES, '5 g truffle'] }],
     ['butter has no weight for unit piece', { ingredients: ['3 egg', '1 butter'] }],
     ['qty 0.25 of butter', { ingredients: ['3 egg', '0.25 tsp butter'] }],
@@ -69,6 +98,7 @@ describe('checkRecipes', () => {
     ['fixed amount "5 g"', { steps: [STEP, 'Add 5 g butter.'] }],
     ['fixed amount "four"', { steps: [STEP, 'Cut into four wedges.'] }],
     ['fixed amount "teaspoon of"', { steps: [STEP, 'Add a teaspoon of butter.'] }],
+    ['fixed amount "glass of"', { steps: [STEP, 'Add a glass of water.'] }],
     ['minutes is 5', { minutes: 5 }],
     ['minutes is 90', { minutes: 90 }],
     ['activeMinutes 9 exceeds', { activeMinutes: 9 }],

@@ -1,8 +1,10 @@
 import { computeServing, indexIngredients, type Ingredient, type RecipeSource } from '@sorrel/domain';
 
 import { checkIngredientReferences, checkQuantityPrecision, checkToppings, createMentionRule } from './ingredientRules';
+import { checkNotes, checkRawIngredients, checkRemovals } from './lineRules';
 import { checkServing } from './servingRules';
-import { checkDoneness, checkFixedAmounts, checkMinutes, checkPreparation } from './stepRules';
+import { checkDoneness, checkFixedAmounts, checkPreparation } from './stepRules';
+import { checkMinutes, checkOvenHeating, checkParallelSteps } from './timingRules';
 import { checkVariety } from './variety';
 
 export function checkRecipes(recipes: RecipeSource[], ingredients: Ingredient[]): string[] {
@@ -20,8 +22,13 @@ export function checkRecipes(recipes: RecipeSource[], ingredients: Ingredient[])
       ...checkQuantityPrecision(recipe),
       ...checkToppings(recipe),
       ...checkMentions(recipe, listedIngredients),
+      ...checkNotes(serving),
+      ...checkRawIngredients(recipe, serving),
+      ...checkRemovals(recipe, serving),
       ...checkFixedAmounts(recipe),
       ...checkMinutes(recipe),
+      ...checkOvenHeating(recipe),
+      ...checkParallelSteps(recipe),
       ...checkDoneness(recipe, listedIngredients),
       ...checkPreparation(recipe),
       ...checkServing(recipe, serving),

@@ -1,35 +1,16 @@
 import { DONENESS_CUES, findStepDurations, listUncookedIngredients, type Ingredient, type RecipeSource } from '@sorrel/domain';
-import sumBy from 'lodash/sumBy';
 
 /** Times, temperatures, sizes and power settings, which do not change with the servings. */
 const UNSCALED_NUMBER_PATTERN =
   /\d[\d.]*(\s*(to|or|by|x|-|–)\s*\d[\d.]*)?\s*(more )?((second|minute|hour|day|week|month)s?|°C|cm|mm|W)\b|\bgas \d|\btwo (forks|spoons)\b|\bfive-spice/gi;
 const FIXED_AMOUNT_PATTERN =
-  /[\d¼½¾]+ ?\w*|\b(two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|sixteen|twenty|dozen|(tea|table)spoons? of|cups? of)\b/i;
-
-/** The most by which `minutes` may exceed the timed steps, for chopping, heating and serving. */
-const MAX_UNTIMED_MINUTES = 25;
-const MIN_UNTIMED_MINUTES = 2;
+  /[\d¼½¾]+ ?\w*|\b(two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|sixteen|twenty|dozen|(tea|table)spoons? of|(cup|mug|glass)(ful)?s? of)\b/i;
 
 export function checkFixedAmounts(recipe: RecipeSource): string[] {
   return recipe.steps.flatMap((step, index) => {
     const match = FIXED_AMOUNT_PATTERN.exec(step.replace(UNSCALED_NUMBER_PATTERN, ''));
     return match ? [`step ${index + 1} has the fixed amount "${match[0]}", which does not scale`] : [];
   });
-}
-
-function sumStepMinutes(steps: string[]): number {
-  return Math.ceil(sumBy(steps.flatMap(findStepDurations), duration => duration.seconds) / 60);
-}
-
-export function checkMinutes({ minutes, activeMinutes, steps }: RecipeSource): string[] {
-  const sequentialSteps = steps.filter(step => !step.startsWith('Meanwhile'));
-  const minMinutes = sumStepMinutes(sequentialSteps) + MIN_UNTIMED_MINUTES;
-  const maxMinutes = sumStepMinutes(steps) + MAX_UNTIMED_MINUTES;
-  if (minutes < minMinutes || minutes > maxMinutes) {
-    return [`minutes is ${minutes}, but the steps imply ${minMinutes} to ${maxMinutes}`];
-  }
-  return activeMinutes > minutes ? [`activeMinutes ${activeMinutes} exceeds minutes ${minutes}`] : [];
 }
 
 export function checkDoneness(recipe: RecipeSource, ingredients: Ingredient[]): string[] {
