@@ -6,12 +6,13 @@ import { loadContentTables } from '../server/src/features/content/contentSources
 import { seedContent } from '../server/src/features/content/seedContent';
 import { assessContentPools } from '../server/src/features/staff/assessContentPools';
 import type { Mailer } from '../server/src/mailer';
+import { loadShippedCatalogue } from '../test/support/shippedCatalogue';
 import { DEV_DATABASE_URL, ensureDevDatabase } from './server/databases';
+import { DEMO_LOGINS } from './server/demoLogins';
 import { startDevServer } from './server/devServer';
-import { createTestAccount, issueCode, TEST_PASSWORD, TEST_PROFILE } from './server/testAccounts';
+import { seedDemoData } from './server/seedDemoData';
+import { issueCode, TEST_PASSWORD } from './server/testAccounts';
 import { startMetro } from './startMetro';
-
-const TEST_EMAIL = 'wren@example.com';
 
 const terminalMailer: Mailer = {
   sendMail: async ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n\n${text}\n`),
@@ -30,16 +31,17 @@ runCommand(async () => {
     port: Number(process.env.PORT ?? 4000),
     secretKey: process.env.SECRET_KEY,
   });
-  if (!(await server.stores.users.findByEmail(TEST_EMAIL))) {
-    await createTestAccount(server, { email: TEST_EMAIL, licenceDays: 365, profile: TEST_PROFILE });
-  }
+  await seedDemoData(server, loadShippedCatalogue);
 
   console.log('Building the preview. The first build takes about a minute.');
   const metroUrl = await startMetro(Number(process.env.METRO_PORT ?? 8081));
+  const loginLines = DEMO_LOGINS.map(
+    ({ email, description }) => `  Test login       ${email} (${description})`,
+  );
   console.log(`
   Preview          ${metroUrl}/?api=${server.url}
   API              ${server.url}
-  Test login       ${TEST_EMAIL}
+${loginLines.join('\n')}
   Password         ${TEST_PASSWORD}
   Activation code  ${await issueCode(server)}
 `);

@@ -14,6 +14,7 @@ import { registerSyncRoutes } from './features/records/syncRoutes';
 import { registerSessionRoutes } from './features/sessions/sessionRoutes';
 import { registerSharePageRoutes } from './features/shares/sharePageRoutes';
 import { registerShareRoutes } from './features/shares/shareRoutes';
+import { registerSummaryRoutes } from './features/summary/summaryRoutes';
 import type { Api } from './http/api';
 
 export function registerRoutes(api: Api, dependencies: Dependencies): void {
@@ -31,5 +32,6 @@ export function registerRoutes(api: Api, dependencies: Dependencies): void {
   registerSessionRoutes(api, dependencies);
   registerSharePageRoutes(api, dependencies);
   registerShareRoutes(api, dependencies);
+  registerSummaryRoutes(api, dependencies);
   registerSyncRoutes(api, dependencies);
 }

@@ -55,6 +55,8 @@ import { ShoppingListScreen } from '../screens/shopping/ShoppingListScreen';
 import { ArticleScreen } from '../screens/article/ArticleScreen';
 import { ProfileEditScreen } from '../screens/profile/ProfileEditScreen';
 import { ProfileOverviewScreen } from '../screens/profile/ProfileOverviewScreen';
+import { ProgressScreen } from '../screens/progress/ProgressScreen';
+import { DoctorSummaryScreen } from '../screens/progress/summary/DoctorSummaryScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { FindingScreen } from '../screens/wallet/FindingScreen';
 import { EditFindingScreen } from '../screens/wallet/form/EditFindingScreen';
@@ -106,6 +108,8 @@ export function SignedInStack(): ReactElement {
 
           <Screen name="Chat" component={ChatScreen} />
           <Screen name="CheckIn" component={CheckInScreen} />
+          <Screen name="Progress" component={ProgressScreen} />
+          <Screen name="DoctorSummary" component={DoctorSummaryScreen} />
 
           <Screen name="BlockedMembers" component={BlockedMembersScreen} />
           <Screen name="CommunityGroup" component={CommunityGroupScreen} />

@@ -37,6 +37,8 @@ export type AppRoutes = {
 
   Chat: undefined;
   CheckIn: { sideEffect?: SideEffect } | undefined;
+  Progress: undefined;
+  DoctorSummary: undefined;
 
   Community: undefined;
   CommunityGroup: { id: string };

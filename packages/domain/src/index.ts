@@ -13,6 +13,7 @@ export * from './library';
 export * from './mind';
 export * from './nutrition';
 export * from './profile';
+export * from './progress';
 export * from './records';
 export * from './reminders';
 export * from './schemaFields';

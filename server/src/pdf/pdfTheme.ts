@@ -5,7 +5,6 @@ export const PDF_COLORS = {
   primary: '#047857',
   surface: '#ecfdf5',
   rule: '#cbd5e1',
-  paper: '#ffffff',
 };
 
 export const TEXT_STYLES = {
@@ -14,6 +13,8 @@ export const TEXT_STYLES = {
   body: { font: 'regular', size: 9.5, color: PDF_COLORS.text },
   strong: { font: 'bold', size: 9.5, color: PDF_COLORS.text },
   caption: { font: 'regular', size: 8, color: PDF_COLORS.textSecondary },
+  captionStrong: { font: 'bold', size: 8, color: PDF_COLORS.text },
+  axis: { font: 'regular', size: 7.5, color: PDF_COLORS.textSecondary },
 } as const;
 export type TextStyleName = keyof typeof TEXT_STYLES;
 

@@ -2,12 +2,15 @@ import { buffer } from 'node:stream/consumers';
 
 import PDFDocument from 'pdfkit';
 
+import { LEAF_PATH, LEAF_ANGLES, STEM_PATH } from '../../../src/constants/sprig';
 import { FONT_FILES, toPrintableText } from './fonts';
 import { CONTENT_WIDTH, PAGE, PDF_COLORS, TEXT_STYLES, type TextStyleName } from './pdfTheme';
 
 const REPLACEMENT_NOTE =
   '[?] stands for characters that cannot be printed here. They are unchanged in the app.';
-const BLOCK_GAP = 6;
+const BLOCK_GAP = 4;
+const HEADING_GAP = 10;
+const MARK_SIZE = 34;
 /** A heading moves to the next page unless its first lines of content fit below it. */
 const MIN_SECTION_HEIGHT = 72;
 
@@ -63,6 +66,10 @@ export class PdfWriter {
     return PAGE.height - PAGE.bottomMargin - this.document.y;
   }
 
+  get pageCount(): number {
+    return this.document.bufferedPageRange().count;
+  }
+
   /** Starts a new page unless `height` points are left on this one. */
   reserveHeight(height: number): void {
     if (this.remainingHeight < height) {
@@ -70,8 +77,23 @@ export class PdfWriter {
     }
   }
 
+  /** The document's title, with the Sorrel mark at the right margin. */
+  addTitle(text: string): void {
+    const { document } = this;
+    document
+      .save()
+      .translate(PAGE.margin + CONTENT_WIDTH - MARK_SIZE, document.y)
+      .scale(MARK_SIZE / 100);
+    document.path(STEM_PATH).lineWidth(5).lineCap('round').stroke(PDF_COLORS.primary);
+    for (const angle of LEAF_ANGLES) {
+      document.save().translate(50, 47).rotate(angle).path(LEAF_PATH).fill(PDF_COLORS.primary).restore();
+    }
+    document.restore();
+    this.addParagraph(text, 'title');
+  }
+
   addHeading(text: string): void {
-    this.document.y += BLOCK_GAP;
+    this.document.y += HEADING_GAP;
     this.reserveHeight(MIN_SECTION_HEIGHT);
     this.addParagraph(text, 'heading');
   }
@@ -115,7 +137,7 @@ export class PdfWriter {
 
   /** Adds the page footers and ends the document. */
   toBuffer(): Promise<Buffer> {
-    const pageCount = this.document.bufferedPageRange().count;
+    const { pageCount } = this;
     for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
       this.document.switchToPage(pageIndex);
       this.drawFooter(`Page ${pageIndex + 1} of ${pageCount}`);

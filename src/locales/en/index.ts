@@ -20,6 +20,7 @@ export { default as nutrition } from './nutrition.json';
 export { default as ownData } from './ownData.json';
 export { default as player } from './player.json';
 export { default as profile } from './profile.json';
+export { default as progress } from './progress.json';
 export { default as reminders } from './reminders.json';
 export { default as settings } from './settings.json';
 export { default as shopping } from './shopping.json';

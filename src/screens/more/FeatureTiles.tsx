@@ -14,6 +14,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppNavigation } from '../../navigation/routes';
 
 const FEATURES = [
+  { name: 'progress', routeName: 'Progress', icon: 'chart-line' },
   { name: 'wallet', routeName: 'Wallet', icon: 'wallet-outline' },
   { name: 'appointments', routeName: 'Appointments', icon: 'calendar-clock-outline' },
   { name: 'chat', routeName: 'Chat', icon: 'chat-question-outline' },

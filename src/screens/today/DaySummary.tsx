@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Stack } from '../../components/Stack';
-import { SummaryCard } from '../../components/SummaryCard';
+import { SummaryCard, SummaryPill } from '../../components/SummaryCard';
 import { useStreakDays } from '../../hooks/useGoals';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useAppNavigation } from '../../navigation/routes';
 import { NextAppointmentTile } from '../appointments/NextAppointmentTile';
 import { GrowingSprig } from './GrowingSprig';
 
@@ -25,13 +27,18 @@ function getEncouragement(doneCount: number, isReturning: boolean): 'returning' 
 
 export function DaySummary({ goals, today, isReturning }: DaySummaryProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const streakDays = useStreakDays(today);
   const isStreakShown = usePreferences()?.showStreak;
   const doneAreas = goals.filter(goal => goal.done).map(goal => goal.area);
+  const progressPill = (
+    <SummaryPill label={t('progress.title')} onPress={() => navigation.navigate('Progress')} />
+  );
 
   return (
     <SummaryCard>
-      <Stack row gap="md">
+      <Stack row>
         <GrowingSprig filledLeaves={AREAS.map(area => doneAreas.includes(area))} />
         <Stack fill gap="none">
           <AppText variant="subheading" color="onSummary" aria-live="polite">
@@ -50,7 +57,9 @@ export function DaySummary({ goals, today, isReturning }: DaySummaryProps): Reac
             </AppText>
           )}
         </Stack>
+        {!isLargeText && progressPill}
       </Stack>
+      {isLargeText && <Stack row>{progressPill}</Stack>}
       <NextAppointmentTile />
     </SummaryCard>
   );

@@ -1,10 +1,10 @@
-import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import countBy from 'lodash/countBy';
 import sumBy from 'lodash/sumBy';
 
-import { addLocalDays, toLocalDate, type LocalDate } from '../dates';
+import type { LocalDate } from '../dates';
 import type { Goal } from '../goals/goal';
+import { listCompletions } from '../progress/completions';
+import { getWeekPeriod } from '../progress/periodTotals';
 import type { Activity } from '../records/activity';
 import { toDateKeyRange, type KeyRange } from '../records/collection';
 import type { Exercise, ExerciseCategory } from './exercise';
@@ -24,29 +24,16 @@ export interface ExerciseWeekSummary {
 
 /** The keys from Monday to Sunday of the week that contains `date`. */
 export function getWeekKeyRange(date: LocalDate): KeyRange {
-  const monday = toLocalDate(startOfISOWeek(parseISO(date)));
-  return toDateKeyRange(monday, addLocalDays(monday, 6));
+  const { firstDate, lastDate } = getWeekPeriod(date);
+  return toDateKeyRange(firstDate, lastDate);
 }
 
-function isSameSession(goal: Goal, activity: Activity): boolean {
-  return goal.date === activity.date && goal.contentRef === activity.contentId;
-}
-
-/** A done goal and its activity count as one session. Unticking the goal withdraws the activity too. */
 export function summarizeExerciseWeek(
   goals: readonly Goal[],
   activities: readonly Activity[],
   content: readonly Pick<Exercise, 'id' | 'category'>[],
 ): ExerciseWeekSummary {
-  const untickedGoals = goals.filter(goal => !goal.done && goal.toggledAt !== null);
-  const activitySessions = activities.filter(
-    activity => !untickedGoals.some(goal => isSameSession(goal, activity)),
-  );
-  const goalSessions = goals
-    .filter(goal => goal.done && goal.contentRef !== null)
-    .filter(goal => !activities.some(activity => isSameSession(goal, activity)))
-    .map(({ area, minutes, contentRef }) => ({ area, minutes, contentId: contentRef }));
-  const sessions = [...activitySessions, ...goalSessions].filter(session => session.area === 'exercise');
+  const sessions = listCompletions(goals, activities).filter(session => session.area === 'exercise');
   const categories = sessions.flatMap(
     ({ contentId }) => content.find(({ id }) => id === contentId)?.category ?? [],
   );

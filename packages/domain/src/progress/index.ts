@@ -1,0 +1,6 @@
+export * from './bestStreak';
+export * from './dayLog';
+export * from './periodTotals';
+export * from './summaryRequest';
+export * from './trends';
+export * from './weekReview';
