@@ -7,6 +7,7 @@ import { seedContent } from '../server/src/features/content/seedContent';
 import { assessContentPools } from '../server/src/features/staff/assessContentPools';
 import type { Mailer } from '../server/src/mailer';
 import { loadShippedCatalogue } from '../test/support/shippedCatalogue';
+import { environment } from './environment';
 import { DEV_DATABASE_URL, ensureDevDatabase } from './server/databases';
 import { DEMO_LOGINS } from './server/demoLogins';
 import { startDevServer } from './server/devServer';
@@ -28,13 +29,13 @@ runCommand(async () => {
   const server = await startDevServer({
     stores: createPostgresStores(database),
     mailer: terminalMailer,
-    port: Number(process.env.PORT ?? 4000),
-    secretKey: process.env.SECRET_KEY,
+    port: Number(environment.PORT ?? 4000),
+    secretKey: environment.SECRET_KEY,
   });
   await seedDemoData(server, loadShippedCatalogue);
 
   console.log('Building the preview. The first build takes about a minute.');
-  const metroUrl = await startMetro(Number(process.env.METRO_PORT ?? 8081));
+  const metroUrl = await startMetro(Number(environment.METRO_PORT ?? 8081));
   const loginLines = DEMO_LOGINS.map(
     ({ email, description }) => `  Test login       ${email} (${description})`,
   );

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 
 import { withDatabase, type Database } from '../../server/src/database/connection';
+import { environment } from '../environment';
 
-export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgresql://127.0.0.1:5432/sorrel_dev';
+export const DEV_DATABASE_URL = environment.DATABASE_URL ?? 'postgresql://127.0.0.1:5432/sorrel_dev';
 
 export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
