@@ -1,6 +1,5 @@
-import countBy from 'lodash/countBy';
-
 import { checkChatTopics } from './chatTopics/checkChatTopics';
+import { findDuplicates } from './checkRows';
 import type { ShippedContent } from './contentSources';
 import { checkCourses } from './courses/checkCourses';
 import { checkExercises } from './exercises/checkExercises';
@@ -17,9 +16,7 @@ import { checkWorkouts } from './workouts/checkWorkouts';
 /** Goals, progress and favourites refer to an item by its id alone. */
 function checkIdsAcrossTables(content: ShippedContent): string[] {
   const tables = [content.recipes, content.habits, content.exercises, content.workouts, content.mind_sessions, content.library_items];
-  return Object.entries(countBy(tables.flat(), row => row.id))
-    .filter(([, count]) => count > 1)
-    .map(([id]) => `${id}: more than one recipe, habit, exercise, workout, mind session or library item has this id`);
+  return findDuplicates(tables.flat().map(row => row.id)).map(id => `${id}: more than one recipe, habit, exercise, workout, mind session or library item has this id`);
 }
 
 /** The faults in `content` that its schemas cannot express, one message each. */

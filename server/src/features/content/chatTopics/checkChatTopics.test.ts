@@ -50,7 +50,7 @@ describe('checkChatTopics', () => {
   });
 
   it('rejects a duplicate id', () => {
-    expect(checkWithChange('nausea', { id: 'fatigue' })).toEqual(['fatigue: id is not unique']);
+    expect(checkWithChange('nausea', { id: 'fatigue' })).toEqual(['fatigue: duplicate id']);
   });
 
   it.each([

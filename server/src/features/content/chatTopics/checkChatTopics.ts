@@ -1,5 +1,7 @@
 import { findDrugAdvice, findDrugNames, findKeywordErrors, type ChatTopic } from '@sorrel/domain';
 
+import { checkRows } from '../checkRows';
+
 const MIN_ORDINARY_TOPIC_COUNT = 60;
 const MIN_RED_FLAG_TOPIC_COUNT = 24;
 const MIN_TIP_COUNT = 3;
@@ -57,14 +59,11 @@ function checkOrdinaryTopic(topic: ChatTopic, redFlagIds: string[]): string[] {
 
 /** Returns one message for each violation of the chatbot's content rules. */
 export function checkChatTopics(topics: ChatTopic[]): string[] {
-  const ids = topics.map(topic => topic.id);
   const redFlagIds = topics.filter(topic => topic.redFlag).map(topic => topic.id);
-  const errors = topics.flatMap((topic, index) =>
-    [
-      ...(ids.indexOf(topic.id) === index ? [] : ['id is not unique']),
+  const errors = checkRows(topics, topic => [
       ...checkTexts(topic),
       ...(topic.redFlag ? checkRedFlagTopic(topic) : checkOrdinaryTopic(topic, redFlagIds)),
-    ].map(error => `${topic.id}: ${error}`),
+    ],
   );
   if (topics.length - redFlagIds.length < MIN_ORDINARY_TOPIC_COUNT) {
     errors.push(`there must be at least ${MIN_ORDINARY_TOPIC_COUNT} ordinary topics`);

@@ -1,7 +1,7 @@
 import { COURSE_COUNT, type Course } from '@sorrel/domain';
 import range from 'lodash/range';
 
-import { findViolations, WORDING_RULES } from '../library/textRules';
+import { findViolations, WORDING_RULES } from '../textRules';
 
 function checkNumbering(courses: Course[]): string[] {
   return range(1, COURSE_COUNT + 1).flatMap(courseNo => {

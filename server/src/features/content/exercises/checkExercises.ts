@@ -12,18 +12,12 @@ import {
 } from '@sorrel/domain';
 
 import { checkRows, findDuplicates } from '../checkRows';
-import { findViolations, WORDING_RULES } from '../library/textRules';
+import { checkTitleLength, findViolations, WORDING_RULES } from '../textRules';
 
-/** Titles are also goal titles, which have one line. */
-const MAX_TITLE_LENGTH = 28;
 const UNIQUE_FIELDS = ['title', 'safetyNote'] as const;
 
 const TRAIT_BY_EQUIPMENT: Partial<Record<Equipment, MovementTrait>> = { weights: 'free_weights', step: 'leg_load' };
 const EQUIPMENT_BY_POSITION: Partial<Record<Position, Equipment>> = { seated: 'chair', floor: 'mat' };
-
-function checkTitle({ title }: Exercise): string[] {
-  return title.length > MAX_TITLE_LENGTH ? [`title exceeds ${MAX_TITLE_LENGTH} characters`] : [];
-}
 
 function checkWording({ title, introduction, steps, breathing, commonMistake, safetyNote }: Exercise): string[] {
   return findViolations([title, introduction, ...steps, breathing, commonMistake, safetyNote].join('\n'), WORDING_RULES);
@@ -97,7 +91,7 @@ function checkNeighbours({ id, level, easierId, harderId }: Exercise, exercises:
   return messages;
 }
 
-const EXERCISE_CHECKS = [checkTitle, checkWording, checkEquipment, checkTraits, checkSymptoms, checkPace, checkDoses, checkMinutes, checkNeighbours];
+const EXERCISE_CHECKS = [checkTitleLength, checkWording, checkEquipment, checkTraits, checkSymptoms, checkPace, checkDoses, checkMinutes, checkNeighbours];
 
 export function checkExercises(exercises: Exercise[]): string[] {
   return [

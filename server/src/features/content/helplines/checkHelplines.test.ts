@@ -18,7 +18,7 @@ describe('checkHelplines', () => {
   });
 
   it('rejects a duplicate country', () => {
-    expect(checkHelplines([...helplines, britishHelpline])).toEqual(['GB: id is not unique']);
+    expect(checkHelplines([...helplines, britishHelpline])).toEqual(['GB: duplicate id']);
   });
 
   it('rejects a crisis number entered as the emergency number', () => {

@@ -1,6 +1,7 @@
 import { FOOD_EXCLUSIONS, type Allergen, type Ingredient, type IngredientOrigin } from '@sorrel/domain';
-import countBy from 'lodash/countBy';
 import intersection from 'lodash/intersection';
+
+import { checkRows } from '../checkRows';
 
 const ORIGIN_BY_ALLERGEN: Partial<Record<Allergen, IngredientOrigin>> = {
   milk: 'dairy',
@@ -37,12 +38,9 @@ function checkIngredient(ingredient: Ingredient): string[] {
   if (saturatedFat > fat || sugars > carbohydrate) {
     faults.push('saturatedFat exceeds fat, or sugars exceeds carbohydrate');
   }
-  return faults.map(fault => `${ingredient.id}: ${fault}`);
+  return faults;
 }
 
 export function checkIngredients(ingredients: Ingredient[]): string[] {
-  const duplicateFaults = Object.entries(countBy(ingredients, ingredient => ingredient.id))
-    .filter(([, count]) => count > 1)
-    .map(([id]) => `${id}: duplicate id`);
-  return [...duplicateFaults, ...ingredients.flatMap(checkIngredient)];
+  return checkRows(ingredients, checkIngredient);
 }

@@ -1,7 +1,8 @@
 import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json' with { type: 'json' };
 import type { LibraryItem } from '@sorrel/domain';
 
-import { findViolations, MARKDOWN_RULES, WORDING_RULES } from './textRules';
+import { checkRows } from '../checkRows';
+import { findViolations, MARKDOWN_RULES, WORDING_RULES } from '../textRules';
 
 const SOURCE_PATTERN = /^[^:]+: .+[.?!] https:\/\/[^\s/]+\.\S+$/;
 
@@ -38,9 +39,5 @@ const ITEM_CHECKS = [checkIcon, checkSources, checkTopicFields, checkMarkdown, c
 
 /** Returns one message for each violation, prefixed with the item's id. */
 export function checkLibraryItems(items: LibraryItem[]): string[] {
-  const duplicateIds = items.map(item => item.id).filter((id, index, ids) => ids.indexOf(id) !== index);
-  return [
-    ...duplicateIds.map(id => `${id}: duplicate id`),
-    ...items.flatMap(item => ITEM_CHECKS.flatMap(checkItem => checkItem(item)).map(message => `${item.id}: ${message}`)),
-  ];
+  return checkRows(items, item => ITEM_CHECKS.flatMap(checkItem => checkItem(item)));
 }

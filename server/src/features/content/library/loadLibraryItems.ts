@@ -1,6 +1,3 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import {
   createEnumField,
   createEnumListField,
@@ -15,7 +12,7 @@ import {
 } from '@sorrel/domain';
 import { string, type InferType } from 'yup';
 
-import { CONTENT_DIRECTORY, loadMarkdownEntries } from '../contentFiles';
+import { CONTENT_DIRECTORY, findMediaUrl, loadMarkdownEntries } from '../contentFiles';
 
 const DEFAULT_SORT_INDEX = 1000;
 const WORDS_PER_MINUTE: Record<LibraryFormat, number> = { text: 180, audio: 150, video: 150 };
@@ -39,18 +36,13 @@ function countWords(markdown: string): number {
   return markdown.split(/\s+/).filter(token => /[\p{L}\p{N}]/u.test(token)).length;
 }
 
-function findMediaUrl(fileName: string, contentDirectory: string): string | null {
-  const url = `/media/library/${fileName}`;
-  return existsSync(path.join(contentDirectory, url)) ? url : null;
-}
-
 export function createLibraryItem(entry: LibraryEntry, contentDirectory: string): LibraryItem {
   const { id, format, body } = entry;
   return {
     ...entry,
     minutes: Math.max(1, Math.round(countWords(body) / WORDS_PER_MINUTE[format])),
-    mediaUrl: format === 'text' ? null : findMediaUrl(`${id}.${MEDIA_EXTENSIONS[format]}`, contentDirectory),
-    imageUrl: findMediaUrl(`${id}.webp`, contentDirectory),
+    mediaUrl: format === 'text' ? null : findMediaUrl(`library/${id}.${MEDIA_EXTENSIONS[format]}`, contentDirectory),
+    imageUrl: findMediaUrl(`library/${id}.webp`, contentDirectory),
   };
 }
 

@@ -1,11 +1,9 @@
 import { COURSE_COUNT, UNITS_PER_COURSE, type MindSession } from '@sorrel/domain';
-import countBy from 'lodash/countBy';
 import range from 'lodash/range';
 
-import { findViolations, WORDING_RULES, type TextRule } from '../library/textRules';
+import { checkRows } from '../checkRows';
+import { checkTitleLength, findViolations, WORDING_RULES, type TextRule } from '../textRules';
 
-/** A title is also the title of a daily goal, where it has two short lines. */
-const MAX_TITLE_LENGTH = 28;
 const MAX_DURATION_DIFFERENCE_SEC = 15;
 
 const MIND_WORDING_RULES: TextRule[] = [
@@ -13,10 +11,6 @@ const MIND_WORDING_RULES: TextRule[] = [
   { description: 'breath-holding', pattern: /\bhold(?:ing)? (?:your|the|that|each|a) breath\b/i },
   { description: 'appeal to attitude', pattern: /\bpositive (?:attitude|thinking|mindset)\b/i },
 ];
-
-function checkTitle({ title }: MindSession): string[] {
-  return title.length > MAX_TITLE_LENGTH ? [`title exceeds ${MAX_TITLE_LENGTH} characters`] : [];
-}
 
 function checkCourseFields(session: MindSession): string[] {
   const isCourseUnit = session.type === 'course_unit';
@@ -38,15 +32,8 @@ function checkWording({ title, introduction, lesson, script, suggestion }: MindS
 }
 
 function checkSession(session: MindSession): string[] {
-  return [checkTitle, checkCourseFields, checkDuration, checkWording]
-    .flatMap(checkRule => checkRule(session))
-    .map(message => `${session.id}: ${message}`);
-}
-
-function checkUniqueIds(sessions: MindSession[]): string[] {
-  return Object.entries(countBy(sessions, session => session.id))
-    .filter(([, sessionCount]) => sessionCount > 1)
-    .map(([id]) => `${id}: duplicate id`);
+  return [checkTitleLength, checkCourseFields, checkDuration, checkWording]
+    .flatMap(checkRule => checkRule(session));
 }
 
 /** Units unlock in one chain, so a gap would lock every later unit permanently. */
@@ -61,5 +48,5 @@ function checkUnitSequence(sessions: MindSession[]): string[] {
 
 /** Returns one message for each violation. */
 export function checkMindSessions(sessions: MindSession[]): string[] {
-  return [...checkUniqueIds(sessions), ...checkUnitSequence(sessions), ...sessions.flatMap(checkSession)];
+  return [...checkRows(sessions, checkSession), ...checkUnitSequence(sessions)];
 }

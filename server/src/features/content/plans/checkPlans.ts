@@ -1,7 +1,7 @@
 import type { Plan, Workout } from '@sorrel/domain';
 
 import { checkRows } from '../checkRows';
-import { findViolations, WORDING_RULES } from '../library/textRules';
+import { findViolations, WORDING_RULES } from '../textRules';
 
 function checkWording({ title, introduction, stages }: Plan): string[] {
   const stageTexts = stages.flatMap(stage => [stage.title, stage.description, stage.clearance?.question]);

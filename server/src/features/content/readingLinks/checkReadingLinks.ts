@@ -1,6 +1,6 @@
 import type { ReadingLink } from '@sorrel/domain';
 
-import { findViolations, WORDING_RULES } from '../library/textRules';
+import { findViolations, WORDING_RULES } from '../textRules';
 
 const UNIQUE_FIELDS = ['id', 'url'] as const;
 

@@ -1,7 +1,7 @@
 import { getBaseDose, getGuidedMinutes, type DosedExercise, type Exercise, type Workout } from '@sorrel/domain';
 
 import { checkRows, findDuplicates } from '../checkRows';
-import { findViolations, WORDING_RULES } from '../library/textRules';
+import { findViolations, WORDING_RULES } from '../textRules';
 
 function checkItems({ items, level, minutes }: Workout, exercises: Exercise[]): string[] {
   const messages = findDuplicates(items.map(item => item.exerciseId)).map(id => `duplicate exercise "${id}"`);

@@ -41,3 +41,10 @@ export function findViolations(text: string, rules: TextRule[]): string[] {
     return match ? [`${description} "${match[0]}"`] : [];
   });
 }
+
+/** The title of an exercise or a mind session is also the title of a daily goal. */
+const MAX_TITLE_LENGTH = 28;
+
+export function checkTitleLength({ title }: { title: string }): string[] {
+  return title.length > MAX_TITLE_LENGTH ? [`title exceeds ${MAX_TITLE_LENGTH} characters`] : [];
+}
