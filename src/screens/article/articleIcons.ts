@@ -1,6 +1,6 @@
-import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type { LibraryFormat, LibraryItem, Verdict } from '@sorrel/domain';
 
+import { resolveIconName } from '../../components/Icon';
 import type { IconName } from '../../constants/icons';
 
 export const FORMAT_ICONS: Record<LibraryFormat, IconName> = {
@@ -16,11 +16,6 @@ export const VERDICT_STYLES = {
   not_recommended: { icon: 'close-circle-outline', tone: 'caution', color: 'caution' },
 } as const satisfies Record<Verdict, unknown>;
 
-function isIconName(name: string): name is IconName {
-  return Object.hasOwn(glyphMap, name);
-}
-
-/** Editors type `icon` as free text, so an unknown name falls back to the format's icon. */
 export function getArticleIcon({ icon, format }: LibraryItem): IconName {
-  return isIconName(icon) ? icon : FORMAT_ICONS[format];
+  return resolveIconName(icon, FORMAT_ICONS[format]);
 }

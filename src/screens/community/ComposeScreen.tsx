@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { countCodePoints, createDraftSchema, MAX_MESSAGE_LENGTHS, type MessageDraft } from '@sorrel/domain';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
@@ -14,13 +14,14 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useProfile } from '../../hooks/useAccount';
+import { useCloseAfterSave } from '../../hooks/useCloseAfterSave';
 import { usePreferences, useSetPreference } from '../../hooks/usePreferences';
 import type { AppScreenProps } from '../../navigation/routes';
 import { publishMessage } from '../../services/communityApi';
 import { HouseRules } from './HouseRules';
 import { useCommunityMutation } from './useCommunity';
 
-function DraftForm({ navigation, route }: AppScreenProps<'Compose'>): ReactElement {
+function DraftForm({ route }: AppScreenProps<'Compose'>): ReactElement {
   const { t } = useTranslation();
   const { kind, parentId } = route.params;
   const { nickname } = useProfile();
@@ -35,12 +36,7 @@ function DraftForm({ navigation, route }: AppScreenProps<'Compose'>): ReactEleme
   const maxLength = MAX_MESSAGE_LENGTHS[kind];
   const submitForm = handleSubmit(draft => publication.mutate(draft));
 
-  // An effect, so that the screen closes after the render that turns the guard off.
-  useEffect(() => {
-    if (publication.isSuccess) {
-      navigation.goBack();
-    }
-  }, [publication.isSuccess, navigation]);
+  useCloseAfterSave(publication.isSuccess);
 
   const footer = (
     <>

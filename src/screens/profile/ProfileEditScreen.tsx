@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { profileSchema, type Profile } from '@sorrel/domain';
 import difference from 'lodash/difference';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,12 +14,13 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useShowToast } from '../../context/appContexts';
 import { useProfile } from '../../hooks/useAccount';
+import { useCloseAfterSave } from '../../hooks/useCloseAfterSave';
 import type { AppScreenProps } from '../../navigation/routes';
 import { PROFILE_STEPS } from './profileSteps';
 import { useImpliedPrecautions } from './useImpliedPrecautions';
 import { useUpdateProfile } from './useSaveProfile';
 
-export function ProfileEditScreen({ navigation, route }: AppScreenProps<'ProfileEdit'>): ReactElement {
+export function ProfileEditScreen({ route }: AppScreenProps<'ProfileEdit'>): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
   // Fixed at opening, so that a change from another device is not mistaken for an edit and overwritten.
@@ -35,13 +36,7 @@ export function ProfileEditScreen({ navigation, route }: AppScreenProps<'Profile
     stepName === 'precautions' ? [] : difference(precautions, savedProfile.precautions);
   const submitForm = form.handleSubmit(profile => updateProfile.mutate(profile));
 
-  // An effect, so that the screen closes after the render that turns the guard off.
-  useEffect(() => {
-    if (updateProfile.isSuccess) {
-      showToast(t('profile.saved'));
-      navigation.goBack();
-    }
-  }, [updateProfile.isSuccess, navigation, showToast, t]);
+  useCloseAfterSave(updateProfile.isSuccess, () => showToast(t('profile.saved')));
 
   const footer = (
     <>

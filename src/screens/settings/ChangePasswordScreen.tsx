@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { passwordChangeSchema, type PasswordChange } from '@sorrel/domain';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,13 +13,13 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { useShowToast, useUserSession } from '../../context/appContexts';
-import type { AppScreenProps } from '../../navigation/routes';
+import { useCloseAfterSave } from '../../hooks/useCloseAfterSave';
 import { changePassword } from '../../services/accountApi';
 import { hasErrorCode } from '../../services/requestError';
 import { NewPasswordField } from '../auth/CredentialFields';
 import { CurrentPasswordField } from './CurrentPasswordField';
 
-export function ChangePasswordScreen({ navigation }: AppScreenProps<'ChangePassword'>): ReactElement {
+export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const { api } = useUserSession();
   const showToast = useShowToast();
@@ -31,13 +31,7 @@ export function ChangePasswordScreen({ navigation }: AppScreenProps<'ChangePassw
   const submitForm = handleSubmit(change => passwordChange.mutate(change));
   const isPasswordWrong = hasErrorCode(passwordChange.error, 'wrong_password');
 
-  // An effect, so that the screen closes after the render that turns the guard off.
-  useEffect(() => {
-    if (passwordChange.isSuccess) {
-      showToast(t('settings.password.changed'));
-      navigation.goBack();
-    }
-  }, [passwordChange.isSuccess, navigation, showToast, t]);
+  useCloseAfterSave(passwordChange.isSuccess, () => showToast(t('settings.password.changed')));
 
   const footer = (
     <>

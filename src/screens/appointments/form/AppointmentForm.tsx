@@ -6,7 +6,7 @@ import {
   type AppointmentFormValues,
   type Repeat,
 } from '@sorrel/domain';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Stack } from '../../../components/Stack';
 import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { useShowToast, useUserSession } from '../../../context/appContexts';
-import { useAppNavigation } from '../../../navigation/routes';
+import { useCloseAfterSave } from '../../../hooks/useCloseAfterSave';
 import { PlaceField } from './PlaceField';
 import { ReminderField } from './ReminderField';
 import { StartFields } from './StartFields';
@@ -43,7 +43,6 @@ export function AppointmentForm({
   children,
 }: AppointmentFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const showToast = useShowToast();
   const { reminders } = useUserSession();
   const form = useForm<AppointmentFormValues>({
@@ -54,19 +53,12 @@ export function AppointmentForm({
     onSubmit(fields, parseRepeat({ frequency, intervalWeeks, occurrenceCount })),
   );
 
-  const handleSaved = useEffectEvent(() => {
+  useCloseAfterSave(isSaved, () => {
     if (form.getValues('reminderLeadMin') !== null) {
       void reminders.requestPermission();
     }
     showToast(t('appointments.form.saved'));
-    navigation.goBack();
   });
-  // An effect, so that the screen closes after the render that turns the guard off.
-  useEffect(() => {
-    if (isSaved) {
-      handleSaved();
-    }
-  }, [isSaved]);
 
   return (
     <Screen

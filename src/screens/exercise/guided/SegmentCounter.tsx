@@ -8,14 +8,12 @@ import { AppText } from '../../../components/AppText';
 import { Meter } from '../../../components/Meter';
 import { Stack } from '../../../components/Stack';
 import { MAX_HEADER_FONT_SCALE, radius, space } from '../../../constants/theme';
+import { formatClockDuration } from '../../../helpers/durationFormats';
 import { createUseStyles } from '../../../hooks/useTheme';
 import { formatDose } from '../formatDose';
 
 function formatCountdown(seconds: number): string {
-  if (seconds < secondsInMinute) {
-    return String(seconds);
-  }
-  return `${Math.floor(seconds / secondsInMinute)}:${String(seconds % secondsInMinute).padStart(2, '0')}`;
+  return seconds < secondsInMinute ? String(seconds) : formatClockDuration(seconds);
 }
 
 interface SegmentCounterProps {

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { findingDetailsSchema, type FindingDetails } from '@sorrel/domain';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,8 +11,9 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Stack } from '../../../components/Stack';
 import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { useShowToast } from '../../../context/appContexts';
+import { useCloseAfterSave } from '../../../hooks/useCloseAfterSave';
 import { useLocalMutation } from '../../../hooks/useLocalWrite';
-import { useAppNavigation, type AppScreenProps } from '../../../navigation/routes';
+import type { AppScreenProps } from '../../../navigation/routes';
 import type { WalletFinding } from '../../../storage/findingRepository';
 import { FindingLoader } from '../FindingLoader';
 import { FindingSummary } from '../FindingSummary';
@@ -20,7 +21,6 @@ import { FindingFields } from './FindingFields';
 
 function EditFindingForm({ finding }: { finding: WalletFinding }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const showToast = useShowToast();
   const form = useForm<FindingDetails>({
     resolver: yupResolver(findingDetailsSchema),
@@ -37,12 +37,7 @@ function EditFindingForm({ finding }: { finding: WalletFinding }): ReactElement 
     saveDetails(details, { onSuccess: () => showToast(t('wallet.form.saved')) }),
   );
 
-  // An effect, so that the screen closes after the render that turns the guard off.
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
+  useCloseAfterSave(isSuccess);
 
   return (
     <Screen

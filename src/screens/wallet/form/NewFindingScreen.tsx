@@ -5,21 +5,21 @@ import {
   type CompressedImage,
   type FindingDetails,
 } from '@sorrel/domain';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { useShowToast } from '../../../context/appContexts';
 import { useToday } from '../../../hooks/useClock';
+import { useCloseAfterSave } from '../../../hooks/useCloseAfterSave';
 import { useLocalMutation } from '../../../hooks/useLocalWrite';
-import type { AppScreenProps } from '../../../navigation/routes';
 import { DetailsStep } from './DetailsStep';
 import { PhotoStep } from './PhotoStep';
 
 type Step = 'photo' | 'details' | 'finished';
 
-export function NewFindingScreen({ navigation }: AppScreenProps<'NewFinding'>): ReactElement {
+export function NewFindingScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const today = useToday();
@@ -36,12 +36,7 @@ export function NewFindingScreen({ navigation }: AppScreenProps<'NewFinding'>): 
       findings.addFinding(page.details, page.image, now),
   );
 
-  // An effect, so that the screen closes after the render that turns the guard off.
-  useEffect(() => {
-    if (step === 'finished') {
-      navigation.goBack();
-    }
-  }, [step, navigation]);
+  useCloseAfterSave(step === 'finished');
 
   function finishAdding(): void {
     showToast(t('wallet.form.saved'));
