@@ -3,6 +3,7 @@ import {
   checkInCollection,
   createEmptyCheckIn,
   findCheckInWarning,
+  getWarningDate,
   toDateKeyRange,
   WORSENING_WINDOW_DAYS,
   type CheckIn,
@@ -10,6 +11,7 @@ import {
   type LocalDate,
 } from '@sorrel/domain';
 
+import { useClockValue, useToday } from './useClock';
 import { useRecords } from './useRecords';
 
 interface CheckInState {
@@ -25,4 +27,13 @@ export function useCheckIn(date: LocalDate): CheckInState {
     checkIn: checkIns.find(checkIn => checkIn.date === date) ?? createEmptyCheckIn(date),
     warning: findCheckInWarning(checkIns, date),
   };
+}
+
+/** The warning that applies now: today's, or one carried over from late yesterday. */
+export function useActiveWarning(): CheckInWarning | undefined {
+  const today = useToday();
+  const range = toDateKeyRange(addLocalDays(today, -WORSENING_WINDOW_DAYS - 1), today);
+  const checkIns = useRecords(checkInCollection, range) ?? [];
+  const warningDate = useClockValue(now => getWarningDate(checkIns, now));
+  return findCheckInWarning(checkIns, warningDate);
 }

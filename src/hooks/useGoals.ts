@@ -1,6 +1,7 @@
 import {
   appointmentCollection,
   AREAS,
+  armClearanceCollection,
   checkInCollection,
   exerciseFeedbackCollection,
   goalCollection,
@@ -29,6 +30,7 @@ export function useGoals(date: LocalDate): Goal[] {
   const goals = useRecords(goalCollection, range);
   const checkIns = useRecords(checkInCollection, range);
   const appointments = useRecords(appointmentCollection);
+  const armClearances = useRecords(armClearanceCollection);
   const exerciseFeedback = useRecords(exerciseFeedbackCollection);
   const profile = useProfile();
   const { contentVersion } = useSyncStatus();
@@ -39,7 +41,17 @@ export function useGoals(date: LocalDate): Goal[] {
     if (goals && contentVersion) {
       saveMissingGoals(date);
     }
-  }, [date, goals, checkIns, appointments, exerciseFeedback, profile, contentVersion, saveMissingGoals]);
+  }, [
+    date,
+    goals,
+    checkIns,
+    appointments,
+    armClearances,
+    exerciseFeedback,
+    profile,
+    contentVersion,
+    saveMissingGoals,
+  ]);
 
   return sortBy(goals, goal => AREAS.indexOf(goal.area));
 }

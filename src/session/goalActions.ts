@@ -2,6 +2,7 @@ import {
   activityCollection,
   addLocalDays,
   appointmentCollection,
+  armClearanceCollection,
   checkInCollection,
   countStreakDays,
   exerciseFeedbackCollection,
@@ -47,10 +48,11 @@ async function loadGoalContext(session: UserSession, date: LocalDate): Promise<G
   const { account, records } = session;
   const catalogue = await loadCatalogue(session);
   const historyRange = toDateKeyRange(addLocalDays(date, -GOAL_HISTORY_DAYS), date);
-  const [goals, checkIns, appointments, exerciseFeedback, favourites] = await Promise.all([
+  const [goals, checkIns, appointments, armClearances, exerciseFeedback, favourites] = await Promise.all([
     records.listRecords(goalCollection, historyRange),
     records.listRecords(checkInCollection, historyRange),
     records.listRecords(appointmentCollection),
+    records.listRecords(armClearanceCollection),
     records.listRecords(exerciseFeedbackCollection),
     records.listRecords(favouriteCollection),
   ]);
@@ -69,6 +71,7 @@ async function loadGoalContext(session: UserSession, date: LocalDate): Promise<G
     goals,
     checkIns,
     appointments,
+    armClearances,
     exerciseFeedback,
     favouriteIds,
   };

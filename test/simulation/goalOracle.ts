@@ -1,6 +1,7 @@
 // The domain package only resolves a workout to the exercises that the user would see. It judges nothing here.
 import {
   adaptWorkout,
+  buildDayProfile,
   buildExerciseHistory,
   createPersonalCatalog,
   type Goal,
@@ -37,7 +38,7 @@ export function listGoalExercises(goal: Goal, user: SimulatedUser) {
   }
   const catalog = createPersonalCatalog(
     exercises,
-    user.profile,
+    buildDayProfile(user.getContext()),
     buildExerciseHistory([...user.feedbackById.values()]),
   );
   return adaptWorkout(findById(workouts, goal.contentRef), catalog).map(item => item.exercise);

@@ -52,6 +52,7 @@ export class SimulatedUser {
       goals,
       checkIns,
       appointments,
+      armClearances: [],
       exerciseFeedback,
       favouriteIds,
     };

@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { ContentPending } from '../../components/ContentPending';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Stack } from '../../components/Stack';
-import { useProfile } from '../../hooks/useAccount';
+import { useDayProfile } from '../../hooks/useDayProfile';
 import { useToday } from '../../hooks/useClock';
 import { useContent } from '../../hooks/useContent';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -18,7 +18,7 @@ const RECIPE_COUNT = 4;
 /** The first recipes that satisfy `predicate` and suit the user. */
 export function MatchingRecipes({ predicate }: { predicate: (recipe: Recipe) => boolean }): ReactElement {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const profile = useDayProfile();
   const today = useToday();
   const recipes = useContent('recipes');
   const columnCount = useIsLargeText() ? 1 : 2;

@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListCard, ListRow } from '../../components/ListRow';
 import { AREA_ICONS } from '../../constants/icons';
-import { useProfile } from '../../hooks/useAccount';
+import { useDayProfile } from '../../hooks/useDayProfile';
 import { useContent } from '../../hooks/useContent';
 import { useRecords } from '../../hooks/useRecords';
 import { useAppNavigation } from '../../navigation/routes';
@@ -24,15 +24,15 @@ import { useAppNavigation } from '../../navigation/routes';
 export function RelatedContent({ topic }: { topic: ChatTopic }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const savedProfile = useProfile();
+  const dayProfile = useDayProfile();
   const hurtIds = getHurtExerciseIds(useRecords(exerciseFeedbackCollection) ?? []);
   const recipes = useContent('recipes');
   const exercises = useContent('exercises')?.filter(exercise => !hurtIds.has(exercise.id));
   const sessions = useContent('mind-sessions')?.filter(session => session.type !== 'course_unit');
   // The user has this side effect now, whether or not it is in the profile.
   const profile = {
-    ...savedProfile,
-    ...(topic.profileSideEffect && addSideEffect(savedProfile, topic.profileSideEffect)),
+    ...dayProfile,
+    ...(topic.profileSideEffect && addSideEffect(dayProfile, topic.profileSideEffect)),
   };
 
   function findShortest<Item extends TaggedItem & { minutes: number }>(

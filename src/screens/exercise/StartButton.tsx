@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ConfirmingButton } from './ConfirmingButton';
 
 /** Why starting needs a confirmation. */
-export type StartWarning = 'checkIn' | 'unsuitable' | 'hurt' | 'level';
+export type StartWarning = 'checkIn' | 'surgeryDay' | 'unsuitable' | 'hurt' | 'level';
 
 interface StartButtonProps {
   label: string;

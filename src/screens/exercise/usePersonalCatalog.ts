@@ -6,7 +6,7 @@ import {
 } from '@sorrel/domain';
 import { useMemo } from 'react';
 
-import { useProfile } from '../../hooks/useAccount';
+import { useDayProfile } from '../../hooks/useDayProfile';
 import { useContent } from '../../hooks/useContent';
 import { useRecords } from '../../hooks/useRecords';
 
@@ -14,7 +14,7 @@ import { useRecords } from '../../hooks/useRecords';
 export function usePersonalCatalog(): PersonalCatalog | undefined {
   const exercises = useContent('exercises');
   const feedbackRecords = useRecords(exerciseFeedbackCollection);
-  const profile = useProfile();
+  const profile = useDayProfile();
   return useMemo(
     () =>
       exercises &&

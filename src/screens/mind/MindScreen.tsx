@@ -14,7 +14,7 @@ import { PictureGrid } from '../../components/PictureGrid';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { AREA_ICONS } from '../../constants/icons';
-import { useProfile } from '../../hooks/useAccount';
+import { useDayProfile } from '../../hooks/useDayProfile';
 import { useContent } from '../../hooks/useContent';
 import { useFavouriteIds } from '../../hooks/useFavourites';
 import { useMediaDownload } from '../../hooks/useMediaDownload';
@@ -39,7 +39,7 @@ function NoSessions({ filter, onReset }: { filter: MindFilter; onReset: () => vo
 export function MindScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const profile = useProfile();
+  const profile = useDayProfile();
   const favouriteIds = useFavouriteIds();
   const sessions = useContent('mind-sessions');
   const [filter, setFilter] = useState<MindFilter>('all');

@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Stack } from '../../components/Stack';
 import { TabHeader } from '../../components/TabHeader';
-import { useProfile } from '../../hooks/useAccount';
+import { useDayProfile } from '../../hooks/useDayProfile';
 import { ShoppingListButton } from '../shopping/ShoppingListButton';
 import { NoRecipesFound } from './list/NoRecipesFound';
 import { QuickFilters } from './list/QuickFilters';
@@ -24,7 +24,7 @@ import { ConceptCard } from './topics/ConceptCard';
 
 export function NutritionScreen(): ReactElement {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const profile = useDayProfile();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(DEFAULT_RECIPE_FILTERS);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);

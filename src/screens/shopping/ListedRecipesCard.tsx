@@ -12,7 +12,7 @@ import { Stack } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { AREA_ICONS } from '../../constants/icons';
 import { radius, space } from '../../constants/theme';
-import { useProfile } from '../../hooks/useAccount';
+import { useDayProfile } from '../../hooks/useDayProfile';
 import { useContent } from '../../hooks/useContent';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
@@ -22,7 +22,7 @@ import { removeRecipeFromList } from './shoppingActions';
 function ListedRecipeRow({ entry: { recipeId, title, servings } }: { entry: ShoppingRecipe }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const profile = useProfile();
+  const profile = useDayProfile();
   const isLargeText = useIsLargeText();
   const saveRemoval = useLocalWrite(removeRecipeFromList);
   const [isConfirming, setIsConfirming] = useState(false);

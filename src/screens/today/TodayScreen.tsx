@@ -11,7 +11,7 @@ import { SyncNotice } from '../../components/SyncNotice';
 import { TabHeader } from '../../components/TabHeader';
 import { formatWeekdayAndDate } from '../../helpers/dateFormats';
 import { useProfile } from '../../hooks/useAccount';
-import { useCheckIn } from '../../hooks/useCheckIn';
+import { useActiveWarning, useCheckIn } from '../../hooks/useCheckIn';
 import { useClockValue, useToday } from '../../hooks/useClock';
 import { useGoals } from '../../hooks/useGoals';
 import { useAppNavigation } from '../../navigation/routes';
@@ -43,7 +43,8 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const partOfDay = useClockValue(getPartOfDay);
   const goals = useGoals(today);
-  const { checkIn, warning } = useCheckIn(today);
+  const { checkIn } = useCheckIn(today);
+  const warning = useActiveWarning();
   const isReturning = useIsReturning(today);
 
   return (

@@ -3,6 +3,7 @@ import { createCollectionCases, type RouteCases } from '../routeCase';
 const timestamp = '2027-01-11T09:00:00.000Z';
 
 export const routeCases: RouteCases = {
+  ...createCollectionCases('arm-clearances', { precaution: 'no_arm_raising', updatedAt: timestamp }),
   ...createCollectionCases('exercise-feedback', {
     exerciseId: 'wall-push-up',
     entries: [{ feedback: 'hurt', createdAt: timestamp }],

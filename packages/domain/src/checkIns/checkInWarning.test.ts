@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildCheckIn } from '../../../../test/support/checkInFixtures';
-import { findCheckInWarning } from './checkInWarning';
+import { toLocalInstant } from '../dates';
+import { findCheckInWarning, getWarningDate } from './checkInWarning';
 
 const findWarning = (...checkIns) => findCheckInWarning(checkIns.map(buildCheckIn), '2027-01-11');
 
@@ -40,5 +41,26 @@ describe('findCheckInWarning', () => {
     it('does not warn if it was mild yesterday', () => {
       expect(findWarning({ date: '2027-01-10', symptoms: { nausea: 1 } }, today)).toBeUndefined();
     });
+  });
+});
+
+describe('getWarningDate, after a fever entered at 23:55 on 10 January', () => {
+  const feverCheckIn = buildCheckIn({
+    date: '2027-01-10',
+    hasWarningSign: true,
+    answeredAt: { hasWarningSign: toLocalInstant('2027-01-10', '23:55').toISOString() },
+  });
+
+  it.each([
+    ['00:00', '2027-01-10'],
+    ['11:54', '2027-01-10'],
+    ['11:55', '2027-01-11'],
+  ])('at %s on the next day is %s', (time, expectedDate) => {
+    expect(getWarningDate([feverCheckIn], toLocalInstant('2027-01-11', time))).toBe(expectedDate);
+  });
+
+  it('is the next day once that day has a check-in', () => {
+    const checkIns = [feverCheckIn, buildCheckIn({ date: '2027-01-11', energy: 3 })];
+    expect(getWarningDate(checkIns, toLocalInstant('2027-01-11', '08:00'))).toBe('2027-01-11');
   });
 });

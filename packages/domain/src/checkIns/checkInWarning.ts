@@ -1,12 +1,16 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
+import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 
 import type { UrgencyLevel } from '../chat/chatTopic';
-import { addLocalDays, type LocalDate } from '../dates';
+import { addLocalDays, toLocalDate, type LocalDate } from '../dates';
 import type { SideEffect } from '../profile/vocabulary';
 import { listSymptoms, RATING, SEVERITY, type CheckIn, type CheckInAnswer } from './checkIn';
 
 /** A symptom is worsening fast when it goes from none to strong within this many days. */
 export const WORSENING_WINDOW_DAYS = 2;
+
+const WARNING_CARRY_OVER_HOURS = 12;
 
 /** These can mean dehydration, a blocked bowel, an infection or a clot, which cannot wait for a call back. */
 const URGENT_SIDE_EFFECTS: readonly SideEffect[] = [
@@ -67,6 +71,20 @@ export function findCheckInWarning(
     urgency: isUrgent ? 'urgent' : 'care_team',
     showsCrisisLine: hasVeryLowMood || symptoms.some(symptom => DISTRESS_SIDE_EFFECTS.includes(symptom)),
   };
+}
+
+/**
+ * The date of the check-in whose warning applies at `now`. A fever entered at 23:55 must not vanish at midnight,
+ * so yesterday's check-in applies for `WARNING_CARRY_OVER_HOURS` after its last answer, unless today has one.
+ */
+export function getWarningDate(checkIns: readonly CheckIn[], now: Date): LocalDate {
+  const today = toLocalDate(now);
+  const yesterday = addLocalDays(today, -1);
+  const answeredAt = checkIns.find(({ date }) => date === yesterday)?.answeredAt ?? {};
+  const isYesterdayRecent = compact(Object.values<string | undefined>(answeredAt)).some(
+    timestamp => differenceInHours(now, timestamp) < WARNING_CARRY_OVER_HOURS,
+  );
+  return isYesterdayRecent && !checkIns.some(({ date }) => date === today) ? yesterday : today;
 }
 
 /** True if the answer to `question` is one of the causes of `warning`. */

@@ -41,7 +41,7 @@ export function assessDay(context: GoalContext): DayAssessment {
   const checkIn = checkIns.find(candidate => candidate.date === date);
   const daysSince = countDaysSinceTreatments(context);
   const day: DayAssessment = {
-    profile: buildDayProfile(context.profile, checkIn, daysSince),
+    profile: buildDayProfile(context),
     daysSince,
     strongSymptoms: listSymptoms(checkIn, SEVERITY.strong),
     gentleReason: findCheckInGentleReason(checkIn) ?? findTreatmentGentleReason(daysSince),

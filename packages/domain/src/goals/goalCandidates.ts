@@ -49,13 +49,11 @@ export interface GoalCandidate {
   helpsWith: readonly SideEffect[];
   /** Set for a recipe. */
   recipe?: Recipe;
-  /** Set for an exercise or a workout. */
-  exercises?: Exercise[];
   /** True for a session written for a treatment that is in today's calendar. */
   isForTreatmentDay?: boolean;
 }
 
-// Today validates its goals after every tick and check-in, so the lists for the saved profile are cached.
+// Today validates its goals after every tick and check-in, so the lists for the day's profile are cached.
 const listRecipeCandidates = cacheLastResult((recipes: readonly Recipe[], profile: HealthProfile) =>
   recipes
     .filter(recipe => recipe.minutes <= MAX_GOAL_RECIPE_MINUTES && isSuitable(recipe, profile))
@@ -73,8 +71,7 @@ const getPersonalCatalog = cacheLastResult(
 
 function toRoutineCandidate(routine: Routine, effort: number): GoalCandidate {
   const { kind, id, title, minutes, posterUrl, category, symptoms } = routine;
-  const exercises = routine.items.map(item => item.exercise);
-  return { kind, id, title, minutes, imageUrl: posterUrl, category, effort, helpsWith: symptoms, exercises };
+  return { kind, id, title, minutes, imageUrl: posterUrl, category, effort, helpsWith: symptoms };
 }
 
 const listExerciseCandidates = cacheLastResult((catalog: PersonalCatalog) =>
@@ -101,21 +98,11 @@ const listWorkoutCandidates = cacheLastResult(
   },
 );
 
-/** A workout's screen adapts it to the saved profile only, so one that does not suit the day as it is drops out. */
-const filterForDay = cacheLastResult((candidates: GoalCandidate[], dayProfile: HealthProfile) =>
-  candidates.filter(({ recipe, exercises = [] }) =>
-    recipe ? isSuitable(recipe, dayProfile) : exercises.every(exercise => isSuitable(exercise, dayProfile)),
-  ),
-);
-
 function listRoutineCandidates(day: DayAssessment, context: GoalContext): GoalCandidate[] {
   const { exercises, workouts, plans } = context.catalogue;
-  const catalog = getPersonalCatalog(exercises, context.profile, context.exerciseFeedback);
+  const catalog = getPersonalCatalog(exercises, day.profile, context.exerciseFeedback);
   const workoutCandidates = day.gentleReason ? [] : listWorkoutCandidates(catalog, workouts, plans);
-  return [
-    ...filterForDay(listExerciseCandidates(catalog), day.profile),
-    ...filterForDay(workoutCandidates, day.profile),
-  ];
+  return [...listExerciseCandidates(catalog), ...workoutCandidates];
 }
 
 function isForTodaysTreatment({ therapyTags }: MindSession, { daysSince }: DayAssessment): boolean {
@@ -159,7 +146,7 @@ function listMindCandidates(sessions: readonly MindSession[], day: DayAssessment
 export function listGoalCandidates(area: Area, day: DayAssessment, context: GoalContext): GoalCandidate[] {
   switch (area) {
     case 'nutrition':
-      return filterForDay(listRecipeCandidates(context.catalogue.recipes, context.profile), day.profile);
+      return listRecipeCandidates(context.catalogue.recipes, day.profile);
     case 'exercise':
       return listRoutineCandidates(day, context);
     case 'mind':

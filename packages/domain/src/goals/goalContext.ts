@@ -7,6 +7,7 @@ import type { Plan } from '../exercise/plan';
 import type { Workout } from '../exercise/workout';
 import type { MindSession } from '../mind/mindSession';
 import type { Recipe } from '../nutrition/recipe';
+import type { ArmClearance } from '../profile/armClearance';
 import type { HealthProfile } from '../profile/profile';
 import type { Goal } from './goal';
 import type { Habit } from './habit';
@@ -33,6 +34,7 @@ export interface GoalContext {
   goals: readonly Goal[];
   checkIns: readonly CheckIn[];
   appointments: readonly Pick<Appointment, 'type' | 'startsAt'>[];
+  armClearances: readonly ArmClearance[];
   exerciseFeedback: readonly ExerciseFeedbackRecord[];
   favouriteIds: ReadonlySet<string>;
 }

@@ -1,3 +1,4 @@
+export * from './dayProfile';
 export * from './goal';
 export * from './goalContext';
 export * from './habit';

@@ -61,8 +61,8 @@ function listPersonalPreferences(request: SelectionRequest): Predicate<GoalCandi
   const isFavouriteDay = hashForDay(context, area) % FAVOURITE_INTERVAL_DAYS === 0;
   return [
     ({ isForTreatmentDay }) => isForTreatmentDay === true,
-    ({ id }) => !history.recentlySwappedIds.has(id),
     helpsWithAny(listTargetSideEffects(request)),
+    ({ id }) => !history.recentlySwappedIds.has(id),
     helpsWithAny(area === 'exercise' ? [] : day.strongSymptoms),
     ({ id }) => !history.swappedIds.has(id),
     ({ id }) => isFavouriteDay && context.favouriteIds.has(id),

@@ -84,6 +84,16 @@ describe('swapGoal', () => {
     expect(user.listGoals('mind').map(goal => goal.contentRef)).not.toContain(contentRef);
   });
 
+  it('starts each day with an exercise for fatigue, even when all of them were swapped away that week', () => {
+    const user = createSimulatedUser({ therapyPhase: 'chemotherapy', sideEffects: ['fatigue'] });
+    const firstGoals = [];
+    user.runDays(21, () => {
+      user.submitCheckIn({ energy: 1 });
+      firstGoals.push(swapRepeatedly(user, 'exercise', 'different', 5)[0]);
+    });
+    expect(uniq(firstGoals.map(goal => goal.sideEffect))).toEqual(['fatigue']);
+  });
+
   it('refuses a done goal', () => {
     const user = createSimulatedUser();
     user.openToday();

@@ -1,4 +1,5 @@
 export * from './addSideEffect';
+export * from './armClearance';
 export * from './impliedPrecautions';
 export * from './profile';
 export * from './vocabulary';

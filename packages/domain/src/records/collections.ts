@@ -4,6 +4,7 @@ import { exerciseFeedbackCollection } from '../exercise/feedback';
 import { planEnrolmentCollection } from '../exercise/planEnrolment';
 import { checkInCollection } from '../checkIns/checkIn';
 import { goalCollection } from '../goals/goal';
+import { armClearanceCollection } from '../profile/armClearance';
 import { shoppingItemCollection } from '../shopping/shoppingItem';
 import { shoppingRecipeCollection } from '../shopping/shoppingRecipe';
 import { activityCollection } from './activity';
@@ -16,6 +17,7 @@ import { progressCollection } from './progress';
 export const COLLECTIONS: Collection<unknown>[] = [
   activityCollection,
   appointmentCollection,
+  armClearanceCollection,
   checkInCollection,
   exerciseFeedbackCollection,
   favouriteCollection,

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
 import { SummaryPill } from '../../../components/SummaryCard';
-import { useCheckIn } from '../../../hooks/useCheckIn';
-import { useToday } from '../../../hooks/useClock';
 import { useAppNavigation } from '../../../navigation/routes';
 import { HurtExercisesRow } from '../feedback/HurtExercisesRow';
 import { ResumeCard } from '../guided/ResumeCard';
 import { NextSessionCard } from '../plan/NextSessionCard';
 import { usePlanStates } from '../plan/usePlanStates';
 import { usePersonalCatalog } from '../usePersonalCatalog';
+import { useRestReason } from '../useRestReason';
 import { WeekCard } from '../WeekCard';
 
 /** The top of the tab: this week, an interrupted session, the next plan sessions and what hurt. */
@@ -18,7 +17,7 @@ export function PersonalOverview({ onShowPlans }: { onShowPlans: () => void }): 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const catalog = usePersonalCatalog();
-  const { warning } = useCheckIn(useToday());
+  const restReason = useRestReason();
   const activeStates = usePlanStates()?.filter(state => state.status === 'active') ?? [];
 
   function openPlans(): void {
@@ -32,11 +31,11 @@ export function PersonalOverview({ onShowPlans }: { onShowPlans: () => void }): 
 
   return (
     <>
-      {warning && (
+      {restReason && (
         <Notice
           tone="caution"
-          title={t('exercise.start.checkInTitle')}
-          message={t('exercise.start.checkInMessage')}
+          title={t(`exercise.start.${restReason}Title`)}
+          message={t(`exercise.start.${restReason}Message`)}
         />
       )}
       <WeekCard

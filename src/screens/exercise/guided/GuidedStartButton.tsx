@@ -2,11 +2,10 @@ import type { PersonalCatalog, Routine } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCheckIn } from '../../../hooks/useCheckIn';
-import { useToday } from '../../../hooks/useClock';
 import { useAppNavigation } from '../../../navigation/routes';
 import { StartButton, type StartWarning } from '../StartButton';
 import { usePersonalCatalog } from '../usePersonalCatalog';
+import { useRestReason } from '../useRestReason';
 import { useIsResumable } from './useCheckpoint';
 
 function getStartWarning(routine: Routine, catalog: PersonalCatalog | undefined): StartWarning | null {
@@ -31,12 +30,12 @@ export function GuidedStartButton({
   const navigation = useAppNavigation();
   const catalog = usePersonalCatalog();
   const isResumable = useIsResumable(routine);
-  const { warning: checkInWarning } = useCheckIn(useToday());
+  const restReason = useRestReason();
   const { kind, id } = routine;
   return (
     <StartButton
       label={t(`exercise.start.${isResumable ? 'resume' : kind}`)}
-      warning={checkInWarning ? 'checkIn' : getStartWarning(routine, catalog)}
+      warning={restReason ?? getStartWarning(routine, catalog)}
       onStart={() => navigation.navigate('GuidedSession', { kind, id, completionId })}
     />
   );

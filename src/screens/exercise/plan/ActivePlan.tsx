@@ -2,6 +2,7 @@ import {
   getNextWorkoutId,
   getStageUnit,
   listClearedPrecautions,
+  listLiftablePrecautions,
   returnToPreviousStage,
   type PlanState,
 } from '@sorrel/domain';
@@ -11,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { useProfile } from '../../../hooks/useAccount';
+import { useDayProfile } from '../../../hooks/useDayProfile';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import { useAppNavigation } from '../../../navigation/routes';
 import { updatePlanEnrolment } from '../../../session/exerciseActions';
@@ -25,7 +26,7 @@ import { StageList } from './StageList';
 export function ActivePlan({ state }: { state: PlanState }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { precautions } = useProfile();
+  const precautions = listLiftablePrecautions(useDayProfile());
   const saveEnrolment = useLocalWrite(updatePlanEnrolment);
   const { plan, progress } = state;
   const nextWorkoutId = getNextWorkoutId(plan, progress);

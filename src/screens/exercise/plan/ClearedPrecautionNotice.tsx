@@ -1,22 +1,20 @@
 import type { Precaution } from '@sorrel/domain';
-import without from 'lodash/without';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
 import { PRECAUTION_ICONS } from '../../../constants/icons';
 import { useShowToast } from '../../../context/appContexts';
-import { useProfile } from '../../../hooks/useAccount';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
+import { liftPrecaution } from '../../../session/precautionActions';
 import { ConfirmingButton } from '../ConfirmingButton';
 
 /** Offers to lift a precaution that the care team has cleared. A clearance alone never changes the profile. */
 export function ClearedPrecautionNotice({ precaution }: { precaution: Precaution }): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const { precautions } = useProfile();
-  const liftPrecaution = useLocalWrite(async ({ account }) => {
-    await account.updateProfile({ precautions: without(precautions, precaution) });
+  const saveLift = useLocalWrite(async (session, liftedPrecaution: Precaution, now) => {
+    await liftPrecaution(session, liftedPrecaution, now);
     showToast(t('exercise.clearance.lifted'));
   });
   const values = { precaution: t(`vocabulary.precautions.${precaution}.title`) };
@@ -36,7 +34,7 @@ export function ClearedPrecautionNotice({ precaution }: { precaution: Precaution
           confirmLabel: t('exercise.clearance.liftConfirm'),
           cancelLabel: t('exercise.clearance.liftCancel'),
         }}
-        onConfirm={liftPrecaution}
+        onConfirm={() => saveLift(precaution)}
       />
     </Notice>
   );

@@ -7,7 +7,7 @@ import { Badge } from '../../../components/Badge';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Stack } from '../../../components/Stack';
-import { useProfile } from '../../../hooks/useAccount';
+import { useDayProfile } from '../../../hooks/useDayProfile';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import { updatePlanEnrolment } from '../../../session/exerciseActions';
 import { ConfirmingButton } from '../ConfirmingButton';
@@ -29,7 +29,7 @@ export function InactivePlan({ state, status }: InactivePlanProps): ReactElement
   const routine = usePlanRoutine(state);
   const saveEnrolment = useLocalWrite(updatePlanEnrolment);
   const { plan, progress } = state;
-  const warning = plan.level > getDoseLevel(useProfile()) ? 'level' : null;
+  const warning = plan.level > getDoseLevel(useDayProfile()) ? 'level' : null;
 
   function startPlan(startProgress: PlanProgress): void {
     saveEnrolment({ planId: plan.id, isActive: true, ...startProgress });

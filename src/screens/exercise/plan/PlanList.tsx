@@ -13,7 +13,7 @@ import { Meter } from '../../../components/Meter';
 import { Stack } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
 import { space } from '../../../constants/theme';
-import { useProfile } from '../../../hooks/useAccount';
+import { useDayProfile } from '../../../hooks/useDayProfile';
 import { useAppNavigation } from '../../../navigation/routes';
 import { PosterThumbnail } from '../PosterRow';
 import { formatPlanLength, formatPlanStatus } from './planTexts';
@@ -26,7 +26,7 @@ function PlanCard({ state }: { state: PlanState }): ReactElement {
   const cardStyles = useCardStyles();
   const routine = usePlanRoutine(state);
   const { plan, progress } = state;
-  const isAboveLevel = plan.level > getDoseLevel(useProfile());
+  const isAboveLevel = plan.level > getDoseLevel(useDayProfile());
   const caption = compact([
     formatPlanLength(plan, t),
     t('exercise.level', { level: plan.level }),
@@ -67,7 +67,7 @@ function PlanCard({ state }: { state: PlanState }): ReactElement {
 
 export function PlanList(): ReactElement {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const profile = useDayProfile();
   const states = usePlanStates();
   if (!states) {
     return <ContentPending />;

@@ -9,7 +9,7 @@ import {
 } from '@sorrel/domain';
 import { useMemo } from 'react';
 
-import { useProfile } from '../../../hooks/useAccount';
+import { useDayProfile } from '../../../hooks/useDayProfile';
 import { useToday } from '../../../hooks/useClock';
 import { useContent } from '../../../hooks/useContent';
 import { useFavouriteIds } from '../../../hooks/useFavourites';
@@ -24,7 +24,7 @@ interface RecipeResults {
 /** Undefined until the catalogue is on the device. */
 export function useRecipeResults(query: string, filters: readonly RecipeFilter[]): RecipeResults | undefined {
   const catalogue = useContent('recipes');
-  const profile = useProfile();
+  const profile = useDayProfile();
   const favouriteIds = useFavouriteIds();
   const today = useToday();
   const search = useTextSearch(catalogue, getRecipeSearchText);

@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { SectionCard } from '../../../components/SectionCard';
 import { Stack } from '../../../components/Stack';
-import { useProfile } from '../../../hooks/useAccount';
+import { useDayProfile } from '../../../hooks/useDayProfile';
 
 function describeBenefit(benefit: RecipeBenefit, t: TFunction): string {
   switch (benefit.kind) {
@@ -27,7 +27,9 @@ function describeBenefit(benefit: RecipeBenefit, t: TFunction): string {
 /** Says why `recipe` suits the profile. Renders nothing when it does not. */
 export function BenefitsCard({ recipe }: { recipe: Recipe }): ReactElement | null {
   const { t } = useTranslation();
-  const descriptions = listRecipeBenefits(recipe, useProfile()).map(benefit => describeBenefit(benefit, t));
+  const descriptions = listRecipeBenefits(recipe, useDayProfile()).map(benefit =>
+    describeBenefit(benefit, t),
+  );
   if (descriptions.length === 0) {
     return null;
   }

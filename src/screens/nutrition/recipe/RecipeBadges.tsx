@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/Badge';
 import { Stack } from '../../../components/Stack';
-import { useProfile } from '../../../hooks/useAccount';
+import { useDayProfile } from '../../../hooks/useDayProfile';
 
 export function RecipeBadges({ recipe }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation();
-  const profile = useProfile();
+  const profile = useDayProfile();
   const notableDiets: Diet[] = [recipe.diets.includes('vegan') ? 'vegan' : 'vegetarian', 'gluten_free'];
   return (
     <Stack row wrap gap="xs">

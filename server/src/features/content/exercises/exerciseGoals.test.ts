@@ -16,6 +16,7 @@ const baseContext = {
   goals: [],
   checkIns: [],
   appointments: [],
+  armClearances: [],
   exerciseFeedback: [],
   favouriteIds: new Set(),
 };
