@@ -17,7 +17,7 @@ export const COVER_WIDTH = 800;
 export const COVER_HEIGHT = 600;
 
 /** Returns SVG markup in the colours of `palette`. */
-export type Layer = (palette: Palette) => string;
+type Layer = (palette: Palette) => string;
 
 function defineGradient(id: string, topColor: string, bottomColor: string, bottomOffset: number): string {
   return `<linearGradient id="${id}" x2="0" y2="1"><stop stop-color="${topColor}"/><stop offset="${bottomOffset}" stop-color="${bottomColor}"/></linearGradient>`;

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { getMediaPath } from '../speech/mediaFile';
+import { getMediaPath } from '../shared/mediaPath';
 import { MINDFULNESS_COVERS } from './mindfulnessCovers';
 import { PLATE_COVERS } from './plateCovers';
 import { PROGRAMME_COVERS } from './programmeCovers';

@@ -8,7 +8,8 @@ import { indexIngredients } from '@sorrel/domain';
 
 import { loadIngredients } from '../../../../server/src/features/content/ingredients/loadIngredients';
 import { loadRecipes } from '../../../../server/src/features/content/recipes/loadRecipes';
-import { hashScene, readManifest, writeManifest } from './output/manifest';
+import { readManifest, writeManifest } from '../shared/manifestFile';
+import { hashScene, MANIFEST_PATH } from './output/manifest';
 import { getPicturePath, PICTURE_DIRECTORY } from './output/pictureFiles';
 import { FILTER_OPTIONS, filterRecipes } from './output/recipeFilter';
 import type { RenderResult } from './output/renderWorker';
@@ -21,7 +22,7 @@ const { values: options } = parseArgs({
 });
 const recipes = loadRecipes();
 const ingredientsById = indexIngredients(loadIngredients());
-const manifest = readManifest();
+const manifest = readManifest(MANIFEST_PATH);
 const queue = filterRecipes(recipes, options)
   .map(recipe => ({ recipe, hash: hashScene(buildScene(recipe, ingredientsById)) }))
   .filter(
@@ -35,7 +36,7 @@ function removeOrphanedPictures(): void {
     rmSync(getPicturePath(orphanId), { force: true });
     delete manifest[orphanId];
   }
-  writeManifest(manifest);
+  writeManifest(MANIFEST_PATH, manifest);
 }
 
 async function processQueue(): Promise<void> {
@@ -45,7 +46,7 @@ async function processQueue(): Promise<void> {
     const [{ errorMessage }] = (await once(worker, 'message')) as [RenderResult];
     if (errorMessage === undefined) {
       manifest[job.recipe.id] = job.hash;
-      writeManifest(manifest);
+      writeManifest(MANIFEST_PATH, manifest);
     } else {
       console.error(`recipe ${job.recipe.id}: ${errorMessage}`);
       process.exitCode = 1;

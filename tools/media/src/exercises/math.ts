@@ -4,21 +4,6 @@ export const X_AXIS: Readonly<Vector3> = new Vector3(1, 0, 0);
 export const Y_AXIS: Readonly<Vector3> = new Vector3(0, 1, 0);
 export const Z_AXIS: Readonly<Vector3> = new Vector3(0, 0, 1);
 
-export function clampToUnit(value: number): number {
-  return Math.min(1, Math.max(0, value));
-}
-
-/** Eases from 0 at `start` to 1 at `end`. Unlike three's version, `start` may exceed `end`. */
-export function smoothstep(start: number, end: number, value: number): number {
-  const fraction = clampToUnit((value - start) / (end - start));
-  return fraction * fraction * (3 - 2 * fraction);
-}
-
-/** Math.hypot is several times slower, which matters in per-sample loops. */
-export function getLength(x: number, y: number, z = 0): number {
-  return Math.sqrt(x * x + y * y + z * z);
-}
-
 export function toVector([x, y, z]: readonly number[], xSign = 1): Vector3 {
   return new Vector3(xSign * x, y, z);
 }

@@ -2,8 +2,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { runFfmpeg } from '../shared/ffmpeg';
 import { AUDIO_ENCODER_ARGUMENTS } from '../speech/encodeAudio';
-import { runFfmpeg } from '../speech/ffmpeg';
 import type { Narration } from '../speech/narration';
 import { PCM_FORMAT_ARGUMENTS } from '../speech/samples';
 import { renderFrame } from './frames';

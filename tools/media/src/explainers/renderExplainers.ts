@@ -1,7 +1,8 @@
 import type { LibraryItem } from '@sorrel/domain';
 
 import { loadLibraryItems } from '../../../../server/src/features/content/library/loadLibraryItems';
-import { createMp4OutputArguments, getMediaPath, isRenderedFrom } from '../speech/mediaFile';
+import { getMediaPath } from '../shared/mediaPath';
+import { createMp4OutputArguments, isRenderedFrom } from '../shared/mp4Metadata';
 import { NARRATION_STYLES, planNarration, renderNarration, type NarrationPlan } from '../speech/narration';
 import { encodeVideo } from './encodeVideo';
 import { renderPoster } from './frames';

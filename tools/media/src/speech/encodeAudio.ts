@@ -1,5 +1,5 @@
-import { runFfmpeg } from './ffmpeg';
-import { createMp4OutputArguments } from './mediaFile';
+import { runFfmpeg } from '../shared/ffmpeg';
+import { createMp4OutputArguments } from '../shared/mp4Metadata';
 import { renderNarration, type Narration, type NarrationPlan } from './narration';
 import { PCM_FORMAT_ARGUMENTS } from './samples';
 

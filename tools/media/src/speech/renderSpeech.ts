@@ -7,9 +7,10 @@ import {
   readAudioTimings,
 } from '../../../../server/src/features/content/mindSessions/audioTimings';
 import { loadMindSessions } from '../../../../server/src/features/content/mindSessions/loadMindSessions';
+import { getMediaPath } from '../shared/mediaPath';
+import { isRenderedFrom } from '../shared/mp4Metadata';
 import { convertMarkdownToScript } from './articleScript';
 import { renderAudioFile } from './encodeAudio';
-import { getMediaPath, isRenderedFrom } from './mediaFile';
 import { listSegmentStartTimes, NARRATION_STYLES, planNarration, type NarrationPlan } from './narration';
 
 const CUE_TEXTS = {

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { runFfmpeg } from './ffmpeg';
+import { runFfmpeg } from '../shared/ffmpeg';
 import { PCM_FORMAT_ARGUMENTS } from './samples';
 
 /** Part of every input hash, so a change of voice invalidates all rendered speech. */

@@ -1,5 +1,5 @@
+import { smoothstep } from '../../shared/math';
 import type { Color, ColorRange } from '../engine/color';
-import { smoothstep } from '../engine/math';
 import { createChunk } from '../painters/chunk';
 import { createEllipsoid } from '../painters/ellipsoid';
 import { scalePainter, type Painter } from '../painters/painter';

@@ -1,6 +1,6 @@
+import { clampToUnit, smoothstep } from '../../shared/math';
 import type { Color } from './color';
 import type { Fragment } from './fragment';
-import { clampToUnit, smoothstep } from './math';
 
 /** What cooking does to the surface of a piece, applied after the piece's own shader. */
 export interface Finish {

@@ -1,4 +1,4 @@
-import { getLength } from './math';
+import { getLength } from '../../shared/math';
 
 /** World units. The origin is the centre of the dish, y points down, and a bowl's radius is about 260. */
 export interface Point {

@@ -1,5 +1,5 @@
+import { clampToUnit, smoothstep } from '../../shared/math';
 import { CANVAS_HEIGHT, CANVAS_WIDTH, MATERIALS, type Canvas } from './canvas';
-import { clampToUnit, smoothstep } from './math';
 import { computeShadowMaps, MAP_WIDTH, type ShadowMaps } from './shadowMaps';
 
 interface Vector {

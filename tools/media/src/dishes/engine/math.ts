@@ -1,24 +1,8 @@
+import { clampToUnit, smoothstep } from '../../shared/math';
+
 export const FULL_TURN = 2 * Math.PI;
 export const QUARTER_TURN = Math.PI / 2;
 export const GOLDEN_ANGLE = 2.39996;
-
-export function clampToUnit(value: number): number {
-  if (value < 0) {
-    return 0;
-  }
-  return value > 1 ? 1 : value;
-}
-
-/** Hermite interpolation: 0 at `start`, 1 at `end`. `start` may be greater than `end`. */
-export function smoothstep(start: number, end: number, value: number): number {
-  const ratio = clampToUnit((value - start) / (end - start));
-  return ratio * ratio * (3 - 2 * ratio);
-}
-
-/** `Math.hypot` guards against overflow, which makes it several times slower in a pixel loop. */
-export function getLength(x: number, y: number): number {
-  return Math.sqrt(x * x + y * y);
-}
 
 /** Height of a unit hemisphere at `distance` from its axis. */
 export function getDomeHeight(distance: number): number {

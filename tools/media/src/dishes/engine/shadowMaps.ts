@@ -1,5 +1,6 @@
+import { blurAndTranspose } from '../../shared/boxBlur';
+import { getLength, smoothstep } from '../../shared/math';
 import { CANVAS_HEIGHT, CANVAS_WIDTH, type Canvas } from './canvas';
-import { getLength, smoothstep } from './math';
 
 /** Shadows are soft, so their maps have half the canvas resolution. */
 export const MAP_WIDTH = CANVAS_WIDTH / 2;
@@ -30,29 +31,12 @@ function downsampleHeights({ heights }: Canvas): Float32Array {
   return map;
 }
 
-/** Box-blurs each row and transposes the result, so that two calls blur both axes. */
-function blurAndTranspose(source: Float32Array, width: number, radius: number): Float32Array {
-  const target = new Float32Array(source.length);
-  const rowCount = source.length / width;
-  const weight = 1 / (2 * radius + 1);
-  for (let row = 0; row < rowCount; row++) {
-    const start = row * width;
-    let sum = 0;
-    for (let column = -radius; column <= radius; column++) {
-      sum += source[start + Math.max(0, column)];
-    }
-    for (let column = 0; column < width; column++) {
-      target[column * rowCount + row] = sum * weight;
-      sum +=
-        source[start + Math.min(width - 1, column + radius + 1)] -
-        source[start + Math.max(0, column - radius)];
-    }
-  }
-  return target;
-}
-
 function blurMap(map: Float32Array, radius: number): Float32Array {
-  return blurAndTranspose(blurAndTranspose(map, MAP_WIDTH, radius), MAP_HEIGHT, radius);
+  const transposed = new Float32Array(map.length);
+  const blurred = new Float32Array(map.length);
+  blurAndTranspose(map, transposed, MAP_WIDTH, radius);
+  blurAndTranspose(transposed, blurred, MAP_HEIGHT, radius);
+  return blurred;
 }
 
 /** Horizon mapping in linear time: each ray keeps the convex hull of the heights that it has passed. */

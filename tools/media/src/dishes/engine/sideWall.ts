@@ -1,7 +1,7 @@
+import { smoothstep } from '../../shared/math';
 import type { Canvas } from './canvas';
 import type { Fragment } from './fragment';
 import type { Outline, Point } from './geometry';
-import { smoothstep } from './math';
 import { drawStamp } from './stamp';
 
 /** Height gained per unit of wall length on screen. It sets the length of the cast shadow. */

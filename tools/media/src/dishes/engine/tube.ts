@@ -1,8 +1,9 @@
+import { clampToUnit, getLength } from '../../shared/math';
 import { CANVAS_WIDTH, MATERIALS, type Canvas, type Material } from './canvas';
 import { applyFinish, type Finish } from './finish';
 import type { Fragment } from './fragment';
 import type { Curve, Point } from './geometry';
-import { clampToUnit, getDomeHeight, getLength } from './math';
+import { getDomeHeight } from './math';
 
 const SEGMENT_LENGTH = 6;
 

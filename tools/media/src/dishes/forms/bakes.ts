@@ -1,3 +1,4 @@
+import { getLength, smoothstep } from '../../shared/math';
 import { createColorRange, getLuminance, type Color } from '../engine/color';
 import { PLAIN_FINISH } from '../engine/finish';
 import {
@@ -7,7 +8,7 @@ import {
   toWorldPoint,
   type Region,
 } from '../engine/geometry';
-import { getBevelHeight, getLength, getPeriodicOffset, getPulse, smoothstep } from '../engine/math';
+import { getBevelHeight, getPeriodicOffset, getPulse } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 import { drawCrust, getCrumb } from '../layers/crumb';
 import { drawMeltedCheese } from '../layers/drizzles';

@@ -1,3 +1,4 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Canvas } from '../engine/canvas';
 import {
   createBoxOutline,
@@ -10,7 +11,7 @@ import {
   type Region,
   type RoundedBox,
 } from '../engine/geometry';
-import { FULL_TURN, getLength, getPeriodicOffset, smoothstep } from '../engine/math';
+import { FULL_TURN, getPeriodicOffset } from '../engine/math';
 import type { Random } from '../engine/random';
 import { drawDecal } from '../engine/stamp';
 import { drawCrust, drawInclusions, getCrumb } from '../layers/crumb';

@@ -1,3 +1,4 @@
+import { getLength, smoothstep } from '../../shared/math';
 import { mixColors, WHITE } from '../engine/color';
 import {
   createCircle,
@@ -11,7 +12,6 @@ import {
   type Point,
   type Region,
 } from '../engine/geometry';
-import { getLength, smoothstep } from '../engine/math';
 import { drawSideWall, type TopFace, type WallSample } from '../engine/sideWall';
 import { drawCrust, drawInclusions, getCrumb, shadeCutFace } from '../layers/crumb';
 import { drawToppings } from '../layers/toppings';

@@ -1,3 +1,4 @@
+import { smoothstep } from '../../shared/math';
 import { createColorRange, deepenColor, mixColors, WHITE } from '../engine/color';
 import {
   createBoxOutline,
@@ -8,7 +9,7 @@ import {
   type Point,
   type Pose,
 } from '../engine/geometry';
-import { getBevelHeight, getPulse, smoothstep } from '../engine/math';
+import { getBevelHeight, getPulse } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 import { drawTube } from '../engine/tube';
 import { drawLiquid, drawMound } from '../layers/purees';

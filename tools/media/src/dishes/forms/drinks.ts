@@ -1,6 +1,6 @@
+import { smoothstep } from '../../shared/math';
 import { mixColors, WHITE } from '../engine/color';
 import { createCircle, createLine, shrinkRegion, type Point } from '../engine/geometry';
-import { smoothstep } from '../engine/math';
 import { drawTube } from '../engine/tube';
 import { drawClarity, drawDroplets, drawSwirl } from '../layers/drizzles';
 import { drawLiquid } from '../layers/purees';

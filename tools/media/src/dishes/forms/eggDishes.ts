@@ -1,5 +1,6 @@
+import { getLength } from '../../shared/math';
 import { createCircle, ORIGIN, shrinkRegion, toWorldPoint } from '../engine/geometry';
-import { FULL_TURN, getLength, getPeriodicOffset, getPulse } from '../engine/math';
+import { FULL_TURN, getPeriodicOffset, getPulse } from '../engine/math';
 import { drawDecal } from '../engine/stamp';
 import { drawToppings } from '../layers/toppings';
 import { getMixtureColor } from '../scene/mixtureColor';

@@ -1,5 +1,6 @@
+import { smoothstep } from '../../shared/math';
 import { createTurnedOutline, shrinkRegion, toWorldPoint } from '../engine/geometry';
-import { getBevelHeight, smoothstep } from '../engine/math';
+import { getBevelHeight } from '../engine/math';
 import { drawStamp, type Placement } from '../engine/stamp';
 import { SLICE_OUTLINES } from '../layers/bread';
 import { getCrumb, shadeCutFace } from '../layers/crumb';

@@ -1,6 +1,7 @@
+import { getLength, smoothstep } from '../../shared/math';
 import { createColorRange, WHITE } from '../engine/color';
 import { createCircle, type Outline } from '../engine/geometry';
-import { getBevelHeight, getLength, getPulse, smoothstep } from '../engine/math';
+import { getBevelHeight, getPulse } from '../engine/math';
 import { drawSideWall } from '../engine/sideWall';
 import { drawStamp } from '../engine/stamp';
 import { drawMound } from '../layers/purees';

@@ -1,7 +1,8 @@
+import { getLength, smoothstep } from '../../shared/math';
 import { createColorRange } from '../engine/color';
 import { PLAIN_FINISH } from '../engine/finish';
 import { createCircle, movePoint, ORIGIN, shrinkRegion, toWorldPoint } from '../engine/geometry';
-import { FULL_TURN, getBevelHeight, getLength, QUARTER_TURN, smoothstep } from '../engine/math';
+import { FULL_TURN, getBevelHeight, QUARTER_TURN } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 import { shadeBlisters } from '../layers/bread';
 import { drawLiquid } from '../layers/purees';

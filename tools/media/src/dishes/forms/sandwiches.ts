@@ -1,3 +1,4 @@
+import { getLength, smoothstep } from '../../shared/math';
 import {
   createCircle,
   createCircleOutline,
@@ -6,7 +7,7 @@ import {
   shrinkRegion,
   type Region,
 } from '../engine/geometry';
-import { getBevelHeight, getLength, getPulse, smoothstep } from '../engine/math';
+import { getBevelHeight, getPulse } from '../engine/math';
 import { drawSideWall, type TopFace } from '../engine/sideWall';
 import { drawStamp, type Stamp } from '../engine/stamp';
 import { drawCrust, getCrumb } from '../layers/crumb';

@@ -1,7 +1,8 @@
+import { smoothstep } from '../../shared/math';
 import type { Shell } from '../appearance/appearance';
 import type { Canvas } from '../engine/canvas';
 import { createBoxOutline, shrinkRegion, toWorldPoint, type Region } from '../engine/geometry';
-import { getBevelHeight, QUARTER_TURN, smoothstep } from '../engine/math';
+import { getBevelHeight, QUARTER_TURN } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 import { listComponents, omitComponent, type Component, type Scene } from '../scene/scene';
 import type { Stage } from '../stage';

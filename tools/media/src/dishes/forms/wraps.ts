@@ -1,3 +1,4 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Canvas } from '../engine/canvas';
 import type { Color } from '../engine/color';
 import {
@@ -9,7 +10,7 @@ import {
   type Pose,
   type Region,
 } from '../engine/geometry';
-import { getBevelHeight, getDomeHeight, getLength, smoothstep } from '../engine/math';
+import { getBevelHeight, getDomeHeight } from '../engine/math';
 import { drawSideWall } from '../engine/sideWall';
 import { drawStamp } from '../engine/stamp';
 import { shadeBlisters } from '../layers/bread';

@@ -1,9 +1,10 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { BreadShape } from '../appearance/appearance';
 import type { Canvas } from '../engine/canvas';
 import type { Color } from '../engine/color';
 import type { Fragment } from '../engine/fragment';
 import { createBoxOutline, createCircleOutline, type Outline } from '../engine/geometry';
-import { getBevelHeight, getLength, smoothstep } from '../engine/math';
+import { getBevelHeight } from '../engine/math';
 import { drawStamp, type Placement } from '../engine/stamp';
 import type { Component } from '../scene/scene';
 

@@ -1,8 +1,9 @@
+import { smoothstep } from '../../shared/math';
 import type { Canvas } from '../engine/canvas';
 import type { Color } from '../engine/color';
 import type { Fragment } from '../engine/fragment';
 import type { Outline, Region } from '../engine/geometry';
-import { getBevelHeight, getPulse, smoothstep } from '../engine/math';
+import { getBevelHeight, getPulse } from '../engine/math';
 import { drawStamp, type Placement } from '../engine/stamp';
 import { getMixtureColor } from '../scene/mixtureColor';
 import {

@@ -1,3 +1,4 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Canvas } from '../engine/canvas';
 import { createColorRange, WHITE, type Color } from '../engine/color';
 import {
@@ -8,7 +9,7 @@ import {
   toWorldPoint,
   type Region,
 } from '../engine/geometry';
-import { FULL_TURN, getDomeHeight, getLength, getPeriodicOffset, smoothstep } from '../engine/math';
+import { FULL_TURN, getDomeHeight, getPeriodicOffset } from '../engine/math';
 import { drawDecal } from '../engine/stamp';
 import { drawTube } from '../engine/tube';
 import { pickPoint } from './scatter';

@@ -1,8 +1,9 @@
+import { getLength } from '../../shared/math';
 import type { Canvas } from '../engine/canvas';
 import { deepenColor, mixColors } from '../engine/color';
 import type { Finish } from '../engine/finish';
 import { getDistance, movePoint, type Point } from '../engine/geometry';
-import { getLength, GOLDEN_ANGLE } from '../engine/math';
+import { GOLDEN_ANGLE } from '../engine/math';
 import { sampleNoise } from '../engine/noise';
 import { drawStamp } from '../engine/stamp';
 import type { Painter } from '../painters/painter';

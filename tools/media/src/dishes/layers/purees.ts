@@ -1,7 +1,8 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Canvas } from '../engine/canvas';
 import { createColorRange, type Color } from '../engine/color';
 import { createBoxOutline, getBoundingRadius, type Region } from '../engine/geometry';
-import { getBevelHeight, getLength, smoothstep } from '../engine/math';
+import { getBevelHeight } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 
 interface LiquidOptions {

@@ -2,10 +2,10 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { CONTENT_DIRECTORY } from '../../../../../server/src/features/content/contentFiles';
+import { getMediaPath } from '../../shared/mediaPath';
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from '../engine/canvas';
 
-export const PICTURE_DIRECTORY = path.join(CONTENT_DIRECTORY, 'media/recipes');
+export const PICTURE_DIRECTORY = getMediaPath('recipes');
 const PICTURE_WIDTH = 720;
 const DEFAULT_QUALITY = 72;
 /** A picture above this size is full of detail, which hides the artefacts of `REDUCED_QUALITY`. */

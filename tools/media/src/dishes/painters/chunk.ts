@@ -1,6 +1,7 @@
+import { smoothstep } from '../../shared/math';
 import type { Color, ColorRange } from '../engine/color';
 import { createBoxOutline } from '../engine/geometry';
-import { getBevelHeight, getPulse, smoothstep } from '../engine/math';
+import { getBevelHeight, getPulse } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 import type { Painter } from './painter';
 

@@ -1,6 +1,7 @@
+import { getLength } from '../../shared/math';
 import type { ColorRange } from '../engine/color';
 import type { Fragment } from '../engine/fragment';
-import { getDomeHeight, getLength } from '../engine/math';
+import { getDomeHeight } from '../engine/math';
 import { drawStamp, type Stamp } from '../engine/stamp';
 import { varyScale, type Painter } from './painter';
 

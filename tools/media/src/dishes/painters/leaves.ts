@@ -1,5 +1,6 @@
+import { smoothstep } from '../../shared/math';
 import type { Color, ColorRange } from '../engine/color';
-import { getPulse, GOLDEN_ANGLE, smoothstep } from '../engine/math';
+import { getPulse, GOLDEN_ANGLE } from '../engine/math';
 import { drawStamp, type Stamp } from '../engine/stamp';
 import { placePart, resolvePlacement, varyScale, type Painter } from './painter';
 import { createStalk } from './strands';

@@ -1,6 +1,7 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { ColorRange } from '../engine/color';
 import type { Shader } from '../engine/fragment';
-import { getDomeHeight, getLength, smoothstep } from '../engine/math';
+import { getDomeHeight } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 import { createEllipsoid } from './ellipsoid';
 import type { Painter } from './painter';

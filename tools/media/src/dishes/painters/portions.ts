@@ -1,13 +1,7 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Color, ColorRange } from '../engine/color';
 import { createBoxOutline, toWorldPoint } from '../engine/geometry';
-import {
-  getBevelHeight,
-  getDomeHeight,
-  getLength,
-  getPeriodicOffset,
-  getPulse,
-  smoothstep,
-} from '../engine/math';
+import { getBevelHeight, getDomeHeight, getPeriodicOffset, getPulse } from '../engine/math';
 import { drawStamp, type Stamp } from '../engine/stamp';
 import { drawTube } from '../engine/tube';
 import { resolvePlacement, type Painter } from './painter';

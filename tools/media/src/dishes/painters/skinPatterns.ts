@@ -1,5 +1,6 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Fragment } from '../engine/fragment';
-import { getDomeHeight, getLength, getPeriodicOffset, getPulse, smoothstep } from '../engine/math';
+import { getDomeHeight, getPeriodicOffset, getPulse } from '../engine/math';
 
 /** Distance from the fragment to the nearest point of a hexagonal grid, as a fraction of `spacing`. */
 export function getCellDistance(fragment: Fragment, spacing: number): number {

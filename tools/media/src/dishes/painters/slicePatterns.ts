@@ -1,6 +1,7 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Color } from '../engine/color';
 import type { Fragment } from '../engine/fragment';
-import { FULL_TURN, getLength, getPeriodicOffset, getPulse, smoothstep } from '../engine/math';
+import { FULL_TURN, getPeriodicOffset, getPulse } from '../engine/math';
 import { sampleNoise } from '../engine/noise';
 import type { PatternShader } from './ellipsoid';
 

@@ -1,5 +1,6 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Color, ColorRange } from '../engine/color';
-import { getBevelHeight, getLength, smoothstep } from '../engine/math';
+import { getBevelHeight } from '../engine/math';
 import { drawStamp, type Stamp } from '../engine/stamp';
 import type { PatternShader } from './ellipsoid';
 import { varyScale, type Painter } from './painter';

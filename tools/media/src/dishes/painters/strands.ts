@@ -1,6 +1,6 @@
+import { smoothstep } from '../../shared/math';
 import type { Color, ColorRange } from '../engine/color';
 import { createArc, movePoint } from '../engine/geometry';
-import { smoothstep } from '../engine/math';
 import { drawTube } from '../engine/tube';
 import { createEllipsoid } from './ellipsoid';
 import { placePart, resolvePlacement, type Painter } from './painter';

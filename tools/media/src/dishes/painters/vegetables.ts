@@ -1,6 +1,7 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Color, ColorRange } from '../engine/color';
 import { createBoxOutline } from '../engine/geometry';
-import { getBevelHeight, getLength, smoothstep } from '../engine/math';
+import { getBevelHeight } from '../engine/math';
 import { drawStamp, type Stamp } from '../engine/stamp';
 import { createEllipsoid } from './ellipsoid';
 import { placePart, resolvePlacement, varyScale, type Painter } from './painter';

@@ -1,6 +1,7 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Color, ColorRange } from '../engine/color';
 import type { Pose } from '../engine/geometry';
-import { getDomeHeight, getLength, getPeriodicOffset, smoothstep } from '../engine/math';
+import { getDomeHeight, getPeriodicOffset } from '../engine/math';
 import { createEllipsoid } from './ellipsoid';
 import { placePart, resolvePlacement, type Painter } from './painter';
 import { shadeLengthwiseGrain, shadeRootRings } from './skinPatterns';

@@ -1,8 +1,9 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Canvas } from '../engine/canvas';
 import { createColorRange, mixColors, WHITE, type Color } from '../engine/color';
 import type { Fragment } from '../engine/fragment';
 import { createCircle, createCircleOutline, type Point } from '../engine/geometry';
-import { getLength, getPeriodicOffset, getPulse, smoothstep } from '../engine/math';
+import { getPeriodicOffset, getPulse } from '../engine/math';
 import { drawSideWall, type TopFace, type WallSample } from '../engine/sideWall';
 import { drawStamp } from '../engine/stamp';
 import { drawTube } from '../engine/tube';

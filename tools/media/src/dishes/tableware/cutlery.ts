@@ -1,7 +1,8 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Canvas } from '../engine/canvas';
 import type { Color } from '../engine/color';
 import { createLine, toWorldPoint, type Pose } from '../engine/geometry';
-import { getBevelHeight, getLength, getPeriodicOffset, smoothstep } from '../engine/math';
+import { getBevelHeight, getPeriodicOffset } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 import { drawTube } from '../engine/tube';
 

@@ -1,8 +1,9 @@
+import { smoothstep } from '../../shared/math';
 import type { Canvas } from '../engine/canvas';
 import { getLuminance } from '../engine/color';
 import type { Fragment } from '../engine/fragment';
 import { createBoxOutline } from '../engine/geometry';
-import { getBevelHeight, getPeriodicOffset, getPulse, smoothstep } from '../engine/math';
+import { getBevelHeight, getPeriodicOffset, getPulse } from '../engine/math';
 import { sampleNoise } from '../engine/noise';
 import { drawStamp } from '../engine/stamp';
 import type { Theme } from './themes';

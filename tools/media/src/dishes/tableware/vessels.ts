@@ -1,3 +1,4 @@
+import { getLength, smoothstep } from '../../shared/math';
 import type { Canvas } from '../engine/canvas';
 import type { Fragment } from '../engine/fragment';
 import {
@@ -10,14 +11,7 @@ import {
   type Point,
   type Region,
 } from '../engine/geometry';
-import {
-  FULL_TURN,
-  getBevelHeight,
-  getLength,
-  getPeriodicOffset,
-  getPulse,
-  smoothstep,
-} from '../engine/math';
+import { FULL_TURN, getBevelHeight, getPeriodicOffset, getPulse } from '../engine/math';
 import { drawStamp } from '../engine/stamp';
 import type { Stage } from '../stage';
 import { shadeWoodGrain } from './table';

@@ -11,7 +11,7 @@ import { findViolations, measureDistance, type Measurement } from './measurement
 import { findMissingTraits } from './traitRules';
 
 const SAMPLE_INTERVAL = 3;
-const MAX_PIN_SHORTFALL = 0.002;
+const MAX_PIN_ERROR = 0.002;
 const MAX_ARM_DEPTH_IN_BODY = 0.015;
 const MAX_CLIP_SECONDS = 20;
 
@@ -81,8 +81,8 @@ export function checkSkeleton(clip: Clip, exercise: ExerciseFacts): string[] {
   const samples = sampleMoves(clip, SAMPLE_INTERVAL);
   return [
     ...findViolations(samples, sample => [
-      ...sample.shortfalls.map(({ limb, distance }) =>
-        measureDistance(`${limb} distance from its pin`, distance, MAX_PIN_SHORTFALL),
+      ...sample.pinErrors.map(({ limb, distance }) =>
+        measureDistance(`${limb} distance from its pin`, distance, MAX_PIN_ERROR),
       ),
       ...measureJointAngles(sample),
       ...measureSpeeds(clip, sample),

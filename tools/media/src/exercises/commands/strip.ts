@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import chunk from 'lodash/chunk.js';
+import chunk from 'lodash/chunk';
 
 import { writeStripSheet } from '../output/stripSheet';
 import { loadPosedExercises } from '../poses/poseFiles';

@@ -1,6 +1,6 @@
 // Clothes are painted per sample from the bind-pose position, which keeps edges crisp without textures.
 import { copyColor, mixColor, parseColor, type Paint } from '../raster/color';
-import { shirtField } from '../sculpt/bodyFields';
+import { measureShirt } from '../sculpt/bodyFields';
 import { attachToBone } from '../sculpt/distanceFields';
 import { LIMBS } from '../skeleton/bones';
 import { createFacePaint } from './facePaint';
@@ -22,7 +22,7 @@ export function createBodyPaint(presenter: Presenter): Paint {
   const paintFace = createFacePaint(presenter);
   return (color, signedX, y, z) => {
     const x = Math.abs(signedX);
-    const shirtDistance = shirtField(x, y, z);
+    const shirtDistance = measureShirt(x, y, z);
     if (shirtDistance < 0) {
       copyColor(color, shirt);
       mixColor(color, trim, shirtDistance > -TRIM_WIDTH ? 0.8 : 0);

@@ -1,4 +1,4 @@
-import { smoothstep } from '../math';
+import { smoothstep } from '../../shared/math';
 
 /** How far a full breath moves the bind-pose surface point (x, y, z) along its normal, in metres. */
 export function getBreathDisplacement(x: number, y: number, z: number): number {

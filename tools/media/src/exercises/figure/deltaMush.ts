@@ -1,4 +1,4 @@
-import { getLength, smoothstep } from '../math';
+import { getLength, smoothstep } from '../../shared/math';
 import type { Mesh } from '../raster/mesh';
 import { rotateVertexVector } from './skinning';
 

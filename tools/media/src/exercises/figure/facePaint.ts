@@ -1,5 +1,5 @@
 // Coordinates are metres from the head joint, before HEAD_SCALE; x is the distance from the centre line.
-import { getLength, smoothstep } from '../math';
+import { getLength, smoothstep } from '../../shared/math';
 import { copyColor, mixColor, parseColor, type Color, type Paint } from '../raster/color';
 import { HEAD_SCALE } from '../sculpt/headFields';
 import { BIND_POSE } from '../skeleton/bindPose';

@@ -17,7 +17,6 @@ function hashSculptInputs(): string {
   return hash.digest('hex').slice(0, 16);
 }
 
-// Outside the repository, so that all checkouts share it.
 const CACHE_DIRECTORY = path.join(homedir(), '.cache', 'sorrel-meshes', hashSculptInputs());
 
 export function loadGeometry(name: string, sculpt: () => SkinnedGeometry): SkinnedGeometry {

@@ -1,8 +1,8 @@
 import path from 'node:path';
 
-import { CONTENT_DIRECTORY } from '../../../../../server/src/features/content/contentFiles';
+import { getMediaPath } from '../../shared/mediaPath';
 
-export const OUTPUT_DIRECTORY = path.join(CONTENT_DIRECTORY, 'media/exercises');
+export const OUTPUT_DIRECTORY = getMediaPath('exercises');
 
 export function getMediaPaths(exerciseId: string): [videoPath: string, posterPath: string] {
   return [

@@ -1,4 +1,4 @@
-import escape from 'lodash/escape.js';
+import escape from 'lodash/escape';
 import sharp, { type OverlayOptions } from 'sharp';
 
 import { formatFrameTime } from '../checks/measurements';

@@ -1,4 +1,4 @@
-import { smoothstep } from '../math';
+import { smoothstep } from '../../shared/math';
 import { solveFrame } from '../poses/timeline';
 import { getVideoCamera } from '../scene/framing';
 import type { Scene } from '../scene/scene';

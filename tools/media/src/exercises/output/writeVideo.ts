@@ -1,14 +1,10 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { pipeline } from 'node:stream/promises';
-
+import { streamToFfmpeg } from '../../shared/ffmpeg';
 import { FRAMES_PER_SECOND } from '../poses/clip';
 import type { Scene } from '../scene/scene';
 import { VIDEO_SIZE } from './formats';
 import { generateVideoFrames } from './videoFrames';
 
 const FFMPEG_ARGUMENTS = [
-  '-v error -y',
   `-f rawvideo -pix_fmt rgb24 -s ${VIDEO_SIZE.width}x${VIDEO_SIZE.height} -r ${FRAMES_PER_SECOND} -i -`,
   '-filter_threads 1',
   '-vf scale=out_color_matrix=bt709:out_range=tv:flags=accurate_rnd+full_chroma_int,format=yuv420p',
@@ -19,9 +15,5 @@ const FFMPEG_ARGUMENTS = [
 ].flatMap(group => group.split(' '));
 
 export async function writeVideo(scene: Scene, filePath: string): Promise<void> {
-  const ffmpeg = spawn('ffmpeg', [...FFMPEG_ARGUMENTS, filePath], { stdio: ['pipe', 'inherit', 'inherit'] });
-  await Promise.all([once(ffmpeg, 'close'), pipeline(generateVideoFrames(scene), ffmpeg.stdin)]);
-  if (ffmpeg.exitCode !== 0) {
-    throw new Error(`ffmpeg exited with code ${ffmpeg.exitCode} while writing ${filePath}`);
-  }
+  await streamToFfmpeg([...FFMPEG_ARGUMENTS, filePath], generateVideoFrames(scene));
 }

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { smoothstep } from '../math';
+import { smoothstep } from '../../shared/math';
 import type { Side } from '../skeleton/bones';
 import type { FootPin, HandPin, LimbBlend, LimbChannels } from '../skeleton/channels';
 import { solvePose, type SolvedPose } from '../skeleton/solvePose';

@@ -1,4 +1,4 @@
-import { clampToUnit, getLength } from '../math';
+import { clampToUnit, getLength } from '../../shared/math';
 import { projectMesh, type Camera, type ImageSize } from './camera';
 import { copyColor, mixColor, parseColor, type Color } from './color';
 import { DepthBuffer, NO_MESH } from './depthBuffer';
@@ -21,7 +21,7 @@ export interface Backdrop {
   groundPoints: Float32Array;
   /** Per sample: 1 where a prop or fixture is visible. */
   propMask: Uint8Array;
-  nearness: Float32Array;
+  reversedDepth: Float32Array;
 }
 
 function paintBackground(color: Color, x: number, y: number, { width, height }: ImageSize): void {
@@ -40,7 +40,7 @@ export function renderBackdrop(meshes: Mesh[], camera: Camera, { width, height }
   const colors = new Float32Array(width * height * 3);
   const groundCoverage = new Float32Array(width * height);
   const groundPoints = new Float32Array(width * height * 3);
-  const propMask = new Uint8Array(depth.nearness.length);
+  const propMask = new Uint8Array(depth.reversedDepth.length);
   for (let y = 0; y < depth.height; y++) {
     for (let x = 0; x < depth.width; x++) {
       const sample = y * depth.width + x;
@@ -67,6 +67,6 @@ export function renderBackdrop(meshes: Mesh[], camera: Camera, { width, height }
     groundCoverage,
     groundPoints,
     propMask,
-    nearness: depth.nearness,
+    reversedDepth: depth.reversedDepth,
   };
 }

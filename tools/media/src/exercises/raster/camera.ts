@@ -53,9 +53,9 @@ export function projectMesh(
     const x = positions[offset] - eye.x;
     const y = positions[offset + 1] - eye.y;
     const z = positions[offset + 2] - eye.z;
-    const nearness = -1 / (x * toViewer.x + y * toViewer.y + z * toViewer.z);
-    projected[offset] = width / 2 + focalLength * nearness * (x * right.x + z * right.z);
-    projected[offset + 1] = height / 2 - focalLength * nearness * (x * up.x + y * up.y + z * up.z);
-    projected[offset + 2] = nearness;
+    const reversedDepth = -1 / (x * toViewer.x + y * toViewer.y + z * toViewer.z);
+    projected[offset] = width / 2 + focalLength * reversedDepth * (x * right.x + z * right.z);
+    projected[offset + 1] = height / 2 - focalLength * reversedDepth * (x * up.x + y * up.y + z * up.z);
+    projected[offset + 2] = reversedDepth;
   }
 }

@@ -3,9 +3,9 @@ import type { Mesh } from './mesh';
 export const NO_MESH = -1;
 const EDGE_TOLERANCE = 1e-6;
 
-/** Records the nearest front-facing triangle at each sample. A nearness of 0 means none. */
+/** Records the nearest front-facing triangle at each sample. A reversed depth of 0 means none. */
 export class DepthBuffer {
-  readonly nearness: Float32Array;
+  readonly reversedDepth: Float32Array;
   readonly meshIndices: Int8Array;
   /** The triangle's first position in its mesh's `indices`. */
   readonly triangleOffsets: Int32Array;
@@ -14,19 +14,19 @@ export class DepthBuffer {
     readonly width: number,
     readonly height: number,
   ) {
-    this.nearness = new Float32Array(width * height);
+    this.reversedDepth = new Float32Array(width * height);
     this.meshIndices = new Int8Array(width * height).fill(NO_MESH);
     this.triangleOffsets = new Int32Array(width * height);
   }
 
-  /** Forgets all triangles, and hides from then on whatever is behind `occluderNearness`. */
-  resetTo(occluderNearness: Float32Array): void {
-    this.nearness.set(occluderNearness);
+  /** Forgets all triangles, and hides from then on whatever is behind `occluderReversedDepth`. */
+  resetTo(occluderReversedDepth: Float32Array): void {
+    this.reversedDepth.set(occluderReversedDepth);
     this.meshIndices.fill(NO_MESH);
   }
 
   drawMesh({ projected, indices }: Mesh, meshIndex: number): void {
-    const { width, height, nearness, meshIndices, triangleOffsets } = this;
+    const { width, height, reversedDepth, meshIndices, triangleOffsets } = this;
     for (let triangle = 0; triangle < indices.length; triangle += 3) {
       const first = indices[triangle] * 3;
       const second = indices[triangle + 1] * 3;
@@ -42,9 +42,9 @@ export class DepthBuffer {
         continue;
       }
       const inverseArea = 1 / signedArea;
-      const originNearness = projected[first + 2];
-      const secondNearness = projected[second + 2] - originNearness;
-      const thirdNearness = projected[third + 2] - originNearness;
+      const originReversedDepth = projected[first + 2];
+      const secondReversedDepth = projected[second + 2] - originReversedDepth;
+      const thirdReversedDepth = projected[third + 2] - originReversedDepth;
       const left = Math.max(0, Math.ceil(originX + Math.min(0, secondX, thirdX))) | 0;
       const right = Math.min(width - 1, Math.floor(originX + Math.max(0, secondX, thirdX))) | 0;
       const top = Math.max(0, Math.ceil(originY + Math.min(0, secondY, thirdY))) | 0;
@@ -67,9 +67,10 @@ export class DepthBuffer {
           }
           hasEntered = true;
           const sample = y * width + x;
-          const sampleNearness = originNearness + secondWeight * secondNearness + thirdWeight * thirdNearness;
-          if (sampleNearness > nearness[sample]) {
-            nearness[sample] = sampleNearness;
+          const sampleReversedDepth =
+            originReversedDepth + secondWeight * secondReversedDepth + thirdWeight * thirdReversedDepth;
+          if (sampleReversedDepth > reversedDepth[sample]) {
+            reversedDepth[sample] = sampleReversedDepth;
             meshIndices[sample] = meshIndex;
             triangleOffsets[sample] = triangle;
           }

@@ -37,7 +37,7 @@ export class FrameRenderer {
   /** Returns packed 8-bit RGB pixels. */
   renderFrame(meshes: Mesh[]): Buffer {
     this.shadows.updateShadows(meshes);
-    this.depth.resetTo(this.backdrop.nearness);
+    this.depth.resetTo(this.backdrop.reversedDepth);
     meshes.forEach((mesh, meshIndex) => {
       projectMesh(mesh, this.camera, this.depth);
       this.depth.drawMesh(mesh, meshIndex);

@@ -8,30 +8,34 @@ import { ScalarMap } from './scalarMap';
 
 const MAP_SIZE = 288;
 const TEXELS_PER_METRE = MAP_SIZE / 3.2;
-/** Added to the distance along the view axis, so that every nearness is positive. */
-const NEARNESS_OFFSET = 3;
+/** Added to the distance along the view axis, so that every reversed depth is positive. */
+const REVERSED_DEPTH_OFFSET = 3;
 const CONTACT_FALLOFF_METRES = 0.06;
 
 /** An orthographic view of the shadow casters, converted to opacity and blurred. */
 class ShadowMap {
   private readonly depth = new DepthBuffer(MAP_SIZE, MAP_SIZE);
   private readonly opacity = new ScalarMap(MAP_SIZE, MAP_SIZE);
-  private readonly staticNearness: Float32Array;
+  private readonly staticReversedDepth: Float32Array;
 
   constructor(
     private readonly axes: ViewAxes,
     staticCasters: Mesh[],
   ) {
     this.drawCasters(staticCasters);
-    this.staticNearness = this.depth.nearness.slice();
+    this.staticReversedDepth = this.depth.reversedDepth.slice();
   }
 
-  updateOpacity(movingCasters: Mesh[], blurRadius: number, getOpacity: (nearness: number) => number): void {
-    this.depth.resetTo(this.staticNearness);
+  updateOpacity(
+    movingCasters: Mesh[],
+    blurRadius: number,
+    getOpacity: (reversedDepth: number) => number,
+  ): void {
+    this.depth.resetTo(this.staticReversedDepth);
     this.drawCasters(movingCasters);
-    const { nearness } = this.depth;
-    for (let texel = 0; texel < nearness.length; texel++) {
-      this.opacity.values[texel] = nearness[texel] > 0 ? getOpacity(nearness[texel]) : 0;
+    const { reversedDepth } = this.depth;
+    for (let texel = 0; texel < reversedDepth.length; texel++) {
+      this.opacity.values[texel] = reversedDepth[texel] > 0 ? getOpacity(reversedDepth[texel]) : 0;
     }
     this.opacity.applyBlur(blurRadius);
   }
@@ -60,7 +64,7 @@ class ShadowMap {
         const z = positions[offset + 2];
         projected[offset] = this.getColumn(x, z);
         projected[offset + 1] = this.getRow(x, y, z);
-        projected[offset + 2] = NEARNESS_OFFSET + x * toViewer.x + y * toViewer.y + z * toViewer.z;
+        projected[offset + 2] = REVERSED_DEPTH_OFFSET + x * toViewer.x + y * toViewer.y + z * toViewer.z;
       }
       this.depth.drawMesh(mesh, 0);
     }
@@ -82,8 +86,8 @@ export class GroundShadows {
 
   updateShadows(movingCasters: Mesh[]): void {
     this.cast.updateOpacity(movingCasters, 4, () => 1);
-    this.contact.updateOpacity(movingCasters, 1, nearness =>
-      Math.min(1, Math.exp((nearness - NEARNESS_OFFSET) / CONTACT_FALLOFF_METRES)),
+    this.contact.updateOpacity(movingCasters, 1, reversedDepth =>
+      Math.min(1, Math.exp((reversedDepth - REVERSED_DEPTH_OFFSET) / CONTACT_FALLOFF_METRES)),
     );
   }
 

@@ -12,7 +12,7 @@ interface Geometry {
 /** `positions` and `normals` hold the current pose in world space; `rest` never changes. */
 export interface Mesh extends Geometry {
   rest: Geometry;
-  /** Per vertex: x and y in the last rasterised view, and its nearness. */
+  /** Per vertex: x and y in the last rasterised view, and its reversed depth. */
   projected: Float32Array;
   paint: Paint;
   material: Material;

@@ -1,4 +1,4 @@
-import { smoothstep } from '../math';
+import { smoothstep } from '../../shared/math';
 import { NO_MESH, type DepthBuffer } from './depthBuffer';
 import { ScalarMap } from './scalarMap';
 
@@ -47,13 +47,17 @@ export class Occlusion {
   }
 
   private measureOcclusion(sample: number): number {
-    const { nearness } = this.depth;
-    const distance = 1 / nearness[sample];
+    const { reversedDepth } = this.depth;
+    const distance = 1 / reversedDepth[sample];
     let sum = 0;
     for (let tap = 0; tap < TAP_COUNT; tap++) {
       const neighbour = sample + this.tapOffsets[tap];
-      if (neighbour >= 0 && neighbour < nearness.length && nearness[neighbour] > nearness[sample]) {
-        const gap = distance - 1 / nearness[neighbour];
+      if (
+        neighbour >= 0 &&
+        neighbour < reversedDepth.length &&
+        reversedDepth[neighbour] > reversedDepth[sample]
+      ) {
+        const gap = distance - 1 / reversedDepth[neighbour];
         sum += smoothstep(0.02, 0.06, gap) * smoothstep(0.6, 0.15, gap);
       }
     }

@@ -1,6 +1,6 @@
 import { Vector3 } from 'three';
 
-import { smoothstep } from '../math';
+import { smoothstep } from '../../shared/math';
 import { getViewAxes, type Camera } from './camera';
 import type { Color } from './color';
 import type { DepthBuffer } from './depthBuffer';
@@ -76,7 +76,7 @@ export class SampleShader {
     const secondY = projected[second + 1] - projected[first + 1];
     const thirdX = projected[third] - projected[first];
     const thirdY = projected[third + 1] - projected[first + 1];
-    const scale = 1 / ((secondX * thirdY - secondY * thirdX) * depth.nearness[sample]);
+    const scale = 1 / ((secondX * thirdY - secondY * thirdX) * depth.reversedDepth[sample]);
     vertexOffsets[0] = first;
     vertexOffsets[1] = second;
     vertexOffsets[2] = third;

@@ -1,4 +1,4 @@
-import { smoothstep } from '../math';
+import { smoothstep } from '../../shared/math';
 import { BIND_POSE } from '../skeleton/bindPose';
 import { LIMBS } from '../skeleton/bones';
 import { BUILDS, TRUNK_BACKS, TRUNK_HEIGHTS, type Build, type BuildName } from './builds';
@@ -48,7 +48,7 @@ const SLEEVE_LENGTH = 0.115;
 const SHOULDER = BIND_POSE.positions[LIMBS.left.upperArm];
 
 /** Negative where the shirt covers the left half of the body. */
-export const shirtField: Field = (x, y, z) => {
+export const measureShirt: Field = (x, y, z) => {
   const alongArm = (x - SHOULDER.x - y + SHOULDER.y) * Math.SQRT1_2;
   const acrossArm = (x - SHOULDER.x + y - SHOULDER.y) * Math.SQRT1_2;
   const hem = 0.945 + 0.5 * Math.min(x * x, 0.03) - y;
@@ -128,7 +128,7 @@ function createBodyFields(build: Build): BodyFields {
       distance = blendUnion(distance, thumb(x, y, z), 0.01);
       distance = blendUnion(distance, fingers(x, y, z), 0.005);
     }
-    return distance - SHIRT_THICKNESS * smoothstep(0.003, -0.003, shirtField(x, y, z));
+    return distance - SHIRT_THICKNESS * smoothstep(0.003, -0.003, measureShirt(x, y, z));
   };
   return { body, torso, arm, head };
 }

@@ -1,6 +1,6 @@
 import { Matrix4, Vector3 } from 'three';
 
-import { clampToUnit, getLength } from '../math';
+import { clampToUnit, getLength } from '../../shared/math';
 import { BIND_POSE } from '../skeleton/bindPose';
 
 /** A signed distance in metres: negative inside the shape. */

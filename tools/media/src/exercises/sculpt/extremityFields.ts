@@ -63,9 +63,9 @@ const shoeLoft = createLoft([
   [198, 16, -52, -76],
 ]);
 
-const leftShoeField = attachToBone(LIMBS.left.foot, (x, y, z) => {
+const measureLeftShoe = attachToBone(LIMBS.left.foot, (x, y, z) => {
   const aboveSole = blendIntersection(shoeLoft(x, z, y), -0.075 - y, 0.006);
   return blendIntersection(aboveSole, y - 0.004 - z * 0.2, 0.006);
 });
 
-export const shoesField: Field = (x, y, z) => leftShoeField(Math.abs(x), y, z);
+export const measureShoes: Field = (x, y, z) => measureLeftShoe(Math.abs(x), y, z);

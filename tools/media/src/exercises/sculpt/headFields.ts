@@ -1,4 +1,4 @@
-import { smoothstep } from '../math';
+import { smoothstep } from '../../shared/math';
 import { TRUNK } from '../skeleton/bones';
 import {
   attachToBone,
@@ -37,7 +37,7 @@ function getHairline(x: number, z: number, partingX: number, fringeSlope: number
   return -0.002 + 0.074 * smoothstep(-0.045, 0.005, z) + smoothstep(0.01, 0.07, z) * forehead;
 }
 
-const bun: Field = (x, y, z) => {
+const measureBun: Field = (x, y, z) => {
   const strands = 0.0005 * Math.sin(Math.atan2(x, y - 0.075 + z * 0.3) * 22) * smoothstep(0.09, 0.03, z);
   const volume = measureEllipsoid(x, y - 0.09, z + 0.002, 0.083, 0.094, 0.102) + strands;
   const coils = 0.0005 * Math.sin((x + y * 0.6 - z * 0.5) * 330);
@@ -45,18 +45,18 @@ const bun: Field = (x, y, z) => {
   return blendUnion(blendIntersection(volume, (getHairline(x, z, 0.018, 1) - y) * 0.7, 0.012), knot, 0.008);
 };
 
-const cropped: Field = (x, y, z) => {
+const measureCroppedHair: Field = (x, y, z) => {
   const volume = measureEllipsoid(x, y - 0.091, z - 0.003, 0.079, 0.091, 0.098);
   return blendIntersection(volume, (getHairline(x, z, 0, 0.15) - y) * 0.7, 0.008);
 };
 
-const curls: Field = (x, y, z) => {
+const measureCurls: Field = (x, y, z) => {
   const texture = 0.0022 * Math.sin(x * 260) * Math.sin(y * 260) * Math.sin(z * 260);
   const volume = measureEllipsoid(x, y - 0.104, z - 0.003, 0.098, 0.098, 0.108) + texture;
   return blendIntersection(volume, (getHairline(x, z, 0, 0.4) - y) * 0.7, 0.02);
 };
 
-const bob: Field = (x, y, z) => {
+const measureBob: Field = (x, y, z) => {
   const strands = 0.0005 * Math.sin(Math.atan2(x - 0.02, z) * 30) * smoothstep(0.18, 0.14, y);
   const crown = measureEllipsoid(x, y - 0.092, z, 0.084, 0.094, 0.101);
   const sides = measureEllipsoid(x, y - 0.04, z + 0.008, 0.089, 0.08, 0.086);
@@ -64,7 +64,7 @@ const bob: Field = (x, y, z) => {
   return blendIntersection(blendUnion(crown, sides, 0.012) + strands, (edge - y) * 0.5, 0.01);
 };
 
-const headscarf: Field = (x, y, z) => {
+const measureHeadscarf: Field = (x, y, z) => {
   const aboveHem = y - 0.072 - 0.56 * z;
   const folds = 0.0014 * Math.sin((aboveHem + x * 0.25) * 250) - 0.003 * smoothstep(0.03, 0.022, aboveHem);
   const volume = measureEllipsoid(x, y - 0.09, z + 0.003, 0.082, 0.094, 0.101) + folds;
@@ -81,10 +81,10 @@ const headscarf: Field = (x, y, z) => {
 };
 
 export const HAIRSTYLE_FIELDS = {
-  bun: attachToHead(bun),
-  cropped: attachToHead(cropped),
-  curls: attachToHead(curls),
-  bob: attachToHead(bob),
-  headscarf: attachToHead(headscarf),
+  bun: attachToHead(measureBun),
+  cropped: attachToHead(measureCroppedHair),
+  curls: attachToHead(measureCurls),
+  bob: attachToHead(measureBob),
+  headscarf: attachToHead(measureHeadscarf),
 };
 export type Hairstyle = keyof typeof HAIRSTYLE_FIELDS;

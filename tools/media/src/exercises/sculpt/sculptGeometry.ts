@@ -5,7 +5,7 @@ import { TRUNK } from '../skeleton/bones';
 import { getBodyFields } from './bodyFields';
 import type { BuildName } from './builds';
 import type { Field } from './distanceFields';
-import { shoesField } from './extremityFields';
+import { measureShoes } from './extremityFields';
 import { HAIRSTYLE_FIELDS, type Hairstyle } from './headFields';
 import { getBodyWeights, getShoeWeights, type BoneWeight } from './skinWeights';
 import { extractSurface, type Volume } from './surfaceNets';
@@ -90,5 +90,5 @@ export function sculptHair(hairstyle: Hairstyle): SkinnedGeometry {
 
 export function sculptShoes(): SkinnedGeometry {
   const volume = { min: [-0.27, -0.03, -0.1], max: [0.27, 0.14, 0.23], cellSize: 0.0025 };
-  return sculptGeometry(shoesField, volume, 4000, getShoeWeights);
+  return sculptGeometry(measureShoes, volume, 4000, getShoeWeights);
 }

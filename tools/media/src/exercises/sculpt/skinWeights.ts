@@ -1,6 +1,6 @@
 import { Vector3 } from 'three';
 
-import { smoothstep } from '../math';
+import { smoothstep } from '../../shared/math';
 import { BIND_POSE } from '../skeleton/bindPose';
 import { FINGERS, LIMBS, OPPOSITE_SIDE, TRUNK, type Side } from '../skeleton/bones';
 import type { BodyFields } from './bodyFields';

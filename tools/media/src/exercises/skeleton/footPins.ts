@@ -50,7 +50,7 @@ export function pinFoot(skeleton: Skeleton, side: Side, pin: FootPin, channels: 
     .clone()
     .cross(X_AXIS.clone().applyQuaternion(heading))
     .applyQuaternion(rotateAbout(legAxis, -SIDE_SIGN[side] * channels.kneeOut[0]));
-  const shortfall = solveTwoBoneIk(
+  const pinError = solveTwoBoneIk(
     skeleton,
     { upper: thigh, lower: shin, end: foot, bendSign: 1 },
     ankle,
@@ -58,7 +58,7 @@ export function pinFoot(skeleton: Skeleton, side: Side, pin: FootPin, channels: 
   );
   skeleton.localRotations[toes].copy(rotateX(-Math.max(0, channels.heel[0]) - channels.toes[0]));
   skeleton.setWorldRotation(foot, rotation);
-  return shortfall;
+  return pinError;
 }
 
 /** Moves the pelvis over the planted feet, as high as the legs allow, and offsets it by the `at` channel. */

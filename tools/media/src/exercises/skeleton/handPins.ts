@@ -42,15 +42,15 @@ function reachWithArm(
   const { elevation, plane } = measureShoulder(skeleton, side);
   setShoulderAngles(skeleton, side, [elevation, plane, 0], shrug);
   skeleton.updateTransforms(clavicle);
-  const shortfall = solveTwoBoneIk(skeleton, chain, wrist, pole);
+  const pinError = solveTwoBoneIk(skeleton, chain, wrist, pole);
 
-  const glide = Math.min(shortfall, MAX_SHOULDER_GLIDE);
+  const glide = Math.min(pinError, MAX_SHOULDER_GLIDE);
   const toWrist = wrist.clone().sub(skeleton.positions[upperArm]).setLength(glide);
   skeleton.offsets[clavicle]
     .copy(BONES[clavicle].offset)
     .add(skeleton.toLocalDirection(TRUNK.chest, toWrist));
   skeleton.updateTransforms(clavicle);
-  return shortfall - glide;
+  return pinError - glide;
 }
 
 /** Returns the distance by which the hand misses its pin. */
@@ -75,12 +75,12 @@ export function pinHand(
   const rotation = getRotationFromAxes(xAxis, fingers.projectOnPlane(xAxis).normalize().negate());
   const wrist = contact.sub(toVector(WRIST_TO_PALM, sign).applyQuaternion(rotation));
   const pole = skeleton.toWorldDirection(TRUNK.chest, toVector(target.elbow, sign));
-  const shortfall = reachWithArm(skeleton, side, wrist, pole, channels.shrug);
+  const pinError = reachWithArm(skeleton, side, wrist, pole, channels.shrug);
 
   // The part of the hand's rotation about the forearm's axis belongs to the twist bone.
   const relativeRotation = skeleton.rotations[forearm].clone().invert().multiply(rotation);
   skeleton.localRotations[forearmTwist].set(0, relativeRotation.y, 0, relativeRotation.w).normalize();
   skeleton.updateTransforms(forearmTwist);
   skeleton.setWorldRotation(hand, rotation);
-  return shortfall;
+  return pinError;
 }

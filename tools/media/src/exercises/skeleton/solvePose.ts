@@ -19,7 +19,7 @@ export interface SolvedPose {
   pose: FramePose;
   skeleton: Skeleton;
   /** The distance by which each limb misses its pin, in metres. */
-  shortfalls: { limb: string; distance: number }[];
+  pinErrors: { limb: string; distance: number }[];
 }
 
 /** Solves each state of `blend` and mixes the results in joint space, so that the limb moves in an arc. */
@@ -28,9 +28,9 @@ function solveLimb<Pin>(
   blend: LimbBlend<Pin>,
   solveState: (state: LimbState<Pin>) => number,
 ): number {
-  const shortfall = solveState(blend[0]);
+  const pinError = solveState(blend[0]);
   if (blend.length === 1) {
-    return shortfall;
+    return pinError;
   }
   const firstRotations = skeleton.localRotations.map(rotation => rotation.clone());
   const firstOffsets = skeleton.offsets.map(offset => offset.clone());
@@ -100,11 +100,11 @@ export function solvePose(pose: FramePose, anchor: Anchor): SolvedPose {
   // A hand may rest on a leg or on the other arm, so what it rests on is solved first.
   const isLeftHandDependent = pose.arms.left.some(({ pin }) => pin?.frame.isOpposite);
   const armOrder = isLeftHandDependent ? SIDES.toReversed() : SIDES;
-  const shortfalls = [
+  const pinErrors = [
     ...SIDES.map(side => ({ limb: `${side} foot`, distance: solveLeg(skeleton, side, pose) })),
     ...armOrder.map(side => ({ limb: `${side} hand`, distance: solveArm(skeleton, side, pose) })),
   ];
   SIDES.forEach(side => alignShoulderCap(skeleton, side));
   skeleton.updateTransforms();
-  return { pose, skeleton, shortfalls };
+  return { pose, skeleton, pinErrors };
 }

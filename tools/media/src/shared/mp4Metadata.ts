@@ -1,17 +1,11 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import path from 'node:path';
 
-import { CONTENT_DIRECTORY } from '../../../../server/src/features/content/contentFiles';
 import { runFfmpeg } from './ffmpeg';
-
-export function getMediaPath(relativePath: string): string {
-  return path.join(CONTENT_DIRECTORY, 'media', relativePath);
-}
+import { hashJson } from './hashJson';
 
 /** The MP4 comment tag that records which inputs a file was rendered from. */
 function createInputHashTag(inputs: unknown): string {
-  return `comment=${createHash('sha256').update(JSON.stringify(inputs)).digest('hex')}`;
+  return `comment=${hashJson(inputs)}`;
 }
 
 export function isRenderedFrom(filePath: string, inputs: unknown): boolean {
