@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
@@ -10,6 +9,8 @@ import type { Api, YupTypeProvider } from './http/api';
 import { ApiError } from './http/apiError';
 import { handleError } from './http/errorHandler';
 import { openApiOptions } from './http/openApi';
+import { RequestLogController } from './http/requestLog';
+import { registerSecurityHeaders } from './http/securityHeaders';
 import { compileValidator } from './http/validation';
 import { registerRoutes } from './routes';
 
@@ -23,6 +24,7 @@ export function createServer(dependencies: Dependencies): Api {
     // TLS ends at a reverse proxy on the same host or private network.
     trustProxy: 'loopback, uniquelocal',
     frameworkErrors: handleError,
+    logController: new RequestLogController(),
     logger: {
       level: dependencies.settings.logLevel,
       // Logs the route pattern, because the URL itself can hold a token.
@@ -36,7 +38,7 @@ export function createServer(dependencies: Dependencies): Api {
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((request, reply) => handleError(new ApiError('not_found'), request, reply));
 
-  server.register(helmet);
+  registerSecurityHeaders(server);
   server.register(rateLimit, { global: false });
   server.register(swagger, openApiOptions);
   registerMediaRoutes(server);

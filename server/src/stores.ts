@@ -9,6 +9,7 @@ import type { LicenceStore } from './features/licences/licenceStore';
 import type { PasswordResetStore } from './features/passwordResets/passwordResetStore';
 import type { AttemptStore } from './features/rateLimits/attemptStore';
 import type { RecordStore } from './features/records/recordStore';
+import type { SyncStateStore } from './features/records/syncStateStore';
 import type { SessionStore } from './features/sessions/sessionStore';
 import type { ShareStore } from './features/shares/shareStore';
 
@@ -26,6 +27,7 @@ export interface FeatureStores {
   records: RecordStore;
   sessions: SessionStore;
   shares: ShareStore;
+  syncStates: SyncStateStore;
   users: UserStore;
 }
 

@@ -18,6 +18,7 @@ import {
 import { createMemoryExportStore } from './exportStore';
 import { MemoryTables } from './memoryTables';
 import { createMemoryRecordStore } from './recordStore';
+import { createMemorySyncStateStore, MEMORY_CONTENT_VERSION } from './syncStateStore';
 import { createMemoryFindingStore, createMemoryShareStore } from './walletStores';
 
 /** The stores of the stand-in backend. Transactions run one at a time and do not roll back. */
@@ -27,7 +28,7 @@ export function createMemoryStores(content: Partial<ContentTables>): Stores {
   const stores: FeatureStores = {
     attempts: createMemoryAttemptStore(tables),
     content: {
-      getVersion: async () => 'in-memory',
+      getVersion: async () => MEMORY_CONTENT_VERSION,
       listRows: async table => sortBy(content[table], row => row.id),
     },
     exportRows: createMemoryExportStore(tables),
@@ -40,6 +41,7 @@ export function createMemoryStores(content: Partial<ContentTables>): Stores {
     records: createMemoryRecordStore(tables),
     sessions: createMemorySessionStore(tables),
     shares: createMemoryShareStore(tables),
+    syncStates: createMemorySyncStateStore(tables),
     users: createMemoryUserStore(tables),
   };
   return { ...stores, runTransaction: (_lockKey, work) => mutex.runExclusive(() => work(stores)) };

@@ -11,6 +11,7 @@ import { createLicenceStore } from '../features/licences/licenceStore';
 import { createPasswordResetStore } from '../features/passwordResets/passwordResetStore';
 import { createAttemptStore } from '../features/rateLimits/attemptStore';
 import { createRecordStore } from '../features/records/recordStore';
+import { createSyncStateStore } from '../features/records/syncStateStore';
 import { createSessionStore } from '../features/sessions/sessionStore';
 import { createShareStore } from '../features/shares/shareStore';
 import type { FeatureStores, Stores } from '../stores';
@@ -30,6 +31,7 @@ function createFeatureStores(database: Database): FeatureStores {
     records: createRecordStore(database),
     sessions: createSessionStore(database),
     shares: createShareStore(database),
+    syncStates: createSyncStateStore(database),
     users: createUserStore(database),
   };
 }

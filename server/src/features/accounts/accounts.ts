@@ -11,7 +11,7 @@ import {
 
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
-import { presentLicence } from '../licences/activation';
+import { presentLicence, type LicencePeriod } from '../licences/activation';
 import { clearAttempts, consumeAttempt } from '../rateLimits/rateLimits';
 import { hashPassword, PASSWORD_RATE_LIMIT, verifyPassword } from './passwords';
 import type { User } from './userStore';
@@ -62,6 +62,20 @@ export async function registerUser(
   return user;
 }
 
+export function presentAccount(
+  user: Pick<User, 'id' | 'email' | 'createdAt' | 'profile'>,
+  licence: LicencePeriod | undefined,
+  now: Date,
+): Account {
+  return {
+    id: user.id,
+    email: user.email,
+    createdAt: user.createdAt.toISOString(),
+    licence: licence ? presentLicence(licence, now) : null,
+    profile: user.profile,
+  };
+}
+
 export async function getAccount({ stores, clock }: Dependencies, userId: string): Promise<Account> {
   const [user, licence] = await Promise.all([
     stores.users.findById(userId),
@@ -70,13 +84,7 @@ export async function getAccount({ stores, clock }: Dependencies, userId: string
   if (!user) {
     throw new ApiError('unauthenticated');
   }
-  return {
-    id: user.id,
-    email: user.email,
-    createdAt: user.createdAt.toISOString(),
-    licence: licence ? presentLicence(licence, clock.now()) : null,
-    profile: user.profile,
-  };
+  return presentAccount(user, licence, clock.now());
 }
 
 /** Lays `changes` over the stored profile. Without a stored profile, `changes` must be complete. */

@@ -1,7 +1,5 @@
-import { sql, type RawBuilder } from 'kysely';
-import map from 'lodash/map';
-
 import type { Database } from '../../database/connection';
+import { executeSql } from '../../database/executeSql';
 import type { StoredMessage } from './messageStore';
 
 export interface MessageRow extends StoredMessage {
@@ -38,52 +36,52 @@ export interface FeedStore {
   listComments(query: CommentQuery): Promise<MessageRow[]>;
 }
 
-function buildVisibilityCondition(alias: string, viewerId: string): RawBuilder<boolean> {
-  const authorId = sql.ref(`${alias}.author_id`);
-  return sql`
-    (not ${sql.ref(`${alias}.hidden`)} or ${authorId} = ${viewerId})
-    and not exists (select from blocks where user_id = ${viewerId} and blocked_user_id = ${authorId})`;
+/** `$1` is the viewer's id in every query below. */
+function buildVisibilityCondition(table: 'posts' | 'comments'): string {
+  return `(not ${table}.hidden or ${table}.author_id = $1)
+    and not exists (select from blocks where user_id = $1 and blocked_user_id = ${table}.author_id)`;
 }
 
-function buildFilterCondition({ filter, viewerId }: FeedQuery<string>): RawBuilder<unknown> {
-  const equalities = map(filter, (value, column) => sql`${sql.ref(`message.${column}`)} = ${value}`);
-  return sql.join([...equalities, buildVisibilityCondition('message', viewerId)], sql` and `);
-}
+const NICKNAME_COLUMN = `(select profile ->> 'nickname' from users where users.id = author_id) as nickname`;
 
-const NICKNAME_COLUMN = sql`(select profile ->> 'nickname' from users where users.id = message.author_id) as nickname`;
+// PostgreSQL plans each query with its parameter values, so it drops the condition of a null filter.
+const LIST_POSTS_SQL = `
+  select post.*, ${NICKNAME_COLUMN}, hug_totals.*, comment_totals.*
+  from (
+    select * from posts
+    where (id = $4 or $4 is null) and (group_id = $5 or $5 is null) and (author_id = $6 or $6 is null)
+      and ${buildVisibilityCondition('posts')} and sequence < $2
+    order by sequence desc limit $3
+  ) post,
+  lateral (
+    select count(*)::integer as hugs, count(*) filter (where user_id = $1) > 0 as hugged
+    from hugs where post_id = post.id
+  ) hug_totals,
+  lateral (
+    select count(*)::integer as comment_count, count(*) filter (
+      where comments.sequence > post.read_comment_sequence and comments.author_id is distinct from $1
+    )::integer as unread_comment_count
+    from comments where post_id = post.id and ${buildVisibilityCondition('comments')}
+  ) comment_totals
+  order by post.sequence desc`;
+
+const LIST_COMMENTS_SQL = `
+  select *, ${NICKNAME_COLUMN} from comments
+  where (id = $4 or $4 is null) and (post_id = $5 or $5 is null)
+    and ${buildVisibilityCondition('comments')} and sequence > $2
+  order by sequence limit $3`;
 
 export function createFeedStore(database: Database): FeedStore {
   return {
-    async listPosts(query) {
-      const { viewerId, cursor = Number.MAX_SAFE_INTEGER, limit } = query;
-      const { rows } = await sql<PostRow>`
-        select message.*, ${NICKNAME_COLUMN}, hug_totals.*, comment_totals.*
-        from (
-          select * from posts message
-          where ${buildFilterCondition(query)} and sequence < ${cursor}
-          order by sequence desc limit ${limit}
-        ) message,
-        lateral (
-          select count(*)::integer as hugs, count(*) filter (where user_id = ${viewerId}) > 0 as hugged
-          from hugs where post_id = message.id
-        ) hug_totals,
-        lateral (
-          select count(*)::integer as comment_count, count(*) filter (
-            where comments.sequence > message.read_comment_sequence and comments.author_id is distinct from ${viewerId}
-          )::integer as unread_comment_count
-          from comments where post_id = message.id and ${buildVisibilityCondition('comments', viewerId)}
-        ) comment_totals
-        order by message.sequence desc
-      `.execute(database);
+    async listPosts({ viewerId, filter, cursor = Number.MAX_SAFE_INTEGER, limit }) {
+      const parameters = [viewerId, cursor, limit, filter.id, filter.groupId, filter.authorId];
+      const { rows } = await executeSql<PostRow>(database, LIST_POSTS_SQL, parameters);
       return rows;
     },
 
-    async listComments(query) {
-      const { rows } = await sql<MessageRow>`
-        select message.*, ${NICKNAME_COLUMN} from comments message
-        where ${buildFilterCondition(query)} and sequence > ${query.cursor ?? 0}
-        order by sequence limit ${query.limit}
-      `.execute(database);
+    async listComments({ viewerId, filter, cursor = 0, limit }) {
+      const parameters = [viewerId, cursor, limit, filter.id, filter.postId];
+      const { rows } = await executeSql<MessageRow>(database, LIST_COMMENTS_SQL, parameters);
       return rows;
     },
   };

@@ -27,12 +27,13 @@ function presentPost(row: PostRow, viewerId: string): Post {
   const message = presentMessage(row, viewerId);
   const { groupId, hugs, hugged, commentCount, unreadCommentCount } = row;
   return {
-    ...message,
     groupId,
     hugs,
     hugged,
     commentCount,
     newCommentCount: message.mine ? unreadCommentCount : 0,
+    // Last, because V8 is slow to add properties to an object that starts as a spread.
+    ...message,
   };
 }
 

@@ -1,3 +1,5 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import {
   CONTENT_SCHEMAS,
   deriveRecipe,
@@ -36,15 +38,17 @@ function validateRow<Item>(schema: Schema<Item>, row: ContentRow): Item {
 
 /** Skips and logs a row that `convertRow` rejects, so that one malformed row never blanks a list. */
 async function convertRows<Item>(store: ContentStore, table: ContentTable, log: Logger, convertRow: (row: ContentRow) => Item): Promise<Item[]> {
-  const rows = await store.listRows(table);
-  return rows.flatMap(row => {
+  const items: Item[] = [];
+  for (const row of await store.listRows(table)) {
     try {
-      return [convertRow(row)];
+      items.push(convertRow(row));
     } catch (error) {
       log.warn({ table, id: row.id, reason: (error as Error).message }, 'Skipped a malformed content row');
-      return [];
     }
-  });
+    // Converting a large table in one go would block every other request.
+    await yieldToEventLoop();
+  }
+  return items;
 }
 
 /** Diets, allergens, traits and nutrients are derived here, so they follow every edit of a recipe or an ingredient. */

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { executeSql } from '../../database/executeSql';
 
 export type ContentTable =
   | 'chat_topics'
@@ -31,14 +32,13 @@ export interface ContentStore {
 }
 
 export function createContentStore(database: Database): ContentStore {
-  const tables = database.withTables<{ contentVersion: { version: string } }>();
   return {
     async getVersion() {
-      const { version } = await tables.selectFrom('contentVersion').select('version').executeTakeFirstOrThrow();
-      return version;
+      const { rows } = await executeSql<{ version: string }>(database, 'select version from content_version');
+      return rows[0]!.version;
     },
     async listRows(table) {
-      const { rows } = await sql<ContentRow>`select * from ${sql.table(table)} where not retired order by id collate "C"`.execute(tables);
+      const { rows } = await sql<ContentRow>`select * from ${sql.table(table)} where not retired order by id collate "C"`.execute(database);
       return rows;
     },
   };

@@ -13,7 +13,9 @@ const BLOCK_DURATION_MIN = 15;
 
 const ERROR_CODES_BY_STATUS = { used: 'code_used', void: 'code_invalid', expired: 'code_expired' } as const;
 
-export function presentLicence({ activatedAt, validUntil }: StoredLicence, now: Date): Licence {
+export type LicencePeriod = Pick<StoredLicence, 'activatedAt' | 'validUntil'>;
+
+export function presentLicence({ activatedAt, validUntil }: LicencePeriod, now: Date): Licence {
   return {
     activatedAt: activatedAt.toISOString(),
     validUntil: validUntil.toISOString(),

@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection';
+import { executeSql } from '../../database/executeSql';
 import type { StoredLicence } from '../licences/licenceStore';
 
 export interface Session {
@@ -31,13 +32,14 @@ export interface SessionStore {
 export function createSessionStore(database: Database): SessionStore {
   const tables = database.withTables<{ sessions: Session; licences: StoredLicence }>();
   return {
-    findCaller: sessionId =>
-      tables
-        .selectFrom('sessions')
-        .leftJoin('licences', 'licences.userId', 'sessions.userId')
-        .select(['sessions.id as sessionId', 'sessions.userId', 'licences.validUntil'])
-        .where('sessions.id', '=', sessionId)
-        .executeTakeFirst(),
+    async findCaller(sessionId) {
+      const { rows } = await executeSql<Caller>(
+        database,
+        'select id as session_id, user_id, valid_until from sessions left join licences using (user_id) where id = $1',
+        [sessionId],
+      );
+      return rows[0];
+    },
     findByTokenHash: (userId, tokenHash) =>
       tables
         .selectFrom('sessions')
