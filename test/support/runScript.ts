@@ -7,7 +7,7 @@ import { DEV_SECRET_KEY } from '../../dev/server/devServer';
 
 function spawnScript(scriptPath: string, args: string[], environment: object) {
   return spawn(process.execPath, ['--import', 'tsx', scriptPath, ...args], {
-    env: { PATH: process.env.PATH, ...environment },
+    env: { PATH: process.env.PATH, NODE_ENV: 'production', ...environment },
   });
 }
 
