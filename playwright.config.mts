@@ -1,17 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
-const BROWSER_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    BROWSER_COMMANDS.map(command => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  }
-  return executablePath;
-}
+import { getLaunchOptions, PHONE_CONTEXT_OPTIONS } from './test/support/browserOptions';
 
 export default defineConfig({
   testDir: 'test/journeys',
@@ -25,10 +14,8 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   use: {
     actionTimeout: 30_000,
-    viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
-    timezoneId: 'Europe/London',
+    ...PHONE_CONTEXT_OPTIONS,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: getLaunchOptions(),
   },
 });

@@ -1,19 +1,11 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { createRequire } from 'node:module';
-
 import { test as baseTest, expect } from '@playwright/test';
-import serveStatic from 'serve-static';
 
-import { LOOPBACK_HOST } from '../../dev/server/devServer';
 import { AppDriver } from './appDriver';
-import { PREVIEW_DIRECTORY } from './buildPreview';
+import { startPreviewServer } from './previewServer';
 import { getShippedContent, startPostgresServer } from './testServer';
 
 /** A Monday morning in the browser's time zone. Every journey starts here, whatever the real time is. */
 export const START_TIME = new Date('2027-01-11T09:00:00Z');
-
-const { servePreviewFiles } = createRequire(import.meta.url)('../../dev/web/previewFiles.cjs');
 
 interface WorkerFixtures {
   server: Awaited<ReturnType<typeof startPostgresServer>>;
@@ -33,13 +25,9 @@ export const test = baseTest.extend<{ app: AppDriver }, WorkerFixtures>({
 
   previewUrl: [
     async ({ browserName: _browserName }, provide) => {
-      const fileServer = createServer(servePreviewFiles(serveStatic(PREVIEW_DIRECTORY))).listen(
-        0,
-        LOOPBACK_HOST,
-      );
-      await once(fileServer, 'listening');
-      await provide(`http://${LOOPBACK_HOST}:${fileServer.address().port}`);
-      fileServer.close();
+      const previewServer = await startPreviewServer();
+      await provide(previewServer.url);
+      previewServer.close();
     },
     { scope: 'worker' },
   ],

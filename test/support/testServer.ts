@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Profile } from '@sorrel/domain';
+import type { InjectOptions } from 'fastify';
 import once from 'lodash/once';
 
 import { startDevServer, type DevServer } from '../../dev/server/devServer';
@@ -31,7 +33,12 @@ export async function startMemoryServer(content = {}) {
 
 /** Returns a function that sends one request to `server`, as the holder of `accessToken` if there is one. */
 export function createRequester(server: DevServer, accessToken?: string) {
-  return async function sendRequest(method, url, payload?, headers = {}) {
+  return async function sendRequest(
+    method: InjectOptions['method'],
+    url: string,
+    payload?: object,
+    headers = {},
+  ) {
     const authorization = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
     const response = await server.api.inject({
       method,
@@ -54,13 +61,13 @@ export function createRequester(server: DevServer, accessToken?: string) {
 export async function createUser(server: DevServer, { licenceDays = 90, profile = {} } = {}) {
   const suffix = randomUUID().slice(0, 6);
   const email = `wren.${suffix}@example.com`;
-  const fullProfile =
+  const fullProfile: Profile | null =
     profile && licenceDays ? { ...TEST_PROFILE, nickname: `Wren ${suffix}`, ...profile } : null;
   const id = await createTestAccount(server, { email, licenceDays, profile: fullProfile });
   const tokens = await startSession(server, id);
 
   /** Uses a new session each time, so it keeps working after the clock moves. */
-  async function sendRequest(method, url, payload?, headers?) {
+  async function sendRequest(method: InjectOptions['method'], url: string, payload?: object, headers = {}) {
     const { accessToken } = await startSession(server, id);
     return createRequester(server, accessToken)(method, url, payload, headers);
   }
