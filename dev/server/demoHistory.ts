@@ -145,6 +145,7 @@ export function buildDemoHistory(
       goals: goals.filter(goal => goal.date >= firstContextDate),
       checkIns: checkIns.filter(checkIn => checkIn.date >= firstContextDate),
       appointments,
+      armClearances: [],
       exerciseFeedback: [],
       favouriteIds: new Set(),
     });
