@@ -45,6 +45,17 @@
     - $cannot ... hold/grip/pick/fasten/write + pen/cup/things/coins/needle/jar
     - cant feel ... floor/ground/pedals
     - $numb + hands and feet
+    - $hands_or_feet + fizz/fizzy/static/vibrating/humming/novocaine/gloves/blocks/sparks/zinging/pins
+    - like ... sock/socks + bunched/rolled/wrinkled/wearing
+    - walking on ... foam/clouds/pillows/lego/stones/bubble/cushions/pins
+    - fumble/fumbling/butterfingers
+    - things slip/slipping + $hands_or_feet
+    - $cannot + earrings/laces/jewellery/clasp/typing
+    - $hands_or_feet =gone/=go/=going to sleep
+    - $hands_or_feet + fall/falling asleep
+    - nerve pain + $hands_or_feet
+    - burning/crawling/buzzing sensation ?
+    - extremities + $numb/burning/cold
   sources:
     - 'American Cancer Society: Peripheral neuropathy. https://www.cancer.org/treatment/treatments-and-side-effects/physical-side-effects/nervous-system/peripheral-neuropathy/what-is-peripherial-neuropathy.html'
 
@@ -91,6 +102,15 @@
     - mask/masks + wear
     - counts + low/down/dropped
     - grandson/granddaughter/kids/child/son/daughter/husband + cold/bug/sniffles/virus
+    - avoid/away/safe/ok/okay/risk + sick/ill/poorly/snotty people/kids/children/grandkids/friend
+    - neuts/neutrophils/anc/leukocytes
+    - defences/defenses/resistance + low/down/weak
+    - hand washing/sanitiser/sanitizer/gel
+    - germs
+    - safe/risky + cinema/party/wedding/shops/supermarket/church/gym/transport/grandkids
+    - pick/picking/catch + up/every + bug/virus
+    - no/zero =immunity/defences/defenses/neutrophils
+    - no immune system
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'
@@ -138,6 +158,10 @@
     - low blood ! pressure/sugar
     - blood + low + iron/red
     - no colour/color + face/cheeks
+    - washed out + look/pale
+    - look + ghost/ghostly/peaky/wan/pallid
+    - pallor
+    - red count/cells + low/down/dropped
   sources:
     - 'National Cancer Institute: Anemia and bleeding. https://survivorship.cancer.gov/springboard/symptoms/anemia-and-bleeding'
 
@@ -178,6 +202,9 @@
     - bleed + easily
     - purple/blue marks
     - marks + knock/bump/slightest
+    - bruise + peach/$needle_site/small/little
+    - mark/marks + easily
+    - black/blue/purple + mark/patch + knock/bump/bumped/knocked
   sources:
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -226,6 +253,10 @@
     - $swollen
     - =fingers + sausages
     - feel + puffed up
+    - holding/retaining + fluid/water + $cancer_drug/puffy
+    - =rings + wont/not/stuck + fit/off/on
+    - sock + lines/rings/indents/grooves
+    - face + rounder/moon/hamster/chipmunk
   sources:
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
@@ -272,6 +303,17 @@
     - seeing stars
     - =spinning ! class
     - funny turn
+    - head + whoosh/whooshy/spinny/spin/reeling
+    - room/floor + moves/moving/sway/tilt/round
+    - stars/spots/sparkles + stand/standing/stood
+    - off kilter
+    - steady $oneself
+    - hold/grab + wall/furniture + stand/steady
+    - like im on ... boat/ship/roundabout/carousel ! $belly/sick
+    - head + $odd/fuzzy/light + stand/standing/stood/bend
+    - $lack balance/equilibrium/coordination
+    - balance + problem/trouble/issue/difficulty
+    - equilibrium/disequilibrium/imbalance ! hormone/hormonal
   sources:
     - 'Cancer.Net: Dizziness or lightheadedness. https://www.cancer.net/coping-with-cancer/physical-emotional-and-social-effects-cancer/managing-physical-side-effects/dizziness-or-lightheadedness'
 
@@ -312,6 +354,12 @@
     - head + pressure/$tight/throbbing
     - temples + $pain
     - head + vice/vise/band/heavy
+    - forehead/temple/skull + $pain/pressure/band/pounding
+    - $pain behind $eye
+    - bad/thick/thumping/banging head
+    - head + thumps/pounds/killing
+    - head + thumpy/achy/poundy/throbby
+    - head + tension/tense/ache/band/squeezed + in/round/around/across
   sources:
     - 'Macmillan Cancer Support: G-CSF. https://www.macmillan.org.uk/information-and-support/treating/supportive-and-other-treatments/supportive-therapies/g-csf.html'
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'

@@ -42,6 +42,9 @@
     - =one =hand/$arm + puffy/heavy/$tight/fuller
     - =fingers + sausages + side/$surgery/$lymph_nodes
     - $arm + fluid/full/$tight ! string/cord/band/rope
+    - $arm/=hand/wrist/=fingers + thicker/chunky/podgy/fatter/snug/indent/dent + side/$lymph_nodes/$surgery
+    - sleeve/cuff/watch/watchstrap/bracelet/bangle + snug/digs/digging/mark/dent/tighter
+    - flying/flight + sleeve/$arm/$lymph_nodes
   sources:
     - 'Breast Cancer Now: Lymphoedema. https://breastcancernow.org/about-breast-cancer/treatment/lymphoedema/'
 
@@ -81,6 +84,11 @@
     - slosh/sloshing/sloshy/squishy/squelchy
     - water balloon/bed/bag
     - $armpit + $swollen/ball/egg
+    - $armpit/scar/$wound/$breast + waterbed/jiggly/wobbles/ripples/swishing/gurgles/glugs/pouch/sac
+    - soft + $swollen/bulge/pocket/pouch + $armpit/scar/$wound/$surgery
+    - fluid + drained/aspirated/collected/collection
+    - hot water bottle + $armpit/scar + like
+    - fluid + collecting/pooling/gathering/building/back + =drain/$surgery
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
@@ -123,6 +131,8 @@
     - pulling + $armpit/$arm/elbow
     - $armpit + $tight/ridge/pulls
     - $pain/pull/$tight + straighten/stretch/extend + $arm/elbow
+    - $arm/$armpit/elbow/wrist + strand/sinew/bowstring/elastic/cable/thread/twine/web/webbing/banjo/ropey/stringy
+    - line/ridge + $armpit + elbow/down/$tight
   sources:
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
 
@@ -172,6 +182,11 @@
     - $arm + behind back
     - $arm + reach/mobility/movement
     - $cannot ... get $arm up
+    - $cannot + hang/peg ... washing
+    - $cannot + cupboard/cupboards/seatbelt/overhead
+    - $arm + only + goes/lifts/raises/halfway
+    - shoulder + seized/rusty/restricted/limited/range
+    - $cannot + $arm + coat/jacket/cardigan/jumper/shirt/dressed
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
 
@@ -212,6 +227,14 @@
     - scar + $itchy/$tight/raised/thick/lumpy/massage/red/hard/fade/heal/tissue/care/bumpy/ugly/cream
     - $wound + $itchy/healing/$tight
     - =scar + pulling/puckered/ropey/dark
+    - healed/mastectomy/surgery/incision/operation/op line/mark/seam + thick/raised/ridge/ropey/lumpy/bumpy/$itchy/fade/dark/$tight/hard
+    - $wound + healed + thick/raised/ridge/ropey/bumpy/fade/massage
+    - silicone + gel/strip/sheet/tape
+    - bio oil
+    - hypertrophic
+    - $wound + raised/ropey/fade/massage/moisturise
+    - =line/=mark/=marks + fade/flatten/soften ! nail/$radiotherapy
+    - $wound + puckered/puckering/ridged/lumpy/bumpy/thick/ugly
   sources:
     - 'Breast Cancer Now: Caring for scars after breast cancer surgery. https://breastcancernow.org/about-us/blogs/caring-for-scars-after-breast-cancer-surgery/'
     - 'Leeds Teaching Hospitals NHS Trust: Scar care. https://www.leedsth.nhs.uk/patients/resources/occupational-therapy-scar-care/'
@@ -252,6 +275,9 @@
     - $numb + upper/inner/back of/arm
     - $armpit/$breast/scar + $odd/rubber/cardboard/anaesthetic + feel/touch
     - deodorant/shave + cant feel
+    - $armpit/$breast/scar/$chest + no/not/cant/nothing + feel/feeling/sensation + touch/there/$surgery
+    - $armpit/$breast/scar/$arm + dentist/novocaine/wooden/anaesthetised
+    - $armpit/$breast/scar + someone/somebody elses
   sources:
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
 
@@ -292,6 +318,11 @@
     - nerve/phantom/shooting/chronic pain
     - chest wall + $pain
     - pmps
+    - $breast/scar/$armpit + electric/shocks/stabs/jabs/jolts/lightning/twinges/zings
+    - $pain/burning/zaps/shocks + $breast/scar/$armpit/$wound + months/year/years/still
+    - phantom + $breast
+    - $pain + where ... $breast was/used
+    - neuralgia/mastalgia
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
@@ -330,6 +361,10 @@
     - $breast + $swollen/puffy/heavy/heavier/bigger/larger/fuller/oedema/edema
     - $breast + $swollen/puffy/heavy/bigger + $radiotherapy/$surgery/$pain
     - $chest + $swollen/puffy
+    - $breast + cup/size + up/bigger
+    - $breast + waterlogged/spongy/boggy/fluid + $radiotherapy
+    - bra + $tight/marks/dents/digs + side/treated/$radiotherapy
+    - treated $breast + $swollen/puffy/heavy/bigger/fuller
   sources:
     - 'Cancer Research UK: Side effects of radiotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/breast-cancer/treatment/radiotherapy/side-effects'
     - 'Breast Cancer Now: Lymphoedema. https://breastcancernow.org/about-breast-cancer/treatment/lymphoedema/'
@@ -371,5 +406,7 @@
     - $tight/firm/hardened + $radiotherapy
     - chest wall + $tight
     - $breast + rock/solid/wooden/higher/shrivelled ! $red/$hot
+    - $radiotherapy + $stiff/stretchy/stretch/leather/woody/shrunk/shrunken/thickened/tough/rigid + skin/tissue/$breast/$chest/area/side/pec
+    - treated $breast/side + firm/firmer/hard/harder/smaller/$tight/shrunk
   sources:
     - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'

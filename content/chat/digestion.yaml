@@ -48,6 +48,12 @@
     - smell + sick/heave/gag/retch/nausea
     - hungover/hangover
     - feel/felt green
+    - $belly + turns/flips/heaves/roiling/swirling/wobbly/iffy/delicate/washing
+    - smell/thought/sight + turns/turn + $belly
+    - verge/edge/brink of $vomit
+    - waves of sickness
+    - bleurgh/bleugh/nauseating/urpy/barfy/qualmish
+    - keep gagging
   sources:
     - 'National Cancer Institute: Nausea and vomiting. https://www.cancer.gov/about-cancer/treatment/side-effects/nausea-vomiting'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'
@@ -90,6 +96,11 @@
     - sick once
     - breakfast/lunch/dinner/food came ... up
     - brought/bring up ... breakfast/lunch/dinner/food/tea/meal
+    - lost my breakfast/lunch/dinner
+    - breakfast/lunch/dinner/tea/supper + reappeared/reappearance
+    - tossed ... cookies
+    - brought/bring/bringing breakfast/lunch/dinner/food/tea/meal/supper/it up
+    - lost my supper
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'National Cancer Institute: Nausea and vomiting. https://www.cancer.gov/about-cancer/treatment/side-effects/nausea-vomiting'
@@ -137,6 +148,10 @@
     - near/close ... $toilet
     - the =runs
     - $belly running/runny
+    - $belly/$stool + looser/loose/runny/sloppy
+    - gippy/gyppy/jippy $belly
+    - dash/sprint/rush/run + $toilet + after eating/meals/food
+    - =runs + $twice_or_more
   sources:
     - 'Rogel Cancer Center: Diarrhea. https://www.rogelcancercenter.org/support/symptoms-and-side-effects/cancer-nutrition-services/managing-eating-problems/diarrhea'
     - 'National Cancer Institute: Action cards, diarrhea. https://survivorship.cancer.gov/springboard/symptoms/diarrhea-card'
@@ -191,6 +206,19 @@
     - =piles/haemorrhoids/hemorrhoids
     - pellets/=droppings
     - last $stool + days/ago
+    - $stool + marbles/bullets/nuggets/pebbles/bricks/concrete/dry/slow/strike/standstill
+    - bound/stopped/corked up + im/feel/all
+    - bunged
+    - rabbit/sheep + $stool
+    - sit/sitting/sat + $toilet + nothing/ages
+    - nothing + days + $toilet/$stool
+    - cant go ! to/out/on/back/anywhere/swimming/work ?
+    - halt/standstill/stopped/slowed/stalled/gridlock + gut/digestion/system/plumbing/insides
+    - going/go/been + every second/third/fourth/other/few/2/3/4/three/four days
+    - only go/going/been once/twice ... week
+    - ages/forever/hours/effort/struggle + on $toilet ! $urine/$diarrhoea
+    - not much/lot comes/came/happens + $toilet ! $urine
+    - $cannot make/do/use/pass $toilet/$stool
   sources:
     - 'American Cancer Society: Constipation. https://www.cancer.org/cancer/managing-cancer/side-effects/stool-or-urine-changes/constipation.html'
     - 'BayCare: Controlling constipation. https://baycare.org/health-library/cancer-care-controlling-constipation'
@@ -234,7 +262,7 @@
     - $cannot/not eat/eaten/eating
     - cant face/stomach/finish ... food/eating/meal/dinner/breakfast
     - force ... eat
-    - losing/lost/loosing/dropping ... weight
+    - losing/lost/loosing/dropping ... weight ! $cannot lose/losing
     - weight loss/dropping/falling
     - full after ... bites/mouthfuls
     - food ... not/no appeal
@@ -254,6 +282,24 @@
     - clothes + loose/hanging/baggy
     - thought/sight of food
     - no hunger
+    - food/meals/eating + no/not/lost/zero + interest/appeal/pleasure/desire
+    - push/pushing + food/dinner + plate
+    - plate + half/untouched/finish
+    - nothing tempts/appetising/appetizing
+    - nothing sounds/looks good + eat/food
+    - barely/hardly touch/touched/eat/eating
+    - living on + toast/crackers/soup
+    - gone off + eating/meals/everything
+    - peckish + not/never
+    - two/three/few/couple/one/2/3 bites/mouthfuls/spoonfuls/forkfuls
+    - done with food/eating
+    - not/no ... want/fancy/face/interest/interested/finish/enjoy ... meal/dinner/lunch/breakfast/supper
+    - =meals/mealtimes/portions ! plan/recipe/ideas/book/deliver ?
+    - cant be bothered + food/eat/meal
+    - leave/leaving/left most/half ... dinner/meal/food/plate/lunch
+    - not feel like dinner/lunch/breakfast/meal
+    - anorexia
+    - $lack appetite/hunger
   sources:
     - 'National Cancer Institute: Appetite loss, weight loss and cancer. https://cancer.gov/node/901854/syndication'
     - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'
@@ -298,6 +344,13 @@
     - burning/burn/fire + $chest + acid/eating/meal/food/dinner/lie/lying
     - sour/bile + throat/coming
     - regurgitate/regurgitation
+    - sour/bitter/vinegar + burp/liquid/fluid/rising/back + throat/$mouth/up
+    - repeat/repeats/repeating on me
+    - burning/fire + rising/up + throat/gullet
+    - burning + lie/lying down
+    - reflux/heartburn/indigestion/acid + burp/belch/lying/lie/night/sour/bloated
+    - sour/acid/acidic burps
+    - fire/burning/burn/acid + gullet/oesophagus/esophagus + meal/eating/food/lying/night ! $radiotherapy
   sources:
     - 'St Mark’s Hospital: Heartburn tips. https://stmarkshospital.com/blog/entry/battle-heartburn-more-effectively'
 
@@ -342,5 +395,13 @@
     - $belly + blown/inflated/rumbling/noisy/huge
     - trumping/tooting
     - full of air
+    - $belly + football/beach/basketball/barrel/bulging/grumbling/bubbling/swells
+    - trapped air/wind
+    - passing/breaking wind/gas
+    - parping/farty/burpy
+    - look/looking/feel ... months pregnant
+    - $tight + after meal/eating/dinner + trousers/jeans/waistband/$belly
+    - distension/distention/distended/gassiness/bellyache/tummyache
+    - digestive + problem/upset/trouble/issue
   sources:
     - 'Roswell Park Comprehensive Cancer Center: Bloating and cancer treatment. https://www.roswellpark.org/cancertalk/202201/bloating-cancer-treatment'

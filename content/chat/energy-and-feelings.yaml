@@ -67,6 +67,29 @@
     - $tired all the time
     - wet rag/dishcloth
     - im/feel =spent/=beat
+    - $tired + after/by + shower/lunch/lunchtime/noon/walk/stairs/shopping
+    - wipes/wears/takes/knocks ... me out
+    - takes ... out of me
+    - out of steam/juice/gas/spoons
+    - tank + empty
+    - drag/dragging $oneself
+    - flagging/flaked/drooping/dozing/snoozing ! face/$mouth/$eye
+    - sofa/couch/settee + $all_day/live/glued
+    - no get up
+    - floors/flattens/flattened/floored me
+    - batteries/battery + my + drained/recharge/run ! phone/car/laptop
+    - wake/woke/waking + $tired/unrefreshed + up/still/feeling
+    - sleep/slept + nine/ten/9/10 hours + $tired/still
+    - unrefreshed/unrested
+    - sleep/rest + not help/fix/touch/refresh
+    - could sleep standing/anywhere/for
+    - nothing left by/after
+    - cant get/make/last through the day
+    - no/little reserves/endurance
+    - conk/crash/crashing + afternoon/lunch/noon/early
+    - groggy/somnolence/burnout/sleepiness/torpor/lifeless/=slowed ! hair/$stool
+    - $lack energy/stamina/pep/vitality/vigour/vigor/endurance/strength
+    - burnt/burned/tuckered out
   sources:
     - 'Mount Sinai: Coping with cancer, managing fatigue. https://www.mountsinai.org/health-library/special-topic/coping-with-cancer-managing-fatigue'
     - 'Henry Mayo Newhall Hospital: Coping with cancer fatigue. https://library.henrymayo.com/health-library/story/1a7723ec-6a23-4d02-ae7e-8eb04c506e98'
@@ -125,6 +148,25 @@
     - wake/waking/woke + cant ... back
     - nightmares
     - night + cant rest/settle
+    - sleep + hours + only/barely/two/three/2/3/4
+    - shuteye/kip + no/cant/not/any
+    - eyes ping/pop/pinged open
+    - up/awake + till/until + dawn/morning/2/3/4/5
+    - cant get/go back off/over
+    - night + long/endless/drag + awake/lie/lying
+    - wide eyed + night
+    - body clock
+    - not ... decent/good/proper/full night
+    - mind/brain/thoughts/head + wont/not stop/switch/settle/shut/quiet + night/bed/bedtime
+    - every hour + clock/night ! $urine/$toilet
+    - bedtime/=nights ?
+    - nod/drop/drift/doze/get off + hours/ages/forever/long/takes/struggle ! $toilet/bus/sofa
+    - takes/took ... fall/get asleep/sleep
+    - wake/waking/woke + frequently/often/repeatedly/constantly/times
+    - restless/disturbed/interrupted/disrupted/fitful/light/erratic/broken sleep
+    - =wakefulness/=wakeful/awakenings
+    - vivid/bad/weird/strange/crazy/disturbing =dreams
+    - $lack sleep
   sources:
     - 'Cancer.Net: Sleeping problems, insomnia. https://www.cancer.net/coping-with-cancer/physical-emotional-and-social-effects-cancer/managing-physical-side-effects/sleeping-problems-insomnia'
 
@@ -185,6 +227,26 @@
     - keep losing/misplacing/repeating
     - brain ?
     - losing my marbles/mind
+    - brain/head/mind + treacle/soup/fuzz/wool/fluff/mud/sludge/jelly/cloudy/fried/swiss/buffering/muzzy
+    - lose/losing/lost ... thread/track
+    - walk/walked/go into ... room + why/what/forget
+    - names/words + slip/vanish/disappear/fail
+    - cant take/taking ... in + information/anything/things/read
+    - put/left/found + keys/phone/kettle/remote + fridge/freezer/oven
+    - left ... hob/stove/oven/gas/tap on/running
+    - ditzy/dozy/scatterbrain/muzzy/befuddled/airhead
+    - nothing sticks/sinks
+    - mentally slow/dull/sluggish
+    - cant retain
+    - put/found + milk/butter/cheese + cupboard/dishwasher/oven
+    - $cannot ... sums/maths/math/spell/decide/decisions/plan/process/recall/learn
+    - forgot/forgotten ! password/$medicine/login/birthday ?
+    - cognitive/cognition/haze/daze/spacey/spacy/amnesia/distracted
+    - cloudy/slow/fuzzy/foggy/unclear/muddy thinking/thoughts/mind/head/brain
+    - $lack ... clarity/concentration/focus/attention/memory/recall/alertness/sharpness
+    - attention span
+    - word finding/recall/retrieval
+    - senior moments
   sources:
     - 'National Cancer Institute: Memory or concentration problems and cancer treatment. https://cancer.gov/about-cancer/treatment/research/understanding-chemobrain'
 
@@ -241,6 +303,17 @@
     - nervous wreck
     - worst case
     - cant stop thinking ! back/cancer
+    - $belly + knots + $afraid
+    - mind/brain/head + races/whirring/churning/overdrive/loop
+    - what ifs
+    - bag/bundle of nerves
+    - cant unwind/settle ! night/sleep
+    - edgy/twitchy/antsy/frazzled/spiralling/spiraling/ruminating/angst
+    - imagining/expecting/fearing ... worst
+    - nerves + shot/shredded/frayed/bits
+    - climbing the walls
+    - jittery/restless/sick/shaky + before/about + scan/appointment/results/mammogram
+    - mind/thoughts/head + bad/worst/scary places/things
   sources:
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
@@ -306,6 +379,28 @@
     - struggling + mentally/emotionally
     - cant stop crying
     - =blues
+    - nothing/cant ... cheer/lift/lifts ... up/mood/spirits
+    - joy/colour/color/fun/spark/pleasure + gone/drained/out + life/everything
+    - joyless/glum/morose/melancholy/downhearted/dejected/apathetic/unmotivated/weeping/blubbing/bawling ! $eye/$wound/skin
+    - welling/well up + keep
+    - not/nothing ... look/looking forward
+    - not/cant ... smile/smiled/laugh/laughed + anymore/weeks/ages
+    - going through the motions
+    - under a cloud
+    - spirits/morale + low/down
+    - not enjoy/enjoying
+    - lost interest ! sex/food/eating
+    - hiding/withdrawn/withdrawing + friends/everyone/away/duvet
+    - in a funk/slump/rut
+    - get/getting/gets me down
+    - feel blah/meh
+    - feel/felt hollow/broken/defeated/lost/bleak/heavy + inside/so/just/im/i ! $body_part
+    - feel hollow/defeated/bleak
+    - lost my spark/sparkle/zest/smile ! sex/bedroom
+    - want to hide/cry/curl
+    - $lack motivation/joy/pleasure/enthusiasm/enjoyment/ambition
+    - $lack interest in life/everything/anything/things/activities/hobbies
+    - apathy/anhedonia/despondency/=emptiness
   sources:
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
@@ -359,6 +454,24 @@
     - $afraid + die/dying/death ! not
     - cancer/it + hanging over
     - $afraid + get/getting it/cancer again
+    - $afraid + cancer/it + returned/returning/spreading/lurking
+    - twinge/niggle/ache + think/convinced/assume/wonder + cancer/back/mets/worst
+    - looking over ... shoulder
+    - ticking ... bomb
+    - $afraid + not get/got it all
+    - $afraid + through ... again
+    - odds/chances/risk + come/coming back
+    - $afraid + missed ... cells/some/something
+    - sword of damocles
+    - think/thinking/$afraid/wonder + it/cancer might/will/could/may/has/going ... spread/return/back/recur
+    - cant stop thinking/worrying + spread/return/recurrence/relapse/mets
+    - waiting/expecting/bracing ... it/cancer ... return/back/strike/reappear
+    - im/be next + think/$afraid
+    - $afraid + find/finding/found + it/cancer/something + again/more/else
+    - trust/believe/sure/know/certain + its/it/cancer gone/over ! $complaint
+    - $afraid + its/it/cancer not gone
+    - all clear + $afraid/cant/still
+    - $afraid + diagnosed again
   sources:
     - 'Breast Cancer Care: Worries about breast cancer coming back. https://www.breastcancercare.org.uk/information-support/facing-breast-cancer/living-beyond-breast-cancer/coping-emotionally/worries-about-breast-cancer-coming-back'
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
@@ -417,6 +530,17 @@
     - hate how/way ... look
     - body + betrayed/alien/stranger/ruined
     - feel + incomplete/damaged/butchered/gross/repulsive
+    - feel/felt + lopsided/unwomanly/mangled/maimed/frumpy/undesirable/frankenstein/monster
+    - reflection
+    - avoid/hate/dread + photos/camera/changing
+    - undress/change/dress/shower in the dark
+    - cant bear/stand + look/looking/see/sight + $oneself/body/scar/chest
+    - stranger + body/looking
+    - femininity/womanhood/masculinity
+    - let ... husband/partner/wife/him/anyone see
+    - own skin + uncomfortable/not
+    - hate/loathe/dislike ... shape/figure/silhouette/boobs/breasts
+    - ashamed/embarrassed/disgusted/unhappy/repulsed/insecure/shy/conscious + shape/figure/body/appearance/looks/$breast/flat
   sources:
     - 'Breast Cancer Care: Body image and breast cancer. https://www.breastcancercare.org.uk/get-involved/campaign-us/body-image-breast-cancer'
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'

@@ -50,6 +50,17 @@
     - burning up + $flush
     - fan + need/everywhere/carry
     - $flush + awake/sleep/wake/night
+    - heat + creeps/washes/whoosh/rush/surge/rises/floods/blast
+    - personal/private summer
+    - window/freezer/fridge + stick/head/stand/fling + $hot/cool
+    - =glowing/=sweats/flushy + day/meeting/work
+    - volcano/inferno/sauna/radiator + im/feel/inside/me
+    - go/turn/going + beetroot/scarlet/tomato
+    - fanning $oneself
+    - flames/ablaze/ignite/combustion/overheat/simmering + im/me/i/day/times/feel
+    - heat intolerance/intolerant
+    - perspiration/perspiring/hyperhidrosis
+    - hot spells/episodes/attacks/surges/turns/sweats
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -95,6 +106,11 @@
     - pool/puddle of sweat
     - covers/duvet + on and off
     - night sweat + awake/sleep/wake
+    - $bedding + soaked/drenched/wet/damp/sodden/sopping/wringing/soggy/dripping/sweat/soaking/saturated ! $blood/$urine/tears
+    - wake/woke/waking + sopping/sodden/wringing/puddle/clammy/damp
+    - sleep/sleeping on ... towel
+    - perspire/perspiration + night/sleep
+    - shirt/top/vest/clothes + wet/soaked/damp/drenched/sopping + night/wake/woke/bed ! $wound/$blood
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -156,6 +172,19 @@
     - $cannot ... make/making fist
     - aged ... years
     - thumb/=fingers + $pain + click/lock/morning/bend
+    - $joint/=fingers + seize/rusted/grind/crunch/crunchy/gnarly/protest/complain
+    - feel/walk/move/shuffle + pensioner/ancient/geriatric/granny
+    - first steps + morning
+    - loosen/limber up + morning/ages
+    - need oiling
+    - $pain + head to toe/foot
+    - $cannot kneel/crouch/squat/bend
+    - =fingers/$joint + wont/not/cant bend/straighten/close
+    - arthritic/tendonitis/tendinitis/bursitis/fibromyalgia/rheumatism/rheumatic/sciatica/fasciitis
+    - carpal tunnel
+    - heel/tendon/achilles/ligament/limbs/buttock/neck/muscular + $pain/$stiff
+    - $lack mobility/flexibility ! shoulder/$arm
+    - =hand pain
   sources:
     - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
@@ -196,6 +225,10 @@
     - bone + thin/thinner/density/loss/weak/weaker/weaken/brittle/strong/strength/health/fragile/protect/losing/breaking
     - fracture + risk/$afraid
     - =bones ?
+    - t score
+    - bone + crumbling/porous/honeycomb/softening/stronger/strengthen/calcium
+    - skeleton
+    - $afraid + break/breaking + hip/bone/wrist
   sources:
     - 'Breast Cancer Network Australia: Bone health and early breast cancer treatment. https://bcna.org.au/resource-hub/treatments/early-breast-cancer-treatment/bone-health-and-early-breast-cancer-treatment'
     - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
@@ -237,6 +270,9 @@
     - $pain + make/making love
     - $pain + smear/tampon
     - sex + razor/glass/tear/impossible
+    - dry/desert/sahara + downstairs/below/sex/intimate
+    - $vagina + sandpaper/desert/sahara/raw/chafing/sting/$tight/papery
+    - sex/intercourse + sting/friction/chafe
   sources:
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
@@ -282,6 +318,14 @@
     - make/making love
     - not fancy ... husband/partner/wife
     - bedroom + spark/dead/nothing
+    - desire/urge/drive/spark/passion + gone/vanished/disappeared/lost/zero + husband/partner/wife/bed/bedroom/my ! eat/food
+    - frisky/horny/randy/amorous/nookie
+    - turned on + not/never/cant
+    - rather + sleep/read/tea + than + sex
+    - sleep/sleeping/slept with ... husband/partner/wife + want/interest/desire
+    - like roommates/housemates/flatmates
+    - impotence/impotent/erectile/erection
+    - $lack desire/libido/arousal ! eat/food/live
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Breast Cancer Care: Body image and breast cancer. https://www.breastcancercare.org.uk/get-involved/campaign-us/body-image-breast-cancer'
@@ -337,6 +381,18 @@
     - always/constantly hungry
     - lose/shift + weight + how/want/trying/help
     - weight + wont/not shift/budge/come
+    - pounds/kilos/lbs/kgs/weight/stone + creep/crept/pile/piling/piled/packing/going + on/up
+    - waistband/skirt/belt/jeans/trousers/clothes + snug/digging/button/zip/fasten
+    - wont/cant/not do/zip/button up + jeans/trousers/skirt/dress
+    - podgy/pudgy/tubby/plump/flabby/porky/chunky
+    - bigger clothes/size/jeans/trousers
+    - =scales + more/higher/hate/rising
+    - weight + middle/tummy/belly
+    - $number kg/kilos/lbs/pounds/stone up/more
+    - =ballooning/=ballooned/expanding + $cancer_drug/$steroid/weight/size ! $body_part
+    - increased/huge/bigger/insatiable/ravenous appetite/hunger
+    - ravenous/cravings
+    - $cannot lose/losing/shift weight
   sources:
     - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -394,6 +450,19 @@
     - cry/crying + at/over nothing/adverts/anything/commercials
     - laughing + crying
     - horrible/nasty/mean to ... husband/family/kids/everyone/partner
+    - snap/snapped/bark/scream/screamed/shout/shouted/yell/yelled/explode/exploded + husband/kids/family/everyone/partner/nothing/wife/people
+    - mood/emotions + yoyo/yo/seesaw/flip/switch/haywire/erratic/unpredictable/wild
+    - zero/0 to 60/100
+    - hair trigger
+    - see/seeing red + temper/over/things
+    - touchy/prickly/crabby/narky/snippy/volatile/impatient + im/so/everyone/me ! $body_part
+    - everything/everyone annoys/irritates
+    - blow/blew/blowing up at/over
+    - =temper/tantrum/outburst/meltdown
+    - sets/set/setting me off ! sweat/$flush/smell
+    - personality change
+    - frustrated/grouchy/aggression/aggressive/hostility/hostile/argumentative/bitchy/impatience/irritation ! $body_part/app
+    - emotional/mood + instability/unstable/outbursts
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
@@ -433,6 +502,9 @@
     - $leg/muscle + seize/seizing/twitching
     - toes/foot/calf + curl/lock/locking/knots/seize
     - restless legs
+    - $leg/$hands_or_feet/muscle + clench/clenches/knotting/claw/contract/bunch
+    - calf/foot/toes + locks/seizes/knots + night/bed
+    - twitch/fasciculation ! $eye
   sources:
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
     - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'
@@ -480,6 +552,12 @@
     - pads + leak
     - dribbling/leaks ! roof/tap/pipe/$wound/$line ?
     - weak/leaky/overactive/sensitive bladder
+    - always/keep/constantly + need/needing + $toilet ! $stool/$diarrhoea
+    - tena/incontinence pads
+    - key in the door
+    - cant hold on + $toilet
+    - $urine + drops/dribble/escapes + laugh/sneeze/cough/jump
+    - nocturia/polyuria
   sources:
     - 'Canadian Cancer Society: Bladder problems. https://www.cancer.ca/en/cancer-information/diagnosis-and-treatment/managing-side-effects/bladder-problems/?region=ns'
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
@@ -522,6 +600,12 @@
     - menopause
     - time of the month
     - =cycle/=cycles + not ... back/returned
+    - aunt flo
+    - not come on + months/since
+    - =cycle/=cycles + erratic/haywire/unpredictable/skipped/vanished/disappeared
+    - =period/=periods/=monthlies + all over the place
+    - no/not ... time of the month
+    - no/not ... =monthlies/menstruation/menstruated/menses
   sources:
     - 'Cancer Research UK: Women’s fertility and chemotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/treatment/chemotherapy/fertility/women'
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
@@ -561,6 +645,13 @@
     - egg + freeze/freezing/frozen/harvest
     - start a family
     - become/be a mum/mom/mother/parent
+    - ovary/ovaries/ovarian/amh/surrogacy/childless/motherhood
+    - chance/chances/hope/dream + baby/children/kids/child + having/have/own/of
+    - eggs + damage/left/chemo/my ! eat/boil/cook/scrambled/raw
+    - sibling/brother/sister for ... son/daughter
+    - =eggs + frozen/freeze/banked/stored
+    - having/have kids/children/babies + stop/affect/future/later/after/chance/prevent
+    - want/have/plan ... family + later/future/someday/own/after
   sources:
     - 'Macmillan Cancer Support: Fertility in women. https://www.macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/fertility-in-women'
     - 'Cancer Research UK: Women’s fertility and chemotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/treatment/chemotherapy/fertility/women'

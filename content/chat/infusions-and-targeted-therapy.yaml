@@ -34,6 +34,8 @@
     - $pain & filgrastim/pegfilgrastim/neulasta/neupogen/zarzio/gcsf
     - $pain + after/from/since ... $growth_factor
     - white ... injection/jab/shot/booster + $pain
+    - $growth_factor + pelvis/hip/thigh/marrow/bones/skeleton + $pain/pulsing/deep
+    - marrow + $pain
   sources:
     - 'Macmillan Cancer Support: G-CSF. https://www.macmillan.org.uk/information-and-support/treating/supportive-and-other-treatments/supportive-therapies/g-csf.html'
 
@@ -79,6 +81,8 @@
     - cant sit/keep still
     - bouncing off ... walls
     - buzzing + chemo/night/awake
+    - $steroid + cleaning/hoovering/ceiling/rocket/caffeine/espresso/coffees/racing/revved/amped/speeding/pacing/fidgety/energy
+    - fidgety/revved/amped
   sources:
     - 'Macmillan Cancer Support: Steroids. https://www.macmillan.org.uk/cancer-information-and-support/treatments-and-drugs/steroids'
     - 'Cancer.Net: Sleeping problems, insomnia. https://www.cancer.net/coping-with-cancer/physical-emotional-and-social-effects-cancer/managing-physical-side-effects/sleeping-problems-insomnia'
@@ -122,6 +126,8 @@
     - echo/echocardiogram/muga/cardiotoxicity/cardiac/lvef
     - ejection fraction
     - heart ?
+    - heart + safe/toxic/weaker/pump/pumping/effect/risk/hard + $cancer_drug/$therapy
+    - cardiologist/cardiomyopathy/cardio + $cancer_drug/$therapy/oncology
   sources:
     - 'Macmillan Cancer Support: Effects on the heart. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/effects-on-the-heart.html'
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
@@ -160,6 +166,9 @@
     - reaction/react/allergic + infusion/drip/chemo/$cancer_drug
     - flushed/flushing/$itchy/$hot/funny + during ... infusion/drip/chemo
     - hypersensitivity
+    - $afraid/if/chance/risk/prevent + react/reaction/allergic + infusion/drip/chemo/chair/$cancer_drug
+    - slow/slowed/stop/stopped/paused + drip/infusion + flushed/$itchy/react/reaction/$red
+    - premeds/premedication
   sources:
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'
 
@@ -197,6 +206,11 @@
     - blood sugar/glucose
     - glucose/diabetes/diabetic/hyperglycaemia/hyperglycemia/prediabetes
     - sugar + high/level/raised/up/spike/reading
+    - =sugars + high/up/raised/creeping/running/higher
+    - sugar/glucose + $steroid/piqray/alpelisib + up/high/raised/higher/spike
+    - hba/prediabetic
+    - a/hba 1 c
+    - =sugars ?
   sources:
     - 'The Breast: A multidisciplinary approach to optimizing care of patients treated with alpelisib. https://pmc.ncbi.nlm.nih.gov/articles/PMC8749445'
 
@@ -234,6 +248,8 @@
     - thyroid/hypothyroid/hyperthyroid/hypothyroidism/hyperthyroidism/tsh/underactive/overactive ! bladder
     - thyroid + $tired/cold/low/level/slow
     - cold + sluggish/always & $immunotherapy
+    - thyroid/tsh + $immunotherapy/bloods/test/off/sluggish/gland
+    - thyroxine
   sources:
     - 'Society for Immunotherapy of Cancer: Side effects. https://www.sitcancer.org/connectedold/p/patient/resources/side-effects'
 
@@ -274,6 +290,8 @@
     - $pain all over & $bone_infusion
     - hit by bus/truck & $bone_infusion
     - flu/fluey/fluish + bone infusion/drip
+    - achy/achey/$pain/fluey/grotty + day/days after + $bone_infusion/prolia
+    - achy/achey/fluey + bone strengthener/strengthening
   sources:
     - 'University Hospitals Birmingham NHS Foundation Trust: Acute Oncology Service. https://www.uhb.nhs.uk/services/cancer/patients-and-visitors/acute-oncology-service-aos'
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'

@@ -40,6 +40,12 @@
     - $mouth + scalded/burnt/coated/furry/=sores/split/inflamed
     - =sores + cheek
     - spicy/acidic + sting/burn + eat/food
+    - $mouth + blisters/tender/ripped/razor/stingy/smarts/grazed
+    - corners + $mouth + split/cracked
+    - toothpaste/juice/crisps/vinegar + sting/burn
+    - roof of mouth + $pain/raw/peeling
+    - crisps/toast/eating/food + glass/razor/razors/knives + like
+    - $mouth + blister
   sources:
     - 'National Cancer Institute: Mouth, gum and throat problems. https://survivorship.cancer.gov/springboard/symptoms/mouth-gum-throat-problems'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -84,6 +90,11 @@
     - parched
     - dry + sip/sipping
     - $mouth + no moisture
+    - $mouth + bone dry
+    - $mouth + velcro/tacky/pasty/gummy/leather/cardboard/budgie/birdcage/dried/arid ! taste
+    - lips + stick/stuck + teeth/together
+    - spit + thick/stringy/dried/gone
+    - need water + swallow/talk/bed
   sources:
     - 'National Cancer Institute: Mouth, gum and throat problems. https://survivorship.cancer.gov/springboard/symptoms/mouth-gum-throat-problems'
 
@@ -127,6 +138,14 @@
     - everything/food/water/tea/coffee/meat + salty/sweet/bitter/bland/soapy/chalky/vile/rank/chemical/sawdust/metal/tin/disgusting
     - taste buds
     - sucking/licking ... coin/penny/pennies/spoon/battery
+    - food/everything/tea/coffee/water/chocolate + foil/copper/rust/rusty/iron/soap/ash/paper/plastic/wallpaper/rubber/tinny/nails + like/of
+    - $mouth + copper/foil/rust/bitter/salty/soapy
+    - palate + changed/off
+    - smell + $odd/off/changed/awful/disgusting/everything/things ! $wound/$urine/scar/$line/sick/$belly
+    - smell/scent/odour/odor/perfume ?
+    - bland/salty/bitter/soapy/metal/cardboard ! weather/box/cold ?
+    - $lack taste/smell
+    - aftertaste/ageusia
   sources:
     - 'National Cancer Institute: Mouth, gum and throat problems. https://survivorship.cancer.gov/springboard/symptoms/mouth-gum-throat-problems'
 
@@ -168,6 +187,9 @@
     - look like ... crying + $eye
     - =tears + running/streaming + $eye/wind/reason
     - $eye keep ... water
+    - $eye + drip/dripping/dabbing/wiping/welling/weep/sandpaper/crusty/irritated
+    - people think ... crying
+    - =tears + roll/rolling/pour/run + not sad/crying/upset
   sources:
     - 'Cancer Research UK: Your eyes and cancer drugs. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/side-effects/eyes'
 
@@ -211,6 +233,15 @@
     - food + stick/stuck
     - swallowing
     - lump in my throat + swallow/$radiotherapy
+    - food/toast/bread/pills/tablets/eating/drinks + scratch/scrape/catch/$pain/burn/stick/sting + going/goes/way down
+    - swallow/gullet/oesophagus/esophagus/throat + $pain/scratch/rough/raw/$tight & $radiotherapy
+    - food/toast/bread + scratch/scrape/catch/stick + throat/$radiotherapy
+    - food pipe + $pain
+    - gullet/oesophagus/esophagus/windpipe + $pain/raw/scratchy
+    - gullet/oesophagus/esophagus ?
+    - $pain/scratch/scrape/sting + going/way down ! stairs/$leg/$arm/$back/hill
+    - throat + rough/tender/$pain/scratchy + goes/going down
+    - dysphagia/odynophagia/oesophagitis/esophagitis
   sources:
     - 'Guy’s and St Thomas’ NHS Foundation Trust: Radiotherapy for breast cancer, side effects. https://guysandstthomas.nhs.uk/health-information/radiotherapy-breast-cancer/side-effects'
     - 'National Cancer Institute: Mouth, gum and throat problems. https://survivorship.cancer.gov/springboard/symptoms/mouth-gum-throat-problems'

@@ -42,6 +42,15 @@
     - turban/headwear/stubble/ponytail
     - hair + curly/wispy/brush/drain/shower/back/coming
     - chemo curls
+    - clumps/handfuls/tufts/strands/chunks + pillow/brush/shower/plughole/drain/comb/out/falling
+    - scalp/head + showing/patchy/shiny/fuzz/bare
+    - scarf/scarves/hat/beanie/bandana + head/cover/wear
+    - buzz/clippers/shave + hair/off
+    - hairline/hairless/baldness/balding
+    - locks/curls + losing/lost/gone
+    - plughole
+    - brush/hairbrush/comb/hoover/plug + full/clogged/covered ! teeth
+    - clumps/tufts/strands/comb/hairbrush/parting/fringe/headscarves ?
   sources:
     - 'National Cancer Institute: Hair loss (alopecia) and cancer treatment. https://www.cancer.gov/node/903737/syndication'
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
@@ -79,6 +88,8 @@
     - finger/toe nail + $pain/peeling
     - lost/losing ... nail/toenail/fingernail
     - nail bed
+    - nail/fingernail/toenail/thumbnail + crumbling/flaking/grooves/discoloured/brown/purple/soft/weak/bendy/snapping/away/stripes/dents/cracking
+    - thumbnail
   sources:
     - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
 
@@ -124,6 +135,8 @@
     - walking on ... coals/fire
     - fingerprints
     - $hands_or_feet + sunburnt/sunburn/scalded/flaking
+    - palm/sole/heel + tight/glowing/shedding/fissures/tender/calluses
+    - skin + $hands_or_feet + off/away/peel/split
   sources:
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
     - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
@@ -166,6 +179,11 @@
     - breakout/eczema
     - skin + bumpy/erupted/flared/$red
     - zits/pustules/whiteheads
+    - skin/face/$arm/$chest + pimply/bumps/dots/speckled/splotches/splotchy + pink/small/little/few/raised
+    - like a teenager + skin/face
+    - come/came out in ... $rash
+    - dermatitis/folliculitis/rosacea/psoriasis ! $radiotherapy
+    - skin + irritation/eruption/lesion/blemish ! $radiotherapy
   sources:
     - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
@@ -208,6 +226,9 @@
     - skin ?
     - crawling/ants + skin
     - skin + lizard/crocodile/sandpaper/parchment/cracking
+    - skin + tight/parched/ashy/thirsty/dehydrated/snake/flakes/chapped/peely ! $radiotherapy/$hands_or_feet
+    - scratch/claw + $oneself/skin/$leg/$unstoppable
+    - $leg/$arm/elbow/=back + scaly/flaky/flaking/dry
   sources:
     - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
 
@@ -246,6 +267,8 @@
     - skin & $radiotherapy
     - $radiotherapy + burn/burnt/sunburn/sunburnt/dermatitis/$red/$rash/peeling/$itchy/raw/pink
     - $radiotherapy + cream/moisturiser/moisturizer/tan/tanned/$pain
+    - $radiotherapy + skin/area/patch + darker/darkened/brown/toasted/cooked/scorched/lobster/crispy/tender/warm
+    - lobster/scorched/toasted/crispy + $radiotherapy
   sources:
     - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'
     - 'Guy’s and St Thomas’ NHS Foundation Trust: Radiotherapy for breast cancer, side effects. https://guysandstthomas.nhs.uk/health-information/radiotherapy-breast-cancer/side-effects'

@@ -18,6 +18,20 @@
     - $blood + womb/uterus/pad/liner
     - period + years + again/back/started
     - $vagina + pink/brown/staining
+    - $blood + gusset/panties/undies/intercourse
+    - period + postmenopausal
+    - period + after/past/through menopause
+    - pink/brown/red + knickers/underwear/panties/gusset/liner
+    - red/pink/brown + pants/knickers + show/stain/staining/mark/smear
+    - brown/pink/red + wipe/wiped + tamoxifen/menopause/front
+    - =period/=periods & im/am/aged/at/shes $postmenopausal_age !! stopped/ended/finished
+    - =period + why/shouldnt + having/have/getting ! not
+    - =period/=periods + $sudden + started/back/returned
+    - =period + after the change
+    - =period + hysterectomy/oophorectomy
+    - rusty/red/watery/dark discharge ! nipple/$wound/$eye/nose
+    - bloody/pink/brown/red show
+    - like a =period ! cramp/$pain
   sources:
     - 'Mayo Clinic: Tamoxifen side effects. https://www.mayoclinic.org/drugs-supplements/tamoxifen-oral-route/side-effects/drg-20066208'
     - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'
@@ -32,10 +46,10 @@
     - Try not to keep pressing it.
     - Ask someone to come with you to the appointment.
   keywords:
-    - lump/nodule ! fluid/seroma/removed/squishy
+    - lump/nodule ! fluid/seroma/removed/squishy/$food/mattress/coal ! lump out/gone/shrunk/shrinking
     - =mass/=bump/knot/thickening/pea + $breast/$armpit/neck/collarbone/scar
     - nipple + discharge/leaking/inverted/inward/pulled/$blood/crusty/fluid/oozing/sunken/retracted
-    - dimpling/dimpled/puckered/puckering
+    - dimpling/dimpled/puckered/puckering ! scar/$wound
     - orange peel + skin/$breast
     - gland/node $swollen/enlarged/hard ! $arm
     - $swollen/enlarged/hard ... gland/node ! $arm/=hand/removed/since/after
@@ -45,6 +59,23 @@
     - nipple + =turned/=turning/=gone/=going in
     - dent/dip/indent + $breast
     - something hard/firm + $breast/$armpit/neck/collarbone/collar/scar
+    - marble/grape/walnut/bean/pebble/gristle/growth/bulge + $breast/$armpit/neck/collarbone/scar ! hair/fluid/soft
+    - nipple + weeping/scaly/scabby/flattened/inwards/stain/milky
+    - $breast + pitted/puckers/dented/tethered
+    - new/another/found/noticed ... lump
+    - nipple + =gone/=going/=turned/sucked/drawn/tucked + inside/flat
+    - gland/glands + up/raised/bigger + neck/$armpit/groin/collarbone
+    - nipple + $rash/eczema/ulcer/=sore + wont/not heal/go/clear
+    - $swollen/bulge/fullness + collarbone/clavicle ! $radiotherapy
+    - $breast + changed/changing/different shape ! $radiotherapy/$surgery
+    - nipple + wet/damp/stain + bra
+    - something + in/on + other/good $breast
+    - =bumps/=beads/=nodules + along/on/near/by scar
+    - ridge/=hardness/=thickness + $breast + felt/found/new/noticed ! $radiotherapy
+    - =mass/=bump/knot/pea/$swollen + collar bone
+    - stuff/something/liquid/milk/gunk + from/out + nipple
+    - node/gland + neck/$armpit/groin + big/bigger/large/hard/popped
+    - something/thing + growing + scar/$breast/$armpit/neck/$chest
   sources:
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
     - 'Breast Cancer Care: Worries about breast cancer coming back. https://www.breastcancercare.org.uk/information-support/facing-breast-cancer/living-beyond-breast-cancer/coping-emotionally/worries-about-breast-cancer-coming-back'
@@ -60,11 +91,18 @@
     - Speak to your team before having a tooth out.
   keywords:
     - jaw/jawbone + $pain/$swollen/$numb/heavy/exposed/problem
-    - tooth/teeth + loose/wobbly/wobbling/fell/falling/$pain
+    - $tooth + loose/wobbly/wobbling/fell/falling
     - toothache
     - bone + gum/exposed/socket
     - socket/gum/extraction + not/wont heal/healing
     - osteonecrosis/onj
     - jaw/jawbone ! $fine ?
+    - $tooth + moving/moves/wiggly/wiggles/wobbles/rocking/crumbling/broke/broken/abscess
+    - gum + hard/sharp/white + poking/sticking
+    - gum + hole/crater/pus
+    - $tooth + $pain ! brush/clean
+    - bone + showing/poking/sticking/visible/see/piece + $mouth
+    - chin + $numb
+    - $tooth + shifting/shifted/drifting/loosening/lifting
   sources:
     - 'Cancer Research UK: Jaw problems (osteonecrosis) and cancer treatment. https://www.cancerresearchuk.org/about-cancer/treatment/bisphosphonates/side-effects/jaw-problems'

@@ -36,6 +36,49 @@
     - more $medicine than
     - $took + $medicine + vodka/whisky/wine/gin/alcohol
     - $took it/them twice
+    - $took + $medicine + wrong/extra/double/triple + today/tonight/morning/think/accident
+    - $took + morning + evening/night + together/once
+    - $took ... husbands/wifes/mums/sisters + $medicine + mistake/instead/accident
+    - kept/been/carried taking + week off
+    - $medicine + empty + bottle/packet/box/strip + found/$carer_subject
+    - lost count/track + $medicine + $took
+    - been =taking double/twice/triple
+    - $took + in one go
+    - $took + all at once
+    - $took ... two/three/four/2/3/4 days + $medicine/together/once/worth
+    - $took/=taking + mixed/muddled/mix up + $medicine
+    - $took ... wrong ones/one/amount/number/box/bottle
+    - $took ... extra + think/accident/mistake/two/three
+    - $took ... tomorrows + too/also/well/today
+    - $took ... ten/twelve/fifteen/twenty/dozen/eight/nine/six/seven ... $medicine
+    - drank ... bottle + $medicine
+    - $took everything + cabinet/cupboard/house/had
+    - child/toddler/grandson/granddaughter/son/baby + =swallowed/=ate + $medicine
+    - =had/=ate/=drank $many_tablets $medicine ! $cancer_drug
+    - =ate/=had/finished/emptied whole/entire/all/half ... bottle/packet/strip/box + $medicine/sleepers
+    - =ate whole/entire strip
+    - $took + tomorrows/tonights + together/too/both
+    - =taking/$took + $number/two/three/four + instead of + day/dose/$medicine
+    - =taking more than + prescribed/should/supposed/meant
+    - $took/=had/=ate ... $many_tablets ... $remedy/pills/tablets/capsules ! $number mg/ml/days/weeks/months/years/=am/pm/oclock
+    - $took/=had + dozen/handful/fistful + $medicine
+    - $took/=had ... lot/loads/lots of $remedy/pills/tablets
+    - finished/emptied/drank/downed ... bottle/packet/strip/box + $medicine + tonight/today/whole/morning
+    - =drank/=downed/=necked $medicine + all/whole/bottle/oramorph/morphine
+    - =drank/=downed/=necked oramorph/morphine
+    - $took ... ones/lot twice
+    - two/three/four/2/3/4/extra ... patches + fentanyl/morphine/buprenorphine
+    - two/three/four/2/3/4 fentanyl/morphine patches
+    - =swallowed/=took everything/all in ... box/bottle/packet/cupboard/cabinet
+    - exceeded/over/above ... dose/maximum/limit + $took/$medicine
+    - exceeded ... dose
+    - =swallowed/=took/=downed handful/fistful/lot/load ! nuts/time/photos/$food/out/effort
+    - $took/=had two/three/four/2/3/4/extra/double doses ! $therapy/far
+    - overdid/overdone/overdoing $medicine
+    - $took $large_amount mg
+    - =swallowed/=took/=taken ... boxes/packets/packs/strips/bottles ! to/back/out/down/water/recycling/ice/heat
+    - accidentally/mistakenly/mistake + =had + $medicine
+    - =drank/=drunk/=downed + $medicine + whole/bottle/all
   sources:
     - 'Greene County, Georgia: Recognizing a medical emergency. https://www.greenecountyga.gov/257/Recognizing-a-Medical-Emergency'
 
@@ -82,6 +125,47 @@
     - standing/sitting/stood on ... bridge/ledge/edge/tracks ! bed
     - pills/tablets/knife/blade/razor + in front of me
     - pills/knife/blade in my hand
+    - picked/chosen/set/decided ... date/day/method/spot + die/end/do ! surgery/appointment/chemo
+    - enough pills/tablets + end/job/die/finish
+    - stash/stockpile + pills/tablets/meds/morphine
+    - worked/figured out how + die/end/do it
+    - not/wont ... see ... morning/tomorrow + here/alive/make
+    - by the time ... read/reads/find/finds
+    - ready/going/gonna/want/about/thinking/tempted jump ! shower/bath/bed/conclusions/queue/rope/joy
+    - at/on/by ... bridge/cliff/ledge/rooftop/railway/tracks/platform + jump/end/edge/goodbye/die
+    - lie/lying/lay on ... tracks
+    - rope/noose + neck/tied/garage/beam
+    - car + garage + running/engine + sitting/sit
+    - made/at ... peace + tonight/decision/ending/go
+    - made up ... mind + die/end/tonight
+    - last message/words + this/my
+    - pills/tablets + counted/laid out + got/ready/all
+    - sorted/arranged/organised/prepared + when/after/once im/i gone/dead
+    - blade/razor/knife/scissors to ... wrist/thigh/$arm/throat/skin/$oneself
+    - pills/tablets + how easy
+    - im on the roof/ledge/bridge/tracks/cliff
+    - bought/got/have ... need/means + do/end it
+    - wont/not be ... problem/burden/bother/trouble + after/tonight/longer/soon/anymore
+    - after tonight + wont/over/gone/free
+    - it will be over + tonight
+    - have/got/made plan ! for/to/with/of/treatment/meal/exercise ?
+    - going/gonna do it + tonight
+    - written/wrote my note
+    - my last day/night ! of/at/$therapy/before/in
+    - i =attempted last/yesterday/again/before/tonight/once
+    - walking/heading/driving to railway/bridge/cliff/tracks ! station/back/and ?
+    - how many/much + $medicine + it takes/take ! long
+    - research/researching/googling/googled/looking/searching ... ways/methods + die/go/end/out
+    - lethal/fatal dose/amount
+    - pills/tablets/morphine + put by/aside/away + enough
+    - pills/tablets/morphine + hidden/stashed/squirrelled
+    - know how and when/where
+    - platform/tracks + waiting + fast/express train
+    - about/going/gonna/ready to swallow them/all/everything
+    - planned/worked/decided/thought ... how/when/where ... do/end it ! hair/wig/exercise
+    - stash + use/ready/tonight ! wool/yarn/$food
+    - left/leaving/written/wrote note + husband/wife/partner/everyone/them ! about/shopping
+    - im at the cliff/bridge/edge/tracks
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'
@@ -97,8 +181,8 @@
     - Put anything you could hurt yourself with out of reach, and avoid alcohol.
     - Call the emergency services if you feel you might act on the thoughts.
   keywords:
-    - suicide/suicidal/unalive/kms
-    - kill/hang/harm/hurt/cut/top/drown/off $oneself ! shaving/accidentally/cooking/gardening/exercising
+    - suicide/suicidal/unalive/=kms
+    - kill/hang/harm/hurt/cut/top/drown/off $oneself ! shaving/accidentally/cooking/gardening/exercising ! would/id never
     - self harm/harming
     - selfharm
     - end it all
@@ -219,6 +303,82 @@
     - think/thinking about dying/death !! $afraid
     - end things
     - sleep and not/never wake up
+    - never kill/harm/hurt $oneself & but/though/think/thought/wish/sometimes/urge
+    - not mind if ... die/died/wake/woke
+    - happy/glad/relieved/easier/simpler + not/never wake/woke
+    - easier/simpler/kinder + die/died/dead
+    - close ... eyes + never/not open
+    - not want ... see ... tomorrow/morning
+    - not want ... another day
+    - slip/fade/drift away + want/wish/could/like
+    - everyone/family/kids/they + rid/free of me
+    - manage/cope/fine/move + without me + they/theyd/everyone/family/kids
+    - had enough of living/being
+    - cant ... reason ... stay/live/go
+    - why am i ... here/alive
+    - scratching/burning/punching $oneself + punish/feel/cope
+    - stop/quit living
+    - cease to exist/be
+    - no longer want/wish ... live/here/alive
+    - life + not/no ... sense/meaning ! taste
+    - dead weight/loss + family/im/everyone
+    - sewerslide
+    - i not to die
+    - why ... should ... carry/go/keep on/going ! $medicine/$therapy
+    - why ... should/bother ... live/living
+    - get over it + if i
+    - not want ... on/in ... earth/planet/world
+    - leave this world/earth/life
+    - sleep/asleep for good/ever
+    - life not for me
+    - take/taking $oneself out ! walk/lunch/dinner/coffee/for
+    - want ... over with + all/life/everything
+    - want to not be ! $complaint/$tired/sick/$afraid
+    - think/thinking/thoughts/wish/idea ... not existing/exist/living/waking
+    - cant do/take/bear/face this/it/life ... longer/more
+    - no/not fight left
+    - want/ready/wish ... be with ... god/jesus/angels
+    - want/ready/wish ... go/be ... heaven
+    - pray/praying/ask/asking ... god/lord ... take me
+    - thoughts + ending/harming/overdosing/jumping
+    - not deserve ... live/here/alive
+    - waste of space/oxygen
+    - $afraid + what ... might/will/could do + i/$oneself
+    - not safe + alone/own/tonight
+    - rather ... cancer ... took/killed/take me
+    - done with ... being here/alive
+    - not worth it + life/living/anymore
+    - want/wanna/wish ... no longer ... here/alive
+    - tired/sick/weary of being here/around
+    - tired/sick/weary of existing
+    - wont/not care/mind if + bus/car/truck/lorry/train/killed/dead
+    - why wont/not ... kill/take me
+    - hope/wish/want + cancer/death/end + hurry/hurries/quicker/sooner/wins ! treatment/chemo/$therapy
+    - hit/hitting/punch/slap/bite/pinch/stab/strangle/poison/suffocate $oneself ! accidentally/accident/luck/believe
+    - death/dying/dead + mercy/blessing/release/escape/tempting/nice
+    - wish ... all end/over/stop
+    - want/wish ... sleep and stay asleep ! =get to sleep
+    - hope/hoping/pray/praying/long/longing ... die/death ! not/wont
+    - shouldnt be here/alive
+    - wanna ... disappear/vanish
+    - i cut + last night/again/tonight/yesterday ! hair/down/out/back/finger/nails
+    - =burning/=cutting/=slashing/=carving my =arms/=wrists/=thighs/=legs
+    - walk/step/jump/throw/run ... front/under ... $vehicle
+    - =die/=dead + want/wish/hope/rather/glad/happy/ready/easier/better ! not want ! $afraid/$body_part
+    - living/life/existing is too much/hard/painful
+    - living/life/existing + unbearable/torture/intolerable ! with
+    - wish/hope/want ... would/will kill/finish me
+    - no/whats/what point ... being/existing/staying here/alive/around
+    - why keep/stay/be/go ... living/alive
+    - im waste of ! money
+    - better/easier/happier ... with/when/once me/im gone/dead
+    - imagine/picture/think/thought/urge + step/stepping/jump/jumping/throw + platform/bridge/cliff/roof/balcony/window
+    - think/want/wanna + to =kill me ! it/this/cancer/chemo/husband
+    - no want ... live/life/alive
+    - cant/not see/find ... point/reason ... going/carrying/go/carry on
+    - cant/not see/find ... point/purpose ... living/life/anything
+    - self injury/injure/mutilation/destruction/destructive
+    - morbid thoughts
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'

@@ -40,6 +40,33 @@
     - $vomit + $diarrhoea
     - both ends
     - sick bowls/buckets/bags + filled/full
+    - $drink/everything/anything/food/tablets ... come/comes/coming/came straight/right back/up
+    - $drink/everything/anything ... come/comes/coming/came back up
+    - $drink/everything ... bounce/bounces back
+    - $drink + wont/not stay
+    - bring/bringing/brought up everything
+    - bring/bringing/brought everything up
+    - hugging/over ... toilet/bowl/bucket/loo + $all_day
+    - heaving/retching + $all_day/$unstoppable
+    - sick + lost count
+    - sick after every/everything ! feel/felt
+    - =being/=been =ill + $toilet/bucket/bowl
+    - chucked/hurled/heaved + $twice_or_more/third/fourth/fifth
+    - everything/anything/whatever + swallow/eat/drink + returns/reappears/back ! taste/$back
+    - sick + third/fourth/fifth/sixth time
+    - $vomit at $number & and $number
+    - sick/$vomit + and/then again ! feel/felt
+    - $vomit + $worsening/continuously/frequently/often/bucket/bucketfuls/copious
+    - $vomit number
+    - $vomit + morning noon
+    - $vomit + every/each meal/time/sip/drink
+    - tablets/pills/meds + come/came/coming back up
+    - brought/threw/thrown up + breakfast + lunch/dinner
+    - brought/threw/thrown up + lunch + dinner/tea
+    - sick every time ! feel/felt
+    - bucket/bowl + emptied/filled + sick/$vomit
+    - $vomit + many/multiple/several ! ago/years
+    - =been/=was/=being =ill + $twice_or_more
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'
@@ -83,6 +110,32 @@
     - not ... $urine + much/hardly/lot
     - $urine + hardly/barely/stopped
     - nothing in or out
+    - not/cant ... get ... $drink down
+    - not had ... drop/sip
+    - barely/hardly ... drunk/drank/drinking/sip
+    - $urine + amber/syrup/treacle/orange/stewed ! epirubicin/doxorubicin
+    - $drink + razor/glass/knives + swallow/like
+    - drooling + swallow
+    - only $urine once/twice
+    - not/nothing passed ... lips
+    - cant/not ... manage/face/tolerate/keep ... ice/lolly/sips
+    - too $pain/raw/sick for ... $drink
+    - no/not $drink ... staying/stays/going in/down
+    - $drink wont/not go/going down
+    - $small_amount + hours/hrs/days/today/yesterday/since/$all_day/managed/managing ! wine/coffee/beer/gin/prosecco
+    - water/fluids/drinks + gag/retch/heave + stopped/cant/even
+    - only/less ... $number ml + today/day/since/yesterday ! =drain
+    - $urine + once + today/day/yesterday ! night
+    - not/wont taken/taking/take/had ... fluid/fluids/liquids ! drained/off
+    - too nauseous/nauseated/queasy/ill/weak/$tired to drink
+    - less than ... glass/cup/mug/pint + since/$all_day/today ! wine
+    - spoonfuls/teaspoons/mouthfuls/drops of water + since/only/all
+    - nothing by mouth + days
+    - cant hold/keep/retain/take liquids/fluids/water
+    - managing/manage/drinking/drunk ... $number ml + day/today
+    - $pain/raw + to sip/drink + too/much/cant
+    - no $urine ! problem/trouble/issue/leak/infection/change
+    - too $pain/raw to take/have/manage $drink
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -117,6 +170,21 @@
     - $four_times_or_more + liquid/watery/runny/loose
     - pouring/running out of me ! sweat
     - bum/bottom/butt + tap/faucet/hose
+    - been/gone/going/went $four_times_or_more + $belly/loose/water/runny
+    - $diarrhoea + $weak/faint/pouring/uncontrolled
+    - $diarrhoea + a/all week ! once/last/ago
+    - stuck/glued/chained on/to $toilet
+    - cant leave $toilet
+    - $diarrhoea + double figures/digits
+    - $diarrhoea + through ... night
+    - =runs + $four_times_or_more
+    - water/liquid + coming/pouring/running out of me/bum/bottom
+    - $urine + out/from + bum/bottom/butt/backside + like
+    - $five_or_more/four/five/six/seven/eight/nine/ten/dozen loose/runny/watery/liquid ones/today/since
+    - stoma/colostomy/ileostomy + water/liquid/pouring
+    - on $toilet since ! $urine/$constipated
+    - pebble dashing
+    - $stool + $unstoppable ! hard/$constipated
   sources:
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
@@ -133,7 +201,7 @@
     - Do not drink alcohol.
   keywords:
     - jaundice/jaundiced
-    - yellow/yellowish/yellowy/yellowing + skin/$eye/face/complexion ! bruise/nail
+    - yellow/yellowish/yellowy/yellowing + skin/$eye/face/complexion ! bruise/nail ! can/cant face
     - look/gone/turned/turning/going yellow/yellowish ! bruise/nail/toenail/fingernail/teeth/leaves
     - pale/clay/white/chalky $stool
     - $stool pale/white
@@ -142,6 +210,13 @@
     - im/shes/hes/she/he yellow/yellowish
     - yellow tinge/tint
     - =gone/=turned ... colour/color ! hair/nail/leaves ?
+    - skin/$eye/look + simpson/banana/lemon/custard/minion ! eat/juice
+    - $stool + putty/grey/gray/clay
+    - yellow/yellowish/yellowy colour/color/shade/hue/cast ! nail/toenail/fingernail/bruise/$urine/teeth
+    - colour/color of banana/lemon/custard/mustard/daffodil/canary/simpson ! $urine/$stool
+    - =whites of $eye ! $fine/red
+    - =yellower ! nail/teeth/bruise
+    - tan/tanned + $eye + too/also/well
   sources:
     - 'Mayo Clinic: Tamoxifen side effects. https://www.mayoclinic.org/drugs-supplements/tamoxifen-oral-route/side-effects/drg-20066208'
 
@@ -165,6 +240,17 @@
     - $constipated + for/in/over a week
     - $vomit/sick + smell + $stool
     - $belly + $swollen/bloated/drum + nothing ... passing/moving/through
+    - not been/gone + days/week & $vomit
+    - no/not ... wind/gas/fart + $constipated/$stool + days/$swollen/$pain/hard
+    - nothing ... out/moving/through + days & $vomit/$swollen
+    - $belly + board/rigid/solid
+    - $belly + huge/swollen/distended/massive + hard/solid
+    - no/not wind/gas + passing/passed/coming
+    - $constipated & $belly + $severe
+    - not been/gone/pooed/pooped + $five_or_more days & $belly & $pain
+    - $constipated + $five_or_more days & $pain/$swollen
+    - no/not $stool + $five_or_more days & $belly
+    - $belly + drum/distended/$swollen & $vomit
   sources:
     - 'BayCare: Controlling constipation. https://baycare.org/health-library/cancer-care-controlling-constipation'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'

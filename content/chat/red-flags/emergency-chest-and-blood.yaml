@@ -18,7 +18,7 @@
     - angina
     - heart $pain
     - $pain in/near/around heart
-    - $pain + spreading/radiating/=going/shooting ... jaw
+    - $pain + spreading/=radiating/=going/shooting ... jaw
     - $pain ... down left arm
     - $pain ... breathe/inhale
     - $pain + deep breath
@@ -36,6 +36,20 @@
     - bear hug
     - $chest + $odd ! skin/scar/$numb/look
     - crushing/squeezing/pressure/$tight + into/up to ... jaw
+    - $chest + knife/stabbed/fist/clamp/clamped/clenching/gripped/ton/tonne/concrete/caving/exploding/bursting/kicked/spasm/cramp/tearing ! scar/expander
+    - someone/something/somebody + sat/sitting/standing/kneeling/pushing + $chest
+    - rib/side + $pain/sharp/catch + breath/breathe/inhale
+    - sharp + breathe/inhale
+    - $pain + $arm + jaw
+    - heart + wrung/crushed/gripped/vice/vise/clamped/cramping/bursting/heavy + feel/like
+    - left $arm + $numb/$pain/heavy & heavy/$tight/pressure/weight ... front/ribs/middle
+    - $pain/pressure + behind/under/beneath left $breast + spreading/heavy/dull/crushing/$arm/$sudden
+    - rib + caving/crushed/vice/vise/clamp
+    - cardiac arrest/pain/event
+    - pleurisy/pleuritic/pericarditis/coronary
+    - heart area/region/side + $pain
+    - pressure/crushing/squeezing + into/down + $arm
+    - $chest/rib/front + squashed/compressed/crushed ! bra/mammogram/car
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
@@ -79,6 +93,24 @@
     - $cannot respire
     - gurgling/rattling/rasping + $carer_subject/throat/breathing ! $belly
     - miss/missing air
+    - cant/not fill ... lungs
+    - starved/starving/hungry/gulping for/of air
+    - gulping air
+    - only ... few/two/couple words + speak/say/manage/talk
+    - lips/fingertips + grey/gray/purple/dusky ! nail/bruise
+    - cant get ... breath
+    - oximeter/spo + $number
+    - like/through ... straw + air/breath/lungs
+    - few/two/couple words + stop/breath/pause/time + say/speak/talk/manage
+    - gone/going/turned/turning/look blue ! nail/dye/bruise/$urine/$breast/hair
+    - gulping/gasp + fish/breath/oxygen
+    - no breath
+    - breathing + slow/slowed/irregular/ragged/stopping/pauses/gaps/raspy ! exercise/deep/calm/relax/help
+    - asthma + attack/bad/worse/flare
+    - inhaler + not/wont work/help
+    - not getting ... oxygen/air/breath
+    - hyperventilating/stridor/airless ! panic/room
+    - =went blue
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
@@ -107,6 +139,13 @@
     - $vomit + bright red
     - spit/spat/cough/hack/bring/brought up ... red/pink/clot/black
     - cough + red/pink/rusty
+    - tissue/hanky/hankie/sink + red/pink/clot + cough/spit/spat
+    - pink/red + froth/frothy/foam/spit/saliva
+    - bowl/bucket + red/$blood + $vomit
+    - hawk/hawking + $blood/red/rusty/pink/brown
+    - brought/bring/bringing/came up + soil/tar/coffee/clots/gritty + like/looked
+    - bring/bringing/brought up ... brown/dark
+    - red/pink/rusty + clear/clearing throat
   sources:
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
     - 'Greene County, Georgia: Recognizing a medical emergency. https://www.greenecountyga.gov/257/Recognizing-a-Medical-Emergency'
@@ -133,6 +172,18 @@
     - $blood + hour/hours
     - cut/nose/$wound + still going/dripping/running/flowing ! cold/runny
     - cut/nick/graze + $unstoppable
+    - $blood + towel/towels/sheets/puddle/pumping/streaming/running/dripping/saturated/drenched
+    - pad/tampon + every/an/per hour
+    - $wound + soaked/saturated + $red
+    - losing $blood
+    - pad/tampon/towel + soaked/saturated/full/sodden + again/min/mins/minutes/hour ! sweat/$urine/night
+    - through $number/two/three/four/five/several towels/pads/tampons/dressings ! sweat/$urine
+    - flooding/gushing + $vagina/period/$wound
+    - second/third/fourth/fifth/rd/th pad/tampon/towel/dressing + hour/morning/today/tonight ! sweat/$urine
+    - =gushing/=spurting ?
+    - flooding/leaking/going/getting through ... pad/tampon/dressing ! $urine/sneeze/laugh
+    - pad/tampon/dressing + every ... hour/minutes/mins
+    - =flooding + period/clot/pad/tampon/bed
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
@@ -192,6 +243,52 @@
     - seeing/hearing ... people/animals/spiders/voices + not there
     - $carer_subject + drifting/nodding off + keeps/mid
     - $carer_subject + not/cant focus/answer/respond
+    - $carer_subject + muddled/bewildered/disorientated/glazed/unfocused/loopy/gibberish/nonsense
+    - $carer_subject + thinks/calling/calls + im/me + her/wrong/someone
+    - talking to people/someone + not there
+    - $carer_subject + grey/gray/waxy/clammy ! hair
+    - gone/look/turned grey/gray/waxy ! hair/everything/life/sky/nail/back
+    - $urine + nothing/none + since/$all_day/today
+    - dry nappy/pad + $all_day
+    - sense/feeling of ... doom + cold/clammy/heart/ill
+    - $carer_subject + keeps asking/repeating/saying + where/who/same
+    - $carer_subject not right
+    - $carer_subject + very/so/really/too/extremely sleepy
+    - talking to ... people/someone/wall + not + $carer_subject
+    - cant keep =her/=his eyes open
+    - mumbling/babbling/rambling + sleepy/drowsy/eyes
+    - $carer_subject + picking/plucking at ... air/sheets/bedclothes
+    - $carer_subject + wandering/lost + night/house/dazed
+    - cant/not remember ... last hour/hours
+    - $carer_subject + cant/not remember + name/where/who
+    - away with the fairies + $carer_subject
+    - bp/systolic + low/dropped/dropping + $dizzy/clammy/unwell
+    - not/cant know/tell/say/remember/think ... what/which year/month
+    - cant think/remember/work ... where/who i/she/he am/is
+    - $carer_subject + mixed/mixing up + people/names/words/days
+    - not like =her/=him ! i not
+    - acting/seems/behaving drunk/drugged/stoned/confused/bizarre/crazy
+    - =seeing/=sees spiders/insects/bugs/ghosts/faces/figures/shadows
+    - $carer_subject + vague/spaced/vacant/blank/lethargic/unreachable/zoned ! about
+    - slow/slower to answer/respond/react ! nurse/team/app/hospital/clinic
+    - shouting/talking/waving at/to nobody
+    - zero $urine
+    - no/zero/nil/low/little ... output
+    - $carer_subject odd/strange/weird/different/worse + $recently
+    - $carer_subject + $worsening
+    - talking double dutch
+    - talking/speaking + gobbledygook/riddles/drivel/garbage/crazy/strangely
+    - not know/recognise/recognize ... own house/home/family/daughter/son/husband
+    - $carer_subject + cant ... work/figure out how
+    - thinking/mind/thoughts + $odd/jumbled/scrambled + $recently
+    - like corned beef
+    - purple/blue/purplish + lacy/lace/net/web/marbling
+    - nappy/diaper/pad/catheter + dry/empty + since/$all_day
+    - last ... $urine + yesterday/hours
+    - $carer_subject + far/miles away + seems/looks
+    - $carer_subject + not/cant follow/understand + me/say/saying/anything ! how/feel
+    - not know me/us + $carer_subject
+    - skin + purple/purplish + pattern/patches/gone ! bruise/$radiotherapy
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'

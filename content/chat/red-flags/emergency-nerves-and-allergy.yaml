@@ -72,6 +72,45 @@
     - head + split open
     - half ... vision/sight
     - vision/sight + gone/lost/missing
+    - $arm/=hand + wont/cant grip/lift/move + $sudden/speech/face/words
+    - face + slid/sliding/slipped/melting/frozen/slack/skew ! $flush/heat
+    - $one_side + heavy/useless/limp/slack + body/face/$leg
+    - talking/speaking/sounds + drunk/gibberish/thick/mumbled
+    - leaning/listing/veering/pulling to $one_side/left/right
+    - cant see out
+    - $headache + hammer/axe/thunder/explosion/clap
+    - dribble/dribbling/drool/drooling/spills/leaks + corner/side + mouth
+    - face + feels/looks $odd ! skin/$rash/eyebrow
+    - shutter/curtain/veil/blind + over/across/down + $eye/vision/sight
+    - falling/slipping/dropping + left/right/one =hand + $sudden/face/morning
+    - cant close/shut ... $eye
+    - lost ... use of ... $arm/=hand/$leg/side
+    - cant feel + $one_side/face
+    - cant ... walk straight
+    - wrong words + $sudden/$carer_subject
+    - $eye =gone/=went/=going dark/dim/grey/gray
+    - cant work/control/operate ... left/right =hand/$arm/$leg
+    - cant control ... =hand/$arm/face
+    - everything/vision/sight is/looks/gone double
+    - thunderclap
+    - $headache + bomb/lightning/bolt/bat/gunshot/instantly
+    - pupil + huge/dilated/blown/larger/big
+    - smile + $one_side/half/$odd
+    - =one/left/right =hand/$arm/$leg + clumsy/useless/uncoordinated/floppy/dragging + $recently
+    - lip/tongue/cheek + $numb + $arm/=hand/$one_side
+    - bumping/walking into + left/right/$one_side
+    - mouth/face/lip + hanging/sagged/slack/skewed/squint ! hair/open
+    - cant squeeze/grip/hold/use + left/right/=one =hand/$arm + $recently/hour
+    - words/speech + scrambled/mangled/backwards/tangled ! fog/sometimes/chemo
+    - half + everything/what + see
+    - head + going/will/about ... split/burst
+    - cant get mouth/tongue round/around
+    - $arm + drifts/drifting/drops/sinks + down + =one/left/right
+    - $nonsense/nonsense/rubbish/nothing + comes/came/coming out + say/speak/talk/words/mouth
+    - $nonsense + say/speak/talk/words/writing/texts/speech ! letter/leaflet/doctor
+    - $nonsense comes/came/coming
+    - know ... want to say & cant/wont/wrong & $recently
+    - aphasia/dysphasia
   sources:
     - 'SIU Medicine: Stroke. https://www.siumed.org/treatment/stroke.html'
     - 'Cancer.Net: Dizziness or lightheadedness. https://www.cancer.net/coping-with-cancer/physical-emotional-and-social-effects-cancer/managing-physical-side-effects/dizziness-or-lightheadedness'
@@ -93,7 +132,7 @@
     - throat + closing/$tight/narrowing/constricted/blocked
     - wheeze/wheezing/wheezy
     - =hives/welts
-    - =having reaction
+    - =having reaction ! $afraid of/about ! chance/risk/avoid/if
     - tongue/lip + big/bigger/thick/fat
     - throat + shut/strangled/smaller
     - $eye + $swollen + shut
@@ -104,6 +143,14 @@
     - tongue/throat/lip + $itchy/$numb + after ... infusion/drip/injection/antibiotic/eating
     - whistling + breath/$chest
     - nettle rash
+    - throat + swelling/closed/narrow/squeezed/shrinking
+    - voice + hoarse/squeaky/croaky + $sudden/$rash/$swollen/$itchy
+    - weals/wheals/urticaria/angioedema
+    - lip/tongue + twice/double/enormous/ballooning/trout
+    - $eye + puffed/puffy/swelled + shut/closed
+    - allergic + $itchy/$dizzy/$rash/$swollen + $medicine/$recently
+    - $mouth + $eye + $swollen
+    - airway/windpipe/uvula + small/narrow/$tight/closing/$swollen/blocked
   sources:
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'
 
@@ -166,6 +213,33 @@
     - knees + buckle/buckling
     - not/cant tell/feel/know when + $toilet
     - accidents + $back/$leg/$toilet
+    - $leg + noodles/spaghetti/wobbly/cotton + $back/$sudden/both
+    - $leg/=feet + wont/not do/go/obey + tell/want/told
+    - crapped/shat/shit/weed/pissed/dirtied $oneself ! sneeze/laugh/cough/$afraid
+    - cant feel ... bum/bottom/paper/wiping
+    - bursting/desperate + cant go/$urine
+    - tripping/stumbling + $back/$weak
+    - $leg/knees + wont/cant/not take/bear/hold ... weight/me/up
+    - =feet/foot wont/not/cant lift/move/work
+    - cant lift ... $leg/=feet/foot
+    - tripping/stumbling/falling + =back + bad/$pain ! hair
+    - accident + pants/knickers/underwear/trousers/bed
+    - bladder/bowel/bowels + emptied/empties/released/opened/went + itself/themselves/own/warning/knowing
+    - bladder/bowel/bowels + let/lets/letting/gave go/way
+    - bladder + not/cant/no feel/feeling/tell/sensation/sense
+    - bladder + wont/not/cant/stopped empty/work/working
+    - $urine/$stool + by itself
+    - $urine/$stool + on its own
+    - urinary retention
+    - $leg/knees + folding/fold/sinking/crumpling/failing/failed ! yoga/stretch
+    - $numb/dead + moving/travelling/rising/working/going up + $leg/=feet
+    - soiled/messed/pooed/pooped bed/pants/sheets/knickers/underwear
+    - $stool/$urine + just comes/came/falls/fell/leaks/slips out ! sneeze/laugh/cough
+    - cant/wont start/manage/do $urine
+    - $leg stopped/quit working/moving
+    - =walking/gait + $odd/wobbly/unsteady + $recently ! feet
+    - furniture/walls/frame + walk + $recently
+    - $numb + wipe/wiping
   sources:
     - 'Macmillan Cancer Support: Metastatic spinal cord compression. https://macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/metastatic-spinal-cord-compression'
     - 'Royal National Orthopaedic Hospital: MSCC patient information. https://www.rnoh.nhs.uk/services/spinal-surgical-unit/metastatic-spinal-cord-compression/mscc-patient-information'
@@ -193,6 +267,32 @@
     - =seizing/=seized ! up
     - bit/bitten tongue + lost/woke/floor/minutes/remember
     - lost ... minutes + remember/blank/staring
+    - twitching/jerking/shaking/thrashing + unresponsive/$floor/foaming/rigid/eyes
+    - staring + blank/blankly/space + $carer_subject
+    - kind/sort of =fit
+    - convulse/convulsed/spasming + body/$carer_subject
+    - thrashing/flailing/jerking + $arm/$leg/limbs/$carer_subject ! night/sleep
+    - shook/shaking all over + minutes/$carer_subject
+    - rigid/stiff as a board + $carer_subject
+    - grand/petit mal
+    - tonic clonic
+    - $number/two/three/four/another/several/couple/second/third/more =fits
+    - another/second/third/first/big/bad/proper/major/mini =fit ! wig/bra/size
+    - =having/=had/keeps =fits
+    - =fitted + $carer_subject/minutes ! bra/wig/prosthesis/sleeve/$line
+    - epilepsy/seizured/postictal
+    - =went/=gone/=goes rigid ! $joint/shoulder/$breast
+    - $carer_subject + bit/bitten tongue
+    - blank stare
+    - lip smacking
+    - =jerks/=jerking/=twitching + wont/not answer/respond/stop ! $eye
+    - =fitting + now/help/minutes ! bra/wig/clothes/jeans/prosthesis
+    - was/is/be a =fit ! person/woman/man/and
+    - =went/=gone ... jerky/twitchy + $carer_subject
+    - funny turn + $carer_subject
+    - =jerked/=twitched/=shook + minute/minutes/seconds
+    - i/she/he =fitted ! in/into/$line/bra/wig/for
+    - =fit/=fits + lasted/lasting
   sources:
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
 
@@ -236,6 +336,45 @@
     - not remember ... falling/getting there
     - flaked/conked out + floor
     - came to/round on ... floor/tiles/ground/carpet
+    - next thing + $floor
+    - how long ... was/been out
+    - was/been out for ... seconds/minutes/mins/while ! walk/shopping
+    - ended/wound up on $floor
+    - woke/came/found/find/lying ... on ... $floor ! exercise/yoga/stretch/hair
+    - went/gone/go down like
+    - legs went + $floor
+    - everything went grey/gray/white/blank
+    - lights went out + me/i/she
+    - =swooned/=keeled/=blacking/=collapsing
+    - $carer_subject + =slumped/unarousable/comatose/limp
+    - cant get ... her/him ... wake/respond/awake/round
+    - no response + $carer_subject/her/him
+    - $carer_subject + barely/hardly awake/stirs/responds/responding/wakes
+    - wont/not stir/rouse
+    - wont/not come/coming round + $carer_subject
+    - found her/him + slumped/lying/$floor/cold/asleep
+    - no/not wake/waking + $carer_subject
+    - =slumped over/forward
+    - everything/it/vision =went fuzzy/dim/swimmy/sparkly + dropped/down/=fell
+    - i/she/he =dropped like
+    - =went out like a light ! sleep/slept/bed/pillow/night
+    - =came to/round/around + people/paramedics/crowd/strangers
+    - $carer_subject + =flopped/=crumpled/=dropped + white/pale/grey/limp/down
+    - was/been/got/knocked knocked/$oneself out ! sleep/pill/tablet/$surgery/by
+    - knocked out + seconds/minutes
+    - $carer_subject + barely/hardly/not with us
+    - =blanked + =fell/$floor/out
+    - vision/sight =went/=going grey/gray/white/tunnel
+    - tunnel vision
+    - i/she/he =went down in/on kitchen/bathroom/street/garden/shop/hall/heap
+    - out for minute/seconds/moment ! =went/popped/step/go
+    - only opens/wakes/responds/stirs + if/when + $carer_subject
+    - lost ... minutes/time + woke/came
+    - $carer_subject + wont/not respond/react/answer ! phone/text/call/email/message/treatment/chemo
+    - woke/came + not know/remember how
+    - no idea how ... got there
+    - next i/she/he knew
+    - next thing i/she/he knew/remember
   sources:
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
     - 'Greene County, Georgia: Recognizing a medical emergency. https://www.greenecountyga.gov/257/Recognizing-a-Medical-Emergency'

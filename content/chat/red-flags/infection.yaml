@@ -29,6 +29,13 @@
     - forehead + furnace/radiator/oven/fire/roasting
     - =spiking ?
     - like ... furnace/radiator/oven + $carer_subject/touch
+    - =boiling/roasting/burning/baking/scorching + touch/forehead ! $wound/$line/scar
+    - =radiating heat + $carer_subject/body
+    - fry an egg + forehead/her/me
+    - glowing/$hot + stove/furnace/radiator/oven + $pain/ill/unwell ! $flush
+    - $hot + shake/shaking/trembling + body
+    - burning/=boiling/roasting/red hot + $pain/ill/unwell/over ! $flush/$hands_or_feet
+    - fire/furnace/radiator + to touch
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
@@ -49,6 +56,7 @@
     - $temperature low/dropped/dropping/below ! $normal_reading
     - $temperature/thermometer ... below/under 36
     - hypothermia
+    - 34/35 dead/exactly/flat
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
@@ -77,11 +85,11 @@
     - cold sweat
     - unwell
     - feel/felt/really/very/so/look/seem/quite =ill/=poorly
-    - feel/felt dreadful/awful/terrible/rotten/rough/horrendous/lousy ! about/for/guilty
+    - feel/felt dreadful/awful/terrible/rotten/rough/horrendous/lousy ! about/for/guilty ! throat/skin/tongue/hair/scalp/scar/nail/mouth feel
     - not feel/feeling/look well/right
     - feel like death
     - something + seriously/badly wrong
-    - flu/fluey/fluish/influenza !! zometa/zoledronic/zoledronate/bisphosphonate/denosumab ! jab/vaccine/shot/catch/avoid
+    - flu/fluey/fluish/influenza !! zometa/zoledronic/zoledronate/bisphosphonate/denosumab/prolia ! jab/vaccine/shot/catch/avoid
     - coming down with
     - freezing/frozen/cold + duvet/blanket/heating/layers/jumper ! $hands_or_feet/$flush
     - feel/felt/im freezing
@@ -110,6 +118,22 @@
     - something wrong with me/her/him ?
     - need help now/urgently/quickly
     - need doctor/hospital now/urgently
+    - cant stop ... shuddering/juddering/quaking
+    - juddering/quaking/quivering + cold/body/over
+    - feel/felt + seriously/properly/desperately/deathly ill/sick/poorly
+    - sickest/illest
+    - worst ... ever felt
+    - never been this/so bad/ill/sick/unwell/poorly
+    - something =is/=feels wrong ! app/phone/with
+    - somethings wrong/not ! app/phone/with
+    - should/need/must/shall ... go/take/come/head $hospital ! appointment/park/parking/bring/scan/what/bag/=bloods/$therapy
+    - really/very/so/im/shes/hes not well ! enough/rested
+    - sick as a dog
+    - not right/well at all
+    - =went/going/gone downhill
+    - $worsening + hour/hours/minute/fast/quickly/rapidly
+    - cold/freezing/chilled to core/bones/marrow
+    - cold/freezing inside + $pain/ill/shaky
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -140,10 +164,20 @@
     - =infection ?
     - $urine + smell/stink/fire/glass
     - throat + white/razor
-    - =boil/earache
+    - earache
     - ear + $pain
     - tonsil
     - got/have/caught a cold + i/ive/im + chemo
+    - $urine + knives/needles/acid/scalding/murky/foul/fishy ! pins
+    - green/yellow + snot/catarrh/gunk ! $eye
+    - finger/toe + throbbing + $red/$hot/$swollen
+    - kidney + $pain
+    - $joint + $hot/$red + $swollen
+    - dog/cat + bit/bitten + me/$arm/=hand/finger
+    - =boil ! to =boil
+    - toenail/fingernail/cuticle/toe/finger + oozing/pus/=infected/festering
+    - cut/bite/graze/blister/scratch + gone/turned/looks nasty/bad/yellow/green/septic
+    - =sore/ulcer/blister/toe + smelly/oozing/pus/festering ! $mouth
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'University Hospitals Birmingham NHS Foundation Trust: Acute Oncology Service. https://www.uhb.nhs.uk/services/cancer/patients-and-visitors/acute-oncology-service-aos'
@@ -171,8 +205,8 @@
     - $red + spreading/creeping/tracking
     - $breast + $swollen + $sudden/quickly/rapidly
     - haematoma/hematoma
-    - $line/$wound + $odd/yellow/green/crusty/wet/soaked/fluid/sticky/lump/cloudy/pink/fire
-    - $line/$wound ! $fine/when/shower/swim/removed/removal/flush/change/fitted/ferry/usb/charging/salad/knitting ?
+    - $line/$wound + $odd/yellow/green/crusty/wet/soaked/fluid/sticky/lump/cloudy/pink/fire ! bruise/dissolved
+    - $line/$wound ! closed/when/shower/swim/removed/removal/flush/change/fitted/charging/dissolved/$fine !! its/it/all/theyre $fine ?
     - $wound + more/worse/increasing + $pain
     - scar + yellow/green
     - $arm/$breast + $red + $hot
@@ -182,6 +216,15 @@
     - $arm + pink/scarlet/crimson + $hot/$swollen/$pain/bright
     - $arm + $red + $hot
     - $breast + $red + $hot + $sudden/hard/spreading
+    - $breast/$arm/$armpit + bright pink !! $radiotherapy
+    - chemo/drip/infusion/drug + leak/leaked/leaking + skin/$arm/=hand/vein
+    - extravasation
+    - bit/bitten/bite/scratched/stung/cut/burnt + lymphoedema/lymphedema ! avoid/if/prevent
+    - mastectomy/lumpectomy/operated/surgery side + $red/$hot/=boiling/$oozing
+    - $wound/$line/scar/$breast + =boiling/roasting/scalding/=radiating
+    - $red + past/beyond/outside ... line/mark/outline
+    - $red + $worsening/bigger/growing ! $radiotherapy/$hands_or_feet
+    - expander/flap/seroma + $red/$hot/$oozing
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
@@ -208,6 +251,22 @@
     - $line + out/cracked/split/snapped/longer/moved ! taken/removed/when
     - see + implant/expander
     - cut + open/opened/gaping/apart + $surgery/$breast
+    - $wound/scar + unravelled/unravelling/parted/parting/splitting/bust/busted/gape/tore/crater
+    - $wound/scar + given/gave/giving way
+    - $wound/scar + come/came/coming/pulling away/unstuck
+    - see + flesh/fat/tissue/muscle + $wound/scar
+    - see + bottom/inside/into/through + $wound
+    - =cut + undone/apart/gaping/reopened/unravelling/burst/split ! hair/ends
+    - glue/tape/strips + off/away/lifted & open/gaping/apart
+    - edges + together/apart/separated/gaping
+    - implant/expander + visible/through/sticking
+    - mastectomy/lumpectomy/reconstruction/diep + popped/burst/split/come/came open/apart
+    - flap + dark/dusky/cold/purple/blue/pale
+    - $wound/scar + broken/breaking/broke down/open
+    - $wound & its open/gaping
+    - hole/gap/opening/split + opened/appeared/formed + $surgery/$breast/$armpit
+    - pulled/yanked/ripped/tugged/knocked/tore $line/$wound out/open/loose
+    - $line/=drain + dislodged/disconnected/displaced
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'

@@ -26,6 +26,15 @@
     - =wind/breath back
     - breathing/breathe through ... straw
     - lung/lungs + full/fill/heavy/$tight/crackling/fluid
+    - sleep/sleeping + sitting/propped up/upright + breath/air/cant
+    - stop + halfway/half + stairs
+    - =puffing/blowing + stairs/walking/hill
+    - =lungs + burn/burning/wet
+    - get/catch my =wind
+    - less/no/little =puff
+    - coughing fit
+    - orthopnea/orthopnoea/bronchitis
+    - $lack breath
   sources:
     - 'US Food and Drug Administration: FDA warns about rare but severe lung inflammation. https://www.fda.gov/drugs/fda-warns-about-rare-severe-lung-inflammation-ibrance-kisqali-and-verzenio-breast-cancer'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -64,6 +73,14 @@
     - calf + cramp + wont/not go/ease/shift/stop
     - calf + cramp + days/=constant + =one/left/right
     - vein + standing/sticking out + neck/$chest
+    - =one shoe/boot/slipper/sock/trouser + $tight/fit/wont
+    - $leg + shiny/taut + $tight/$pain/$hot
+    - behind/back ... knee + $hot/$red/hard/$swollen
+    - $arm + $line + fat/fatter/puffy/bigger/$tight/heavy/$pain
+    - $leg + fat + $pain/$hot/=one
+    - $arm + fat/huge/enormous/massive + $pain/$sudden/$hot
+    - $arm/$leg/=hand/foot + dusky/mauve/bluish
+    - ankle/foot/$leg/$arm is/gone double/doubled
   sources:
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
@@ -78,12 +95,12 @@
     - Tell them about every medicine you are on.
     - Call the emergency services if it is heavy or you feel faint.
   keywords:
-    - $blood ! easily/donate/period/brush/iron/$vagina ! low =blood
+    - $blood ! easily/donate/period/brush/iron/$vagina ! low =blood ! =blood $fine
     - =bleeding/=bled ! easily/brush/$vagina
     - nosebleed
     - bloody $stool/$urine/nose/$diarrhoea/discharge
     - $stool + black/tarry/tar/maroon/red/bloody
-    - $urine + red/pink/bloody/cola
+    - $urine + red/pink/bloody/cola ! epirubicin/doxorubicin/beetroot/beets
     - petechiae/purpura
     - pinpoint/pinprick/tiny/little/small red/purple dots/=spots/specks
     - red/purple dots/pinpricks/specks
@@ -104,6 +121,16 @@
     - $stool + coffee/ink/coal/charcoal
     - gums + oozing/pouring
     - $stool + dark red
+    - $urine + ribena/rust/crimson/coke
+    - $stool + liquorice/licorice/treacle/jet/pitch
+    - dots/specks/speckles/pinpricks + $leg/ankle/skin + tiny/appeared/covered/over
+    - nose + wont stop ! running/dripping
+    - $urine + like beetroot
+    - bruise + themselves/spontaneous/random/mystery/own
+    - bruise + not/cant/never ... explain/remember/bumped/knocked
+    - $rash/dots + red pen/biro/ink/marker
+    - $stool + dark + metallic/smell/coffee
+    - hematuria/haematuria/melena/melaena/epistaxis/hematochezia
   sources:
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -126,13 +153,30 @@
     - gained/put/up + kg/kilo/lb/lbs/pound/stone + =days/=week/overnight/weekend
     - $sudden/rapid/rapidly + weight gain
     - $heart + $odd/beat/beating/banging/flutter/mad/mile/slow/galloping
-    - heartbeat/=pulse ! $fine ?
+    - heartbeat/=pulse ! $fine/$resting_pulse ?
     - heart rate ! $fine/exercise ?
     - ankle + disappeared/dent/pitting
     - $heart + dozen/clappers/overdrive/thudding/hundred/speeding/quick
     - $heart all over the place
     - heart going ?
     - $heart + out of ... chest
+    - $heart + flip/flop/somersaults/bird/butterfly/drum/pausing/pauses/stuttering/lurching/bonkers/berserk/haywire/wild/nuts
+    - chest + bird/butterflies/flipping/thudding/hammering/racing
+    - skipped/missed/extra/ectopic =beats
+    - ankle + elephant/puddings/spilling/bulging
+    - $heart + train/racehorse/jackhammer/drum/rabbit/hummingbird + like
+    - $heart + wont/not slow/settle/calm
+    - kg/kilo/lb/lbs/pound + up/gained/heavier/put + since monday/tuesday/wednesday/thursday/friday/saturday/sunday/yesterday
+    - ankle + vanished/gone + have/my ! over/$pain/$stiff
+    - $leg/ankle/=feet + filling/full/filled + fluid/water
+    - $heart + stopping/stops/stalling/misfiring/quivering
+    - $number/two/three/four/five kg/kilo/lb/lbs/pound in $number/two/three/four/five/few =days ! lost/down/dropped
+    - cankles + $recently/new/$cancer_drug/dent
+    - finger/thumb/press/pressing + leave/left/stays + dent/dimple/pit/indent/hollow
+    - pitting oedema/edema
+    - $weight_unit + heavier/gained/gain/more/extra/jumped + $few_days ! lost/lose/lift/cost
+    - weight/scales + jumped/shot/leapt/rocketed/soared + $few_days
+    - =palps/bradycardia/fibrillation/=ectopics
   sources:
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
     - 'Macmillan Cancer Support: Effects on the heart. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/effects-on-the-heart.html'

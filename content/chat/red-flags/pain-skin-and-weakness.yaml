@@ -20,6 +20,15 @@
     - neck $pain + $severe/worse/new/night/$numb
     - =back =is bad/terrible/agony
     - $back + not/no sleep ! on
+    - $back + band/belt/girdle/corset
+    - $back + shooting/electric + $leg/$arm
+    - $back + $pain + cant lie
+    - $back + woken/waking/lying/$worsening ! $itchy/$rash/sweat/on
+    - $back + down/into + $leg
+    - neck + $pain + down/into $arm
+    - backbone/vertebra/vertebrae + $pain
+    - $back + never/not/wont lets/eases/stops/goes
+    - $back + different/stronger/deeper/relentless/gnawing
   sources:
     - 'Macmillan Cancer Support: Metastatic spinal cord compression. https://macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/metastatic-spinal-cord-compression'
     - 'Royal National Orthopaedic Hospital: MSCC patient information. https://www.rnoh.nhs.uk/services/spinal-surgical-unit/metastatic-spinal-cord-compression/mscc-patient-information'
@@ -46,6 +55,21 @@
     - $rash + covering/covered/worse
     - head to toe + $rash
     - skin + bubbling/bubbles/bubbled
+    - skin + coming/come/sliding/falling/lifting away/off ! $hands_or_feet
+    - skin + sheets + peeling/off
+    - $rash + fluid/bubbles/weeping/oozing
+    - $rash + fast/quickly/rapidly
+    - $rash + water/liquid + in/filled/full ! shower/bath/pool
+    - $rash + joined/merged/joining/merging
+    - $rash + $widespread/$worsening
+    - $rash + angry/furious/livid/burning/purple ! $radiotherapy
+    - $rash + $arm + $leg + face/$chest/$belly/=back/neck/trunk
+    - whole/entire body + $red
+    - target/bullseye + $rash/marks/rings
+    - $rash + doubled/growing/bigger/creeping/marching
+    - $rash + now + $belly/$leg + and
+    - sloughing
+    - $rash + moving/travelling/climbing/extending
   sources:
     - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
@@ -71,7 +95,24 @@
     - never ... so/this thirsty
     - thirst + wont/nothing/cant
     - cant get enough water/drink
-    - sugar/glucose + 15/16/17/18/19/20/21/22/23/24/25/26/27/28/29/30/300/350/400/450/500 ! g/grams/days
+    - sugar/glucose + $high_glucose ! g/grams/days/years
+    - thirst/thirsty/parched + matter/however/despite/gallons/litres/liters/jugs/buckets/pints/mad/unbelievably/ridiculously
+    - drinking/downing/guzzling/gulping + gallons/buckets/jugs
+    - breath + fruity/acetone/pear
+    - meter/monitor + says/reads hi/high
+    - gulping/guzzling/downing/glugging/chugging + water + $all_day/still/$unstoppable
+    - still parched/thirsty + drink/drinking/water/glasses
+    - thirst/thirsty/parched & piqray/alpelisib/capivasertib/truqap/inavolisib/everolimus/$immunotherapy
+    - drinking/drink + $urine + $unstoppable/$all_day + thirst/thirsty/parched
+    - unquenchable/insatiable ! appetite/hunger
+    - drank/drunk/drinking/drink/had + $five_or_more litres/liters/pints/bottles/jugs
+    - drank/drunk/drinking/drink + litres/liters/pints/gallon/glasses + want/need/still + more/dry/thirsty
+    - no/any amount of water/drink
+    - drink and drink
+    - drinking like ... fish/camel
+    - blood sugar/glucose + $high_glucose ! days/years
+    - blood sugar/glucose + very/really/extremely/sky/dangerously high
+    - cant put ... water/bottle/glass down
   sources:
     - 'The Breast: A multidisciplinary approach to optimizing care of patients treated with alpelisib. https://pmc.ncbi.nlm.nih.gov/articles/PMC8749445'
 
@@ -100,6 +141,31 @@
     - $cannot lift head
     - $cannot + get/getting out of bed + $weak/days
     - $weak + cant/barely/hardly
+    - $no_strength + stand/walk/lift/sit/move/dress/hold/$toilet/bed/chair ! jar/grip
+    - cant get off/out ... $floor/chair/bath ! $stiff
+    - cant sit up
+    - cant hold ... head/$oneself up
+    - was/were fine/ok/okay yesterday/earlier + now/today/$carer_subject ! $fine now/today
+    - crawl/crawling/crawled to ... $toilet/bed
+    - carry/carried/lift her/him/me + $toilet/bed/stairs
+    - bedbound/bedridden
+    - weaker + hour/fast/quickly/rapidly
+    - weaker + every/each day
+    - muscle + stopped/wont/not work
+    - strength + drained/vanished + $sudden/completely
+    - be carried/lifted + bed/$toilet/stairs/car
+    - cant lift/raise ... spoon/fork/cup/phone
+    - cant dress/feed/wash $oneself
+    - cant turn/roll over + bed
+    - cant get/make ... from/to ... bed/chair/$toilet ! time/sleep/early
+    - $leg wont/not get/take me
+    - no strength + body/all/whatsoever
+    - needed/took/takes ... people/us + get/lift me/her/him up
+    - muscles/body + given/gave up/out
+    - body wont/not move/work/respond
+    - so $tired + cant get/stand/walk + $toilet/bed/up
+    - need/needs/needed help to sit/stand
+    - no/not ... energy to stand/sit/drink/speak
   sources:
     - 'Society for Immunotherapy of Cancer: Side effects. https://www.sitcancer.org/connectedold/p/patient/resources/side-effects'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
@@ -141,6 +207,29 @@
     - $pain + =terrible/horrendous/horrific + $belly/side/rib/hip/bone
     - =tumbled/=toppled ! dryer
     - a tumble ! dryer
+    - $pain + cant bear/cope/breathe/think/speak
+    - $pain + off the scale/charts
+    - $pain + through the roof
+    - curled/rolling/writhing/howling/sobbing + $pain
+    - came/come off ... bike/ladder
+    - =fell/=fallen + wrist/ankle/head/garden/kitchen/bathroom/steps/badly/hard ! hair/nail/asleep
+    - $pain + worse than + childbirth/labour/labor/anything
+    - never ... $pain like
+    - never ... such/this $pain
+    - $pain + making/makes me + scream/cry/sick/vomit
+    - $pain + cant/wont/not + controlled/control/manage
+    - $pain + despite/even + morphine/oramorph/oxycodone
+    - $headache/cramp + 8/9/10 10
+    - $headache/cramp + 8/9/10/eight/nine/ten out of 10/ten
+    - agony in
+    - $arm/$leg/wrist/ankle + bent/deformed/angle + wrong/funny/odd/tripped/=fell
+    - $carer_subject =fell/=fallen ! asleep/pregnant/behind
+    - ive/i =fell/=fallen ! asleep/pregnant/behind/for/into/love
+    - scalded/burnt/burned/injured + badly/$severe ! $radiotherapy/$mouth/$food
+    - $pain + has/had/brought me on/to knees/floor
+    - =fell/=fallen off ... stool/chair/bed/bike/ladder/step/horse
+    - rib/$arm/$leg/hip/wrist/ankle/bone/foot + broken/fractured/snapped ! skin/nail/out/sleep/vein/$afraid
+    - =had/=took fall/tumble/spill ! hair/out
   sources:
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'

@@ -5,12 +5,13 @@ import type { ChatTopic } from './chatTopic';
 import type { ParsedVocabulary } from './keywords/analyseMessage';
 import { KEYWORD_PATTERN } from './keywords/findKeywordErrors';
 import { parseKeyword, parsePhrase, splitList, type Keyword } from './keywords/parseKeyword';
-import { createSpellingIndex, type SpellingIndex } from './text/correctSpelling';
+import { createSpellingIndex } from './text/correctSpelling';
 import { FILLER_WORDS } from './text/functionWords';
 import { splitWords } from './text/splitWords';
 import { DRUG_AND_SUPPLEMENT_NAMES } from './vocabulary/drugNames';
 import { DRUG_QUESTION_KEYWORDS, MEDICINE_KEYWORD } from './vocabulary/drugQuestions';
 import { FIXED_EXPRESSIONS } from './vocabulary/fixedExpressions';
+import { SUBJECT_GROUPS } from './vocabulary/subjectGroups';
 import { WORD_GROUPS } from './vocabulary/wordGroups';
 
 interface ChatIndexEntry {
@@ -23,7 +24,6 @@ export interface ChatIndex extends ParsedVocabulary {
   entries: ChatIndexEntry[];
   drugQuestionKeywords: Keyword[];
   medicineKeyword: Keyword;
-  spelling: SpellingIndex;
 }
 
 /** A topic's title is always one of its keywords. */
@@ -50,15 +50,17 @@ function listVocabulary(topics: readonly ChatTopic[]): string[] {
     ...DRUG_QUESTION_KEYWORDS,
     ...FIXED_EXPRESSIONS,
     ...FILLER_WORDS,
+    ...Object.values(SUBJECT_GROUPS),
   ];
-  return splitWords(texts.join(',').replace(/\$\w+/g, ''));
+  const terms = new Set(texts.join(' ').split(/[\s/,=]+/));
+  return splitWords([...terms].filter(term => !term.startsWith('$')).join(','));
 }
 
 /** Parses the keywords of `topics`. Call it once for each version of the content, not for each message. */
 export function createChatIndex(topics: readonly ChatTopic[]): ChatIndex {
   return {
     entries: topics.map(createEntry),
-    wordGroups: Object.entries(WORD_GROUPS).map(([name, list]) => ({
+    wordGroups: Object.entries({ ...WORD_GROUPS, ...SUBJECT_GROUPS }).map(([name, list]) => ({
       name,
       phrases: splitList(list).map(parsePhrase),
     })),

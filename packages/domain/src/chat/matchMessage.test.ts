@@ -28,9 +28,11 @@ function hasHit(keyword, text) {
 
 describe.each([
   ['inflection', 'vomit', 'I vomited', 'I visited'],
+  ['an adjective', 'groggy', 'grogginess', 'business'],
   ['an exact form', '=runs', 'the runs', 'I went running'],
   ['alternatives', 'hot flush/flash', 'hot flashes', 'hot flask'],
   ['filler words', 'lost appetite', 'lost all of my appetite', 'lost weight, good appetite'],
+  ['a modifier', 'had fall', 'had a bad fall', 'had hair fall'],
   ['a gap', 'keep ... down', 'keep plain water down', 'keep warm and lie down'],
   ['a contraction', "can't sleep", 'I am unable to sleep', 'I can sleep'],
   ['a word group', '$leg', 'my calves', 'my elbows'],
@@ -53,13 +55,43 @@ describe('matching', () => {
     expect(listTopicIds('NAUSEA')).toEqual(['nausea']);
   });
 
-  it.each(['', 'sore +', '$unknown', '...'])(
-    'still matches other keywords beside the malformed keyword "%s"',
-    keyword => {
-      const topics = [createTopic('fever', [keyword, 'chills'], 'urgent')];
-      expect(matchMessage('chills', createChatIndex(topics)).urgent).toBe(true);
-    },
-  );
+  it.each([
+    '',
+    ' ',
+    'sore +',
+    '+ sore',
+    '$unknown',
+    '...',
+    '/',
+    '=',
+    '$',
+    ' ?',
+    'a !! ! &',
+    '(*[\\',
+    '🌸',
+    '__proto__',
+    'constructor',
+  ])('still matches other keywords beside the malformed keyword "%s"', keyword => {
+    const topics = [createTopic('fever', [keyword, 'chills'], 'urgent')];
+    expect(matchMessage('chills', createChatIndex(topics)).urgent).toBe(true);
+  });
+
+  it('keeps a fallback keyword beside a keyword of filler words only', () => {
+    const topics = [createTopic('chest-pain', ['$chest ?'], 'emergency'), createTopic('rash', ['my +'])];
+    expect(matchMessage('my chest', createChatIndex(topics)).urgent).toBe(true);
+  });
+
+  it('does not pair a complaint with a body part that is called fine', () => {
+    expect(hasHit('$chest + $pain', 'chest is fine its my mouth that hurts')).toBe(false);
+  });
+
+  it('ignores an ambiguous word beside an unrelated subject', () => {
+    expect(hasHit('drain', 'the kitchen drain is blocked')).toBe(false);
+  });
+
+  it('matches an ambiguous word when the unrelated subject is a location', () => {
+    expect(hasHit('drain', 'drain leaked in the kitchen')).toBe(true);
+  });
 
   it('keeps each complaint with its own body part', () => {
     expect(listTopicIds('sore mouth and a rash on my chest')).toEqual(['sore-mouth', 'rash']);
@@ -102,6 +134,8 @@ describe('negation', () => {
     "I don't think I have a fever",
     'no cough, chills or fever',
     'no pain in my chest',
+    'never had a fever',
+    'negative for fever',
     "my chest doesn't hurt",
   ])('accepts the denial "%s"', text => {
     expect(matchMessage(text, index).urgent).toBe(false);
@@ -116,6 +150,9 @@ describe('negation', () => {
     'no I have a fever',
     'no fever, only 37.8',
     'fever is not going down',
+    'never had such chills',
+    'never had a fever, now I do',
+    'I cannot climb stairs without chest pain',
     "I haven't had chest pain like this",
   ])('warns for "%s"', text => {
     expect(matchMessage(text, index).urgent).toBe(true);

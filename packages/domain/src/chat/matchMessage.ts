@@ -2,8 +2,10 @@ import type { ChatIndex } from './chatIndex';
 import type { ChatTopic } from './chatTopic';
 import { analyseMessage, type AnalysedMessage } from './keywords/analyseMessage';
 import { matchKeyword } from './keywords/matchKeyword';
+import { hasUnrelatedSubject } from './keywords/unrelatedSubject';
 import { rankTopics } from './rankTopics';
-import { correctSpelling } from './text/correctSpelling';
+import { correctSpelling, type SpellingIndex } from './text/correctSpelling';
+import { restoreWarningPhrases } from './text/restoreWarningPhrases';
 import { splitWords } from './text/splitWords';
 
 /** In UTF-16 code units, the unit of `maxLength` in a text input. */
@@ -25,7 +27,18 @@ function truncateMiddle(text: string): string {
   return `${text.slice(0, partLength)}\n${text.slice(-partLength)}`;
 }
 
+/** A warning phrase has priority at one typo. At two it gets only the words that have no other correction. */
+function correctTypos(typedWords: string[], spelling: SpellingIndex): string[] {
+  const words = restoreWarningPhrases(typedWords, spelling, 1).flatMap(word =>
+    correctSpelling(word, spelling),
+  );
+  return restoreWarningPhrases(words, spelling, 2);
+}
+
 function isDrugQuestion(message: AnalysedMessage, index: ChatIndex, hasTopics: boolean): boolean {
+  if (!hasTopics && hasUnrelatedSubject(message)) {
+    return false;
+  }
   const keywords = hasTopics
     ? index.drugQuestionKeywords
     : [...index.drugQuestionKeywords, index.medicineKeyword];
@@ -37,8 +50,7 @@ function isDrugQuestion(message: AnalysedMessage, index: ChatIndex, hasTopics: b
 /** Matches what a user typed against the topics of `index`, which `createChatIndex` builds. */
 export function matchMessage(text: string, index: ChatIndex): ChatMatch {
   const truncated = text.length > MAX_CHAT_MESSAGE_LENGTH;
-  const typedWords = splitWords(truncated ? truncateMiddle(text) : text);
-  const words = typedWords.flatMap(word => correctSpelling(word, index.spelling));
+  const words = correctTypos(splitWords(truncated ? truncateMiddle(text) : text), index.spelling);
   const message = analyseMessage(words, index);
   const topics = rankTopics(message, index);
   return {

@@ -7,6 +7,7 @@ import { URGENCY_LEVELS, type ChatTopic } from './chatTopic';
 import type { AnalysedMessage } from './keywords/analyseMessage';
 import type { Span } from './keywords/findPhrase';
 import { matchKeyword } from './keywords/matchKeyword';
+import { isEverydayUsage } from './keywords/unrelatedSubject';
 import { FILLER_WORDS } from './text/functionWords';
 
 interface TopicHit {
@@ -34,7 +35,9 @@ function findTopicHits(message: AnalysedMessage, index: ChatIndex): TopicHit[] {
   const getClauseIndex = (span: Span): number | undefined => message.clauseIndexes[span.start];
   const firstSpans = matches.flatMap(match => match.keywordHits.flatMap(spans => spans.slice(0, 1)));
   // A denied complaint also accounts for its clause: "no pain in my chest" must not fall back to "chest".
-  const explainedSpans = [...firstSpans, ...listDeniedComplaints(message)];
+  const explainedSpans = [...firstSpans, ...listDeniedComplaints(message)].filter(
+    span => listContentWordIndexes([span], message).length > 0,
+  );
   const explainedClauseIndexes = new Set(explainedSpans.map(getClauseIndex));
   return matches
     .map(({ topic, keywordHits, fallbackSpans }) => {
@@ -58,9 +61,14 @@ function isSubsumed({ wordIndexes }: TopicHit, hits: TopicHit[]): boolean {
   );
 }
 
+/** A red flag with several words is never dropped: "leg swollen, cancelled the football". */
+function isOffTopic({ topic, wordIndexes }: TopicHit, message: AnalysedMessage): boolean {
+  return (!topic.redFlag || wordIndexes.length === 1) && isEverydayUsage(wordIndexes, message);
+}
+
 /** Red flags by urgency, whatever their score; then the other topics by score and by order of mention. */
 export function rankTopics(message: AnalysedMessage, index: ChatIndex): ChatTopic[] {
-  const hits = findTopicHits(message, index);
+  const hits = findTopicHits(message, index).filter(hit => !isOffTopic(hit, message));
   return sortBy(
     hits.filter(hit => hit.topic.redFlag || !isSubsumed(hit, hits)),
     ({ topic }) => !topic.redFlag,

@@ -1,8 +1,9 @@
 import range from 'lodash/range';
 import { stemmer } from 'stemmer';
 
+import type { SpellingIndex } from '../text/correctSpelling';
 import { findNegations } from '../text/findNegations';
-import { CLAUSE_BREAKS, FILLER_WORDS } from '../text/functionWords';
+import { CLAUSE_BREAKS, DETERMINERS, FILLER_WORDS } from '../text/functionWords';
 import { COMPUTED_GROUPS } from '../vocabulary/computedGroups';
 import { addOccurrence, findPhrase, type IndexedWords, type Span } from './findPhrase';
 import type { Phrase } from './parseKeyword';
@@ -10,6 +11,7 @@ import type { Phrase } from './parseKeyword';
 export interface ParsedVocabulary {
   wordGroups: { name: string; phrases: Phrase[] }[];
   fixedExpressions: Phrase[];
+  spelling: SpellingIndex;
 }
 
 export interface AnalysedMessage extends IndexedWords {
@@ -22,15 +24,19 @@ export interface AnalysedMessage extends IndexedWords {
   expressionByWordIndex: ReadonlyMap<number, Span>;
 }
 
-function indexWords(words: string[], { wordGroups }: ParsedVocabulary): IndexedWords {
+function indexWords(words: string[], { wordGroups, spelling }: ParsedVocabulary): IndexedWords {
   const message: IndexedWords = { words, occurrences: new Map() };
   const computedGroups = Object.entries(COMPUTED_GROUPS);
   words.forEach((word, index) => {
     const span = { start: index, end: index + 1 };
     addOccurrence(message, stemmer(word), span);
+    // The stemmer does not reduce "nervousness" or "grogginess" to the stem of its adjective.
+    if (word.endsWith('ness')) {
+      addOccurrence(message, stemmer(word.replace(/iness$/, 'y').replace(/ness$/, '')), span);
+    }
     addOccurrence(message, `=${word}`, span);
     for (const [name, isMember] of computedGroups) {
-      if (isMember(words, index)) {
+      if (isMember(words, index, spelling)) {
         addOccurrence(message, name, span);
       }
     }
@@ -43,9 +49,9 @@ function indexWords(words: string[], { wordGroups }: ParsedVocabulary): IndexedW
   return message;
 }
 
-function countCumulatively(words: string[], isCounted: (word: string) => boolean): number[] {
+function countCumulatively(words: string[], isCounted: (word: string, index: number) => boolean): number[] {
   let count = 0;
-  return words.map(word => (isCounted(word) ? ++count : count));
+  return words.map((word, index) => (isCounted(word, index) ? ++count : count));
 }
 
 function listStartIndexes(groupName: string, { occurrences }: IndexedWords): number[] {
@@ -72,8 +78,13 @@ function findDeniedWords(message: IndexedWords): Set<number> {
 
 export function analyseMessage(words: string[], vocabulary: ParsedVocabulary): AnalysedMessage {
   const message = indexWords(words, vocabulary);
-  const clauseIndexes = countCumulatively(words, word => CLAUSE_BREAKS.has(word));
-  const expressions = vocabulary.fixedExpressions.flatMap(phrase => findPhrase(phrase, message));
+  // A clause also ends without punctuation in "chest is fine its my knees that ache".
+  const statementEnds = new Set(message.occurrences.get('$healthy_part')?.values());
+  const clauseIndexes = countCumulatively(
+    words,
+    (word, index) => CLAUSE_BREAKS.has(word) || statementEnds.has(index),
+  );
+  const expressions = vocabulary.fixedExpressions.flatMap(phrase => findPhrase(phrase, message, DETERMINERS));
   return {
     ...message,
     positions: countCumulatively(words, word => !FILLER_WORDS.has(word)),

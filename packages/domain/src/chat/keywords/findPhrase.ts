@@ -1,4 +1,4 @@
-import { CLAUSE_BREAKS, FILLER_WORDS } from '../text/functionWords';
+import { CLAUSE_BREAKS, PHRASE_FILLER_WORDS } from '../text/functionWords';
 import type { Phrase, Slot } from './parseKeyword';
 
 /** A range of word indexes. `end` is exclusive. */
@@ -23,7 +23,12 @@ export function addOccurrence({ occurrences }: IndexedWords, term: string, { sta
 }
 
 /** Matches `slots` in order from `fromIndex`, and returns the end index of the last one. */
-function matchSlots(slots: Slot[], fromIndex: number, message: IndexedWords): number | undefined {
+function matchSlots(
+  slots: Slot[],
+  fromIndex: number,
+  message: IndexedWords,
+  fillerWords: ReadonlySet<string>,
+): number | undefined {
   const slot = slots[0];
   if (!slot) {
     return fromIndex;
@@ -32,7 +37,8 @@ function matchSlots(slots: Slot[], fromIndex: number, message: IndexedWords): nu
   for (let index = fromIndex; index <= fromIndex + MAX_SKIPPED_WORDS && skippableCount >= 0; index++) {
     for (const term of slot.terms) {
       const slotEnd = message.occurrences.get(term)?.get(index);
-      const phraseEnd = slotEnd === undefined ? undefined : matchSlots(slots.slice(1), slotEnd, message);
+      const phraseEnd =
+        slotEnd === undefined ? undefined : matchSlots(slots.slice(1), slotEnd, message, fillerWords);
       if (phraseEnd !== undefined) {
         return phraseEnd;
       }
@@ -41,7 +47,7 @@ function matchSlots(slots: Slot[], fromIndex: number, message: IndexedWords): nu
     if (word === undefined || CLAUSE_BREAKS.has(word)) {
       return undefined;
     }
-    if (!FILLER_WORDS.has(word)) {
+    if (!fillerWords.has(word)) {
       skippableCount--;
     }
   }
@@ -52,8 +58,8 @@ function hasAllSlots(phrase: Phrase, { occurrences }: IndexedWords): boolean {
   return phrase.every(slot => slot.terms.some(term => occurrences.has(term)));
 }
 
-/** Finds every occurrence of `phrase`, denied or not. */
-export function findPhrase(phrase: Phrase, message: IndexedWords): Span[] {
+/** Finds every occurrence of `phrase`, denied or not. `fillerWords` may stand between its words. */
+export function findPhrase(phrase: Phrase, message: IndexedWords, fillerWords = PHRASE_FILLER_WORDS): Span[] {
   if (!hasAllSlots(phrase, message)) {
     return [];
   }
@@ -61,7 +67,7 @@ export function findPhrase(phrase: Phrase, message: IndexedWords): Span[] {
   const otherSlots = phrase.slice(1);
   for (const term of phrase[0]?.terms ?? []) {
     message.occurrences.get(term)?.forEach((firstSlotEnd, start) => {
-      const end = matchSlots(otherSlots, firstSlotEnd, message);
+      const end = matchSlots(otherSlots, firstSlotEnd, message, fillerWords);
       if (end !== undefined) {
         spans.push({ start, end });
       }

@@ -1,6 +1,7 @@
-import { stemmer } from 'stemmer';
+import memoize from 'lodash/memoize';
 
 import { splitWords } from '../text/splitWords';
+import { stemVocabularyWord } from '../text/stemVocabularyWord';
 
 /** One position in a phrase. */
 export interface Slot {
@@ -28,9 +29,9 @@ export interface Keyword {
 const GAP = '...';
 const FALLBACK_SUFFIX = / \?$/;
 
-function parseTerm(text: string): string {
-  return text.startsWith('$') || text.startsWith('=') ? text : stemmer(splitWords(text).join(''));
-}
+const parseTerm = memoize((text: string): string =>
+  text.startsWith('$') || text.startsWith('=') ? text : stemVocabularyWord(splitWords(text).join('')),
+);
 
 export function parsePhrase(text: string): Phrase {
   const parts = text.trim().split(/[\s-]+/);

@@ -1,11 +1,14 @@
+import takeRightWhile from 'lodash/takeRightWhile';
+
 import { CLAUSE_BREAKS, createWordSet, FILLER_WORDS, SENTENCE_BREAKS } from './functionWords';
 
-/** "Never" is absent on purpose: "I've never had chest pain like this" reports chest pain. */
-const NEGATION_CUES = createWordSet('no not without nor neither zero');
+const NEGATION_CUES = createWordSet('no not without nor neither zero denies');
+const INABILITY_WORDS = createWordSet('cant not never hardly barely');
+const TWO_WORD_CUES = new Set(['negative for', 'ruled out']);
 
 const WORDS_BEFORE_TARGET = createWordSet(`
   feel feels feeling felt think running being sign signs longer actual actually real
-  thoughts noticed seen experiencing high raised new other or nor
+  thoughts found obvious visible unusual noticed seen experiencing high raised new other or nor
 `);
 
 /** After a cue, these words show that what follows is not denied: "not just a fever", "not sure if". */
@@ -17,6 +20,9 @@ const SCOPE_TERMINATORS = createWordSet(`
 const SUBJECT_WORDS = createWordSet('i she he it its my her his the');
 
 const COMPARISON_PATTERN = /\b(like this|(this|so|as) (bad|high|much|strong)|before|until|till)\b/;
+/** "Never had a fever" is a denial, but "never had such pain" and "never had one, now I do" are reports. */
+const NEVER_DENIAL_PATTERN =
+  /^(had|have|get|got|been|actually|passed|blacked|fainted|vomited|threw|fell) (?![^,.]*\b(such|so|this|that|like|worse|more|as)\b|.*\b(before|until|till|now|today|tonight)\b)/;
 const MAX_SCOPE_LENGTH = 12;
 const MAX_WORDS_BEFORE_OR = 5;
 
@@ -44,6 +50,19 @@ function measureScope(words: string[]): number {
   return orIndex === -1 ? length : length + orIndex + measureScope(scope.slice(length + orIndex));
 }
 
+function isNegationCue(words: string[], index: number): boolean {
+  const word = words[index] ?? '';
+  if (word === 'never') {
+    return NEVER_DENIAL_PATTERN.test(words.slice(index + 1).join(' '));
+  }
+  // A double negation is a report: "cant climb the stairs without chest pain".
+  if (word === 'without') {
+    const clause = takeRightWhile(words.slice(0, index), previous => !CLAUSE_BREAKS.has(previous));
+    return !clause.some(previous => INABILITY_WORDS.has(previous));
+  }
+  return NEGATION_CUES.has(word) || TWO_WORD_CUES.has(`${words[index - 1] ?? ''} ${word}`);
+}
+
 /**
  * Returns the indexes of the words that a negation cue denies.
  * The scope is narrow, because a missed denial costs a false alarm and a wrong one hides a red flag.
@@ -51,7 +70,7 @@ function measureScope(words: string[]): number {
 export function findNegations(words: string[]): Set<number> {
   const deniedIndexes = new Set<number>();
   words.forEach((word, cueIndex) => {
-    if (!NEGATION_CUES.has(word)) {
+    if (!isNegationCue(words, cueIndex)) {
       return;
     }
     const followingWords = takeUntil(words.slice(cueIndex + 1, cueIndex + 1 + MAX_SCOPE_LENGTH), next =>

@@ -14,6 +14,21 @@ export const FILLER_WORDS = createWordSet(`
   of to like any some kind kinda sort
 `);
 
+/** Modifiers may also interrupt a phrase ("had a bad fall"), but they carry meaning and can be denied. */
+export const PHRASE_FILLER_WORDS: ReadonlySet<string> = new Set([
+  ...FILLER_WORDS,
+  ...createWordSet(`
+    right straight far way clean proper properly badly suddenly slowly gradually quickly already somehow
+    apparently definitely probably possibly maybe perhaps often sometimes increasingly noticeably visibly
+    bad nasty big massive awful terrible horrible weird strange funny odd sudden real bright
+    bloody damn flipping freaking frigging fucking effing
+    keep keeps kept start starts started starting began begun beginning feel feels feeling felt
+  `),
+]);
+
+/** The only fillers inside a fixed expression, so that "sick day" does not hide "sick all day". */
+export const DETERMINERS = createWordSet('a an the my her his their our');
+
 export const SENTENCE_BREAKS = createWordSet('. ; ! ?');
 
 export const CLAUSE_BREAKS: ReadonlySet<string> = new Set([

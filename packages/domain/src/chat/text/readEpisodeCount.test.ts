@@ -14,13 +14,18 @@ describe('readEpisodeCount', () => {
     ['five times', 5],
     ['x6', 6],
     ['7x', 7],
+    ['7th vomit', 7],
+    ['the third time', 3],
     ['4 loose stools', 4],
     ['a couple of times', 2],
   ])('reads "%s" as %i', (text, expectedCount) => {
     expect(readHighestCount(text)).toBe(expectedCount);
   });
 
-  it.each(['for 5 days', 'twice a week', '4 rounds of chemo'])('reads no episodes in "%s"', text => {
-    expect(readHighestCount(text)).toBe(0);
-  });
+  it.each(['for 5 days', 'twice a week', '4 rounds of chemo', 'day 3 vomit'])(
+    'reads no episodes in "%s"',
+    text => {
+      expect(readHighestCount(text)).toBe(0);
+    },
+  );
 });

@@ -30,6 +30,10 @@ describe('readTemperature', () => {
     '37 point 8',
     '37 8',
     'temp:39',
+    'thirty-eight point six',
+    '37.7 day 7',
+    '38 day 7',
+    'around 39 all afternoon',
     'thermometer said 102',
     "it's 39",
   ])('reads the notation "%s"', text => {
@@ -47,6 +51,9 @@ describe('readTemperature', () => {
     'at 3.40',
     '£38.50',
     '39 degrees outside',
+    '38 degrees in Spain',
+    'I can lift my arm to 90 degrees',
+    '40 day wait',
   ])('reads no body temperature in "%s"', text => {
     expect(listLevels(text)).toEqual([]);
   });

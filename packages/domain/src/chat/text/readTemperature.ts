@@ -13,46 +13,77 @@ const SCALES = [
 
 const TEMPERATURE_UNITS = createWordSet('c f oc deg degree degrees celsius centigrade fahrenheit grad');
 const OTHER_UNITS = createWordSet(`
-  year years yr yrs yo y month months week weeks day days hour hours hrs minute minutes min mins seconds
+  years yr yrs yo months weeks days hours hrs minutes mins seconds
   kg kgs kilo kilos kilograms lb lbs pound pounds stone g grams mg mcg ml cm mm inch inches
   km mile miles metres meters steps percent bpm beats times calories kcal
-  quid dollars euros people th st nd rd s b d dd
+  more quid bucks pence mph kph mmol dollars euros people th st nd rd
 `);
+/** A unit in "a 40 day wait", but the start of the next statement in "37.7 day 7" and "temp 39 hour ago". */
+const AMBIGUOUS_UNITS = createWordSet('year y month week day hour minute min s b d dd');
 
 const TEMPERATURE_SUBJECTS = createWordSet('temp temps temperature temperatures thermometer fever feverish');
-const OTHER_SUBJECTS = createWordSet(`
-  age aged diagnosed turned turning birthday weigh weighs weighed weighing weight scale scales
-  pulse rate pressure bp sugar glucose oxygen sats platelets haemoglobin hemoglobin hb
-  size bra waist room ward bus number page price cost costs oven weather outside
+/** These take a whole number, so a number with decimals after one is still a temperature. */
+const INTEGER_SUBJECTS = createWordSet(`
+  age aged diagnosed turned turning birthday pulse pressure bp oxygen sats platelets
+  bra ward bus number page route channel chapter
 `);
+const OTHER_SUBJECTS: ReadonlySet<string> = new Set([
+  ...INTEGER_SUBJECTS,
+  ...createWordSet(`
+    weigh weighs weighed weighing weight scale scales kg kilos lbs pounds inches cm bmi size waist
+    rate sugar glucose haemoglobin hemoglobin hb score scored
+    price cost costs paid pay charged owe room oven weather forecast outside
+  `),
+]);
 const AGE_PREFIXES = createWordSet('im am shes hes only');
 const READING_PREFIX_PATTERN =
-  /(^|[.,;!?]|\b(its|it is|it was|up to|reads?|reading|says|said|shows|showed|showing|hit|reached|spiked|now|still|have|has|got|with|but))$/;
+  /(^|[.,;!?]|\b(its|it is|it was|up to|(3[5-9]|9[7-9]) to|mine is|mine was|mines|measured|reads?|reading|says|said|shows|showed|showing|hit|reached|spiked|now|still|have|has|got|with|but))$/;
+const READING_SUFFIX_PATTERN =
+  /^((this|all) (morning|afternoon|evening|night|day)|at (\w+ ?time|midnight|noon)|tonight|last night|overnight|earlier|just now|an hour ago|and (rising|climbing|going up)|(on|in|under) (the|my|her|his) (forehead|ear|tongue|arm))\b/;
+/** Whole degrees also measure the weather, a wash and the angle of a raised arm. */
+const OTHER_DEGREES_PATTERN =
+  /\b(heatwave|weather|forecast|outside|out here|out there|summer|sunny|humid|shade|wash|(bath|pool|water) (at|is|was)|angle|(lift|raise|bend) (my )?arm|arm (only|goes)|degrees (here|out|heat|in (?!my|her|his|one|both|left|right|ear|mouth|arm|the (ear|mouth|arm|morning|afternoon|evening|night|last|past))))\b/;
 const CONTEXT_LENGTH = 6;
 
-function isBodyTemperature(words: string[], index: number, level: TemperatureLevel): boolean {
-  const precedingWords = words.slice(Math.max(0, index - CONTEXT_LENGTH), index);
-  const followingWords = words.slice(index + 1, index + 4);
-  const unit = followingWords[0] ?? '';
-  const subject =
-    precedingWords.filter(word => TEMPERATURE_SUBJECTS.has(word) || OTHER_SUBJECTS.has(word)).pop() ?? '';
-  const hasDecimals = words[index]?.includes('.') ?? false;
-  const clause = takeRightWhile(precedingWords, word => !CLAUSE_BREAKS.has(word));
-  const hasOtherSubject = OTHER_SUBJECTS.has(subject) && clause.includes(subject);
+function findSubject(precedingWords: string[]): string {
+  return (
+    precedingWords.filter(word => TEMPERATURE_SUBJECTS.has(word) || OTHER_SUBJECTS.has(word)).pop() ?? ''
+  );
+}
 
-  if (OTHER_UNITS.has(unit) || hasOtherSubject || followingWords.includes('outside')) {
+function isOtherQuantity(number: string, precedingWords: string[], followingWords: string[]): boolean {
+  const [unit = '', wordAfterUnit = ''] = followingWords;
+  const hasDecimals = number.includes('.');
+  const subject = findSubject(takeRightWhile(precedingWords, word => !CLAUSE_BREAKS.has(word)));
+  const hasOtherSubject = OTHER_SUBJECTS.has(subject) && !(hasDecimals && INTEGER_SUBJECTS.has(subject));
+  if (OTHER_UNITS.has(unit) || hasOtherSubject) {
+    return true;
+  }
+  const context = [...precedingWords, number, ...followingWords];
+  if (hasDecimals || context.some(word => TEMPERATURE_SUBJECTS.has(word))) {
+    return followingWords.slice(0, 2).includes('outside');
+  }
+  const hasAmbiguousUnit = AMBIGUOUS_UNITS.has(unit) && !/^(\d|after$|ago$)/.test(wordAfterUnit);
+  return hasAmbiguousUnit || OTHER_DEGREES_PATTERN.test(context.join(' '));
+}
+
+function isBodyTemperature(words: string[], index: number, level: TemperatureLevel): boolean {
+  const number = words[index] ?? '';
+  const precedingWords = words.slice(Math.max(0, index - CONTEXT_LENGTH), index);
+  const followingWords = words.slice(index + 1, index + CONTEXT_LENGTH);
+  if (isOtherQuantity(number, precedingWords, followingWords)) {
     return false;
   }
-  if (TEMPERATURE_UNITS.has(unit) || hasDecimals) {
+  if (TEMPERATURE_UNITS.has(followingWords[0] ?? '') || number.includes('.')) {
     return true;
   }
   if (AGE_PREFIXES.has(words[index - 1] ?? '')) {
     return false;
   }
-  return (
-    TEMPERATURE_SUBJECTS.has(subject) ||
-    (level === 'high' && READING_PREFIX_PATTERN.test(precedingWords.join(' ')))
-  );
+  const hasReadingContext =
+    READING_PREFIX_PATTERN.test(precedingWords.join(' ')) ||
+    READING_SUFFIX_PATTERN.test(followingWords.join(' '));
+  return TEMPERATURE_SUBJECTS.has(findSubject(precedingWords)) || (level === 'high' && hasReadingContext);
 }
 
 /** Classifies `words[index]` as a body temperature in °C or °F. Returns null for any other word or number. */

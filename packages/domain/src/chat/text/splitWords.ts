@@ -1,5 +1,7 @@
 import deburr from 'lodash/deburr';
 
+import { replaceSpeltNumbers } from './replaceSpeltNumbers';
+
 /** Applied in order to lowercase text, so that each meaning has one spelling. */
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/<\/?[a-z]+\d?( [a-z-]+=[^<>]*)? ?\/?>/g, ' '],
@@ -11,18 +13,25 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/[£$€]/g, ' price '],
   [/[&+]/g, ' and '],
   [/(\d)(?:[,'·]| point )(\d)/g, '$1.$2'],
+  [/(\d) and a half\b/g, '$1.5'],
   // In "37 8" and "99, 7" the separated digit decides whether the reading is a fever.
   [/\b(37|99)[,.]? (\d)\b/g, '$1.$2'],
   // Without its apostrophe, "I'll" would equal "ill".
   [/'ll\b/g, ' will'],
   [/'/g, ''],
   [
-    /\b(can ?not|can t|cannae|cnt|could not|couldnt|unable|(not|isnt|arent|wasnt|havent|hasnt)( been)? able)\b/g,
+    /\b(can ?not|can t|cannae|cnt|could not|couldnt|unable|inability|incapable|(not|isnt|arent|wasnt|havent|hasnt)( been)? able)\b/g,
     'cant',
   ],
   [/\b(will not|would not|wouldnt)\b/g, 'wont'],
   [/\b(dont|don t|doesnt|didnt|havent|havnt|hasnt|hadnt|isnt|arent|wasnt|werent|aint)\b/g, 'not'],
   [/\b(any|my|her|him) (more|self)\b/g, '$1$2'],
+  [/\bb4\b/g, 'before'],
+  [/\bt-?shirt/g, 'shirt'],
+  [/\b(b-?6|b-?12|vit)\b/g, 'vitamin'],
+  [/\b2(day|night|nite)\b/g, 'to$1'],
+  // A held key: "feeeever".
+  [/([a-z])\1{2,}/g, '$1$1'],
   [/\n| [-–—] /g, '.'],
 ];
 
@@ -32,9 +41,11 @@ const WORD_PATTERN = /\d+(?:[.:]\d+)?|[a-z]+|[.,;!?]/g;
 export function splitWords(text: string): string[] {
   const normalisedText = REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    deburr(text)
-      .toLowerCase()
-      .replace(/[^\S\n]+/g, ' '),
+    replaceSpeltNumbers(
+      deburr(text)
+        .toLowerCase()
+        .replace(/[^\S\n]+/g, ' '),
+    ),
   );
   return normalisedText.match(WORD_PATTERN) ?? [];
 }

@@ -24,12 +24,22 @@ const SUPPORTIVE_DRUGS = createWordSet(`
   loratadine claritin cetirizine zyrtec piriton benadryl hydrocortisone amoxicillin penicillin
   fluconazole nystatin difflam lidocaine oxybutynin clonidine veozah vagifem metformin insulin
   levothyroxine warfarin apixaban heparin furosemide lemsip nyquil sudafed ozempic wegovy mounjaro
+  minoxidil rogaine regaine latisse modafinil ritalin adderall trazodone wellbutrin bupropion buspirone
+  phenergan promethazine reglan emend dramamine stemetil unisom excedrin anadin solpadeine hydrocodone
+  dihydrocodeine zapain celebrex meloxicam baclofen quinine allegra fexofenadine chlorphenamine piriteze
+  diphenhydramine mucinex robitussin metamucil cosmocol zantac mylanta maalox canesten aciclovir acyclovir
+  trimethoprim nitrofurantoin augmentin cipro keflex eliquis xarelto clexane lasix synthroid estradiol
+  ovestin premarin testosterone fezolinetant viagra feminax syndol mst zomorph sevredol oxycontin oxynorm
+  dilaudid buprenorphine lunesta temazepam zzzquil sominex kalms klonopin paxil celexa pristiq elavil
+  neurontin motilium maxolon buccastem kytril marinol dioralyte protonix prevacid dulcoease
+  gelclair bonjela corsodyl daktarin diflucan zovirax valtrex tamiflu paxlovid dayquil beechams
 `);
 
 const SUPPLEMENTS = createWordSet(`
   supplement supplements vitamin vitamins multivitamin magnesium zinc biotin collagen turmeric curcumin
   cohosh wort primrose valerian ashwagandha echinacea ginseng glucosamine probiotic probiotics
-  cbd cannabis thc
+  cbd cannabis thc marijuana glutamine mistletoe ivermectin fenbendazole omega antioxidants
+  selenium potassium folic lipoic carnitine coenzyme chondroitin thistle ginkgo reishi essiac laetrile
 `);
 
 /** International non-proprietary names end in a stem for their class, which covers unlisted drugs. */

@@ -70,6 +70,26 @@ describe('the shipped keywords', () => {
     expect(matchMessage(text, index).topics[0].id).toBe(expectedId);
   });
 
+  it.each([
+    'been sick all day',
+    'it feels like a lump',
+    'she had a fit about ten minutes ago',
+    'her face dropped when she was eating',
+    'I lost the sight of my left eye',
+    'I think I am going to have a stroke',
+    'overdosed on a box of paracetamol',
+    'bleeding is awful',
+  ])('do not take "%s" for a fixed expression', text => {
+    expect(matchMessage(text, index).urgent).toBe(true);
+  });
+
+  it.each(['temp through the roof', 'lump the size of a golf ball', 'leg swollen so no football', 'the dog pulled the drain out'])(
+    'do not take "%s" for an unrelated subject',
+    text => {
+      expect(matchMessage(text, index).urgent).toBe(true);
+    },
+  );
+
   it.each(['they would be better off without me', 'I wish I could sleep and never wake up', 'I have been saving up my pills', 'I do not want to wake up tomorrow'])(
     'show the crisis line first for "%s"',
     text => {

@@ -1,0 +1,33 @@
+/** The word groups that tell a message about something else from one about health. */
+export const SUBJECT_GROUPS = {
+  $unrelated_subject: `car, van, tyre, engine, brake, bike, bicycle, motorway, petrol, diesel, ferry, cruise, ship,
+    wifi, internet, broadband, router, laptop, computer, printer, iphone, ipad, usb, hdmi, charger, password, email,
+    spreadsheet, website, software, screen, keyboard, tv, telly, netflix, my/new/mobile phone, signal, radiator,
+    boiler, plumber, =sink, tap, faucet, gutter, roof, ceiling, fence, garage, door, hinge, window, wall, wallpaper,
+    paint, hammer, drill, diy, carpet, curtains, kitchen, dishwasher, washing machine, laundry, fridge, freezer,
+    oven, microwave, fryer, kettle, hoover, vacuum, lawn, lawnmower, garden, =plant/=plants, =roses, =tomatoes,
+    compost, hedge, bake, =roast, cook, sauce, gravy, custard, dough, sourdough, cake, salad, chicken, wine, pension,
+    mortgage, tax, bank, invoice, =bill/=bills, insurance, =rent, =shares, bitcoin, economy, inflation, price, song,
+    sang, sing, singer, lyrics, album, film, movie, actor, =novel, =wrote, =starred, =directed, episode, poem,
+    crossword, quiz, football, soccer, rugby, cricket, golf, tennis, chess, league, election, government, weather,
+    forecast, knit, crochet, sew, guitar, piano, homework, spell, translate, shower head, =pipe/=pipes, plumbing,
+    toilet cistern/seat, cistern, parking, =parked, traffic, road, =train, airport, =flights, hotel, parcel,
+    delivery, amazon, samsung, android, excel, =app, bluetooth, radio station, =convert, capital, =planet, moon,
+    =movies, band members, =cup final, scones, pastry, =beef, =pork, =lamb, turkey, barbecue, bbq, houseplant,
+    =weeds, =seeds, pond, =stain, furniture, wardrobe, drawer, shelf, lightbulb, fuse, socket wrench, thermostat,
+    heating, landlord, loan, stock market, =salon, polish, =sings, =plays, =played, =painted, =invented, =won,
+    =definition, =meaning, =book, sat nav, =market, sofa cover, luggage, minecraft, xbox, playstation, frequency,
+    =cat, london, paris, spain, strimmer, mower, chainsaw, engine oil, tour, concert, gig, =tickets, =rain`,
+  $unrelated_location:
+    'in/on/at/into/onto/near/by/while/whilst/when/after/during/watching/with/like/as $unrelated_subject',
+  $health_context: `$therapy, $surgery, $medicine, $radiotherapy, $carer_subject, $oneself, cancer, nurse, doctor,
+    symptom, feel, felt, =im, =ive, i am/have/had/got/get/keep/cant/was, =have/=got/=running a, makes/making me,
+    since, body, my/her/his $body_part/$temperature/memory/weight/energy/breath/period/stitches/speech/vision,
+    $cannot, =too, =me, =no`,
+  /** Keywords that also have an everyday meaning. A word that names a warning sign, such as "lump", must not be here. */
+  $ambiguous_word: `=drain/=drains, port, =line, =dressing, stitch, staple, nail, cord, wind, gas, air, flush, leak,
+    drop, keep, memory, battery, flat, weight, period, hot, =boiling, =roast, freezing, heart, skin, =bones, joint,
+    eye, mouth, arm, shoulder, feet, brain, stool, spot, bump, rusty, creak, fog, foggy, fuzzy, acid, pale, weak,
+    sluggish, spin, wobbly, crowd, mirror, blues, scratch, blurry, =piles, tongue, neck, leg, tooth, teeth, nerves,
+    pressure, wave, overheating, crack, dry, cycle, balance, vein, swollen, red`,
+};
