@@ -40,7 +40,7 @@ runCommand(async () => {
     ({ email, description }) => `  Test login       ${email} (${description})`,
   );
   console.log(`
-  Preview          ${metroUrl}/?api=${server.url}
+  Preview          ${metroUrl}/index.html?api=${server.url}
   API              ${server.url}
 ${loginLines.join('\n')}
   Password         ${TEST_PASSWORD}
