@@ -5,7 +5,7 @@ import { environment } from '../environment';
 
 export const DEV_DATABASE_URL = environment.DATABASE_URL ?? 'postgresql://127.0.0.1:5432/sorrel_dev';
 
-export function getDatabaseName(databaseUrl: string): string {
+function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

@@ -30,7 +30,7 @@ export async function issueCode(
   return code!;
 }
 
-export interface TestAccountOptions {
+interface TestAccountOptions {
   email: string;
   /** Null leaves the account without a licence. */
   licenceDays: number | null;

@@ -10,7 +10,7 @@ import type {
 
 import type { ApiClient } from './apiClient';
 
-export interface MessageReference {
+interface MessageReference {
   kind: MessageKind;
   id: string;
 }

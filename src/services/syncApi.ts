@@ -20,7 +20,7 @@ export function fetchSyncPage(api: ApiClient, cursor: string | undefined): Promi
   return api.requestBody({ url: '/sync', params: { cursor } });
 }
 
-export interface ContentDownload {
+interface ContentDownload {
   items: unknown[];
   etag: string;
 }

@@ -9,7 +9,7 @@ const BACKGROUND_TIMEOUT_MS = millisecondsInMinute;
 const SETTING_ENTRY = { table: 'device', key: 'isAppLockEnabled' };
 
 /** `background`: the app was unlocked when it left the foreground, and may have to lock when it returns. */
-export type AppLockStatus = 'loading' | 'disabled' | 'unlocked' | 'background' | 'locked';
+type AppLockStatus = 'loading' | 'disabled' | 'unlocked' | 'background' | 'locked';
 
 /** The optional lock. It engages on launch and after `BACKGROUND_TIMEOUT_MS` in the background. */
 export class AppLock {

@@ -4,7 +4,7 @@ import type { UserSession } from '../../src/session/userSession';
 import { createMemoryDevice } from './memoryDevice';
 
 /** The app's session, storage and sync, without screens, on an in-memory device. */
-export class TestPhone {
+class TestPhone {
   manager: SessionManager;
 
   constructor(readonly device: ReturnType<typeof createMemoryDevice>) {

@@ -1,4 +1,4 @@
-// Usage: tsx server/src/cli/checkRecipes.ts [--details] [FILE...]
+// Usage: npm run recipes:check -- [--details] [FILE...]
 // Checks the recipes in FILE..., or the whole catalogue, and prints coverage counts and faults.
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';

@@ -13,7 +13,7 @@ export const FONT_FILES = {
 // Both weights cover the same code points. A .ttf file holds one font, never a collection.
 const SUPPORTED_CODE_POINTS = new Set((create(FONT_FILES.regular) as Font).characterSet);
 
-export interface PrintableText {
+interface PrintableText {
   text: string;
   hasReplacements: boolean;
 }

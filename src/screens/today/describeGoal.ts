@@ -6,7 +6,7 @@ import type { TFunction } from 'i18next';
 /** A longer title can need a third line at the regular size. */
 export const MAX_REGULAR_TITLE_LENGTH = 34;
 
-export interface GoalDescription {
+interface GoalDescription {
   overline: string;
   title: string;
   reason: string;

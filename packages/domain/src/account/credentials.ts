@@ -2,7 +2,7 @@ import { boolean, object, string, type InferType } from 'yup';
 
 import { countCodePoints } from '../text';
 
-export const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 8;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_LIFETIME_MIN = 30;
 
@@ -26,9 +26,9 @@ const emailField = string()
     test: value => normalizedEmailSchema.isValidSync(normalizeEmail(value)),
   });
 
-export const passwordField = string().required().max(256);
+const passwordField = string().required().max(256);
 
-export const newPasswordField = passwordField.test({
+const newPasswordField = passwordField.test({
   name: 'passwordLength',
   message: `\${path} must have at least ${MIN_PASSWORD_LENGTH} characters`,
   skipAbsent: true,

@@ -18,7 +18,7 @@ export const APPOINTMENT_TYPES = [
 export type AppointmentType = (typeof APPOINTMENT_TYPES)[number];
 
 export const REMINDER_LEAD_MINUTES = [60, 1440, 2880] as const;
-export type ReminderLeadMinutes = (typeof REMINDER_LEAD_MINUTES)[number];
+type ReminderLeadMinutes = (typeof REMINDER_LEAD_MINUTES)[number];
 
 export const SERIES_FREQUENCIES = ['weekly', 'weekdays'] as const;
 export type SeriesFrequency = (typeof SERIES_FREQUENCIES)[number];

@@ -9,8 +9,7 @@ import {
 } from '../schemaFields';
 import { COURSE_COUNT, UNITS_PER_COURSE } from './course';
 
-export const MIND_SESSION_TYPES = ['relaxation', 'mindfulness', 'course_unit'] as const;
-export type MindSessionType = (typeof MIND_SESSION_TYPES)[number];
+const MIND_SESSION_TYPES = ['relaxation', 'mindfulness', 'course_unit'] as const;
 
 export const scriptSegmentSchema = object({
   text: string().required(),

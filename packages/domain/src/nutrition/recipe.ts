@@ -31,7 +31,7 @@ export type Unit = (typeof UNITS)[number];
 
 export const MIN_SERVINGS = 1;
 export const MAX_SERVINGS = 12;
-export const MAX_RECIPE_MINUTES = 600;
+const MAX_RECIPE_MINUTES = 600;
 
 export const recipeIngredientSchema = object({
   ingredientId: createContentIdField(),

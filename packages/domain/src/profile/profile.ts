@@ -11,8 +11,8 @@ import {
   type FitnessLevel,
 } from './vocabulary';
 
-export const MIN_NICKNAME_LENGTH = 3;
-export const MAX_NICKNAME_LENGTH = 20;
+const MIN_NICKNAME_LENGTH = 3;
+const MAX_NICKNAME_LENGTH = 20;
 
 const RESERVED_NICKNAMES = ['formermember', 'moderator'];
 const NICKNAME_PATTERN = /^[\p{L}\p{N}][\p{L}\p{M}\p{N} ._'’-]*$/u;

@@ -18,7 +18,7 @@ export interface Collection<Value> {
 }
 
 /** A record's state: its value, null once deleted, or undefined if it never existed. */
-export type RecordState<Value> = Value | null | undefined;
+type RecordState<Value> = Value | null | undefined;
 
 /** Applies a write (`incoming`, or null for a deletion) to the stored state of a record. */
 export function applyWrite<Value>(

@@ -8,7 +8,7 @@ const favouriteSchema = object({
   isFavourite: boolean().required(),
   updatedAt: createTimestampField(),
 });
-export type Favourite = InferType<typeof favouriteSchema>;
+type Favourite = InferType<typeof favouriteSchema>;
 
 export const favouriteCollection: Collection<Favourite> = {
   name: 'favourites',

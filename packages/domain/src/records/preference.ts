@@ -45,7 +45,7 @@ const preferenceSchema = object({
   ({ name, value }) =>
     Object.hasOwn(preferenceFields, name) && preferenceFields[name].isValidSync(value, { strict: true }),
 );
-export type Preference = InferType<typeof preferenceSchema>;
+type Preference = InferType<typeof preferenceSchema>;
 
 export const preferenceCollection: Collection<Preference> = {
   name: 'preferences',

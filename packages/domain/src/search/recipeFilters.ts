@@ -19,7 +19,7 @@ export type RecipeFilter =
 
 export const DEFAULT_RECIPE_FILTERS: readonly RecipeFilter[] = [{ kind: 'suitable' }];
 
-export interface RecipeFilterContext {
+interface RecipeFilterContext {
   profile: HealthProfile;
   favouriteIds: ReadonlySet<string>;
 }

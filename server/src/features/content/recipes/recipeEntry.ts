@@ -1,11 +1,8 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { INGREDIENT_REMOVALS, recipeSourceSchema, UNITS, type IngredientLine, type RecipeSource } from '@sorrel/domain';
 import kebabCase from 'lodash/kebabCase';
 import { array, string, type InferType } from 'yup';
 
-import { CONTENT_DIRECTORY } from '../contentFiles';
+import { findMediaUrl } from '../contentFiles';
 
 const INGREDIENT_LINE_PATTERN = new RegExp(
   String.raw`^(?<qty>\d+(?:\.\d+)?) (?:(?<unit>${UNITS.join('|')}) )?(?<ingredientId>[a-z0-9-]+)` +
@@ -34,11 +31,10 @@ function parseIngredientLine(text: string): Record<keyof IngredientLine, string 
 export function createRecipeSource(entry: RecipeEntry): RecipeSource {
   // kebabCase strips combining marks, but not precomposed Vietnamese letters such as "ở".
   const id = entry.id ?? kebabCase(entry.title.normalize('NFD'));
-  const imageUrl = `/media/recipes/${id}.webp`;
   return recipeSourceSchema.validateSync({
     ...entry,
     id,
     ingredients: entry.ingredients.map(parseIngredientLine),
-    imageUrl: existsSync(path.join(CONTENT_DIRECTORY, imageUrl)) ? imageUrl : null,
+    imageUrl: findMediaUrl(`recipes/${id}.webp`),
   });
 }
