@@ -1,4 +1,4 @@
-import { createExerciseRoutine, createPersonalCatalog, planEnrolmentCollection } from '@sorrel/domain';
+import { createExerciseRoutine, createPersonalCatalogue, planEnrolmentCollection } from '@sorrel/domain';
 import { addHours } from 'date-fns/addHours';
 import { describe, expect, it } from 'vitest';
 
@@ -21,12 +21,12 @@ const exercise = createExercise('bridge');
 const source = { kind: 'exercise', id: 'bridge', completionId: 'bridge' };
 
 function createRoutine(fitnessLevel) {
-  const catalog = createPersonalCatalog(
+  const catalogue = createPersonalCatalogue(
     [exercise],
     createHealthProfile({ fitnessLevel }),
     EMPTY_EXERCISE_HISTORY,
   );
-  return createExerciseRoutine(exercise, catalog);
+  return createExerciseRoutine(exercise, catalogue);
 }
 
 async function createInterruptedPhone() {

@@ -3,7 +3,7 @@ import {
   adaptWorkout,
   buildDayProfile,
   buildExerciseHistory,
-  createPersonalCatalog,
+  createPersonalCatalogue,
   type Goal,
   type HealthProfile,
 } from '@sorrel/domain';
@@ -19,7 +19,7 @@ import { countDaysBetween, getDayFacts } from './dayOracle';
 const MAX_RECIPE_MINUTES = 60;
 const MAX_LOW_DAY_MINUTES = { nutrition: 15, exercise: 5, mind: 7 };
 
-export const BREACH_KINDS = [
+export const VIOLATION_KINDS = [
   'unsuitable goals',
   'empty areas',
   'avoidable repeats',
@@ -36,12 +36,12 @@ export function listGoalExercises(goal: Goal, user: SimulatedUser) {
   if (goal.kind !== 'workout') {
     return exercises.filter(({ id }) => id === goal.contentRef);
   }
-  const catalog = createPersonalCatalog(
+  const catalogue = createPersonalCatalogue(
     exercises,
     buildDayProfile(user.getContext()),
     buildExerciseHistory([...user.feedbackById.values()]),
   );
-  return adaptWorkout(findById(workouts, goal.contentRef), catalog).map(item => item.exercise);
+  return adaptWorkout(findById(workouts, goal.contentRef), catalogue).map(item => item.exercise);
 }
 
 function findItemViolations(area, item, profile: HealthProfile, user: SimulatedUser): string[] {
@@ -107,7 +107,7 @@ function findRepeats(goal: Goal, profile: HealthProfile, user: SimulatedUser) {
   ];
 }
 
-/** Judges an undone goal as it shows on Today. Every finding is a breach, except the kind "forced repeats". */
+/** Judges an undone goal as it shows on Today. Every finding is a violation, except the kind "forced repeats". */
 export function auditGoal(goal: Goal | undefined, user: SimulatedUser, hasAskedGentler: boolean) {
   if (!goal) {
     return [{ kind: 'empty areas' }];

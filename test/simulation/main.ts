@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
 
-import { BREACH_KINDS } from './goalOracle';
+import { VIOLATION_KINDS } from './goalOracle';
 import { runInParallel } from './runInParallel';
 import { MAX_FORCED_REPEAT_RATIO } from './runSimulation';
 
-const MAX_PRINTED_BREACH_COUNT = 20;
+const MAX_PRINTED_VIOLATION_COUNT = 20;
 
 const { values } = parseArgs({
   options: {
@@ -34,8 +34,8 @@ console.log(
 const report = await runInParallel(options);
 const forcedRepeatRatio = report.forcedRepeatCount / report.goalCount;
 
-for (const { kind, location, detail = '' } of report.breaches.slice(0, MAX_PRINTED_BREACH_COUNT)) {
-  console.log(`BREACH (${kind}) ${location} ${detail}`);
+for (const { kind, location, detail = '' } of report.violations.slice(0, MAX_PRINTED_VIOLATION_COUNT)) {
+  console.log(`VIOLATION (${kind}) ${location} ${detail}`);
 }
 console.log(`goals: ${report.goalCount}`);
 for (const [kind, count] of Object.entries(report.goalCountsByKind).sort()) {
@@ -43,11 +43,11 @@ for (const [kind, count] of Object.entries(report.goalCountsByKind).sort()) {
 }
 console.log(`check-ins: ${report.checkInCount}`);
 console.log(`swapped goals: ${report.swappedGoalCount}`);
-for (const kind of BREACH_KINDS) {
-  console.log(`${kind}: ${report.breaches.filter(breach => breach.kind === kind).length}`);
+for (const kind of VIOLATION_KINDS) {
+  console.log(`${kind}: ${report.violations.filter(violation => violation.kind === kind).length}`);
 }
 console.log(
   `forced repeats: ${report.forcedRepeatCount} (${(forcedRepeatRatio * 100).toFixed(3)} % of goals)`,
 );
 
-process.exitCode = report.breaches.length > 0 || forcedRepeatRatio >= MAX_FORCED_REPEAT_RATIO ? 1 : 0;
+process.exitCode = report.violations.length > 0 || forcedRepeatRatio >= MAX_FORCED_REPEAT_RATIO ? 1 : 0;

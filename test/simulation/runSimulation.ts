@@ -2,7 +2,7 @@ import { AREAS, type Area, type GoalCatalogue } from '@sorrel/domain';
 import range from 'lodash/range';
 
 import { SimulatedUser } from '../support/simulatedUser';
-import { auditGoal, BREACH_KINDS, listGoalExercises } from './goalOracle';
+import { auditGoal, VIOLATION_KINDS, listGoalExercises } from './goalOracle';
 import { generateScenario } from './scenario';
 
 export const MAX_FORCED_REPEAT_RATIO = 0.001;
@@ -84,6 +84,6 @@ export function runSimulation(catalogue: GoalCatalogue, { seed, profileCount, da
       totals.swappedGoalCount += Number(swappedIds.length > 0);
     }
   }
-  const breaches = findings.filter(({ kind }) => BREACH_KINDS.includes(kind));
-  return { ...totals, goalCountsByKind, breaches, forcedRepeatCount: findings.length - breaches.length };
+  const violations = findings.filter(({ kind }) => VIOLATION_KINDS.includes(kind));
+  return { ...totals, goalCountsByKind, violations, forcedRepeatCount: findings.length - violations.length };
 }

@@ -11,8 +11,8 @@ const catalogue = loadShippedCatalogue();
 describe('a simulation of 40 profiles over 90 days', () => {
   const report = runSimulation(catalogue, { seed: 1, profileCount: 40, dayCount: 90 });
 
-  it('finds no breach', () => {
-    expect(report.breaches).toEqual([]);
+  it('finds no violation', () => {
+    expect(report.violations).toEqual([]);
   });
 
   it('forces a repeat for under 0.1 % of goals', () => {

@@ -3,7 +3,7 @@ import {
   goalCollection,
   toDateKeyRange,
   type Exercise,
-  type PersonalCatalog,
+  type PersonalCatalogue,
 } from '@sorrel/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ import { SuitabilityNotice } from '../../components/SuitabilityNotice';
 import { useToday } from '../../hooks/useClock';
 import { useRecords } from '../../hooks/useRecords';
 import type { AppScreenProps } from '../../navigation/routes';
-import { CatalogItemLoader } from './CatalogItemLoader';
+import { CatalogueItemLoader } from './CatalogueItemLoader';
 import { ExerciseInstructions } from './detail/ExerciseInstructions';
 import { ExercisePurpose } from './detail/ExercisePurpose';
 import { VariantSegments } from './detail/VariantSegments';
@@ -28,17 +28,17 @@ import { ExerciseVideo } from './video/ExerciseVideo';
 
 function ExerciseDetail({
   openedExercise,
-  catalog,
+  catalogue,
 }: {
   openedExercise: Exercise;
-  catalog: PersonalCatalog;
+  catalogue: PersonalCatalogue;
 }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const goals = useRecords(goalCollection, toDateKeyRange(today, today));
   const [variantId, setVariantId] = useState(openedExercise.id);
-  const exercise = catalog.exercisesById.get(variantId) ?? openedExercise;
-  const routine = createExerciseRoutine(exercise, catalog);
+  const exercise = catalogue.exercisesById.get(variantId) ?? openedExercise;
+  const routine = createExerciseRoutine(exercise, catalogue);
   const isGoalSubstitute =
     exercise.id !== openedExercise.id && goals?.some(goal => goal.contentRef === openedExercise.id);
 
@@ -54,7 +54,7 @@ function ExerciseDetail({
       }
     >
       <SuitabilityNotice item={exercise} />
-      {catalog.hurtIds.has(exercise.id) && (
+      {catalogue.hurtIds.has(exercise.id) && (
         <Notice
           icon="pause-circle-outline"
           title={t('exercise.paused.noticeTitle')}
@@ -68,7 +68,7 @@ function ExerciseDetail({
       <RoutineBadges routine={routine} />
       <VariantSegments
         exercise={openedExercise}
-        catalog={catalog}
+        catalogue={catalogue}
         selectedId={exercise.id}
         onSelect={setVariantId}
       />
@@ -86,10 +86,10 @@ function ExerciseDetail({
 export function ExerciseDetailScreen({ route }: AppScreenProps<'ExerciseDetail'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <CatalogItemLoader type="exercises" id={route.params.id} fallbackTitle={t('vocabulary.areas.exercise')}>
-      {(exercise, catalog) => (
-        <ExerciseDetail key={exercise.id} openedExercise={exercise} catalog={catalog} />
+    <CatalogueItemLoader type="exercises" id={route.params.id} fallbackTitle={t('vocabulary.areas.exercise')}>
+      {(exercise, catalogue) => (
+        <ExerciseDetail key={exercise.id} openedExercise={exercise} catalogue={catalogue} />
       )}
-    </CatalogItemLoader>
+    </CatalogueItemLoader>
   );
 }

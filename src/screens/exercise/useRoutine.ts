@@ -2,21 +2,21 @@ import { createExerciseRoutine, createWorkoutRoutine, type Routine } from '@sorr
 import { useMemo } from 'react';
 
 import { useContent } from '../../hooks/useContent';
-import { usePersonalCatalog } from './usePersonalCatalog';
+import { usePersonalCatalogue } from './usePersonalCatalogue';
 
 /** Undefined while the content is being read, and null when it has no such exercise or workout. */
 export function useRoutine(kind: Routine['kind'], id: string | null): Routine | null | undefined {
-  const catalog = usePersonalCatalog();
+  const catalogue = usePersonalCatalogue();
   const workouts = useContent('workouts');
   return useMemo(() => {
-    if (!catalog || !workouts) {
+    if (!catalogue || !workouts) {
       return undefined;
     }
     if (kind === 'workout') {
       const workout = workouts.find(candidate => candidate.id === id);
-      return workout ? createWorkoutRoutine(workout, catalog) : null;
+      return workout ? createWorkoutRoutine(workout, catalogue) : null;
     }
-    const exercise = id === null ? undefined : catalog.exercisesById.get(id);
-    return exercise ? createExerciseRoutine(exercise, catalog) : null;
-  }, [catalog, workouts, kind, id]);
+    const exercise = id === null ? undefined : catalogue.exercisesById.get(id);
+    return exercise ? createExerciseRoutine(exercise, catalogue) : null;
+  }, [catalogue, workouts, kind, id]);
 }

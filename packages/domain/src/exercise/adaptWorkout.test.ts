@@ -3,11 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { createExercise, createWorkout } from '../../../../test/support/exerciseFixtures';
 import { createHealthProfile } from '../../../../test/support/healthProfiles';
 import { adaptWorkout } from './adaptWorkout';
-import { createPersonalCatalog } from './personalCatalog';
+import { createPersonalCatalogue } from './personalCatalogue';
 
 /** The default profile has `fragile_bones`, which excludes the trait `impact`. */
-function createCatalog(exercises, { profile = {}, hurtIds = [], feedback = {} } = {}) {
-  return createPersonalCatalog(
+function createCatalogue(exercises, { profile = {}, hurtIds = [], feedback = {} } = {}) {
+  return createPersonalCatalogue(
     exercises,
     createHealthProfile({ precautions: ['fragile_bones'], ...profile }),
     {
@@ -21,84 +21,86 @@ function createExcludedExercise(id: string, overrides = {}) {
   return createExercise(id, { traits: ['impact'], ...overrides });
 }
 
-function listAdaptedIds(exerciseIds: string[], catalog) {
-  return adaptWorkout(createWorkout(exerciseIds), catalog).map(item => item.exercise.id);
+function listAdaptedIds(exerciseIds: string[], catalogue) {
+  return adaptWorkout(createWorkout(exerciseIds), catalogue).map(item => item.exercise.id);
 }
 
 describe('adaptWorkout exercises', () => {
   it('keeps suitable exercises in order', () => {
-    const catalog = createCatalog([createExercise('march'), createExercise('squat')]);
-    expect(listAdaptedIds(['squat', 'march'], catalog)).toEqual(['squat', 'march']);
+    const catalogue = createCatalogue([createExercise('march'), createExercise('squat')]);
+    expect(listAdaptedIds(['squat', 'march'], catalogue)).toEqual(['squat', 'march']);
   });
 
   it('sets replacedExercise only on a replacement', () => {
     const jump = createExcludedExercise('jump');
-    const catalog = createCatalog([jump, createExercise('march'), createExercise('squat')]);
-    const items = adaptWorkout(createWorkout(['march', 'jump']), catalog);
+    const catalogue = createCatalogue([jump, createExercise('march'), createExercise('squat')]);
+    const items = adaptWorkout(createWorkout(['march', 'jump']), catalogue);
     expect(items.map(item => item.replacedExercise)).toEqual([null, jump]);
   });
 
   it('prefers the nearest suitable easier neighbour', () => {
-    const catalog = createCatalog([
+    const catalogue = createCatalogue([
       createExercise('lunge'),
       createExercise('march'),
       createExercise('squat', { easierId: 'march' }),
       createExcludedExercise('hop', { easierId: 'squat' }),
       createExcludedExercise('jump', { easierId: 'hop', harderId: 'lunge' }),
     ]);
-    expect(listAdaptedIds(['jump'], catalog)).toEqual(['squat']);
+    expect(listAdaptedIds(['jump'], catalogue)).toEqual(['squat']);
   });
 
   it('uses a harder neighbour when no easier one suits', () => {
-    const catalog = createCatalog([
+    const catalogue = createCatalogue([
       createExercise('march'),
       createExercise('lunge'),
       createExcludedExercise('jump', { harderId: 'lunge' }),
     ]);
-    expect(listAdaptedIds(['jump'], catalog)).toEqual(['lunge']);
+    expect(listAdaptedIds(['jump'], catalogue)).toEqual(['lunge']);
   });
 
   it('uses an exercise for the same body part when no neighbour suits', () => {
-    const catalog = createCatalog([
+    const catalogue = createCatalogue([
       createExercise('curl', { focus: 'arms' }),
       createExercise('clamshell', { focus: 'outer hips, buttocks' }),
       createExcludedExercise('jump', { focus: 'calves, hips' }),
     ]);
-    expect(listAdaptedIds(['jump'], catalog)).toEqual(['clamshell']);
+    expect(listAdaptedIds(['jump'], catalogue)).toEqual(['clamshell']);
   });
 
   it('reserves a neighbour for its own item', () => {
-    const catalog = createCatalog([
+    const catalogue = createCatalogue([
       createExercise('squat'),
       createExercise('march'),
       createExcludedExercise('hop'),
       createExcludedExercise('jump', { easierId: 'squat' }),
     ]);
-    expect(listAdaptedIds(['hop', 'jump'], catalog)).toEqual(['march', 'squat']);
+    expect(listAdaptedIds(['hop', 'jump'], catalogue)).toEqual(['march', 'squat']);
   });
 
   it('does not add an exercise that the workout already contains', () => {
-    const catalog = createCatalog([
+    const catalogue = createCatalogue([
       createExercise('squat'),
       createExercise('march'),
       createExcludedExercise('jump', { easierId: 'squat' }),
     ]);
-    expect(listAdaptedIds(['jump', 'squat'], catalog)).toEqual(['march', 'squat']);
+    expect(listAdaptedIds(['jump', 'squat'], catalogue)).toEqual(['march', 'squat']);
   });
 
   it('does not use one replacement twice', () => {
-    const catalog = createCatalog([
+    const catalogue = createCatalogue([
       createExercise('squat'),
       createExercise('march'),
       createExcludedExercise('hop', { easierId: 'squat' }),
       createExcludedExercise('jump', { easierId: 'hop' }),
     ]);
-    expect(listAdaptedIds(['hop', 'jump'], catalog)).toEqual(['squat', 'march']);
+    expect(listAdaptedIds(['hop', 'jump'], catalogue)).toEqual(['squat', 'march']);
   });
 
   it('replaces an exercise that hurt', () => {
-    const catalog = createCatalog([createExercise('squat'), createExercise('march')], { hurtIds: ['squat'] });
-    expect(listAdaptedIds(['squat'], catalog)).toEqual(['march']);
+    const catalogue = createCatalogue([createExercise('squat'), createExercise('march')], {
+      hurtIds: ['squat'],
+    });
+    expect(listAdaptedIds(['squat'], catalogue)).toEqual(['march']);
   });
 
   it('does not add a harder neighbour of an exercise that hurt', () => {
@@ -107,37 +109,39 @@ describe('adaptWorkout exercises', () => {
       createExercise('lunge'),
       createExercise('march'),
     ];
-    expect(listAdaptedIds(['squat'], createCatalog(exercises, { hurtIds: ['squat'] }))).toEqual(['march']);
+    expect(listAdaptedIds(['squat'], createCatalogue(exercises, { hurtIds: ['squat'] }))).toEqual(['march']);
   });
 
   it.each([{ traits: ['arm_above_90'] }, { position: 'standing' }, { level: 2 }])(
     'does not add an exercise that demands more than the workout: %j',
     demand => {
-      const catalog = createCatalog([
+      const catalogue = createCatalogue([
         createExercise('reach', demand),
         createExercise('march'),
         createExcludedExercise('jump', { easierId: 'reach' }),
       ]);
-      expect(listAdaptedIds(['jump'], catalog)).toEqual(['march']);
+      expect(listAdaptedIds(['jump'], catalogue)).toEqual(['march']);
     },
   );
 
   it('omits an excluded exercise when no replacement remains', () => {
-    const catalog = createCatalog([createExercise('march'), createExcludedExercise('jump')]);
-    expect(listAdaptedIds(['march', 'jump'], catalog)).toEqual(['march']);
+    const catalogue = createCatalogue([createExercise('march'), createExcludedExercise('jump')]);
+    expect(listAdaptedIds(['march', 'jump'], catalogue)).toEqual(['march']);
   });
 
   it('omits a retired exercise', () => {
-    expect(listAdaptedIds(['retired', 'march'], createCatalog([createExercise('march')]))).toEqual(['march']);
+    expect(listAdaptedIds(['retired', 'march'], createCatalogue([createExercise('march')]))).toEqual([
+      'march',
+    ]);
   });
 
   it('terminates when neighbours form a cycle', () => {
-    const catalog = createCatalog([
+    const catalogue = createCatalogue([
       createExercise('march'),
       createExcludedExercise('hop', { easierId: 'jump' }),
       createExcludedExercise('jump', { easierId: 'hop' }),
     ]);
-    expect(listAdaptedIds(['jump'], catalog)).toEqual(['march']);
+    expect(listAdaptedIds(['jump'], catalogue)).toEqual(['march']);
   });
 });
 
@@ -150,9 +154,9 @@ describe('adaptWorkout doses', () => {
     ],
   });
 
-  function getAdaptedDose(workoutLevel, catalogOptions) {
+  function getAdaptedDose(workoutLevel, catalogueOptions) {
     const workout = createWorkout([], { level: workoutLevel, items: [{ exerciseId: 'squat', sets: 2 }] });
-    return adaptWorkout(workout, createCatalog([squat], catalogOptions))[0].dose;
+    return adaptWorkout(workout, createCatalogue([squat], catalogueOptions))[0].dose;
   }
 
   it("uses the user's level when it is below the workout's", () => {

@@ -1,6 +1,6 @@
 import type { Exercise } from './exercise';
 import { getNextDose } from './nextDose';
-import type { PersonalCatalog } from './personalCatalog';
+import type { PersonalCatalogue } from './personalCatalogue';
 import { assignReplacements } from './replacements';
 import type { DosedExercise } from './timeline';
 import type { Workout } from './workout';
@@ -11,25 +11,25 @@ export interface AdaptedItem extends DosedExercise {
 }
 
 /**
- * Replaces each exercise that `catalog` does not allow and sets the user's doses.
+ * Replaces each exercise that `catalogue` does not allow and sets the user's doses.
  * An item is omitted when its exercise is retired or no replacement remains; exclusions are never relaxed.
  */
-export function adaptWorkout(workout: Workout, catalog: PersonalCatalog): AdaptedItem[] {
+export function adaptWorkout(workout: Workout, catalogue: PersonalCatalogue): AdaptedItem[] {
   const items = workout.items.flatMap(({ exerciseId, sets }) => {
-    const original = catalog.exercisesById.get(exerciseId);
+    const original = catalogue.exercisesById.get(exerciseId);
     return original ? [{ original, sets }] : [];
   });
   const originals = items.map(item => item.original);
-  const doseLevel = workout.level < catalog.doseLevel ? workout.level : catalog.doseLevel;
-  const replacements = assignReplacements(originals, workout.level, catalog);
+  const doseLevel = workout.level < catalogue.doseLevel ? workout.level : catalogue.doseLevel;
+  const replacements = assignReplacements(originals, workout.level, catalogue);
 
   return items.flatMap(({ original, sets }) => {
-    const isAllowed = catalog.allowedExercises.includes(original);
+    const isAllowed = catalogue.allowedExercises.includes(original);
     const exercise = isAllowed ? original : replacements.get(original);
     if (!exercise) {
       return [];
     }
-    const nextDose = getNextDose(exercise, doseLevel, catalog.feedbackById.get(exercise.id) ?? []);
+    const nextDose = getNextDose(exercise, doseLevel, catalogue.feedbackById.get(exercise.id) ?? []);
     const dose = { sets: Math.min(sets, nextDose.sets), amount: nextDose.amount };
     return [{ exercise, dose, replacedExercise: isAllowed ? null : original }];
   });

@@ -8,7 +8,7 @@ import { getNextTimestamp } from '../dates';
 import type { Collection } from '../records/collection';
 import { createContentIdField, createEnumField, createTimestampField } from '../schemaFields';
 import { EXERCISE_FEEDBACK, type ExerciseFeedback } from './nextDose';
-import type { ExerciseHistory } from './personalCatalog';
+import type { ExerciseHistory } from './personalCatalogue';
 
 const MAX_ENTRY_COUNT = 40;
 
@@ -18,7 +18,7 @@ const feedbackEntrySchema = object({
 });
 type FeedbackEntry = InferType<typeof feedbackEntrySchema>;
 
-/** One record per exercise, so the collection is bounded by the catalog and can be read whole. */
+/** One record per exercise, so the collection is bounded by the catalogue and can be read whole. */
 const feedbackRecordSchema = object({
   exerciseId: createContentIdField(),
   /** Oldest first. */

@@ -5,7 +5,7 @@ export * from './feedback';
 export * from './guidedProgress';
 export * from './movementTraits';
 export * from './nextDose';
-export * from './personalCatalog';
+export * from './personalCatalogue';
 export * from './plan';
 export * from './planEnrolment';
 export * from './planProgress';

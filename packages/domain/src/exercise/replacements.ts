@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy';
 
 import type { FitnessLevel } from '../profile/vocabulary';
 import type { Exercise, Position } from './exercise';
-import type { PersonalCatalog } from './personalCatalog';
+import type { PersonalCatalogue } from './personalCatalogue';
 
 const LOW_EFFORT_POSITIONS: Position[] = ['seated', 'lying'];
 
@@ -14,7 +14,7 @@ const SIMILARITY_WEIGHTS = { bodyPart: 4, position: 3, category: 2, symptom: 1, 
 function listNeighbours(
   exerciseId: string,
   link: 'easierId' | 'harderId',
-  { exercisesById }: PersonalCatalog,
+  { exercisesById }: PersonalCatalogue,
 ): Exercise[] {
   const neighbours: Exercise[] = [];
   let nextId = exercisesById.get(exerciseId)?.[link];
@@ -30,8 +30,8 @@ function listNeighbours(
   return neighbours;
 }
 
-export function listHarderThanHurt(catalog: PersonalCatalog): Exercise[] {
-  return [...catalog.hurtIds].flatMap(hurtId => listNeighbours(hurtId, 'harderId', catalog));
+export function listHarderThanHurt(catalogue: PersonalCatalogue): Exercise[] {
+  return [...catalogue.hurtIds].flatMap(hurtId => listNeighbours(hurtId, 'harderId', catalogue));
 }
 
 /** The last word of each part of `focus`, so that "upper arms" matches "arms". */
@@ -58,11 +58,11 @@ function scoreSimilarity(original: Exercise, candidate: Exercise): number {
 function listReplacementCandidates(
   originals: Exercise[],
   level: FitnessLevel,
-  catalog: PersonalCatalog,
+  catalogue: PersonalCatalogue,
 ): Exercise[] {
   const traits = new Set(originals.flatMap(original => original.traits ?? []));
   const positions = new Set([...LOW_EFFORT_POSITIONS, ...originals.map(original => original.position)]);
-  return difference(catalog.allowedExercises, originals, listHarderThanHurt(catalog)).filter(
+  return difference(catalogue.allowedExercises, originals, listHarderThanHurt(catalogue)).filter(
     candidate =>
       candidate.level <= level &&
       positions.has(candidate.position) &&
@@ -71,16 +71,16 @@ function listReplacementCandidates(
 }
 
 /**
- * Maps each of `originals` that `catalog` does not allow to a distinct replacement, while candidates remain.
+ * Maps each of `originals` that `catalogue` does not allow to a distinct replacement, while candidates remain.
  * The order of preference is an easier neighbour, a harder neighbour, then the most similar candidate.
  */
 export function assignReplacements(
   originals: Exercise[],
   level: FitnessLevel,
-  catalog: PersonalCatalog,
+  catalogue: PersonalCatalogue,
 ): Map<Exercise, Exercise> {
-  const excludedExercises = difference(originals, catalog.allowedExercises);
-  const candidates = new Set(listReplacementCandidates(originals, level, catalog));
+  const excludedExercises = difference(originals, catalogue.allowedExercises);
+  const candidates = new Set(listReplacementCandidates(originals, level, catalogue));
   const replacements = new Map<Exercise, Exercise>();
 
   function assignReplacement(original: Exercise, replacement: Exercise | undefined): void {
@@ -93,8 +93,8 @@ export function assignReplacements(
   // Neighbours are assigned first, so that a similarity match cannot take the neighbour of a later item.
   for (const original of excludedExercises) {
     const neighbours = [
-      ...listNeighbours(original.id, 'easierId', catalog),
-      ...listNeighbours(original.id, 'harderId', catalog),
+      ...listNeighbours(original.id, 'easierId', catalogue),
+      ...listNeighbours(original.id, 'harderId', catalogue),
     ];
     const nearestNeighbour = neighbours.find(neighbour => candidates.has(neighbour));
     assignReplacement(original, nearestNeighbour);

@@ -6,7 +6,7 @@ import {
   EMPTY_EXERCISE_HISTORY,
 } from '../../../../test/support/exerciseFixtures';
 import { createHealthProfile } from '../../../../test/support/healthProfiles';
-import { createPersonalCatalog } from './personalCatalog';
+import { createPersonalCatalogue } from './personalCatalogue';
 import { createExerciseRoutine, createWorkoutRoutine } from './routine';
 import { DEFAULT_ROUTINE_FILTERS, filterRoutines, orderRoutines } from './routineFilters';
 
@@ -18,11 +18,11 @@ const exercises = [
 ];
 const profile = createHealthProfile({ fitnessLevel: 2, sideEffects: ['fatigue'] });
 
-function createCatalog(history = {}) {
-  return createPersonalCatalog(exercises, profile, { ...EMPTY_EXERCISE_HISTORY, ...history });
+function createCatalogue(history = {}) {
+  return createPersonalCatalogue(exercises, profile, { ...EMPTY_EXERCISE_HISTORY, ...history });
 }
 
-const routines = exercises.map(exercise => createExerciseRoutine(exercise, createCatalog()));
+const routines = exercises.map(exercise => createExerciseRoutine(exercise, createCatalogue()));
 
 function listMatchingIds(filters, candidates = routines) {
   return filterRoutines(candidates, { ...DEFAULT_ROUTINE_FILTERS, ...filters }, new Set(['row'])).map(
@@ -32,21 +32,21 @@ function listMatchingIds(filters, candidates = routines) {
 
 describe('createExerciseRoutine', () => {
   it('applies feedback to the dose', () => {
-    const catalog = createCatalog({ feedbackById: new Map([['march', ['too_easy']]]) });
-    expect(createExerciseRoutine(exercises[2], catalog).items[0].dose).toEqual({ sets: 2, amount: 17 });
+    const catalogue = createCatalogue({ feedbackById: new Map([['march', ['too_easy']]]) });
+    expect(createExerciseRoutine(exercises[2], catalogue).items[0].dose).toEqual({ sets: 2, amount: 17 });
   });
 
   it('is unsuitable after the exercise hurt', () => {
     expect(
-      createExerciseRoutine(exercises[2], createCatalog({ hurtIds: new Set(['march']) })).isSuitable,
+      createExerciseRoutine(exercises[2], createCatalogue({ hurtIds: new Set(['march']) })).isSuitable,
     ).toBe(false);
   });
 });
 
 describe('createWorkoutRoutine', () => {
   it('lists the equipment of the replacement, not of the original', () => {
-    const catalog = createCatalog({ hurtIds: new Set(['row']) });
-    expect(createWorkoutRoutine(createWorkout(['row']), catalog).equipment).toEqual(['chair']);
+    const catalogue = createCatalogue({ hurtIds: new Set(['row']) });
+    expect(createWorkoutRoutine(createWorkout(['row']), catalogue).equipment).toEqual(['chair']);
   });
 
   it('takes its poster from an exercise that is not a close-up', () => {
@@ -54,19 +54,19 @@ describe('createWorkoutRoutine', () => {
       createExercise('squat', { posterUrl: '/squat.webp' }),
       createExercise('pump', { focus: 'ankles' }),
     ];
-    const catalog = createPersonalCatalog(members, profile, EMPTY_EXERCISE_HISTORY);
-    expect(createWorkoutRoutine(createWorkout(['squat', 'pump']), catalog).posterUrl).toBe('/squat.webp');
+    const catalogue = createPersonalCatalogue(members, profile, EMPTY_EXERCISE_HISTORY);
+    expect(createWorkoutRoutine(createWorkout(['squat', 'pump']), catalogue).posterUrl).toBe('/squat.webp');
   });
 
   it("is unsuitable above the user's level", () => {
-    expect(createWorkoutRoutine(createWorkout(['march'], { level: 3 }), createCatalog()).isSuitable).toBe(
+    expect(createWorkoutRoutine(createWorkout(['march'], { level: 3 }), createCatalogue()).isSuitable).toBe(
       false,
     );
   });
 
   it('is empty and unsuitable after every exercise hurt', () => {
-    const catalog = createCatalog({ hurtIds: new Set(exercises.map(({ id }) => id)) });
-    expect(createWorkoutRoutine(createWorkout(['march']), catalog)).toMatchObject({
+    const catalogue = createCatalogue({ hurtIds: new Set(exercises.map(({ id }) => id)) });
+    expect(createWorkoutRoutine(createWorkout(['march']), catalogue)).toMatchObject({
       items: [],
       isSuitable: false,
     });
@@ -90,7 +90,7 @@ describe('filterRoutines', () => {
   });
 
   it('excludes a workout that also needs an unselected position', () => {
-    const routine = createWorkoutRoutine(createWorkout(['march', 'twist']), createCatalog());
+    const routine = createWorkoutRoutine(createWorkout(['march', 'twist']), createCatalogue());
     expect(listMatchingIds({ positions: ['seated'] }, [routine])).toEqual([]);
   });
 });

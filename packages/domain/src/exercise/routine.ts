@@ -12,7 +12,7 @@ import {
   type Position,
 } from './exercise';
 import { getNextDose } from './nextDose';
-import type { PersonalCatalog } from './personalCatalog';
+import type { PersonalCatalogue } from './personalCatalogue';
 import { getGuidedMinutes } from './timeline';
 import type { Workout } from './workout';
 
@@ -63,26 +63,26 @@ function describeRoutine(
   };
 }
 
-export function getPersonalDose(exercise: Exercise, catalog: PersonalCatalog): Dose {
-  return getNextDose(exercise, catalog.doseLevel, catalog.feedbackById.get(exercise.id) ?? []);
+export function getPersonalDose(exercise: Exercise, catalogue: PersonalCatalogue): Dose {
+  return getNextDose(exercise, catalogue.doseLevel, catalogue.feedbackById.get(exercise.id) ?? []);
 }
 
-export function createExerciseRoutine(exercise: Exercise, catalog: PersonalCatalog): Routine {
-  const item = { exercise, dose: getPersonalDose(exercise, catalog), replacedExercise: null };
+export function createExerciseRoutine(exercise: Exercise, catalogue: PersonalCatalogue): Routine {
+  const item = { exercise, dose: getPersonalDose(exercise, catalogue), replacedExercise: null };
   return {
     ...describeRoutine(exercise, [item]),
     kind: 'exercise',
-    isSuitable: catalog.allowedExercises.includes(exercise),
+    isSuitable: catalogue.allowedExercises.includes(exercise),
   };
 }
 
 /** Adaptation makes every item suitable, but a workout above the user's level is still too long. */
-export function createWorkoutRoutine(workout: Workout, catalog: PersonalCatalog): Routine {
-  const items = adaptWorkout(workout, catalog);
+export function createWorkoutRoutine(workout: Workout, catalogue: PersonalCatalogue): Routine {
+  const items = adaptWorkout(workout, catalogue);
   return {
     ...describeRoutine(workout, items),
     kind: 'workout',
-    isSuitable: items.length > 0 && workout.level <= catalog.doseLevel,
+    isSuitable: items.length > 0 && workout.level <= catalogue.doseLevel,
   };
 }
 

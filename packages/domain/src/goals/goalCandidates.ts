@@ -2,7 +2,7 @@ import difference from 'lodash/difference';
 
 import type { Exercise } from '../exercise/exercise';
 import { buildExerciseHistory, type ExerciseFeedbackRecord } from '../exercise/feedback';
-import { createPersonalCatalog, type PersonalCatalog } from '../exercise/personalCatalog';
+import { createPersonalCatalogue, type PersonalCatalogue } from '../exercise/personalCatalogue';
 import type { Plan } from '../exercise/plan';
 import { listHarderThanHurt } from '../exercise/replacements';
 import {
@@ -64,9 +64,9 @@ const listRecipeCandidates = cacheLastResult((recipes: readonly Recipe[], profil
     }),
 );
 
-const getPersonalCatalog = cacheLastResult(
+const getPersonalCatalogue = cacheLastResult(
   (exercises: readonly Exercise[], profile: HealthProfile, feedback: readonly ExerciseFeedbackRecord[]) =>
-    createPersonalCatalog(exercises, profile, buildExerciseHistory(feedback)),
+    createPersonalCatalogue(exercises, profile, buildExerciseHistory(feedback)),
 );
 
 function toRoutineCandidate(routine: Routine, effort: number): GoalCandidate {
@@ -74,23 +74,23 @@ function toRoutineCandidate(routine: Routine, effort: number): GoalCandidate {
   return { kind, id, title, minutes, imageUrl: posterUrl, category, effort, helpsWith: symptoms };
 }
 
-const listExerciseCandidates = cacheLastResult((catalog: PersonalCatalog) =>
-  difference(catalog.allowedExercises, listHarderThanHurt(catalog)).map(exercise => {
-    const routine = createExerciseRoutine(exercise, catalog);
+const listExerciseCandidates = cacheLastResult((catalogue: PersonalCatalogue) =>
+  difference(catalogue.allowedExercises, listHarderThanHurt(catalogue)).map(exercise => {
+    const routine = createExerciseRoutine(exercise, catalogue);
     return toRoutineCandidate(routine, getExerciseEffort(exercise, routine.minutes));
   }),
 );
 
 const listWorkoutCandidates = cacheLastResult(
-  (catalog: PersonalCatalog, workouts: readonly Workout[], plans: readonly Plan[]) => {
+  (catalogue: PersonalCatalogue, workouts: readonly Workout[], plans: readonly Plan[]) => {
     // The workouts of a recovery plan follow the care team's clearance, so only that plan offers them.
     const recoveryIds = plans
       .filter(plan => plan.stages.some(stage => stage.clearance))
       .flatMap(plan => plan.stages.flatMap(stage => stage.workoutIds));
     return workouts
-      .filter(({ id, level }) => !recoveryIds.includes(id) && level <= catalog.doseLevel)
+      .filter(({ id, level }) => !recoveryIds.includes(id) && level <= catalogue.doseLevel)
       .flatMap(workout => {
-        const routine = createWorkoutRoutine(workout, catalog);
+        const routine = createWorkoutRoutine(workout, catalogue);
         // With half of its exercises replaced or omitted, a workout no longer matches its title.
         const isMostlyIntact = routine.items.length - countReplacedItems(routine) > workout.items.length / 2;
         return isMostlyIntact ? toRoutineCandidate(routine, getWorkoutEffort(routine.minutes)) : [];
@@ -100,9 +100,9 @@ const listWorkoutCandidates = cacheLastResult(
 
 function listRoutineCandidates(day: DayAssessment, context: GoalContext): GoalCandidate[] {
   const { exercises, workouts, plans } = context.catalogue;
-  const catalog = getPersonalCatalog(exercises, day.profile, context.exerciseFeedback);
-  const workoutCandidates = day.gentleReason ? [] : listWorkoutCandidates(catalog, workouts, plans);
-  return [...listExerciseCandidates(catalog), ...workoutCandidates];
+  const catalogue = getPersonalCatalogue(exercises, day.profile, context.exerciseFeedback);
+  const workoutCandidates = day.gentleReason ? [] : listWorkoutCandidates(catalogue, workouts, plans);
+  return [...listExerciseCandidates(catalogue), ...workoutCandidates];
 }
 
 function isForTodaysTreatment({ therapyTags }: MindSession, { daysSince }: DayAssessment): boolean {

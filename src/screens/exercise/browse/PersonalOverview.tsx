@@ -8,7 +8,7 @@ import { HurtExercisesRow } from '../feedback/HurtExercisesRow';
 import { ResumeCard } from '../guided/ResumeCard';
 import { NextSessionCard } from '../plan/NextSessionCard';
 import { usePlanStates } from '../plan/usePlanStates';
-import { usePersonalCatalog } from '../usePersonalCatalog';
+import { usePersonalCatalogue } from '../usePersonalCatalogue';
 import { useRestReason } from '../useRestReason';
 import { WeekCard } from '../WeekCard';
 
@@ -16,7 +16,7 @@ import { WeekCard } from '../WeekCard';
 export function PersonalOverview({ onShowPlans }: { onShowPlans: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const catalog = usePersonalCatalog();
+  const catalogue = usePersonalCatalogue();
   const restReason = useRestReason();
   const activeStates = usePlanStates()?.filter(state => state.status === 'active') ?? [];
 
@@ -50,7 +50,7 @@ export function PersonalOverview({ onShowPlans }: { onShowPlans: () => void }): 
       {activeStates.map(state => (
         <NextSessionCard key={state.plan.id} state={state} />
       ))}
-      {catalog && <HurtExercisesRow catalog={catalog} />}
+      {catalogue && <HurtExercisesRow catalogue={catalogue} />}
     </>
   );
 }

@@ -18,7 +18,7 @@ import { useProfile } from '../../../hooks/useAccount';
 import { useContent } from '../../../hooks/useContent';
 import { useFavouriteIds } from '../../../hooks/useFavourites';
 import { useTextSearch } from '../../../hooks/useTextSearch';
-import { usePersonalCatalog } from '../usePersonalCatalog';
+import { usePersonalCatalogue } from '../usePersonalCatalogue';
 
 const FEATURED_SYMPTOMS: SideEffect[] = [
   'fatigue',
@@ -48,19 +48,19 @@ function buildSearchText(routine: Routine, t: TFunction): SearchText {
 }
 
 function useOrderedRoutines(kind: Routine['kind']): Routine[] | undefined {
-  const catalog = usePersonalCatalog();
+  const catalogue = usePersonalCatalogue();
   const workouts = useContent('workouts');
   const profile = useProfile();
   return useMemo(() => {
-    if (!catalog || !workouts) {
+    if (!catalogue || !workouts) {
       return undefined;
     }
     const routines =
       kind === 'workout'
-        ? workouts.map(workout => createWorkoutRoutine(workout, catalog))
-        : [...catalog.exercisesById.values()].map(exercise => createExerciseRoutine(exercise, catalog));
+        ? workouts.map(workout => createWorkoutRoutine(workout, catalogue))
+        : [...catalogue.exercisesById.values()].map(exercise => createExerciseRoutine(exercise, catalogue));
     return orderRoutines(routines, profile);
-  }, [catalog, workouts, kind, profile]);
+  }, [catalogue, workouts, kind, profile]);
 }
 
 /** Undefined while the content is being read. */

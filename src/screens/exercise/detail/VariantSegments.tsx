@@ -1,4 +1,4 @@
-import type { Exercise, PersonalCatalog } from '@sorrel/domain';
+import type { Exercise, PersonalCatalogue } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import { Segments } from '../../../components/Segments';
 
 interface VariantSegmentsProps {
   exercise: Exercise;
-  catalog: PersonalCatalog;
+  catalogue: PersonalCatalogue;
   selectedId: string;
   onSelect: (exerciseId: string) => void;
 }
@@ -14,18 +14,18 @@ interface VariantSegmentsProps {
 /** Switches between `exercise` and its easier and harder neighbours. Renders nothing when it has neither. */
 export function VariantSegments({
   exercise,
-  catalog,
+  catalogue,
   selectedId,
   onSelect,
 }: VariantSegmentsProps): ReactElement | null {
   const { t } = useTranslation();
-  const isAllowed = catalog.allowedExercises.includes(exercise);
+  const isAllowed = catalogue.allowedExercises.includes(exercise);
   const options = [
     { value: exercise.easierId, label: t('exercise.detail.easier') },
     { value: exercise.id, label: t(isAllowed ? 'exercise.detail.forYou' : 'exercise.detail.thisOne') },
     { value: exercise.harderId, label: t('exercise.detail.harder') },
   ].flatMap(({ value, label }) =>
-    value !== null && catalog.exercisesById.has(value) ? [{ value, label }] : [],
+    value !== null && catalogue.exercisesById.has(value) ? [{ value, label }] : [],
   );
 
   if (options.length < 2) {

@@ -14,17 +14,17 @@ import { Stack } from '../../../components/Stack';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
 import type { AppScreenProps } from '../../../navigation/routes';
 import { saveExerciseFeedback } from '../../../session/exerciseActions';
-import { usePersonalCatalog } from '../usePersonalCatalog';
+import { usePersonalCatalogue } from '../usePersonalCatalogue';
 import { StopSigns } from './StopSigns';
 
 /** Shows the stop signs and, until one of `exerciseIds` is recorded as `hurt`, asks which it was. */
 export function ExercisePainScreen({ route, navigation }: AppScreenProps<'ExercisePain'>): ReactElement {
   const { t } = useTranslation();
-  const catalog = usePersonalCatalog();
+  const catalogue = usePersonalCatalogue();
   const saveFeedback = useLocalWrite(saveExerciseFeedback);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const exercises = catalog ? listExercisesByIds(catalog, route.params.exerciseIds) : [];
-  const hurtTitles = exercises.filter(({ id }) => catalog?.hurtIds.has(id)).map(exercise => exercise.title);
+  const exercises = catalogue ? listExercisesByIds(catalogue, route.params.exerciseIds) : [];
+  const hurtTitles = exercises.filter(({ id }) => catalogue?.hurtIds.has(id)).map(exercise => exercise.title);
   const isChoosing = exercises.length > 0 && hurtTitles.length === 0;
 
   const footer = isChoosing ? (

@@ -2,7 +2,7 @@ import {
   EXERCISE_FEEDBACK,
   type Exercise,
   type ExerciseFeedback,
-  type PersonalCatalog,
+  type PersonalCatalogue,
 } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useLocalMutation } from '../../../hooks/useLocalWrite';
 import { createUseStyles } from '../../../hooks/useTheme';
 import { saveExerciseFeedback } from '../../../session/exerciseActions';
-import { usePersonalCatalog } from '../usePersonalCatalog';
+import { usePersonalCatalogue } from '../usePersonalCatalogue';
 import { describeFeedbackOutcome } from './describeFeedbackOutcome';
 import { useReportPain } from './useReportPain';
 
@@ -46,22 +46,22 @@ export function FeedbackPrompt({
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const catalog = usePersonalCatalog();
+  const catalogue = usePersonalCatalogue();
   const { mutate: saveFeedback, isPending } = useLocalMutation(saveExerciseFeedback);
   const reportPain = useReportPain();
 
-  function submitFeedback(feedback: ExerciseFeedback, currentCatalog: PersonalCatalog): void {
+  function submitFeedback(feedback: ExerciseFeedback, currentCatalogue: PersonalCatalogue): void {
     const exerciseIds = exercises.map(exercise => exercise.id);
     if (feedback === 'hurt') {
       onAnswer(null);
       reportPain(exerciseIds);
       return;
     }
-    const outcome = describeFeedbackOutcome(exercises, feedback, currentCatalog, t);
+    const outcome = describeFeedbackOutcome(exercises, feedback, currentCatalogue, t);
     saveFeedback({ exerciseIds, feedback }, { onSuccess: () => onAnswer(outcome) });
   }
 
-  if (!catalog) {
+  if (!catalogue) {
     return null;
   }
   return (
@@ -86,7 +86,7 @@ export function FeedbackPrompt({
             key={feedback}
             label={t(`exercise.feedback.${feedback}`)}
             disabled={isPending}
-            onPress={() => submitFeedback(feedback, catalog)}
+            onPress={() => submitFeedback(feedback, catalogue)}
             style={[
               styles.answer,
               isLargeText && styles.wideAnswer,

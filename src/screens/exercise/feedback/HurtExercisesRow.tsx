@@ -1,4 +1,4 @@
-import { listExercisesByIds, type PersonalCatalog } from '@sorrel/domain';
+import { listExercisesByIds, type PersonalCatalogue } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,10 +6,10 @@ import { ListCard, ListRow } from '../../../components/ListRow';
 import { useAppNavigation } from '../../../navigation/routes';
 
 /** Leads to the exercises that hurt. Renders nothing when there are none. */
-export function HurtExercisesRow({ catalog }: { catalog: PersonalCatalog }): ReactElement | null {
+export function HurtExercisesRow({ catalogue }: { catalogue: PersonalCatalogue }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const count = listExercisesByIds(catalog, [...catalog.hurtIds]).length;
+  const count = listExercisesByIds(catalogue, [...catalogue.hurtIds]).length;
   if (count === 0) {
     return null;
   }

@@ -1,4 +1,4 @@
-import { listExercisesByIds, type PersonalCatalog } from '@sorrel/domain';
+import { listExercisesByIds, type PersonalCatalogue } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,13 +12,13 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { space } from '../../../constants/theme';
 import { useAppNavigation } from '../../../navigation/routes';
 import { PosterRow } from '../PosterRow';
-import { usePersonalCatalog } from '../usePersonalCatalog';
+import { usePersonalCatalogue } from '../usePersonalCatalogue';
 import { RestoreButton } from './RestoreButton';
 
-function HurtExerciseList({ catalog }: { catalog: PersonalCatalog }): ReactElement {
+function HurtExerciseList({ catalogue }: { catalogue: PersonalCatalogue }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const exercises = listExercisesByIds(catalog, [...catalog.hurtIds]);
+  const exercises = listExercisesByIds(catalogue, [...catalogue.hurtIds]);
   if (exercises.length === 0) {
     return (
       <EmptyState
@@ -48,10 +48,10 @@ function HurtExerciseList({ catalog }: { catalog: PersonalCatalog }): ReactEleme
 
 export function HurtExercisesScreen(): ReactElement {
   const { t } = useTranslation();
-  const catalog = usePersonalCatalog();
+  const catalogue = usePersonalCatalogue();
   return (
     <Screen header={<ScreenHeader title={t('exercise.paused.title')} />}>
-      {catalog ? <HurtExerciseList catalog={catalog} /> : <ContentPending />}
+      {catalogue ? <HurtExerciseList catalogue={catalogue} /> : <ContentPending />}
     </Screen>
   );
 }

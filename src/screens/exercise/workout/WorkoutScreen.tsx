@@ -1,4 +1,4 @@
-import { createWorkoutRoutine, type PersonalCatalog, type Workout } from '@sorrel/domain';
+import { createWorkoutRoutine, type PersonalCatalogue, type Workout } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useAppNavigation, type AppScreenProps } from '../../../navigation/routes';
-import { CatalogItemLoader } from '../CatalogItemLoader';
+import { CatalogueItemLoader } from '../CatalogueItemLoader';
 import { HurtExercisesRow } from '../feedback/HurtExercisesRow';
 import { formatDose } from '../formatDose';
 import { LevelNotice } from '../LevelNotice';
@@ -21,10 +21,16 @@ import { RoutineBadges } from '../RoutineBadges';
 import { AdaptationNotice } from './AdaptationNotice';
 import { OfflineDownload } from './OfflineDownload';
 
-function WorkoutDetail({ workout, catalog }: { workout: Workout; catalog: PersonalCatalog }): ReactElement {
+function WorkoutDetail({
+  workout,
+  catalogue,
+}: {
+  workout: Workout;
+  catalogue: PersonalCatalogue;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const routine = createWorkoutRoutine(workout, catalog);
+  const routine = createWorkoutRoutine(workout, catalogue);
   const header = <ScreenHeader title={workout.title} action={<FavouriteButton contentId={workout.id} />} />;
 
   if (routine.items.length === 0) {
@@ -34,10 +40,12 @@ function WorkoutDetail({ workout, catalog }: { workout: Workout; catalog: Person
           icon="pause-circle-outline"
           title={t('exercise.workout.emptyTitle')}
           message={t(
-            catalog.hurtIds.size > 0 ? 'exercise.workout.emptyHurtMessage' : 'exercise.workout.emptyMessage',
+            catalogue.hurtIds.size > 0
+              ? 'exercise.workout.emptyHurtMessage'
+              : 'exercise.workout.emptyMessage',
           )}
         />
-        <HurtExercisesRow catalog={catalog} />
+        <HurtExercisesRow catalogue={catalogue} />
       </Screen>
     );
   }
@@ -71,8 +79,8 @@ function WorkoutDetail({ workout, catalog }: { workout: Workout; catalog: Person
 export function WorkoutScreen({ route }: AppScreenProps<'Workout'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <CatalogItemLoader type="workouts" id={route.params.id} fallbackTitle={t('exercise.workout.title')}>
-      {(workout, catalog) => <WorkoutDetail workout={workout} catalog={catalog} />}
-    </CatalogItemLoader>
+    <CatalogueItemLoader type="workouts" id={route.params.id} fallbackTitle={t('exercise.workout.title')}>
+      {(workout, catalogue) => <WorkoutDetail workout={workout} catalogue={catalogue} />}
+    </CatalogueItemLoader>
   );
 }

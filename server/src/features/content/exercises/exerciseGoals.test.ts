@@ -1,4 +1,4 @@
-import { adaptWorkout, createPersonalCatalog, planGoals } from '@sorrel/domain';
+import { adaptWorkout, createPersonalCatalogue, planGoals } from '@sorrel/domain';
 import { describe, expect, it } from 'vitest';
 
 import { findExerciseViolations } from '../../../../../test/support/clinicalOracle';
@@ -27,8 +27,8 @@ function listGoalExercises(profile, userId) {
   if (!workout) {
     return exercises.filter(({ id }) => id === contentRef);
   }
-  const catalog = createPersonalCatalog(exercises, profile, EMPTY_EXERCISE_HISTORY);
-  return adaptWorkout(workout, catalog).map(item => item.exercise);
+  const catalogue = createPersonalCatalogue(exercises, profile, EMPTY_EXERCISE_HISTORY);
+  return adaptWorkout(workout, catalogue).map(item => item.exercise);
 }
 
 describe('the exercise goal for every combination of therapy phase, precautions and level', () => {

@@ -1,4 +1,4 @@
-import { adaptWorkout, createPersonalCatalog, PRECAUTIONS } from '@sorrel/domain';
+import { adaptWorkout, createPersonalCatalogue, PRECAUTIONS } from '@sorrel/domain';
 import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 import { describe, expect, it } from 'vitest';
@@ -14,21 +14,21 @@ import { loadWorkouts } from './loadWorkouts';
 const exercises = loadExercises();
 const workouts = loadWorkouts();
 
-// adaptWorkout reads only the catalog, so profiles with equal catalogs share one result.
+// adaptWorkout reads only the catalogue, so profiles with equal catalogues share one result.
 const adaptAllWorkouts = memoize(
-  catalog => {
+  catalogue => {
     const exercisesByWorkoutId = Object.fromEntries(
-      workouts.map(workout => [workout.id, adaptWorkout(workout, catalog).map(item => item.exercise)]),
+      workouts.map(workout => [workout.id, adaptWorkout(workout, catalogue).map(item => item.exercise)]),
     );
     return { exercisesByWorkoutId, usedExercises: uniq(Object.values(exercisesByWorkoutId).flat()) };
   },
-  catalog => [catalog.doseLevel, ...catalog.allowedExercises.map(exercise => exercise.id)].join(),
+  catalogue => [catalogue.doseLevel, ...catalogue.allowedExercises.map(exercise => exercise.id)].join(),
 );
 
 describe('for every combination of therapy phase, precautions and level', () => {
   const cases = listProfileCombinations().map(profile => ({
     profile,
-    ...adaptAllWorkouts(createPersonalCatalog(exercises, profile, EMPTY_EXERCISE_HISTORY)),
+    ...adaptAllWorkouts(createPersonalCatalogue(exercises, profile, EMPTY_EXERCISE_HISTORY)),
   }));
   const distinctResults = uniq(cases.map(({ exercisesByWorkoutId }) => exercisesByWorkoutId));
 
@@ -63,8 +63,8 @@ describe('when every exercise of a workout hurt and every precaution is set', ()
 
   it.each(workouts)('$id has a replacement for each', workout => {
     const hurtIds = new Set(workout.items.map(item => item.exerciseId));
-    const catalog = createPersonalCatalog(exercises, profile, { ...EMPTY_EXERCISE_HISTORY, hurtIds });
-    const replacements = adaptWorkout(workout, catalog).filter(item => !hurtIds.has(item.exercise.id));
+    const catalogue = createPersonalCatalogue(exercises, profile, { ...EMPTY_EXERCISE_HISTORY, hurtIds });
+    const replacements = adaptWorkout(workout, catalogue).filter(item => !hurtIds.has(item.exercise.id));
     expect(replacements).toHaveLength(workout.items.length);
   });
 });

@@ -12,7 +12,7 @@ import {
   type Field,
   type LoftRow,
 } from './distanceFields';
-import { fingerFields, footField, palmField } from './extremityFields';
+import { fingerFields, measureFoot, measurePalm } from './extremityFields';
 import { createHeadField } from './headFields';
 
 /** Fields in the bind pose. All but `body` describe the left half only (x >= 0). */
@@ -115,7 +115,7 @@ function createBodyFields(build: Build): BodyFields {
       distance = blendUnion(distance, leg(x, y, z), 0.022);
     }
     if (y < 0.2) {
-      distance = blendUnion(distance, footField(x, y, z), 0.016);
+      distance = blendUnion(distance, measureFoot(x, y, z), 0.016);
     }
     if (y > 0.75) {
       distance = blendUnion(distance, arm(x, y, z), 0.02);
@@ -124,7 +124,7 @@ function createBodyFields(build: Build): BodyFields {
       distance = blendUnion(distance, head(x, y, z), 0.012);
     }
     if (x > 0.44) {
-      distance = blendUnion(distance, palmField(x, y, z), 0.008);
+      distance = blendUnion(distance, measurePalm(x, y, z), 0.008);
       distance = blendUnion(distance, thumb(x, y, z), 0.01);
       distance = blendUnion(distance, fingers(x, y, z), 0.005);
     }

@@ -15,7 +15,7 @@ const metacarpals = FINGERS.slice(1).map(({ base: [x, y, z] }) =>
   createCapsule([0, -0.012, z * 0.42], [x, y + 0.016, z * 0.55], 0.0105, 0.009),
 );
 
-export const palmField = attachToBone(LIMBS.left.hand, (x, y, z) =>
+export const measurePalm = attachToBone(LIMBS.left.hand, (x, y, z) =>
   metacarpals.reduce(
     (distance, metacarpal) => blendUnion(distance, metacarpal(x, y, z), 0.009),
     measureEllipsoid(x + 0.006, y + 0.04, z, 0.015, 0.04, 0.029),
@@ -42,15 +42,15 @@ const footLoft = createLoft([
   [142, 38, -54, -74],
 ]);
 
-const toesField = createUnion(
+const measureToes = createUnion(
   [0.0118, 0.0079, 0.0076, 0.0073, 0.007].map((radius, toe) => {
     const x = toe === 0 ? -0.027 : -0.021 + toe * 0.0145;
     return createCapsule([x, -0.061, 0.12], [0, radius - 0.014, 0.054 - toe * toe * 0.0016], radius, radius);
   }),
 );
 
-export const footField = attachToBone(LIMBS.left.foot, (x, y, z) =>
-  blendUnion(footLoft(x, z, y), toesField(x, y, z), 0.008),
+export const measureFoot = attachToBone(LIMBS.left.foot, (x, y, z) =>
+  blendUnion(footLoft(x, z, y), measureToes(x, y, z), 0.008),
 );
 
 const shoeLoft = createLoft([

@@ -4,7 +4,7 @@ import { smoothstep } from '../../shared/math';
 import { BIND_POSE } from '../skeleton/bindPose';
 import { FINGERS, LIMBS, OPPOSITE_SIDE, TRUNK, type Side } from '../skeleton/bones';
 import type { BodyFields } from './bodyFields';
-import { fingerFields, palmField } from './extremityFields';
+import { fingerFields, measurePalm } from './extremityFields';
 
 export interface BoneWeight {
   bone: number;
@@ -43,7 +43,7 @@ function getArmWeights(total: number, side: Side, point: Vector3): BoneWeight[] 
   const { lengths } = FINGERS[finger];
   const alongArm = -BIND_POSE.toLocalPoint(LIMBS.left.upperArm, point).y;
   const alongFinger = -BIND_POSE.toLocalPoint(LIMBS.left.fingers[finger][0], point).y;
-  const thumbShare = smoothstep(-0.008, 0.008, palmField(point.x, point.y, point.z) - fingerDistances[0]);
+  const thumbShare = smoothstep(-0.008, 0.008, measurePalm(point.x, point.y, point.z) - fingerDistances[0]);
   return distributeWeight(
     total,
     [shoulderCap, upperArm, forearm, forearmTwist, hand, ...fingers[finger]],

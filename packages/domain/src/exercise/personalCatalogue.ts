@@ -12,18 +12,18 @@ export interface ExerciseHistory {
 }
 
 /** The exercises as they apply to one user. Create it once and adapt any number of workouts with it. */
-export interface PersonalCatalog extends ExerciseHistory {
+export interface PersonalCatalogue extends ExerciseHistory {
   exercisesById: ReadonlyMap<string, Exercise>;
   /** The exercises that suit the profile and are not in `hurtIds`. */
   allowedExercises: readonly Exercise[];
   doseLevel: FitnessLevel;
 }
 
-export function createPersonalCatalog(
+export function createPersonalCatalogue(
   exercises: readonly Exercise[],
   profile: HealthProfile,
   history: ExerciseHistory,
-): PersonalCatalog {
+): PersonalCatalogue {
   return {
     ...history,
     exercisesById: new Map(exercises.map(exercise => [exercise.id, exercise])),
@@ -35,6 +35,6 @@ export function createPersonalCatalog(
 }
 
 /** Omits the ids of retired exercises. */
-export function listExercisesByIds(catalog: PersonalCatalog, exerciseIds: readonly string[]): Exercise[] {
-  return exerciseIds.flatMap(id => catalog.exercisesById.get(id) ?? []);
+export function listExercisesByIds(catalogue: PersonalCatalogue, exerciseIds: readonly string[]): Exercise[] {
+  return exerciseIds.flatMap(id => catalogue.exercisesById.get(id) ?? []);
 }

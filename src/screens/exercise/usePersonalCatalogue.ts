@@ -1,8 +1,8 @@
 import {
   buildExerciseHistory,
-  createPersonalCatalog,
+  createPersonalCatalogue,
   exerciseFeedbackCollection,
-  type PersonalCatalog,
+  type PersonalCatalogue,
 } from '@sorrel/domain';
 import { useMemo } from 'react';
 
@@ -11,7 +11,7 @@ import { useContent } from '../../hooks/useContent';
 import { useRecords } from '../../hooks/useRecords';
 
 /** Undefined until both the exercises and the user's feedback are read. */
-export function usePersonalCatalog(): PersonalCatalog | undefined {
+export function usePersonalCatalogue(): PersonalCatalogue | undefined {
   const exercises = useContent('exercises');
   const feedbackRecords = useRecords(exerciseFeedbackCollection);
   const profile = useDayProfile();
@@ -19,7 +19,7 @@ export function usePersonalCatalog(): PersonalCatalog | undefined {
     () =>
       exercises &&
       feedbackRecords &&
-      createPersonalCatalog(exercises, profile, buildExerciseHistory(feedbackRecords)),
+      createPersonalCatalogue(exercises, profile, buildExerciseHistory(feedbackRecords)),
     [exercises, feedbackRecords, profile],
   );
 }
