@@ -50,3 +50,30 @@ describe('createPhoneSharing', () => {
     expect(Share.open).toHaveBeenCalledWith({ message: 'Oats', failOnCancel: false });
   });
 });
+
+describe('shareDownload', () => {
+  const download = {
+    url: 'https://sorrel.example/me/export',
+    headers: { Authorization: 'Bearer token' },
+    fileName: 'export.zip',
+    mimeType: 'application/zip',
+    signal: new AbortController().signal,
+    onProgress: () => undefined,
+  };
+
+  it('shares the file that it downloaded with the headers', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest
+      .spyOn(File, 'downloadFileAsync')
+      .mockImplementationOnce(async (_url, file, { headers }) => file.write(headers.Authorization));
+    await createPhoneSharing().shareDownload(download);
+    expect(new File(Share.open.mock.lastCall[0].url).textSync()).toBe('Bearer token');
+  });
+
+  it('shares nothing after an interrupted download', async () => {
+    Share.open.mockClear();
+    jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('Connection reset'));
+    await expect(createPhoneSharing().shareDownload(download)).rejects.toThrow('Connection reset');
+    expect(Share.open).not.toHaveBeenCalled();
+  });
+});

@@ -60,3 +60,21 @@ export function createLocalDateField(): StringSchema<string> {
       test: value => value.length === 10 && new Date(value).toJSON() === `${value}T00:00:00.000Z`,
     });
 }
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function createTimeZoneField(): StringSchema<string> {
+  return string().required().max(64).test({
+    name: 'timeZone',
+    message: 'timeZone must be an IANA time zone such as Europe/London',
+    skipAbsent: true,
+    test: isTimeZone,
+  });
+}

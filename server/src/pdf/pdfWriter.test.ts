@@ -17,19 +17,19 @@ describe('PdfWriter', () => {
   });
 
   it('marks characters that the font lacks and explains the marker', async () => {
-    const [page] = await renderPages(writer => writer.addTable([{ header: 'Name' }], [['Dr 王小明 ❤️']]));
+    const [page] = await renderPages(writer => writer.addParagraph('Dr 王小明 ❤️'));
 
     expect(page).toContain('Dr [?] [?]');
     expect(page).toContain('[?] stands for characters that cannot be printed here');
   });
 
-  it('continues a long table on numbered pages', async () => {
-    const rows = Array.from({ length: 50 }, (_, index) => [`Row ${index + 1}`]);
+  it('continues a long paragraph on numbered pages', async () => {
+    const lines = Array.from({ length: 70 }, (_, index) => `Line ${index + 1}`);
 
-    const pages = await renderPages(writer => writer.addTable([{ header: 'Name' }], rows));
+    const pages = await renderPages(writer => writer.addParagraph(lines.join('\n')));
 
     expect(pages).toHaveLength(2);
-    expect(pages[1]).toContain('Row 50 Footer text Page 2 of 2');
+    expect(pages[1]).toContain('Line 70 Footer text Page 2 of 2');
   });
 
   it('truncates positioned text at maxLines with an ellipsis', async () => {

@@ -21,12 +21,6 @@ interface PdfOptions {
   createdAt: Date;
 }
 
-interface TableColumn {
-  header: string;
-  /** In points. Columns without a width share the remainder. */
-  width?: number;
-}
-
 interface TextBox {
   left: number;
   top: number;
@@ -101,23 +95,6 @@ export class PdfWriter {
   addParagraph(text: string, style: TextStyleName = 'body'): void {
     this.applyStyle(style).text(this.prepareText(text), PAGE.margin, this.document.y, {
       width: CONTENT_WIDTH,
-    });
-    this.document.y += BLOCK_GAP;
-  }
-
-  /** A row is never split between pages, so text that can exceed a page belongs in `addParagraph`. */
-  addTable(columns: TableColumn[], rows: string[][]): void {
-    const headerCells = columns.map(({ header }) => ({
-      text: this.prepareText(header),
-      font: { src: TEXT_STYLES.strong.font },
-      backgroundColor: PDF_COLORS.surface,
-    }));
-    this.document.x = PAGE.margin;
-    this.applyStyle('body').table({
-      maxWidth: CONTENT_WIDTH,
-      columnStyles: columns.map(({ width }) => width ?? '*'),
-      defaultStyle: { border: [0, 0, 0.5, 0], borderColor: PDF_COLORS.rule, padding: [3, 5] },
-      data: [headerCells, ...rows.map(row => row.map(cell => this.prepareText(cell)))],
     });
     this.document.y += BLOCK_GAP;
   }

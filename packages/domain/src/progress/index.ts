@@ -1,4 +1,5 @@
 export * from './bestStreak';
+export * from './completions';
 export * from './dayLog';
 export * from './periodTotals';
 export * from './summaryRequest';

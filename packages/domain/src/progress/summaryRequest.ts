@@ -1,32 +1,18 @@
 import { number, object, string, type InferType } from 'yup';
 
-import { createLocalDateField } from '../schemaFields';
+import { createLocalDateField, createTimeZoneField } from '../schemaFields';
 
 export const PERIOD_WEEK_COUNTS = [2, 4, 12] as const;
 export type PeriodWeekCount = (typeof PERIOD_WEEK_COUNTS)[number];
 
 export const MAX_PATIENT_NAME_LENGTH = 80;
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 export const summaryRequestSchema = object({
   weekCount: number<PeriodWeekCount>().required().oneOf(PERIOD_WEEK_COUNTS),
   /** The device's date, which is the last date of the period. */
   today: createLocalDateField().matches(/^2/, 'today must be in the years 2000 to 2999'),
   /** Decides which date an appointment falls on. */
-  timeZone: string().required().max(64).test({
-    name: 'timeZone',
-    message: 'timeZone must be an IANA time zone such as Europe/London',
-    skipAbsent: true,
-    test: isTimeZone,
-  }),
+  timeZone: createTimeZoneField(),
   /** Printed in the heading and not stored. May be empty. */
   patientName: string().defined().max(MAX_PATIENT_NAME_LENGTH),
 });

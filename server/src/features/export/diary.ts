@@ -1,37 +1,47 @@
-import { activityCollection, checkInCollection, goalCollection, type LocalDate } from '@sorrel/domain';
+import {
+  activityCollection,
+  checkInCollection,
+  goalCollection,
+  listCompletions,
+  type Activity,
+  type Goal,
+  type LocalDate,
+} from '@sorrel/domain';
 import groupBy from 'lodash/groupBy';
 import union from 'lodash/union';
 
-import { getGoalLabel, listCheckInAnswers, type GetContentTitle } from './labels';
+import { listCheckInAnswers, type LabelledAnswer } from './labels';
 import { getRecords, type UserData } from './userData';
 
 interface DiaryDay {
   date: LocalDate;
-  completedItems: string[];
-  checkInAnswers: string[];
+  doneGoals: Goal[];
+  completions: Activity[];
+  answers: LabelledAnswer[];
 }
 
-/** One entry for each date with a done goal, an activity or a check-in, oldest first. */
-export function listDiaryDays(userData: UserData, getTitle: GetContentTitle): DiaryDay[] {
-  const doneGoals = getRecords(userData, goalCollection).filter(({ done }) => done);
-  const goalsByDate = groupBy(doneGoals, 'date');
+/**
+ * The dates on which the user finished or answered something, oldest first. Unlike `buildDayLogs`, it skips
+ * the dates in between, whose number is unbounded.
+ */
+export function listDiaryDays(userData: UserData): DiaryDay[] {
+  const goalsByDate = groupBy(getRecords(userData, goalCollection), 'date');
   const activitiesByDate = groupBy(getRecords(userData, activityCollection), 'date');
   const checkInsByDate = groupBy(getRecords(userData, checkInCollection), 'date');
   const dates = union(Object.keys(goalsByDate), Object.keys(activitiesByDate), Object.keys(checkInsByDate));
 
-  return dates.sort().map(date => {
-    const goals = goalsByDate[date] ?? [];
-    const otherActivities = (activitiesByDate[date] ?? []).filter(
-      ({ contentId }) => !goals.some(goal => goal.contentRef === contentId),
+  return dates
+    .sort()
+    .map(date => {
+      const goals = goalsByDate[date] ?? [];
+      return {
+        date,
+        doneGoals: goals.filter(({ done }) => done),
+        completions: listCompletions(goals, activitiesByDate[date] ?? []),
+        answers: (checkInsByDate[date] ?? []).flatMap(listCheckInAnswers),
+      };
+    })
+    .filter(
+      ({ doneGoals, completions, answers }) => doneGoals.length + completions.length + answers.length > 0,
     );
-    const answers = (checkInsByDate[date] ?? []).flatMap(listCheckInAnswers);
-    return {
-      date,
-      completedItems: [
-        ...goals.map(getGoalLabel),
-        ...otherActivities.map(({ contentId }) => getTitle(contentId)),
-      ],
-      checkInAnswers: answers.map(({ label, values }) => `${label}: ${values.join(', ')}`),
-    };
-  });
 }

@@ -52,9 +52,12 @@ export async function createExportStream(
   zipFile.on('error', (error: Error) => outputStream.destroy(error));
 
   const addFile = (path: string, content: Buffer): void => zipFile.addBuffer(content, path, { mtime: now });
-  addFile('summary.pdf', await renderExportPdf(userData, getTitle, now, timeZone));
+  addFile('overview.pdf', await renderExportPdf(userData, getTitle, now, timeZone));
   addFile('appointments.ics', Buffer.from(createCalendarFile(getRecords(userData, appointmentCollection))));
-  addFile('fhir.json', encodeJson(createFhirBundle(userData, getTitle, now)));
+  addFile(
+    'fhir.json',
+    encodeJson(createFhirBundle(userData, getTitle, now, dependencies.settings.publicUrl)),
+  );
   for (const [name, value] of Object.entries({ ...otherData, ...records })) {
     addFile(`data/${kebabCase(name)}.json`, encodeJson(value));
   }

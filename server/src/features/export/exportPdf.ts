@@ -1,7 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-import chunk from 'lodash/chunk';
-
+import { addTable } from '../../pdf/pdfTable';
 import { PdfWriter } from '../../pdf/pdfWriter';
 import type { GetContentTitle } from './labels';
 import { listPdfSections, type PdfSection } from './pdfSections';
@@ -12,23 +11,20 @@ const INTRODUCTION =
   'This is a readable overview of what you recorded. It is not a medical record. Beside it, the folder “findings” ' +
   'holds your photos and appointments.ics opens in a calendar app. The folder “data” holds every record in full, ' +
   'and fhir.json is for clinic software.';
-const MAX_TABLE_ROW_COUNT = 30;
+const ENTRY_GAP = 4;
 const MIN_ENTRY_HEIGHT = 40;
 
-/** Layout is synchronous, so it yields after each block: years of records must not stall other requests. */
 async function addSection(writer: PdfWriter, section: PdfSection): Promise<void> {
   writer.addHeading(section.title);
   if ('rows' in section) {
-    for (const rows of chunk(section.rows, MAX_TABLE_ROW_COUNT)) {
-      writer.addTable(section.columns, rows);
-      await yieldToEventLoop();
-    }
-    return;
+    return addTable(writer, section.columns, section.rows);
   }
   for (const { heading, text } of section.entries) {
     writer.reserveHeight(MIN_ENTRY_HEIGHT);
     writer.addParagraph(heading, 'strong');
     writer.addParagraph(text);
+    writer.document.y += ENTRY_GAP;
+    // Layout is synchronous, and years of entries must not stall other requests.
     await yieldToEventLoop();
   }
 }
@@ -47,7 +43,7 @@ export async function renderExportPdf(
   const formatInstant = (instant: Date | string): string => instantFormat.format(new Date(instant));
 
   const writer = new PdfWriter({ title: TITLE, footer: `${TITLE} · Private`, createdAt: now });
-  writer.addParagraph(TITLE, 'title');
+  writer.addTitle(TITLE);
   writer.addParagraph(`Exported ${formatInstant(now)}. Time zone: ${timeZone}.`, 'caption');
   writer.addParagraph(INTRODUCTION);
   for (const section of listPdfSections({ userData, getTitle, formatInstant, now })) {

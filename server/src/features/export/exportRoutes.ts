@@ -1,4 +1,5 @@
-import { object, string } from 'yup';
+import { createTimeZoneField } from '@sorrel/domain';
+import { object } from 'yup';
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
@@ -7,18 +8,7 @@ import { createExportStream } from './exportArchive';
 
 export const EXPORT_RATE_LIMIT: RateLimit = { name: 'export', maxAttempts: 30, windowMin: 60 };
 
-function isTimeZone(timeZone: string | undefined): boolean {
-  try {
-    new Intl.DateTimeFormat('en-GB', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-const exportQuerySchema = object({
-  timeZone: string().test('timeZone', 'timeZone must be an IANA time zone', isTimeZone),
-});
+const exportQuerySchema = object({ timeZone: createTimeZoneField().optional() });
 
 export function registerExportRoutes(api: Api, dependencies: Dependencies): void {
   api.get(

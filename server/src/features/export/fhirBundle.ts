@@ -2,11 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type * as Fhir from '@medplum/fhirtypes';
 import {
-  activityCollection,
   APPOINTMENT_DURATION_MINUTES,
   appointmentCollection,
   checkInCollection,
-  goalCollection,
   type Account,
   type Activity,
   type Appointment,
@@ -15,6 +13,7 @@ import {
 } from '@sorrel/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 
+import { listDiaryDays } from './diary';
 import {
   getAppointmentTypeLabel,
   getGoalLabel,
@@ -40,6 +39,7 @@ function toUrn(uuid: string): string {
 function toPatient({ id, email, profile }: Account): Fhir.Patient {
   return {
     resourceType: 'Patient',
+    id,
     identifier: [{ system: URI_SYSTEM, value: toUrn(id) }],
     name: profile ? [{ use: 'nickname', text: profile.nickname }] : undefined,
     telecom: [{ system: 'email', value: email }],
@@ -134,13 +134,20 @@ function toDocumentReference(finding: ExportedFinding, patient: PatientReference
   };
 }
 
-/** The health-related part of `userData` as a FHIR R4 collection. */
-export function createFhirBundle(userData: UserData, getTitle: GetContentTitle, now: Date): Fhir.Bundle {
+/** The health records in `userData` as a FHIR R4 collection. Each `fullUrl` is an identity and is not served. */
+export function createFhirBundle(
+  userData: UserData,
+  getTitle: GetContentTitle,
+  now: Date,
+  publicUrl: string,
+): Fhir.Bundle {
   const { account, findings } = userData;
-  const patient = { reference: toUrn(account.id) };
-  const exercises = getRecords(userData, activityCollection).filter(({ area }) => area === 'exercise');
-  const doneGoals = getRecords(userData, goalCollection).filter(({ done }) => done);
+  const patient = { reference: `Patient/${account.id}` };
+  const days = listDiaryDays(userData);
+  const exercises = days.flatMap(day => day.completions).filter(({ area }) => area === 'exercise');
+  const doneGoals = days.flatMap(day => day.doneGoals);
   const resources = [
+    toPatient(account),
     ...(account.profile ? [toProfileResponse(account, patient)] : []),
     ...getRecords(userData, checkInCollection).flatMap(checkIn => toCheckInObservations(checkIn, patient)),
     ...exercises.map(activity => toActivityObservation(activity, getTitle(activity.contentId), patient)),
@@ -152,9 +159,9 @@ export function createFhirBundle(userData: UserData, getTitle: GetContentTitle, 
     resourceType: 'Bundle',
     type: 'collection',
     timestamp: now.toISOString(),
-    entry: [
-      { fullUrl: patient.reference, resource: toPatient(account) },
-      ...resources.map(resource => ({ fullUrl: toUrn(randomUUID()), resource })),
-    ],
+    entry: resources.map(({ id = randomUUID(), ...resource }) => ({
+      fullUrl: new URL(`/fhir/${resource.resourceType}/${id}`, publicUrl).href,
+      resource: { ...resource, id },
+    })),
   };
 }

@@ -7,11 +7,11 @@ import {
 } from '@sorrel/domain';
 import sortBy from 'lodash/sortBy';
 
+import type { TableColumn } from '../../pdf/pdfTable';
 import { listDiaryDays } from './diary';
-import { getAppointmentTypeLabel, listProfileAnswers, type GetContentTitle } from './labels';
+import { getAppointmentTypeLabel, getGoalLabel, listProfileAnswers, type GetContentTitle } from './labels';
 import { getRecords, type UserData } from './userData';
 
-const DATE_COLUMN = { header: 'Date', width: 80 };
 const SHARE_STATUS_LABELS = { live: 'Live', expired: 'Ended', revoked: 'Revoked' };
 
 // A calendar date parses as midnight UTC, so it must also be formatted in UTC.
@@ -19,7 +19,7 @@ const CALENDAR_DATE_FORMAT = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medi
 
 interface TableSection {
   title: string;
-  columns: { header: string; width?: number }[];
+  columns: TableColumn[];
   rows: string[][];
 }
 
@@ -50,7 +50,7 @@ function describeAccount({ userData: { account }, formatInstant }: SectionContex
       ['E-mail address', account.email],
       ['Agreed to data storage', formatInstant(account.consentedAt)],
       ['End of licence', account.licence ? formatInstant(account.licence.validUntil) : 'Not activated'],
-      ...listProfileAnswers(account).map(({ label, values }) => [label, values.join(', ')]),
+      ...listProfileAnswers(account).map(({ label, values }) => [label, values.join('\n')]),
     ],
   };
 }
@@ -119,12 +119,17 @@ function describeShares({ userData: { findings, shares }, formatInstant, now }: 
 function describeDiary({ userData, getTitle }: SectionContext): PdfSection {
   return {
     title: 'Day by day',
-    columns: [DATE_COLUMN, { header: 'Done' }, { header: 'Check-in', width: 180 }],
-    rows: listDiaryDays(userData, getTitle).map(({ date, completedItems, checkInAnswers }) => [
-      formatCalendarDate(date),
-      completedItems.join('\n'),
-      checkInAnswers.join('\n'),
-    ]),
+    columns: [{ header: 'Date', width: 80 }, { header: 'Done' }, { header: 'Check-in', width: 180 }],
+    rows: listDiaryDays(userData).map(({ date, doneGoals, completions, answers }) => {
+      const extraTitles = completions
+        .filter(({ contentId }) => !doneGoals.some(goal => goal.contentRef === contentId))
+        .map(({ contentId }) => getTitle(contentId));
+      return [
+        formatCalendarDate(date),
+        [...doneGoals.map(getGoalLabel), ...extraTitles].join('\n'),
+        answers.map(({ label, values }) => `${label}: ${values.join(', ')}`).join('\n'),
+      ];
+    }),
   };
 }
 

@@ -21,19 +21,8 @@ export function ExportAction(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { status, error, downloadedMegabytes, isIncomplete, startExport, cancelExport } = useExport();
+  const isPending = status === 'pending';
 
-  if (status === 'pending') {
-    return (
-      <>
-        <Button
-          isBusy
-          label={t('ownData.export.progress', { count: downloadedMegabytes })}
-          onPress={startExport}
-        />
-        <Button variant="link" label={t('common.cancel')} onPress={cancelExport} />
-      </>
-    );
-  }
   return (
     <>
       {!isOnline && <Notice tone="caution" icon="wifi-off" message={t('ownData.export.offline')} />}
@@ -44,9 +33,16 @@ export function ExportAction(): ReactElement {
       {status === 'success' && !isIncomplete && (
         <Notice icon="check-circle-outline" message={t('ownData.export.done')} />
       )}
+      {/* Above the main button, so that a double tap does not cancel. */}
+      {isPending && <Button variant="link" label={t('common.cancel')} onPress={cancelExport} />}
       <Button
         icon="tray-arrow-down"
-        label={t('ownData.export.submit')}
+        label={
+          isPending
+            ? t('ownData.export.progress', { count: downloadedMegabytes })
+            : t('ownData.export.submit')
+        }
+        isBusy={isPending}
         disabled={!isOnline}
         onPress={startExport}
       />

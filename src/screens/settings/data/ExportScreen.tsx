@@ -24,7 +24,7 @@ export function ExportScreen(): ReactElement {
       <SectionCard title={t('ownData.export.contentsTitle')}>
         <IconList icons={CONTENT_ICONS} texts={t('ownData.export.contents', { returnObjects: true })} />
       </SectionCard>
-      <Notice icon="shield-lock-outline" message={t('ownData.export.caution')} />
+      <Notice tone="caution" icon="shield-lock-outline" message={t('ownData.export.caution')} />
     </Screen>
   );
 }
