@@ -10,6 +10,7 @@ import { useLocalWrite } from '../hooks/useLocalWrite';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ControlledTextField } from './ControlledTextField';
+import { FieldError } from './FieldError';
 import { Stack } from './Stack';
 
 const phoneNumberSchema = profileSchema.pick(['careTeamPhone']);
@@ -18,9 +19,12 @@ interface CareTeamCallButtonProps {
   variant: 'primary' | 'urgent' | 'urgentOutline';
 }
 
-function PhoneNumberForm({ variant }: CareTeamCallButtonProps): ReactElement {
+interface PhoneNumberFormProps extends CareTeamCallButtonProps {
+  onDial: (phoneNumber: string) => void;
+}
+
+function PhoneNumberForm({ variant, onDial }: PhoneNumberFormProps): ReactElement {
   const { t } = useTranslation();
-  const dialNumber = useDialNumber();
   const savePhoneNumber = useLocalWrite(({ account }, careTeamPhone: string) =>
     account.updateProfile({ careTeamPhone }),
   );
@@ -35,7 +39,7 @@ function PhoneNumberForm({ variant }: CareTeamCallButtonProps): ReactElement {
       return;
     }
     savePhoneNumber(careTeamPhone.trim());
-    dialNumber(careTeamPhone);
+    onDial(careTeamPhone);
   });
 
   return (
@@ -65,11 +69,11 @@ function PhoneNumberForm({ variant }: CareTeamCallButtonProps): ReactElement {
 export function CareTeamCallButton({ variant }: CareTeamCallButtonProps): ReactElement {
   const { t } = useTranslation();
   const { careTeamPhone } = useProfile();
-  const dialNumber = useDialNumber();
+  const { dialNumber, errorMessage } = useDialNumber();
   const [isFormOpen, setIsFormOpen] = useState(false);
 
   if (careTeamPhone === null && isFormOpen) {
-    return <PhoneNumberForm variant={variant} />;
+    return <PhoneNumberForm variant={variant} onDial={dialNumber} />;
   }
   return (
     <Stack gap="xxs">
@@ -84,6 +88,7 @@ export function CareTeamCallButton({ variant }: CareTeamCallButtonProps): ReactE
           {careTeamPhone}
         </AppText>
       )}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
     </Stack>
   );
 }

@@ -7,6 +7,7 @@ import { UNLISTED_COUNTRY_CODE, useHelpline } from '../hooks/useHelpline';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Chip } from './Chip';
+import { FieldError } from './FieldError';
 import { Stack } from './Stack';
 
 interface HelplineAdviceProps {
@@ -17,7 +18,7 @@ interface HelplineAdviceProps {
 /** Emergency and crisis advice. It shows numbers only for a chosen country or the device's region. */
 export function HelplineAdvice({ urgency, showsCrisisLine }: HelplineAdviceProps): ReactElement {
   const { t } = useTranslation();
-  const dialNumber = useDialNumber();
+  const { dialNumber, errorMessage } = useDialNumber();
   const { helplines, helpline, setCountryCode } = useHelpline();
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
 
@@ -54,6 +55,7 @@ export function HelplineAdvice({ urgency, showsCrisisLine }: HelplineAdviceProps
           onPress={() => dialNumber(helpline.crisisNumber)}
         />
       )}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
       {isChoosingCountry ? (
         <>
           <AppText variant="label">{t('careTeam.countryQuestion')}</AppText>

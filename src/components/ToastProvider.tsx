@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, shadows, space } from '../constants/theme';
@@ -19,6 +19,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [toast, setToast] = useState<{ message: string; isError: boolean }>();
 
   const showToast = useCallback<ShowToast>((message, tone) => {
+    if (tone === 'error') {
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
+    }
     setToast({ message, isError: tone === 'error' });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);

@@ -1,16 +1,24 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice, useShowToast } from '../context/appContexts';
+import { useDevice } from '../context/appContexts';
 import { toDialDigits } from '../helpers/phoneNumbers';
 
-/** Calls a number as the user wrote it. A device that cannot call, such as a tablet, says so in a toast. */
-export function useDialNumber(): (phoneNumber: string) => void {
+interface Dialer {
+  dialNumber: (phoneNumber: string) => void;
+  /** Set when the device cannot call, such as a tablet. Render it inline: a `Modal` would cover a toast. */
+  errorMessage: string | undefined;
+}
+
+/** Calls a number as the user wrote it. */
+export function useDialNumber(): Dialer {
   const { t } = useTranslation();
   const { telephony } = useDevice();
-  const showToast = useShowToast();
-  return phoneNumber => {
-    telephony
-      .dialNumber(toDialDigits(phoneNumber))
-      .catch(() => showToast(t('careTeam.cannotCall', { phoneNumber }), 'error'));
+  const call = useMutation({
+    mutationFn: (phoneNumber: string) => telephony.dialNumber(toDialDigits(phoneNumber)),
+  });
+  return {
+    dialNumber: call.mutate,
+    errorMessage: call.isError ? t('careTeam.cannotCall', { phoneNumber: call.variables }) : undefined,
   };
 }

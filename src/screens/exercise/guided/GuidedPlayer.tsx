@@ -7,7 +7,7 @@ import {
   type Routine,
   type TimelineSegment,
 } from '@sorrel/domain';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -17,7 +17,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Stack } from '../../../components/Stack';
-import { useDevice } from '../../../context/appContexts';
+import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
 import { useAppNavigation } from '../../../navigation/routes';
 import { ExerciseInstructions } from '../detail/ExerciseInstructions';
 import { useReportPain } from '../feedback/useReportPain';
@@ -42,7 +42,6 @@ interface GuidedPlayerProps {
 
 export function GuidedPlayer({ routine, timeline, timer, segment, item }: GuidedPlayerProps): ReactElement {
   const { t } = useTranslation();
-  const device = useDevice();
   const navigation = useAppNavigation();
   const reportPain = useReportPain();
   const { progress } = timer;
@@ -58,7 +57,7 @@ export function GuidedPlayer({ routine, timeline, timer, segment, item }: Guided
       : exercise.title;
   const cue = getDueCue(segment, item.dose.sets, progress.elapsedSeconds);
 
-  useEffect(() => device.keepScreenAwake(), [device]);
+  useKeepScreenAwake();
 
   function stopForPain(): void {
     // Between exercises, `item` has not begun, so the cause can be any exercise so far.

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   advanceProgress,
   INITIAL_GUIDED_PROGRESS,
@@ -28,9 +29,13 @@ export function useGuidedTimer(
   resumedProgress: GuidedProgress | null,
 ): GuidedTimer {
   const { clock } = useDevice();
+  const navigation = useNavigation();
   const [progress, setProgress] = useState(resumedProgress ?? INITIAL_GUIDED_PROGRESS);
   const [isPaused, setIsPaused] = useState(resumedProgress !== null);
   const isRunning = !isPaused && progress.segmentIndex < timeline.length;
+
+  // A pressed reminder opens its appointment above this screen, which stays mounted.
+  useEffect(() => navigation.addListener('blur', () => setIsPaused(true)), [navigation]);
 
   useEffect(() => {
     if (!isRunning) {

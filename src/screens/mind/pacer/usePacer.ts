@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { getBreathPhase, type BreathingPace, type BreathPhase } from '@sorrel/domain';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useEffect, useState } from 'react';
@@ -18,9 +19,10 @@ interface Pacer {
   stopPacer: () => void;
 }
 
-/** Keeps the screen on while it runs, stops in the background, and records a finished run as a mind activity. */
+/** Keeps the screen on while it runs, stops once hidden, and records a finished run as a mind activity. */
 export function usePacer(pace: BreathingPace, minutes: number): Pacer {
   const device = useDevice();
+  const navigation = useNavigation();
   const saveCompletion = useLocalWrite(completeContent);
   const [status, setStatus] = useState<'idle' | 'running' | 'finished'>('idle');
   const [elapsedSec, setElapsedSec] = useState(0);
@@ -46,12 +48,14 @@ export function usePacer(pace: BreathingPace, minutes: number): Pacer {
         setStatus('idle');
       }
     });
+    const removeBlurListener = navigation.addListener('blur', () => setStatus('idle'));
     return () => {
+      removeBlurListener();
       clearInterval(interval);
       subscription.remove();
       releaseWakeLock();
     };
-  }, [status, pace, minutes, device, saveCompletion]);
+  }, [status, pace, minutes, device, navigation, saveCompletion]);
 
   return {
     phase: status === 'running' ? getBreathPhase(pace, minutes, elapsedSec) : null,

@@ -1,5 +1,5 @@
 import { scaleIngredients, type Recipe } from '@sorrel/domain';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
@@ -14,8 +14,9 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Stack } from '../../../components/Stack';
 import { LeaveGuard } from '../../../components/LeaveGuard';
 import { MAX_HEADER_FONT_SCALE } from '../../../constants/theme';
-import { useDevice, useShowToast } from '../../../context/appContexts';
+import { useShowToast } from '../../../context/appContexts';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
 import { useAppNavigation, type AppScreenProps } from '../../../navigation/routes';
 import { CookingStep } from './CookingStep';
 import { IngredientAmounts } from './IngredientAmounts';
@@ -26,13 +27,12 @@ function CookingView({ recipe, servings }: { recipe: Recipe; servings: number })
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const device = useDevice();
   const isLargeText = useIsLargeText();
   const [stepIndex, setStepIndex] = useState(0);
   const [areIngredientsVisible, setAreIngredientsVisible] = useState(false);
   const { timers, startTimer, addMinute, stopTimer } = useCookingTimers();
   const stepCount = recipe.steps.length;
-  useEffect(() => device.keepScreenAwake(), [device]);
+  useKeepScreenAwake();
 
   function finishCooking(): void {
     showToast(t('nutrition.cooking.finished'));
