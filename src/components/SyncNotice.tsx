@@ -8,6 +8,7 @@ import { useSyncStatus } from '../hooks/useSync';
 import { RequestError } from '../services/requestError';
 import type { OutboxEntry } from '../storage/outbox';
 import { Button } from './Button';
+import { DiscardWriteButton } from './DiscardWriteButton';
 import { Notice } from './Notice';
 import { Stack } from './Stack';
 
@@ -16,7 +17,6 @@ export function SyncNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { hasFailed, entries } = useSyncStatus();
   const isOnline = useIsOnline();
-  const discardEntry = useLocalWrite(({ outbox }, entry: OutboxEntry) => outbox.removeEntry(entry));
   const retryEntry = useLocalWrite(async ({ outbox, sync }, entry: OutboxEntry) => {
     await outbox.setRefusalCode(entry, undefined);
     void sync.requestSync();
@@ -33,7 +33,7 @@ export function SyncNotice(): ReactElement | null {
       >
         <Stack row wrap>
           <Button fill variant="secondary" label={t('sync.retry')} onPress={() => retryEntry(refusedEntry)} />
-          <Button fill variant="link" label={t('sync.discard')} onPress={() => discardEntry(refusedEntry)} />
+          <DiscardWriteButton key={refusedEntry.key} entry={refusedEntry} />
         </Stack>
       </Notice>
     );

@@ -13,3 +13,9 @@ export const [UserSessionContext, useUserSession] = createRequiredContext<UserSe
 export type ShowToast = (message: string, tone?: 'success' | 'error') => void;
 
 export const [ToastContext, useShowToast] = createRequiredContext<ShowToast>('ToastContext');
+
+/** Registers a form with unsaved input, and returns the function that unregisters it. */
+export type RegisterUnsavedForm = () => () => void;
+
+export const [UnsavedFormContext, useRegisterUnsavedForm] =
+  createRequiredContext<RegisterUnsavedForm>('UnsavedFormContext');

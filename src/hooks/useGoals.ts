@@ -38,7 +38,7 @@ export function useGoals(date: LocalDate): Goal[] {
 
   // Waits for `goals`, so that stored goals are on screen before the catalogue is parsed.
   useEffect(() => {
-    if (goals && contentVersion) {
+    if (goals) {
       saveMissingGoals(date);
     }
   }, [

@@ -1,10 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { getLicenceStatus, type Account } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 
 import { renderScreenErrorBoundary } from '../components/ScreenErrorBoundary';
-import { useAccount } from '../hooks/useAccount';
-import { useClockValue } from '../hooks/useClock';
+import { UnsavedFormContext } from '../context/appContexts';
 import { useReminderTriggers } from '../hooks/useReminderTriggers';
 import { useSyncTriggers } from '../hooks/useSync';
 import { AppointmentScreen } from '../screens/appointments/AppointmentScreen';
@@ -67,111 +65,96 @@ import { WalletScreen } from '../screens/wallet/WalletScreen';
 import { MainTabs } from './MainTabs';
 import { ProfileSetupStack } from './ProfileSetupStack';
 import type { AppRoutes } from './routes';
+import { useAccountStage } from './useAccountStage';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<AppRoutes>();
 
-type AccountStage = 'pending' | 'activation' | 'locked' | 'profileSetup' | 'ready';
-
-function getAccountStage(account: Account | null, now: Date): AccountStage {
-  if (!account) {
-    return 'pending';
-  }
-  const { licence, profile } = account;
-  if (!licence) {
-    return 'activation';
-  }
-  // The device's clock locks the app offline; the server's status locks it when that clock is behind.
-  if (licence.status === 'expired' || getLicenceStatus(new Date(licence.validUntil), now) === 'expired') {
-    return 'locked';
-  }
-  return profile ? 'ready' : 'profileSetup';
-}
-
 export function SignedInStack(): ReactElement {
   useSyncTriggers();
   useReminderTriggers();
-  const account = useAccount();
-  const stage = useClockValue(now => getAccountStage(account, now));
+  const { stage, registerUnsavedForm } = useAccountStage();
   useNotificationNavigation({ isReady: stage === 'ready', isLocked: stage === 'locked' });
 
   return (
-    <Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenErrorBoundary}>
-      {stage === 'pending' && <Screen name="AccountPending" component={AccountPendingScreen} />}
-      {stage === 'activation' && <Screen name="Activation" component={ActivationScreen} />}
-      {stage === 'profileSetup' && <Screen name="ProfileSetup" component={ProfileSetupStack} />}
-      {stage === 'locked' && <Screen name="Locked" component={LockedScreen} />}
-      {stage === 'locked' && <Screen name="LockedAppointment" component={LockedAppointmentScreen} />}
-      {stage === 'ready' && (
-        <Group>
-          <Screen name="Tabs" component={MainTabs} />
+    <UnsavedFormContext value={registerUnsavedForm}>
+      <Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenErrorBoundary}>
+        {stage === 'pending' && <Screen name="AccountPending" component={AccountPendingScreen} />}
+        {stage === 'activation' && <Screen name="Activation" component={ActivationScreen} />}
+        {stage === 'profileSetup' && <Screen name="ProfileSetup" component={ProfileSetupStack} />}
+        {stage === 'locked' && <Screen name="Locked" component={LockedScreen} />}
+        {stage === 'locked' && <Screen name="LockedAppointment" component={LockedAppointmentScreen} />}
+        {stage === 'ready' && (
+          <Group>
+            <Screen name="Tabs" component={MainTabs} />
 
-          <Screen name="Chat" component={ChatScreen} />
-          <Screen name="CheckIn" component={CheckInScreen} />
-          <Screen name="Progress" component={ProgressScreen} />
-          <Screen name="DoctorSummary" component={DoctorSummaryScreen} />
+            <Screen name="Chat" component={ChatScreen} />
+            <Screen name="CheckIn" component={CheckInScreen} />
+            <Screen name="Progress" component={ProgressScreen} />
+            <Screen name="DoctorSummary" component={DoctorSummaryScreen} />
 
-          <Screen name="BlockedMembers" component={BlockedMembersScreen} />
-          <Screen name="CommunityGroup" component={CommunityGroupScreen} />
-          <Screen name="Community" component={CommunityScreen} />
-          <Screen name="Compose" component={ComposeScreen} />
-          <Screen name="MyPosts" component={MyPostsScreen} />
-          <Screen name="Post" component={PostScreen} />
+            <Screen name="BlockedMembers" component={BlockedMembersScreen} />
+            <Screen name="CommunityGroup" component={CommunityGroupScreen} />
+            <Screen name="Community" component={CommunityScreen} />
+            <Screen name="Compose" component={ComposeScreen} />
+            <Screen name="MyPosts" component={MyPostsScreen} />
+            <Screen name="Post" component={PostScreen} />
 
-          <Screen name="Settings" component={SettingsScreen} />
-          <Screen name="ChangePassword" component={ChangePasswordScreen} />
-          <Screen name="About" component={AboutScreen} />
-          <Screen name="Disclaimer" component={DisclaimerScreen} />
-          <Screen name="Credits" component={CreditsScreen} />
+            <Screen name="Settings" component={SettingsScreen} />
+            <Screen name="ChangePassword" component={ChangePasswordScreen} />
+            <Screen name="About" component={AboutScreen} />
+            <Screen name="Disclaimer" component={DisclaimerScreen} />
+            <Screen name="Credits" component={CreditsScreen} />
 
-          <Screen name="ProfileOverview" component={ProfileOverviewScreen} />
-          <Screen name="ProfileEdit" component={ProfileEditScreen} />
+            <Screen name="ProfileOverview" component={ProfileOverviewScreen} />
+            <Screen name="ProfileEdit" component={ProfileEditScreen} />
 
-          <Screen name="Appointments" component={AppointmentsScreen} />
-          <Screen name="Appointment" component={AppointmentScreen} />
-          <Screen name="NewAppointment" component={NewAppointmentScreen} />
-          <Screen name="EditAppointment" component={EditAppointmentScreen} />
-          <Screen name="Reminders" component={RemindersScreen} />
-          <Screen name="Wallet" component={WalletScreen} />
-          <Screen name="NewFinding" component={NewFindingScreen} />
-          <Screen name="Finding" component={FindingScreen} />
-          <Screen name="EditFinding" component={EditFindingScreen} />
-          <Screen name="ShareFinding" component={ShareFindingScreen} />
+            <Screen name="Appointments" component={AppointmentsScreen} />
+            <Screen name="Appointment" component={AppointmentScreen} />
+            <Screen name="NewAppointment" component={NewAppointmentScreen} />
+            <Screen name="EditAppointment" component={EditAppointmentScreen} />
+            <Screen name="Reminders" component={RemindersScreen} />
+            <Screen name="Wallet" component={WalletScreen} />
+            <Screen name="NewFinding" component={NewFindingScreen} />
+            <Screen name="Finding" component={FindingScreen} />
+            <Screen name="EditFinding" component={EditFindingScreen} />
+            <Screen name="ShareFinding" component={ShareFindingScreen} />
 
-          <Screen name="Recipe" component={RecipeScreen} />
-          <Screen name="Cooking" component={CookingScreen} />
-          <Screen name="ShoppingList" component={ShoppingListScreen} />
-          <Screen name="Plate" component={PlateScreen} />
-          <Screen name="NutritionTopics" component={NutritionTopicsScreen} />
-          <Screen name="Article" component={ArticleScreen} />
+            <Screen name="Recipe" component={RecipeScreen} />
+            <Screen name="Cooking" component={CookingScreen} />
+            <Screen name="ShoppingList" component={ShoppingListScreen} />
+            <Screen name="Plate" component={PlateScreen} />
+            <Screen name="NutritionTopics" component={NutritionTopicsScreen} />
+            <Screen name="Article" component={ArticleScreen} />
 
-          <Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
-          <Screen name="Workout" component={WorkoutScreen} />
-          <Screen name="ExercisePlan" component={ExercisePlanScreen} />
-          <Screen name="GuidedSession" component={GuidedSessionScreen} />
-          <Screen name="HurtExercises" component={HurtExercisesScreen} />
-          <Screen name="ExercisePain" component={ExercisePainScreen} />
-          <Screen name="ExerciseKnowledge" component={ExerciseKnowledgeScreen} />
+            <Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
+            <Screen name="Workout" component={WorkoutScreen} />
+            <Screen name="ExercisePlan" component={ExercisePlanScreen} />
+            <Screen name="GuidedSession" component={GuidedSessionScreen} />
+            <Screen name="HurtExercises" component={HurtExercisesScreen} />
+            <Screen name="ExercisePain" component={ExercisePainScreen} />
+            <Screen name="ExerciseKnowledge" component={ExerciseKnowledgeScreen} />
 
-          <Screen name="MindSession" component={MindSessionScreen} />
-          <Screen name="Programme" component={ProgrammeScreen} />
-          <Screen name="CourseUnit" component={CourseUnitScreen} />
-          <Screen name="BreathingPacer" component={BreathingPacerScreen} />
+            <Screen name="MindSession" component={MindSessionScreen} />
+            <Screen name="Programme" component={ProgrammeScreen} />
+            <Screen name="CourseUnit" component={CourseUnitScreen} />
+            <Screen name="BreathingPacer" component={BreathingPacerScreen} />
 
-          <Screen name="Library" component={LibraryScreen} />
-          <Screen name="MoreReading" component={MoreReadingScreen} />
-          <Screen name="WebPage" component={WebPageScreen} />
+            <Screen name="Library" component={LibraryScreen} />
+            <Screen name="MoreReading" component={MoreReadingScreen} />
+            <Screen name="WebPage" component={WebPageScreen} />
+          </Group>
+        )}
+        {/* Reachable at every stage. The key closes them when the stage changes. */}
+        <Group navigationKey={stage}>
+          <Screen name="Renewal" component={RenewalScreen} />
+          <Screen name="ShareLinks" component={ShareLinksScreen} />
+          <Screen name="Export" component={ExportScreen} />
+          <Screen name="Deletion" component={DeletionScreen} />
+          <Screen name="DeletionConfirmation" component={DeletionConfirmationScreen} />
+          <Screen name="Privacy" component={PrivacyScreen} />
         </Group>
-      )}
-      {/* Reachable at every stage. The key closes them when the stage changes. */}
-      <Group navigationKey={stage}>
-        <Screen name="Renewal" component={RenewalScreen} />
-        <Screen name="ShareLinks" component={ShareLinksScreen} />
-        <Screen name="Export" component={ExportScreen} />
-        <Screen name="Deletion" component={DeletionScreen} />
-        <Screen name="DeletionConfirmation" component={DeletionConfirmationScreen} />
-        <Screen name="Privacy" component={PrivacyScreen} />
-      </Group>
-    </Navigator>
+      </Navigator>
+    </UnsavedFormContext>
   );
 }

@@ -1,11 +1,12 @@
 import { goalCollection } from '@sorrel/domain';
 import times from 'lodash/times';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { startSession } from '../../server/src/features/sessions/sessions';
 import { buildGoal } from '../../test/support/goalFixtures';
 import { createMemoryLocalStore } from '../../test/support/memoryLocalStore';
 import { setUpStandInBackend } from '../../test/support/standInBackend';
+import { createUser } from '../../test/support/testServer';
 
 const { server, createUserWithPhone } = await setUpStandInBackend();
 
@@ -74,6 +75,30 @@ describe('SessionManager', () => {
     await phone.synchronize();
 
     expect((await user.sendRequest('GET', '/goals')).body.items).toEqual([buildGoal()]);
+  });
+
+  it("wipes an interrupted user's data when another user signs in", async () => {
+    const { user, phone } = await createUserWithPhone();
+    await phone.manager.interruptSession();
+    await phone.manager.signIn(await startSession(server, (await createUser(server)).id));
+    expect(await phone.device.localStore.listEntries(`${user.id}/state`, {})).toEqual([]);
+  });
+
+  it("keeps an interrupted user's queued writes when another user signs in", async () => {
+    const { user, phone } = await createUserWithPhone();
+    phone.device.isOffline = true;
+    await phone.session.records.saveRecord(goalCollection, buildGoal());
+    await phone.manager.interruptSession();
+    await phone.manager.signIn(await startSession(server, (await createUser(server)).id));
+    expect(await phone.device.localStore.listEntries(`${user.id}/outbox`, {})).toHaveLength(1);
+  });
+
+  it('signs out on a retry after the wipe has failed', async () => {
+    const { phone } = await createUserWithPhone();
+    vi.spyOn(phone.device.localStore, 'deleteTables').mockRejectedValueOnce(new Error('Disk full'));
+    await expect(phone.manager.signOut()).rejects.toThrow('Disk full');
+    await phone.manager.signOut();
+    expect(phone.manager.getState().status).toBe('signedOut');
   });
 
   it("wipes the user's data at sign-out", async () => {

@@ -1,6 +1,7 @@
 import type { TokenPair } from '@sorrel/domain';
 
 import type { Device } from '../device/device';
+import { deleteOtherUsersData, saveInterruptedUser } from './interruptedUsers';
 import { deleteTokens, loadTokens, saveTokens } from './tokenStorage';
 import { openUserSession, type UserSession } from './userSession';
 
@@ -38,16 +39,19 @@ export class SessionManager {
   }
 
   async signIn(tokens: TokenPair): Promise<void> {
+    await deleteOtherUsersData(this.device.localStore, tokens.userId);
     await saveTokens(this.device, tokens);
     await this.openSession(tokens);
   }
 
   /** Wipes the user's tokens and data from the device, including writes that are still queued. */
   async signOut(): Promise<void> {
-    const session = this.closeSession();
-    if (!session) {
+    if (this.state.status !== 'signedIn') {
       return;
     }
+    // Read from `state`, which keeps the closed session until the wipe succeeds, so that a retry works.
+    const { session } = this.state;
+    this.closeSession();
     // Signing out must work offline. The refresh token is then gone from the device and expires unused.
     session.api.revokeSession().catch(() => undefined);
     await session.tables.deleteAll();
@@ -59,8 +63,11 @@ export class SessionManager {
 
   /** Requires a new sign-in, and keeps the user's data and queued writes for it. */
   async interruptSession(): Promise<void> {
-    this.closeSession();
+    const session = this.closeSession();
     await deleteTokens(this.device);
+    if (session) {
+      await saveInterruptedUser(this.device.localStore, session.tables.userId);
+    }
     this.setState({ status: 'interrupted' });
   }
 

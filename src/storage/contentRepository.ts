@@ -20,7 +20,11 @@ export class ContentRepository {
   ) {}
 
   async loadVersion(): Promise<void> {
-    this.cachedVersion = await this.tables.getValue(VERSION_ENTRY.table, VERSION_ENTRY.key);
+    // An app update can add a type while the server's version stays the same.
+    const etags = await this.tables.listEntries<string>(ETAGS_TABLE);
+    if (CONTENT_TYPES.every(type => etags.some(({ key }) => key === type))) {
+      this.cachedVersion = await this.tables.getValue(VERSION_ENTRY.table, VERSION_ENTRY.key);
+    }
   }
 
   /** Undefined until every type has been downloaded once. */
@@ -30,7 +34,7 @@ export class ContentRepository {
 
   /** Undefined until `type` has been downloaded. */
   listItems<Type extends ContentType>(type: Type): Promise<ContentItem<Type>[] | undefined> {
-    const items = this.itemsByType.get(type) ?? this.tables.getValue<unknown[]>(ITEMS_TABLE, type);
+    const items = this.itemsByType.get(type) ?? this.readItems(type);
     this.itemsByType.set(type, items);
     return items as Promise<ContentItem<Type>[] | undefined>;
   }
@@ -43,6 +47,16 @@ export class ContentRepository {
     await Promise.all(CONTENT_TYPES.map(type => this.downloadType(type)));
     await this.tables.commitWrites([{ ...VERSION_ENTRY, value: contentVersion }]);
     this.cachedVersion = contentVersion;
+  }
+
+  private async readItems(type: ContentType): Promise<unknown[] | undefined> {
+    try {
+      return await this.tables.getValue<unknown[]>(ITEMS_TABLE, type);
+    } catch (error) {
+      // A cached rejection would fail every retry.
+      this.itemsByType.delete(type);
+      throw error;
+    }
   }
 
   private async downloadType(type: ContentType): Promise<void> {

@@ -74,6 +74,17 @@ describe('a finding added offline', () => {
     ]);
   });
 
+  it('does not block the pull while it keeps failing', async () => {
+    const { user, phone } = await setUpQueuedFinding();
+    await user.sendRequest('PATCH', '/me/profile', { precautions: ['port_or_picc'] });
+    phone.device.http.interceptors.request.use(config => {
+      server.failureSwitch.mode = config.method === 'post' ? 'serverError' : 'none';
+      return config;
+    });
+    await reconnectPhone(phone);
+    expect(phone.session.account.getAccount().profile.precautions).toEqual(['port_or_picc']);
+  });
+
   it('reaches the server with its later edit', async () => {
     const { user, phone, finding } = await setUpQueuedFinding();
     await editTitle(phone, finding, 'Edited');

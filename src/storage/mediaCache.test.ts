@@ -36,6 +36,17 @@ describe('MediaCache', () => {
     expect(downloadFile).toHaveBeenCalledTimes(2);
   });
 
+  it('keeps the file extension of an address with a query', async () => {
+    const { cache } = createCacheForTwoFiles();
+    expect(await cache.cacheMedia('/a.mp4?v=2')).toBe('file:///v_2_a.mp4');
+  });
+
+  it('leaves no file from a download that ends after deleteAll', async () => {
+    const { cache, fileCache } = createCacheForTwoFiles();
+    await Promise.allSettled([cache.cacheMedia('/a.mp4'), cache.deleteAll()]);
+    expect(await fileCache.listFiles()).toEqual([]);
+  });
+
   it('downloads again after a failure', async () => {
     const { cache, downloadFile } = createCacheForTwoFiles();
     downloadFile.mockRejectedValueOnce(new Error('Offline'));

@@ -4,8 +4,10 @@ import type { CachedFile, FileCache } from '../device/fileCache';
 
 const DEFAULT_LIMIT_BYTES = 150 * 1024 * 1024;
 
+/** The query comes first, because iOS selects the decoder by the file extension. */
 function toFileName(mediaUrl: string): string {
-  return mediaUrl.replace(/[^\w.-]/g, '_');
+  const [path, query = ''] = mediaUrl.split('?');
+  return `${query}${path}`.replace(/[^\w.-]/g, '_');
 }
 
 /** Keeps pictures, videos and audio for offline use, and evicts the least recently used past a size limit. */
@@ -13,6 +15,7 @@ export class MediaCache {
   /** In order of use, least recent first. */
   private readonly filesByName = new Map<string, CachedFile>();
   private readonly downloadsByName = new Map<string, Promise<string>>();
+  private isClosed = false;
 
   constructor(
     private readonly fileCache: FileCache,
@@ -54,12 +57,18 @@ export class MediaCache {
     return this.deleteFile(toFileName(mediaUrl));
   }
 
+  /** Also closes the cache, so that a download in progress leaves no file behind. */
   async deleteAll(): Promise<void> {
+    this.isClosed = true;
     await Promise.all([...this.filesByName.keys()].map(name => this.deleteFile(name)));
   }
 
   private async downloadMedia(mediaUrl: string, name: string): Promise<string> {
     const file = await this.fileCache.downloadFile(this.getRemoteUri(mediaUrl), name);
+    if (this.isClosed) {
+      await this.fileCache.deleteFile(name);
+      throw new Error(`The media cache was closed during the download of ${mediaUrl}`);
+    }
     await this.evictDownTo(this.limitBytes - file.sizeBytes);
     this.filesByName.set(name, file);
     return file.uri;

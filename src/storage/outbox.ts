@@ -34,6 +34,10 @@ function getAttachmentKey(entry: OutboxEntry, name: string): string {
   return `${entry.key}/${name}`;
 }
 
+export async function hasQueuedWrites(tables: UserTables): Promise<boolean> {
+  return (await tables.listEntries(OUTBOX_TABLE)).length > 0;
+}
+
 /** The writes that the server has not confirmed, in order. Each change is durable before it is visible. */
 export class Outbox {
   private entries: OutboxEntry[] = [];

@@ -69,9 +69,7 @@ async function pullPage({ api, account, records }: SyncDependencies): Promise<Sy
   return page;
 }
 
-/** One sync: push the outbox in order, pull the records, then update the content and the wallet. */
-export async function synchronize(dependencies: SyncDependencies): Promise<void> {
-  await pushOutbox(dependencies);
+async function pullChanges(dependencies: SyncDependencies): Promise<void> {
   let page = await pullPage(dependencies);
   while (page.hasMore) {
     page = await pullPage(dependencies);
@@ -80,4 +78,19 @@ export async function synchronize(dependencies: SyncDependencies): Promise<void>
     await dependencies.content.updateContent(page.contentVersion);
   }
   await pullFindings(dependencies, page.walletRevision);
+}
+
+/** One sync: push the outbox in order, pull the records, then update the content and the wallet. */
+export async function synchronize(dependencies: SyncDependencies): Promise<void> {
+  try {
+    await pushOutbox(dependencies);
+  } catch (error) {
+    // An image that keeps timing out must not hold back a renewed licence or another device's precaution.
+    const failedEntry = findNextEntry(dependencies.outbox);
+    if (failedEntry && isUpload(failedEntry)) {
+      await pullChanges(dependencies);
+    }
+    throw error;
+  }
+  await pullChanges(dependencies);
 }

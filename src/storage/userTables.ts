@@ -13,7 +13,7 @@ export class UserTables {
 
   constructor(
     private readonly store: LocalStore,
-    private readonly userId: string,
+    readonly userId: string,
   ) {}
 
   async getValue<Value>(table: string, key: string): Promise<Value | undefined> {
