@@ -14,7 +14,7 @@ import { useColors } from '../../hooks/useTheme';
 import { DaySprig } from './DaySprig';
 
 /** Indexed by the number of filled leaves. */
-const SPRIG_SIZES = [38, 52, 68, 90];
+const SPRIG_SIZES = [36, 48, 64, 84];
 
 const PREVIEWS = [
   { name: 'month', icon: 'calendar-month-outline' },
@@ -27,9 +27,9 @@ function GrowthIllustration(): ReactElement {
   return (
     <View aria-hidden style={styles.illustration}>
       <Svg viewBox="0 0 256 140" style={StyleSheet.absoluteFill}>
-        <Path d="M8 134A120 120 0 0 1 248 134Z" fill={colors.summaryTile} />
-        <Circle cx={84} cy={40} r={25} fill={colors.highlight} opacity={0.2} />
-        <Circle cx={84} cy={40} r={16} fill={colors.highlight} />
+        <Path d="M0 134A128 128 0 0 1 256 134Z" fill={colors.summaryTile} />
+        <Circle cx={96} cy={42} r={25} fill={colors.highlight} opacity={0.2} />
+        <Circle cx={96} cy={42} r={16} fill={colors.highlight} />
         <Path d="M3 135H253" stroke={colors.leaf} strokeWidth={4} strokeLinecap="round" />
       </Svg>
       <Stack row gap="none" align="flex-end" justify="center">

@@ -29,6 +29,7 @@ export function ProgressScreen(): ReactElement {
   const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>('month');
   const recentPeriod = getTrailingPeriod(today, DEFAULT_WEEK_COUNT);
   const recentDays = useDayLogs(recentPeriod);
+  const openSummary = (): void => navigation.navigate('DoctorSummary');
   const header = <ScreenHeader title={t('progress.title')} />;
 
   if (!recentDays) {
@@ -50,19 +51,14 @@ export function ProgressScreen(): ReactElement {
         }
       >
         <FirstDayIntroduction />
+        <Button variant="link" label={t('progress.summary.title')} onPress={openSummary} />
       </Screen>
     );
   }
   return (
     <Screen
       header={header}
-      footer={
-        <Button
-          icon="file-chart-outline"
-          label={t('progress.summary.title')}
-          onPress={() => navigation.navigate('DoctorSummary')}
-        />
-      }
+      footer={<Button icon="file-chart-outline" label={t('progress.summary.title')} onPress={openSummary} />}
     >
       <ProgressOverview days={recentDays.slice(-daysInWeek)} today={today} />
       <Segments
