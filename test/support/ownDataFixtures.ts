@@ -19,6 +19,7 @@ const updatedAt = '2027-01-11T09:00:00.000Z';
 export const SAMPLE_RECORDS = {
   activities: { date: '2027-01-11', area: 'exercise', contentId: 'sit-to-stand', minutes: 4 },
   appointments: buildAppointment({ startsAt: '2027-07-14T08:30:00.000Z', place: 'Day unit' }),
+  'arm-clearances': { precaution: 'no_arm_raising', updatedAt },
   'check-ins': buildCheckIn({ energy: 2, symptoms: { nausea: 1 } }),
   'exercise-feedback': { exerciseId: 'sit-to-stand', entries: [], restoredAt: null },
   favourites: { contentId: 'slow-breathing', isFavourite: true, updatedAt },

@@ -74,6 +74,15 @@ describe('a rest goal', () => {
     expect(listKinds(user)).toEqual(['rest', 'rest', 'mind_session']);
   });
 
+  it('replaces a goal that another device swapped in without knowing of the warning', () => {
+    const user = openTodayAsNewUser();
+    const staleGoal = { ...user.getGoal('exercise'), replacementCount: 5 };
+    user.submitCheckIn({ hasWarningSign: true });
+    user.goalsById.set(staleGoal.id, staleGoal);
+    user.openToday();
+    expect(user.getGoal('exercise').kind).toBe('rest');
+  });
+
   it('replaces nutrition and exercise on the day of an operation', () => {
     const user = openTodayAsNewUser();
     user.addAppointment('surgery');
