@@ -18,7 +18,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useShowToast, useUserSession } from '../context/appContexts';
-import { ensureGoals, loadStreakDays, saveGoalSwap } from '../session/goalActions';
+import { ensureGoals, saveGoalSwap } from '../session/goalActions';
+import { loadStreaks, type Streaks } from '../session/loadStreaks';
 import { useProfile } from './useAccount';
 import { useLocalWrite } from './useLocalWrite';
 import { useRecords } from './useRecords';
@@ -74,10 +75,10 @@ export function useSwapGoal(goal: Goal): (direction: SwapDirection) => void {
   });
 }
 
-export function useStreakDays(today: LocalDate): number | undefined {
+export function useStreaks(today: LocalDate): Streaks | undefined {
   const session = useUserSession();
   return useQuery({
-    queryKey: ['records', goalCollection.name, 'streak', today],
-    queryFn: () => loadStreakDays(session, today),
+    queryKey: ['records', goalCollection.name, 'streaks', today],
+    queryFn: () => loadStreaks(session, today),
   }).data;
 }

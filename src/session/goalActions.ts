@@ -4,7 +4,6 @@ import {
   appointmentCollection,
   armClearanceCollection,
   checkInCollection,
-  countStreakDays,
   exerciseFeedbackCollection,
   favouriteCollection,
   getNextTimestamp,
@@ -25,8 +24,6 @@ import {
 } from '@sorrel/domain';
 
 import type { UserSession } from './userSession';
-
-const INITIAL_STREAK_WINDOW_DAYS = 32;
 
 async function loadCatalogue({ content }: UserSession): Promise<GoalCatalogue | undefined> {
   const [recipes, habits, exercises, workouts, plans, mindSessions] = await Promise.all([
@@ -122,19 +119,5 @@ export async function completeContent(
   const linkedGoal = goals.find(goal => goal.contentRef === contentId && !goal.done);
   if (linkedGoal) {
     await records.saveRecord(goalCollection, setGoalDone(linkedGoal, true, now));
-  }
-}
-
-/** Reads back only as far as the streak reaches, so its cost does not grow with the whole history. */
-export async function loadStreakDays({ records }: UserSession, today: LocalDate): Promise<number> {
-  for (let windowDays = INITIAL_STREAK_WINDOW_DAYS; ; windowDays *= 4) {
-    const goals = await records.listRecords(
-      goalCollection,
-      toDateKeyRange(addLocalDays(today, -windowDays), today),
-    );
-    const streakDays = countStreakDays(goals, today);
-    if (streakDays < windowDays) {
-      return streakDays;
-    }
   }
 }

@@ -10,6 +10,7 @@ export type ChangeListener = (queryKey: string[]) => void;
 /** One user's part of the local store, with values as JSON. */
 export class UserTables {
   private isClosed = false;
+  private readonly cachedEntriesByTable = new Map<string, Promise<LocalEntry<unknown>[]>>();
 
   constructor(
     private readonly store: LocalStore,
@@ -26,6 +27,14 @@ export class UserTables {
     return entries.map(({ key, value }) => ({ key, value: JSON.parse(value) as Value }));
   }
 
+  /** The whole table, kept in memory until its next write. Callers must not mutate the result. */
+  listCachedEntries<Value>(table: string): Promise<LocalEntry<Value>[]> {
+    const entries = this.cachedEntriesByTable.get(table) ?? this.listEntries(table);
+    this.cachedEntriesByTable.set(table, entries);
+    entries.catch(() => this.cachedEntriesByTable.delete(table));
+    return entries as Promise<LocalEntry<Value>[]>;
+  }
+
   async commitWrites(writes: TableWrite[]): Promise<void> {
     if (this.isClosed) {
       throw new Error('Cannot write to the tables of a closed session');
@@ -37,6 +46,7 @@ export class UserTables {
         value: value === undefined ? undefined : JSON.stringify(value),
       })),
     );
+    writes.forEach(({ table }) => this.cachedEntriesByTable.delete(table));
   }
 
   /** Rejects later writes, so that a reply arriving after sign-out cannot restore wiped data. */

@@ -1,32 +1,14 @@
-import {
-  computePeriodTotals,
-  countBestStreakDays,
-  goalCollection,
-  type DayLog,
-  type LocalDate,
-} from '@sorrel/domain';
-import { useQuery } from '@tanstack/react-query';
+import { computePeriodTotals, type DayLog, type LocalDate } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Stack } from '../../components/Stack';
 import { SummaryCard, useSummaryStyles } from '../../components/SummaryCard';
-import { useUserSession } from '../../context/appContexts';
-import { useStreakDays } from '../../hooks/useGoals';
+import { useStreaks } from '../../hooks/useGoals';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePreferences } from '../../hooks/usePreferences';
 import { DaySprig } from './DaySprig';
-
-/** The one figure that needs every goal. It has its own query, so the screen does not wait for it. */
-function useBestStreakDays(today: LocalDate): number | undefined {
-  const { records } = useUserSession();
-  return useQuery({
-    queryKey: ['records', goalCollection.name, 'bestStreak', today],
-    queryFn: async () => countBestStreakDays(await records.listRecords(goalCollection), today),
-    throwOnError: true,
-  }).data;
-}
 
 function StreakTile({ label, dayCount }: { label: string; dayCount: number | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -54,12 +36,11 @@ function StreakTile({ label, dayCount }: { label: string; dayCount: number | und
 function StreakTiles({ today }: { today: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const currentDayCount = useStreakDays(today);
-  const bestDayCount = useBestStreakDays(today);
+  const streaks = useStreaks(today);
   return (
     <Stack row={!isLargeText} align="stretch">
-      <StreakTile label={t('progress.overview.currentStreak')} dayCount={currentDayCount} />
-      <StreakTile label={t('progress.overview.bestStreak')} dayCount={bestDayCount} />
+      <StreakTile label={t('progress.overview.currentStreak')} dayCount={streaks?.dayCount} />
+      <StreakTile label={t('progress.overview.bestStreak')} dayCount={streaks?.bestDayCount} />
     </Stack>
   );
 }

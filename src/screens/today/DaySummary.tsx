@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Stack } from '../../components/Stack';
 import { SummaryCard, SummaryPill } from '../../components/SummaryCard';
-import { useStreakDays } from '../../hooks/useGoals';
+import { useStreaks } from '../../hooks/useGoals';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useAppNavigation } from '../../navigation/routes';
@@ -29,7 +29,7 @@ export function DaySummary({ goals, today, isReturning }: DaySummaryProps): Reac
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
-  const streakDays = useStreakDays(today);
+  const streakDays = useStreaks(today)?.dayCount;
   const isStreakShown = usePreferences()?.showStreak;
   const doneAreas = goals.filter(goal => goal.done).map(goal => goal.area);
   const progressPill = (

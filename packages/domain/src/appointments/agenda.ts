@@ -37,7 +37,7 @@ export function findNextAppointment(
   appointments: readonly Appointment[],
   now: Date,
 ): Appointment | undefined {
-  return buildAgenda(appointments, now).upcoming[0];
+  return sortAppointments(appointments.filter(appointment => !hasAppointmentEnded(appointment, now)))[0];
 }
 
 /** The distinct places, most recently saved first. */
