@@ -12,6 +12,9 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const MAX_SIDE_PX = 8000;
 const MAX_PIXEL_COUNT = 25_000_000;
 
+// No image is processed twice, so libvips' cache would only keep decoded findings in memory.
+sharp.cache(false);
+
 function throwInvalidImage(): never {
   throw new ApiError('image_invalid');
 }
