@@ -22,6 +22,8 @@ interface ChatIndexEntry {
 
 export interface ChatIndex extends ParsedVocabulary {
   entries: ChatIndexEntry[];
+  /** Lets a match skip the keywords whose first word is not in the message. */
+  keywordsByFirstTerm: ReadonlyMap<string, Keyword[]>;
   drugQuestionKeywords: Keyword[];
   medicineKeyword: Keyword;
 }
@@ -41,6 +43,16 @@ function createEntry(topic: ChatTopic): ChatIndexEntry {
   return { topic, keywords, fallbackKeywords };
 }
 
+function indexKeywordsByFirstTerm(entries: ChatIndexEntry[]): Map<string, Keyword[]> {
+  const keywordsByTerm = new Map<string, Keyword[]>();
+  for (const keyword of entries.flatMap(entry => entry.keywords)) {
+    for (const term of keyword.phrase[0]?.terms ?? []) {
+      keywordsByTerm.set(term, [...(keywordsByTerm.get(term) ?? []), keyword]);
+    }
+  }
+  return keywordsByTerm;
+}
+
 /** Symptom words come first, so that they win when a misspelling has several corrections. */
 function listVocabulary(topics: readonly ChatTopic[]): string[] {
   const texts = [
@@ -58,8 +70,10 @@ function listVocabulary(topics: readonly ChatTopic[]): string[] {
 
 /** Parses the keywords of `topics`. Call it once for each version of the content, not for each message. */
 export function createChatIndex(topics: readonly ChatTopic[]): ChatIndex {
+  const entries = topics.map(createEntry);
   return {
-    entries: topics.map(createEntry),
+    entries,
+    keywordsByFirstTerm: indexKeywordsByFirstTerm(entries),
     wordGroups: Object.entries({ ...WORD_GROUPS, ...SUBJECT_GROUPS }).map(([name, list]) => ({
       name,
       phrases: splitList(list).map(parsePhrase),

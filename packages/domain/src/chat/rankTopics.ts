@@ -27,9 +27,14 @@ function listDeniedComplaints({ occurrences, deniedIndexes }: AnalysedMessage): 
 }
 
 function findTopicHits(message: AnalysedMessage, index: ChatIndex): TopicHit[] {
+  const candidates = new Set(
+    [...message.occurrences.keys()].flatMap(term => index.keywordsByFirstTerm.get(term) ?? []),
+  );
   const matches = index.entries.map(({ topic, keywords, fallbackKeywords }) => ({
     topic,
-    keywordHits: keywords.map(keyword => matchKeyword(keyword, message)),
+    keywordHits: keywords
+      .filter(keyword => candidates.has(keyword))
+      .map(keyword => matchKeyword(keyword, message)),
     fallbackSpans: fallbackKeywords.flatMap(keyword => matchKeyword(keyword, message)),
   }));
   const getClauseIndex = (span: Span): number | undefined => message.clauseIndexes[span.start];

@@ -32,7 +32,7 @@ const AMOUNT_BY_WORD = new Map(
 const COUNT_ADVERBS = new Map(Object.entries({ twice: 2, thrice: 3 }));
 
 /** After one of these, a number is a position in the therapy: "day 3 vomit". */
-const SCHEDULE_WORD_PATTERN = /^(day|week|cycle|round|chemo|grade|stage)$/;
+const SCHEDULE_WORD_PATTERN = /^(day|week|cycle|round|grade|stage)$/;
 const EPISODE_UNIT_PATTERN =
   /^((nd|rd|th|or|so|plus|of|more|big|separate|very|loose|watery|runny|liquid|bowel) )*(x|goes|rounds|(time|episode|bout|lot|trip|visit|stool|poo|poop|motion|movement|bm|vomit|puke|spew)s?|sicks|diarrho?eas?)\b/;
 const LONG_PERIOD_PATTERN = /\b(times|twice) (a|per|this|last) (week|month|year)\b/;

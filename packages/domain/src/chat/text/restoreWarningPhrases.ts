@@ -14,6 +14,7 @@ interface WarningPhrase {
 
 const MAX_WINDOW_LENGTH = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
+const AFFIX_LENGTH = 2;
 const MIN_LONE_WORD_LENGTH = 5;
 /** A stray digit or space cuts a word into single characters: "f3ver", "e d my life". */
 const FRAGMENT_PATTERN = /^[b-hj-z\d]$/;
@@ -22,9 +23,14 @@ const PHRASES: WarningPhrase[] = WARNING_PHRASES.map(text => ({
   words: splitWords(text),
   letters: text.replace(/ /g, ''),
 }));
-// One edit leaves the first or the last letter intact, so these two indexes hold the candidates.
-const PHRASES_BY_FIRST_LETTER = groupBy(PHRASES, phrase => phrase.letters.charAt(0));
-const PHRASES_BY_LAST_LETTER = groupBy(PHRASES, phrase => phrase.letters.slice(-1));
+
+function indexPhrases(getKey: (letters: string) => string): Map<string, WarningPhrase[]> {
+  return new Map(Object.entries(groupBy(PHRASES, phrase => getKey(phrase.letters))));
+}
+
+// One edit leaves the prefix or the suffix intact, so these two indexes hold the candidates.
+const PHRASES_BY_PREFIX = indexPhrases(letters => letters.slice(0, AFFIX_LENGTH));
+const PHRASES_BY_SUFFIX = indexPhrases(letters => letters.slice(-AFFIX_LENGTH));
 const CORRECT_PHRASES = new Set([...WARNING_PHRASES, ...ORDINARY_PHRASES]);
 
 /** A correctly spelt word is a typo only if the rest of the phrase is intact: "chess pain". */
@@ -53,11 +59,19 @@ function isTypoOf(
   return isWithinEditDistance(letters, phrase.letters, differsInOneWord(window, phrase) ? 1 : 0);
 }
 
+function sharesOuterLetter(first: string, second: string): boolean {
+  return first.startsWith(second.charAt(0)) || first.endsWith(second.slice(-1));
+}
+
 function listCandidates(letters: string, maxEdits: number): WarningPhrase[] {
-  return [
-    ...(PHRASES_BY_FIRST_LETTER[letters.charAt(0)] ?? []),
-    ...(PHRASES_BY_LAST_LETTER[letters.slice(-1)] ?? []),
-  ].filter(phrase => isWithinEditDistance(letters, phrase.letters, maxEdits));
+  const candidates =
+    maxEdits === 1
+      ? [
+          ...(PHRASES_BY_PREFIX.get(letters.slice(0, AFFIX_LENGTH)) ?? []),
+          ...(PHRASES_BY_SUFFIX.get(letters.slice(-AFFIX_LENGTH)) ?? []),
+        ]
+      : PHRASES.filter(phrase => sharesOuterLetter(letters, phrase.letters));
+  return candidates.filter(phrase => isWithinEditDistance(letters, phrase.letters, maxEdits));
 }
 
 /** Finds the longest mistyped phrase at the start of `words`, and the number of words that it replaces. */
@@ -68,13 +82,12 @@ function findLeadingTypo(
 ): { phrase: WarningPhrase; length: number } | undefined {
   for (let length = words.length; length > 0; length--) {
     const window = words.slice(0, length);
-    if (window[0] === '.' || CORRECT_PHRASES.has(window.join(' '))) {
+    const editLimit = maxEdits > 1 && hasMisspelling(window, spelling) ? maxEdits : 1;
+    const candidates = listCandidates(window.join(''), editLimit);
+    if (window[0] === '.' || (candidates.length > 0 && CORRECT_PHRASES.has(window.join(' ')))) {
       return undefined;
     }
-    const editLimit = maxEdits > 1 && hasMisspelling(window, spelling) ? maxEdits : 1;
-    const phrase = listCandidates(window.join(''), editLimit).find(candidate =>
-      isTypoOf(window, candidate, spelling, maxEdits),
-    );
+    const phrase = candidates.find(candidate => isTypoOf(window, candidate, spelling, maxEdits));
     if (phrase && !CLAUSE_BREAKS.has(window[length - 1] ?? '')) {
       return { phrase, length };
     }
