@@ -5,9 +5,9 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { runScript, startServerProcess } from '../../test/support/runScript';
-import { createThrowawayDatabase } from '../../test/support/throwawayDatabase';
+import { createTemporaryDatabase } from '../../test/support/temporaryDatabase';
 
-const { url: DATABASE_URL, drop } = await createThrowawayDatabase();
+const { url: DATABASE_URL, drop } = await createTemporaryDatabase();
 afterAll(drop);
 
 async function startSmtpServer() {

@@ -6,7 +6,7 @@ import { deleteTokens, loadTokens, saveTokens } from './tokenStorage';
 import { openUserSession, type UserSession } from './userSession';
 
 /** `interrupted`: the user did not sign out, so their data stays on the device until they sign in again. */
-export type SessionState =
+type SessionState =
   { status: 'loading' | 'signedOut' | 'interrupted' } | { status: 'signedIn'; session: UserSession };
 
 /** Owns the transitions between signed out and signed in. */

@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { ROW_SCHEMAS } from '../../server/src/features/staff/contentFields';
-import { createThrowawayDatabase } from '../support/throwawayDatabase';
+import { createTemporaryDatabase } from '../support/temporaryDatabase';
 import { createConsole, EDITOR_ROLE, MODERATOR_ROLE } from './staffConsole';
 
-const { database, drop } = await createThrowawayDatabase();
+const { database, drop } = await createTemporaryDatabase();
 afterAll(drop);
 
 async function listNames(query) {

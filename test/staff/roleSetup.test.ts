@@ -8,14 +8,14 @@ import { withDatabase } from '../../server/src/database/connection';
 import { migrateDatabase } from '../../server/src/database/migrate';
 import { loadCommunityGroups } from '../../server/src/features/content/communityGroups/loadCommunityGroups';
 import { seedContent } from '../../server/src/features/content/seedContent';
-import { createThrowawayDatabase } from '../support/throwawayDatabase';
+import { createTemporaryDatabase } from '../support/temporaryDatabase';
 import { createConsole, EDITOR_ROLE } from './staffConsole';
 
 let database, url, drop, editorRole, moderatorRole, ownerRole;
 
 // The real roles are shared with every other database of the cluster, so these tests create their own.
 beforeEach(async () => {
-  ({ database, url, drop } = await createThrowawayDatabase());
+  ({ database, url, drop } = await createTemporaryDatabase());
   const prefix = `sorrel_test_${randomBytes(8).toString('hex')}`;
   [editorRole, moderatorRole, ownerRole] = ['editor', 'moderator', 'owner'].map(name => `${prefix}_${name}`);
 });
@@ -55,7 +55,7 @@ describe('set_up_staff_roles', () => {
   });
 
   it('succeeds while another database creates the same roles', async () => {
-    const other = await createThrowawayDatabase();
+    const other = await createTemporaryDatabase();
     try {
       const transaction = await other.database.startTransaction().execute();
       await setUpRoles(transaction);

@@ -21,11 +21,11 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { seedContent } from '../../server/src/features/content/seedContent';
 import { ROW_SCHEMAS } from '../../server/src/features/staff/contentFields';
 import { getShippedContent } from '../support/testServer';
-import { createThrowawayDatabase } from '../support/throwawayDatabase';
+import { createTemporaryDatabase } from '../support/temporaryDatabase';
 import { createConsole, EDITOR_ROLE } from './staffConsole';
 
 const content = getShippedContent();
-const { database, drop } = await createThrowawayDatabase();
+const { database, drop } = await createTemporaryDatabase();
 afterAll(drop);
 await seedContent(database, content);
 const editor = createConsole(database, EDITOR_ROLE);

@@ -12,13 +12,13 @@ import { createPostgresStores } from '../../server/src/database/postgresStores';
 import { loadContentTables } from '../../server/src/features/content/contentSources';
 import { seedContent } from '../../server/src/features/content/seedContent';
 import { startSession } from '../../server/src/features/sessions/sessions';
-import { createThrowawayDatabase } from './throwawayDatabase';
+import { createTemporaryDatabase } from './temporaryDatabase';
 
 export const getShippedContent = once(loadContentTables);
 
-/** The real server on a throwaway PostgreSQL database. */
+/** The real server on a temporary PostgreSQL database. */
 export async function startPostgresServer(content = {}) {
-  const { url: databaseUrl, database, drop } = await createThrowawayDatabase();
+  const { url: databaseUrl, database, drop } = await createTemporaryDatabase();
   await seedContent(database, content);
   const mailer = new RecordingMailer();
   const server = await startDevServer({ stores: createPostgresStores(database), mailer });

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { runScript } from '../../../test/support/runScript';
-import { createThrowawayDatabase } from '../../../test/support/throwawayDatabase';
+import { createTemporaryDatabase } from '../../../test/support/temporaryDatabase';
 
-const { url, database, drop } = await createThrowawayDatabase();
+const { url, database, drop } = await createTemporaryDatabase();
 const result = await runScript('server/src/cli/setUpDatabase.ts', [], { DATABASE_URL: url });
 afterAll(drop);
 

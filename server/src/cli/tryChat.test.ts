@@ -1,11 +1,11 @@
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { runScript } from '../../../test/support/runScript';
-import { createThrowawayDatabase } from '../../../test/support/throwawayDatabase';
+import { createTemporaryDatabase } from '../../../test/support/temporaryDatabase';
 import { loadChatTopics } from '../features/content/chatTopics/loadChatTopics';
 import { seedContent } from '../features/content/seedContent';
 
-const { url, database, drop } = await createThrowawayDatabase();
+const { url, database, drop } = await createTemporaryDatabase();
 await seedContent(database, { chat_topics: loadChatTopics() });
 afterAll(drop);
 

@@ -60,7 +60,7 @@ function findDetailNote(
   totals: PeriodTotals,
   previousMinutes: number,
 ): WeekNote | undefined {
-  const steadiestArea = AREAS.reduce((best, area) =>
+  const mostFrequentArea = AREAS.reduce((best, area) =>
     totals.areas[area].dayCount > totals.areas[best].dayCount ? area : best,
   );
   return (
@@ -69,7 +69,7 @@ function findDetailNote(
       days.filter(day => day.goals.some(goal => goal.done && goal.kind === 'rest')).length,
     ) ??
     createNote('moreMinutes', previousMinutes > 0 ? totals.activeMinutes - previousMinutes : 0) ??
-    createNote(steadiestArea, totals.areas[steadiestArea].dayCount, MIN_PATTERN_DAYS)
+    createNote(mostFrequentArea, totals.areas[mostFrequentArea].dayCount, MIN_PATTERN_DAYS)
   );
 }
 

@@ -4,6 +4,8 @@ import uniq from 'lodash/uniq';
 import MiniSearch, { type SearchResult } from 'minisearch';
 import { stemmer } from 'stemmer';
 
+import { listTranspositions } from '../text';
+
 export interface SearchText {
   title: string;
   /** Other searchable text. A match here ranks below the same match in `title`. */
@@ -42,14 +44,6 @@ function tokenizeQuery(query: string): string[] {
   const words = uniq(splitWords(normalizeText(query)));
   const contentWords = words.filter(word => !STOP_WORDS.has(word));
   return (contentWords.length > 0 ? contentWords : words).slice(0, MAX_QUERY_WORD_COUNT);
-}
-
-/** Every variant of `word` with two adjacent letters swapped, which Levenshtein distance counts as two edits. */
-function listTranspositions(word: string): string[] {
-  return Array.from(
-    word.slice(1),
-    (letter, index) => word.slice(0, index) + letter + word.charAt(index) + word.slice(index + 2),
-  );
 }
 
 function scoreResult({ match }: SearchResult, stem: string): number {

@@ -7,7 +7,7 @@ import { connectDatabase } from '../../server/src/database/connection';
 import { migrateDatabase } from '../../server/src/database/migrate';
 
 /** A new, migrated database without content. */
-export async function createThrowawayDatabase() {
+export async function createTemporaryDatabase() {
   const name = `sorrel_test_${randomBytes(8).toString('hex')}`;
   await withMaintenanceDatabase(maintenance => sql`create database ${sql.id(name)}`.execute(maintenance));
   const url = getDatabaseUrl(name);
