@@ -60,7 +60,7 @@
   position: standing
   focus: balance, hips, attention
   equipment: []
-  traits: [unsupported_balance]
+  traits: [unsupported_balance, core_load]
   steps:
     - Stand tall with your feet hip-width apart.
     - Lift one knee and tap it with the opposite hand.
@@ -138,7 +138,7 @@
   position: standing
   focus: legs, heart and lungs
   equipment: []
-  traits: [unsupported_balance, arm_swing]
+  traits: [unsupported_balance, arm_swing, chest_stretch]
   steps:
     - Stand tall and start marching on the spot.
     - Bend your elbows and swing each arm with the opposite leg.
@@ -146,7 +146,7 @@
     - Slow down for the last few steps.
   breathing: Breathe more deeply than usual, but stay able to talk.
   commonMistake: Stamping. Put each foot down softly.
-  safetyNote: Stop at once if you notice chest pain, palpitations or unusual breathlessness, and get medical help.
+  safetyNote: Stop and call your care team now for palpitations or unusual breathlessness. For chest pain, call emergency services.
   doseUnit: seconds
   secondsPerRepetition: null
   isPerSide: false
@@ -474,7 +474,7 @@
   position: standing
   focus: shoulders, attention
   equipment: []
-  traits: [arm_swing, unsupported_balance, twist]
+  traits: [arm_swing, unsupported_balance, twist, chest_stretch]
   steps:
     - Stand with your feet apart and reach one arm forwards at waist height.
     - Draw a wide figure of eight, lying on its side.
@@ -526,7 +526,7 @@
   position: standing
   focus: shoulders, hands
   equipment: [ball]
-  traits: [chest_stretch]
+  traits: [chest_stretch, spinal_extension, twist, unsupported_balance]
   steps:
     - Stand with your feet apart, holding a small ball in front of you.
     - Take it round one side to your lower back.
@@ -630,7 +630,7 @@
   position: standing
   focus: balance, thighs
   equipment: []
-  traits: [unsupported_balance, leg_load]
+  traits: [unsupported_balance, leg_load, core_load]
   steps:
     - Stand on one leg with that knee soft and your hands on your hips.
     - Tap the free foot in front of you, at twelve o'clock.

@@ -16,7 +16,7 @@
     - Lift your hand away and begin again at the wrist.
   breathing: Breathe out slowly with each stroke.
   commonMistake: Rubbing firmly. Use no more pressure than you would to stroke a cat.
-  safetyNote: Follow your lymphoedema therapist's method if you have one. If the arm is red, hot or newly swollen, leave it and call your care team now.
+  safetyNote: Keep off wounds, drains and lines, and follow your therapist's method if you have one. If the arm is red, hot, painful or newly swollen, leave it and call your care team now.
   doseUnit: repetitions
   secondsPerRepetition: 6
   isPerSide: true
@@ -170,7 +170,7 @@
     - Let it sink as you breathe out.
   breathing: In through your nose and slowly out through your mouth, with no holding.
   commonMistake: Taking huge breaths. Keep them quiet and comfortable.
-  safetyNote: Go back to ordinary breathing if you feel dizzy or uneasy. Call your care team if lying flat makes you breathless.
+  safetyNote: Go back to ordinary breathing if you feel dizzy or uneasy. Call your care team now if lying flat makes you breathless.
   doseUnit: seconds
   secondsPerRepetition: null
   isPerSide: false
@@ -195,7 +195,7 @@
     - Breathe out and feel them narrow again.
   breathing: Breathe in for about three counts, and out for about five.
   commonMistake: Lifting the shoulders. Send the breath sideways instead.
-  safetyNote: Keep your hands still and clear of wounds. If breathing in hurts your chest, get medical help now.
+  safetyNote: Keep your hands still and clear of wounds. For pain inside your chest or trouble breathing, call emergency services.
   doseUnit: repetitions
   secondsPerRepetition: 8
   isPerSide: false
@@ -291,7 +291,7 @@
   position: lying
   focus: lower back, hips
   equipment: []
-  traits: [twist]
+  traits: [twist, core_load]
   steps:
     - Lie on your back with your knees bent and together.
     - Let both knees tip a little way to one side.
@@ -637,7 +637,7 @@
     - Relax your arms and shoulders.
   breathing: Breathe evenly, growing a little taller with each breath in.
   commonMistake: Tipping the head back to touch the wall. It does not have to reach.
-  safetyNote: Tell your care team if you have lost height or have new pain in your back.
+  safetyNote: Tell your care team if you have lost height. Call them now about back pain that is new or getting worse.
   doseUnit: seconds
   secondsPerRepetition: null
   isPerSide: false

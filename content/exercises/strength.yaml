@@ -112,7 +112,7 @@
   position: standing
   focus: thighs, buttocks
   equipment: [wall]
-  traits: [leg_load]
+  traits: [leg_load, core_load, heavy_load]
   steps:
     - Lean your back on a wall, with your feet one step forwards.
     - Slide down until your knees are about half bent.
@@ -320,7 +320,7 @@
   position: standing
   focus: calves, ankles
   equipment: [chair]
-  traits: [leg_load]
+  traits: [leg_load, core_load]
   steps:
     - Stand behind a chair with both hands on its back.
     - Bend one knee to lift that foot behind you.
@@ -328,7 +328,7 @@
     - Lower the heel slowly.
   breathing: Breathe out on the way up, and in on the way down.
   commonMistake: Bending the standing knee to bounce up. Keep that leg long.
-  safetyNote: Stop if the tendon above your heel or the sole of your foot becomes sore.
+  safetyNote: Hold a heavy chair or a worktop that cannot tip. Stop if the tendon above your heel or the sole of your foot becomes sore.
   doseUnit: repetitions
   secondsPerRepetition: 4
   isPerSide: true
@@ -353,7 +353,7 @@
     - Pause, then lower them quietly.
   breathing: Breathe easily, at your own pace.
   commonMistake: Rocking the body backwards. Let only your ankles move.
-  safetyNote: Tell your care team promptly if one foot will not lift or has begun to drag.
+  safetyNote: If a foot is newly weak, will not lift or has begun to drag, call emergency services.
   doseUnit: repetitions
   secondsPerRepetition: 4
   isPerSide: false
@@ -423,7 +423,7 @@
   position: lying
   focus: outer hips, buttocks
   equipment: [cushion]
-  traits: [leg_load]
+  traits: [leg_load, core_load]
   steps:
     - Lie on your side with your head on a cushion and your knees bent.
     - Rest your top hand on your hip.
@@ -475,7 +475,7 @@
   position: standing
   focus: outer hips, thighs
   equipment: [band]
-  traits: [leg_load, unsupported_balance]
+  traits: [leg_load, unsupported_balance, core_load]
   steps:
     - Tie the band around your legs, just above your knees.
     - Put your hands on your hips and bend your knees a little.
@@ -535,7 +535,7 @@
     - Bring your foot back beside the other.
   breathing: Breathe out as the leg goes back, and in as it returns.
   commonMistake: Tipping forwards to lift higher. A small lift is enough.
-  safetyNote: You should feel this in your buttock. Stop if it pinches in your lower back.
+  safetyNote: Stop if it pinches in your lower back. If you have a tummy wound, wait until it has healed.
   doseUnit: repetitions
   secondsPerRepetition: 4
   isPerSide: true
@@ -605,7 +605,7 @@
   position: standing
   focus: thighs, buttocks
   equipment: [step, wall]
-  traits: [leg_load]
+  traits: [leg_load, unsupported_balance]
   steps:
     - Face a low step, with one hand resting on a wall beside you.
     - Put one whole foot on the step.
@@ -631,7 +631,7 @@
   position: standing
   focus: thighs, buttocks
   equipment: [chair]
-  traits: [leg_load]
+  traits: [leg_load, core_load]
   steps:
     - Stand beside a chair with one hand on its back.
     - Take one foot a long step back and keep that heel lifted.
@@ -639,7 +639,7 @@
     - Press through your front foot to rise.
   breathing: Breathe in as you sink, and out as you rise.
   commonMistake: Feet in one line. Keep them hip-width apart.
-  safetyNote: Stay higher if your kneecap or the toes of your back foot hurt.
+  safetyNote: Keep hold of a heavy chair or a worktop that cannot tip. Stay higher if your kneecap or the toes of your back foot hurt.
   doseUnit: repetitions
   secondsPerRepetition: 5
   isPerSide: true
@@ -657,7 +657,7 @@
   position: standing
   focus: thighs, buttocks
   equipment: []
-  traits: [leg_load, unsupported_balance]
+  traits: [leg_load, unsupported_balance, core_load]
   steps:
     - Stand tall with your hands on your hips.
     - Take a long step back on to the ball of one foot.
@@ -760,7 +760,7 @@
   position: standing
   focus: upper arms
   equipment: [band]
-  traits: [arm_load]
+  traits: [arm_load, unsupported_balance]
   steps:
     - Stand on the middle of the band and hold an end in each hand.
     - Keep your elbows by your sides, palms forwards.

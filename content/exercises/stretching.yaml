@@ -120,7 +120,7 @@
     - Turn to the other side. Left and right count as one.
   breathing: Breathe out as you turn, and in as you come back.
   commonMistake: The shoulders turning too. Keep them facing forwards.
-  safetyNote: Never force the turn. Tell your care team about neck pain that is new or wakes you at night.
+  safetyNote: Never force the turn. Call your care team now about neck pain that is getting worse or wakes you at night.
   doseUnit: repetitions
   secondsPerRepetition: 10
   isPerSide: false
@@ -190,7 +190,7 @@
   position: lying
   focus: shoulders, armpits
   equipment: []
-  traits: [arm_above_90, chest_stretch]
+  traits: [arm_above_90, chest_stretch, spinal_extension]
   steps:
     - Lie on your back with your knees bent and your hands clasped on your tummy.
     - Lift your hands towards the ceiling, with soft elbows.
@@ -328,7 +328,7 @@
     - Slide your hand slowly down.
   breathing: Keep breathing as you climb, with a long breath out at the top.
   commonMistake: Leaning away from the wall. Stay upright and face forwards.
-  safetyNote: Stop and call your care team if your wound leaks or opens, or if a swelling appears near it.
+  safetyNote: Stop and call your care team now if your wound leaks or opens, or if a swelling appears near it.
   doseUnit: repetitions
   secondsPerRepetition: 10
   isPerSide: true
@@ -346,7 +346,7 @@
   position: floor
   focus: shoulders, chest
   equipment: [mat]
-  traits: [arm_above_90, chest_stretch]
+  traits: [arm_above_90, chest_stretch, spinal_extension]
   steps:
     - Lie on your back with your knees bent and your arms by your sides, palms up.
     - Slide your arms out and up along the floor.
@@ -458,7 +458,7 @@
     - Slide it down and let your arm hang.
   breathing: Breathe out as your hand slides up, and in as it comes down.
   commonMistake: Stooping to reach higher. Stay tall.
-  safetyNote: This reach returns slowly. Stop short of any pinch at the front of your shoulder.
+  safetyNote: Stop short of any pinch, and hold a worktop if you are unsteady. Leave this out with cancer in your arm or shoulder bones.
   doseUnit: repetitions
   secondsPerRepetition: 8
   isPerSide: true
@@ -502,7 +502,7 @@
   position: standing
   focus: shoulders, upper arms
   equipment: [towel]
-  traits: [arm_above_90, arm_load, chest_stretch]
+  traits: [arm_above_90, arm_load, chest_stretch, unsupported_balance]
   steps:
     - Hold a towel in one hand and drop it behind your head.
     - Take its lower end behind your waist with your other hand.
@@ -536,7 +536,7 @@
     - Change direction halfway through.
   breathing: Breathe easily and let your shoulders drop.
   commonMistake: Circling the whole arm. Keep your forearms still.
-  safetyNote: Rest a wrist that is hot, red or swollen, and call your care team about it.
+  safetyNote: Rest a wrist that is hot, red or swollen, and call your care team now.
   doseUnit: repetitions
   secondsPerRepetition: 4
   isPerSide: false
@@ -761,7 +761,7 @@
   position: seated
   focus: hips, buttocks
   equipment: [chair]
-  traits: [spinal_flexion, leg_load]
+  traits: [spinal_flexion, leg_load, core_load]
   steps:
     - Sit tall and rest one ankle on the opposite thigh.
     - Rest your hands on your shin and let the knee sink.
@@ -787,7 +787,7 @@
   position: standing
   focus: inner thighs, hips
   equipment: []
-  traits: [leg_load, unsupported_balance]
+  traits: [leg_load, unsupported_balance, core_load]
   steps:
     - Stand with your feet wide apart and your hands on your hips.
     - Bend one knee and shift your hips back and to that side.
@@ -839,7 +839,7 @@
   position: standing
   focus: thighs, hips
   equipment: [chair]
-  traits: [leg_load, arm_load, chest_stretch]
+  traits: [leg_load, arm_load, chest_stretch, unsupported_balance]
   steps:
     - Stand with one hand on the back of a chair.
     - Bend the opposite knee and take that ankle in your free hand.
@@ -873,7 +873,7 @@
     - Bend to the other side. Left and right count as one.
   breathing: Breathe out as you bend, and in as you come up.
   commonMistake: Tipping forwards. Move as if between two panes of glass.
-  safetyNote: Keep both buttocks on the seat, and stop if you feel pain in a rib or in your spine.
+  safetyNote: Keep both buttocks on the seat, and stop if a rib or your spine hurts. After a flap reconstruction, ask your surgeon first.
   doseUnit: repetitions
   secondsPerRepetition: 10
   isPerSide: false
@@ -925,7 +925,7 @@
     - Turn to the other side. Left and right count as one.
   breathing: Breathe out as you turn, and in as you come back.
   commonMistake: The knees following the turn. Keep them pointing forwards.
-  safetyNote: Never pull yourself round with your arms. With fragile bones, keep the turn small and smooth.
+  safetyNote: Never pull yourself round with your arms. With fragile bones, keep the turn small. After a flap reconstruction, ask your surgeon first.
   doseUnit: repetitions
   secondsPerRepetition: 10
   isPerSide: false

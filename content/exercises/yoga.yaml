@@ -320,7 +320,7 @@
   position: lying
   focus: hips, breath
   equipment: [cushion]
-  traits: []
+  traits: [leg_load]
   steps:
     - Lie on your back with your head on a cushion and your knees bent.
     - Rest your hands on your tummy.
