@@ -17,7 +17,7 @@
 - id: eat-at-your-best-hour
   title: Eat when you feel at your best
   reason: Mealtimes can bend around your day
-  tip: If morning is your good time, have your main food then. Any dish is fine at any hour.
+  tip: If morning is your good time, have your main food then. Supper dishes are fine at breakfast.
   dayType: gentle
   traits: []
   excludedDiets: []

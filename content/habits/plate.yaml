@@ -226,7 +226,7 @@
 - id: calcium-at-two-meals
   title: Have calcium-rich food at two meals
   reason: Your bones draw on it every day
-  tip: Spreading it over the day helps your body take it in. This recipe covers one of the two.
+  tip: Spreading it over the day helps your body take it in. This recipe covers one meal. With cancer in your bones or kidney disease, ask your team first.
   dayType: ordinary
   traits: []
   excludedDiets: []

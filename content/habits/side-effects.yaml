@@ -147,7 +147,7 @@
 - id: fibre-with-a-glass-of-water
   title: Pair your fibre with a glass of water
   reason: Fibre needs fluid to ease constipation
-  tip: Add fibre a little at a time. If your team has asked you to eat less of it, follow them.
+  tip: Add fibre slowly, unless your team has asked you to eat less of it. If you are being sick or your tummy is swollen, call them now instead.
   dayType: any
   traits: [high_fibre]
   excludedDiets: []
@@ -157,7 +157,7 @@
 - id: replace-lost-fluid
   title: Drink a cup after each loose stool
   reason: Puts back the fluid that you lose
-  tip: Sip it slowly. Call your care team now if you have four or more loose stools in a day.
+  tip: Sip it slowly. Call your care team now for four or more loose stools in a day, or any with blood or after immunotherapy.
   dayType: any
   traits: []
   excludedDiets: []
@@ -198,7 +198,7 @@
 - id: check-for-calcium
   title: Check one food label for calcium
   reason: Thinning bones need a steady supply
-  tip: Look at something you have every day. If it has little or none, see whether there is a fortified kind.
+  tip: If an everyday food has little, look for a fortified kind. With cancer in your bones or kidney disease, ask your team first.
   dayType: any
   traits: []
   excludedDiets: []
