@@ -15,12 +15,8 @@ function spawnScript(scriptPath: string, args: string[], environment: object) {
 export async function runScript(scriptPath: string, args: string[], environment: object, input = '') {
   const child = spawnScript(scriptPath, args, environment);
   child.stdin.end(input);
-  const [stdout, stderr, [exitCode]] = await Promise.all([
-    text(child.stdout),
-    text(child.stderr),
-    once(child, 'exit'),
-  ]);
-  return { stdout, stderr, exitCode };
+  const [stdout, stderr] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'exit')]);
+  return { stdout, stderr, exitCode: child.exitCode };
 }
 
 /** Starts a Fastify entry point, by default the production server, on a free loopback port. */
