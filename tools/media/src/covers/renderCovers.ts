@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { getMediaPath } from '../shared/mediaPath';
+import { ARTICLE_COVERS } from './articles/articleCovers';
 import { MINDFULNESS_COVERS } from './mindfulnessCovers';
 import { PLATE_COVERS } from './plateCovers';
 import { PROGRAMME_COVERS } from './programmeCovers';
@@ -15,4 +16,4 @@ async function renderCovers(directoryName: string, svgDocumentsById: Record<stri
 }
 
 await renderCovers('mind', { ...RELAXATION_COVERS, ...MINDFULNESS_COVERS, ...PROGRAMME_COVERS });
-await renderCovers('library', PLATE_COVERS);
+await renderCovers('library', { ...PLATE_COVERS, ...ARTICLE_COVERS });
