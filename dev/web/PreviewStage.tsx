@@ -6,6 +6,7 @@ import { FAILURE_MODES, type FailureMode } from '../controlState';
 import { NotificationControl } from './NotificationControl';
 import { getControls, subscribeToControls, updateControls } from './previewControls';
 import { previewClock } from './standIns/previewClock';
+import { TextSizeControl } from './TextSizeControl';
 
 const FAILURE_LABELS: Record<FailureMode, string> = {
   none: 'Works normally',
@@ -77,6 +78,7 @@ export function PreviewStage(): ReactElement {
             ))}
           </select>
         </fieldset>
+        <TextSizeControl fontScale={controls.fontScale} />
         <NotificationControl mode={controls.notificationMode} />
         <label>
           <input

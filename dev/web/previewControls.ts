@@ -5,6 +5,7 @@ import type { ControlState } from '../controlState';
 export type NotificationMode = 'allowed' | 'inexact' | 'denied';
 
 export interface PreviewControls extends ControlState {
+  fontScale: number;
   isCameraDenied: boolean;
   isOffline: boolean;
   notificationMode: NotificationMode;
@@ -14,6 +15,7 @@ const STORAGE_KEY = 'previewControls';
 const DEFAULT_CONTROLS: PreviewControls = {
   clockOffsetMs: 0,
   failureMode: 'none',
+  fontScale: 1,
   isCameraDenied: false,
   isOffline: false,
   notificationMode: 'allowed',

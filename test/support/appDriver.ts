@@ -3,6 +3,7 @@ import type { Duration } from 'date-fns';
 
 import type { DevServer } from '../../dev/server/devServer';
 import { TEST_PASSWORD } from '../../dev/server/testAccounts';
+import { setPreviewControls } from './previewPage';
 import { checkScreen } from './screenChecks';
 import { createUser } from './testServer';
 
@@ -65,13 +66,8 @@ export class AppDriver {
     await this.setPreviewControls({ isOffline });
   }
 
-  /** Changes the controls that the device stand-ins read. */
-  async setPreviewControls(changes: object) {
-    await this.page.evaluate(values => {
-      const controls = JSON.parse(localStorage.getItem('previewControls') ?? '{}');
-      localStorage.setItem('previewControls', JSON.stringify({ ...controls, ...values }));
-      window.dispatchEvent(new Event('storage'));
-    }, changes);
+  setPreviewControls(changes: object) {
+    return setPreviewControls(this.page, changes);
   }
 
   async setClock(time: Date) {

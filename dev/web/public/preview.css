@@ -29,6 +29,10 @@ body,
 * {
   scrollbar-width: none;
 }
+/* Phones mark the focused field by its caret and the keyboard. */
+:is(input, textarea):not(.controls *) {
+  outline: none;
+}
 
 .stage {
   display: flex;

@@ -6,9 +6,17 @@ import { getControls } from '../previewControls';
 export const previewConnectivity: Connectivity = {
   isOnline: () => navigator.onLine && !getControls().isOffline,
   subscribe(listener) {
+    let wasOnline = previewConnectivity.isOnline();
+    // Every control fires `storage`, and the app retries failed downloads when it is notified.
+    function notifyIfChanged(): void {
+      if (previewConnectivity.isOnline() !== wasOnline) {
+        wasOnline = !wasOnline;
+        listener();
+      }
+    }
     const controller = new AbortController();
     for (const eventName of ['online', 'offline', 'storage']) {
-      window.addEventListener(eventName, listener, { signal: controller.signal });
+      window.addEventListener(eventName, notifyIfChanged, { signal: controller.signal });
     }
     return () => controller.abort();
   },
