@@ -1,54 +1,84 @@
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 
-import { MIN_TOUCH_SIZE } from '../../src/constants/theme';
+import { setPreviewControls, waitForRendering } from './previewPage';
+import {
+  listAccessibilityViolations,
+  listClippedWords,
+  listContrastViolations,
+  listSmallTargets,
+} from './screenRules';
 
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-const CONTROL_SELECTOR =
-  ':is(button, input, textarea, [role=checkbox], [role=radio], [role=switch], [role=tab], [role=link])';
-// Seven days do not fit a phone's width at the minimum size.
-const CALENDAR_DAY_SELECTOR = '[data-testid=calendar-day]';
-
-async function listAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).setLegacyMode().analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
+interface DisplaySettings {
+  viewport: ViewportSize;
+  fontScale: number;
+  colorScheme: 'light' | 'dark';
 }
 
-function listSmallTargets(page: Page) {
-  return page
-    .locator(`${CONTROL_SELECTOR}:not(${CALENDAR_DAY_SELECTOR}):visible`)
-    .evaluateAll(
-      (controls: HTMLElement[], minSize) =>
-        controls
-          .filter(control => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
-          .map(control => control.ariaLabel ?? control.outerHTML),
-      MIN_TOUCH_SIZE,
-    );
+interface DisplayVariant {
+  settings: Partial<DisplaySettings>;
+  listViolations: (page: Page) => Promise<string[]>;
 }
 
-async function waitForRendering(page: Page) {
-  await page.evaluate(async () => {
-    const finiteAnimations = document
-      .getAnimations()
-      .filter(animation => animation.effect?.getTiming().iterations !== Infinity);
-    await Promise.allSettled([
-      document.fonts.ready,
-      ...finiteAnimations.map(animation => animation.finished),
-    ]);
-  });
+const DISPLAY_VARIANTS: Record<string, DisplayVariant> = {
+  dark: { settings: { colorScheme: 'dark' }, listViolations: listContrastViolations },
+  'width-320': { settings: { viewport: { width: 320, height: 640 } }, listViolations: listClippedWords },
+  'text-200': { settings: { fontScale: 2 }, listViolations: listClippedWords },
+  'width-768': { settings: { viewport: { width: 768, height: 1024 } }, listViolations: listClippedWords },
+};
+
+// Images and `onLayout` updates have no completion event that a test can await.
+const SETTLE_TIME_MS = 400;
+
+function getDisplaySettings(page: Page) {
+  return page.evaluate<DisplaySettings>(() => ({
+    viewport: { width: innerWidth, height: innerHeight },
+    fontScale: JSON.parse(localStorage.getItem('previewControls') ?? '{}').fontScale ?? 1,
+    colorScheme: matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
+  }));
 }
 
-const IMAGE_LOAD_TIME_MS = 600;
+async function applyDisplaySettings(page: Page, { viewport, fontScale, colorScheme }: DisplaySettings) {
+  await Promise.all([
+    page.setViewportSize(viewport),
+    page.emulateMedia({ colorScheme }),
+    setPreviewControls(page, { fontScale }),
+  ]);
+}
 
-/** Asserts the accessibility rules on what is showing, and saves a picture when SCREENSHOT_DIRECTORY is set. */
-export async function checkScreen(page: Page, name: string) {
+async function saveScreenshot(page: Page, outputDirectory: string, name: string) {
+  await page.waitForTimeout(SETTLE_TIME_MS);
   await waitForRendering(page);
-  if (process.env.SCREENSHOT_DIRECTORY) {
-    await page.waitForTimeout(IMAGE_LOAD_TIME_MS);
-    await page.screenshot({ path: path.join(process.env.SCREENSHOT_DIRECTORY, `${name}.png`) });
+  await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
+}
+
+async function checkDisplayVariants(page: Page, outputDirectory: string, name: string) {
+  const originalSettings = await getDisplaySettings(page);
+  for (const [variantName, { settings, listViolations }] of Object.entries(DISPLAY_VARIANTS)) {
+    await applyDisplaySettings(page, { ...originalSettings, ...settings });
+    await saveScreenshot(page, path.join(outputDirectory, variantName), name);
+    expect.soft(await listViolations(page), `Violations on ${name} (${variantName})`).toEqual([]);
   }
-  expect.soft(await listAccessibilityViolations(page), `WCAG violations on ${name}`).toEqual([]);
-  expect.soft(await listSmallTargets(page), `Targets under ${MIN_TOUCH_SIZE} dp on ${name}`).toEqual([]);
+  await applyDisplaySettings(page, originalSettings);
+}
+
+export async function listScreenViolations(page: Page) {
+  await waitForRendering(page);
+  return [...(await listAccessibilityViolations(page)), ...(await listSmallTargets(page))];
+}
+
+/**
+ * Asserts the accessibility rules on what is showing. With SCREENSHOT_DIRECTORY set it saves a screenshot,
+ * and with SCREENSHOT_VARIANTS=all it also saves and checks each of `DISPLAY_VARIANTS`.
+ */
+export async function checkScreen(page: Page, name: string) {
+  const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
+  if (outputDirectory) {
+    await saveScreenshot(page, outputDirectory, name);
+  }
+  expect.soft(await listScreenViolations(page), `Violations on ${name}`).toEqual([]);
+  if (outputDirectory && process.env.SCREENSHOT_VARIANTS === 'all') {
+    await checkDisplayVariants(page, outputDirectory, name);
+  }
 }
