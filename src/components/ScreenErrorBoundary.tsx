@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { QueryErrorResetBoundary } from '@tanstack/react-query';
+import { QueryErrorResetBoundary, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -7,22 +7,36 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
+import { Stack } from './Stack';
 
 function CrashedScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
+
+  function retryScreen(): void {
+    // The crashed screen has unmounted, so its queries are inactive. Their cached data may be the cause.
+    queryClient.removeQueries({ type: 'inactive' });
+    resetErrorBoundary();
+  }
+
+  const footer = (
+    <>
+      <Button icon="refresh" label={t('common.retry')} onPress={retryScreen} />
+      {navigation.canGoBack() && (
+        <Button variant="link" label={t('common.back')} onPress={() => navigation.goBack()} />
+      )}
+    </>
+  );
   return (
-    <Screen>
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('errors.crash.title')}
-        message={t('errors.crash.message')}
-      >
-        <Button icon="refresh" label={t('common.retry')} onPress={() => resetErrorBoundary()} />
-        {navigation.canGoBack() && (
-          <Button variant="link" label={t('common.back')} onPress={() => navigation.goBack()} />
-        )}
-      </EmptyState>
+    <Screen footer={footer}>
+      <Stack justify="center" style={{ flexGrow: 1 }}>
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('errors.crash.title')}
+          message={t('errors.crash.message')}
+        />
+      </Stack>
     </Screen>
   );
 }
