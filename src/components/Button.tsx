@@ -3,6 +3,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { radius, space, type ColorName } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -40,6 +42,9 @@ export function Button({
   fill,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const hasRoomForIcon = fill ? !isNarrow : !isLargeText;
   const { text, surface, border } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -57,7 +62,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
-      {!isBusy && icon && <Icon name={icon} size={20} color={text} />}
+      {!isBusy && hasRoomForIcon && icon && <Icon name={icon} size={20} color={text} />}
       <AppText variant="bodyStrong" color={text} align="center">
         {label}
       </AppText>

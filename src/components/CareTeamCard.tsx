@@ -2,6 +2,8 @@ import type { UrgencyLevel } from '@sorrel/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { AppText } from './AppText';
 import { CareTeamCallButton } from './CareTeamCallButton';
 import { HelplineAdvice } from './HelplineAdvice';
 import { Notice } from './Notice';
@@ -23,14 +25,22 @@ export function CareTeamCard({
   children,
 }: CareTeamCardProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isEmergency = urgency === 'emergency';
+  const callButton = <CareTeamCallButton variant={isEmergency ? 'urgentOutline' : 'urgent'} />;
+  const helplineAdvice = (urgency !== 'care_team' || showsCrisisLine) && (
+    <HelplineAdvice urgency={urgency} showsCrisisLine={showsCrisisLine} />
+  );
+  const [mainAction, secondaryAction] = isEmergency
+    ? [helplineAdvice, callButton]
+    : [callButton, helplineAdvice];
+
+  // In large text, the message follows the main action, which it would push off the screen.
   return (
-    <Notice tone="urgent" title={t('careTeam.title')} message={message}>
-      {!isEmergency && <CareTeamCallButton variant="urgent" />}
-      {(urgency !== 'care_team' || showsCrisisLine) && (
-        <HelplineAdvice urgency={urgency} showsCrisisLine={showsCrisisLine} />
-      )}
-      {isEmergency && <CareTeamCallButton variant="urgentOutline" />}
+    <Notice tone="urgent" title={t('careTeam.title')} message={isLargeText ? undefined : message}>
+      {mainAction}
+      {isLargeText && <AppText>{message}</AppText>}
+      {secondaryAction}
       {children}
     </Notice>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { radius, space } from '../constants/theme';
+import { MIN_TOUCH_SIZE, space } from '../constants/theme';
 import { createUseStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -52,7 +52,7 @@ const useStyles = createUseStyles(colors => ({
     justifyContent: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderRadius: radius.pill,
+    borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

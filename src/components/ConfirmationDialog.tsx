@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { radius, space } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createUseStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -30,13 +31,17 @@ interface ConfirmationDialogProps {
 
 export function ConfirmationDialog(props: ConfirmationDialogProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const styles = useStyles();
   return (
     <ModalFrame label={props.title} isVisible={props.isVisible} justify="center" onClose={props.onCancel}>
-      <ScrollView style={styles.card} contentContainerStyle={styles.content}>
+      <ScrollView
+        style={styles.card}
+        contentContainerStyle={[styles.content, isLargeText && styles.largeTextContent]}
+      >
         <Stack align="center">
-          <IconTile icon={props.icon} size={56} />
-          <AppText role="heading" variant="heading" align="center">
+          {!isLargeText && <IconTile icon={props.icon} size={56} />}
+          <AppText role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.5}>
             {props.title}
           </AppText>
           <AppText color="textSecondary" align="center">
@@ -68,5 +73,6 @@ const useStyles = createUseStyles(colors => ({
     borderRadius: radius.hero,
     backgroundColor: colors.card,
   },
+  largeTextContent: { padding: space.md },
   content: { gap: space.md, padding: space.lg, paddingBottom: space.md },
 }));

@@ -5,6 +5,7 @@ import type { IconName } from '../constants/icons';
 import { useMediaUri } from '../hooks/useMediaUri';
 import { createUseStyles } from '../hooks/useTheme';
 import { Icon } from './Icon';
+import { MeadowBackdrop } from './MeadowBackdrop';
 
 interface ContentImageProps {
   imageUrl: string | null;
@@ -27,7 +28,8 @@ export function ContentImage({
   return (
     <View style={[styles.frame, style]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.picture]}>
-        <Icon name={placeholderIcon} size={40} color="leaf" />
+        {imageUrl === null && <MeadowBackdrop />}
+        <Icon name={placeholderIcon} size={36} color={imageUrl === null ? 'primary' : 'leaf'} />
         {uri !== undefined && (
           <Image key={uri} source={{ uri }} resizeMode="cover" style={StyleSheet.absoluteFill} />
         )}

@@ -22,7 +22,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const colors = useColors();
   return (
-    <Stack align="center" style={styles.state}>
+    <Stack style={styles.state}>
       <View aria-hidden style={styles.picture}>
         <Svg viewBox="0 0 160 128" style={StyleSheet.absoluteFill}>
           <Circle cx={80} cy={64} r={58} fill={colors.leafSurface} />
@@ -44,12 +44,17 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       <AppText color="textSecondary" align="center">
         {message}
       </AppText>
-      {children}
+      {children && (
+        <Stack align="center" style={styles.actions}>
+          {children}
+        </Stack>
+      )}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   state: { paddingVertical: space.lg, paddingHorizontal: space.md },
-  picture: { width: 160, height: 128, alignItems: 'center', justifyContent: 'center' },
+  actions: { marginTop: space.xs },
+  picture: { width: 160, height: 128, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { radius, type ColorName } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -26,7 +27,7 @@ interface NoticeProps {
   tone?: NoticeTone;
   icon?: IconName;
   title?: string;
-  message: string;
+  message?: string;
   /** Actions, shown below the text. */
   children?: ReactNode;
 }
@@ -34,21 +35,20 @@ interface NoticeProps {
 export function Notice({ tone = 'info', icon, title, message, children }: NoticeProps): ReactElement {
   const colors = useColors();
   const { text, surface, border, icon: toneIcon } = TONES[tone];
+  const hasIcon = !useIsLargeText() || tone !== 'info';
   return (
     <Stack
       role={tone === 'urgent' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[surface], borderColor: colors[border] }]}
     >
-      <Stack row align="flex-start">
-        <Icon name={icon ?? toneIcon} size={22} color={text} />
-        <Stack fill gap="xxs">
-          {title !== undefined && (
-            <AppText variant="bodyStrong" color={text}>
-              {title}
-            </AppText>
-          )}
-          <AppText color={text}>{message}</AppText>
+      <Stack gap="xs">
+        <Stack row align={title === undefined ? 'flex-start' : 'center'}>
+          {hasIcon && <Icon name={icon ?? toneIcon} size={22} color={text} />}
+          <AppText variant={title === undefined ? 'body' : 'bodyStrong'} color={text} fill>
+            {title ?? message}
+          </AppText>
         </Stack>
+        {title !== undefined && message !== undefined && <AppText>{message}</AppText>}
       </Stack>
       {children}
     </Stack>

@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     padding: space.xs,
     borderRadius: radius.pill,
   },
-  text: { padding: space.sm },
+  // At 320 dp, a wider padding breaks a word as long as "chemotherapy".
+  text: { padding: space.sm, paddingRight: space.xxs },
 });

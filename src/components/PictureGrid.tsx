@@ -1,12 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { space } from '../constants/theme';
+import { MAX_CONTENT_WIDTH, space } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Stack } from './Stack';
 
 const CELL_PADDING = space.sm / 2;
+const MIN_TEXT_WIDTH_FOR_THREE_COLUMNS = 560;
+
+function useColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  if (useIsLargeText()) {
+    return 1;
+  }
+  return Math.min(width, MAX_CONTENT_WIDTH) / fontScale < MIN_TEXT_WIDTH_FOR_THREE_COLUMNS ? 2 : 3;
+}
 
 interface PictureGridProps<Item> {
   items: readonly Item[];
@@ -26,7 +35,7 @@ export function PictureGrid<Item extends { id: string }>({
   footer,
   emptyState,
 }: PictureGridProps<Item>): ReactElement {
-  const columnCount = useIsLargeText() ? 1 : 2;
+  const columnCount = useColumnCount();
   return (
     <FlashList
       data={items}

@@ -7,6 +7,9 @@ import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, space } from '../constants/theme';
 import { createUseStyles } from '../hooks/useTheme';
 import { Stack } from './Stack';
 
+const FLOATING_ACTION_MARGIN = space.sm;
+const FLOATING_ACTION_CLEARANCE = MIN_TOUCH_SIZE + 2 * FLOATING_ACTION_MARGIN;
+
 interface ScreenProps {
   header?: ReactNode;
   /** The main action. It stays at the foot of the screen, above the keyboard. */
@@ -31,7 +34,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const bottomPadding = space.xl + (footer ? 0 : insets.bottom) + (floatingAction ? MIN_TOUCH_SIZE : 0);
+  const bottomPadding = floatingAction ? FLOATING_ACTION_CLEARANCE : space.xl + (footer ? 0 : insets.bottom);
 
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -48,13 +51,13 @@ export function Screen({
           contentContainerStyle={[
             styles.column,
             styles.content,
-            { paddingTop: hasBrandBand ? 0 : 12, paddingBottom: bottomPadding },
+            { paddingTop: hasBrandBand ? 0 : space.sm, paddingBottom: bottomPadding },
           ]}
         >
           {children}
         </KeyboardAwareScrollView>
       )}
-      {floatingAction && <View style={styles.floatingAction}>{floatingAction}</View>}
+      {floatingAction && <View style={[styles.column, styles.floatingAction]}>{floatingAction}</View>}
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
@@ -77,6 +80,12 @@ const useStyles = createUseStyles(colors => ({
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.md },
   brandStatusBar: { backgroundColor: colors.brand },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-  floatingAction: { position: 'absolute', right: space.md, bottom: space.md },
+  floatingAction: {
+    position: 'absolute',
+    bottom: FLOATING_ACTION_MARGIN,
+    alignItems: 'flex-end',
+    paddingHorizontal: space.md,
+    pointerEvents: 'box-none',
+  },
   footerContent: { paddingHorizontal: space.md, paddingVertical: 12 },
 }));

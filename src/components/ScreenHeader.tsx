@@ -12,7 +12,7 @@ export function ScreenHeader({ title, action }: { title: string; action?: ReactN
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Stack row style={{ paddingBottom: space.xxs }}>
+    <Stack row style={{ paddingBottom: space.xs }}>
       <IconButton icon="chevron-left" label={t('common.back')} onPress={() => navigation.goBack()} />
       <AppText role="heading" variant="subheading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} fill>
         {title}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radius, space, textVariants } from '../constants/theme';
+import { MAX_INLINE_FIELD_FONT_SCALE, MIN_TOUCH_SIZE, radius, space, textVariants } from '../constants/theme';
 import { createUseStyles, useColors } from '../hooks/useTheme';
 import { useCardStyles } from './Card';
 import { Icon } from './Icon';
@@ -32,6 +32,7 @@ export function SearchField({ label, value, onChangeText, accessory }: SearchFie
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChangeText}
+        maxFontSizeMultiplier={MAX_INLINE_FIELD_FONT_SCALE}
         maxLength={100}
         autoCorrect={false}
         autoCapitalize="none"

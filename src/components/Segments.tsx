@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { space } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createUseStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+const MAX_LARGE_OPTIONS_IN_ROW = 3;
 
 interface SegmentsProps<Value> {
   label: string;
@@ -21,6 +24,7 @@ export function Segments<Value>({
   onSelect,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasTwoColumns = useIsLargeText() && options.length > MAX_LARGE_OPTIONS_IN_ROW;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -32,7 +36,7 @@ export function Segments<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, hasTwoColumns && styles.halfWidth, isSelected && styles.selected]}
           >
             <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} align="center">
               {option.label}
@@ -55,5 +59,6 @@ const useStyles = createUseStyles(colors => ({
     backgroundColor: colors.leafSurface,
   },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: 26 },
+  halfWidth: { minWidth: '50%' },
   selected: { backgroundColor: colors.primary },
 }));

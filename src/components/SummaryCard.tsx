@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
+import type { IconName } from '../constants/icons';
 import { radius, space } from '../constants/theme';
 import { createUseStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { Stack, type StackProps } from './Stack';
 import { Touchable } from './Touchable';
 
@@ -32,14 +34,25 @@ export function SummaryCard({ style, ...stackProps }: StackProps): ReactElement 
   return <Stack {...stackProps} style={[styles.card, style]} />;
 }
 
-export function SummaryPill({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+interface SummaryPillProps {
+  label: string;
+  /** Shown instead of `label`, which stays the accessible name. */
+  icon?: IconName;
+  onPress: () => void;
+}
+
+export function SummaryPill({ label, icon, onPress }: SummaryPillProps): ReactElement {
   const styles = useSummaryStyles();
   return (
     <Touchable label={label} onPress={onPress} style={styles.pillTarget}>
       <Stack style={styles.pill}>
-        <AppText variant="label" color="onSummary">
-          {label}
-        </AppText>
+        {icon ? (
+          <Icon name={icon} size={22} color="onSummary" />
+        ) : (
+          <AppText variant="label" color="onSummary" align="center">
+            {label}
+          </AppText>
+        )}
       </Stack>
     </Touchable>
   );

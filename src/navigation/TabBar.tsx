@@ -86,7 +86,7 @@ const useStyles = createUseStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: space.xxs,
-    paddingTop: 12,
+    paddingTop: space.sm,
     paddingBottom: space.xs,
   },
   label: { fontSize: 12 },

@@ -5,7 +5,13 @@ import { Keyboard, TextInput } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
-import { MIN_TOUCH_SIZE, radius, space, textVariants } from '../../constants/theme';
+import {
+  MAX_INLINE_FIELD_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  space,
+  textVariants,
+} from '../../constants/theme';
 import { useShowToast } from '../../context/appContexts';
 import { createUseStyles, useColors } from '../../hooks/useTheme';
 
@@ -30,6 +36,7 @@ export function Composer({ onSend }: { onSend: (text: string) => void }): ReactE
   return (
     <Stack row gap="xs" style={styles.composer}>
       <TextInput
+        maxFontSizeMultiplier={MAX_INLINE_FIELD_FONT_SCALE}
         aria-label={t('chat.prompt')}
         placeholder={t('chat.prompt')}
         placeholderTextColor={colors.textSecondary}

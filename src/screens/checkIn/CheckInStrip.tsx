@@ -87,6 +87,8 @@ export function CheckInStrip({ energy }: { energy: Rating | null }): ReactElemen
 
 const useStyles = createUseStyles(colors => ({
   strip: {
+    flexGrow: 1,
+    alignContent: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
     overflow: 'hidden',
@@ -102,14 +104,16 @@ const useStyles = createUseStyles(colors => ({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm,
+    paddingVertical: 5,
   },
   text: { flexShrink: 1 },
-  options: { flexGrow: 4, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  options: { flexGrow: 4, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch' },
   option: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,
+    paddingVertical: 5,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
     backgroundColor: colors.card,

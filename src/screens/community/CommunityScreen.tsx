@@ -18,6 +18,7 @@ import { Stack } from '../../components/Stack';
 import { SummaryCard, SummaryPill } from '../../components/SummaryCard';
 import { useProfile } from '../../hooks/useAccount';
 import { useContent } from '../../hooks/useContent';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppNavigation, type AppScreenProps } from '../../navigation/routes';
 import { HouseRules } from './HouseRules';
@@ -49,6 +50,7 @@ function GroupSection({ title, groups }: { title: string; groups: CommunityGroup
 export function CommunityScreen({ navigation }: AppScreenProps<'Community'>): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
+  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const groups = useContent('community-groups');
   const newReplyCount = sumBy(usePosts(undefined).data, post => post.newCommentCount);
@@ -59,7 +61,7 @@ export function CommunityScreen({ navigation }: AppScreenProps<'Community'>): Re
     <Screen header={<ScreenHeader title={t('community.title')} />}>
       <SummaryCard>
         <Stack row gap="md">
-          <Icon name="account-group" size={44} color="onSummaryAccent" />
+          {!isLargeText && <Icon name="account-group" size={44} color="onSummaryAccent" />}
           <Stack fill gap="xxs">
             <AppText variant="subheading" color="onSummary">
               {t('community.headline')}

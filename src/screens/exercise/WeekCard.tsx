@@ -61,7 +61,7 @@ export function WeekCard({ action }: { action?: ReactNode }): ReactElement {
               <AppText variant="captionStrong" color="onSummary">
                 {t(`exercise.categories.${category}`)}
               </AppText>
-              <Meter fraction={count / targetCount} color={METER_COLORS[category]} trackColor="onSummary" />
+              <Meter fraction={count / targetCount} color={METER_COLORS[category]} trackColor="summary" />
               <AppText variant="caption" color="onSummary">
                 {count > targetCount
                   ? t('exercise.week.targetMet', { count })

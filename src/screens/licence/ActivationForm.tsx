@@ -78,6 +78,8 @@ export function ActivationForm({
         onChangeText={handleChangeText}
         onSubmitEditing={submitCode}
         maxLength={60}
+        // Keeps all 16 characters visible.
+        maxFontSizeMultiplier={1.3}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"

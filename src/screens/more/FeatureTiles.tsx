@@ -63,4 +63,4 @@ export function FeatureTiles(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: space.xs, padding: 12 } });
+const styles = StyleSheet.create({ tile: { flex: 1, gap: space.xs, padding: 12, paddingRight: 4 } });

@@ -7,6 +7,7 @@ import { Stack } from '../../components/Stack';
 import { SummaryCard, SummaryPill } from '../../components/SummaryCard';
 import { useStreaks } from '../../hooks/useGoals';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useAppNavigation } from '../../navigation/routes';
 import { NextAppointmentTile } from '../appointments/NextAppointmentTile';
@@ -29,11 +30,16 @@ export function DaySummary({ goals, today, isReturning }: DaySummaryProps): Reac
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const streakDays = useStreaks(today)?.dayCount;
   const isStreakShown = usePreferences()?.showStreak;
   const doneAreas = goals.filter(goal => goal.done).map(goal => goal.area);
   const progressPill = (
-    <SummaryPill label={t('progress.title')} onPress={() => navigation.navigate('Progress')} />
+    <SummaryPill
+      label={t('progress.title')}
+      icon={isNarrow && !isLargeText ? 'chart-line' : undefined}
+      onPress={() => navigation.navigate('Progress')}
+    />
   );
 
   return (

@@ -1,7 +1,8 @@
 import { canSwapGoal, type Goal, type GoalKind } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
@@ -27,11 +28,22 @@ const DETAIL_ROUTES = {
 
 const REST_ICONS = { nutrition: 'cup-water', exercise: 'bed-outline', mind: 'weather-sunset' } as const;
 
+/** With less safe-area height, only compact cards keep all three goals above the chat button. */
+const MIN_HEIGHT_FOR_REGULAR_CARDS = 820;
+
+function useIsCompact(): boolean {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return height - insets.top - insets.bottom < MIN_HEIGHT_FOR_REGULAR_CARDS;
+}
+
 export function GoalCard({ goal }: { goal: Goal }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const cardStyles = useCardStyles();
   const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact() && !isLargeText;
+  const sizeStyles = isCompact ? compactStyles : regularStyles;
 
   const { area, kind, contentRef } = goal;
   const { overline, title, reason } = describeGoal(goal, t);
@@ -40,16 +52,19 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
   const summary = (
     <>
       {!isLargeText && (
-        <ContentImage imageUrl={goal.imageUrl} placeholderIcon={icons[area]} style={styles.picture} />
+        <ContentImage imageUrl={goal.imageUrl} placeholderIcon={icons[area]} style={sizeStyles.picture} />
       )}
-      <Stack fill gap="none" justify="center" style={styles.text}>
+      <Stack fill justify="center" style={sizeStyles.text}>
         <Stack row gap="xs">
           <Icon name={AREA_ICONS[area]} size={15} color="teal" />
           <AppText variant="captionStrong" color="teal">
             {overline}
           </AppText>
         </Stack>
-        <AppText variant="bodyStrong" style={title.length > MAX_REGULAR_TITLE_LENGTH && styles.longTitle}>
+        <AppText
+          variant="bodyStrong"
+          style={isCompact && title.length > MAX_REGULAR_TITLE_LENGTH && compactStyles.longTitle}
+        >
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary" style={styles.reason}>
@@ -74,7 +89,7 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
           {summary}
         </Touchable>
       )}
-      <Stack gap="none" align="center" style={styles.actions}>
+      <Stack gap="none" align="center" justify="space-evenly" style={styles.actions}>
         <GoalToggle goal={goal} />
         {canSwapGoal(goal) && <SwapButton goal={goal} />}
       </Stack>
@@ -83,11 +98,19 @@ export function GoalCard({ goal }: { goal: Goal }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', overflow: 'hidden' },
+  card: { flexGrow: 1, flexDirection: 'row', overflow: 'hidden' },
   summary: { flex: 1, flexDirection: 'row', minHeight: 102 },
-  picture: { width: '30%', maxWidth: 160 },
-  text: { paddingVertical: 5, paddingLeft: space.sm },
-  longTitle: { fontSize: 14, lineHeight: 17 },
   reason: { lineHeight: 17 },
-  actions: { paddingTop: space.xs, paddingHorizontal: space.xs },
+  actions: { paddingTop: 4, paddingLeft: space.xxs, paddingRight: space.sm },
+});
+
+const regularStyles = StyleSheet.create({
+  picture: { width: '34%' },
+  text: { gap: space.xxs, paddingVertical: space.xs, paddingLeft: 12 },
+});
+
+const compactStyles = StyleSheet.create({
+  picture: { width: '30%' },
+  text: { gap: space.none, paddingVertical: 5, paddingLeft: space.sm },
+  longTitle: { fontSize: 14, lineHeight: 17 },
 });

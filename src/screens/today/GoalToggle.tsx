@@ -29,7 +29,7 @@ export function GoalToggle({ goal }: { goal: Goal }): ReactElement {
       onPress={() => toggleGoal(goal)}
       style={[styles.circle, styles.outline]}
     >
-      <Icon name="check" size={28} color="leafBorder" />
+      <Icon name="check" size={28} color="border" />
       <Animated.View style={[StyleSheet.absoluteFill, styles.circle, styles.fill, fillStyle]}>
         <Icon name="check" size={28} color="onPrimary" />
       </Animated.View>

@@ -2,6 +2,7 @@ import { AREAS } from '@sorrel/domain';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ContentPending } from '../../components/ContentPending';
@@ -66,13 +67,15 @@ export function TodayScreen(): ReactElement {
       <DaySummary goals={goals} today={today} isReturning={isReturning} />
       {!warning && <CheckInStrip energy={checkIn.energy} />}
       {goals.length === AREAS.length ? (
-        <Stack role="list" aria-label={t('goals.list')} gap="xs">
+        <Stack role="list" aria-label={t('goals.list')} style={styles.goals}>
           {goals.map(goal => (
             <GoalCard key={goal.id} goal={goal} />
           ))}
         </Stack>
       ) : (
-        <ContentPending />
+        <Stack style={styles.goals}>
+          <ContentPending />
+        </Stack>
       )}
       <TherapyQuestion today={today} />
       <SyncNotice />
@@ -80,3 +83,6 @@ export function TodayScreen(): ReactElement {
     </Screen>
   );
 }
+
+// The goals take most of the spare height, and the check-in strip the rest.
+const styles = StyleSheet.create({ goals: { flexGrow: 7 } });

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Stack } from '../../../components/Stack';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { GuidedTimer } from './useGuidedTimer';
 
 export function GuidedControls({
@@ -17,7 +16,6 @@ export function GuidedControls({
 }): ReactElement {
   const { t } = useTranslation();
   const { progress, isRunning } = timer;
-  const isLargeText = useIsLargeText();
   const icon = isRunning ? 'pause' : 'play';
 
   function moveBySegments(segmentCount: number): void {
@@ -34,7 +32,7 @@ export function GuidedControls({
       />
       <Button
         fill
-        icon={isLargeText ? undefined : icon}
+        icon={icon}
         label={t(isRunning ? 'exercise.guided.pause' : 'exercise.guided.resume')}
         onPress={timer.togglePause}
       />

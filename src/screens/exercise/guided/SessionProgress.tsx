@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Meter } from '../../../components/Meter';
 import { Stack } from '../../../components/Stack';
+import { MAX_HEADER_FONT_SCALE } from '../../../constants/theme';
 
 interface SessionProgressProps {
   routine: Routine;
@@ -28,11 +29,11 @@ export function SessionProgress({ routine, timeline, progress }: SessionProgress
       <Meter fraction={1 - remainingSeconds / getRemainingSeconds(timeline, INITIAL_GUIDED_PROGRESS)} />
       <Stack row wrap justify="space-between">
         {routine.kind === 'workout' && (
-          <AppText variant="label" color="textSecondary">
+          <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {t('exercise.guided.itemPosition', { number: itemNumber, total: routine.items.length })}
           </AppText>
         )}
-        <AppText variant="label" color="textSecondary">
+        <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {t('exercise.guided.minutesLeft', { count: roundToMinutes(remainingSeconds) })}
         </AppText>
       </Stack>

@@ -62,7 +62,7 @@ export function ProgrammeCard(): ReactElement | null {
   const unitsByCourseNo = groupBy(units, unit => unit.session.courseNo);
   return (
     <SummaryCard>
-      <Stack row wrap justify="space-between">
+      <Stack row wrap gap="xxs" justify="space-between">
         <Stack gap="none" style={styles.title}>
           <AppText role="heading" variant="subheading" color="onSummary">
             {t('mind.programme.cardTitle')}
