@@ -64,5 +64,5 @@ export function ArticleRow({ article }: { article: LibraryItem }): ReactElement 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: space.sm },
-  picture: { width: 84, minHeight: 84, alignSelf: 'stretch', borderRadius: radius.button },
+  picture: { width: 84, height: 84, borderRadius: radius.button },
 });
