@@ -9,7 +9,7 @@ import type { Api, YupTypeProvider } from './http/api';
 import { ApiError } from './http/apiError';
 import { handleError } from './http/errorHandler';
 import { openApiOptions } from './http/openApi';
-import { RequestLogController } from './http/requestLog';
+import { BatchedLogStream, RequestLogController } from './http/requestLog';
 import { registerSecurityHeaders } from './http/securityHeaders';
 import { compileValidator } from './http/validation';
 import { registerRoutes } from './routes';
@@ -27,6 +27,7 @@ export function createServer(dependencies: Dependencies): Api {
     logController: new RequestLogController(),
     logger: {
       level: dependencies.settings.logLevel,
+      stream: new BatchedLogStream(),
       // Logs the route pattern, because the URL itself can hold a token.
       serializers: { req: request => ({ method: request.method, url: request.routeOptions.url }) },
     },

@@ -1,6 +1,21 @@
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 
-/** Writes one line per request instead of Fastify's two, because each line is a synchronous write. */
+/** Writes the lines of one event loop iteration to standard output with one system call. */
+export class BatchedLogStream {
+  private pendingText = '';
+
+  write(line: string): void {
+    if (this.pendingText === '') {
+      setImmediate(() => {
+        process.stdout.write(this.pendingText);
+        this.pendingText = '';
+      });
+    }
+    this.pendingText += line;
+  }
+}
+
+/** Logs one line per request instead of Fastify's two. */
 export class RequestLogController extends LogController {
   override incomingRequest(): void {}
 
