@@ -127,3 +127,12 @@ body,
   flex: 1;
   text-align: left;
 }
+
+/*
+ * A covered screen keeps its layout, as it does on a phone. Under React Navigation's `display: none`,
+ * FlashList measures every item as 0 pixels high and mounts the whole list.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
