@@ -4,7 +4,7 @@ import type { ControlState } from '../controlState';
 
 export type NotificationMode = 'allowed' | 'inexact' | 'denied';
 
-export interface PreviewControls extends ControlState {
+interface PreviewControls extends ControlState {
   fontScale: number;
   isCameraDenied: boolean;
   isOffline: boolean;
