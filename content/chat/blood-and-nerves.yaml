@@ -7,7 +7,7 @@
   selfHelp:
     - Wear supportive shoes, indoors too.
     - Check your feet each day for cuts you may not feel.
-    - Test bath water with your elbow, and use oven gloves.
+    - Test bath water with a thermometer, and use oven gloves.
   homeRemedies:
     - Keep hands and feet warm with soft gloves and socks.
     - Massage them gently with plain moisturiser.
@@ -174,7 +174,7 @@
     - Shave with an electric razor.
     - Press firmly on a cut with a clean cloth until it stops.
   homeRemedies:
-    - Hold a wrapped cold pack on a fresh knock for ten minutes.
+    - Hold a wrapped cold pack on a fresh knock for ten minutes, but not on numb or treated skin.
     - Raise a bruised arm or leg on a cushion.
     - Use balm and moisturiser so lips and skin do not crack.
   behaviour:
@@ -321,7 +321,7 @@
   sideEffect: Headaches
   therapyTags: [antihormonal, chemotherapy, targeted]
   linkedSideEffects: [anxiety, sleep_disorders]
-  explanation: Headaches can come with treatment, poor sleep, tension or too little to drink. Most are mild and pass. One that is sudden, severe or unlike your usual headaches needs help quickly.
+  explanation: Headaches can come with treatment, poor sleep, tension or too little to drink. Most are mild and pass. A sudden, severe one is an emergency. One that is unlike your usual headaches needs a call to your team.
   selfHelp:
     - Check your temperature first.
     - Drink a large glass of water and have something to eat.

@@ -62,7 +62,7 @@
     - Pad the seat belt with a folded towel.
   behaviour:
     - Look at the area once a day in good light.
-    - Avoid heavy lifting.
+    - Keep that elbow below shoulder height, and avoid lifting, pushing and pulling.
     - Ask your team which arm exercises to do until it settles.
   callTeamIf:
     - The swelling is new, growing or tight.
@@ -141,11 +141,11 @@
   therapyTags: [surgery_recovery, radiotherapy]
   profileSideEffect: stiff_shoulder
   linkedSideEffects: [stiff_shoulder]
-  explanation: Surgery and radiotherapy can tighten the chest and armpit, and guarding the arm adds to it. Gentle daily movement brings most of your reach back. Your surgeon’s limits come first.
+  explanation: Surgery and radiotherapy can tighten the chest and armpit, and guarding the arm adds to it. Gentle daily movement usually brings most of your reach back. Your surgeon’s limits come first.
   selfHelp:
     - Roll and shrug your shoulders a few times a day.
     - Follow the exercise sheet from your hospital.
-    - Keep your elbow below shoulder height in the first week, or while a drain is in.
+    - Keep your elbow below shoulder height in the first week, while a drain is in, and after a reconstruction until you are cleared.
   homeRemedies:
     - Loosen up under a warm shower, once you may get the wound wet.
     - Support the arm on a pillow at night.
@@ -258,7 +258,7 @@
     - Cover the area in the sun.
   callTeamIf:
     - The numbness spreads.
-    - Your hand or arm becomes weak.
+    - Your hand feels clumsy. For new weakness in the hand or arm, call the emergency services.
     - It turns into burning or shooting pain.
   followUp:
     question: Where is the numbness?

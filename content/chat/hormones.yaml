@@ -128,7 +128,7 @@
   homeRemedies:
     - Start the day with a warm shower.
     - Open and close your hands in a bowl of warm water.
-    - Hold a wrapped heat pack on a stiff joint, away from numb or swollen areas.
+    - Hold a wrapped heat pack on a stiff joint, away from numb, swollen or treated areas.
   behaviour:
     - Get up and move every half hour.
     - Wear cushioned shoes.
@@ -528,7 +528,7 @@
   callTeamIf:
     - It burns, or your urine is cloudy or smelly.
     - You see blood.
-    - You suddenly cannot hold or pass urine.
+    - Leaks are getting worse. If you suddenly cannot hold or pass urine, call the emergency services.
   followUp:
     question: Which is closest?
     answers:

@@ -192,7 +192,7 @@
   callTeamIf:
     - Your readings are above the limit your team set.
     - You are thirstier or passing more urine.
-    - Your sight is blurred, or you feel drowsy.
+    - Your sight is blurred. If you become drowsy or confused, call the emergency services.
   followUp:
     question: How do you feel?
     answers:
@@ -271,7 +271,7 @@
     - Ask someone to check in on you.
     - Speak to your team before using cold or pain remedies, as they can hide a fever.
   callTeamIf:
-    - Your temperature is 37.5 °C (99.5 °F) or more, or you are shivery.
+    - Your temperature is 37.5 °C (99.5 °F) or more, or below 36 °C (96.8 °F), or you are shivery.
     - You have had chemotherapy in the last six weeks.
     - The aches last more than three days.
   followUp:

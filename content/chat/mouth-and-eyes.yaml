@@ -199,7 +199,7 @@
   linkedSideEffects: [sore_mouth]
   explanation: Radiotherapy near the collarbone can irritate the throat and gullet. Swallowing may feel scratchy or lumpy for a few weeks. During chemotherapy, a sore throat can mean infection and needs a call.
   selfHelp:
-    - Choose soft food such as porridge, soup and scrambled egg.
+    - Choose soft food such as porridge, soup and well-cooked scrambled egg.
     - Have small mouthfuls, with a sip of water between them.
     - Let hot food and drinks cool first.
   homeRemedies:
