@@ -38,7 +38,7 @@
     - feel like $vomit
     - $belly + churning/turning/unsettled/upset/rolling/funny/flipping
     - seasick/carsick
-    - green around gills
+    - green around/round gills
     - turn/turns/turning stomach
     - pukey/vomity/icky/yucky/queazy/squeamish
     - =might/=could/nearly/almost $vomit

@@ -62,7 +62,7 @@
     - marble/grape/walnut/bean/pebble/gristle/growth/bulge + $breast/$armpit/neck/collarbone/scar ! hair/fluid/soft
     - nipple + weeping/scaly/scabby/flattened/inwards/stain/milky
     - $breast + pitted/puckers/dented/tethered
-    - new/another/found/noticed ... lump
+    - new/another/found/noticed ... lump ! no lump
     - nipple + =gone/=going/=turned/sucked/drawn/tucked + inside/flat
     - gland/glands + up/raised/bigger + neck/$armpit/groin/collarbone
     - nipple + $rash/eczema/ulcer/=sore + wont/not heal/go/clear

@@ -77,7 +77,7 @@
     - overdid/overdone/overdoing $medicine
     - $took $large_amount mg
     - =swallowed/=took/=taken ... boxes/packets/packs/strips/bottles ! to/back/out/down/water/recycling/ice/heat
-    - accidentally/mistakenly/mistake + =had + $medicine
+    - accidentally/accidently/mistakenly/mistake + =had + $medicine
     - =drank/=drunk/=downed + $medicine + whole/bottle/all
   sources:
     - 'Greene County, Georgia: Recognizing a medical emergency. https://www.greenecountyga.gov/257/Recognizing-a-Medical-Emergency'

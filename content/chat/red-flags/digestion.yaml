@@ -208,7 +208,7 @@
     - =whites + $eye + $odd/colour/color/tinge/golden/orange
     - skin/$eye + orange/golden/sallow/mustard ! peel
     - im/shes/hes/she/he yellow/yellowish
-    - yellow tinge/tint
+    - yellow tinge/tint ! nail/toenail/fingernail/bruise/$tooth
     - =gone/=turned ... colour/color ! hair/nail/leaves ?
     - skin/$eye/look + simpson/banana/lemon/custard/minion ! eat/juice
     - $stool + putty/grey/gray/clay

@@ -1,12 +1,7 @@
 import type { ChatIndex } from './chatIndex';
 import type { ChatTopic } from './chatTopic';
-import { analyseMessage, type AnalysedMessage } from './keywords/analyseMessage';
-import { matchKeyword } from './keywords/matchKeyword';
-import { hasUnrelatedSubject } from './keywords/unrelatedSubject';
-import { rankTopics } from './rankTopics';
-import { correctSpelling, type SpellingIndex } from './text/correctSpelling';
-import { restoreWarningPhrases } from './text/restoreWarningPhrases';
-import { splitWords } from './text/splitWords';
+import { predictRedFlag } from './classifier/predictRedFlag';
+import { matchKeywords } from './matchKeywords';
 
 /** In UTF-16 code units, the unit of `maxLength` in a text input. */
 export const MAX_CHAT_MESSAGE_LENGTH = 2000;
@@ -27,36 +22,16 @@ function truncateMiddle(text: string): string {
   return `${text.slice(0, partLength)}\n${text.slice(-partLength)}`;
 }
 
-/** A warning phrase has priority at one typo. At two it gets only the words that have no other correction. */
-function correctTypos(typedWords: string[], spelling: SpellingIndex): string[] {
-  const words = restoreWarningPhrases(typedWords, spelling, 1).flatMap(word =>
-    correctSpelling(word, spelling),
-  );
-  return restoreWarningPhrases(words, spelling, 2);
-}
-
-function isDrugQuestion(message: AnalysedMessage, index: ChatIndex, hasTopics: boolean): boolean {
-  if (!hasTopics && hasUnrelatedSubject(message)) {
-    return false;
-  }
-  const keywords = hasTopics
-    ? index.drugQuestionKeywords
-    : [...index.drugQuestionKeywords, index.medicineKeyword];
-  // A denial does not change the subject: "should I not take it?" is still a drug question.
-  const messageWithoutDenials = { ...message, deniedIndexes: new Set<number>() };
-  return keywords.some(keyword => matchKeyword(keyword, messageWithoutDenials).length > 0);
-}
-
 /** Matches what a user typed against the topics of `index`, which `createChatIndex` builds. */
 export function matchMessage(text: string, index: ChatIndex): ChatMatch {
   const truncated = text.length > MAX_CHAT_MESSAGE_LENGTH;
-  const words = correctTypos(splitWords(truncated ? truncateMiddle(text) : text), index.spelling);
-  const message = analyseMessage(words, index);
-  const topics = rankTopics(message, index);
+  const match = matchKeywords(truncated ? truncateMiddle(text) : text, index);
+  const predictedRedFlag = predictRedFlag(match, index);
+  const topics = predictedRedFlag ? [predictedRedFlag, ...match.topics] : match.topics;
   return {
     topics,
     urgent: topics.some(topic => topic.redFlag),
-    declinedDrugAdvice: isDrugQuestion(message, index, topics.length > 0),
+    declinedDrugAdvice: match.declinedDrugAdvice,
     truncated,
   };
 }

@@ -12,6 +12,7 @@ const IDIOMS = splitList(`
   death of me, dead tired, dead on my feet, could/nearly/almost died when/of, thirsty for, to die for,
   battery/phone/laptop/car dead/died, cat/dog/plant died/dead/dying, me/us/was/were in stitches,
   cross stitch, choked up,
+  id/would =die for a,
   candle at both ends, =bleeding nightmare/hell/knackered/obvious, nearly/almost had a heart attack when/at,
   nearly/almost had a fit/stroke when/at, view/scenery/sunset took breath away, waste/wasting/save/bated breath,
   under my breath, breathing space/room, sigh of relief, =blood from/out stone, =blood sweat and tears,
@@ -25,7 +26,8 @@ const IDIOMS = splitList(`
   cough/coughing up ... $money,
   collapse/collapsed in/into/with/from $laughter, collapse/collapsed $laughter,
   collapse/collapsed in front of tv/telly, fit/fits of $laughter/crying/temper/pique, =fits and starts,
-  would/hed/theyd have a =fit, throw/threw/pitched a =fit, had a =fit when i/we told/said/shaved/showed/mentioned,
+  would/hed/theyd have a =fit, will have a =fit when she/he/they sees/see/hears/finds,
+  throw/threw/pitched a =fit, had a =fit when i/we told/said/shaved/showed/mentioned,
   had a =fit about/over it/me/my/mess/money, had a =fit when she/he/they saw/heard/found,
   die/died/dying $laughter, nearly/almost fainted/choked/died/collapsed at ... $money,
   nearly/almost fainted/choked when i saw/heard, nearly/almost passed out at ... $money,
@@ -82,7 +84,8 @@ const COMPOUNDS = splitList(`
   port wine, tooth brush/paste, sweet tooth, cough cleared up, cough =gone/=went away,
   $relative =has/=had/=got/=have cough/flu, $relative =had blood clot, morning/travel/motion/sea/car sickness,
   since/after drain came/come out, drain came out ... planned, blood moon, sleep mode, period drama, weight limit,
-  eye of the storm, brain teaser, arm wrestling, memory card/stick/lane, nail polish/varnish remover
+  eye of the storm, brain teaser, arm wrestling, memory card/stick/lane, nail polish/varnish remover,
+  $toilet wont/not flush, flush $toilet, extension/power cord
 `);
 
 /**

@@ -1,0 +1,14 @@
+# The classifier opens this topic by its id. See docs/chatbot.md.
+- id: possible-warning-sign
+  sideEffect: Something else that feels serious
+  redFlag: true
+  urgency: urgent
+  explanation: I cannot be sure from a message, but this could be something that needs checking straight away. Your team would always rather hear from you.
+  behaviour:
+    - Call the emergency services for chest pain, trouble breathing, heavy bleeding, confusion, a fit, a collapse, a swollen tongue or throat, sudden weakness or slurred speech, or after too much medicine.
+    - If you are thinking of harming yourself, tell someone now and ask them to stay with you.
+    - Tell your team what has changed, when it started and when you last had treatment.
+  keywords:
+    - something =seriously/=badly/=terribly wrong
+  sources:
+    - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'

@@ -1,0 +1,50 @@
+import uniq from 'lodash/uniq';
+
+import type { AnalysedMessage } from '../keywords/analyseMessage';
+import type { KeywordMatch } from '../matchKeywords';
+import { createWordSet } from '../text/functionWords';
+
+/** These groups occur in most messages, so a pair with one of them adds no information. */
+const UNPAIRED_GROUPS = createWordSet('$health_context $ambiguous_word $report');
+/** Number ranges that mean something only inside a keyword. Alone, they make any 39 resemble a fever. */
+const IGNORED_GROUPS = createWordSet(`
+  $five_or_more $postmenopausal_age $high_glucose $large_amount $many_tablets $resting_pulse $fast_pulse
+`);
+/** Excludes exact forms (`=word`), numbers and punctuation. */
+const STEM_OR_GROUP_PATTERN = /^[a-z$]/;
+
+/** Returns the stems and word groups outside fixed expressions. A denied term has the prefix `denied:`. */
+function listTerms({ occurrences, deniedIndexes, expressionByWordIndex }: AnalysedMessage): string[] {
+  const terms = [...occurrences]
+    .filter(([term]) => STEM_OR_GROUP_PATTERN.test(term) && !IGNORED_GROUPS.has(term))
+    .flatMap(([term, endByStart]) =>
+      [...endByStart.keys()]
+        .filter(start => !expressionByWordIndex.has(start))
+        .map(start => (deniedIndexes.has(start) ? `denied:${term}` : term)),
+    );
+  return uniq(terms);
+}
+
+function listGroupPairs(terms: string[]): string[] {
+  const groups = terms.filter(term => term.startsWith('$') && !UNPAIRED_GROUPS.has(term)).sort();
+  return groups.flatMap((group, index) => groups.slice(index + 1).map(other => `${group}+${other}`));
+}
+
+function listBigrams(words: string[]): string[] {
+  return words.slice(1).map((word, index) => [words[index], word].join(' '));
+}
+
+/**
+ * Returns the distinct features of a message. Topic hits are not features: the keywords were tuned on
+ * the training messages, so a model would learn to rely on hits that are absent whenever it is consulted.
+ */
+export function extractFeatures({ message, declinedDrugAdvice }: KeywordMatch): string[] {
+  const terms = listTerms(message);
+  return [
+    ...terms,
+    ...listGroupPairs(terms),
+    ...uniq(listBigrams(message.words)),
+    `drugQuestion:${String(declinedDrugAdvice)}`,
+    `fixedExpression:${String(message.expressionByWordIndex.size > 0)}`,
+  ];
+}

@@ -1,0 +1,33 @@
+import { createChatIndex } from '@sorrel/domain';
+import { describe, expect, it } from 'vitest';
+
+import { trainClassifier } from './trainClassifier';
+
+const index = createChatIndex([
+  { id: 'fever', sideEffect: 'Fever', keywords: [], redFlag: true, urgency: 'urgent' },
+  { id: 'suicidal-thoughts', sideEffect: 'Despair', keywords: [], redFlag: true, urgency: 'urgent' },
+]);
+const messages = [
+  { phrase: 'fever', expected: 'urgent' },
+  { phrase: 'despair', expected: 'urgent' },
+  { phrase: 'hiccup', expected: 'not-urgent' },
+];
+const weights = trainClassifier(messages, index);
+
+describe('trainClassifier', () => {
+  it('gives a word of an urgent message a positive weight', () => {
+    expect(weights.urgent.fever).toBeGreaterThan(0);
+  });
+
+  it('gives a word of a non-urgent message a negative weight', () => {
+    expect(weights.urgent.hiccup).toBeLessThan(0);
+  });
+
+  it('separates suicidal from other urgent messages', () => {
+    expect([weights.crisis.despair, weights.crisis.fever].map(Math.sign)).toEqual([1, -1]);
+  });
+
+  it('is deterministic', () => {
+    expect(trainClassifier(messages, index)).toEqual(weights);
+  });
+});
