@@ -243,7 +243,7 @@
     - Use a small plate, and eat with company or music.
   callTeamIf:
     - You are losing weight without meaning to.
-    - You have eaten almost nothing for a day or two.
+    - You have eaten almost nothing for a day.
     - Pain or sickness stops you eating.
   followUp:
     question: Are you managing to drink?
@@ -314,7 +314,7 @@
     - 'Notice your triggers: fatty food, tomato, citrus, chocolate and mint are common ones.'
     - Cut back on coffee, alcohol and fizzy drinks.
   homeRemedies:
-    - Raise the head of your bed on sturdy blocks.
+    - Ask someone to raise the head of your bed on sturdy blocks.
     - Sip plain water when you feel the burn.
     - Chew gum after meals, choosing one without mint.
   behaviour:
@@ -364,7 +364,7 @@
     - Go easy on onions, cabbage and beans for a few days.
     - Swap fizzy drinks for still ones.
   homeRemedies:
-    - Sip fennel or ginger tea after a meal.
+    - Sip ginger tea after a meal.
     - Rest a warm, wrapped bottle on your tummy, if the skin there has normal feeling.
     - Rub your tummy gently in clockwise circles.
   behaviour:
