@@ -3,7 +3,7 @@ import type { ChatTopic } from '../chatTopic';
 import type { KeywordMatch } from '../matchKeywords';
 import { extractFeatures } from './extractFeatures';
 import { predictProbability } from './predictProbability';
-import weights from './weights.json';
+import weights from './weights.json' with { type: 'json' };
 
 const GENERAL_TOPIC_ID = 'possible-warning-sign';
 const CRISIS_TOPIC_ID = 'suicidal-thoughts';
