@@ -2,7 +2,7 @@ import { getLicenceStatus } from '@sorrel/domain';
 import type { FastifyRequest } from 'fastify';
 
 import type { Dependencies } from '../dependencies';
-import { verifyAccessToken } from '../features/sessions/accessTokens';
+import { AccessTokenVerifier } from '../features/sessions/accessTokens';
 import type { Caller } from '../features/sessions/sessionStore';
 import type { Api } from './api';
 import { ApiError } from './apiError';
@@ -22,10 +22,11 @@ declare module 'fastify' {
 
 async function authenticateRequest(
   request: FastifyRequest,
-  { stores, clock, settings }: Dependencies,
+  verifier: AccessTokenVerifier,
+  { stores, clock }: Dependencies,
 ): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const sessionId = token && (await verifyAccessToken(token, settings.secretKey, clock.now()));
+  const sessionId = token && (await verifier.getSessionId(token, clock.now()));
   const caller = sessionId && (await stores.sessions.findCaller(sessionId));
   if (!caller) {
     throw new ApiError('unauthenticated');
@@ -47,13 +48,14 @@ function assertLicence({ validUntil }: Caller, access: Access, now: Date): void 
 
 /** Checks access before the body is read. A route that declares no `config.access` gets the strictest. */
 export function registerAccessControl(api: Api, dependencies: Dependencies): void {
+  const verifier = new AccessTokenVerifier(dependencies.settings.secretKey);
   api.decorateRequest('caller');
   api.addHook('preParsing', async (request, reply) => {
     const { access = 'activeLicence' } = request.routeOptions.config;
     // Keeps tokens and health data out of the phone's unencrypted HTTP cache.
     reply.header('cache-control', 'no-store');
     if (access !== 'public') {
-      request.caller = await authenticateRequest(request, dependencies);
+      request.caller = await authenticateRequest(request, verifier, dependencies);
       assertLicence(request.caller, access, dependencies.clock.now());
     }
   });

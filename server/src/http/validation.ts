@@ -30,13 +30,13 @@ function copyDescribedFields(value: unknown, description: SchemaFieldDescription
   }
   if ('fields' in description) {
     const source = value as Record<string, unknown>;
-    const presentFields = Object.entries(description.fields).filter(([name]) => source[name] !== undefined);
-    return Object.fromEntries(
-      presentFields.map(([name, field]) => [
-        name,
-        copyDescribedFields(source[name], field, `${path}.${name}`),
-      ]),
-    );
+    const copy: Record<string, unknown> = {};
+    for (const [name, field] of Object.entries(description.fields)) {
+      if (source[name] !== undefined) {
+        copy[name] = copyDescribedFields(source[name], field, `${path}.${name}`);
+      }
+    }
+    return copy;
   }
   if (Array.isArray(value) && 'innerType' in description) {
     const itemDescription = description.innerType as SchemaFieldDescription;

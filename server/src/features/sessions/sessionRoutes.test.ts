@@ -76,6 +76,20 @@ describeApi('sessions', server => {
     expect((await getAccount(tokens)).status).toBe(401);
   });
 
+  it('expires an access token that it has already verified', async () => {
+    const { tokens } = await createUser(server);
+    await getAccount(tokens);
+    server.clock.advanceBy({ minutes: 15 });
+    expect((await getAccount(tokens)).status).toBe(401);
+  });
+
+  it('rejects an already verified access token after sign-out', async () => {
+    const { tokens } = await createUser(server);
+    await getAccount(tokens);
+    await sendRequest('POST', '/auth/logout', { refreshToken: tokens.refreshToken });
+    expect((await getAccount(tokens)).status).toBe(401);
+  });
+
   it('returns the same refresh token when a refresh is retried', async () => {
     const { tokens } = await createUser(server);
     const [first, retry] = [await refreshTokens(tokens), await refreshTokens(tokens)];
