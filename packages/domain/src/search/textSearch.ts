@@ -1,5 +1,8 @@
 import deburr from 'lodash/deburr';
+import flatten from 'lodash/flatten';
+import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
+import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import MiniSearch, { type SearchResult } from 'minisearch';
 import { stemmer } from 'stemmer';
@@ -90,11 +93,10 @@ export class TextSearch<Item extends { id: string }> {
     }
     this.indexItems();
     const wordScores = this.joinCompounds(words).map(word => this.scoreWord(word));
-    return candidates
-      .filter(({ id }) => wordScores.every(scores => scores.has(id)))
-      .map(item => ({ item, score: wordScores.reduce((sum, scores) => sum + (scores.get(item.id) ?? 0), 0) }))
-      .sort((first, second) => second.score - first.score)
-      .map(({ item }) => item);
+    const matches = candidates.filter(({ id }) => wordScores.every(scores => scores.has(id)));
+    // Grouping ranks in linear time: scores are integers, and an object lists integer keys in ascending order.
+    const matchesByScore = groupBy(matches, ({ id }) => sumBy(wordScores, scores => scores.get(id) ?? 0));
+    return flatten(Object.values(matchesByScore).reverse());
   }
 
   /** Joins adjacent words that the index holds as one, such as "chick peas". */

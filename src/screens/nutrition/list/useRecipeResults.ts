@@ -16,7 +16,7 @@ import { useFavouriteIds } from '../../../hooks/useFavourites';
 import { useTextSearch } from '../../../hooks/useTextSearch';
 
 interface RecipeResults {
-  recipes: Recipe[];
+  recipes: readonly Recipe[];
   /** Empty unless `recipes` is empty. */
   relaxations: FilterRelaxation[];
 }
@@ -33,16 +33,24 @@ export function useRecipeResults(query: string, filters: readonly RecipeFilter[]
     [catalogue, profile, today],
   );
 
+  const context = useMemo(() => ({ profile, favouriteIds }), [profile, favouriteIds]);
+  // Filtered before the search, so that a keystroke does not test suitability again.
+  const filtered = useMemo(
+    () => ordered && filterRecipes(ordered, filters, context),
+    [ordered, filters, context],
+  );
+
   return useMemo(() => {
-    if (!ordered) {
+    if (!filtered) {
       return undefined;
     }
-    const context = { profile, favouriteIds };
-    const matches = search.findMatches(query, ordered);
-    const recipes = filterRecipes(matches, filters, context);
+    const recipes = search.findMatches(query, filtered);
     return {
       recipes,
-      relaxations: recipes.length === 0 ? findFilterRelaxations(matches, filters, context) : [],
+      relaxations:
+        recipes.length === 0
+          ? findFilterRelaxations(search.findMatches(query, ordered), filters, context)
+          : [],
     };
-  }, [ordered, search, query, filters, profile, favouriteIds]);
+  }, [ordered, filtered, search, query, filters, context]);
 }
