@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { eraseUser } from '../../server/src/features/deletion/eraseUser';
 import { AppDriver } from './appDriver';
 import { startPreviewServer } from './previewServer';
 import { getShippedContent, startPostgresServer } from './testServer';
@@ -10,6 +11,14 @@ export const START_TIME = new Date('2027-01-11T09:00:00Z');
 interface WorkerFixtures {
   server: Awaited<ReturnType<typeof startPostgresServer>>;
   previewUrl: string;
+}
+
+/** A worker's journeys share one database, in which nicknames and e-mail addresses are unique. */
+async function deleteUserData({ database, stores }: WorkerFixtures['server']) {
+  for (const { id } of await database.selectFrom('users').select('id').execute()) {
+    await eraseUser(stores, id);
+  }
+  await database.deleteFrom('posts').execute();
 }
 
 /** A browser test against the real server and PostgreSQL. It fails on any console error. */
@@ -33,6 +42,7 @@ export const test = baseTest.extend<{ app: AppDriver }, WorkerFixtures>({
   ],
 
   async app({ page, server, previewUrl }, provide) {
+    await deleteUserData(server);
     server.clock.setTime(START_TIME);
     server.failureSwitch.mode = 'none';
     const errors: string[] = [];
