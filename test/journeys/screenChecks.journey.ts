@@ -14,6 +14,14 @@ test('checkScreen fails on a violation (expected failure)', async ({ page }) => 
   await checkScreen(page, 'fixture');
 });
 
+test('checkScreen waits for a transition that starts during the check', async ({ page }) => {
+  test.skip(process.env.SCREENSHOT_DIRECTORY !== undefined, 'The fixture is not a screen of the app.');
+  await renderHtml(page, '<p style="opacity: 0.2; transition: opacity 250ms">Three small steps</p>');
+  await page.evaluate(() => setTimeout(() => (document.querySelector('p')!.style.opacity = '1'), 1000));
+  await checkScreen(page, 'fixture');
+  expect(test.info().errors).toEqual([]);
+});
+
 test('a named 48 dp button has no violation', async ({ page }) => {
   await renderHtml(page, '<button style="width: 48px; height: 48px">Save</button>');
   expect(await listScreenViolations(page)).toEqual([]);

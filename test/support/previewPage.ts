@@ -11,6 +11,9 @@ export async function setPreviewControls(page: Page, changes: object) {
 
 export async function waitForRendering(page: Page) {
   await page.evaluate(async () => {
+    // A modal starts its animation in an effect, one frame after it mounts.
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
     const finiteAnimations = document
       .getAnimations()
       .filter(animation => animation.effect?.getTiming().iterations !== Infinity);

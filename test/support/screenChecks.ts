@@ -30,6 +30,8 @@ const DISPLAY_VARIANTS: Record<string, DisplayVariant> = {
 
 // Images and `onLayout` updates have no completion event that a test can await.
 const SETTLE_TIME_MS = 400;
+// A transition that starts during a check has transient violations, such as the contrast of a fading dialog.
+const TRANSITION_TIMEOUT_MS = 15_000;
 
 function getDisplaySettings(page: Page) {
   return page.evaluate<DisplaySettings>(() => ({
@@ -77,7 +79,13 @@ export async function checkScreen(page: Page, name: string) {
   if (outputDirectory) {
     await saveScreenshot(page, outputDirectory, name);
   }
-  expect.soft(await listScreenViolations(page), `Violations on ${name}`).toEqual([]);
+  await expect
+    .configure({ soft: true })
+    .poll(() => listScreenViolations(page), {
+      message: `Violations on ${name}`,
+      timeout: TRANSITION_TIMEOUT_MS,
+    })
+    .toEqual([]);
   if (outputDirectory && process.env.SCREENSHOT_VARIANTS === 'all') {
     await checkDisplayVariants(page, outputDirectory, name);
   }
