@@ -163,7 +163,7 @@
     - pallor
     - red count/cells + low/down/dropped
   sources:
-    - 'National Cancer Institute: Anemia and bleeding. https://survivorship.cancer.gov/springboard/symptoms/anemia-and-bleeding'
+    - 'Canadian Cancer Society: Low red blood cell count (anemia). https://cancer.ca/en/treatments/side-effects/low-red-blood-cell-count'
 
 - id: bruising
   sideEffect: Bruising easily
@@ -315,7 +315,7 @@
     - balance + problem/trouble/issue/difficulty
     - equilibrium/disequilibrium/imbalance ! hormone/hormonal
   sources:
-    - 'Cancer.Net: Dizziness or lightheadedness. https://www.cancer.net/coping-with-cancer/physical-emotional-and-social-effects-cancer/managing-physical-side-effects/dizziness-or-lightheadedness'
+    - 'NHS 111 Wales: Dizziness. https://111.wales.nhs.uk/dizziness'
 
 - id: headache
   sideEffect: Headaches

@@ -154,7 +154,6 @@
     - =runs + $twice_or_more
   sources:
     - 'Rogel Cancer Center: Diarrhea. https://www.rogelcancercenter.org/support/symptoms-and-side-effects/cancer-nutrition-services/managing-eating-problems/diarrhea'
-    - 'National Cancer Institute: Action cards, diarrhea. https://survivorship.cancer.gov/springboard/symptoms/diarrhea-card'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
 
 - id: constipation
@@ -221,7 +220,7 @@
     - $cannot make/do/use/pass $toilet/$stool
   sources:
     - 'American Cancer Society: Constipation. https://www.cancer.org/cancer/managing-cancer/side-effects/stool-or-urine-changes/constipation.html'
-    - 'BayCare: Controlling constipation. https://baycare.org/health-library/cancer-care-controlling-constipation'
+    - 'Royal Surrey NHS Foundation Trust: Managing the symptoms that affect your eating. https://royalsurrey.nhs.uk/cc-symptoms-and-side-effects'
 
 - id: appetite-loss
   sideEffect: Loss of appetite

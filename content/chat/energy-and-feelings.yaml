@@ -91,8 +91,8 @@
     - $lack energy/stamina/pep/vitality/vigour/vigor/endurance/strength
     - burnt/burned/tuckered out
   sources:
-    - 'Mount Sinai: Coping with cancer, managing fatigue. https://www.mountsinai.org/health-library/special-topic/coping-with-cancer-managing-fatigue'
-    - 'Henry Mayo Newhall Hospital: Coping with cancer fatigue. https://library.henrymayo.com/health-library/story/1a7723ec-6a23-4d02-ae7e-8eb04c506e98'
+    - 'Macmillan Cancer Support: Managing symptoms of fatigue. https://www.macmillan.org.uk/information-and-support/lymphoma/lymphoma-hodgkin/coping/side-effects-and-symptoms/tiredness/tips-manage-symptoms-fatigue.html'
+    - 'Macmillan Cancer Support: Tips to manage fatigue. https://www.macmillan.org.uk/cancer-information-and-support/stories-and-media/blogs/tips-to-manage-fatigue'
 
 - id: insomnia
   sideEffect: Trouble sleeping
@@ -168,7 +168,7 @@
     - vivid/bad/weird/strange/crazy/disturbing =dreams
     - $lack sleep
   sources:
-    - 'Cancer.Net: Sleeping problems, insomnia. https://www.cancer.net/coping-with-cancer/physical-emotional-and-social-effects-cancer/managing-physical-side-effects/sleeping-problems-insomnia'
+    - 'Cancer Research UK: Difficulty sleeping (insomnia). https://www.cancerresearchuk.org/about-cancer/coping/physically/difficulty-sleeping'
 
 - id: brain-fog
   sideEffect: Brain fog
@@ -473,7 +473,7 @@
     - all clear + $afraid/cant/still
     - $afraid + diagnosed again
   sources:
-    - 'Breast Cancer Care: Worries about breast cancer coming back. https://www.breastcancercare.org.uk/information-support/facing-breast-cancer/living-beyond-breast-cancer/coping-emotionally/worries-about-breast-cancer-coming-back'
+    - 'Cancer Australia: Fear of recurrence. https://canceraustralia.gov.au/affected-cancer/cancer-types/breast-cancer/life-after-breast-cancer/feelings-after-breast-cancer/fear-recurrence'
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
 
 - id: body-image
@@ -542,5 +542,5 @@
     - hate/loathe/dislike ... shape/figure/silhouette/boobs/breasts
     - ashamed/embarrassed/disgusted/unhappy/repulsed/insecure/shy/conscious + shape/figure/body/appearance/looks/$breast/flat
   sources:
-    - 'Breast Cancer Care: Body image and breast cancer. https://www.breastcancercare.org.uk/get-involved/campaign-us/body-image-breast-cancer'
+    - 'Macmillan Cancer Support: Sex life after breast cancer treatment. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/sex-life.html'
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'

@@ -328,7 +328,7 @@
     - $lack desire/libido/arousal ! eat/food/live
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
-    - 'Breast Cancer Care: Body image and breast cancer. https://www.breastcancercare.org.uk/get-involved/campaign-us/body-image-breast-cancer'
+    - 'Macmillan Cancer Support: Sex life after breast cancer treatment. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/sex-life.html'
 
 - id: weight-gain
   sideEffect: Weight gain

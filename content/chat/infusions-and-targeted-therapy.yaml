@@ -85,7 +85,7 @@
     - fidgety/revved/amped
   sources:
     - 'Macmillan Cancer Support: Steroids. https://www.macmillan.org.uk/cancer-information-and-support/treatments-and-drugs/steroids'
-    - 'Cancer.Net: Sleeping problems, insomnia. https://www.cancer.net/coping-with-cancer/physical-emotional-and-social-effects-cancer/managing-physical-side-effects/sleeping-problems-insomnia'
+    - 'Cancer Research UK: Difficulty sleeping (insomnia). https://www.cancerresearchuk.org/about-cancer/coping/physically/difficulty-sleeping'
 
 - id: heart-strain
   sideEffect: Looking after your heart

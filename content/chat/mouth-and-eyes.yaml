@@ -47,7 +47,7 @@
     - crisps/toast/eating/food + glass/razor/razors/knives + like
     - $mouth + blister
   sources:
-    - 'National Cancer Institute: Mouth, gum and throat problems. https://survivorship.cancer.gov/springboard/symptoms/mouth-gum-throat-problems'
+    - 'UPMC Hillman Cancer Center: Sore mouth and throat care during cancer treatment. https://hillman.upmc.com/patients/community-support/education/miscellaneous/sore-mouth-during-cancer-treatment'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
 
 - id: dry-mouth
@@ -96,7 +96,7 @@
     - spit + thick/stringy/dried/gone
     - need water + swallow/talk/bed
   sources:
-    - 'National Cancer Institute: Mouth, gum and throat problems. https://survivorship.cancer.gov/springboard/symptoms/mouth-gum-throat-problems'
+    - 'Cancer Council NSW: Dry mouth. https://www.cancercouncil.com.au/cancer-information/managing-cancer-side-effects/nutrition-and-cancer/treatment-side-effects-and-nutrition/dry-mouth/'
 
 - id: taste-change
   sideEffect: Changes in taste and smell
@@ -147,7 +147,7 @@
     - $lack taste/smell
     - aftertaste/ageusia
   sources:
-    - 'National Cancer Institute: Mouth, gum and throat problems. https://survivorship.cancer.gov/springboard/symptoms/mouth-gum-throat-problems'
+    - 'Leeds Teaching Hospitals NHS Trust: Managing taste changes. https://leedsth.nhs.uk/patients/resources/department-of-nutrition-and-dietetics-managing-taste-changes'
 
 - id: watery-eyes
   sideEffect: Watery or dry eyes
@@ -244,4 +244,4 @@
     - dysphagia/odynophagia/oesophagitis/esophagitis
   sources:
     - 'Guy’s and St Thomas’ NHS Foundation Trust: Radiotherapy for breast cancer, side effects. https://guysandstthomas.nhs.uk/health-information/radiotherapy-breast-cancer/side-effects'
-    - 'National Cancer Institute: Mouth, gum and throat problems. https://survivorship.cancer.gov/springboard/symptoms/mouth-gum-throat-problems'
+    - 'UPMC Hillman Cancer Center: Sore mouth and throat care during cancer treatment. https://hillman.upmc.com/patients/community-support/education/miscellaneous/sore-mouth-during-cancer-treatment'

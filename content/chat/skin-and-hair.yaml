@@ -91,7 +91,7 @@
     - nail/fingernail/toenail/thumbnail + crumbling/flaking/grooves/discoloured/brown/purple/soft/weak/bendy/snapping/away/stripes/dents/cracking
     - thumbnail
   sources:
-    - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
+    - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
 
 - id: hand-foot-syndrome
   sideEffect: Sore, red palms and soles
@@ -139,7 +139,7 @@
     - skin + $hands_or_feet + off/away/peel/split
   sources:
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
-    - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
+    - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
 
 - id: rash
   sideEffect: Rash
@@ -185,7 +185,7 @@
     - dermatitis/folliculitis/rosacea/psoriasis ! $radiotherapy
     - skin + irritation/eruption/lesion/blemish ! $radiotherapy
   sources:
-    - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
+    - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
 
 - id: itching
@@ -230,7 +230,7 @@
     - scratch/claw + $oneself/skin/$leg/$unstoppable
     - $leg/$arm/elbow/=back + scaly/flaky/flaking/dry
   sources:
-    - 'National Cancer Institute: Skin and nail changes. https://survivorship.cancer.gov/springboard/symptoms/skin-and-nail-changes'
+    - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
 
 - id: radiotherapy-skin
   sideEffect: Skin reaction to radiotherapy

@@ -4,7 +4,8 @@
   crisisLineName: Samaritans
   crisisNumber: '116 123'
   sources:
-    - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'
+    - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'
+    - 'Samaritans: Contact a Samaritan. https://www.samaritans.org/how-we-can-help/contact-samaritan/'
 
 - id: IE
   countryName: Ireland
@@ -13,7 +14,7 @@
   crisisNumber: '116 123'
   sources:
     - 'Health Service Executive: When to call 112 or 999. https://www2.hse.ie/emergencies/when-to-call-112-or-999/'
-    - 'Irish Examiner: Samaritans answer 2.9m calls since 2014. https://www.irishexaminer.com/breakingnews/ireland/samaritans-answer-29m-calls-since-2014-charity-to-play-crucial-role-in-new-mental-help-phone-service-914684.html'
+    - 'Samaritans: Contact a Samaritan. https://www.samaritans.org/how-we-can-help/contact-samaritan/'
 
 - id: US
   countryName: United States
@@ -22,7 +23,7 @@
   crisisNumber: '988'
   sources:
     - 'Hillsborough County: National crisis help line. https://hcfl.gov/residents/parks-and-leisure/mindful-mondays/national-crisis-help-line'
-    - 'MSD Manual: Selbstmordverhalten. https://www.msdmanuals.com/de/heim/kurzinformationen-psychische-gesundheitsst%C3%B6rungen/selbstmordverhalten-und-selbstverletzung/selbstmordverhalten'
+    - 'Harvard Health Publishing: What to do in a mental health crisis. https://www.health.harvard.edu/mindscape/for-young-people/getting-help/what-to-do-in-a-mental-health-crisis'
 
 - id: CA
   countryName: Canada
@@ -31,7 +32,7 @@
   crisisNumber: '988'
   sources:
     - 'Canadian Mental Health Association, Saskatoon: 9-8-8. https://cmhasaskatoon.ca/9-8-8/'
-    - 'Life Unscripted: 9-8-8, a new Canada-wide suicide help line. https://lifeunscripted.ca/9-8-8-a-new-canada-wide-suicide-help-line/'
+    - 'Government of Canada: Government of Canada launches three-digit suicide crisis helpline. https://www.newswire.ca/news-releases/government-of-canada-launches-three-digit-suicide-crisis-helpline-896472116.html'
 
 - id: AU
   countryName: Australia
@@ -57,7 +58,7 @@
   crisisNumber: '0800 111 0 111'
   sources:
     - 'evangelisch.de: Bei Anruf Seelsorge. https://www.evangelisch.de/inhalte/136401/18-07-2016/deutsche-telefonseelsorge-besteht-seit-60-jahren'
-    - 'progress.guide: Germany, suicide prevention crisis lines. https://progress.guide/?p=12492'
+    - 'Evangelische Kirche in Mitteldeutschland: Notrufe. https://www.ekmd.de/glaube/radio-andachten/gedanken-zur-nacht-mdr-thueringen/notrufe.html'
 
 - id: AT
   countryName: Austria

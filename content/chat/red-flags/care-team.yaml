@@ -78,7 +78,6 @@
     - something/thing + growing + scar/$breast/$armpit/neck/$chest
   sources:
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
-    - 'Breast Cancer Care: Worries about breast cancer coming back. https://www.breastcancercare.org.uk/information-support/facing-breast-cancer/living-beyond-breast-cancer/coping-emotionally/worries-about-breast-cancer-coming-back'
 
 - id: jaw-problems
   sideEffect: Jaw pain or loose teeth

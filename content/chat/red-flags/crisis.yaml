@@ -80,7 +80,7 @@
     - accidentally/accidently/mistakenly/mistake + =had + $medicine
     - =drank/=drunk/=downed + $medicine + whole/bottle/all
   sources:
-    - 'Greene County, Georgia: Recognizing a medical emergency. https://www.greenecountyga.gov/257/Recognizing-a-Medical-Emergency'
+    - 'NHS 111 Wales: Poisoning. https://111.wales.nhs.uk/encyclopaedia/p/article/poisoning/'
 
 - id: suicide-plan
   sideEffect: Planning to end your life

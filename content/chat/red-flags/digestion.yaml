@@ -252,5 +252,5 @@
     - no/not $stool + $five_or_more days & $belly
     - $belly + drum/distended/$swollen & $vomit
   sources:
-    - 'BayCare: Controlling constipation. https://baycare.org/health-library/cancer-care-controlling-constipation'
+    - 'Royal Surrey NHS Foundation Trust: Managing the symptoms that affect your eating. https://royalsurrey.nhs.uk/cc-symptoms-and-side-effects'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'

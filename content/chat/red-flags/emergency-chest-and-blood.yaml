@@ -148,7 +148,7 @@
     - red/pink/rusty + clear/clearing throat
   sources:
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
-    - 'Greene County, Georgia: Recognizing a medical emergency. https://www.greenecountyga.gov/257/Recognizing-a-Medical-Emergency'
+    - 'NHS 111 Wales: Vomiting blood. https://111.wales.nhs.uk/Encyclopaedia/v/article/vomitingblood'
 
 - id: heavy-bleeding
   sideEffect: Heavy bleeding

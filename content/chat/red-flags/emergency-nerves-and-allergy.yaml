@@ -112,8 +112,8 @@
     - know ... want to say & cant/wont/wrong & $recently
     - aphasia/dysphasia
   sources:
-    - 'SIU Medicine: Stroke. https://www.siumed.org/treatment/stroke.html'
-    - 'Cancer.Net: Dizziness or lightheadedness. https://www.cancer.net/coping-with-cancer/physical-emotional-and-social-effects-cancer/managing-physical-side-effects/dizziness-or-lightheadedness'
+    - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'
+    - 'American College of Cardiology: Stroke, signs and symptoms. https://www.cardiosmart.org/topics/stroke/signs-and-symptoms'
 
 - id: severe-allergy
   sideEffect: Severe allergic reaction
@@ -377,4 +377,4 @@
     - next thing i/she/he knew/remember
   sources:
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
-    - 'Greene County, Georgia: Recognizing a medical emergency. https://www.greenecountyga.gov/257/Recognizing-a-Medical-Emergency'
+    - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'
