@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, space } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { FilteredList } from './FilteredList';
 import { Stack } from './Stack';
 
 const CELL_PADDING = space.sm / 2;
@@ -37,17 +37,14 @@ export function PictureGrid<Item extends { id: string }>({
 }: PictureGridProps<Item>): ReactElement {
   const columnCount = useColumnCount();
   return (
-    <FlashList
+    <FilteredList
       data={items}
       numColumns={columnCount}
       keyExtractor={item => item.id}
       renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
       ListHeaderComponent={<Stack style={styles.section}>{header}</Stack>}
-      ListFooterComponent={footer ? <Stack style={styles.section}>{footer}</Stack> : null}
+      footer={footer ? <Stack style={styles.section}>{footer}</Stack> : null}
       ListEmptyComponent={<View style={styles.section}>{emptyState}</View>}
-      // Filtering replaces the items, and anchoring to a surviving item would make the list jump.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

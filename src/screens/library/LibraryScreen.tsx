@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import {
   filterLibraryItems,
   getLibrarySearchText,
@@ -14,6 +13,7 @@ import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
 import { ContentPending } from '../../components/ContentPending';
 import { EmptyState } from '../../components/EmptyState';
+import { FilteredList } from '../../components/FilteredList';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
@@ -106,7 +106,7 @@ export function LibraryScreen({ route }: AppScreenProps<'Library'>): ReactElemen
       hasOwnScrolling
       header={<ScreenHeader title={topic ? t(`article.topics.${topic}`) : t('library.title')} />}
     >
-      <FlashList
+      <FilteredList
         data={matches}
         keyExtractor={item => item.id}
         renderItem={({ item }) => (
@@ -117,9 +117,7 @@ export function LibraryScreen({ route }: AppScreenProps<'Library'>): ReactElemen
         ListHeaderComponent={listHeader}
         // The overview replaces the rows, so that the search field stays mounted and keeps its focus.
         ListEmptyComponent={renderEmptyList()}
-        ListFooterComponent={topic && !isFiltered ? <TopicReadingLinks topic={topic} /> : null}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+        footer={topic && !isFiltered ? <TopicReadingLinks topic={topic} /> : null}
         contentContainerStyle={styles.content}
       />
     </Screen>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { sortFindings, type SearchText } from '@sorrel/domain';
 import { parseISO } from 'date-fns/parseISO';
 import groupBy from 'lodash/groupBy';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
+import { FilteredList } from '../../../components/FilteredList';
 import { SearchField } from '../../../components/SearchField';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Stack } from '../../../components/Stack';
@@ -35,7 +35,7 @@ export function FindingList({ findings }: { findings: WalletFinding[] }): ReactE
   const rows = useMemo(() => insertMonthHeadings(sortFindings(search.findMatches(query))), [search, query]);
 
   return (
-    <FlashList
+    <FilteredList
       data={rows}
       keyExtractor={row => (typeof row === 'string' ? row : row.id)}
       getItemType={row => typeof row}
@@ -58,9 +58,6 @@ export function FindingList({ findings }: { findings: WalletFinding[] }): ReactE
           message={t('wallet.noMatches.message')}
         />
       }
-      // A search replaces the rows, and anchoring to a surviving row would make the list jump.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
