@@ -15,6 +15,7 @@ import { listGoalCandidates, type GoalCandidate } from './goalCandidates';
 import type { GoalContext } from './goalContext';
 import { buildGoalHistory } from './goalHistory';
 import { isHabitSuitable } from './habit';
+import { meetsTargetingRequirement } from './sideEffectTargeting';
 
 export type SwapDirection = 'different' | 'gentler';
 
@@ -99,7 +100,9 @@ export function swapGoal(goal: Goal, direction: SwapDirection, context: GoalCont
     return others.length > 0 ? createGoal({ ...slot, candidates: others }, swapState) : undefined;
   }
   const { recentIds } = buildGoalHistory(goal.area, context);
-  const candidates = others.filter(candidate => isGentler(candidate, goal) && !recentIds.has(candidate.id));
+  const candidates = others
+    .filter(candidate => isGentler(candidate, goal) && !recentIds.has(candidate.id))
+    .filter(meetsTargetingRequirement(slot));
   const effortLimit = Math.max(goal.effort - 1, EFFORT.gentle);
   return createGoal({ ...slot, candidates }, { ...swapState, effortLimit });
 }

@@ -2,10 +2,11 @@ import countBy from 'lodash/countBy';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
-import { SIDE_EFFECTS, type SideEffect } from '../profile/vocabulary';
+import type { SideEffect } from '../profile/vocabulary';
 import { EFFORT } from './effort';
 import type { GoalCategory } from './goal';
 import type { GoalCandidate } from './goalCandidates';
+import type { GoalHistory } from './goalHistory';
 import { canLinkCandidate, isHabitDay, listAvailableHabits } from './selectHabit';
 import {
   applyPreferences,
@@ -14,8 +15,14 @@ import {
   type Predicate,
   type SelectionRequest,
 } from './selection';
+import {
+  allowsUntargetedGoal,
+  helpsWithAny,
+  listTargetSideEffects,
+  meetsTargetingRequirement,
+} from './sideEffectTargeting';
 
-/** Each of these is a goal at least once in any seven days, where the user's side effects allow it. */
+/** Each of these is a goal at least once in any seven days. */
 const WEEKLY_CATEGORIES: readonly GoalCategory[] = ['strength', 'stretching', 'coordination'];
 const MAX_CATEGORY_COUNT_PER_WEEK = 2;
 /** An available favourite is chosen on one day in this many. */
@@ -46,26 +53,27 @@ function excludeSwappedToday(candidates: GoalCandidate[], { swappedIds }: Select
   return unseen.length > 0 ? unseen : sortBy(candidates, ({ id }) => swappedIds.lastIndexOf(id)).slice(0, 1);
 }
 
-/** Exercise follows the saved profile: a symptom that is new today restricts movement but is no reason for it. */
-function listTargetSideEffects({ area, context, day }: SelectionRequest): SideEffect[] {
-  const { sideEffects } = area === 'exercise' ? context.profile : day.profile;
-  return SIDE_EFFECTS.filter(sideEffect => sideEffects.includes(sideEffect));
-}
-
-function helpsWithAny(sideEffects: SideEffect[]): Predicate<GoalCandidate> {
-  return ({ helpsWith }) => helpsWith.some(sideEffect => sideEffects.includes(sideEffect));
+function isMissingFromWeek({ category }: GoalCandidate, { weekGoals }: GoalHistory): boolean {
+  return WEEKLY_CATEGORIES.includes(category) && !weekGoals.some(goal => goal.category === category);
 }
 
 function listPersonalPreferences(request: SelectionRequest): Predicate<GoalCandidate>[] {
   const { area, context, day, history } = request;
   const isFavouriteDay = hashForDay(context, area) % FAVOURITE_INTERVAL_DAYS === 0;
+  const isDueFavourite: Predicate<GoalCandidate> = ({ id }) => isFavouriteDay && context.favouriteIds.has(id);
+  const wasNeverSwapped: Predicate<GoalCandidate> = ({ id }) => !history.swappedIds.has(id);
+  const untargetedPreferences: Predicate<GoalCandidate>[] = [
+    candidate => wasNeverSwapped(candidate) && isMissingFromWeek(candidate, history),
+    candidate => wasNeverSwapped(candidate) && isDueFavourite(candidate),
+  ];
   return [
     ({ isForTreatmentDay }) => isForTreatmentDay === true,
+    ...(allowsUntargetedGoal(request) ? untargetedPreferences : []),
     helpsWithAny(listTargetSideEffects(request)),
     ({ id }) => !history.recentlySwappedIds.has(id),
     helpsWithAny(area === 'exercise' ? [] : day.strongSymptoms),
-    ({ id }) => !history.swappedIds.has(id),
-    ({ id }) => isFavouriteDay && context.favouriteIds.has(id),
+    wasNeverSwapped,
+    isDueFavourite,
   ];
 }
 
@@ -86,7 +94,7 @@ function listVarietyPreferences(request: SelectionRequest): Predicate<GoalCandid
   const maxMinutes = storedGoal && storedGoal.effort > maxEffort ? storedGoal.minutes : Infinity;
   return [
     ({ minutes }) => minutes <= maxMinutes,
-    ({ category }) => WEEKLY_CATEGORIES.includes(category) && !weekCounts[category],
+    candidate => isMissingFromWeek(candidate, history),
     candidate => candidate.category !== 'side_effect' || helpsWithAny(context.profile.sideEffects)(candidate),
     ({ kind }) => kind === 'workout',
     ({ category }) => (weekCounts[category] ?? 0) < MAX_CATEGORY_COUNT_PER_WEEK,
@@ -104,7 +112,8 @@ export function selectCandidate(
   request: SelectionRequest,
 ): Selection | undefined {
   const unassigned = excludeRecent(candidates, request);
-  const available = excludeSwappedToday(limitEffort(unassigned, request), request);
+  const eligible = applyPreferences(limitEffort(unassigned, request), [meetsTargetingRequirement(request)]);
+  const available = excludeSwappedToday(eligible, request);
   const personal = applyPreferences(available, listPersonalPreferences(request));
   const sideEffect = selectSideEffect(personal, request);
   const targeted = sideEffect ? personal.filter(helpsWithAny([sideEffect])) : personal;

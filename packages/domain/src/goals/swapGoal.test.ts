@@ -94,6 +94,13 @@ describe('swapGoal', () => {
     expect(uniq(firstGoals.map(goal => goal.sideEffect))).toEqual(['fatigue']);
   });
 
+  it('stays with exercises for fatigue after all of them were swapped away today', () => {
+    const user = createSimulatedUser({ therapyPhase: 'chemotherapy', sideEffects: ['fatigue'] });
+    user.submitCheckIn({ energy: 1 });
+    const goals = swapRepeatedly(user, 'exercise', 'different', 60);
+    expect(uniq(goals.map(goal => goal.sideEffect))).toEqual(['fatigue']);
+  });
+
   it('refuses a done goal', () => {
     const user = createSimulatedUser();
     user.openToday();
