@@ -1,13 +1,12 @@
-import deburr from 'lodash/deburr';
 import flatten from 'lodash/flatten';
-import groupBy from 'lodash/groupBy';
+import intersection from 'lodash/intersection';
 import memoize from 'lodash/memoize';
-import sumBy from 'lodash/sumBy';
-import uniq from 'lodash/uniq';
-import MiniSearch, { type SearchResult } from 'minisearch';
+import union from 'lodash/union';
+import SearchableMap from 'minisearch/SearchableMap';
 import { stemmer } from 'stemmer';
 
 import { listTranspositions } from '../text';
+import { MAX_QUERY_WORD_COUNT, tokenizeDocument, tokenizeQuery } from './tokenize';
 
 export interface SearchText {
   title: string;
@@ -15,46 +14,35 @@ export interface SearchText {
   details: string;
 }
 
-type ScoresById = Map<string, number>;
+/** The indexes of the items that contain one term, by field. */
+type Postings = Record<keyof SearchText, number[]>;
 
-const STOP_WORDS = new Set(['a', 'an', 'and', 'for', 'in', 'of', 'on', 'or', 'the', 'to', 'with']);
-const MAX_QUERY_WORD_COUNT = 8;
-/** A shorter prefix would match the details of almost every item, which is slow and filters nothing. */
+/** A shorter prefix would match the details of almost every item, which filters nothing. */
 const MIN_LENGTH_FOR_DETAILS_PREFIX = 3;
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 6;
 
-const TITLE_SCORE = 1;
-/** Outweighs `TITLE_SCORE` on every query word, so exact matches always rank first. */
-const EXACT_SCORE = MAX_QUERY_WORD_COUNT * TITLE_SCORE + 1;
+const TITLE_BONUS = 1;
+const INEXACT_SCORE = 1;
+/** Outweighs `TITLE_BONUS` on every query word, so exact matches always rank first. */
+const EXACT_SCORE = INEXACT_SCORE + MAX_QUERY_WORD_COUNT * TITLE_BONUS + 1;
 
-/** Removes case, accents and apostrophes. */
-function normalizeText(text: string): string {
-  return deburr(text).toLowerCase().replace(/['’]/g, '');
+function raiseScores(scores: Uint8Array, itemIndexes: readonly number[], score: number): void {
+  for (const itemIndex of itemIndexes) {
+    scores[itemIndex] = Math.max(scores[itemIndex]!, score);
+  }
 }
 
-function splitWords(normalizedText: string): string[] {
-  return normalizedText.split(/[\s!-/:-@[-`{-~‐-‟…]+/).filter(word => word !== '');
-}
-
-/** A hyphenated compound is also indexed as one word, so that "stirfry" matches "stir-fry". */
-function tokenizeDocument(text: string): string[] {
-  const normalizedText = normalizeText(text);
-  return uniq(splitWords(`${normalizedText} ${normalizedText.replaceAll('-', '')}`));
-}
-
-function tokenizeQuery(query: string): string[] {
-  const words = uniq(splitWords(normalizeText(query)));
-  const contentWords = words.filter(word => !STOP_WORDS.has(word));
-  return (contentWords.length > 0 ? contentWords : words).slice(0, MAX_QUERY_WORD_COUNT);
-}
-
-function scoreResult({ match }: SearchResult, stem: string): number {
-  const exactFields = Object.hasOwn(match, stem) ? match[stem] : undefined;
-  const isInTitle = (exactFields ? [exactFields] : Object.values(match)).some(fields =>
-    fields.includes('title'),
-  );
-  return (exactFields ? EXACT_SCORE : 0) + (isInTitle ? TITLE_SCORE : 0);
+/** The item's total over all query words, or 0 if it does not match one of them. */
+function sumScores(wordScores: readonly Uint8Array[], itemIndex: number): number {
+  let total = 0;
+  for (const scores of wordScores) {
+    if (!scores[itemIndex]) {
+      return 0;
+    }
+    total += scores[itemIndex];
+  }
+  return total;
 }
 
 /**
@@ -62,12 +50,10 @@ function scoreResult({ match }: SearchResult, stem: string): number {
  * Construction costs nothing: items are indexed by `indexItems`, or by the first non-blank query.
  */
 export class TextSearch<Item extends { id: string }> {
-  private readonly index = new MiniSearch<SearchText & { id: string }>({
-    fields: ['title', 'details'],
-    tokenize: tokenizeDocument,
-    processTerm: memoize((word: string) => uniq([word, stemmer(word)])),
-    searchOptions: { tokenize: splitWords, processTerm: word => word },
-  });
+  private readonly postingsByTerm = new SearchableMap<Postings>();
+  private readonly itemIndexesById = new Map<string, number>();
+  private readonly getStem = memoize(stemmer);
+  private indexedCount = 0;
 
   constructor(
     private readonly items: readonly Item[],
@@ -76,10 +62,14 @@ export class TextSearch<Item extends { id: string }> {
 
   /** Indexes up to `maxCount` more items. Returns true once all are indexed. */
   indexItems(maxCount = Infinity): boolean {
-    const startIndex = this.index.documentCount;
-    const batch = this.items.slice(startIndex, startIndex + maxCount);
-    this.index.addAll(batch.map(item => ({ id: item.id, ...this.getSearchText(item) })));
-    return this.index.documentCount === this.items.length;
+    for (const item of this.items.slice(this.indexedCount, this.indexedCount + maxCount)) {
+      const { title, details } = this.getSearchText(item);
+      this.indexField('title', title, this.indexedCount);
+      this.indexField('details', details, this.indexedCount);
+      this.itemIndexesById.set(item.id, this.indexedCount);
+      this.indexedCount += 1;
+    }
+    return this.indexedCount === this.items.length;
   }
 
   /**
@@ -93,10 +83,28 @@ export class TextSearch<Item extends { id: string }> {
     }
     this.indexItems();
     const wordScores = this.joinCompounds(words).map(word => this.scoreWord(word));
-    const matches = candidates.filter(({ id }) => wordScores.every(scores => scores.has(id)));
     // Grouping ranks in linear time: scores are integers, and an object lists integer keys in ascending order.
-    const matchesByScore = groupBy(matches, ({ id }) => sumBy(wordScores, scores => scores.get(id) ?? 0));
+    const matchesByScore: Record<number, Item[]> = {};
+    for (const candidate of candidates) {
+      const score = sumScores(wordScores, this.itemIndexesById.get(candidate.id)!);
+      if (score > 0) {
+        (matchesByScore[score] ??= []).push(candidate);
+      }
+    }
     return flatten(Object.values(matchesByScore).reverse());
+  }
+
+  private indexField(field: keyof SearchText, text: string, itemIndex: number): void {
+    const words = tokenizeDocument(text);
+    const stems = words.map(word => this.getStem(word));
+    for (const term of union(words, stems)) {
+      this.postingsByTerm.fetch(term, () => ({ title: [], details: [] }))[field].push(itemIndex);
+    }
+  }
+
+  private listItemIndexes(word: string): number[] {
+    const postings = this.postingsByTerm.get(stemmer(word));
+    return union(postings?.title, postings?.details);
   }
 
   /** Joins adjacent words that the index holds as one, such as "chick peas". */
@@ -104,36 +112,57 @@ export class TextSearch<Item extends { id: string }> {
     if (first === undefined || second === undefined) {
       return first === undefined ? [] : [first];
     }
-    const compoundCount = this.index.search(stemmer(first + second)).length;
+    const compoundCount = this.listItemIndexes(first + second).length;
     const isCompound =
       compoundCount > 0 &&
-      compoundCount >
-        this.index.search(`${stemmer(first)} ${stemmer(second)}`, { combineWith: 'AND' }).length;
+      compoundCount > intersection(this.listItemIndexes(first), this.listItemIndexes(second)).length;
     return isCompound
       ? [first + second, ...this.joinCompounds(rest)]
       : [first, ...this.joinCompounds([second, ...rest])];
   }
 
-  private scoreWord(word: string): ScoresById {
-    const stem = stemmer(word);
-    const prefixFields = word.length < MIN_LENGTH_FOR_DETAILS_PREFIX ? ['title'] : ['title', 'details'];
-    const results = this.index.search({
-      queries: [stem, { queries: [word], prefix: true, fields: prefixFields }],
-    });
+  /** The score of each item for `word`, by item index. 0 is no match. */
+  private scoreWord(word: string): Uint8Array {
+    const exactPostings = this.postingsByTerm.get(stemmer(word));
+    const prefixPostings = this.findByPrefix(word);
     // A word that the index holds is never treated as a typo, so "beef" does not match "beet".
-    const bestResults = results.length > 0 ? results : this.searchMisspelling(word);
-    return new Map(bestResults.map(result => [String(result.id), scoreResult(result, stem)]));
+    const isKnown = exactPostings !== undefined || prefixPostings.length > 0;
+
+    const scores = new Uint8Array(this.items.length);
+    function addMatches({ title, details }: Postings, score: number): void {
+      raiseScores(scores, title, score + TITLE_BONUS);
+      raiseScores(scores, details, score);
+    }
+    for (const postings of isKnown ? prefixPostings : this.findByMisspelling(word)) {
+      addMatches(postings, INEXACT_SCORE);
+    }
+    if (exactPostings) {
+      addMatches(exactPostings, EXACT_SCORE);
+    }
+    return scores;
   }
 
-  private searchMisspelling(word: string): SearchResult[] {
+  private findByPrefix(prefix: string): Postings[] {
+    const postings = [...this.postingsByTerm.atPrefix(prefix).values()];
+    return prefix.length < MIN_LENGTH_FOR_DETAILS_PREFIX
+      ? postings.map(({ title }) => ({ title, details: [] }))
+      : postings;
+  }
+
+  private findByEditDistance(word: string, maxEditDistance: number): Postings[] {
+    return [...this.postingsByTerm.fuzzyGet(word, maxEditDistance).values()].map(([postings]) => postings);
+  }
+
+  private findByMisspelling(word: string): Postings[] {
     if (word.length < MIN_LENGTH_FOR_ONE_EDIT) {
       return [];
     }
-    const oneEditResults = this.index.search([word, ...listTranspositions(word)].join(' '), {
-      fuzzy: term => (term === word ? 1 : false),
-    });
-    return oneEditResults.length > 0 || word.length < MIN_LENGTH_FOR_TWO_EDITS
-      ? oneEditResults
-      : this.index.search(word, { fuzzy: 2 });
+    const oneEditPostings = [
+      ...this.findByEditDistance(word, 1),
+      ...listTranspositions(word).flatMap(variant => this.postingsByTerm.get(variant) ?? []),
+    ];
+    return oneEditPostings.length > 0 || word.length < MIN_LENGTH_FOR_TWO_EDITS
+      ? oneEditPostings
+      : this.findByEditDistance(word, 2);
   }
 }
