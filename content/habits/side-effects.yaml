@@ -157,7 +157,7 @@
 - id: replace-lost-fluid
   title: Drink a cup after each loose stool
   reason: Puts back the fluid that you lose
-  tip: Sip it slowly. Call your care team now for four or more loose stools in a day, or any with blood or after immunotherapy.
+  tip: Sip it slowly. Call your care team now for four or more loose stools in a day, any with blood, or any during or after immunotherapy.
   dayType: any
   traits: []
   excludedDiets: []
