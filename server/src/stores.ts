@@ -3,6 +3,7 @@ import type { FeedStore } from './features/community/feedStore';
 import type { MessageStore } from './features/community/messageStore';
 import type { ModerationStore } from './features/community/moderationStore';
 import type { ContentStore } from './features/content/contentStore';
+import type { ErasureStore } from './features/deletion/erasureStore';
 import type { ExportStore } from './features/export/exportStore';
 import type { FindingStore } from './features/findings/findingStore';
 import type { LicenceStore } from './features/licences/licenceStore';
@@ -17,6 +18,7 @@ import type { ShareStore } from './features/shares/shareStore';
 export interface FeatureStores {
   attempts: AttemptStore;
   content: ContentStore;
+  erasures: ErasureStore;
   exportRows: ExportStore;
   findings: FindingStore;
   licences: LicenceStore;

@@ -4,6 +4,7 @@ import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
 
 import { UserSessionContext, useSessionManager } from '../context/appContexts';
+import { useDeletedAccountWipe } from '../hooks/useDeletedAccountWipe';
 import { useColors } from '../hooks/useTheme';
 import { createQueryClient } from '../session/userSession';
 import { AuthStack } from './AuthStack';
@@ -15,6 +16,7 @@ export function SessionSwitch(): ReactElement {
   const [signedOutQueryClient] = useState(createQueryClient);
   const isDark = useColorScheme() === 'dark';
   const { background, card, text, border, primary, urgent } = useColors();
+  useDeletedAccountWipe();
 
   if (state.status === 'loading') {
     return <View style={{ flex: 1, backgroundColor: background }} />;

@@ -1,4 +1,5 @@
 import type {
+  DeletionStatus,
   LoginRequest,
   RegistrationRequest,
   ResetConfirmation,
@@ -35,6 +36,10 @@ export function confirmPasswordReset(
 
 export function rotateTokens(http: AxiosInstance, refreshToken: string): Promise<TokenPair> {
   return postJson(http, '/auth/refresh', { refreshToken });
+}
+
+export function fetchDeletionStatus(http: AxiosInstance, userId: string): Promise<DeletionStatus> {
+  return postJson(http, '/auth/deletion-status', { userId });
 }
 
 export function revokeTokens(http: AxiosInstance, refreshToken: string): Promise<void> {

@@ -2,6 +2,7 @@ import { goalCollection } from '@sorrel/domain';
 import times from 'lodash/times';
 import { describe, expect, it, vi } from 'vitest';
 
+import { eraseUser } from '../../server/src/features/deletion/eraseUser';
 import { startSession } from '../../server/src/features/sessions/sessions';
 import { buildGoal } from '../../test/support/goalFixtures';
 import { createMemoryLocalStore } from '../../test/support/memoryLocalStore';
@@ -105,5 +106,74 @@ describe('SessionManager', () => {
     const { user, phone } = await createUserWithPhone();
     await phone.manager.signOut();
     expect(await phone.device.localStore.listEntries(`${user.id}/state`, {})).toEqual([]);
+  });
+});
+
+describe('SessionManager.wipeDeletedAccounts', () => {
+  /** The phone holds one queued write, one media file and one reminder. */
+  async function createInterruptedPhone() {
+    const { user, phone } = await createUserWithPhone();
+    const { device } = phone;
+    device.isOffline = true;
+    await phone.session.records.saveRecord(goalCollection, buildGoal());
+    await phone.session.media.cacheMedia('/media/clip.mp4');
+    await phone.session.reminders.requestReconciliation();
+    await phone.synchronize();
+    await phone.manager.interruptSession();
+    await device.notifier.schedule('reminder', new Date(2028, 0, 1), 'Title', 'Body');
+    await phone.restartApp();
+    device.isOffline = false;
+    const listEntries = (table: string) => device.localStore.listEntries(`${user.id}/${table}`, {});
+    return { user, phone, listEntries };
+  }
+
+  it.each(['state', 'outbox'])('wipes the %s table of a deleted account', async table => {
+    const { user, phone, listEntries } = await createInterruptedPhone();
+    await eraseUser(server.stores, user.id);
+    await phone.manager.wipeDeletedAccounts();
+    expect(await listEntries(table)).toEqual([]);
+  });
+
+  it('deletes the media of a deleted account', async () => {
+    const { user, phone } = await createInterruptedPhone();
+    await eraseUser(server.stores, user.id);
+    await phone.manager.wipeDeletedAccounts();
+    expect(await phone.device.fileCache.listFiles()).toEqual([]);
+  });
+
+  it('cancels the reminders of a deleted account', async () => {
+    const { user, phone } = await createInterruptedPhone();
+    await eraseUser(server.stores, user.id);
+    await phone.manager.wipeDeletedAccounts();
+    expect(await phone.device.notifier.listScheduledIds()).toEqual([]);
+  });
+
+  it('wipes only the deleted account while another user is signed in', async () => {
+    const { user, phone, listEntries } = await createInterruptedPhone();
+    await phone.manager.signIn(await startSession(server, (await createUser(server)).id));
+    await eraseUser(server.stores, user.id);
+    await phone.manager.wipeDeletedAccounts();
+    expect(await listEntries('outbox')).toEqual([]);
+    expect(await phone.device.fileCache.listFiles()).toHaveLength(1);
+  });
+
+  it('keeps the queued writes of a live account', async () => {
+    const { phone, listEntries } = await createInterruptedPhone();
+    await phone.manager.wipeDeletedAccounts();
+    expect(await listEntries('outbox')).toHaveLength(1);
+  });
+
+  it('keeps the queued writes when the database lacks an account that was not erased', async () => {
+    const { user, phone, listEntries } = await createInterruptedPhone();
+    await server.stores.users.deleteById(user.id);
+    await phone.manager.wipeDeletedAccounts();
+    expect(await listEntries('outbox')).toHaveLength(1);
+  });
+
+  it('keeps the queued writes when the server is unreachable', async () => {
+    const { phone, listEntries } = await createInterruptedPhone();
+    phone.device.isOffline = true;
+    await expect(phone.manager.wipeDeletedAccounts()).rejects.toMatchObject({ code: 'unreachable' });
+    expect(await listEntries('outbox')).toHaveLength(1);
   });
 });

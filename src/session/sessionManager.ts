@@ -1,7 +1,13 @@
 import type { TokenPair } from '@sorrel/domain';
 
 import type { Device } from '../device/device';
-import { deleteOtherUsersData, saveInterruptedUser } from './interruptedUsers';
+import { fetchDeletionStatus } from '../services/authApi';
+import {
+  deleteOtherUsersData,
+  listInterruptedUserIds,
+  saveInterruptedUser,
+  wipeInterruptedUser,
+} from './interruptedUsers';
 import { deleteTokens, loadTokens, saveTokens } from './tokenStorage';
 import { openUserSession, type UserSession } from './userSession';
 
@@ -64,11 +70,36 @@ export class SessionManager {
   /** Requires a new sign-in, and keeps the user's data and queued writes for it. */
   async interruptSession(): Promise<void> {
     const session = this.closeSession();
-    await deleteTokens(this.device);
+    // Saved before the tokens are deleted, so that a crash in between leaves no data without a known owner.
     if (session) {
       await saveInterruptedUser(this.device.localStore, session.tables.userId);
     }
+    await deleteTokens(this.device);
     this.setState({ status: 'interrupted' });
+  }
+
+  /** Wipes each interrupted user whose account the server reports as deleted. Rejects without a connection. */
+  async wipeDeletedAccounts(): Promise<void> {
+    const { http, localStore } = this.device;
+    for (const userId of await listInterruptedUserIds(localStore)) {
+      const { isDeleted } = await fetchDeletionStatus(http, userId);
+      if (isDeleted) {
+        await this.deleteUnusedMediaAndReminders();
+        await wipeInterruptedUser(localStore, userId);
+      }
+    }
+  }
+
+  /** Neither is stored per user, so both belong to the active session if there is one. */
+  private async deleteUnusedMediaAndReminders(): Promise<void> {
+    if (this.activeSession) {
+      return;
+    }
+    const { fileCache, notifier } = this.device;
+    await notifier.cancelAll();
+    for (const { name } of await fileCache.listFiles()) {
+      await fileCache.deleteFile(name);
+    }
   }
 
   private async openSession(tokens: TokenPair): Promise<void> {

@@ -2,6 +2,7 @@ import remove from 'lodash/remove';
 import sortBy from 'lodash/sortBy';
 
 import type { UserStore } from '../../../server/src/features/accounts/userStore';
+import type { ErasureStore } from '../../../server/src/features/deletion/erasureStore';
 import type { LicenceStore } from '../../../server/src/features/licences/licenceStore';
 import type { PasswordResetStore } from '../../../server/src/features/passwordResets/passwordResetStore';
 import type { AttemptStore } from '../../../server/src/features/rateLimits/attemptStore';
@@ -33,6 +34,13 @@ export function createMemoryUserStore(tables: MemoryTables): UserStore {
       deleteUserRows(tables, id);
       return users.delete(id);
     },
+  };
+}
+
+export function createMemoryErasureStore({ erasures }: MemoryTables): ErasureStore {
+  return {
+    hasHash: async idHash => erasures.has(idHash),
+    insertHash: async idHash => void erasures.add(idHash),
   };
 }
 

@@ -5,6 +5,7 @@ import type { ContentTables } from '../../../server/src/features/content/content
 import type { FeatureStores, Stores } from '../../../server/src/stores';
 import {
   createMemoryAttemptStore,
+  createMemoryErasureStore,
   createMemoryLicenceStore,
   createMemoryPasswordResetStore,
   createMemorySessionStore,
@@ -31,6 +32,7 @@ export function createMemoryStores(content: Partial<ContentTables>): Stores {
       getVersion: async () => MEMORY_CONTENT_VERSION,
       listRows: async table => sortBy(content[table], row => row.id),
     },
+    erasures: createMemoryErasureStore(tables),
     exportRows: createMemoryExportStore(tables),
     findings: createMemoryFindingStore(tables),
     licences: createMemoryLicenceStore(tables),

@@ -15,6 +15,7 @@ export class MemoryTables {
   readonly attempts: Attempt[] = [];
   readonly blocks = new Map<string, StoredBlock>();
   readonly comments = new Map<string, StoredComment & { sequence: string }>();
+  readonly erasures = new Set<string>();
   readonly findingImages = new Map<string, StoredFindingImage>();
   readonly findings = new Map<string, StoredFinding>();
   readonly hugs = new Map<string, Hug>();

@@ -5,6 +5,7 @@ import { createFeedStore } from '../features/community/feedStore';
 import { createMessageStore } from '../features/community/messageStore';
 import { createModerationStore } from '../features/community/moderationStore';
 import { createContentStore } from '../features/content/contentStore';
+import { createErasureStore } from '../features/deletion/erasureStore';
 import { createExportStore } from '../features/export/exportStore';
 import { createFindingStore } from '../features/findings/findingStore';
 import { createLicenceStore } from '../features/licences/licenceStore';
@@ -21,6 +22,7 @@ function createFeatureStores(database: Database): FeatureStores {
   return {
     attempts: createAttemptStore(database),
     content: createContentStore(database),
+    erasures: createErasureStore(database),
     exportRows: createExportStore(database),
     findings: createFindingStore(database),
     licences: createLicenceStore(database),

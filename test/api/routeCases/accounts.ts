@@ -8,6 +8,10 @@ export const routeCases: RouteCases = {
   'POST /auth/login': { access: 'public' },
   'POST /auth/refresh': { access: 'public' },
   'POST /auth/logout': { access: 'public' },
+  'POST /auth/deletion-status': {
+    access: 'public',
+    prepareRequest: owner => ({ payload: { userId: owner.id } }),
+  },
   'POST /auth/reset': { access: 'public' },
   'POST /auth/reset/confirm': { access: 'public' },
   'POST /licence/activate': {

@@ -71,6 +71,11 @@ export type PasswordChange = InferType<typeof passwordChangeSchema>;
 export const deletionRequestSchema = object({ password: passwordField });
 export type DeletionRequest = InferType<typeof deletionRequestSchema>;
 
+export const deletionStatusRequestSchema = object({ userId: string().required().uuid() });
+
+export const deletionStatusSchema = object({ isDeleted: boolean().required() });
+export type DeletionStatus = InferType<typeof deletionStatusSchema>;
+
 export const refreshRequestSchema = object({ refreshToken: string().required().max(200) });
 
 export const tokenPairSchema = object({

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, it } from 'vitest';
 
 import { issueCode, TEST_PASSWORD } from '../../../../dev/server/testAccounts';
@@ -57,6 +59,13 @@ describeApi(
       expect(body.code).toBe('account_deleted');
     });
 
+    it('answers a refresh for an unknown user id as it does for an ended session', async () => {
+      const { body } = await sendAnonymously('POST', '/auth/refresh', {
+        refreshToken: `${randomUUID()}.secret`,
+      });
+      expect(body.code).toBe('session_ended');
+    });
+
     it('frees the e-mail address', async () => {
       const user = await createUser(server);
       await requestDeletion(user);
@@ -98,3 +107,19 @@ describeApi(
   },
   OWN_DATA_CONTENT,
 );
+
+describeApi('POST /auth/deletion-status', server => {
+  const getStatus = (userId: string) => createRequester(server)('POST', '/auth/deletion-status', { userId });
+
+  it('is true for a deleted account', async () => {
+    const user = await createUser(server);
+    await requestDeletion(user);
+    expect((await getStatus(user.id)).body).toEqual({ isDeleted: true });
+  });
+
+  it('is false for a live and an unknown account alike', async () => {
+    const user = await createUser(server);
+    const expected = { status: 200, body: { isDeleted: false } };
+    expect([await getStatus(user.id), await getStatus(randomUUID())]).toMatchObject([expected, expected]);
+  });
+});

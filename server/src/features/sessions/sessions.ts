@@ -6,6 +6,7 @@ import { addDays } from 'date-fns/addDays';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { computeKeyedHash } from '../../keys';
+import { isUserErased } from '../deletion/eraseUser';
 import { signAccessToken } from './accessTokens';
 
 const SESSION_IDLE_LIFETIME_DAYS = 180;
@@ -54,10 +55,10 @@ export async function refreshSession(
   const tokenHash = hashRefreshToken(secretKey, refreshToken);
   const successor = `${userId}.${computeKeyedHash(secretKey, 'refresh-token-successor', refreshToken)}`;
 
-  return stores.runTransaction(`user:${userId}`, async ({ sessions, users }) => {
+  return stores.runTransaction(`user:${userId}`, async ({ erasures, sessions }) => {
     const session = await sessions.findByTokenHash(userId, tokenHash);
     if (!session || session.expiresAt <= now) {
-      throw new ApiError((await users.findById(userId)) ? 'session_ended' : 'account_deleted');
+      throw new ApiError((await isUserErased(erasures, userId)) ? 'account_deleted' : 'session_ended');
     }
     await sessions.update({
       ...session,
