@@ -315,7 +315,7 @@
   homeRemedies:
     - Ask someone to raise the head of your bed on sturdy blocks.
     - Sip plain water when you feel the burn.
-    - Chew gum after meals, choosing one without mint.
+    - Try lying on your left side, if that is comfortable.
   behaviour:
     - Finish eating three hours before bed.
     - Wear something loose around your waist.

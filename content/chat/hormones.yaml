@@ -487,6 +487,7 @@
   callTeamIf:
     - Cramps often wake you.
     - You have also had sickness or diarrhoea.
+    - You are on a bone-strengthening treatment, or have twitching or tingling around your mouth.
     - One leg is swollen, red or warm.
   followUp:
     question: Does the pain go once the cramp lets go?
