@@ -80,7 +80,7 @@
 - id: vegetables-in-a-bowl
   title: Have your vegetables as soup
   reason: A portion and a drink in one bowl
-  tip: Make a little extra, cool it quickly and keep it in the fridge for tomorrow.
+  tip: Make a little extra and get it into the fridge within two hours. Eat it within 24 hours, and reheat it only once.
   dayType: ordinary
   traits: []
   excludedDiets: []
@@ -159,7 +159,7 @@
 - id: a-meal-from-plants
   title: Get one meal’s protein from plants
   reason: Plant protein brings fibre with it
-  tip: Beans, lentils and chickpeas are filling, cheap and keep for months.
+  tip: Beans, lentils and chickpeas are filling and cheap, and a few tins in the cupboard are always handy.
   dayType: ordinary
   traits: [high_fibre]
   excludedDiets: []

@@ -409,7 +409,8 @@
   aisle: vegetables
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [strong_smell]
+  traitMinGrams: 175
   groups: [produce]
   usdaId: '11430' # Radishes, oriental, raw
   nutrients: { kcal: 18, protein: 0.6, fat: 0.1, saturatedFat: 0.03, carbohydrate: 2.5, sugars: 2.5, fibre: 1.6, salt: 0.05, calciumMg: 27, ironMg: 0.4 }
@@ -583,7 +584,8 @@
   aisle: vegetables
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [strong_smell]
+  traitMinGrams: 175
   groups: [produce]
   usdaId: '11119' # Cabbage, chinese (pe-tsai), raw
   nutrients: { kcal: 16, protein: 1.2, fat: 0.2, saturatedFat: 0.04, carbohydrate: 2.03, sugars: 1.41, fibre: 1.2, salt: 0.02, calciumMg: 77, ironMg: 0.31 }
@@ -593,7 +595,8 @@
   aisle: vegetables
   origins: [plant]
   allergens: []
-  traits: []
+  traits: [strong_smell]
+  traitMinGrams: 175
   groups: [produce]
   usdaId: '11116' # Cabbage, chinese (pak-choi), raw
   nutrients: { kcal: 13, protein: 1.5, fat: 0.2, saturatedFat: 0.03, carbohydrate: 1.18, sugars: 1.18, fibre: 1, salt: 0.16, calciumMg: 105, ironMg: 0.8 }

@@ -23,7 +23,7 @@
     - 1 lime, washed and cut into wedges
   steps:
     - Blend the tomatoes, onion, garlic and chipotle paste. Cook the purée in half the oil over a medium-high heat for 8 minutes, until thick and dark.
-    - Heat the oven to 200 °C (180 °C fan). Add the stock and simmer for 15 minutes.
+    - Heat the oven to 200 °C (180 °C fan). Add the stock to the purée and simmer for 15 minutes.
     - Meanwhile, toss the tortillas with the remaining oil and bake for 9 minutes, until they snap.
     - Put the avocado in the bowls, pour in the broth and top with the crisp strips, coriander and lime.
 
@@ -298,7 +298,7 @@
   ingredients:
     - 2 chicken-thigh
     - 1 carrot, peeled and diced small
-    - 1 celery, left whole
+    - 1 celery (infused), left whole
     - 1 bay-leaf (infused)
     - 800 ml chicken-stock
     - 70 g egg-noodles, fine, crushed

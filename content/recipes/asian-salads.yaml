@@ -82,7 +82,7 @@
     - 10 g coriander, washed
   steps:
     - Mix the pork with the lemongrass, oil and half each of the fish sauce and sugar. Marinate in the fridge for 20 minutes.
-    - Meanwhile, boil the noodles for 3 minutes and rinse cold. Stir the remaining fish sauce and sugar with the lime juice and the same amount of water.
+    - Meanwhile, boil the noodles for 3 minutes, until just tender, and rinse cold. Stir the remaining fish sauce and sugar with the lime juice and the same amount of water.
     - Spread the pork on a tray and grill on high for 4 minutes a side, until charred at the edges with no pink.
     - Fill bowls with the lettuce, noodles, cucumber, mint and coriander. Add the pork and pour the dressing over.
 
@@ -211,7 +211,7 @@
   toppings: [chicken-thigh, cucumber, spring-onion, sesame-seeds]
   ingredients:
     - 3 chicken-thigh
-    - 10 g ginger, sliced
+    - 10 g ginger (infused), sliced
     - 3 tbsp tahini
     - 1 tbsp soy-sauce
     - 1 tbsp rice-vinegar
@@ -306,7 +306,7 @@
     - 0.4 mango, washed, peeled and diced
     - 1 spring-onion, washed and sliced
   steps:
-    - Cook the rice in the water, tightly covered, on a low heat for 12 minutes. Leave it unopened off the heat for 10 minutes.
+    - Bring the rice and water to the boil, cover tightly and cook on a low heat for 12 minutes. Leave it unopened off the heat for 10 minutes.
     - Meanwhile, boil the edamame for 5 minutes. Sear the salmon in the oil over a medium heat for 6 minutes, until opaque to the centre, then bubble the tamari and honey around it to glaze.
     - Cut the vinegar through the rice, spoon into bowls and wait 5 minutes, until just warm.
     - Set the salmon, edamame and mango on top in clusters and sprinkle with the spring onion.
@@ -357,7 +357,7 @@
     - 1.5 tbsp tahini
     - 4 tbsp orange-juice
     - 1 tsp soy-sauce
-    - 225 g smoked-tofu, thinly sliced
+    - 225 g smoked-tofu, from a newly opened pack, thinly sliced
     - 1 carrot, peeled and shaved into ribbons
   steps:
     - Blanch the sugar snap peas in boiling water for 90 seconds, until vivid green. Chill under the tap and split lengthways.

@@ -233,13 +233,13 @@
   activeMinutes: 6
   toppings: [silken-tofu, nori]
   ingredients:
-    - 50 g shiitake-mushrooms, sliced
+    - 50 g shiitake-mushrooms (infused), sliced
     - 500 ml water
     - 1.5 tbsp miso
     - 200 g silken-tofu, cut into small cubes
     - 1 nori, torn small
   steps:
-    - Simmer the mushrooms in the water over a medium-low heat for 7 minutes to make a light broth, then scoop them out and save them for another dish.
+    - Simmer the mushrooms in the water over a medium-low heat for 7 minutes to make a light broth, then remove the mushrooms.
     - Dissolve the miso in a ladle of the broth and stir it back in.
     - Add the tofu and heat for 2 minutes, until the miso soup is piping hot.
     - Drop the nori on top and let it soften as you carry the bowls to the table.
@@ -598,7 +598,7 @@
     - 12 g mint, washed
   steps:
     - Cook the curry paste and turmeric in the thick top of the coconut milk over a medium heat for 3 minutes, until it splits and smells sweet.
-    - Add the rest of the tin, the stock and the squash and simmer for 15 minutes, until tender. Mash some of the cubes and add the tofu for 2 minutes.
+    - Add the remaining coconut milk, the stock and the squash and simmer for 15 minutes, until tender. Mash some of the cubes and add the tofu for 2 minutes.
     - Meanwhile, soak the vermicelli in boiling water for 4 minutes, until soft, and drain.
     - Stir the lime juice into the broth, ladle it over the vermicelli and pile on the cucumber and mint.
 
@@ -679,14 +679,14 @@
     - 2 tbsp tamarind-paste
     - 8 radishes, washed and halved
     - 120 g green-beans, halved
-    - 1 green-chilli, washed, left whole
+    - 1 green-chilli (infused), washed, left whole
     - 2 salmon, halved
     - 2 tsp fish-sauce
   steps:
     - Boil the tomatoes and onion in the water for 10 minutes, then squash them with a ladle to release their juice.
     - Add the tamarind, radishes, green beans and chilli and simmer over a medium heat for 5 minutes.
     - Settle the salmon into the broth and cook on low for 7 minutes, until it is opaque at the thickest part.
-    - Season with the fish sauce. It should be sour enough to make you blink.
+    - Remove the chilli and season with the fish sauce. It should be sour enough to make you blink.
 
 - title: Rice vermicelli in lemongrass broth
   introduction: Lemongrass gives a fresh citrus scent without any sting.

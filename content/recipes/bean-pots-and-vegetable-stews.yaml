@@ -1,5 +1,5 @@
 - title: Smoky three-bean chilli
-  introduction: Chipotle and a little cocoa give depth to a pot that tastes even better tomorrow.
+  introduction: Chipotle and a little cocoa give depth to a dark, generous pot of beans.
   meal: main
   cuisine: north_american
   method: simmer
@@ -25,7 +25,7 @@
     - 1 avocado, diced
   steps:
     - Cook the onion and red peppers in the oil over a medium heat for 8 minutes, until soft, then stir in the cumin and chipotle paste for 1 minute.
-    - Add the tomatoes, kidney beans, black beans, pinto beans and cocoa. Simmer uncovered over a low heat for 30 minutes, until a spoon leaves a trail.
+    - Add the tomatoes, kidney beans, black beans, pinto beans and cocoa. Simmer uncovered over a low heat for 30 minutes, stirring now and then, until a spoon leaves a trail.
     - Meanwhile, boil the rice for 25 minutes, until the grains begin to split, and drain.
     - Spoon generously over the rice and top with the avocado.
 
@@ -142,7 +142,7 @@
     - 2 orange, peeled and sliced
   steps:
     - Cook the onions in most of the oil over a medium heat for 10 minutes, until golden. Add most of the garlic with the smoked paprika, cumin and bay leaves.
-    - Pour in the beans and stock and simmer on low for 20 minutes, pressing some beans against the pot, until the liquid is dark and thick.
+    - Pour in the beans and stock and simmer on low for 20 minutes, pressing some beans against the pot, until the liquid is dark and thick. Take out the bay leaves.
     - Meanwhile, boil the rice for 12 minutes, until fluffy, and drain.
     - Toss the spring greens with the remaining oil and garlic in a frying pan over a high heat for 3 minutes, until wilted. Plate beside the beans and rice, with the orange slices and their juice.
 
@@ -521,7 +521,7 @@
     - Cook the onions in the oil over a medium heat for 8 minutes, until their layers loosen. Stir in the ginger, cinnamon and harissa.
     - Add the squash, chickpeas and stock, cover and simmer on low for 15 minutes.
     - Meanwhile, boil the quinoa for 14 minutes, until the little tails show, and drain well.
-    - Drop in the dates and cook uncovered for 12 minutes, until the squash is tender and the sauce is syrupy.
+    - Drop the dates into the tagine and cook uncovered for 12 minutes, until the squash is tender and the sauce is syrupy.
     - Add the lemon juice to the tagine and serve on the quinoa with the coriander.
 
 - title: Maghmour, Lebanese aubergine stew
@@ -573,14 +573,14 @@
     - 1100 ml water
     - 2 aubergine, in long wedges
     - 4 tbsp tomato-puree
-    - 14 pinch salt
+    - 0.9 tsp salt
     - 240 g basmati-rice
     - 2 lime, washed
   steps:
     - Brown the onions in half the oil over a medium heat for 12 minutes. Add the turmeric, cinnamon, split peas and water, boil for 10 minutes, then cover and simmer for 40 minutes, until tender.
     - Meanwhile, heat the oven to 220 °C (200 °C fan), brush the aubergines with the remaining oil and roast for 25 minutes, until bronzed.
     - Stir the tomato purée and salt into the pot, lay the aubergines on top and simmer on low for 15 minutes, until thick.
-    - Meanwhile, boil the rice for 8 minutes, drain and let it steam under a cloth and lid for 5 minutes.
+    - Meanwhile, boil the rice for 8 minutes, until almost tender, drain and let it steam under a cloth and lid for 5 minutes.
     - Squeeze half the limes into the stew and serve with the rice and the rest in wedges.
 
 - title: Baghali ghatogh, dill beans with egg
@@ -635,7 +635,7 @@
     - 12 g parsley, washed and chopped
   steps:
     - Turn the carrots and leeks in the oil in a wide pan over a medium heat for 6 minutes, without letting them colour.
-    - Sprinkle in the rice, sugar and salt and add the water and half the lemon juice. Cover and cook on low for 25 minutes, until the leeks are soft and only a little liquid is left.
+    - Sprinkle in the rice, sugar and salt and add the water and half the lemon juice. Bring to the boil, cover and cook on low for 25 minutes, until the leeks are soft and only a little liquid is left.
     - Leave in the open pan for 20 minutes, until lukewarm.
     - Dress with the remaining lemon juice and the parsley.
 
@@ -661,7 +661,7 @@
     - 2 tbsp tomato-puree
     - 280 g red-lentils, rinsed
     - 900 ml water
-    - 12 pinch salt
+    - 0.7 tsp salt
     - 200 g millet
   steps:
     - Cook the onions in a dry, covered pan over a medium-low heat for 8 minutes, stirring often, until collapsed. Add the oil and cook uncovered for 7 minutes more.

@@ -24,7 +24,7 @@
     - 80 ml semi-skimmed-milk
   steps:
     - Brown the mince in a non-stick pan over a high heat for 5 minutes. Add the onion, carrots and celery and cook on medium for 6 minutes.
-    - Heat the oven to 200 °C (180 °C fan). Stir in the tomato purée, lentils, stock and tamari. Simmer for 20 minutes, until thick and the beef is cooked through.
+    - Heat the oven to 200 °C (180 °C fan). Stir the tomato purée, lentils, stock and tamari into the mince. Simmer for 20 minutes, until thick and the beef is cooked through.
     - Meanwhile, boil the potatoes for 18 minutes, let them steam dry and mash with the butter and milk.
     - Put the filling in a dish, top with the mash and rough it up with a fork. Bake for 25 minutes, until the ridges brown.
 
@@ -55,7 +55,7 @@
     - Sear the beef in the oil over a high heat for 2 minutes and tip it on to a plate.
     - Add the butter, shallots and mushrooms to the pan and cook for 6 minutes, until browned.
     - Meanwhile, boil the egg noodles for 5 minutes, until tender, and drain them.
-    - Return the beef with the stock, mustard and soured cream. Simmer on low for 3 minutes, until no pink remains, and serve on the noodles with the gherkin.
+    - Return the beef to the mushrooms with the stock, mustard and soured cream. Simmer on low for 3 minutes, until no pink remains, and serve on the noodles with the gherkin.
 
 - title: Stifado with shallots
   introduction: Whole shallots turn sweet and silky in this Greek stew with cinnamon and cloves.
@@ -137,8 +137,9 @@
     - 30 g butter
     - 1 tbsp plain-flour
     - 220 ml beef-stock
+    - 4 pinch salt
   steps:
-    - Soak the breadcrumbs in a third of the cream for 5 minutes. Mix with the beef, pork and allspice and shape balls 3 cm across.
+    - Soak the breadcrumbs in a third of the cream for 5 minutes. Mix with the beef, pork, allspice and salt and shape balls 3 cm across.
     - Brown them in half the butter over a medium heat for 8 minutes. Stir in the flour, the stock and half the remaining cream and simmer for 8 minutes, until cooked through.
     - Meanwhile, boil the potatoes for 15 minutes. In a small pan, simmer the cranberries and sugar with a splash of water for 6 minutes, until they burst.
     - Drain and mash the potatoes with the last of the butter and cream. Top with the meatballs, gravy and cranberries.
@@ -261,7 +262,7 @@
   steps:
     - Soften the onion and green pepper in the oil over a medium heat for 6 minutes, then add the beef, cumin and oregano and stir for 4 minutes.
     - Add the passata, raisins and olives. Cover and simmer for 15 minutes, until the raisins are plump and the meat is cooked through.
-    - Meanwhile, boil the rice for 12 minutes, drain and leave it to steam under a lid.
+    - Meanwhile, boil the rice for 12 minutes, until tender, drain and leave it to steam under a lid.
     - Brighten the mince with the vinegar and spoon it next to the rice.
 
 - title: Lomo saltado, Peruvian beef and potatoes
@@ -345,7 +346,8 @@
     - 2 tsp sesame-seeds
   steps:
     - Massage the beef with the pear, soy sauce, ginger, garlic and oil. Marinate in the fridge for 30 minutes.
-    - Meanwhile, boil the rice for 14 minutes and drain, and leave the radishes to pickle in the vinegar.
+    - Meanwhile, leave the radishes to pickle in the vinegar.
+    - Near the end of that time, boil the rice for 14 minutes, until tender, then drain and cover it.
     - Spread the beef in a very hot pan and cook for 5 minutes, until caramelised and no longer pink.
     - Fill the lettuce leaves with rice, beef, radishes and sesame seeds at the table.
 
@@ -405,7 +407,7 @@
     - Brown the beef in the oil over a high heat for 6 minutes. Stir in the lemongrass, ginger, star anise and tomato purée for 2 minutes.
     - Pour in the coconut water, stock and fish sauce, cover and keep at a low simmer for 90 minutes.
     - Add the carrots and cook for 30 minutes, until the beef falls apart. Take out the lemongrass and star anise.
-    - Meanwhile, boil the noodles for 5 minutes and share them between bowls. Ladle on the stew and tear over the basil.
+    - Near the end of that time, boil the noodles for 5 minutes, until just tender, and share them between bowls. Ladle on the stew and tear over the basil.
 
 - title: Beef rendang with green beans
   introduction: The coconut sauce cooks right down until it is a dark, spiced coating.
@@ -437,7 +439,7 @@
     - Blend the shallots, lemongrass, ginger and chillies with the coconut milk. Pour into the pan with the beef, cinnamon, tamarind and salt.
     - Cover and simmer very gently for 110 minutes, until the meat falls apart when pressed, adding water if it dries out early.
     - Add the browned coconut and cook uncovered for 20 minutes, stirring often, until dark and nearly dry.
-    - Meanwhile, boil the rice for 11 minutes and the beans for 5 minutes, to serve alongside.
+    - Meanwhile, boil the rice for 11 minutes, until tender, and the beans for 5 minutes, to serve alongside.
 
 - title: Bobotie, curried beef under custard
   introduction: South Africa's fruity, mildly spiced mince, baked beneath a golden savoury top.
@@ -468,7 +470,7 @@
     - Heat the oven to 180 °C (160 °C fan). Leave the bread in the milk while you soften the onion in the oil over a medium heat for 6 minutes. Add the beef and curry powder and cook for 6 minutes, until no longer pink.
     - Squeeze the bread, saving the milk, and mash it into the meat with the chutney and sultanas. Press level in a baking dish.
     - Beat the eggs into the milk, pour over and float the bay leaves on top. Bake for 35 minutes, until set.
-    - Meanwhile, boil the rice with the turmeric for 10 minutes and drain. Lift off the bay as you serve.
+    - Near the end of that time, boil the rice with the turmeric for 10 minutes, until tender, and drain. Lift off the bay as you serve.
 
 - title: Suya beef skewers with tomato and onion
   introduction: Ribbons of beef in the peppery peanut crust of Nigerian night markets.
@@ -526,7 +528,7 @@
   steps:
     - Start the lamb and onion in a dry pan over a medium-high heat and cook for 9 minutes, until browned. Spoon off any spare fat.
     - Meanwhile, boil the rice for 25 minutes, until tender, then drain and cover it.
-    - Add the ginger, garlic, garam masala, tomatoes, salt and a splash of water. Cover and simmer for 15 minutes.
+    - Add the ginger, garlic, garam masala, tomatoes, salt and a splash of water to the lamb. Cover and simmer for 15 minutes.
     - Stir in the peas for 5 minutes, until they are tender and the mince is cooked through. Fold in the mint and serve with the rice.
 
 - title: Lancashire hotpot
@@ -584,7 +586,7 @@
     - 6 pinch salt
   steps:
     - Brown the lamb in its own fat over a medium-high heat for 6 minutes and pour off the excess. Stir in the leek, swede, rosemary and flour.
-    - Heat the oven to 200 °C (180 °C fan). Add the stock and simmer for 20 minutes, until the swede is tender and the meat is cooked through. Mix in the peas.
+    - Heat the oven to 200 °C (180 °C fan). Add the stock to the lamb and simmer for 20 minutes, until the swede is tender and the meat is cooked through. Mix in the peas.
     - Meanwhile, boil the parsnips and potatoes for 17 minutes, drain and mash with the milk and salt.
     - Spoon the mash over the lamb in a pie dish, edges first. Bake for 25 minutes, until gravy bubbles up at the sides.
 
@@ -618,7 +620,7 @@
     - Meanwhile, brown the lamb with the onion over a medium-high heat for 8 minutes. Add the cinnamon and tomatoes and simmer for 15 minutes, until thick.
     - Whisk the butter, flour and milk over a medium heat for 7 minutes, until thickened. Off the heat, beat in most of the cheese, then the egg.
     - Layer the potatoes, half the aubergine, the lamb and the remaining aubergine. Cover with the sauce and the rest of the cheese.
-    - Bake at 180 °C (160 °C fan) for 35 minutes, until the top is set and the meat is cooked through. Stand for 15 minutes before cutting.
+    - Lower the oven to 180 °C (160 °C fan) and bake for 35 minutes, until the top is set and the meat is cooked through. Stand for 15 minutes before cutting.
 
 - title: Kleftiko parcels
   introduction: Lamb and potatoes steam in paper with lemon and oregano while you rest.
@@ -780,7 +782,7 @@
   temperature: hot
   form: flatbread
   servings: 4
-  minutes: 105
+  minutes: 115
   activeMinutes: 35
   toppings: [lamb-mince, parsley, red-onion, sumac]
   ingredients:
@@ -800,7 +802,7 @@
     - Knead the flour, yeast, half the salt and the water for 7 minutes. Cover and leave to double for 1 hour.
     - Meanwhile, chop the red pepper and half the onion very finely, squeeze dry and mix with the lamb, tomato purée, chilli flakes and remaining salt.
     - Heat the oven to 240 °C (220 °C fan) for 15 minutes, with baking trays inside. Flatten the dough into rounds 20 cm across and 2 mm thick, and press the meat thinly right to the edges.
-    - Bake in batches for 7 minutes, until the rims brown and the lamb is cooked through.
+    - Bake for 7 minutes, until the rims brown and the lamb is cooked through. Allow 8 minutes for the next batch.
     - Slice the remaining onion, toss with the parsley, sumac and the juice of the lemon, and fold inside each one.
 
 - title: Bamia, lamb and okra stew
@@ -882,11 +884,12 @@
     - 120 ml gluten-free-chicken-stock
     - 2 tsp wholegrain-mustard
     - 60 g creme-fraiche
+    - 2 pinch salt
   steps:
     - Boil the potatoes for 15 minutes, until they break when prodded.
     - Meanwhile, brown the pork in half the butter over a medium-high heat for 5 minutes, turning once. Add the prunes and stock and simmer for 6 minutes, until no pink remains.
     - Stir in the mustard and crème fraîche and let the sauce thicken for 2 minutes.
-    - Drain the potatoes, crush with the remaining butter and serve with the pork and its sauce.
+    - Drain the potatoes, crush with the salt and remaining butter and serve with the pork and its sauce.
 
 - title: Pork steaks with fennel and pear
   introduction: Fennel and pear roast to sweetness, and chickpeas catch the juices.
@@ -1000,7 +1003,7 @@
     - Mix the hoisin, soy sauce, five-spice and garlic, turn the pork in it and refrigerate for 2 hours. Towards the end, heat the oven to 210 °C (190 °C fan).
     - Put the pork and its marinade in a small lined tin with a splash of water and roast for 15 minutes.
     - Baste, brush with the honey and roast for 12 minutes, until sticky and cooked through. Rest it for 5 minutes.
-    - Meanwhile, boil the rice for 11 minutes. Steam the pak choi for 4 minutes and dress it with the sesame oil.
+    - Meanwhile, boil the rice for 11 minutes, until tender. Steam the pak choi for 4 minutes and dress it with the sesame oil.
     - Carve the pork over the drained rice and pak choi and pour on the glaze from the tin.
 
 - title: Lion's head meatballs with Chinese leaf
@@ -1106,8 +1109,8 @@
     - 2 spring-onion, washed and sliced
   steps:
     - Cook the pork in the oil over a medium-high heat for 4 minutes, until crumbly and no longer pink. Stir in the garlic and chilli flakes for 1 minute.
-    - Meanwhile, boil the rice for 11 minutes and drain it into bowls.
-    - Add the miso and stock, slide in the tofu and simmer for 6 minutes, until piping hot.
+    - Meanwhile, boil the rice for 11 minutes, until tender, and drain it into bowls.
+    - Add the miso and stock to the pork, slide in the tofu and simmer for 6 minutes, until piping hot.
     - Mix the cornflour with a little cold water and nudge it through the sauce for 1 minute. Ladle on to the rice and top with the spring onions.
 
 - title: Pork pibil tacos with pink onions
@@ -1164,6 +1167,6 @@
     - 150 g spinach
   steps:
     - Rub the pork with the cumin, paprika, ground coriander, half the oil and the juice of half the lemon. Chill for 30 minutes.
-    - Push on to skewers and grill on high for 10 minutes, turning, until browned and no pink shows inside.
+    - Push on to metal skewers and grill on high for 10 minutes, turning, until browned and no pink shows inside.
     - Meanwhile, sizzle the garlic in the remaining oil over a medium heat, add the chickpeas and spinach and stir for 5 minutes, until wilted.
     - Rest the skewers on top so that their juices run in, and serve with the rest of the lemon.

@@ -24,7 +24,7 @@
     - Bake for 35 minutes, until the base sounds hollow when tapped. Cool on a rack for 1 hour before slicing.
 
 - title: Irish soda bread
-  introduction: With no kneading and no rising, this craggy brown loaf is ready in about an hour.
+  introduction: With no kneading and no rising, this craggy brown loaf is in the oven almost as soon as that is hot.
   meal: baking
   cuisine: british
   method: bake
@@ -50,7 +50,7 @@
     - Wrap in a tea towel for 25 minutes, until just warm, which keeps the crust tender.
 
 - title: Soft milk rolls
-  introduction: A spoonful of cooked flour paste, the Japanese baker's trick, keeps these white rolls fluffy for days.
+  introduction: A spoonful of cooked flour paste, the Japanese baker's trick, keeps these white rolls especially fluffy.
   meal: baking
   cuisine: japanese
   method: bake
@@ -186,7 +186,7 @@
     - Add the water, oil and maple syrup and stir until very thick. Press into a lined 21 cm loaf tin and soak in the fridge for 2 hours.
     - Heat the oven to 190 °C (170 °C fan) and bake for 35 minutes, until the loaf holds its shape.
     - Take it out of the tin and bake upside down on the oven shelf for 35 minutes more, until crusty all over.
-    - Cool for 2 hours before slicing. Freeze what you will not eat within 4 days.
+    - Cool for 2 hours before slicing. Freeze what you will not eat within 24 hours, and toast it from frozen.
 
 - title: Buttermilk cornbread
   introduction: Pouring the batter into a hot pan gives a crisp brown edge round a tender yellow middle.
@@ -296,7 +296,7 @@
   meal: baking
   cuisine: turkish
   method: bake
-  texture: crunchy
+  texture: firm
   temperature: room
   form: flatbread
   servings: 6
@@ -494,7 +494,7 @@
     - Prick each to let out the steam and leave for 6 minutes, until just warm.
 
 - title: Scottish oatcakes
-  introduction: Dry, plain and a little nutty, they keep for a fortnight in a tin.
+  introduction: Dry, plain and a little nutty, they keep well in a tin.
   meal: baking
   cuisine: british
   method: bake
@@ -617,4 +617,4 @@
     - In another bowl, toss the flour and baking powder with the Gouda, olives, tomatoes and herbs, so that the pieces will not sink.
     - Fold the wet into the dry and scrape into the tin.
     - Bake for 45 to 50 minutes, until split along the top and a skewer comes out clean.
-    - Cool for 40 minutes. Wrapped, it keeps in the fridge for up to 3 days.
+    - Cool for 40 minutes. Keep it in the fridge, and freeze the slices that you will not eat within 24 hours.

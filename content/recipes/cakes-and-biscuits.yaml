@@ -26,7 +26,7 @@
     - Bake for 55 minutes, laying foil on top if it darkens early, until a skewer finds no wet batter. Let it settle in the tin for 30 minutes.
 
 - title: Sticky malt-style loaf with prunes
-  introduction: Dark and squidgy, it only gets stickier after a day or so wrapped in paper.
+  introduction: Dark and squidgy, it is stickier still after a night wrapped in paper.
   meal: baking
   cuisine: british
   method: bake
@@ -49,7 +49,7 @@
     - 50 g malted-milk-powder
     - 2 tsp baking-powder
   steps:
-    - Brew the tea in the water for 4 minutes, then pour it over the prunes, treacle and most of the syrup. Soak for 20 minutes while the oven heats to 160 °C (140 °C fan).
+    - Brew the tea in the water for 4 minutes, take out the bag and pour it over the prunes, treacle and most of the syrup. Soak for 20 minutes while the oven heats to 160 °C (140 °C fan).
     - Beat in the eggs, followed by the flour, bran, malted milk powder and baking powder.
     - Pour into a lined 21 cm loaf tin and bake for 60 minutes, until firm when pressed in the centre.
     - Brush the hot top with the last of the syrup and cool in the tin for 40 minutes.
@@ -76,13 +76,13 @@
     - 270 g self-raising-flour
     - 2 tsp mixed-spice
   steps:
-    - Steep the tea in the water for 5 minutes and take out the bags. Add the raisins, sultanas and sugar, cover and leave for 6 hours.
+    - Steep the tea in the water for 5 minutes and take out the bags. Add the raisins, sultanas and sugar, cover, and once cool leave in the fridge for 6 hours.
     - Heat the oven to 160 °C (140 °C fan). Stir the egg, flour and mixed spice into the fruit and all its liquid.
     - Level the mixture in a lined 23 cm loaf tin and bake for 75 minutes, until a skewer pushed to the bottom comes out clean.
     - Cool on a rack for 45 minutes, and cut into thick slices.
 
 - title: Yorkshire parkin
-  introduction: This chewy oat gingerbread belongs to Bonfire Night, and softens the longer it is kept.
+  introduction: This chewy oat gingerbread belongs to Bonfire Night, and is even softer the next day.
   meal: baking
   cuisine: british
   method: bake
@@ -107,7 +107,7 @@
     - Heat the oven to 150 °C (130 °C fan). Melt the butter, syrup, treacle and sugar over a low heat for 4 minutes, without letting them boil.
     - Pour on to the oats, flour, ginger and nutmeg and mix well, then beat in the eggs and milk.
     - Bake in a lined 20 cm square tin for 70 minutes, until dark and firm to the touch.
-    - Leave in the tin for 45 minutes and cut into squares. Stored airtight, it improves for up to 7 days.
+    - Leave in the tin for 45 minutes and cut into squares. Store them airtight, and freeze what you will not eat within 24 hours.
 
 - title: Lemon and yoghurt loaf
   introduction: A sharp syrup, poured on while the cake is hot, runs right through the crumb.
@@ -193,7 +193,7 @@
     - Stir in the carrots and sultanas, then sift over the flour, bicarbonate of soda and cinnamon and fold together.
     - Bake in a lined 20 cm square tin for 38 minutes, until springy and a skewer comes out clean. Cool for 1 hour.
     - Stir the icing sugar gently into the quark, as beating thins it. Swirl over the cake and add the pecans.
-    - Keep what is left in the fridge for up to 3 days.
+    - Keep what is left in the fridge and eat it within 24 hours, or freeze it in squares.
 
 - title: Whole orange and almond cake
   introduction: Boiled oranges go in peel and all, for a damp, fragrant cake with a hint of marmalade.
@@ -994,7 +994,7 @@
     - Cut into fingers while hot, dredge with the remaining sugar and do not move them for 30 minutes.
 
 - title: Pistachio and cranberry biscotti
-  introduction: Baked, sliced and baked again, they are dry, jewelled and keep for weeks.
+  introduction: Baked, sliced and baked again, they are dry, jewelled and made for dunking.
   meal: baking
   cuisine: italian
   method: bake
@@ -1140,4 +1140,4 @@
     - Heat the oven to 180 °C (160 °C fan). Whisk the oil, orange juice, orange zest, sugar and fennel seeds until cloudy, then work in the flour and baking powder.
     - Form low, narrow loaves on a lined tray and cut most of the way through them at 1.5 cm intervals.
     - Bake for 25 minutes, until pale gold. Rest for 10 minutes, then finish the cuts.
-    - Dry the slices on their sides at 130 °C (110 °C fan) for 50 minutes, until they do not give when pressed. Cool for 20 minutes.
+    - Lower the oven to 130 °C (110 °C fan) and dry the slices on their sides for 50 minutes, until they do not give when pressed. Cool for 20 minutes.

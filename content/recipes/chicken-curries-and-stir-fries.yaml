@@ -56,7 +56,7 @@
   steps:
     - Mix a quarter of the yoghurt with the garam masala, paprika, ginger, garlic, lemon juice and salt. Work it into the chicken and chill for 2 hours. Towards the end, heat the oven to 230 °C (210 °C fan).
     - Roast on a rack over a lined tray for 22 minutes, until dark at the tips and the juices run clear.
-    - Meanwhile, boil the rice for 10 minutes and drain. Squeeze the cucumber and stir it into the remaining yoghurt with the mint.
+    - Meanwhile, boil the rice for 10 minutes, until tender, and drain. Squeeze the cucumber and stir it into the remaining yoghurt with the mint.
     - Slice the chicken over the rice, with a generous helping of raita.
 
 - title: Chicken saag
@@ -86,7 +86,7 @@
   steps:
     - Crackle the cumin seeds in the oil over a medium heat, then add the onion, garlic and chilli and cook for 8 minutes, until browning.
     - Meanwhile, boil the brown rice for 25 minutes, until tender with a little chew.
-    - Add the chicken and ground coriander and stir for 4 minutes.
+    - Add the chicken and ground coriander to the onion and stir for 4 minutes.
     - Tip in the spinach, salt and a good splash of water. Cover and simmer for 20 minutes, stirring now and then, until the chicken is cooked through.
     - Ripple the yoghurt through the curry and serve with the drained rice.
 
@@ -145,8 +145,8 @@
   steps:
     - Boil a ladle of the coconut milk with the curry paste over a medium-high heat for 3 minutes, until thick and fragrant.
     - Add the remaining coconut milk and the aubergine and simmer for 8 minutes.
-    - Meanwhile, boil the jasmine rice for 11 minutes, drain and keep it covered.
-    - Slide in the chicken and sugar snaps and simmer for 6 minutes, until the meat is no longer pink inside.
+    - Meanwhile, boil the jasmine rice for 11 minutes, until tender, drain and keep it covered.
+    - Slide the chicken and sugar snaps into the curry and simmer for 6 minutes, until the meat is no longer pink inside.
     - Season the curry with the fish sauce and lime, stir in the basil and ladle over the rice.
 
 - title: Thai basil chicken
@@ -204,8 +204,9 @@
     - 2 tsp tamari
   steps:
     - Coat the chicken in the turmeric, ground coriander and a quarter of the coconut milk. Refrigerate for 30 minutes.
-    - Meanwhile, steep the cucumber and shallot in the vinegar and half the sugar, and boil the rice for 11 minutes.
-    - Weave the chicken on to skewers and grill on high for 10 minutes, turning once, until cooked through.
+    - Meanwhile, steep the cucumber and shallot in the vinegar and half the sugar.
+    - Weave the chicken on to metal skewers and grill on high for 10 minutes, turning once, until cooked through.
+    - Meanwhile, boil the rice for 11 minutes, until the grains are soft.
     - Whisk the peanut butter and tamari with the remaining coconut milk and sugar over a low heat for 2 minutes. Serve with the skewers, drained rice and relish.
 
 - title: Vietnamese ginger caramel chicken
@@ -401,7 +402,7 @@
     - 2 pinch salt
     - 2 tsp sesame-oil
   steps:
-    - Boil the rice for 15 minutes, well past its usual time, and drain.
+    - Boil the rice for 15 minutes, until very soft, and drain.
     - Meanwhile, simmer the courgette in the stock, covered, for 7 minutes, until it squashes easily. Beat the chicken with the egg white, cornflour, salt and a good splash of cold water.
     - Stir the chicken into the pan over a low heat for 4 minutes, until it forms soft white curds and is cooked through.
     - Add the sesame oil, spread over the rice in wide bowls and leave for 3 minutes, until just warm.
@@ -429,8 +430,8 @@
     - 1 spring-onion, washed and sliced
   steps:
     - Mix the chicken with the tamari, cornflour, oil, ginger and a splash of water, and leave in the fridge for 15 minutes.
-    - Spread it in a rimmed dish with the mushrooms. Steam, covered, over briskly boiling water for 15 minutes, until no pink remains.
-    - Meanwhile, give the rice 11 minutes in boiling water and drain.
+    - Spread it in a heatproof rimmed dish with the mushrooms. Steam, covered, over briskly boiling water for 15 minutes, until no pink remains.
+    - Meanwhile, give the rice 11 minutes in boiling water, until tender, and drain.
     - Stir the juices in the dish, then spoon everything over the rice with the spring onion.
 
 - title: Dak galbi with cabbage and sweet potato
@@ -520,7 +521,7 @@
     - Pick out the chicken, pat it dry and brown in the oil over a high heat for 5 minutes. Set aside.
     - Lower the heat and cook the onions with their marinade for 18 minutes, until slumped and golden.
     - Add the chicken, stock, chilli and olives and simmer, covered, for 25 minutes, until cooked through.
-    - Meanwhile, boil the rice for 11 minutes and drain. Remove the chilli and heap the yassa on top.
+    - Meanwhile, boil the rice for 11 minutes, until tender, and drain. Remove the chilli and heap the yassa on top.
 
 - title: Doro wat with egg
   introduction: Ethiopia's feast-day stew gets its depth from onions cooked very slowly.
@@ -583,5 +584,5 @@
     - Rub the chicken with the turmeric, salt and half the oil, and grill on high for 12 minutes, turning once, until well coloured.
     - Meanwhile, blend the onion, tomatoes, chilli and cumin. Cook the paste in the remaining oil over a medium heat for 10 minutes, until nearly dry.
     - Add the coconut milk and chicken and simmer for 12 minutes, until the meat is cooked through.
-    - Meanwhile, boil the rice for 10 minutes, then drain and fluff it.
+    - Meanwhile, boil the rice for 10 minutes, until tender, then drain and fluff it.
     - Sharpen the sauce with the lemon juice, stir in the coriander and serve with the rice.

@@ -76,10 +76,11 @@
     - 80 g creme-fraiche
     - 1 tsp dijon-mustard
     - 8 g tarragon, washed and chopped
+    - 2 pinch salt
   steps:
-    - Cook the chicken in the butter over a medium heat for 6 minutes, turning once, until lightly golden.
-    - Meanwhile, boil the rice for 12 minutes, until tender, and drain it well.
-    - Scatter the shallots around it and soften for 3 minutes. Pour in the stock and simmer for 5 minutes, until the chicken has no pink inside.
+    - Boil the rice for 12 minutes, until tender, and drain it well.
+    - Meanwhile, season the chicken with the salt and cook it in the butter over a medium heat for 6 minutes, turning once, until lightly golden.
+    - Scatter the shallots around the chicken and soften for 3 minutes. Pour in the stock and simmer for 5 minutes, until the chicken has no pink inside.
     - Stir the crème fraîche, mustard and tarragon into the pan, warm for 1 minute and spoon over the chicken and rice.
 
 - title: Poule au pot with spring vegetables
@@ -247,9 +248,10 @@
     - 40 g soured-cream
     - 2 tsp white-wine-vinegar
     - 6 g dill, washed and chopped
+    - 2 pinch salt
   steps:
     - Heat the oven to 220 °C (200 °C fan). Stir the breadcrumbs and oil in a frying pan over a medium heat for 4 minutes, until pale gold, and tip on to a plate.
-    - Beat the chicken out to 1 cm thick. Coat it in the flour, then the egg, then the crumbs.
+    - Beat the chicken out to 1 cm thick and season it with the salt. Coat it in the flour, then the egg, then the crumbs.
     - Bake on a rack for 15 minutes, until crisp and cooked through.
     - Meanwhile, squeeze the cucumber in a clean cloth and dress it with the soured cream, vinegar and dill. Heap beside the schnitzels.
 
@@ -280,7 +282,7 @@
   steps:
     - Cook the onions and red pepper in the oil over a medium-low heat for 10 minutes. Take the pan off the heat to stir in the paprika, which scorches easily.
     - Add the chicken, stock, tomato purée and salt. Cover and simmer for 30 minutes, until the meat is cooked through.
-    - Meanwhile, boil the tagliatelle for 8 minutes, until tender, then drain.
+    - Near the end of that time, boil the tagliatelle for 8 minutes, until tender, then drain.
     - Whisk the soured cream with the flour and a ladle of sauce. Stir it in, simmer gently for 3 minutes and serve on the pasta.
 
 - title: Chicken souvlaki with tomato salad
@@ -309,7 +311,7 @@
   steps:
     - Whisk the oil, lemon juice, oregano and salt, and set half aside for the salad. Mix the rest with the chicken and garlic and chill for 30 minutes.
     - Thread on to metal skewers and grill on high for 12 minutes, turning often, until browned with no pink in the centre.
-    - Meanwhile, boil the rice for 12 minutes and drain. Toss the tomatoes, onion and parsley in the saved dressing.
+    - Meanwhile, boil the rice for 12 minutes, until tender, and drain. Toss the tomatoes, onion and parsley in the saved dressing.
     - Lay the skewers on the rice and spoon the salad and its juices alongside.
 
 - title: Piri piri chicken with sweet potato
@@ -334,8 +336,9 @@
     - 1 tbsp red-wine-vinegar
     - 3 chicken-thigh, slashed
     - 50 g watercress, washed
+    - 2 pinch salt
   steps:
-    - Heat the oven to 210 °C (190 °C fan). Coat the sweet potatoes in half the oil and give them 10 minutes in the oven.
+    - Heat the oven to 210 °C (190 °C fan). Coat the sweet potatoes in the salt and half the oil and give them 10 minutes in the oven.
     - Meanwhile, blend the peppers, chilli, garlic, paprika, vinegar and remaining oil, and rub the sauce into the chicken.
     - Add the chicken and all its sauce to the tin. Roast for 28 minutes, until the edges darken and the juices run clear.
     - Slice the chicken and serve with the wedges and watercress.
@@ -451,8 +454,8 @@
     - 12 g mint, washed and shredded
   steps:
     - Mix half the yoghurt with the lemon juice, tomato purée, garlic, allspice and salt. Coat the chicken and marinate in the fridge for 1 hour.
-    - Skewer the pieces loosely and cook under a hot grill for 13 minutes, turning twice, until flecked brown and cooked through.
-    - Meanwhile, boil the bulgur for 10 minutes, drain and fork in the oil and most of the mint.
+    - Thread the pieces loosely on to metal skewers and cook under a hot grill for 13 minutes, turning twice, until flecked brown and cooked through.
+    - Meanwhile, boil the bulgur for 10 minutes, until tender, drain and fork in the oil and most of the mint.
     - Serve the skewers on the bulgur with the remaining yoghurt and mint.
 
 - title: Saffron chicken skewers with grilled tomatoes
@@ -480,8 +483,8 @@
     - 10 g basil, washed
   steps:
     - Crumble the saffron into a splash of hot water and steep for 5 minutes. Add the onion, lime juice, salt and chicken, then refrigerate for 1 hour.
-    - Thread the chicken on to skewers and grill on high beside the tomatoes for 15 minutes, turning, until the juices run clear and the tomato skins blister.
-    - Meanwhile, boil the rice for 10 minutes, drain and cover with the butter on top.
+    - Thread the chicken on to metal skewers and grill on high beside the tomatoes for 15 minutes, turning, until the juices run clear and the tomato skins blister.
+    - Meanwhile, boil the rice for 10 minutes, until tender, drain and cover with the butter on top.
     - Serve everything together, dusted with the sumac, with the basil to eat between mouthfuls.
 
 - title: Honey and mustard chicken with roots
@@ -557,9 +560,10 @@
     - 2 pinch salt
     - 100 g polenta
     - 10 g italian-hard-cheese, finely grated
+    - 500 ml water
   steps:
     - Put the chicken, milk, sage, bay leaf and salt in a small pan. Half cover and keep at the gentlest simmer for 55 minutes, until the meat falls apart. The milk may separate.
-    - Meanwhile, whisk the polenta into a pan of boiling water and stir on low for 10 minutes, adding more water to keep it loose. Beat in the cheese.
+    - Meanwhile, bring the water to the boil in another pan, whisk in the polenta and stir on low for 10 minutes, adding more water to keep it loose. Beat in the cheese.
     - Discard the sage and bay, chop the chicken very finely and blend the milk smooth, then stir them back together.
     - Spoon over the polenta and let it stand for 5 minutes, until just warm.
 
@@ -585,11 +589,12 @@
     - 1 tbsp olive-oil
     - 2 tsp white-wine-vinegar
     - 6 radishes, washed and sliced
+    - 3 pinch salt
   steps:
     - Cover the chicken and bay leaf with water and poach at a bare simmer for 16 minutes, until there is no pink at the thickest part.
     - Meanwhile, boil the potatoes for 15 minutes, until tender, and cool them under the tap.
-    - Slice the chicken, spread it on a plate with the potatoes, cover and chill for 1 hour.
-    - Chop the parsley, basil and capers finely and loosen with the oil, vinegar and a splash of cold water. Spoon over the plate and add the radishes.
+    - Discard the bay leaf. Slice the chicken, spread it on a plate with the potatoes, cover and chill for 1 hour.
+    - Chop the parsley, basil and capers finely and loosen with the oil, vinegar, salt and a splash of cold water. Spoon over the plate and add the radishes.
 
 - title: Chicken stuffed with spinach and ricotta
   introduction: A soft green filling keeps the meat moist while little potatoes crisp around it.
@@ -672,7 +677,7 @@
     - Poach the chicken in simmering water for 16 minutes, until no longer pink inside. Shred it and keep the water.
     - Meanwhile, soften the onion, yellow pepper and chilli in the oil over a medium heat for 12 minutes, then add the turmeric.
     - Blend them with the bread, milk, walnuts, cheese and a large ladle of the poaching water.
-    - Boil the rice for 12 minutes. While it cooks, stir the sauce and chicken over a low heat until thick and piping hot.
+    - Boil the rice for 12 minutes, until tender. While it cooks, stir the sauce and chicken over a low heat until thick and piping hot.
     - Serve on the drained rice, dotted with the olives.
 
 - title: White chicken chilli
@@ -758,8 +763,9 @@
     - 2 tortilla-wrap
     - 1 lime, washed
     - 60 g natural-yoghurt
+    - 3 pinch salt
   steps:
-    - Heat the oven to 220 °C (200 °C fan). On a large tray, toss the chicken, red pepper, yellow pepper and onion with the oil, paprika and cumin.
+    - Heat the oven to 220 °C (200 °C fan). On a large tray, toss the chicken, red pepper, yellow pepper and onion with the oil, paprika, cumin and salt.
     - Roast in a single layer for 18 minutes, until the vegetables catch and the chicken has no pink inside.
     - Lay the tortillas on top for 1 minute to warm through.
     - Squeeze the lime over the tray, spread the tortillas with the yoghurt, then fill and fold.

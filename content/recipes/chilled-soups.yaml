@@ -114,7 +114,7 @@
   activeMinutes: 10
   toppings: [coconut-yoghurt]
   ingredients:
-    - 8 g ginger, peeled
+    - 8 g ginger (sieved), peeled
     - 500 g honeydew-melon, chilled, washed before cutting
     - 0.5 cucumber, washed, peeled and deseeded
     - 4 tbsp coconut-yoghurt

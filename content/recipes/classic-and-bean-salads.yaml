@@ -157,8 +157,9 @@
     - 120 g grapes, washed and halved
     - 50 g walnuts
     - 60 g round-lettuce, washed
+    - 1 pinch salt
   steps:
-    - Stir the yoghurt, mayonnaise and lemon juice together until smooth.
+    - Stir the yoghurt, mayonnaise, lemon juice and salt together until smooth.
     - Core and dice the apples, dropping them straight into the dressing so that they stay white. Slice in the celery and add the grapes.
     - Spoon into the lettuce leaves and crumble the walnuts over with your fingers.
 

@@ -190,7 +190,7 @@
     - Heat the oven to 160 °C (140 °C fan) and whisk the maple syrup, oil, cinnamon and salt in a big bowl.
     - Toss in the oats, pecans and sunflower seeds, spread over a lined tray and bake for 18 minutes.
     - Stir, press flat with a spatula and bake for 14 minutes more, until evenly golden.
-    - Leave untouched for 30 minutes to crisp, then break up. It keeps in a jar for a fortnight.
+    - Leave untouched for 30 minutes to crisp, then break up. It keeps in a jar for up to 7 days.
 
 - title: Buckwheat, cocoa and seed clusters
   introduction: Very crunchy and darkly chocolatey, good by the bowl or the handful.
@@ -327,7 +327,7 @@
   ingredients:
     - 160 g cantaloupe-melon, very ripe, rind washed
     - 180 g cottage-cheese
-    - 4 pinch vanilla
+    - 0.2 tsp vanilla
     - 1 tbsp honey
   steps:
     - Cut the melon from its rind and dice it small, catching the juice.
@@ -384,7 +384,7 @@
     - Mix the yoghurt with the linseed and top with the prunes, some of their liquid and the almonds.
 
 - title: Winter fruit compote with star anise
-  introduction: Keep a jar of this spiced fruit in the fridge and breakfast is already made.
+  introduction: Make this spiced fruit the evening before and breakfast is waiting in the fridge.
   meal: breakfast
   cuisine: british
   method: simmer
@@ -406,7 +406,7 @@
   steps:
     - Steep the rooibos in the water in a saucepan for 5 minutes and take out the bag.
     - Add the figs, apricots, pears, star anise and cinnamon. Cover and simmer on low for 20 minutes, until a spoon cuts the pears.
-    - Cool for 30 minutes, remove the spices and chill for 2 hours. Eat within 3 days.
+    - Cool for 30 minutes, remove the spices and chill for 2 hours. Eat within 24 hours, or freeze it in portions.
 
 - title: Purple berry smoothie bowl
   introduction: Thick, tangy and cold enough to need a spoon.
@@ -516,7 +516,7 @@
   minutes: 9
   activeMinutes: 5
   ingredients:
-    - 160 g silken-tofu, chilled and drained
+    - 160 g silken-tofu, chilled, from a newly opened pack, drained
     - 110 g tinned-peaches
     - 0.5 banana, ripe
     - 20 g puffed-rice
@@ -661,9 +661,9 @@
   activeMinutes: 7
   toppings: [honeydew-melon, grapes, puffed-rice]
   ingredients:
-    - 8 g ginger, peeled
+    - 8 g ginger (sieved), peeled
     - 1 tsp maple-syrup
-    - 180 g honeydew-melon, chilled, peeled and cubed
+    - 180 g honeydew-melon, chilled, washed, peeled and cubed
     - 60 g grapes, washed and halved
     - 15 g puffed-rice
   steps:

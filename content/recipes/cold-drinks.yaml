@@ -439,7 +439,7 @@
   steps:
     - Simmer the cashews in a small pan of boiling water over a low heat for 15 minutes, until one squashes between your fingers. Drain and rinse until cold.
     - Blend them to a paste with a little of the measured water, then add the rest with the maple syrup, vanilla and salt and blend for 2 minutes.
-    - Pour through a fine sieve. It keeps in the fridge for up to 2 days and needs a shake before drinking.
+    - Pour through a fine sieve. Keep it in the fridge, shake it before pouring and drink it within 24 hours.
 
 - title: Mexican rice horchata
   introduction: The rice is cooked for this version, so it is smooth and never chalky.
@@ -461,7 +461,7 @@
     - 300 ml rice-drink, cold
     - 2 pinch cinnamon
   steps:
-    - Cook the long-grain rice with the cinnamon stick and water in a covered pan over a low heat for 25 minutes, until mushy.
+    - Bring the long-grain rice, cinnamon stick and water to the boil, then cover and cook over a low heat for 25 minutes, until mushy.
     - Remove the stick, stir in the sugar and sit the pan in cold water for 5 minutes.
     - Blend with the rice drink, strain and chill for 1 hour.
     - Stir, pour and top with the ground cinnamon. Drink it within 24 hours.
@@ -478,7 +478,7 @@
   minutes: 6
   activeMinutes: 6
   ingredients:
-    - 200 g cantaloupe-melon, chilled
+    - 200 g cantaloupe-melon, washed and chilled
     - 110 ml light-coconut-milk
     - 1 tsp brown-sugar
     - 2 ice
@@ -508,7 +508,7 @@
     - Let it drip through a sieve into a jug, skim off the pink froth and serve over the ice.
 
 - title: Cucumber and mint water
-  introduction: Keep a jug of this in the fridge for days when tap water tastes of metal.
+  introduction: Make a jug of this in the morning when tap water tastes of metal.
   meal: drink
   cuisine: international
   method: no_cook
@@ -547,7 +547,7 @@
   steps:
     - Rinse the barley until the water runs clear, then simmer it in the measured water, half covered, over a low heat for 25 minutes, until the liquid is pearly.
     - Add the lemon zest and sugar and leave off the heat for 20 minutes.
-    - Strain into a jug, add the lemon juice and chill for 2 hours. Stir before pouring and use within 2 days.
+    - Strain into a jug, add the lemon juice and chill for 2 hours. Stir before pouring and use within 24 hours.
 
 - title: Home-made ginger fizz
   introduction: A quick fresh syrup gives you ginger ale with real ginger in it.

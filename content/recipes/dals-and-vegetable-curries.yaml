@@ -50,14 +50,14 @@
     - 2 tsp garam-masala
     - 250 ml passata
     - 240 g kidney-beans, rinsed
-    - 12 pinch salt
+    - 0.7 tsp salt
     - 240 g basmati-rice, rinsed
     - 80 ml single-cream
   steps:
     - Simmer the lentils in the water, half covered, over a medium-low heat for 35 minutes, until they squash between finger and thumb.
     - Meanwhile, melt the butter over a medium heat and cook the onion for 10 minutes, until golden. Stir in the ginger, garlic, garam masala and passata and reduce for 5 minutes.
     - Scrape this into the lentils with the beans and salt. Simmer on the lowest heat for 30 minutes, mashing against the pan now and then and adding water if it catches.
-    - Meanwhile, boil the rice for 10 minutes, until the grains are long and tender, then drain.
+    - Near the end of that time, boil the rice for 10 minutes, until the grains are long and tender, then drain.
     - Stir most of the cream through the dal, swirl the rest on top and serve beside the rice.
 
 - title: Chana dal with courgette
@@ -82,7 +82,7 @@
     - 20 g ginger, shredded
     - 2 tsp ground-coriander
     - 2 courgette, in 2 cm cubes
-    - 12 pinch salt
+    - 0.7 tsp salt
     - 200 g basmati-rice, rinsed
     - 1 tbsp lemon-juice
   steps:
@@ -145,7 +145,7 @@
     - 1 aubergine, cubed
     - 4 tsp curry-powder
     - 2 tbsp tamarind-paste
-    - 12 pinch salt
+    - 0.7 tsp salt
     - 240 g long-grain-rice
     - 25 g coriander, washed and chopped
   steps:
@@ -361,8 +361,8 @@
   steps:
     - Heat the oil in a wok over a medium-high heat and turn the paneer for 3 minutes, until golden. Lift it out.
     - Raise the heat and stir-fry the cumin seeds, onion, green pepper and red pepper for 4 minutes, until blistered.
-    - Add the ginger, chilli powder, tomatoes and salt and toss for 3 minutes, until the tomatoes slump. Return the paneer and sprinkle with the vinegar.
-    - Meanwhile, microwave the rice for 2 minutes, until piping hot, ready for the jalfrezi to go on top.
+    - Meanwhile, microwave the rice for 2 minutes, until piping hot, and share it between plates.
+    - Add the ginger, chilli powder, tomatoes and salt to the wok and toss for 3 minutes, until the tomatoes slump. Return the paneer, sprinkle with the vinegar and spoon over the rice.
 
 - title: Tofu makhani
   introduction: Blended cashews make the mellow, silky tomato sauce of a restaurant masala without any dairy.
@@ -412,7 +412,7 @@
     - 280 g paneer, grated
     - 3 tbsp cornflour
     - 30 g sultanas, chopped
-    - 8 pinch salt
+    - 0.5 tsp salt
     - 4 tsp rapeseed-oil
     - 1 onion, grated
     - 2 tsp garam-masala
@@ -659,7 +659,7 @@
     - 4 garlic, crushed
     - 4 tsp garam-masala
     - 200 g coconut-yoghurt
-    - 10 pinch salt
+    - 0.6 tsp salt
     - 300 g basmati-rice, well rinsed
     - 3 pinch saffron
     - 80 ml water, hot
@@ -729,7 +729,7 @@
     - Toast the peanuts in a dry casserole over a medium heat for 3 minutes, until patched with brown, and tip out half.
     - Add a ladleful of the coconut milk with the curry paste, cinnamon stick, star anise and cardamom and stir for 3 minutes, until darkened.
     - Put in the potatoes, shallots, water and remaining coconut milk. Simmer, half covered, over a low heat for 28 minutes, until the potatoes are tender right through.
-    - Meanwhile, boil the rice for 11 minutes, until tender, and drain it well.
+    - Near the end of that time, boil the rice for 11 minutes, until tender, and drain it well.
     - Stir the tamarind, tamari and sugar into the curry and pick out the whole spices. Serve over the rice with the reserved peanuts.
 
 - title: Sayur lodeh with tempeh
@@ -762,7 +762,7 @@
     - Blend the shallots, garlic, chilli and turmeric to a paste. Cook it in the oil with the lemongrass over a medium heat for 5 minutes, until the raw smell has gone.
     - Add the coconut milk, stock, salt and tempeh and simmer gently for 8 minutes.
     - Meanwhile, put the rice on to boil for 11 minutes, until soft.
-    - Add the beans and cabbage and cook for 8 minutes more, until they are tender and the tempeh is piping hot.
+    - Add the beans and cabbage to the stew and cook for 8 minutes more, until they are tender and the tempeh is piping hot.
     - Drain the rice, press it into bowls and ladle the stew around it, leaving out the lemongrass.
 
 - title: Vietnamese sweet potato and lemongrass curry
@@ -823,7 +823,7 @@
   steps:
     - Cook the onion in the oil over a medium heat for 8 minutes, until golden, then stir in the flour and curry powder for 2 minutes.
     - Work in the stock and water gradually. Add the carrots, potato and apple and simmer on low, half covered, for 20 minutes, stirring along the bottom, until tender.
-    - Meanwhile, put the rice in a small pan with water to cover by 1 cm. Cook under a lid over a low heat for 12 minutes, until absorbed, and rest for 8 minutes.
+    - Meanwhile, put the rice in a small pan with water to cover by 1 cm. Bring to the boil, then cook under a lid over a low heat for 12 minutes, until absorbed, and rest for 8 minutes.
     - Add the edamame and soy sauce to the curry and simmer for 5 minutes. Serve with rice on one side of the plate and curry on the other.
 
 - title: Mild coconut and potato stew with rice noodles
@@ -848,7 +848,7 @@
     - 220 ml light-coconut-milk
   steps:
     - Simmer the potatoes with the ginger, cinnamon stick, water and salt in a covered pan over a medium-low heat for 15 minutes, until falling apart at the edges.
-    - Meanwhile, boil the noodles for 7 minutes, until very soft, and drain.
+    - Near the end of that time, boil the noodles for 7 minutes, until very soft, and drain.
     - Lift out the ginger and cinnamon stick. Crush some of the potato to thicken the broth, add the coconut milk and heat gently for 3 minutes.
     - Pour over the noodles and let the bowls stand for 8 minutes, until just warm.
 
@@ -881,4 +881,4 @@
     - Blend the onions, ginger and garlic to a pulp. Cook in the oil with the bay leaves over a medium heat for 12 minutes, until dry and starting to brown.
     - Add the ground coriander, chilli powder, ground cloves and passata and stir for 5 minutes, until the oil shows at the edges.
     - Add the beans and water and simmer over a low heat for 25 minutes, mashing a ladleful halfway, until the gravy is creamy.
-    - Meanwhile, rinse the rice and boil it for 10 minutes, until tender. Drain and serve with the rajma poured generously over.
+    - Meanwhile, rinse the rice and boil it for 10 minutes, until tender. Drain it, remove the bay leaves and pour the rajma generously over.

@@ -327,10 +327,11 @@
     - 2 tsp sherry-vinegar
     - 1 tsp smoked-paprika
     - 6 g parsley, washed and chopped
+    - 2 pinch salt
   steps:
     - Brown the almonds under a medium grill for 3 minutes and tip them into a blender.
     - Rub the spring onions and tomatoes with a little oil and grill on high for 7 minutes, turning, until limp and black in patches.
-    - Add the tomatoes to the nuts with the roasted peppers, garlic, vinegar, paprika and remaining oil, and blend to a coarse sauce.
+    - Add the tomatoes to the nuts with the roasted peppers, garlic, vinegar, paprika, salt and remaining oil, and blend to a coarse sauce.
     - Sprinkle with the parsley and dip the spring onions, holding them by their green ends.
 
 - title: Roasted carrot and tahini dip

@@ -146,7 +146,7 @@
   steps:
     - Turn the potatoes, onion and salt in most of the oil in a small non-stick pan. Cover and cook on medium-low for 20 minutes, turning often, until breaking up.
     - Beat the eggs in a large bowl, fold in the hot vegetables and let them soak for 5 minutes.
-    - Return everything to the pan with the remaining oil and cook on low for 8 minutes, tucking in the edge.
+    - Return everything to the pan with the remaining oil and cook on low for 8 minutes, until nearly set, tucking in the edge.
     - Invert on to a plate, slide it back in and cook for 5 minutes, until firm at the centre.
     - Rest for 10 minutes, until just warm, before cutting in wedges.
 
@@ -219,7 +219,7 @@
     - 2 egg
     - 100 ml gluten-free-chicken-stock, cold
     - 130 ml water
-    - 4 pinch tamari
+    - 0.2 tsp tamari
     - 60 g silken-tofu
   steps:
     - Stir the eggs, stock, water and tamari together gently, without raising a froth.
@@ -355,9 +355,10 @@
     - 30 g cheddar, grated
     - 0.5 avocado, sliced
     - 2 tsp lime-juice
+    - 2 pinch salt
   steps:
     - Fry the tortilla strips in the oil over a medium-high heat for 4 minutes, until they rattle in the pan.
-    - Add the spring onions and chilli for 1 minute, then lower the heat and stir in the eggs for 3 minutes, until set.
+    - Add the spring onions and chilli for 1 minute, then lower the heat and stir in the eggs and salt for 3 minutes, until set.
     - Let the Cheddar melt over the top and serve with the avocado, sharpened with the lime juice.
 
 - title: Rolex, Ugandan omelette roll
@@ -406,7 +407,7 @@
     - 1 tbsp rapeseed-oil
   steps:
     - Prick the aubergines and grill on high for 22 minutes, turning, until black and collapsed. Cover for 10 minutes, then peel, leaving the stalks on.
-    - Meanwhile, boil the rice for 11 minutes, until soft, then drain and keep covered.
+    - Near the end of that time, boil the rice for 11 minutes, until soft, then drain and keep covered.
     - Fan out the aubergine flesh with a fork. Beat the eggs with the fish sauce and bathe each aubergine in it.
     - Lay them in the oil over a medium heat, pour on any spare egg and cook for 4 minutes a side, until golden and set. Eat with the rice.
 
@@ -528,7 +529,7 @@
     - 1 tsp dijon-mustard
     - 90 g cheddar, grated
   steps:
-    - Brush the holes of a bun tin well with the oil and turn the oven to 180 °C (160 °C fan).
+    - Brush the holes of a muffin tin well with the oil and turn the oven to 180 °C (160 °C fan).
     - Boil the broccoli for 4 minutes, until tender, pat it dry and share it among the holes.
     - Whisk the eggs, milk and mustard in a jug, pour in almost to the top and cover with the Cheddar.
     - Bake for 18 minutes, until domed and firm, and ease out with a knife.
@@ -602,7 +603,7 @@
     - 1 tbsp olive-oil
     - 60 g mozzarella, sliced
   steps:
-    - Boil the spaghetti for 9 minutes and rinse it cool, or use some cooked the day before.
+    - Boil the spaghetti for 9 minutes, until just tender, and rinse it cool, or use some that was cooked yesterday and kept in the fridge.
     - Toss it with the beaten eggs, black pepper and most of the hard cheese.
     - Heat the oil in a small pan on medium-low. Press in half the pasta, then the mozzarella, then the other half, and cook for 7 minutes, until crusty below.
     - Flip with the help of a plate and cook for 6 minutes, until the egg is set inside. Dust with the remaining hard cheese.

@@ -1,5 +1,5 @@
 - title: Soft yoghurt flatbreads with herby chickpeas
-  introduction: Pillowy pan breads with no yeast and no waiting, torn and scooped through lemony chickpeas.
+  introduction: Pillowy pan breads with no yeast and no rising, torn and scooped through lemony chickpeas.
   meal: main
   cuisine: middle_eastern
   method: pan_cook
@@ -7,8 +7,8 @@
   temperature: hot
   form: flatbread
   servings: 2
-  minutes: 35
-  activeMinutes: 25
+  minutes: 45
+  activeMinutes: 30
   toppings: [chickpeas, parsley]
   ingredients:
     - 300 g plain-flour
@@ -24,7 +24,7 @@
     - Cover the dough and let it rest for 10 minutes.
     - Meanwhile, lightly crush the chickpeas with the oil, lemon juice, cumin and parsley.
     - Pull off pieces of dough the size of a tennis ball and roll each 5 mm thick on the floured worktop.
-    - Cook them one at a time in a dry frying pan over a medium-high heat for 2 minutes a side, until puffed and freckled brown. Stack under a cloth so that they stay soft.
+    - Cook them one at a time in a dry frying pan over a medium-high heat for 2 minutes a side, until puffed and freckled brown. Stack them under a cloth so that they stay soft, and allow 12 minutes for the rest.
     - Spoon the chickpeas over the flatbreads, or tear and scoop.
 
 - title: Banana and cinnamon porridge
@@ -194,10 +194,11 @@
     - 1300 ml free-from-vegetable-stock
     - 1 lemon, washed
     - 2 tsp dried-mint
+    - 4 pinch salt
   steps:
     - Warm most of the oil in a large pan over a medium heat. Soften the onion and carrots in it for 7 minutes.
     - Stir in the tomato purée and cumin and cook for 1 minute, until brick red.
-    - Add the lentils and stock. Simmer, half covered, for 20 minutes, until the lentils have collapsed.
+    - Add the lentils, stock and salt. Simmer, half covered, for 20 minutes, until the lentils have collapsed.
     - Blend until smooth, then squeeze in the lemon a little at a time, tasting as you go.
     - Mix the mint with the remaining oil and trickle it over each bowl.
 
@@ -241,11 +242,11 @@
     - 3 spring-onion, sliced
     - 320 g peas
     - 120 g cannellini-beans, rinsed
-    - 500 ml gluten-free-vegetable-stock
+    - 500 ml gluten-free-vegetable-stock, hot
     - 20 g basil, washed
   steps:
     - Soften the spring onions in the oil over a medium heat for 2 minutes.
-    - Tip in the peas, beans and hot stock, and simmer for 5 minutes, until the peas are tender but still bright.
+    - Tip in the peas, beans and stock, and simmer for 5 minutes, until the peas are tender but still bright.
     - Scoop out a spoonful of peas. Add most of the basil to the pan and blend until smooth.
     - Serve topped with the saved peas and the smallest basil leaves.
 
@@ -340,7 +341,7 @@
   activeMinutes: 10
   toppings: [watermelon, feta, mint, pistachios]
   ingredients:
-    - 450 g watermelon, chilled, weighed without rind
+    - 450 g watermelon, chilled, washed before cutting, weighed without rind
     - 0.5 cucumber, washed
     - 1 lime, washed
     - 2 tsp olive-oil
@@ -393,7 +394,7 @@
     - 100 g quinoa, rinsed
     - 50 g parsley, washed
     - 15 g mint, washed
-    - 3 tomato, finely diced
+    - 3 tomato, washed and finely diced
     - 2 spring-onion, washed and finely sliced
     - 1 lemon, washed
     - 5 tsp olive-oil
@@ -512,7 +513,7 @@
   steps:
     - Boil the potatoes for 15 minutes, until they slip off the tip of a knife.
     - Meanwhile, bring the stock and bay leaf to a bare simmer in a lidded pan. Add the cod, cover and poach over a low heat for 7 minutes, until opaque and easy to flake.
-    - Drain the potatoes and mash them with the oil and enough poaching liquid to make a loose purée.
+    - Discard the bay leaf. Drain the potatoes and mash them with the oil and enough poaching liquid to make a loose purée.
     - Flake the fish over the mash, feeling for bones. Moisten with a little more of the liquid and leave for 5 minutes, until just warm.
 
 - title: Butternut macaroni cheese
@@ -593,7 +594,7 @@
     - Mix the turkey, courgette, breadcrumbs, salt and half the oregano. Shape into balls 3 cm across, then wash your hands.
     - Brown the meatballs in the oil in a wide pan over a medium-high heat for 6 minutes, adding the garlic near the end.
     - Pour in the passata, add the remaining oregano, cover and simmer for 15 minutes, until a meatball cut open shows no pink.
-    - Meanwhile, boil the spaghetti for 10 minutes and drain it.
+    - Meanwhile, boil the spaghetti for 10 minutes, until just tender, and drain it.
     - Twirl into bowls, spoon over the meatballs and sauce, and add the basil.
 
 - title: Sweet potatoes stuffed with smoky black beans
@@ -791,7 +792,7 @@
   steps:
     - Blend the butter beans with the lemon juice, water and most of the oil and rosemary until fluffy.
     - Swirl into a bowl and top with the last of the oil and rosemary.
-    - Cut the yellow pepper into wide strips for dipping. Any spare dip keeps in the fridge for 2 days.
+    - Cut the yellow pepper into wide strips for dipping. Keep any spare dip in the fridge and eat it within 24 hours.
 
 - title: Peanut butter and date bites
   introduction: A lot of energy in a mouthful or so, for when a meal is too much.
@@ -815,7 +816,7 @@
     - Pulse the dates in a food processor until they form a sticky paste.
     - Add the peanut butter, milk powder, water and most of the oats, and pulse until the mixture holds when pinched.
     - Shape into balls 3 cm across and press them into the remaining oats.
-    - Chill for 20 minutes to firm up. They keep in a tub in the fridge for 5 days.
+    - Chill for 20 minutes to firm up. Eat them from the fridge within 24 hours, and freeze the rest in a tub.
 
 - title: Rice cakes with banana and ginger
   introduction: Dry, plain and quick, to nibble before you get out of bed or between meals.
@@ -910,7 +911,7 @@
   temperature: room
   form: muffins
   servings: 10
-  minutes: 45
+  minutes: 60
   activeMinutes: 15
   toppings: [apple]
   ingredients:
@@ -928,7 +929,7 @@
     - Heat the oven to 190 °C (170 °C fan) and put a paper case for each serving in a muffin tin. Mix the flour, bran, baking powder, mixed spice and sugar.
     - Beat the eggs with the buttermilk and oil. Cut a few thin slices of apple for the tops and grate in the rest.
     - Fold the wet mixture and sultanas into the dry, stopping as soon as no flour shows. Fill the cases and lay the slices on top.
-    - Bake for 22 to 25 minutes, until a skewer comes out clean, and lift on to a rack to cool.
+    - Bake for 22 to 25 minutes, until a skewer comes out clean, and lift on to a rack to cool for 15 minutes.
 
 - title: Ginger oat thins
   introduction: Crisp, plain biscuits to keep by the bed or take to treatment.
@@ -972,7 +973,7 @@
     - 400 ml light-coconut-milk
     - 350 ml water
     - 2 tbsp caster-sugar
-    - 240 g cantaloupe-melon, weighed without rind
+    - 240 g cantaloupe-melon, washed before cutting, weighed without rind
   steps:
     - Bring the rice, coconut milk, water and sugar to a simmer. Cook over a low heat for 30 minutes, stirring often, until the grains are completely soft.
     - Spread in a shallow dish so that it cools fast. After 10 minutes, cover and chill for 1 hour.
@@ -990,7 +991,7 @@
   minutes: 310
   activeMinutes: 10
   ingredients:
-    - 450 g honeydew-melon (sieved), weighed without rind
+    - 450 g honeydew-melon (sieved), washed before cutting, weighed without rind
     - 100 ml coconut-water
     - 4 g mint, washed
     - 1 tbsp maple-syrup

@@ -18,10 +18,11 @@
     - 2 tsp lemon-juice
     - 8 g chives, washed and snipped
     - 50 g watercress, washed
+    - 3 pinch salt
   steps:
     - Simmer the potatoes for 14 minutes, until they slide off a knife.
     - Meanwhile, grill the mackerel skin side up on high for 6 minutes, until the skin blisters and the flesh is opaque.
-    - Drain the potatoes and leave them with the fish for 6 minutes, until just warm. Coat them in the crème fraîche, horseradish, lemon juice and chives.
+    - Drain the potatoes and leave them with the fish for 6 minutes, until just warm. Coat them in the crème fraîche, horseradish, lemon juice, chives and salt.
     - Tuck in the watercress and flake the mackerel over, feeling for bones.
 
 - title: Trout, watercress and apple salad
@@ -46,9 +47,10 @@
     - 1 apple, washed
     - 80 g watercress, washed
     - 15 g pumpkin-seeds
+    - 2 pinch salt
   steps:
-    - Lay the trout and bay leaf in a shallow pan of simmering water and poach on low for 8 minutes, until the fish flakes easily. Cool on a plate for 6 minutes.
-    - Meanwhile, whisk the vinegar, oil, mustard and dill, and slice the apple thinly into it.
+    - Lay the trout and bay leaf in a shallow pan of simmering water and poach on low for 8 minutes, until the fish flakes easily. Discard the bay and cool the fish on a plate for 6 minutes.
+    - Meanwhile, whisk the vinegar, oil, mustard, dill and salt, and slice the apple thinly into it.
     - Toss with the watercress. Peel the skin from the trout, break it over in big pieces and add the pumpkin seeds.
 
 - title: Sardine, tomato and caper salad
@@ -202,10 +204,11 @@
     - 5 g tarragon, washed and chopped
     - 140 g grapes, washed and halved
     - 10 g flaked-almonds
+    - 2 pinch salt
   steps:
     - Steam the chicken and potatoes over simmering water for 20 minutes, until the meat has no pink at its centre and the slices are tender.
     - Dice the chicken, spread everything on a plate and chill for 25 minutes.
-    - Blend the yoghurt, mayonnaise, vinegar and tarragon with a fork, and fold in the chicken, potatoes and grapes.
+    - Blend the yoghurt, mayonnaise, vinegar, tarragon and salt with a fork, and fold in the chicken, potatoes and grapes.
     - Scatter with the almonds and serve cold.
 
 - title: Pork, plum and watercress salad

@@ -62,7 +62,7 @@
   steps:
     - Crush the raspberries with the sugar and leave for 10 minutes to run, then rub through a sieve.
     - Whisk the purée with the honey, yoghurt and lemon juice.
-    - Freeze in a shallow tub for 4 hours, beating the frozen edges into the middle every 60 minutes, until it holds a scoop.
+    - Freeze in a shallow tub for 4 hours, beating the frozen edges into the middle every hour, until it holds a scoop.
     - If it has been stored for longer, soften it in the fridge before serving.
 
 - title: Lemon and basil granita
@@ -204,7 +204,7 @@
     - Whisk the water, sugar, cocoa and coffee over a medium heat for 5 minutes, until it has boiled up and turned glossy.
     - Off the heat, add the chocolate and blend for 30 seconds, so that it will not separate.
     - Pour into a tub and cool for 35 minutes.
-    - Freeze for 5 hours, whisking hard every 60 minutes, until thick enough to scoop.
+    - Freeze for 5 hours, whisking hard every hour, until thick enough to scoop.
 
 - title: Peanut butter ice cream
   introduction: Silken tofu takes the place of custard in a rich, smooth scoop that is filling for its size.
@@ -218,7 +218,7 @@
   minutes: 265
   activeMinutes: 12
   ingredients:
-    - 300 g silken-tofu, drained
+    - 300 g silken-tofu, from a newly opened pack, drained
     - 140 g peanut-butter
     - 120 ml maple-syrup
     - 220 ml soya-drink

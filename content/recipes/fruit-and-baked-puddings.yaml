@@ -70,7 +70,7 @@
     - Bring the water, sugar, vanilla and bay leaf to a simmer in a pan that will hold the fruit closely.
     - Slip in the pears, cover with a circle of baking paper and poach over a low heat for 25 minutes, until translucent and very tender.
     - Lift them into a dish. Boil the liquid over a high heat for 8 minutes, until reduced by half, and strain it over.
-    - Cool for 20 minutes and chill for 1 hour. They keep for up to 3 days.
+    - Cool for 20 minutes and chill for 1 hour. Eat them within 24 hours.
 
 - title: Roasted plums with star anise
   introduction: Even hard, disappointing plums turn rich and winey in a hot oven.
@@ -87,14 +87,14 @@
   ingredients:
     - 5 plum, halved and stoned
     - 2 star-anise (infused)
-    - 6 g ginger, sliced
+    - 6 g ginger (infused), sliced
     - 4 tbsp orange-juice
     - 1 tbsp brown-sugar
   steps:
     - Heat the oven to 200 °C (180 °C fan) and fit the plums into a small dish, cut side up.
     - Tuck the star anise and ginger between them, add the orange juice and sprinkle the sugar on the fruit.
     - Roast for 22 minutes, basting halfway, until the skins wrinkle and the juice runs crimson.
-    - Cool for 10 minutes, until just warm, and leave the whole spices in the dish when you serve.
+    - Cool for 10 minutes, until just warm, and leave the ginger and star anise in the dish when you serve.
 
 - title: Grilled pineapple with lime and mint
   introduction: Hot, caramelised wedges get a scattering of fresh green mint sugar.

@@ -77,9 +77,10 @@
     - 15 g mint, washed and shredded
     - 40 g rocket, washed
     - 35 g pistachios, chopped
+    - 1 pinch salt
   steps:
     - Stir the couscous in the oil over a medium heat for 2 minutes, until patchily golden.
-    - Add the cinnamon, stock and apricots. Cover and simmer gently for 9 minutes, until the liquid has gone and the pearls are bouncy.
+    - Add the cinnamon, stock, salt and apricots. Cover and simmer gently for 9 minutes, until the liquid has gone and the pearls are bouncy.
     - Spread over a large plate, sprinkle with the lemon juice and cool for 6 minutes.
     - Fork through the mint, rocket and pistachios.
 
@@ -216,7 +217,7 @@
     - 20 g basil, washed and torn
   steps:
     - Shake the millet in a dry saucepan over a medium heat for 3 minutes, until it smells toasty.
-    - Pour in the water carefully, as it will spit. Cover and cook on low for 15 minutes, until absorbed, then rake on to a plate and cool for 10 minutes.
+    - Pour in the water carefully, as it will spit. Once it boils, cover and cook on low for 15 minutes, until absorbed, then rake on to a plate and cool for 10 minutes.
     - Meanwhile, let the roasted peppers and olives sit in the oil and vinegar.
     - Crumble in the millet, breaking up any clumps, and toss with the basil.
 

@@ -88,10 +88,11 @@
     - 450 ml free-from-vegetable-stock
     - 230 g long-grain-rice
     - 1 tbsp rapeseed-oil
+    - 4 pinch salt
   steps:
-    - Set aside a few coriander leaves and blend the rest with the spinach, chilli, onion and stock until liquid.
+    - Set aside a few coriander leaves and blend the rest with the spinach, chilli, onion, salt and stock until liquid.
     - Toast the rice in the oil over a medium heat for 3 minutes, until chalky white.
-    - Pour in the green broth, cover and cook on low for 16 minutes, until absorbed. Rest for 5 minutes.
+    - Pour in the green broth, bring to the boil, cover and cook on low for 16 minutes, until absorbed. Rest for 5 minutes.
     - The green will have risen to the top, so fork it back through before adding the saved leaves.
 
 - title: South Indian tamarind rice
@@ -142,7 +143,7 @@
     - 4 pinch salt
   steps:
     - Soften the carrots in the oil with the cinnamon stick over a medium-low heat for 5 minutes, until the oil takes their colour.
-    - Stir in the rice, water and salt. Put on a tight lid and cook on low for 15 minutes, until the grains are long and soft.
+    - Stir in the rice, water and salt and bring to the boil. Put on a tight lid and cook on low for 15 minutes, until the grains are long and soft.
     - Take out the cinnamon stick, turn on to a platter and wait 10 minutes, until just warm.
 
 - title: Sweet potato rice, Japanese style
@@ -423,7 +424,7 @@
     - 4 tsp rapeseed-oil
   steps:
     - Heat the oven to 220 °C (200 °C fan). Whisk the flour, salt and eggs to a paste, then thin it gradually with the milk. Rest the batter in a jug for 30 minutes.
-    - Meanwhile, share the oil between most of the holes of a muffin tin and heat it in the oven for 10 minutes.
+    - Near the end of that time, share the oil between most of the holes of a muffin tin and heat it in the oven for 10 minutes.
     - Carefully half fill the oiled holes, where the batter should sizzle.
     - Bake for 22 minutes without opening the door, until well risen, brown and set.
 
@@ -470,7 +471,7 @@
     - 3 pinch salt
   steps:
     - Stir the quinoa in the oil over a medium-high heat for 4 minutes, until dry and crackling.
-    - Add the stock and salt, cover and turn to low for 14 minutes, until each grain shows a white ring.
+    - Add the stock and salt and let it come to the boil. Cover and turn to low for 14 minutes, until each grain shows a white ring.
     - Stand for 5 minutes, then lift the parsley and lemon zest through with a fork.
 
 - title: Refried pinto beans

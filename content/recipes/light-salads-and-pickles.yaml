@@ -122,7 +122,7 @@
     - Shake dry and dress with the garlic, soy sauce, vinegar and sesame oil. Top with the sesame seeds and chilli flakes.
 
 - title: Swedish pressed cucumber
-  introduction: Pressgurka is a sweet, clean, wafer-thin pickle to keep in the fridge.
+  introduction: Pressgurka is a sweet, clean, wafer-thin pickle, eaten cold from the fridge.
   meal: side
   cuisine: nordic
   method: no_cook
@@ -143,7 +143,7 @@
   steps:
     - Slice the cucumber thin enough to see through and layer it in a dish with the salt. Weigh it down with a plate and a heavy tin for 30 minutes.
     - Stir the vinegar, sugar and water until the liquid is clear.
-    - Squeeze the slices, drop them in with the dill and chill for 30 minutes. They keep for up to 2 days in the fridge.
+    - Squeeze the slices, drop them in with the dill and chill for 30 minutes. Keep them in the fridge and eat within 24 hours.
 
 - title: Red cabbage and apple slaw
   introduction: A glossy purple slaw with caraway and nothing creamy in it.
@@ -373,7 +373,7 @@
     - Cut the mooli and carrots into thick matchsticks. Knead with the salt for 3 minutes, until a piece bends double without breaking.
     - Rinse, wring out and pack into a clean jar.
     - Dissolve the sugar in the water, add the vinegar and pour it in to cover.
-    - Refrigerate for 1 hour before eating, and use within 3 days.
+    - Refrigerate for 1 hour before eating, and use within 24 hours.
 
 - title: Mechouia, Tunisian grilled pepper salad
   introduction: Blackened vegetables are peeled and chopped into a smoky, spoonable salad.

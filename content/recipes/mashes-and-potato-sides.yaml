@@ -296,8 +296,9 @@
     - 2 pinch saffron
     - 2 potato, peeled and thickly sliced
     - 1 tbsp olive-oil
+    - 2 pinch salt
   steps:
-    - Bring the stock and water to a simmer in a wide pan and crumble in the saffron.
+    - Bring the stock, water and salt to a simmer in a wide pan and crumble in the saffron.
     - Lay in the potatoes, add the oil and cook covered on a low heat for 20 minutes, until a spoon cuts them.
     - Remove the lid and rock the pan over a medium heat for 4 minutes, until the liquid turns creamy.
     - Baste the slices and set aside for 8 minutes, until just warm.
@@ -321,9 +322,10 @@
     - 5 potato, peeled and thinly sliced
     - 3 pinch black-pepper
     - 400 ml free-from-vegetable-stock, hot
+    - 5 pinch salt
   steps:
     - Heat the oven to 190 °C (170 °C fan). Soften the onions with the thyme in half the oil over a medium heat for 8 minutes, until straw coloured.
-    - Layer them in a dish with the potatoes and black pepper, ending with neat overlapping slices. Pour in the stock and brush with the remaining oil.
+    - Layer them in a dish with the potatoes, salt and black pepper, ending with neat overlapping slices. Pour in the stock and brush with the remaining oil.
     - Cover with foil and bake for 35 minutes.
     - Uncover and bake for 30 minutes more, until browned and a knife meets no resistance.
 
@@ -372,11 +374,12 @@
     - 3 tbsp olive-oil
     - 3 garlic, grated
     - 1 tbsp dried-oregano
-    - 6 g rosemary, on the sprig
+    - 6 g rosemary (infused), on the sprig
+    - 5 pinch salt
   steps:
-    - Heat the oven to 200 °C (180 °C fan). Fit the potatoes snugly in a metal tin and pour over the stock, lemon juice and oil. Stir in the garlic, oregano and rosemary.
+    - Heat the oven to 200 °C (180 °C fan). Fit the potatoes snugly in a metal tin and pour over the stock, lemon juice and oil. Stir in the garlic, oregano, salt and rosemary.
     - Roast for 40 minutes, until most of the liquid has gone.
-    - Turn carefully and roast for 25 minutes more, until sticky and bronzed along the edges. Scrape the juices over to serve.
+    - Turn carefully and roast for 25 minutes more, until sticky and bronzed along the edges. Remove the rosemary and scrape the juices over to serve.
 
 - title: Patatas bravas from the oven
   introduction: Crunchy cubes come with a smoky red sauce and no pan of hot fat.

@@ -26,7 +26,7 @@
     - Cook the onion, carrots and celery in the oil over a medium-low heat for 10 minutes, until soft and sweet.
     - Raise the heat and brown the beef for 5 minutes. Add the milk and let it boil away for 4 minutes.
     - Add the tomatoes, bay and salt and simmer lazily for 45 minutes, until thick and the meat is cooked through.
-    - Meanwhile, boil the spaghetti for 10 minutes. Drain, toss with the sauce, minus the bay, and top with the cheese.
+    - Near the end of that time, boil the spaghetti for 10 minutes, until just tender. Drain, toss with the sauce, minus the bay, and top with the cheese.
 
 - title: Beef and spinach lasagne
   introduction: Ricotta takes the place of white sauce, which saves a pan.
@@ -116,7 +116,7 @@
   steps:
     - Work the pork with the fennel seeds, garlic, chilli and salt. Pinch it into the hot oil in small nuggets and brown on medium-high for 5 minutes.
     - Add the diced fennel for 4 minutes, then the passata. Cover and simmer for 18 minutes, until the pork is cooked through.
-    - Meanwhile, boil the penne for 11 minutes and save a ladle of its water as you drain.
+    - Meanwhile, boil the penne for 11 minutes, until just tender, and save a ladle of its water as you drain.
     - Stir the pasta and mascarpone into the sauce, loosening with the saved water.
 
 - title: Chicken and broccoli pasta bake
@@ -140,10 +140,11 @@
     - 550 ml semi-skimmed-milk
     - 0.5 tsp garlic-granules
     - 110 g cheddar, grated
+    - 4 pinch salt
   steps:
     - Heat the oven to 200 °C (180 °C fan). Boil the fusilli for 8 minutes, with the broccoli for the last 2 minutes, and drain.
     - Meanwhile, cook the chicken in the butter over a medium heat for 5 minutes. Dust with the flour and stir.
-    - Add the milk gradually with the garlic granules and simmer for 4 minutes. Melt in half the Cheddar and fold in the pasta and broccoli.
+    - Add the milk gradually with the garlic granules and salt and simmer for 4 minutes. Melt in half the Cheddar and fold in the pasta and broccoli.
     - Top with the remaining cheese in a dish and bake for 20 minutes, until golden and the chicken is cooked through.
 
 - title: One-pan lemon chicken orzo
@@ -195,7 +196,7 @@
   steps:
     - Mash the turkey and carrot into the milk and stock in a cold pan, so that no clumps form, and add the rosemary.
     - Simmer half covered on low for 30 minutes, until the meat is cooked through and only a little liquid is left. Remove the sprig and any loose needles.
-    - Meanwhile, boil the tagliatelle for 12 minutes, until properly soft.
+    - Near the end of that time, boil the tagliatelle for 12 minutes, until properly soft.
     - Drain and stir it into the ragù with the cheese. Leave for 6 minutes, until just warm.
 
 - title: Turkish pasta with mince and garlic yoghurt
@@ -305,7 +306,7 @@
   steps:
     - Cover the sultanas and saffron with a little boiling water. Brown the pine nuts in a dry pan over a medium heat for 2 minutes and set aside.
     - Cook the fennel in the oil on medium-low for 12 minutes, until very soft.
-    - Meanwhile, boil the spaghetti for 9 minutes, keeping some of the water when you drain it.
+    - Meanwhile, boil the spaghetti for 9 minutes, until just tender, keeping some of the water when you drain it.
     - Add the sardines and the sultanas with their liquid to the fennel and break them up for 3 minutes. Toss with the pasta, dill, pine nuts and a splash of the saved water.
 
 - title: Salmon and pea pasta shells
@@ -327,10 +328,11 @@
     - 70 g cream-cheese
     - 1 tsp lemon-zest, from washed fruit
     - 6 g chives, washed and snipped
+    - 2 pinch salt
   steps:
     - Boil the pasta in a roomy pan for 7 minutes.
     - Add the salmon and peas and simmer gently for 5 minutes, until the fish is opaque in the middle and the shells are tender.
-    - Drain, keeping a ladle of the water. Melt the cream cheese in it with the zest, then fold everything back in with the chives.
+    - Drain, keeping a ladle of the water. Melt the cream cheese in it with the zest and salt, then fold everything back in with the chives.
 
 - title: Crab linguine with lemon
   introduction: Light and a little luxurious, with just a prickle of chilli.
@@ -354,7 +356,7 @@
     - 12 g parsley, washed and chopped
     - 40 g rocket, washed
   steps:
-    - Cook the linguine in plenty of boiling water for 9 minutes.
+    - Cook the linguine in plenty of boiling water for 9 minutes, until just tender.
     - Meanwhile, warm the chilli and garlic in the oil over a low heat for 3 minutes. Add the crab and a ladle of pasta water and heat for 2 minutes.
     - Lift the pasta into the pan, add the lemon zest and a good squeeze of its juice and toss for 1 minute, until silky. Fold in the parsley and rocket.
 
@@ -481,7 +483,7 @@
     - 4 tsp soy-sauce
     - 1 tbsp oyster-sauce
   steps:
-    - Boil the noodles for 4 minutes, drain well and toss with the sesame oil.
+    - Boil the noodles for 4 minutes, until just tender, drain well and toss with the sesame oil.
     - Meanwhile, stir-fry the chicken in the rapeseed oil over a high heat for 5 minutes, until no longer pink.
     - Add the carrot, beansprouts and spring onions and toss for 3 minutes, until piping hot.
     - Add the noodles and leave them untouched for 1 minute, then toss with the soy sauce and oyster sauce until evenly brown.
@@ -626,7 +628,7 @@
     - 15 g peanuts, chopped
   steps:
     - Stir-fry the pork in the oil over a high heat for 6 minutes, until crisp and cooked through. Add the chilli, five-spice and hoisin for 1 minute.
-    - Meanwhile, boil the noodles with the pak choi for 4 minutes.
+    - Meanwhile, boil the noodles with the pak choi for 4 minutes, until both are just tender.
     - Whisk the tahini, soy sauce and vinegar with a ladle of the noodle water and share between bowls.
     - Add the drained noodles and pak choi, then the pork and peanuts.
 
@@ -684,7 +686,7 @@
   steps:
     - Stir the curry paste and curry powder with the thick top of the coconut milk over a medium heat for 3 minutes, until it splits.
     - Add the chicken, stock, fish sauce, sugar and remaining coconut milk. Cover and simmer for 22 minutes, until cooked through, then pull the meat into pieces.
-    - Meanwhile, boil the noodles for 4 minutes and drain them into deep bowls.
+    - Near the end of that time, boil the noodles for 4 minutes, until just tender, and drain them into deep bowls.
     - Ladle on the curry and top with the shallot, coriander and lime.
 
 - title: Soft udon with chicken and egg

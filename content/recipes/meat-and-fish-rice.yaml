@@ -18,10 +18,10 @@
     - 130 g jasmine-rice, rinsed
     - 2 tsp tamari
     - 1.5 tsp sesame-oil
-    - 120 g cucumber, peeled and sliced
+    - 120 g cucumber, washed, peeled and sliced
   steps:
     - Poach the chicken with the ginger and spring onions in the water at a bare simmer for 17 minutes, until no pink remains. Lift out and cover.
-    - Strain the broth. Put the rice in a small pan with enough broth to cover it by 1 cm, and cook with a lid on low for 12 minutes.
+    - Strain the broth. Put the rice in a small pan with enough broth to cover it by 1 cm. Bring to the boil and cook with a lid on low for 12 minutes.
     - Rest the rice for 5 minutes, then fluff it on to plates and let it cool until just warm.
     - Slice the chicken over it and dress with the tamari, oil and a little broth. Add the cucumber, and sip any spare broth alongside.
 
@@ -47,10 +47,10 @@
     - 130 g sushi-rice, rinsed
     - 0.5 nori, shredded
   steps:
-    - Simmer the onion and chicken with the stock, tamari and sugar in a small frying pan over a medium heat for 9 minutes, until the meat is cooked through.
-    - Meanwhile, boil the rice for 14 minutes, drain and pack loosely into bowls.
-    - Pour the eggs over in a spiral, cover and cook on low for 4 minutes, until fully set.
-    - Slide the egg and its juices on top and add the nori.
+    - Boil the rice for 14 minutes, until tender, drain and pack loosely into bowls.
+    - Meanwhile, simmer the onion and chicken with the stock, tamari and sugar in a small frying pan over a medium heat for 9 minutes, until the meat is cooked through.
+    - Pour the eggs over the chicken in a spiral, cover and cook on low for 4 minutes, until fully set.
+    - Slide the egg and its juices on to the rice and add the nori.
 
 - title: Three-colour soboro rice bowl
   introduction: Neat stripes of sweet ginger chicken, fine egg and green peas.
@@ -105,7 +105,7 @@
   steps:
     - Mix the chicken with the yoghurt, ginger, garlic, garam masala and salt, and keep it in the fridge.
     - Cook the onions in the ghee in a casserole over a medium heat for 20 minutes, until deep brown. Remove half, add the chicken and cook for 10 minutes.
-    - Meanwhile, boil the rice for 6 minutes and drain. Steep the saffron in a good splash of hot water.
+    - Meanwhile, boil the rice for 6 minutes, until half cooked, and drain. Steep the saffron in a good splash of hot water.
     - Layer most of the mint and all the rice over the chicken and sprinkle with the saffron water. Seal with foil and a lid and steam on the lowest heat for 22 minutes, until the meat is cooked through.
     - Rest for 10 minutes, then turn out gently and top with the saved onions and mint.
 
@@ -132,12 +132,12 @@
     - 4 pinch salt
     - 200 g butter-beans, rinsed
     - 300 g paella-rice
-    - 3 g rosemary, washed, sprigs
+    - 3 g rosemary (infused), washed, sprigs
   steps:
     - Brown the chicken thoroughly in the oil in your widest pan over a medium-high heat for 9 minutes.
     - Add the green beans for 3 minutes, then the tomatoes and paprika for 3 minutes, until dry.
     - Add the stock, saffron, salt and butter beans and bring to the boil. Scatter in the rice, level it and lay the rosemary on top.
-    - Simmer without stirring for 19 minutes, until the liquid has gone and the chicken is cooked through. Rest under a cloth for 5 minutes.
+    - Simmer without stirring for 19 minutes, until the liquid has gone and the chicken is cooked through. Remove the rosemary and rest off the heat under a cloth for 5 minutes.
 
 - title: Arroz con pollo with coriander
   introduction: Peru's chicken and rice is bright green from a whole bunch of herbs.
@@ -339,10 +339,11 @@
     - 2 tsp mixed-herbs
     - 400 g chopped-tomatoes
     - 500 ml gluten-free-chicken-stock
+    - 6 pinch salt
   steps:
     - Coat the turkey in the paprika and chilli powder and sear in the oil over a medium-high heat for 4 minutes. Lift it out.
     - Cook the onion, celery and peppers in the pan for 7 minutes, scraping up the brown bits.
-    - Add the rice, herbs, tomatoes, stock and turkey. Cover and cook on low for 23 minutes, until the rice is tender and the meat has no pink inside.
+    - Add the rice, herbs, tomatoes, stock, salt and turkey and bring to the boil. Cover and cook on low for 23 minutes, until the rice is tender and the meat has no pink inside.
     - Leave the lid on for 5 minutes, then turn it over with a fork.
 
 - title: Uzbek plov with lamb and carrots
@@ -399,7 +400,7 @@
   steps:
     - Stir the almonds and pine nuts in a dry saucepan over a medium heat for 3 minutes, until golden, and tip them out.
     - Brown the lamb in the same pan for 6 minutes, until no longer pink. Add the cinnamon, allspice, salt and rice.
-    - Pour in the stock, cover and cook on low for 13 minutes, then rest off the heat for 5 minutes.
+    - Pour in the stock, bring to the boil, cover and cook on low for 13 minutes, then rest off the heat for 5 minutes.
     - Top with the nuts and serve with the yoghurt.
 
 - title: Peppers stuffed with beef and rice
@@ -426,7 +427,7 @@
     - 1 tbsp olive-oil
     - 120 ml water
   steps:
-    - Heat the oven to 190 °C (170 °C fan). Boil the rice for 6 minutes, rinse it cold and mix with the beef, onion, half the paprika, most of the parsley and the salt.
+    - Heat the oven to 190 °C (170 °C fan). Boil the rice for 6 minutes, until half cooked, rinse it cold and mix with the beef, onion, half the paprika, most of the parsley and the salt.
     - Cut lids from the peppers, pull out the cores and fill loosely. Stand them in a snug dish with their lids on.
     - Stir the passata with the oil, remaining paprika and water and pour around them.
     - Cover and bake for 50 minutes, then uncover for 15 minutes, until wrinkled and the filling is cooked through. Add the remaining parsley.
@@ -543,7 +544,7 @@
     - 0.5 lemon, washed
   steps:
     - Cook the onions in the oil over a medium heat for 22 minutes, until very dark but not burnt. Set a third aside.
-    - Add half the cumin, the cinnamon and stock and simmer for 3 minutes. Stir in the rice, cover and cook on low for 5 minutes.
+    - Add half the cumin, the cinnamon and stock and simmer, covered, for 3 minutes. Stir in the rice, cover and cook on low for 5 minutes.
     - Rub the hake with the salt and remaining cumin, lay it on the rice and cover for 10 minutes, until it flakes easily.
     - Rest for 5 minutes and serve with the saved onions, the almonds and the lemon.
 

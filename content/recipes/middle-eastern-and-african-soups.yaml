@@ -20,7 +20,7 @@
     - 12 g butter
     - 1 tsp dried-mint
   steps:
-    - Cook the rice in the water, covered, over a low heat for 20 minutes, until bursting.
+    - Bring the rice and water to the boil, then cover and cook over a low heat for 20 minutes, until bursting.
     - Whisk the yoghurt, egg yolk and flour together, thin with a ladle of the hot liquid and stir back into the pan.
     - Keep stirring until it bubbles, then simmer for 8 minutes, until the egg is cooked through and the soup is creamy. Add the salt last, so that it does not split.
     - Froth the butter with the mint over a medium heat for 30 seconds and pour it over. Cool for 8 minutes, until just warm.

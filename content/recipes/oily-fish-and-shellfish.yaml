@@ -71,8 +71,9 @@
     - 4 tsp maple-syrup
     - 1 tbsp wholegrain-mustard
     - 2 salmon
+    - 2 pinch salt
   steps:
-    - Heat the oven to 200 °C (180 °C fan). Turn the potatoes and sprouts in the oil and set them cut side down on a tray. Roast for 20 minutes.
+    - Heat the oven to 200 °C (180 °C fan). Turn the potatoes and sprouts in the oil and salt and set them cut side down on a tray. Roast for 20 minutes.
     - Mix the maple syrup with the mustard. Clear a space for the salmon and spoon the glaze on thickly.
     - Roast for 13 minutes, until the fish flakes easily, then nudge the sprouts through any glaze that has run.
 
@@ -184,7 +185,7 @@
   steps:
     - Stir the yoghurt with the garam masala, turmeric and half the salt, and coat the salmon.
     - Space the pieces on a lined tray and grill on high for 9 minutes, turning once, until browned at the corners and opaque inside.
-    - Meanwhile, boil the rice for 10 minutes. Dice the cucumber, tomatoes and onion and toss with the lime juice, coriander and remaining salt.
+    - Meanwhile, boil the rice for 10 minutes, until tender. Dice the cucumber, tomatoes and onion and toss with the lime juice, coriander and remaining salt.
     - Drain the rice and serve with the salmon and salad.
 
 - title: Tinned salmon and potato bake
@@ -262,7 +263,7 @@
   steps:
     - Boil the potatoes in their skins for 17 minutes, until tender.
     - Meanwhile, stew the rhubarb with the sugar, ginger and a splash of water over a low heat for 8 minutes, until it slumps.
-    - Brush the trout with the mustard and press firmly into the oats. Cook in the oil over a medium heat for 7 minutes, turning once, until crisp and cooked through.
+    - Meanwhile, brush the trout with the mustard and press firmly into the oats. Cook in the oil over a medium heat for 7 minutes, turning once, until crisp and cooked through.
     - Serve with the potatoes and a good spoonful of the rhubarb.
 
 - title: Grilled mackerel with gooseberry sauce
@@ -317,7 +318,7 @@
   steps:
     - Cook the mackerel in a little of the oil over a medium-high heat for 5 minutes, turning once, until cooked through. Lay it in a shallow dish.
     - Soften the carrots and onion in the remaining oil for 5 minutes. Add the paprika, ground coriander, bay, vinegar, orange juice and beans and simmer for 4 minutes.
-    - Pour over the fish and cool for 15 minutes, then cover and refrigerate for 2 hours. Serve cold, without the bay, within 2 days.
+    - Pour over the fish and cool for 15 minutes, then cover and refrigerate for 2 hours. Serve cold, without the bay, within 24 hours.
 
 - title: Sardine and tomato stew, Ghanaian style
   introduction: A cupboard supper with plenty of ginger, onion and warmth.
@@ -343,7 +344,7 @@
   steps:
     - Cook the onion in the oil over a medium-high heat for 4 minutes, then stir in the ginger, chilli and curry powder.
     - Meanwhile, boil the rice for 12 minutes, until it has no hard centre, and drain.
-    - Add the tomatoes and let them bubble hard for 8 minutes, until darker and thick.
+    - Add the tomatoes to the onion and let them bubble hard for 8 minutes, until darker and thick.
     - Lay the sardines in the sauce for 3 minutes, until piping hot, and spoon over the rice.
 
 - title: Marmitako, Basque tuna stew
@@ -474,7 +475,7 @@
     - 12 g dill, washed and chopped
   steps:
     - Heat the garlic and fennel seeds in the oil for 1 minute, add the tomatoes and cook over a medium-high heat for 7 minutes, until saucy.
-    - Meanwhile, boil the rice for 12 minutes and shake it dry in a sieve.
+    - Meanwhile, boil the rice for 12 minutes, until tender, and shake it dry in a sieve.
     - Stir the spinach and prawns into the sauce and crumble the feta over. Cover for 5 minutes, until the prawns are opaque and the cheese is soft.
     - Scatter with the dill and serve with the rice.
 
@@ -507,7 +508,7 @@
     - Cook the onion in the oil over a medium heat for 7 minutes, until golden. Add the garlic, ground coriander, paprika, turmeric and chilli for 1 minute.
     - Pour in the coconut milk with the tamarind and okra and simmer for 8 minutes.
     - Meanwhile, boil the rice for 10 minutes, until the grains lengthen and soften, then drain.
-    - Add the prawns and cook for 4 minutes, until curled and opaque. Ladle over the rice.
+    - Add the prawns to the curry and cook for 4 minutes, until curled and opaque. Ladle over the rice.
 
 - title: Prawn and mangetout stir-fry
   introduction: Pink and green in a clear, light sauce, with everything still snappy.
@@ -592,7 +593,7 @@
     - Stir the oil and flour in a heavy pan over a medium-low heat for 14 minutes, until a rich brown.
     - Add the onion, celery and green pepper and cook for 5 minutes, then work in the stock gradually.
     - Add the okra, beans, paprika and thyme and simmer, half covered, for 28 minutes.
-    - Meanwhile, boil the brown rice for 25 minutes and drain it into deep bowls.
+    - Meanwhile, boil the brown rice for 25 minutes, until tender, and drain it into deep bowls.
     - Drop the prawns into the gumbo for 4 minutes, until cooked through, and ladle over the rice.
 
 - title: Soft eggs and prawns, Cantonese style
@@ -616,7 +617,7 @@
     - 1 tsp rapeseed-oil
     - 4 g chives, washed and snipped
   steps:
-    - Boil the rice for 11 minutes, drain and keep it hot under a lid.
+    - Boil the rice for 11 minutes, until tender, drain and keep it hot under a lid.
     - Meanwhile, stir the cornflour into the water and beat in the eggs. Cook the prawns in the oil in a non-stick pan over a medium heat for 3 minutes, until opaque.
     - Pour in the eggs and push them into wide folds on low for 3 minutes, until set with no liquid left.
     - Slide on to the rice and add the chives.

@@ -205,7 +205,7 @@
     - Wrap the quark in a clean cloth and press it under a heavy pan for 20 minutes to dry it.
     - Mix it with the yolk and most of the sugar and plain flour. Use the remaining plain flour to pat out rounds 6 cm wide and 2 cm thick.
     - Cook in the oil, covered, over a medium-low heat for 5 minutes a side, until golden and firm.
-    - Meanwhile, simmer the cherries with the cornflour, the last of the sugar and a good splash of water for 6 minutes, until glossy. Spoon over the syrniki.
+    - Meanwhile, simmer the cherries with the last of the sugar and the cornflour, mixed with a good splash of cold water, for 6 minutes, until glossy. Spoon over the syrniki.
 
 - title: Dutch baby with roasted rhubarb
   introduction: One big oven pancake that billows up and then sinks to hold the fruit.
@@ -388,7 +388,7 @@
     - 160 ml light-coconut-milk
     - 4 tsp brown-sugar
   steps:
-    - Soak the rice in the fridge for 4 hours and drain. Blend with a little of the measured water until no grit remains, then add the rest and the salt. It should be very thin.
+    - Cover the rice with cold water, soak it in the fridge for 4 hours and drain. Blend with a little of the measured water until no grit remains, then add the rest and the salt. It should be very thin.
     - Wipe a non-stick pan with the oil over a medium-high heat. Stir the batter and splash in a ladleful, leaving the holes unfilled.
     - Cover for 1 minute, until the edges lift, and fold into a triangle without flipping. Set each aside until just warm.
     - Dissolve the sugar in the coconut milk and pour it over to soak in.
@@ -489,7 +489,7 @@
   activeMinutes: 24
   toppings: [plum, icing-sugar]
   ingredients:
-    - 3 egg, separated
+    - 3 egg
     - 130 ml whole-milk
     - 80 g plain-flour
     - 2 tbsp caster-sugar
@@ -501,7 +501,7 @@
     - Separate the eggs and beat the yolks with the milk and flour. Whisk the whites stiff with a third of the caster sugar and fold together.
     - Pour into half the butter in a large pan over a medium-low heat and cover for 6 minutes. Cut in quarters, turn and cook for 3 minutes, until set.
     - Meanwhile, stew the plums with the cinnamon, another third of the caster sugar and a splash of water for 9 minutes, until soft.
-    - Tear up the pancake with two forks and toss with the remaining butter and caster sugar for 2 minutes, until glazed. Dust with the icing sugar and serve with the plums.
+    - Tear up the pancake with two forks and toss with the remaining butter and caster sugar for 2 minutes, until glazed. Dust with the icing sugar and serve with the plums, without the cinnamon.
 
 - title: Swedish oven pancake with berries
   introduction: All the batter goes into one tin, so nobody has to stand and flip.

@@ -213,7 +213,7 @@
     - 2 tsp butter
   steps:
     - Toast the buckwheat in a dry saucepan over a medium heat for 3 minutes, until it smells nutty.
-    - Add the water and salt, cover and cook on low for 14 minutes, until the pan is dry.
+    - Add the water and salt, bring to the boil, cover and cook on low for 14 minutes, until the pan is dry.
     - Pour in the milk, add the sugar and simmer for 7 minutes, until the grains split and squash easily.
     - Melt the butter on top and wait 7 minutes, until just warm.
 
@@ -264,7 +264,7 @@
     - 20 g hazelnuts, chopped
   steps:
     - Cover the barley with the water and simmer over a low heat, lid on, for 30 minutes.
-    - Heat the oven to 190 °C (170 °C fan). Add the oat drink and cook uncovered for 20 minutes, stirring now and then, until plump and creamy.
+    - Heat the oven to 190 °C (170 °C fan). Add the oat drink to the barley and cook uncovered for 20 minutes, stirring now and then, until plump and creamy.
     - Meanwhile, sprinkle the plums with the sugar and allspice and bake for 18 minutes, until slumped.
     - Spoon the plums and their syrup over the barley and scatter with the hazelnuts.
 

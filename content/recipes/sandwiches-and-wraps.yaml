@@ -242,7 +242,7 @@
     - 1 potato, peeled and sliced 5 mm thick
     - 30 g coriander, washed
     - 10 g mint, washed
-    - 0.5 green-chilli
+    - 0.5 green-chilli, washed
     - 20 g peanuts
     - 1 tbsp lemon-juice
     - 2 pinch salt
@@ -372,7 +372,7 @@
   temperature: hot
   form: wrap
   servings: 2
-  minutes: 66
+  minutes: 70
   activeMinutes: 14
   toppings: [chicken-thigh, gherkin, parsley]
   ingredients:
@@ -389,7 +389,7 @@
     - 12 g parsley, washed
   steps:
     - Mix the yoghurt, garlic and lemon juice. Stir the tahini into half of it for a sauce and refrigerate.
-    - Heat the oven to 220 °C (200 °C fan). Add the cumin, allspice and cardamom to the other half, coat the chicken and marinate in the fridge for 30 minutes.
+    - Add the cumin, allspice and cardamom to the other half, coat the chicken and marinate in the fridge for 30 minutes. Towards the end, heat the oven to 220 °C (200 °C fan).
     - Open the thighs flat on a lined tray and roast for 24 minutes, until the juices run clear.
     - Carve into slivers and roll in the wraps with the sauce, gherkin and parsley.
 
@@ -413,7 +413,7 @@
     - 2 tortilla-wrap
     - 30 g lactose-free-cream-cheese
   steps:
-    - Slide the turkey into simmering water with the bay leaf and poach on low for 8 minutes, until cooked through. Rest for 5 minutes, until just warm.
+    - Slide the turkey into simmering water with the bay leaf and poach on low for 8 minutes, until cooked through. Discard the bay and rest the meat on a board for 5 minutes, until just warm.
     - Meanwhile, cook the cranberries, sugar and a splash of water over a medium heat for 6 minutes, until burst and jammy.
     - Spread the wraps with the cream cheese and then the sauce. Add the turkey, sliced very thinly, and roll up snugly.
 
@@ -706,7 +706,7 @@
     - 0.3 cucumber, washed and grated
   steps:
     - Mix the flour, yeast, turmeric, half the salt and the measured water to a sticky dough. Cover for 1 hour, until doubled.
-    - Meanwhile, soften the onion in half the oil on medium for 5 minutes. Add the curry powder, chickpeas, remaining salt and water to cover, and simmer for 25 minutes, until breaking down.
+    - Meanwhile, soften the onion in half the oil on medium for 5 minutes. Add the curry powder, chickpeas, remaining salt and enough extra water to cover, and simmer for 25 minutes, until breaking down.
     - With oil on your fingers, pat lumps of dough into thin rounds 12 cm wide. Cook in the remaining oil on medium-high for 1 to 2 minutes a side, until puffed, and wrap in a cloth.
     - Overlap them in pairs and add the chickpeas and cucumber. Stir the tamarind and sugar with a splash of hot water and trickle over.
 
@@ -946,7 +946,7 @@
     - 4 nori
     - 0.3 cucumber, washed and thinly sliced
   steps:
-    - Cook the rice in the water, tightly covered, over a low heat for 12 minutes and let it steam off the heat for 10 minutes.
+    - Bring the rice and water to the boil, cover tightly and cook over a low heat for 12 minutes. Let it steam off the heat for 10 minutes.
     - Spread it on a tray, sprinkle with the vinegar and cool for 8 minutes. Mash the tuna with the mayonnaise and tamari.
     - In the centre of each nori sheet, stack a square of rice, some tuna, cucumber and more rice. Fold the corners in to meet.
     - Rest seam down for 5 minutes, until the nori clings, then halve with a wet knife and eat straight away.

@@ -133,13 +133,14 @@
     - 4 pinch ground-cumin
     - 1 tomato, washed and diced
     - 0.3 red-onion, finely chopped
-    - 0.5 green-chilli, finely chopped
+    - 0.5 green-chilli, washed and finely chopped
     - 15 g coriander, washed and chopped
     - 40 g puffed-rice
     - 25 g peanuts
+    - 2 pinch salt
   steps:
     - Boil the potato over a medium heat for 8 minutes, until tender, then cool it under the tap and drain well.
-    - Meanwhile, stir the tamarind, sugar and cumin with a splash of water to make a runny sauce.
+    - Meanwhile, stir the tamarind, sugar, cumin and salt with a splash of water to make a runny sauce.
     - Combine the potato, tomato, onion, chilli and coriander in a large bowl.
     - When you are ready to eat, add the puffed rice and peanuts, pour on the sauce and toss quickly.
 
@@ -240,7 +241,7 @@
     - Tap each shell all over with the back of a spoon, so that it crazes but stays on.
     - Put the water, tea, tamari, star anise, cinnamon and sugar in a small pan. Add the eggs and simmer on a low heat for 20 minutes, until the shells are deep brown.
     - Stand the pan in a cold sink for 10 minutes, then move everything to a covered tub and chill for 8 hours.
-    - Peel just before eating. Keep them in the fridge and finish them within 2 days.
+    - Lift out the eggs and peel just before eating. Keep them in the fridge and finish them within 24 hours.
 
 - title: Plain onigiri with nori
   introduction: Lightly salted triangles of rice are about as quiet as food can be.
@@ -586,7 +587,7 @@
   steps:
     - Slit each date down its length and pinch the ends so that it gapes.
     - Stir the almond butter with the cardamom and spoon it into the gaps.
-    - Press the sticky side into the pistachios. They keep in the fridge for up to 5 days.
+    - Press the sticky side into the pistachios. Keep any spare in the fridge and eat them within 24 hours.
 
 - title: Apple rings with peanut butter and seeds
   introduction: Crisp slices of apple do the job of toast under a thick, nutty spread.
@@ -798,7 +799,7 @@
     - Heat the oven to 160 °C (140 °C fan). Warm the milk with the bay leaf over a low heat for 5 minutes, until steaming, then remove the leaf and stir in the Cheddar to melt.
     - Whisk the eggs with the cornflour, pour on the milk gradually and strain into ramekins.
     - Stand them in a roasting tin, add hot water to halfway up and cover with foil. Bake for 30 minutes, until set and a knife comes out clean.
-    - Lift out and cool for 18 minutes, until just warm. Spare pots keep in the fridge for up to 2 days.
+    - Lift out and cool for 18 minutes, until just warm. Put spare pots in the fridge and eat them within 24 hours.
 
 - title: Quick pickled ginger with rice cakes
   introduction: Sweet, sharp slivers of ginger wake up the plainest of crackers.
@@ -823,7 +824,7 @@
     - Shave the ginger into see-through slices with a peeler. Boil them over a medium heat for 3 minutes, until limp and milder, and drain.
     - Warm the vinegar, sugar and salt over a low heat for 1 minute, until clear.
     - Pour it over the ginger and radishes in a clean jar and leave for 30 minutes, until cool and blushing pink.
-    - Drain a few slices at a time to lay on the rice cakes. Refrigerate the jar and use it within 3 days.
+    - Drain a few slices at a time to lay on the rice cakes. Refrigerate the jar and use it within 24 hours.
 
 - title: Mango with chilli and lime
   introduction: Cold, ripe fruit is dusted with chilli salt, the way it is sold from carts in Mexico.
@@ -869,4 +870,4 @@
     - Toss the walnuts, hazelnuts and pumpkin seeds in a dry pan over a medium heat for 4 minutes, until they smell roasted.
     - Spread them on a cold plate for 10 minutes, so that they will not melt anything.
     - Meanwhile, snip the figs into strips, discarding the stalks, and cut the chocolate into chunks.
-    - Shake everything together in a jar, where it will keep for up to 14 days.
+    - Shake everything together in a jar, where it will keep for up to 7 days.

@@ -15,9 +15,10 @@
     - 2 potato, peeled and diced
     - 600 ml gluten-free-vegetable-stock
     - 400 ml whole-milk
+    - 5 pinch salt
   steps:
     - Melt the butter over a low heat, add the leeks, cover and cook for 10 minutes, until limp but still pale.
-    - Add the potatoes and stock and simmer, covered, for 15 minutes, until the cubes break under a spoon.
+    - Add the potatoes, stock and salt and simmer, covered, for 15 minutes, until the cubes break under a spoon.
     - Pour in the milk, heat for 2 minutes and blend only until smooth, as long blending makes it gluey.
     - Ladle out and leave for 8 minutes, until just warm.
 
@@ -93,9 +94,10 @@
     - 900 ml free-from-vegetable-stock
     - 300 ml water
     - 4 tbsp coconut-yoghurt
+    - 5 pinch salt
   steps:
     - Soften the onion in the oil over a medium heat for 6 minutes, then stir in the curry powder for 1 minute, until fragrant.
-    - Turn the parsnips and apple through the spice, add the stock and water and simmer with a lid on for 20 minutes, until the thickest slices are tender.
+    - Turn the parsnips and apple through the spice, add the stock, water and salt and simmer with a lid on for 20 minutes, until the thickest slices are tender.
     - Blend well, thinning with a little more water if it stands in peaks, and ripple the yoghurt through each bowl.
 
 - title: Broccoli and Cheddar soup
@@ -143,9 +145,10 @@
     - 600 ml vegetable-stock
     - 250 ml water
     - 150 ml single-cream
+    - 5 pinch salt
   steps:
     - Foam the butter in a wide pan over a medium-high heat and cook the mushrooms and shallots for 10 minutes, until their liquid has gone and they brown.
-    - Stir in the flour and thyme for 1 minute, then work in the stock and water, scraping up the brown bits.
+    - Stir in the flour and thyme for 1 minute, then work in the stock, water and salt, scraping up the brown bits.
     - Simmer gently for 12 minutes, until lightly thickened, and blend very thoroughly with most of the cream.
     - Swirl in the last of the cream and wait 8 minutes, until just warm.
 
@@ -220,9 +223,10 @@
     - 600 ml gluten-free-vegetable-stock
     - 400 ml almond-drink
     - 3 pinch nutmeg
+    - 4 pinch salt
   steps:
     - Sweat the onion in the oil over a low heat for 6 minutes, then stir in the ground almonds for 2 minutes, until they smell toasty.
-    - Add the cauliflower, stock and almond drink and simmer uncovered for 14 minutes, until the stems squash easily.
+    - Add the cauliflower, stock, salt and almond drink and simmer uncovered for 14 minutes, until the stems squash easily.
     - Blend until light and almost frothy, and dust each bowl with nutmeg.
 
 - title: Sweet potato, coconut and lime soup
@@ -420,9 +424,10 @@
     - 3 g thyme (infused), on the sprig
     - 250 ml gluten-free-vegetable-stock
     - 450 ml water
+    - 3 pinch salt
   steps:
     - Cook the carrot, parsnip and shallot in the oil over a medium-low heat for 6 minutes, until lightly gilded.
-    - Crumble in the chestnuts, add the thyme, stock and water, and simmer covered for 20 minutes, until everything is soft.
+    - Crumble in the chestnuts, add the thyme, stock, water and salt, and simmer covered for 20 minutes, until everything is soft.
     - Take out the sprigs and blend to a fine purée, loosening it with more water until it pours.
     - Give it 8 minutes in the bowl, until just warm.
 
@@ -781,7 +786,7 @@
     - Bring the chicken, rice, stock and salt to a simmer and skim the surface.
     - Cover tightly and cook on a low heat for 25 minutes, until the chicken is cooked through and the grains have split.
     - Add the milk and butter and blend for 2 minutes, until perfectly smooth, with a splash of boiled water if it is too thick.
-    - Serve small bowls after 5 minutes, when just warm. Chill any spare within 1 hour and eat it the next day.
+    - Serve small bowls after 5 minutes, when just warm. Chill any spare within 1 hour and eat it within 24 hours.
 
 - title: Polenta soup with hard cheese
   introduction: From the Italian Alps comes this thin, milky, golden bowl of comfort.
@@ -797,7 +802,7 @@
   ingredients:
     - 350 ml lactose-free-milk
     - 350 ml gluten-free-vegetable-stock
-    - 1 g sage, a whole leaf
+    - 1 g sage (infused), a whole leaf
     - 55 g polenta, fine and quick-cooking
     - 30 g italian-hard-cheese, finely grated
   steps:
@@ -1055,7 +1060,7 @@
     - Blend for 2 minutes, as kale takes a while to break down, and stir in the vinegar.
 
 - title: Roasted garlic and bread soup
-  introduction: A whole bulb turns sweet and mild in the oven, and stale bread does the thickening.
+  introduction: A whole bulb's worth turns sweet and mild in the oven, and stale bread does the thickening.
   meal: soup
   cuisine: iberian
   method: roast

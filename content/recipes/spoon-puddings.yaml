@@ -446,7 +446,7 @@
   toppings: [cocoa]
   ingredients:
     - 90 g vegan-dark-chocolate, in pieces
-    - 350 g silken-tofu, drained
+    - 350 g silken-tofu, from a newly opened pack, drained
     - 2 tbsp maple-syrup
     - 1 tsp vanilla
     - 0.5 tsp cocoa

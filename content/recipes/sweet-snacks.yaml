@@ -18,7 +18,7 @@
   steps:
     - Cover the apricots with boiling water for 5 minutes to plump them, then drain and pat dry.
     - Whizz them in a food processor with the oats, orange zest and most of the coconut for 1 minute, until the mixture clumps.
-    - Shape into balls 3 cm across and roll in the coconut that is left. Store in the fridge for up to 5 days.
+    - Shape into balls 3 cm across and roll in the coconut that is left. Keep them in the fridge, and freeze those that you will not eat within 24 hours.
 
 - title: Prune and cocoa truffles
   introduction: Soft prunes give these dark mouthfuls the fudgy middle of a real truffle.
@@ -66,7 +66,7 @@
     - Pulse the cashews to a coarse meal in a food processor.
     - Add the sultanas, lemon juice, coconut oil, salt and most of the lemon zest, and pulse until a squeezed lump holds its shape.
     - Press into a slab 2 cm thick between sheets of baking paper and freeze for 10 minutes to firm.
-    - Sprinkle with the last of the zest and cut into cubes. Keep them chilled for up to 5 days.
+    - Sprinkle with the last of the zest and cut into cubes. Keep them chilled, or frozen if you will not eat them within 24 hours.
 
 - title: Fig and sesame rolls
   introduction: A log of spiced figs is coated in toasted seeds and sliced into coins, as in southern Spain.
@@ -116,7 +116,7 @@
     - Chop the sunflower seeds briefly in a food processor and set a handful aside on a saucer.
     - Add the oats and ground ginger to the machine and grind until sandy.
     - With the motor running, drop in the dates, fresh ginger and treacle, and stop when a dough forms.
-    - Roll into bite-sized balls and dab each in the reserved seeds. They last up to 5 days in the fridge.
+    - Roll into bite-sized balls and dab each in the reserved seeds. Refrigerate what you will eat within 24 hours and freeze the others.
 
 - title: Besan ladoo
   introduction: Slowly toasted gram flour makes a festival sweet that crumbles and melts on the tongue.
@@ -189,7 +189,7 @@
   steps:
     - Blend the chickpeas, cashew butter, sugar and vanilla in a food processor for 3 minutes, scraping down, until no graininess is left.
     - Work in the linseed and ground almonds with a spoon to make a rollable dough, then add the chocolate.
-    - Scoop into small rough balls. Keep them covered in the fridge and eat within 3 days.
+    - Scoop into small rough balls. Keep them covered in the fridge and eat within 24 hours, or freeze them.
 
 - title: Sesame snaps with honey
   introduction: Greek pasteli is thin, glassy and breaks with a satisfying crack.

@@ -529,7 +529,7 @@
     - 90 g strawberries, washed and hulled
     - 35 g cream-cheese
     - 1 tsp icing-sugar
-    - 4 pinch vanilla
+    - 0.2 tsp vanilla
     - 1 bagel, split
   steps:
     - Mash the ripest of the strawberries into the cream cheese with the icing sugar and vanilla, until streaked pink.

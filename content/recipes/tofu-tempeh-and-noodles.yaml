@@ -24,7 +24,7 @@
   steps:
     - Heat the oven to 220 °C (200 °C fan). Turn the tofu in most of the oil, then in the cornflour mixed with the five-spice, black pepper and salt.
     - Space it out on a lined tray and bake for 26 minutes, turning once, until the pieces rattle.
-    - Meanwhile, boil the rice for 11 minutes, until tender, and let it drain thoroughly.
+    - Near the end of that time, boil the rice for 11 minutes, until tender, and let it drain thoroughly.
     - Sizzle the green pepper, spring onions and chilli in the remaining oil over a high heat for 2 minutes. Toss in the tofu and serve on the rice while it is still crisp.
 
 - title: Kung pao tofu
@@ -113,8 +113,8 @@
   steps:
     - Brown the tofu in the oil over a medium-high heat for 6 minutes, turning once.
     - Meanwhile, cook the rice in boiling water for 11 minutes, until soft, then drain it into bowls.
-    - Add the tomatoes, the white of the spring onions, the tamari, sugar and a splash of water. Cover and simmer for 8 minutes, until the tomatoes have become a loose sauce.
-    - Spoon on the tofu and finish with the green of the spring onions, the coriander and black pepper.
+    - Add the tomatoes, the white of the spring onions, the tamari, sugar and a splash of water to the tofu. Cover and simmer for 8 minutes, until the tomatoes have become a loose sauce.
+    - Spoon the tofu and its sauce over the rice and finish with the green of the spring onions, the coriander and black pepper.
 
 - title: Korean braised tofu
   introduction: Seared slices simmer in soy, garlic and chilli until they have drunk almost all of it.
@@ -332,8 +332,8 @@
   steps:
     - Fry the tempeh in the oil in a wok over a medium-high heat for 6 minutes, until deep gold and piping hot, and scoop it out.
     - Add the beans, lemongrass and garlic for 1 minute, then the water. Cover for 4 minutes, until the beans lose their squeak.
-    - Return the tempeh with the soy sauce, sugar and tamarind and toss for 2 minutes, until sticky.
-    - Meanwhile, microwave the rice for 2 minutes, until piping hot, to eat with it.
+    - Meanwhile, microwave the rice for 2 minutes, until piping hot, and keep it covered.
+    - Return the tempeh to the wok with the soy sauce, sugar and tamarind and toss for 2 minutes, until sticky. Serve on the rice.
 
 - title: Maple and smoked paprika tempeh traybake
   introduction: Sweet, smoky slices roast beside sprouts and sweet potato.

@@ -21,7 +21,7 @@
     - 900 g sweet-potato, peeled and cubed
   steps:
     - Soften the leek and carrots in half the oil over a medium heat for 6 minutes, then break in the turkey finely.
-    - Heat the oven to 180 °C (160 °C fan). Add the lentils, stock and herbs and simmer for 25 minutes, until the lentils dissolve and the meat is cooked through.
+    - Heat the oven to 180 °C (160 °C fan). Add the lentils, stock and herbs to the pan and simmer for 25 minutes, until the lentils dissolve and the meat is cooked through.
     - Meanwhile, boil the sweet potatoes for 15 minutes, drain and mash with the remaining oil.
     - Spread the mash over the filling in a dish, cover with foil so that no crust forms and bake for 20 minutes.
     - Serve out and leave for 10 minutes, until just warm.
@@ -131,7 +131,7 @@
     - 180 g carrot, peeled and thinly sliced
   steps:
     - Heat the oven to 180 °C (160 °C fan). Mash the bread to a paste with half the milk. Mix in the turkey, egg, apple purée and salt with a light hand.
-    - Pat into a lined loaf tin, cover tightly with foil and bake for 50 minutes, until cooked through and piping hot in the centre.
+    - Pat into a lined 21 cm loaf tin, cover tightly with foil and bake for 50 minutes, until cooked through and piping hot in the centre.
     - Meanwhile, boil the potatoes and carrots in separate pans for 20 minutes, until very soft. Mash the potatoes with the remaining milk.
     - Rest the loaf for 10 minutes, then slice, moisten with its juices and serve just warm with the mash and carrots.
 
@@ -187,7 +187,7 @@
     - 2 pinch salt
   steps:
     - Cover and barely simmer the turkey, carrots, stock and bay leaf for 70 minutes, until the meat falls apart under a fork.
-    - Meanwhile, boil the rice for 17 minutes, until very tender, timing it to finish with the stew.
+    - Near the end of that time, boil the rice for 17 minutes, until very tender.
     - Remove the bay and crush the turkey into fine shreds. Whisk the cornflour into the milk, add it to the pan and simmer for 3 minutes.
     - Melt in the cream cheese with the salt. Ladle over the drained rice and wait 7 minutes, until just warm.
 

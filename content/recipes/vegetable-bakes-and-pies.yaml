@@ -22,7 +22,7 @@
     - Heat the oven to 220 °C (200 °C fan). Brush the aubergines with most of the oil and roast on lined trays for 30 minutes, swapping shelves halfway, until golden and floppy.
     - Meanwhile, soften the onion in the remaining oil over a medium heat for 6 minutes, add the tomatoes and reduce for 20 minutes, until really thick.
     - Layer aubergine, sauce, mozzarella, most of the basil and the hard cheese in a dish, finishing with cheese.
-    - Bake at 190 °C (170 °C fan) for 30 minutes, until browned and bubbling. Rest for 15 minutes before cutting, and add the remaining basil.
+    - Lower the oven to 190 °C (170 °C fan) and bake for 30 minutes, until browned and bubbling. Rest for 15 minutes before cutting, and add the remaining basil.
 
 - title: Spanakopita
   introduction: Shattering filo holds a thick layer of spinach, feta and dill.
@@ -79,7 +79,7 @@
     - Heat the oven to 210 °C (190 °C fan), rub the whole aubergines with a little of the oil and bake in a snug dish for 30 minutes, until they give.
     - Meanwhile, stew the onions and garlic in the remaining oil over a low heat for 18 minutes, without browning. Add the tomatoes, sugar and salt for 5 minutes.
     - Slit each aubergine, ease it open and fill. Pour the water around, cover with foil and bake for 25 minutes, until slumped. Cool for 15 minutes, until just warm.
-    - Meanwhile, boil the bulgur for 12 minutes, until soft. Drain and serve with the aubergines, their juices and the parsley.
+    - Near the end of that time, boil the bulgur for 12 minutes, until soft. Drain and serve with the aubergines, their juices and the parsley.
 
 - title: Lentil shepherd's pie
   introduction: Savoury lentils with rosemary lie under olive oil mash, forked so that the ridges brown.
@@ -105,7 +105,7 @@
     - 150 g peas
     - 5 potato, peeled and quartered
     - 100 ml gluten-free-oat-drink
-    - 8 pinch salt
+    - 0.5 tsp salt
   steps:
     - Cook the onion and carrots in half the oil over a medium heat for 10 minutes. Add the rosemary, tomato purée, lentils, stock and vinegar and simmer for 12 minutes, until thick, then add the peas.
     - Meanwhile, heat the oven to 200 °C (180 °C fan) and boil the potatoes for 18 minutes, until soft. Mash with the oat drink, salt and remaining oil.
@@ -194,7 +194,7 @@
     - 4 pinch nutmeg
     - 400 g savoy-cabbage, shredded
   steps:
-    - Boil the parsnips for 15 minutes, until soft, and mash them. Heat the oven to 190 °C (170 °C fan) and line a loaf tin.
+    - Boil the parsnips for 15 minutes, until soft, and mash them. Heat the oven to 190 °C (170 °C fan) and line a 21 cm loaf tin.
     - Meanwhile, cook the onion in the oil over a medium heat for 6 minutes, then add the cashews and thyme for 4 minutes, until golden. Stir the linseed and yeast extract into the hot water.
     - Mix all of these with the breadcrumbs and nutmeg and press into the tin. Bake for 45 minutes, until browned and firm, and leave in the tin for 10 minutes.
     - Meanwhile, steam the cabbage for 5 minutes, until tender, to serve with thick slices.
@@ -913,14 +913,15 @@
   ingredients:
     - 290 g strong-white-flour
     - 1 tsp dried-yeast
-    - 12 pinch salt
+    - 0.7 tsp salt
     - 210 ml water, warm
     - 2.5 potato, peeled and sliced paper-thin
     - 8 tsp olive-oil
     - 1 tbsp rosemary, washed, leaves only
   steps:
     - Beat the flour, yeast, half the salt and the water to a sticky dough. Cover and leave for 80 minutes, until bubbly and doubled.
-    - Meanwhile, soak the potatoes in cold water for 30 minutes. Dry very well and toss with the rosemary, remaining salt and half the oil. Heat the oven to 240 °C (220 °C fan).
+    - Meanwhile, leave the potatoes to soak in cold water. Towards the end, heat the oven to 240 °C (220 °C fan).
+    - Dry the slices very well and toss with the rosemary, remaining salt and half the oil.
     - Spread the remaining oil over a large tray and press the dough out thinly. Overlap the potatoes right to the edges.
     - Bake low in the oven for 22 minutes, until the slices curl and brown and the base is crisp.
 
@@ -949,7 +950,7 @@
     - 2 egg
   steps:
     - Work the flour, yeast, salt and water together for 7 minutes, until springy. Cover and let it rise for 55 minutes.
-    - Meanwhile, soften the onion in half the oil over a medium heat for 6 minutes, add the spinach and cook for 5 minutes, until dry. Mix in the feta and heat the oven to 230 °C (210 °C fan).
+    - Meanwhile, soften the onion in half the oil over a medium heat for 6 minutes, add the spinach and cook for 5 minutes, until dry. Mix in the feta. Towards the end, heat the oven to 230 °C (210 °C fan).
     - Roll a long oval for each serving and lay on a lined tray. Fill, fold in the sides and twist the ends, then brush with the remaining oil and add the nigella seeds.
     - Bake for 6 minutes, crack an egg into a hollow in each and bake for 10 minutes more, until white and yolk are firm.
 

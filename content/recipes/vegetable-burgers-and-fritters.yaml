@@ -166,7 +166,7 @@
     - 3 tbsp tomato-puree
     - 2 tsp harissa
     - 2 tsp ground-cumin
-    - 10 pinch salt
+    - 0.6 tsp salt
     - 40 g parsley, washed and finely chopped
     - 3 little-gem, washed, leaves separated
     - 2 lemon, washed, in wedges

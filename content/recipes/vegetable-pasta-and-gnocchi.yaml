@@ -43,9 +43,10 @@
     - 50 g black-olives, halved
     - 160 g penne
     - 8 g parsley, washed and chopped
+    - 3 pinch salt
   steps:
     - Start the oil, garlic and chilli flakes in a cold pan and set over a medium heat for 2 minutes, until sizzling and barely gold.
-    - Add the tomatoes and olives and bubble for 12 minutes, until no longer watery.
+    - Add the tomatoes, olives and salt and bubble for 12 minutes, until no longer watery.
     - Meanwhile, boil the penne for 11 minutes, until tender with a slight bite.
     - Drain, stir into the sauce until the tubes fill, and sprinkle with the parsley.
 
@@ -70,8 +71,9 @@
     - 150 g wholewheat-penne
     - 12 g basil, washed
     - 50 g feta
+    - 3 pinch salt
   steps:
-    - Heat the oven to 220 °C (200 °C fan). Spread the aubergine on a tray with most of the oil and roast for 25 minutes, until dark gold and creamy inside.
+    - Heat the oven to 220 °C (200 °C fan). Spread the aubergine on a tray with the salt and most of the oil and roast for 25 minutes, until dark gold and creamy inside.
     - Meanwhile, sizzle the garlic in the remaining oil over a medium heat for 1 minute, add the passata and oregano and simmer for 12 minutes. Boil the penne alongside for 11 minutes, until just tender.
     - Fold the aubergine and drained pasta through the sauce for 2 minutes.
     - Add the basil and crumble the feta finely over each plate.
@@ -205,7 +207,7 @@
   steps:
     - Let the butter foam in a large frying pan over a medium-high heat. Add the mushrooms and cook for 7 minutes, turning only once or twice, until brown and dry.
     - Meanwhile, boil the tagliatelle for 7 minutes, until the ribbons are supple.
-    - Lower the heat and add the shallot, thyme and salt for 3 minutes.
+    - Add the shallot, thyme and salt to the frying pan and cook on a lower heat for 3 minutes.
     - Melt the crème fraîche into the mushrooms with a ladleful of pasta water, scraping the pan. Toss with the pasta and hard cheese for 1 minute.
 
 - title: Lentil ragù with wholewheat spaghetti
@@ -232,10 +234,11 @@
     - 40 g sun-dried-tomatoes, finely chopped
     - 280 g wholewheat-spaghetti
     - 2 tbsp nutritional-yeast
+    - 5 pinch salt
   steps:
     - Cook the onion, carrots and celery in the oil over a medium-low heat for 12 minutes, until shrunken and sweet.
     - Add the lentils, mixed herbs and stock. Cover and simmer for 22 minutes, until almost soft.
-    - Stir in the chopped tomatoes and sun-dried tomatoes and cook uncovered for 20 minutes, until thick, then crush a little with a masher.
+    - Stir in the chopped tomatoes, sun-dried tomatoes and salt and cook uncovered for 20 minutes, until thick, then crush a little with a masher.
     - Meanwhile, boil the spaghetti for 11 minutes, until tender. Drain, toss with the ragù and dust with the nutritional yeast.
 
 - title: Pasta e fagioli
@@ -395,10 +398,11 @@
     - 1 tbsp capers
     - 2 pinch saffron
     - 140 g wholewheat-spaghetti
+    - 3 pinch salt
   steps:
     - Boil the cauliflower for 6 minutes, until soft, and scoop it out, keeping the water.
     - Meanwhile, toast the breadcrumbs and pine nuts in a little of the oil over a medium heat for 3 minutes, until golden, and tip into a dish.
-    - Soften the onion in the remaining oil for 6 minutes. Add the cauliflower, raisins, capers, saffron and a ladleful of the water and simmer for 10 minutes, crushing to a rough sauce.
+    - Soften the onion in the remaining oil for 6 minutes. Add the cauliflower, raisins, capers, saffron, salt and a ladleful of the water and simmer for 10 minutes, crushing to a rough sauce.
     - Meanwhile, boil the spaghetti in the cauliflower water for 11 minutes, until tender. Toss with the sauce and cover with the toasted crumbs.
 
 - title: Roasted pepper and cashew penne
@@ -567,7 +571,7 @@
   ingredients:
     - 160 g gluten-free-spaghetti, snapped into short lengths
     - 4 tsp olive-oil
-    - 2 g sage, whole leaves
+    - 2 g sage (infused), whole leaves
     - 160 g pumpkin-puree
     - 120 ml rice-drink
     - 1 pinch nutmeg
@@ -709,7 +713,7 @@
   steps:
     - Heat the oven to 200 °C (180 °C fan). Roll the tomatoes and shallots in the oil in a snug dish, nestle the feta in the middle and sprinkle with the chilli flakes.
     - Bake for 28 minutes, until the tomatoes have burst and the feta is golden at the corners.
-    - Meanwhile, boil the fusilli for 11 minutes, until tender, pushing the spinach in just before you drain it.
+    - Near the end of that time, boil the fusilli for 11 minutes, until tender, pushing the spinach in just before you drain it.
     - Mash the feta into the tomatoes with a fork, then stir in the pasta and basil.
 
 - title: Gnocchi alla sorrentina

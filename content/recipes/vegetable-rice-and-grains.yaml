@@ -241,7 +241,7 @@
     - Cook the onion, green pepper and bay leaf in the oil over a medium heat for 7 minutes, until golden.
     - Add the tomatoes and cook for 7 minutes, pressing them to a pulp.
     - Pour in the stock, bring to the boil and add the rice and beans. Half cover and simmer for 16 minutes, until the rice is tender with plenty of sauce around it.
-    - Swap the bay leaf for the coriander and serve at once, while it is still runny.
+    - Remove the bay leaf, add the coriander and serve at once, while it is still runny.
 
 - title: Spanakorizo, Greek spinach rice
   introduction: There is more spinach than rice here, brightened with dill and a lot of lemon.
@@ -266,7 +266,7 @@
     - 2 tbsp lemon-juice
   steps:
     - Soften the spring onions in most of the oil in a large pan over a medium heat for 3 minutes. Add the spinach by handfuls for 4 minutes, until it has all sunk.
-    - Stir in the rice, water and salt, cover and cook on low for 18 minutes, until soft and still moist.
+    - Stir in the rice, water and salt, bring to a simmer, cover and cook on low for 18 minutes, until soft and still moist.
     - Add most of the dill and the lemon juice, and stand with the lid on for 5 minutes.
     - Finish with the last of the oil and dill.
 
@@ -348,12 +348,12 @@
     - 0.5 tsp allspice
     - 180 g basmati-rice, rinsed
     - 420 ml water
-    - 14 pinch salt
+    - 0.9 tsp salt
     - 2 tsp sumac
   steps:
     - Cook the onions in the oil in a wide pan over a medium heat for 28 minutes, stirring more often towards the end, until dark brown. Lift out half.
     - Meanwhile, boil the lentils for 18 minutes, until nearly tender, and drain.
-    - Stir the cumin seeds, allspice, rice and lentils into the pan. Add the water and salt, cover and cook on low for 15 minutes, until absorbed.
+    - Stir the cumin seeds, allspice, rice and lentils into the pan. Add the water and salt, bring to the boil, cover and cook on low for 15 minutes, until absorbed.
     - Leave unopened for 10 minutes, then fork up and crown with the reserved onions and the sumac.
 
 - title: Koshari
@@ -379,7 +379,7 @@
     - 0.5 tsp chilli-flakes
     - 500 ml passata
     - 240 g chickpeas, rinsed
-    - 10 pinch salt
+    - 0.6 tsp salt
     - 2 tbsp red-wine-vinegar
   steps:
     - Boil the lentils in a big pan for 15 minutes. Add the rice and macaroni and boil for 12 minutes more, until all are tender, then drain.
@@ -402,7 +402,7 @@
   ingredients:
     - 220 g green-lentils, rinsed
     - 260 g basmati-rice, well rinsed
-    - 12 pinch salt
+    - 0.7 tsp salt
     - 4 tbsp rapeseed-oil
     - 3 pinch saffron
     - 80 ml water, hot
@@ -467,7 +467,7 @@
     - 4 spring-onion (infused), bruised
     - 4 g thyme (infused), in sprigs
     - 1 tsp allspice
-    - 8 pinch salt
+    - 0.5 tsp salt
     - 260 g long-grain-rice, rinsed
     - 1 tbsp rapeseed-oil
     - 1 onion, sliced
@@ -507,7 +507,7 @@
   steps:
     - Cook the onion in the oil over a medium heat for 12 minutes, until really brown.
     - Raise the heat, add the mushrooms and potato and cook for 6 minutes, until the pan is dry. Stir in the cumin seeds, cardamom, ground cloves and cinnamon stick.
-    - Add the rice, stock and salt, cover and cook on low for 15 minutes, until the potato and rice are tender.
+    - Add the rice, stock and salt, bring to the boil, cover and cook on low for 15 minutes, until the potato and rice are tender.
     - Stand for 5 minutes, discard the cinnamon stick and serve with the cool tomato on top.
 
 - title: Bibimbap with tofu
@@ -536,7 +536,7 @@
     - 2 tsp rice-vinegar
     - 2 tsp sesame-seeds
   steps:
-    - Cook the rice with the water in a covered pan over a low heat for 12 minutes, then leave it shut for 10 minutes.
+    - Bring the rice and water to the boil, cover and cook over a low heat for 12 minutes, then leave it shut for 10 minutes.
     - Meanwhile, boil the spinach for 1 minute and the beansprouts for 3 minutes, until piping hot. Squeeze each dry and dress separately with the soy sauce and half the sesame oil.
     - Meanwhile, heat the rapeseed oil over a medium-high heat. Cook the carrot for 2 minutes and lift out, then brown the tofu for 4 minutes a side.
     - Mix the gochujang with the vinegar and remaining sesame oil. Set the vegetables and tofu in heaps on the rice, with the sauce and sesame seeds in the middle.
@@ -840,7 +840,7 @@
     - 8 g dill, washed
   steps:
     - Heat the oven to 210 °C (190 °C fan) and roast the beetroot, parsnips and carrots with the oil and salt for 35 minutes, until caramelised and tender.
-    - Meanwhile, toast the buckwheat in a dry pan over a medium heat for 3 minutes. Add the water, cover and cook on low for 12 minutes, until absorbed, then leave it to steam.
+    - Meanwhile, toast the buckwheat in a dry pan over a medium heat for 3 minutes. Add the water, bring to the boil, cover and cook on low for 12 minutes, until absorbed, then leave it to steam.
     - Stir the soured cream with the horseradish.
     - Tumble the buckwheat through the roots on their tray and serve with the sauce and dill.
 
@@ -869,7 +869,7 @@
     - 15 g pumpkin-seeds
   steps:
     - Soften the leek in the oil over a medium heat for 5 minutes. Add the millet and stir for 3 minutes, until it ticks and smells toasty.
-    - Add the ras el hanout, apricots, chickpeas and stock. Cover and cook on low for 18 minutes, until the liquid has gone.
+    - Add the ras el hanout, apricots, chickpeas and stock and bring to the boil. Cover and cook on low for 18 minutes, until the liquid has gone.
     - Keep the lid on for 10 minutes off the heat, then fluff with the lemon juice and top with the mint and pumpkin seeds.
 
 - title: Freekeh with chard and garlic yoghurt

@@ -388,7 +388,7 @@
     - Start the chicken, carrot, leek and thyme in the cold water and bring slowly to a simmer, skimming as it heats.
     - Half cover and keep on the lowest heat for 1 hour, until the chicken is cooked through and the broth is golden.
     - Strain through a fine sieve, keeping the meat for a sandwich. Add the salt and blot any fat from the top with kitchen paper.
-    - Cool a mugful for 10 minutes, until just warm. The rest keeps in the fridge for up to 2 days.
+    - Cool a mugful for 10 minutes, until just warm. Chill the rest and the meat and use them within 24 hours, or freeze them.
 
 - title: Warm sesame and soya drink
   introduction: Toasty and lightly thickened, this is a sippable take on Cantonese sweet sesame soup.

@@ -19,9 +19,10 @@
     - 200 g pollock, skinned, boned and cubed
     - 180 g salmon, skinned, boned and cubed
     - 5 g chives, washed and finely snipped
+    - 4 pinch salt
   steps:
     - Heat the oven to 190 °C (170 °C fan). Boil the potatoes for 16 minutes, until they fall off a fork, and drain well.
-    - Meanwhile, whisk the butter, flour and most of the milk over a medium heat for 6 minutes, until thick and smooth.
+    - Meanwhile, whisk the butter, flour, salt and most of the milk over a medium heat for 6 minutes, until thick and smooth.
     - Mash the potatoes with the Cheddar and remaining milk. Fold the pollock, salmon and chives into the sauce, pour into a dish and spread the mash on top.
     - Tent with foil and bake for 35 minutes, until bubbling and the fish is opaque.
     - Spoon on to plates and leave for 10 minutes, until just warm.
@@ -177,10 +178,11 @@
     - 3 egg, beaten
     - 20 g black-olives
     - 6 g parsley, washed and chopped
+    - 3 pinch salt
   steps:
     - Heat the oven to 220 °C (200 °C fan). Rinse the potatoes, dry them well and toss with half the oil. Bake for 22 minutes, turning once, until pale gold.
     - Meanwhile, cook the onion in the remaining oil over a low heat for 12 minutes. Lay in the cod, cover for 7 minutes, until opaque, and break it into shreds.
-    - Add the potatoes and eggs and fold over a medium-low heat for 3 minutes, until the egg is fully set.
+    - Add the potatoes, eggs and salt and fold over a medium-low heat for 3 minutes, until the egg is fully set.
     - Mound on plates and dot with the olives and parsley.
 
 - title: Brandade with soft carrots
@@ -232,7 +234,7 @@
   steps:
     - Mix the miso and honey and spread over the cod on a foil-lined tray.
     - Grill on medium-high, well below the element, for 11 minutes, until the glaze is spotted brown and the fish is opaque and piping hot.
-    - Meanwhile, boil the rice for 11 minutes and drain. Steam the pak choi and kale for 5 minutes, until tender.
+    - Meanwhile, boil the rice for 11 minutes, until tender, and drain. Steam the pak choi and kale for 5 minutes, until tender.
     - Toss the vegetables with the sesame oil and sesame seeds and serve beside the cod and rice.
 
 - title: Cod baked in tahini with onions
@@ -262,7 +264,7 @@
     - Heat the oven to 190 °C (170 °C fan). Cook the onions in the oil over a medium heat for 16 minutes, stirring often, until well browned.
     - Whisk the tahini with the lemon juice, water, cumin and salt. It will stiffen first, then turn smooth.
     - Pour it over the cod in a snug dish and top with the onions and pine nuts. Bake for 18 minutes, until the fish flakes easily.
-    - Meanwhile, boil the rice for 10 minutes and drain it, ready to soak up the sauce.
+    - Meanwhile, boil the rice for 10 minutes, until tender, and drain it, ready to soak up the sauce.
 
 - title: Hake in green sauce with peas
   introduction: Swirling the pan turns oil, stock and parsley into a light Basque sauce.
@@ -390,7 +392,7 @@
     - 1 courgette, peeled and coarsely grated
     - 2 plaice, skinned and boned
     - 18 g butter
-    - 2 g dill, washed, sprigs
+    - 2 g dill (infused), washed, sprigs
   steps:
     - Boil the rice for 15 minutes, until the grains crush between finger and thumb.
     - Meanwhile, pile the courgette on a sheet of baking paper for each serving and add the plaice, butter and dill. Fold shut and steam for 10 minutes, until the fish is opaque.
@@ -474,7 +476,7 @@
     - 1 lime, washed
     - 12 g coriander, washed
   steps:
-    - Start the rice in boiling water and give it 11 minutes before draining.
+    - Start the rice in boiling water and give it 11 minutes, until tender, before draining.
     - Meanwhile, make a bed of the Chinese leaf and lemongrass in a deep plate, add the sea bass and steam for 8 minutes, until the flesh is opaque.
     - Simmer the stock with the garlic, chilli and sugar for 2 minutes. Off the heat, add the fish sauce and the juice of the lime.
     - Discard the lemongrass, flood the fish with the broth and top with the coriander. Eat with the rice.
@@ -558,7 +560,7 @@
     - 0.5 lime, washed
   steps:
     - Cook the onion and chilli in the oil over a medium heat for 5 minutes. Add the tomatoes, olives, capers and oregano and simmer for 12 minutes, until pulpy.
-    - Meanwhile, boil the long-grain rice for 12 minutes and drain it.
+    - Meanwhile, boil the long-grain rice for 12 minutes, until tender, and drain it.
     - Slip the pollock under the sauce, cover and cook on low for 7 minutes, until opaque.
     - Finish the fish with the parsley and a squeeze of the lime, and lift it on to the rice.
 
@@ -709,7 +711,7 @@
     - Blend the lemongrass, shallot, most of the chilli and the turmeric with most of the coconut milk until very smooth.
     - Beat in the fish sauce, sugar and eggs, then fold in the cod.
     - Line a heatproof bowl for each serving with the spinach and fill. Cover and steam over a medium heat for 25 minutes, until the custard is set and the cod is opaque.
-    - Meanwhile, boil and drain the rice, allowing 12 minutes. Top the custards with the remaining coconut milk and chilli and serve with it.
+    - Near the end of that time, boil the rice for 11 minutes, until tender, and drain. Top the custards with the remaining coconut milk and chilli and serve with it.
 
 - title: Keralan fish molee
   introduction: A thin, sunny coconut curry that lets the fish be tasted.
@@ -740,7 +742,7 @@
     - Pop the mustard seeds in the oil over a medium heat. Add the shallots, ginger and chilli and soften for 5 minutes.
     - Stir in the turmeric, coconut milk and salt and simmer for 4 minutes.
     - Meanwhile, cook the basmati rice in boiling water for 10 minutes and drain.
-    - Add the hake and tomato and poach on low for 7 minutes, basting, until the fish flakes easily. Swirl in the lime juice and serve with the rice.
+    - Add the hake and tomato to the sauce and poach on low for 7 minutes, basting, until the fish flakes easily. Swirl in the lime juice and serve with the rice.
 
 - title: Bengali mustard fish
   introduction: Ground mustard seed makes a pungent yellow gravy that tingles in the nose.
@@ -801,7 +803,7 @@
   steps:
     - Sprinkle the cod with the lime juice and salt and put it in the fridge while you start the pot.
     - Layer the oil, onion, red pepper, yellow pepper and tomatoes in a wide pan. Add the paprika and coconut milk, cover and simmer on medium for 15 minutes.
-    - Meanwhile, boil the rice for 12 minutes, drain and cover with a cloth.
+    - Meanwhile, boil the rice for 12 minutes, until tender, drain and cover with a cloth.
     - Push the fish and its juices down among the vegetables and cook for 8 minutes, until opaque. Shower with the coriander and serve with the rice.
 
 - title: Silky fish slices with tofu and rice
@@ -824,7 +826,8 @@
     - 1 tbsp cornflour
     - 180 g silken-tofu, cubed
     - 2 tsp sesame-oil
+    - 2 pinch salt
   steps:
     - Tip the rice into boiling water and cook for 14 minutes, until quite soft.
-    - Meanwhile, simmer the stock with the ginger for 4 minutes. Coat the pollock in the cornflour, slip it in with the tofu and poach on low for 4 minutes, until opaque and the broth has thickened.
+    - Meanwhile, simmer the stock with the ginger for 4 minutes. Coat the pollock in the cornflour and salt, slip it in with the tofu and poach on low for 4 minutes, until opaque and the broth has thickened.
     - Take out the ginger and add the sesame oil. Spoon over the drained rice in wide bowls and give it 4 minutes, until just warm.

@@ -31,6 +31,36 @@ test('the cooking view leads from the scaled amounts to "I cooked this"', async 
   await expect(app.getByRole('heading', 'Method')).toBeVisible();
 });
 
+test('a timed step says that its time is for the original servings', async ({ app }) => {
+  await openFlatbreadsForThree(app);
+  await app.pressButton('Start cooking');
+  await expect(app.getByRole('heading', 'Step 1 of 6')).toBeVisible();
+
+  await expect(app.getByText(/^The times and pan sizes are for 2 servings/)).toBeVisible();
+});
+
+test('a recipe and the article that it links to give the same limit for leftovers', async ({ app }) => {
+  await app.signInAsNewUser();
+  await openRecipe(app, FLATBREAD_TITLE);
+  await app.getByText(/Eat them within 24 hours/).scrollIntoViewIfNeeded();
+  await app.checkScreen('recipe-leftovers');
+
+  await app.pressButton('Food safety at home');
+
+  await expect(app.getByRole('heading', 'Food safety at home')).toBeVisible();
+  await expect(app.getByText(/Eat them within 24 hours/)).toBeVisible();
+});
+
+test('the last cooking step of a rice dish says not to reheat it', async ({ app }) => {
+  await app.signInAsNewUser();
+  await openRecipe(app, 'Cardamom-scented rice');
+  await app.pressButton('Start cooking');
+  await app.pressButton('Next step');
+  await app.pressButton('Next step');
+
+  await expect(app.getByText(/within 1 hour.*Do not reheat rice/)).toBeVisible();
+});
+
 test('two timers run by the clock across steps, and the expired one vibrates', async ({ app, page }) => {
   let vibrationCount = 0;
   await page.exposeFunction('recordVibration', () => (vibrationCount += 1));

@@ -51,8 +51,14 @@ export function isHabitSuitable(habit: Habit, profile: HealthProfile): boolean {
   );
 }
 
+/** The tip is shown above the recipe, whose advice on leftovers says not to reheat rice. */
+function contradictsStorageAdvice({ tip }: Habit, { storage }: Recipe): boolean {
+  return storage === 'rice' && /\breheat/i.test(tip);
+}
+
 export function canLinkRecipe(habit: Habit, recipe: Recipe): boolean {
   return (
+    !contradictsStorageAdvice(habit, recipe) &&
     recipe.nutrients.protein >= habit.minProtein &&
     recipe.nutrients.calciumMg >= habit.minCalciumMg &&
     matchesFilter(habit.recipeMeals, meal => recipe.meal === meal) &&

@@ -44,13 +44,20 @@ const APPETITE_LOSS = {
   minSmallDishProtein: 7,
 };
 const CONSTIPATION = { minMealFibre: 9, minSmallDishFibre: 5 };
-const DIARRHOEA = { maxFibre: 4, maxFat: 12, maxSweetening: 15, minPlainStarch: 20, minDrinkGrams: 150 };
+const DIARRHOEA = {
+  maxFibre: 4,
+  maxFat: 12,
+  maxSweetening: 15,
+  maxPulsesAndWholegrains: 10,
+  minPlainStarch: 20,
+  minDrinkGrams: 150,
+};
 const WEIGHT_GAIN = { maxKcal: 450, minFibre: 6, minPlantFood: 200 };
 const BONE_HEALTH = { minCalciumMg: 250, minProtein: 8 };
 
 const FULL_MEALS: Meal[] = ['breakfast', 'soup', 'salad', 'main'];
 const DRY_FORMS: DishForm[] = ['wrap', 'flatbread', 'muffins', 'loaf', 'cake', 'bars', 'balls'];
-const RAW_FORMS: DishForm[] = ['salad', 'dip'];
+const RAW_FORMS: DishForm[] = ['salad', 'dip', 'toast'];
 
 type HelpRule = (source: RecipeSource, serving: Serving, traits: FoodTrait[]) => boolean;
 
@@ -62,6 +69,26 @@ function isCoolingDish({ temperature, form }: RecipeSource): boolean {
 function hasRawPungentIngredient({ method, form }: RecipeSource, serving: Serving): boolean {
   const isRawDish = method === 'no_cook' || RAW_FORMS.includes(form);
   return isRawDish && serving.lines.some(({ ingredient }) => ingredient.traits.includes('strong_smell'));
+}
+
+function hasPungentTopping({ toppings }: RecipeSource, serving: Serving): boolean {
+  return serving.lines.some(
+    ({ ingredient: { id, traits } }) => toppings.includes(id) && traits.includes('strong_smell'),
+  );
+}
+
+/** Most strong-smelling vegetables (onion, garlic, cabbage) cause wind, even in amounts too small to smell. */
+function hasFlatulentIngredient(serving: Serving): boolean {
+  return serving.lines.some(
+    ({ line, ingredient: { groups, traits } }) =>
+      line.removal !== 'infused' && groups.includes('produce') && traits.includes('strong_smell'),
+  );
+}
+
+function hasPotatoSkin({ ingredients }: RecipeSource): boolean {
+  return ingredients.some(
+    ({ ingredientId, note = '' }) => ingredientId.includes('potato') && !note.includes('peeled'),
+  );
 }
 
 function hasSeafood(serving: Serving): boolean {
@@ -104,7 +131,8 @@ const HELP_RULES: Record<FoodSideEffect, HelpRule> = {
     // Cold dulls sweetness, so a sorbet helps where an equally sweet cake does not.
     const isCloying = !isCoolingDish(source) && sumSweeteningGrams(serving) > NAUSEA.maxSweetening;
     const isHotSeafood = traits.includes('served_hot') && hasSeafood(serving);
-    const isMild = !isHotSeafood && !traits.includes('caffeine') && !hasRawPungentIngredient(source, serving);
+    const isPungent = hasRawPungentIngredient(source, serving) || hasPungentTopping(source, serving);
+    const isMild = !isHotSeafood && !traits.includes('caffeine') && !isPungent;
     const hasGinger = sumFlavouringGrams(serving, ['ginger']) >= NAUSEA.minGinger;
     const isStarchy = sumGroupGrams(serving, ['plain_starch']) >= NAUSEA.minPlainStarch;
     return isLight && !isCloying && isMild && (hasGinger || isStarchy || isCoolingDish(source));
@@ -146,12 +174,15 @@ const HELP_RULES: Record<FoodSideEffect, HelpRule> = {
       fibre <= DIARRHOEA.maxFibre &&
       fat <= DIARRHOEA.maxFat &&
       sumSweeteningGrams(serving) <= DIARRHOEA.maxSweetening;
-    // Most strong-smelling vegetables (onion, garlic, cabbage) also cause wind.
     const isBland =
-      !traits.includes('strong_smell') && !traits.includes('acidic') && !hasCoarseIngredient(serving);
+      !traits.includes('strong_smell') && !traits.includes('acidic') && !hasFlatulentIngredient(serving);
+    const hasRoughage =
+      hasCoarseIngredient(serving) ||
+      hasPotatoSkin(source) ||
+      sumGroupGrams(serving, ['pulse', 'wholegrain']) > DIARRHOEA.maxPulsesAndWholegrains;
     const isStarchy = sumGroupGrams(serving, ['plain_starch']) >= DIARRHOEA.minPlainStarch;
     const isFluid = source.meal === 'drink' && serving.grams >= DIARRHOEA.minDrinkGrams;
-    return isLight && isBland && (isStarchy || isFluid);
+    return isLight && isBland && !hasRoughage && (isStarchy || isFluid);
   },
 
   weight_gain: (source, serving, traits) =>

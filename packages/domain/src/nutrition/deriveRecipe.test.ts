@@ -113,6 +113,31 @@ describe('deriveRecipe', () => {
     });
   });
 
+  describe('storage', () => {
+    const energyDense = { nutrients: { kcal: 500 } };
+
+    it.each<[string, string, IngredientOverrides, Partial<RecipeSource>]>([
+      ['chilled', 'a moist dish', {}, {}],
+      ['chilled', 'a crunchy dish with a low energy density', {}, { texture: 'crunchy' }],
+      ['chilled', 'a soft dish with a high energy density', energyDense, {}],
+      ['dry', 'a crunchy dish with a high energy density', energyDense, { texture: 'crunchy' }],
+      ['dry', 'crunchy baking', {}, { meal: 'baking', texture: 'crunchy' }],
+      ['baked', 'soft baking', {}, { meal: 'baking' }],
+      ['frozen', 'a frozen dish', {}, { temperature: 'frozen' }],
+    ])('derives %s for %s', (expectedStorage, _description, ingredient, source) => {
+      expect(deriveFixture(ingredient, source).storage).toBe(expectedStorage);
+    });
+
+    it.each([
+      ['rice', 'basmati-rice'],
+      ['chilled', 'puffed-rice'],
+      ['chilled', 'rice-vinegar'],
+    ])('derives %s for a dish with %s', (expectedStorage, id) => {
+      const recipe = deriveFixture({ id }, { ingredients: [{ ingredientId: id, qty: 200, unit: 'g' }] });
+      expect(recipe.storage).toBe(expectedStorage);
+    });
+  });
+
   describe('diets', () => {
     it.each([
       ['honey', 'vegetarian', 'vegan'],
@@ -235,6 +260,25 @@ describe('deriveRecipe', () => {
       ['sore_mouth', 'strong ginger', { groups: ['ginger'] }, {}],
       ['sore_mouth', 'plain rice', {}, { form: 'rice_dish', meal: 'side' }],
       ['diarrhoea', 'a strong smell', { traits: ['strong_smell'] }, {}],
+      [
+        'nausea',
+        'an onion topping',
+        { traits: ['strong_smell'], traitMinGrams: 500 },
+        { toppings: ['food'] },
+      ],
+      [
+        'diarrhoea',
+        'a little cooked onion',
+        { groups: ['plain_starch', 'produce'], traits: ['strong_smell'], traitMinGrams: 500 },
+        {},
+      ],
+      ['diarrhoea', 'pulses', { groups: ['plain_starch', 'pulse'] }, {}],
+      [
+        'diarrhoea',
+        'potato with its skin',
+        { id: 'potato' },
+        { ingredients: [{ ingredientId: 'potato', qty: 200, unit: 'g' }] },
+      ],
       ['diarrhoea', 'an acidic dish', { traits: ['acidic'] }, {}],
       ['diarrhoea', 'a drink with seeds', { groups: [], traits: ['rough'] }, { meal: 'drink', servings: 1 }],
       [

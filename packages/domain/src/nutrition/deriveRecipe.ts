@@ -6,6 +6,7 @@ import { THERAPY_PHASES, type TherapyPhase } from '../profile/vocabulary';
 import { isSuitable } from '../suitability/suitability';
 import { deriveAllergens, deriveDiets } from './deriveDiets';
 import { deriveHelpsWith } from './deriveHelpsWith';
+import { deriveStorage } from './deriveStorage';
 import { deriveTraits } from './deriveTraits';
 import type { FoodTrait } from './foodTraits';
 import type { IngredientsById } from './ingredient';
@@ -68,5 +69,6 @@ export function deriveRecipe(source: RecipeSource, ingredientsById: IngredientsB
     therapyTags: deriveTherapyTags(traits),
     helpsWith: deriveHelpsWith(source, serving, traits),
     nutrients: serving.nutrients,
+    storage: deriveStorage(source, serving),
   };
 }

@@ -1,5 +1,6 @@
 export { FOOD_SIDE_EFFECTS } from './deriveHelpsWith';
 export * from './deriveRecipe';
+export * from './deriveStorage';
 export * from './dishVocabulary';
 export * from './doneness';
 export * from './foodTraits';
@@ -11,3 +12,4 @@ export * from './recipeSource';
 export * from './serving';
 export * from './stepDurations';
 export * from './stepIngredients';
+export * from './storage';

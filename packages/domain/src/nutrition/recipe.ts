@@ -12,6 +12,7 @@ import { CUISINES } from './dishVocabulary';
 import { FOOD_TRAITS } from './foodTraits';
 import { AISLES } from './ingredient';
 import { nutrientsSchema } from './nutrients';
+import { STORAGE_CATEGORIES } from './storage';
 
 export const MEALS = [
   'breakfast',
@@ -72,5 +73,7 @@ export const recipeSchema = object({
   therapyTags: createEnumListField(THERAPY_PHASES),
   helpsWith: createEnumListField(SIDE_EFFECTS),
   nutrients: nutrientsSchema.required(),
+  /** Optional because a phone's cached catalogue may predate the field. */
+  storage: createEnumField(STORAGE_CATEGORIES).optional(),
 });
 export type Recipe = InferType<typeof recipeSchema>;

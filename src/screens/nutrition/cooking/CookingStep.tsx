@@ -18,6 +18,8 @@ import { SectionCard } from '../../../components/SectionCard';
 import { AREA_ICONS } from '../../../constants/icons';
 import { radius, space } from '../../../constants/theme';
 import { useReminderStatus } from '../../../hooks/useReminderStatus';
+import { LeftoversCard } from '../recipe/LeftoversCard';
+import { ScaledTimesNotice } from '../recipe/ScaledTimesNotice';
 import { IngredientAmounts } from './IngredientAmounts';
 
 interface CookingStepProps {
@@ -39,6 +41,7 @@ export function CookingStep({
   const { permission } = useReminderStatus();
   const canNotifyOnTime = permission?.allowsNotifications && permission.allowsExactAlarms;
   const step = recipe.steps[stepIndex] ?? '';
+  const timerPresets = listTimerPresets(step, stepIndex);
   const ingredients = scaleStepIngredients(recipe, stepIndex, servings).map(({ isShared, ...ingredient }) =>
     isShared
       ? { ...ingredient, note: compact([ingredient.note, t('nutrition.cooking.sharedAmount')]).join(' · ') }
@@ -52,7 +55,7 @@ export function CookingStep({
       <AppText maxFontSizeMultiplier={1.5} style={styles.step}>
         {step}
       </AppText>
-      {listTimerPresets(step, stepIndex).map(preset => {
+      {timerPresets.map(preset => {
         const isStarted = timers.some(({ id }) => id === preset.id);
         return (
           <Button
@@ -75,12 +78,16 @@ export function CookingStep({
           <IngredientAmounts ingredients={ingredients} />
         </SectionCard>
       )}
+      {timerPresets.length > 0 && <ScaledTimesNotice recipe={recipe} servings={servings} />}
       {stepIndex === recipe.steps.length - 1 && (
-        <ContentImage
-          imageUrl={recipe.imageUrl}
-          placeholderIcon={AREA_ICONS.nutrition}
-          style={styles.picture}
-        />
+        <>
+          <LeftoversCard recipe={recipe} />
+          <ContentImage
+            imageUrl={recipe.imageUrl}
+            placeholderIcon={AREA_ICONS.nutrition}
+            style={styles.picture}
+          />
+        </>
       )}
     </ScrollView>
   );

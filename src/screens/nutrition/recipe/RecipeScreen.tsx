@@ -8,7 +8,6 @@ import { CompletionButton } from '../../../components/CompletionButton';
 import { ContentItemLoader } from '../../../components/ContentItemLoader';
 import { FavouriteButton } from '../../../components/FavouriteButton';
 import { HeroPicture } from '../../../components/HeroPicture';
-import { Notice } from '../../../components/Notice';
 import { NumberedList } from '../../../components/NumberedList';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -24,8 +23,12 @@ import { useListedServings } from '../../shopping/useShoppingList';
 import { AllergensCard } from './AllergensCard';
 import { BenefitsCard } from './BenefitsCard';
 import { IngredientsCard } from './IngredientsCard';
+import { LeftoversCard } from './LeftoversCard';
 import { NutrientsCard } from './NutrientsCard';
 import { RecipeBadges } from './RecipeBadges';
+import { ScaledTimesNotice } from './ScaledTimesNotice';
+
+const FOOD_SAFETY_ARTICLE_ID = 'food-safety-at-home';
 
 function RecipeContent({ recipe }: { recipe: Recipe }): ReactElement {
   const { t } = useTranslation();
@@ -75,13 +78,7 @@ function RecipeContent({ recipe }: { recipe: Recipe }): ReactElement {
       {isLargeText && <Stack row>{addToListButton}</Stack>}
       <AllergensCard allergens={recipe.allergens} />
       <SectionCard title={t('nutrition.recipe.steps')}>
-        {servings !== recipe.servings && (
-          <Notice
-            message={t('nutrition.recipe.scaledTimes', {
-              servings: t('nutrition.servings', { count: recipe.servings }),
-            })}
-          />
-        )}
+        <ScaledTimesNotice recipe={recipe} servings={servings} />
         <NumberedList items={recipe.steps} />
         <CompletionButton
           variant="secondary"
@@ -90,6 +87,14 @@ function RecipeContent({ recipe }: { recipe: Recipe }): ReactElement {
           label={t('nutrition.recipe.complete')}
         />
       </SectionCard>
+      <LeftoversCard recipe={recipe}>
+        <Button
+          variant="secondary"
+          icon="fridge-outline"
+          label={t('nutrition.leftovers.readMore')}
+          onPress={() => navigation.navigate('Article', { id: FOOD_SAFETY_ARTICLE_ID })}
+        />
+      </LeftoversCard>
       <BenefitsCard recipe={recipe} />
       <NutrientsCard nutrients={recipe.nutrients} />
       {recipe.imageUrl !== null && (

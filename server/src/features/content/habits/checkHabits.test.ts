@@ -27,6 +27,15 @@ describe('checkHabits', () => {
     expect(checkAddedHabit({ tip: 'Boil an egg.', excludedDiets: ['vegan'] })).toEqual(['added: names "egg", so excludedDiets needs egg_free']);
   });
 
+  it('rejects a storage period above 24 hours', () => {
+    expect(checkAddedHabit({ tip: 'It keeps for 3 days.' })).toEqual(['added: storage period "for 3 days" exceeds 24 hours']);
+  });
+
+  it('links a habit that advises reheating to no dish with rice', () => {
+    const habit = { tip: 'Reheat it once.', recipeMeals: [], recipeIngredients: ['basmati-rice'] };
+    expect(checkAddedHabit(habit)).toEqual(['added: links to 0 recipes, expected at least 3']);
+  });
+
   it('rejects an unknown ingredient', () => {
     expect(checkAddedHabit({ recipeIngredients: ['carrot', 'carot'] })).toEqual(['added: unknown ingredient "carot"']);
   });

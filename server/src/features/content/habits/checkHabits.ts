@@ -2,6 +2,7 @@ import { canLinkRecipe, deriveRecipe, indexIngredients, type Diet, type Habit, t
 import difference from 'lodash/difference';
 
 import { checkRows } from '../checkRows';
+import { checkStoragePeriods } from '../storageAdvice';
 
 const MIN_HABIT_COUNT = 40;
 const MIN_LINKED_RECIPE_COUNT = 3;
@@ -44,6 +45,6 @@ export function checkHabits(habits: Habit[], recipeSources: RecipeSource[], ingr
 
   return [
     ...(habits.length < MIN_HABIT_COUNT ? [`found ${habits.length} habits, expected at least ${MIN_HABIT_COUNT}`] : []),
-    ...checkRows(habits, habit => [...checkNamedFoods(habit), ...checkRecipeLinks(habit)]),
+    ...checkRows(habits, habit => [...checkNamedFoods(habit), ...checkStoragePeriods(habit.tip), ...checkRecipeLinks(habit)]),
   ];
 }

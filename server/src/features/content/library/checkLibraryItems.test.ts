@@ -75,6 +75,7 @@ describe('checkLibraryItems', () => {
     ['Take 20 mg daily.', 'dose'],
     ['Take 1,000IU daily.', 'dose'],
     ['Take two tablets.', 'dose'],
+    ['Eat leftovers within three days.', 'storage period'],
     ['Keep fighting.', 'battle word'],
     ['You can beat breast cancer.', 'battle word'],
     ['Walking will lower your risk.', 'promise'],

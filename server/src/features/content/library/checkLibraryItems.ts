@@ -2,6 +2,7 @@ import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps
 import type { LibraryItem } from '@sorrel/domain';
 
 import { checkRows } from '../checkRows';
+import { checkStoragePeriods } from '../storageAdvice';
 import { findViolations, MARKDOWN_RULES, WORDING_RULES } from '../textRules';
 
 const SOURCE_PATTERN = /^[^:]+: .+[.?!] https:\/\/[^\s/]+\.\S+$/;
@@ -32,7 +33,8 @@ function checkMarkdown({ body }: LibraryItem): string[] {
 
 /** Sources are excluded because their titles are quotations. */
 function checkWording({ title, summary, keyPoints, body, suggestion }: LibraryItem): string[] {
-  return findViolations([title, summary, ...keyPoints, body, suggestion].join('\n'), WORDING_RULES);
+  const text = [title, summary, ...keyPoints, body, suggestion].join('\n');
+  return [...findViolations(text, WORDING_RULES), ...checkStoragePeriods(text)];
 }
 
 const ITEM_CHECKS = [checkIcon, checkSources, checkTopicFields, checkMarkdown, checkWording];

@@ -11,6 +11,9 @@ const LINES = ['3 egg, beaten', '5 g butter'];
 const STEP = 'Cook the eggs in the butter for 4 minutes, until set.';
 const OVEN_STEP = 'Heat the oven to 160 °C (140 °C fan).';
 const BAKING_STEP = 'Bake the eggs in the butter for 4 minutes, until set.';
+const RICE_STEP = 'boil the rice for 10 minutes, until tender.';
+const RICE_LINES = [...LINES, '50 g basmati-rice'];
+const SLOW_STEP = 'Cook the eggs in the butter for 30 minutes, until set.';
 const ENTRY = {
   title: 'Plain omelette', introduction: 'Quick and soft.', meal: 'breakfast', cuisine: 'french', method: 'pan_cook', texture: 'soft',
   temperature: 'hot', form: 'omelette', servings: 1, minutes: 8, activeMinutes: 5, ingredients: LINES, steps: [STEP],
@@ -75,7 +78,22 @@ describe('checkRecipes', () => {
     expect(checkRecipes([createRecipe({ steps, minutes: 16 })], ingredients)).toEqual([]);
   });
 
+  it('accepts rice that is boiled near the end of a long step', () => {
+    const steps = [SLOW_STEP, `Near the end of that time, ${RICE_STEP}`];
+    expect(checkRecipes([createRecipe({ ingredients: RICE_LINES, steps, minutes: 32 })], ingredients)).toEqual([]);
+  });
+
   it.each([
+    ['parallel step 2 ends 20 minutes early', { steps: [SLOW_STEP, `Meanwhile, ${RICE_STEP}`] }],
+    ['step 3 follows a parallel step', { steps: [STEP, `Meanwhile, ${RICE_STEP}`, 'Add the butter.'] }],
+    ['without bringing it to the boil', { steps: [STEP, 'Add the rice and water, cover and cook on low.'] }],
+    ['no doneness cue after "Boil the rice', { steps: [STEP, 'Boil the rice for 10 minutes and drain.'] }],
+    ['skewers that could burn', { steps: [STEP, 'Thread on to skewers and grill.'] }],
+    ['before "at 200 °C', { steps: [OVEN_STEP, BAKING_STEP, 'Brown at 200 °C (180 °C fan).'] }],
+    ['no step removes bay-leaf', { ingredients: [...LINES, '1 bay-leaf (infused)'], steps: [STEP, 'Add the bay leaf.'] }],
+    ['watermelon needs the note "washed"', { ingredients: [...LINES, '50 g watermelon'] }],
+    ['8 pinch of salt', { ingredients: [...LINES, '8 pinch salt'] }],
+    ['2 pinch of tamari', { ingredients: [...LINES, '2 pinch tamari'] }],
     ['steps imply 16 to', { steps: [OVEN_STEP, BAKING_STEP] }],
     ['steps imply 10 to', { steps: ['Cook the eggs in the butter for 4 minutes a side, until set.'] }],
     ['no step heats the oven', { steps: [STEP, 'Bake at 160 °C (140 °C fan).'] }],
@@ -106,6 +124,9 @@ describe('checkRecipes', () => {
     ['needs a cooking time', { steps: ['Cook the eggs in the butter until set.'] }],
     ['needs an oven temperature', { method: 'bake' }],
     ['temperature warm needs', { temperature: 'warm' }],
+    ['"for 2 days" exceeds 24 hours', { steps: [STEP, 'It keeps in the fridge for 2 days.'] }],
+    ['"for a fortnight" exceeds 168 hours', { meal: 'baking', texture: 'crunchy', temperature: 'room', introduction: 'It keeps for a fortnight.' }],
+    ['must not mention reheating', { introduction: 'It reheats well.', ingredients: RICE_LINES }],
     ['grams per serving', { servings: 12 }],
     ['kcal per serving', { ingredients: ['3 egg', '100 g butter'] }],
     ['salt per serving', { ingredients: [...LINES, '1 tsp salt'], steps: [STEP, 'Add the salt.'] }],

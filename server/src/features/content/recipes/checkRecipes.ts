@@ -1,10 +1,12 @@
 import { computeServing, indexIngredients, type Ingredient, type RecipeSource } from '@sorrel/domain';
 
-import { checkIngredientReferences, checkQuantityPrecision, checkToppings, createMentionRule } from './ingredientRules';
-import { checkNotes, checkRawIngredients, checkRemovals } from './lineRules';
+import { checkIngredientReferences, checkPinches, checkQuantityPrecision, checkToppings, createMentionRule } from './ingredientRules';
+import { checkNotes, checkRawIngredients, checkRemovals, checkWholeSpices } from './lineRules';
 import { checkServing } from './servingRules';
 import { checkDoneness, checkFixedAmounts, checkPreparation } from './stepRules';
-import { checkMinutes, checkOvenHeating, checkParallelSteps } from './timingRules';
+import { checkStorage } from './storageRules';
+import { checkAbsorptionMethod, checkAdditionTargets, checkStepTechniques } from './techniqueRules';
+import { checkMinutes, checkOvenHeating, checkParallelSteps, checkStarchWait } from './timingRules';
 import { checkVariety } from './variety';
 
 export function checkRecipes(recipes: RecipeSource[], ingredients: Ingredient[]): string[] {
@@ -20,18 +22,25 @@ export function checkRecipes(recipes: RecipeSource[], ingredients: Ingredient[])
     const listedIngredients = serving.lines.map(line => line.ingredient);
     return [
       ...checkQuantityPrecision(recipe),
+      ...checkPinches(serving),
       ...checkToppings(recipe),
       ...checkMentions(recipe, listedIngredients),
       ...checkNotes(serving),
       ...checkRawIngredients(recipe, serving),
       ...checkRemovals(recipe, serving),
+      ...checkWholeSpices(recipe, serving),
       ...checkFixedAmounts(recipe),
       ...checkMinutes(recipe),
       ...checkOvenHeating(recipe),
       ...checkParallelSteps(recipe),
+      ...checkStarchWait(recipe),
+      ...checkAdditionTargets(recipe),
+      ...checkAbsorptionMethod(recipe),
+      ...checkStepTechniques(recipe),
       ...checkDoneness(recipe, listedIngredients),
       ...checkPreparation(recipe),
       ...checkServing(recipe, serving),
+      ...checkStorage(recipe, serving),
     ];
   }
 

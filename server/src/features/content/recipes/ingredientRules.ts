@@ -6,6 +6,7 @@ import {
   type Ingredient,
   type IngredientsById,
   type RecipeSource,
+  type Serving,
 } from '@sorrel/domain';
 import difference from 'lodash/difference';
 import round from 'lodash/round';
@@ -17,6 +18,9 @@ const AMBIGUOUS_TERMS = [
   'mince', 'squash', 'crumbs', 'dal', 'syrup', 'jam', 'chutney', 'bread', 'muffin', 'pastry', 'tortilla', 'oatcake', 'hummus',
   'gnocchi', 'tea', 'cloves',
 ].map(normalizeTerm);
+
+/** Eight pinches are half a teaspoon, which a cook can measure. */
+const MAX_PINCH_COUNT = 7;
 
 /** The faults that make a recipe impossible to weigh, and so to check further. */
 export function checkIngredientReferences(recipe: RecipeSource, ingredientsById: IngredientsById): string[] {
@@ -33,6 +37,12 @@ export function checkQuantityPrecision(recipe: RecipeSource): string[] {
   return recipe.ingredients
     .filter(({ qty }) => round(qty, 1) !== qty)
     .map(({ ingredientId, qty }) => `qty ${qty} of ${ingredientId} would be shown rounded to 1 decimal place`);
+}
+
+export function checkPinches({ lines }: Serving): string[] {
+  return lines
+    .filter(({ line, ingredient }) => line.unit === 'pinch' && (line.qty > MAX_PINCH_COUNT || ingredient.gramsPerMl !== null))
+    .map(({ line }) => `${line.qty} pinch of ${line.ingredientId} cannot be measured; use tsp`);
 }
 
 export function checkToppings(recipe: RecipeSource): string[] {

@@ -4,10 +4,14 @@ import { findStepIngredients, type Aisle, type RecipeSource, type Serving, type 
 const BUYING_CONDITION_PATTERN = /\b(\w+-free|vegan|vegetarian|pasteurised|rindless)\b/;
 const NOTE_SEPARATOR_PATTERN = /, | and /;
 
-const DISCARDING_CLAUSE_PATTERN = /\b(?:discard|remove) the .*?(?=[.,]| and )/gi;
+const DISCARDING_CLAUSE_PATTERN = /\b(?:discard|remove|throw away) the .*?(?=[.,]| and )/gi;
 const STRAINING_PATTERN = /\b(strain|strainer|sieve|filter)\b/i;
 const BLENDING_PATTERN = /\b(blend|purée)/i;
 const SOLID_FOOD_AISLES: Aisle[] = ['fruit', 'vegetables', 'herbs', 'meat', 'fish', 'grains'];
+
+/** Hard or sharp enough to choke on, or to hurt a sore mouth. */
+const WHOLE_SPICE_IDS = ['bay-leaf', 'cinnamon-stick', 'star-anise'];
+const REMOVING_PATTERN = /\b(discard|remove|throw away|strain|sieve|minus the|without the|leav(e|ing) the \w+( and \w+ \w+)? (behind|in the dish)|(take|lift|pick|pull) (out|off) the)/i;
 
 export function checkNotes({ lines }: Serving): string[] {
   return lines.flatMap(({ line: { note = '' }, ingredient }) => {
@@ -23,12 +27,15 @@ export function checkNotes({ lines }: Serving): string[] {
   });
 }
 
-/** Herbs that are eaten raw must be washed, and frozen vegetables must be cooked. */
+/** Raw herbs and melons, whose rind contaminates the knife, must be washed. Frozen vegetables must be cooked. */
 export function checkRawIngredients({ method, form, toppings }: RecipeSource, { lines }: Serving): string[] {
   return lines.flatMap(({ line: { note = '' }, ingredient: { id, aisle } }) => {
     const isEatenRaw = method === 'no_cook' || form === 'salad' || toppings.includes(id);
     if (aisle === 'herbs' && isEatenRaw && !note.includes('washed')) {
       return [`${id} is eaten raw and needs the note "washed"`];
+    }
+    if (id.endsWith('melon') && !note.includes('washed')) {
+      return [`${id} needs the note "washed"`];
     }
     return aisle === 'frozen' && method === 'no_cook' ? [`${id} is frozen and needs a cooking method`] : [];
   });
@@ -49,4 +56,15 @@ export function checkRemovals(recipe: RecipeSource, { lines }: Serving): string[
   return findRemovedLines(recipe, lines)
     .filter(({ line }) => line.removal === undefined)
     .map(({ ingredient }) => `${ingredient.id} is removed before serving and needs (infused) or (sieved)`);
+}
+
+export function checkWholeSpices({ steps }: RecipeSource, { lines }: Serving): string[] {
+  const ingredients = lines.map(line => line.ingredient);
+  return ingredients
+    .filter(ingredient => WHOLE_SPICE_IDS.includes(ingredient.id))
+    .filter(spice => {
+      const firstStepIndex = steps.findIndex(step => findStepIngredients(step, ingredients).includes(spice));
+      return !REMOVING_PATTERN.test(steps.slice(firstStepIndex).join(' '));
+    })
+    .map(({ id }) => `no step removes ${id}`);
 }

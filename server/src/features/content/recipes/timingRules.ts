@@ -7,16 +7,24 @@ const MIN_UNTIMED_MINUTES = 2;
 const MAX_UNTIMED_MINUTES = 25;
 
 const MAX_PARALLEL_OVERRUN_MINUTES = 1;
+/** Boiled rice and pasta that wait any longer go cold and stick together. */
+const MAX_STARCH_WAIT_MINUTES = 15;
+const LATE_PARALLEL_PREFIX = 'Near the end of that time';
+
+export const STARCH = '(?:rice|noodles|vermicelli|spaghetti|linguine|tagliatelle|penne|fusilli|macaroni|pasta|quinoa|millet|bulgur)';
+const EARLY_STARCH_PATTERN = new RegExp(String.raw`^Meanwhile, (?:boil|cook|simmer|give|put|set|rinse) the (?:[\w-]+ )?${STARCH}\b`);
+/** A starch that is later baked, or steamed under foil, may wait. */
+const FURTHER_COOKING_PATTERN = /\b(bake|seal with foil)\b/i;
 
 /** An estimate for a domestic oven, which gives 10 minutes for 160 °C and 14 for 220 °C. */
 const OVEN_DEGREES_PER_MINUTE = 16;
 
-const OVEN_TEMPERATURE_PATTERN = /\b(?<preposition>\w+) \d+ °C \(\d+ °C fan\)/;
+const OVEN_TEMPERATURE_PATTERN = /\b(?<preposition>\w+) \d+ °C \(\d+ °C fan\)/g;
 /** From the start of the sentence that switches the oven on to the first use of the oven. */
 const OVEN_HEATING_PATTERN = /(?<=^|\. )[^.]*?\bto (?<degrees>\d+) °C \(.*?(\b(bake|roast|oven)\b|$)/i;
 
-function isParallelStep(step: string): boolean {
-  return step.startsWith('Meanwhile');
+export function isParallelStep(step: string): boolean {
+  return step.startsWith('Meanwhile') || step.startsWith(LATE_PARALLEL_PREFIX);
 }
 
 /** A duration such as "3 minutes a side" counts twice. */
@@ -52,22 +60,43 @@ export function checkMinutes({ minutes, activeMinutes, steps }: RecipeSource): s
   return activeMinutes > minutes ? [`activeMinutes ${activeMinutes} exceeds minutes ${minutes}`] : [];
 }
 
-/** The cooking view shows one step at a time, so a cook who first reads "Bake at 200 °C" has a cold oven. */
+/** The cooking view shows one step at a time, so "Bake at 200 °C" finds the oven cold, or at an earlier temperature. */
 export function checkOvenHeating({ steps }: RecipeSource): string[] {
-  const match = OVEN_TEMPERATURE_PATTERN.exec(steps.join(' '));
-  return match && match.groups?.preposition !== 'to' ? [`no step heats the oven before "${match[0]}"`] : [];
+  return [...steps.join(' ').matchAll(OVEN_TEMPERATURE_PATTERN)]
+    .filter(match => match.groups?.preposition !== 'to')
+    .map(([temperature]) => `no step heats the oven before "${temperature}"`);
 }
 
-/** A parallel step starts with the sequential step before it, and must not leave the rest of the dish waiting. */
+/** A parallel step starts with the sequential step before it. */
+function sumMinutesFromStart(steps: string[], parallelIndex: number): number {
+  const startIndex = findLastIndex(steps.slice(0, parallelIndex), step => !isParallelStep(step));
+  return sumSequentialMinutes(steps.slice(startIndex));
+}
+
+/** A parallel step must not leave the rest of the dish waiting. */
 export function checkParallelSteps({ steps }: RecipeSource): string[] {
   return steps.flatMap((step, index) => {
     if (!isParallelStep(step)) {
       return [];
     }
-    const startIndex = findLastIndex(steps.slice(0, index), earlierStep => !isParallelStep(earlierStep));
-    const availableMinutes = sumSequentialMinutes(steps.slice(startIndex)) + MAX_PARALLEL_OVERRUN_MINUTES;
+    const availableMinutes = sumMinutesFromStart(steps, index) + MAX_PARALLEL_OVERRUN_MINUTES;
     return findStepDurations(step)
       .filter(({ seconds }) => seconds / 60 > availableMinutes)
       .map(({ label }) => `parallel step ${index + 1} takes ${label}, but the other steps end within ${availableMinutes}`);
+  });
+}
+
+export function checkStarchWait({ steps, temperature }: RecipeSource): string[] {
+  if (temperature !== 'hot' && temperature !== 'warm') {
+    return [];
+  }
+  return steps.flatMap((step, index) => {
+    if (!EARLY_STARCH_PATTERN.test(step) || FURTHER_COOKING_PATTERN.test(steps.slice(index + 1).join(' '))) {
+      return [];
+    }
+    const waitMinutes = sumMinutesFromStart(steps, index) - sumStepMinutes([step]);
+    return waitMinutes > MAX_STARCH_WAIT_MINUTES
+      ? [`parallel step ${index + 1} ends ${waitMinutes} minutes early; move it, or start it with "${LATE_PARALLEL_PREFIX}"`]
+      : [];
   });
 }
