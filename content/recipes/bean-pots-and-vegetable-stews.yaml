@@ -56,7 +56,7 @@
     - Heat the oven to 180 °C (160 °C fan) and soften the onion, carrot and celery in most of the oil in an ovenproof pan over a medium heat for 10 minutes.
     - Add the tomatoes, oregano and cinnamon and bubble for 5 minutes. Fold in the beans, water and half the dill.
     - Trickle on the remaining oil and bake uncovered for 35 minutes, until the top beans have browned and the sauce is thick.
-    - Let it settle for 5 minutes before adding the rest of the dill.
+    - Take it out in oven gloves and let it settle for 5 minutes before adding the rest of the dill.
 
 - title: Vegetable cassoulet
   introduction: Haricot beans and winter roots bubble under a crisp, garlicky crust.
@@ -257,7 +257,7 @@
   steps:
     - Brown the shallots and mushrooms in the oil in a casserole over a medium-high heat for 10 minutes, stirring only now and then.
     - Add the carrots, flour and tomato purée for 1 minute, then the stock, lentils and thyme. Half cover and simmer on low for 30 minutes, until the lentils are tender.
-    - Meanwhile, boil the potatoes for 18 minutes, until they slip off a knife. Drain and crush them lightly.
+    - Near the end of that time, boil the potatoes for 18 minutes, until they slip off a knife. Drain and crush them lightly.
     - Add the chestnuts and vinegar to the stew and bubble for 6 minutes, until glossy. Ladle over the potatoes.
 
 - title: Ratatouille with white beans

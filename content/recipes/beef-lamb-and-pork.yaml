@@ -26,7 +26,7 @@
     - Brown the mince in a non-stick pan over a high heat for 5 minutes. Add the onion, carrots and celery and cook on medium for 6 minutes.
     - Heat the oven to 200 °C (180 °C fan). Stir the tomato purée, lentils, stock and tamari into the mince. Simmer for 20 minutes, until thick and the beef is cooked through.
     - Meanwhile, boil the potatoes for 18 minutes, let them steam dry and mash with the butter and milk.
-    - Put the filling in a dish, top with the mash and rough it up with a fork. Bake for 25 minutes, until the ridges brown.
+    - Put the filling in a 20 by 28 cm dish, top with the mash and rough it up with a fork. Bake for 25 minutes, until the ridges brown.
 
 - title: Beef stroganoff
   introduction: Seared strips and mushrooms in soured cream, on the table as soon as the noodles are.
@@ -85,7 +85,7 @@
     - Turn the shallots in the oil in a casserole over a medium-high heat for 6 minutes, until patched with brown. Lift out, then sear the beef for 6 minutes.
     - Add the vinegar, passata, water, cinnamon, cloves, bay and salt. Cover and simmer on the lowest heat for 75 minutes.
     - Put the shallots back and cook half covered for 50 minutes, until the beef falls apart.
-    - Meanwhile, boil the potatoes whole for 18 minutes. Remove the cinnamon and bay from the stew and serve them together.
+    - Near the end of that time, boil the potatoes whole for 18 minutes, until tender. Remove the cinnamon and bay from the stew and serve them together.
 
 - title: Steak strips with rocket and white beans
   introduction: Rosemary beans, peppery leaves and balsamic pan juices make a little steak go far.
@@ -203,7 +203,7 @@
     - Heat the oven to 180 °C (160 °C fan). Boil the cabbage leaves for 3 minutes, until floppy, then lift out and pare down the thick ribs. Boil the rice in the same water for 7 minutes and drain.
     - Meanwhile, soften the onion in the butter over a medium heat for 7 minutes.
     - Mix the rice, onion, pork and salt. Put a heaped spoonful on each leaf, fold in the sides and turn up into a snug parcel.
-    - Pack seam down in a dish and pour on the passata and stock. Cover and bake for 65 minutes, until the filling is cooked through.
+    - Pack seam down in a 20 by 28 cm dish and pour on the passata and stock. Cover and bake for 65 minutes, until the filling is cooked through.
     - Serve with the sauce, soured cream and dill.
 
 - title: Chilli con carne
@@ -468,7 +468,7 @@
     - 0.5 tsp turmeric
   steps:
     - Heat the oven to 180 °C (160 °C fan). Leave the bread in the milk while you soften the onion in the oil over a medium heat for 6 minutes. Add the beef and curry powder and cook for 6 minutes, until no longer pink.
-    - Squeeze the bread, saving the milk, and mash it into the meat with the chutney and sultanas. Press level in a baking dish.
+    - Squeeze the bread, saving the milk, and mash it into the meat with the chutney and sultanas. Press level in an 18 by 24 cm baking dish.
     - Beat the eggs into the milk, pour over and float the bay leaves on top. Bake for 35 minutes, until set.
     - Near the end of that time, boil the rice with the turmeric for 10 minutes, until tender, and drain. Lift off the bay as you serve.
 
@@ -588,7 +588,7 @@
     - Brown the lamb in its own fat over a medium-high heat for 6 minutes and pour off the excess. Stir in the leek, swede, rosemary and flour.
     - Heat the oven to 200 °C (180 °C fan). Add the stock to the lamb and simmer for 20 minutes, until the swede is tender and the meat is cooked through. Mix in the peas.
     - Meanwhile, boil the parsnips and potatoes for 17 minutes, drain and mash with the milk and salt.
-    - Spoon the mash over the lamb in a pie dish, edges first. Bake for 25 minutes, until gravy bubbles up at the sides.
+    - Spoon the mash over the lamb in a 20 by 28 cm pie dish, edges first. Bake for 25 minutes, until gravy bubbles up at the sides.
 
 - title: Moussaka
   introduction: Roasted aubergine, cinnamon lamb and a thick layer of cheese sauce.
@@ -678,7 +678,7 @@
     - Brown the lamb and onion in the oil over a medium-high heat for 8 minutes, then stir in the ras el hanout.
     - Pour on the stock, cover and let it barely bubble for 1 hour.
     - Add the apricots, chickpeas and squash and cook half covered for 30 minutes, until the lamb falls apart.
-    - Meanwhile, just cover the couscous and salt with boiling water and leave under a plate for 6 minutes. Fluff it up and top with the tagine and almonds.
+    - Near the end of that time, just cover the couscous and salt with boiling water and leave under a plate for 6 minutes. Fluff it up and top with the tagine and almonds.
 
 - title: Ghormeh sabzi, lamb and herb stew
   introduction: Whole bunches of herbs are the vegetable in this dark, tangy Persian stew.
@@ -710,7 +710,7 @@
     - Cook the parsley, coriander, leek and spinach in the remaining oil on medium for 15 minutes, stirring, until dry and very dark green.
     - Return the lamb with the water and salt. Cover and simmer on low for 70 minutes.
     - Add the beans and lime juice and cook for 20 minutes, until the meat falls apart.
-    - Meanwhile, boil the rice for 9 minutes, drain and let it steam in the covered pan until you are ready to eat.
+    - Meanwhile, boil the rice for 9 minutes, until almost tender. Drain and let it steam in the covered pan until you are ready to eat.
 
 - title: Lamb and rhubarb khoresh
   introduction: Rhubarb goes in at the end of this minty stew and makes it pleasantly sour.
@@ -768,7 +768,7 @@
     - 200 ml water
     - 15 g pine-nuts
   steps:
-    - Heat the oven to 210 °C (190 °C fan). Toss the potatoes with the oil in a wide dish and bake for 22 minutes.
+    - Heat the oven to 210 °C (190 °C fan). Toss the potatoes with the oil in a 23 by 33 cm dish and bake for 22 minutes.
     - Meanwhile, knead the beef with the onion, most of the parsley, the allspice and salt, and shape into short, fat fingers. Whisk the tahini, lemon juice and water until smooth.
     - Lay the kofta on the potatoes and bake for 12 minutes, until browned.
     - Pour on the sauce, add the pine nuts and bake for 10 minutes, until bubbling and cooked through. Finish with the remaining parsley.
@@ -1122,7 +1122,7 @@
   temperature: hot
   form: wrap
   servings: 4
-  minutes: 140
+  minutes: 100
   activeMinutes: 20
   toppings: [pork-fillet, red-onion, coriander]
   ingredients:
@@ -1139,7 +1139,7 @@
     - 15 g coriander, washed
   steps:
     - Heat the oven to 150 °C (130 °C fan). Whisk the orange juice, half the lime juice, the paprika, allspice, garlic, oil and salt in a small casserole, and turn the pork in it.
-    - Seal with foil and a lid and bake for 2 hours, until the meat falls apart.
+    - Seal with foil and a lid and bake for 75 minutes, until the meat is cooked through and parts along the grain. Fillet is lean, so it dries if left longer.
     - Meanwhile, scald the onion with boiling water, drain and chill in the remaining lime juice until bright pink.
     - Shred the pork into its juices. Warm the tortillas in a dry pan for 30 seconds each and top with the pork, onion and coriander.
 

@@ -83,7 +83,7 @@
   temperature: room
   form: flatbread
   servings: 12
-  minutes: 205
+  minutes: 210
   activeMinutes: 15
   toppings: [rosemary, olive-oil]
   ingredients:
@@ -98,7 +98,7 @@
   steps:
     - Stir the flour, semolina, yeast, salt and water until no dry patches remain. Cover and rest for 30 minutes.
     - With a wet hand, stretch the edge of the dough up and over itself, working round the bowl. Cover again for 75 minutes, until billowy.
-    - Pour half the oil into a 30 cm roasting tin, turn the dough over in it and ease it towards the corners. Leave for 45 minutes, and heat the oven to 230 °C (210 °C fan).
+    - Pour half the oil into a 30 cm roasting tin, turn the dough over in it and ease it towards the corners. Leave for 45 minutes. Towards the end, heat the oven to 230 °C (210 °C fan).
     - Pour on the rest of the oil, press deep dimples all over and push in the rosemary and sage.
     - Bake for 22 minutes, until deep gold, then lift on to a rack for 20 minutes so that the base stays crisp.
 
@@ -312,7 +312,7 @@
     - 2 tbsp black-treacle
   steps:
     - Work the flour, yeast, salt and water into a stiff dough and knead for 8 minutes. Cover for 1 hour, until well risen.
-    - Meanwhile, toast the sesame seeds over a medium heat for 5 minutes, until golden. In a shallow dish, thin the treacle with the same amount of warm water.
+    - Meanwhile, toast the sesame seeds over a medium heat for 5 minutes, until golden. In a shallow bowl, thin the treacle with the same amount of warm water.
     - For each serving, roll a piece of dough into a rope 70 cm long. Fold it in half, twist and pinch the ends into a ring.
     - Dip each ring in the treacle, then in the seeds. Rest on a lined tray for 20 minutes while the oven heats to 230 °C (210 °C fan).
     - Bake for 17 minutes, until a rich reddish brown, and cool for 20 minutes.

@@ -53,7 +53,7 @@
     - Brown the chicken in the oil in a casserole over a medium-high heat for 6 minutes, then lift it out.
     - Cook the onion, mushrooms and garlic in the same pan for 7 minutes, until the mushroom liquid has gone.
     - Return the chicken with the tomatoes, rosemary and olives. Half cover and simmer gently for 30 minutes, until tender and cooked through.
-    - Meanwhile, whisk the polenta into the boiling water with the salt and stir over a low heat for 8 minutes, until thick. Serve under the stew.
+    - Near the end of that time, boil the water with the salt, whisk in the polenta and stir over a low heat for 8 minutes, until thick. Serve under the stew.
 
 - title: Chicken with tarragon and crème fraîche
   introduction: A bistro supper with a pale, silky sauce that tastes faintly of aniseed.
@@ -164,7 +164,7 @@
   steps:
     - Heat the oven to 190 °C (170 °C fan). Soften the leeks in the butter over a medium heat for 7 minutes. Add the chicken and stir for 4 minutes, until white all over.
     - Sprinkle in the flour, then add the milk little by little and simmer for 4 minutes, until thick. Mix in the Cheddar and mustard.
-    - Tip into a pie dish. Brush the filo with the oil, scrunch each sheet loosely and cover the filling.
+    - Tip into a 23 cm pie dish. Brush the filo with the oil, scrunch each sheet loosely and cover the filling.
     - Bake for 25 minutes, until the pastry is deep gold and the chicken is cooked through.
 
 - title: Chicken and dumplings
@@ -563,7 +563,7 @@
     - 500 ml water
   steps:
     - Put the chicken, milk, sage, bay leaf and salt in a small pan. Half cover and keep at the gentlest simmer for 55 minutes, until the meat falls apart. The milk may separate.
-    - Meanwhile, bring the water to the boil in another pan, whisk in the polenta and stir on low for 10 minutes, adding more water to keep it loose. Beat in the cheese.
+    - Near the end of that time, bring the water to the boil in another pan, whisk in the polenta and stir on low for 10 minutes, adding more water to keep it loose. Beat in the cheese.
     - Discard the sage and bay, chop the chicken very finely and blend the milk smooth, then stir them back together.
     - Spoon over the polenta and let it stand for 5 minutes, until just warm.
 

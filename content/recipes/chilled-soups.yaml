@@ -125,7 +125,7 @@
     - Serve at once, before it separates, with the rest of the yoghurt swirled through.
 
 - title: Chilled pea and buttermilk soup
-  introduction: Ice stops the peas cooking, so they stay sweet and brilliantly green.
+  introduction: The peas are cooled the moment they are tender, so they stay sweet and brilliantly green.
   meal: soup
   cuisine: british
   method: simmer

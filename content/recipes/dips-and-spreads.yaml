@@ -406,7 +406,7 @@
     - 4 celery, washed and cut in sticks
   steps:
     - Heat the oven to 190 °C (170 °C fan). Squeeze the artichokes dry and chop them. Mix with the cream cheese, yoghurt, garlic granules and most of the Cheddar.
-    - Smooth into a small ovenproof dish, cover with the last of the Cheddar and bake for 20 minutes, until brown round the rim.
+    - Smooth into an 18 cm ovenproof dish, cover with the last of the Cheddar and bake for 20 minutes, until brown round the rim.
     - Wait 10 minutes, until just warm, and dig in with the celery.
 
 - title: Red lentil and apricot spread

@@ -50,7 +50,7 @@
     - Chop the chard stalks and shred the leaves while the oven heats to 190 °C (170 °C fan).
     - Soften the stalks and leek in the oil in an ovenproof pan over a medium heat for 7 minutes. Add the leaves for 3 minutes to wilt.
     - Mix in the lemon juice and most of the dill. Break the eggs into nests among the greens and crumble the feta around them.
-    - Bake for 15 minutes, until the yolks are set, and add the remaining dill.
+    - Bake for 15 minutes, until the yolks are set. Lift the pan out in oven gloves and add the remaining dill.
 
 - title: Menemen, Turkish eggs with tomato
   introduction: A juicy scramble in which streaks of white and yolk stay distinct.
@@ -435,7 +435,7 @@
     - Poach the haddock in the milk over a low heat for 5 minutes, until it flakes easily. Lift it out and check for bones.
     - Slake the cornflour with a little cold water, stir it into the milk for 2 minutes to thicken and add the flaked fish.
     - Cook the eggs in the butter in an ovenproof pan over a medium heat for 3 minutes, lifting the edges.
-    - Cover with the sauce and Cheddar and grill on high for 3 minutes, until browned and set. Sprinkle with the chives.
+    - Cover with the sauce and Cheddar and grill on high for 3 minutes, until browned and set. Hold the pan in an oven glove and sprinkle with the chives.
 
 - title: Baked eggs in cream with tarragon
   introduction: A water bath keeps the eggs tender even when the yolks are cooked firm.
@@ -581,7 +581,7 @@
   steps:
     - Stir the peas and spring onions in the oil in a small ovenproof pan over a medium heat for 4 minutes, until bright and tender.
     - Beat the eggs with the black pepper and most of the mint, pour over and leave alone for 4 minutes.
-    - Dot with the goat's cheese and put under a hot grill for 4 minutes, until puffed and set to the middle. Add the last of the mint.
+    - Dot with the goat's cheese and put under a hot grill for 4 minutes, until puffed and set to the middle. Take it out with an oven glove and add the last of the mint.
 
 - title: Leftover spaghetti frittata
   introduction: Naples turns yesterday's pasta into a crisp-edged cake, and it is worth boiling some specially.
@@ -631,7 +631,7 @@
     - 125 g mozzarella, torn
   steps:
     - Heat the oven to 180 °C (160 °C fan). Whisk the eggs, milk and garlic, add the sourdough and most of the basil and leave for 20 minutes, pushing the bread under now and then.
-    - Tip into a dish greased with half the oil. Tuck in the tomatoes and mozzarella and drizzle with the other half.
+    - Tip into a 20 by 28 cm dish greased with half the oil. Tuck in the tomatoes and mozzarella and drizzle with the other half.
     - Bake for 38 minutes, until a knife in the centre comes out clean. Scatter with the remaining basil.
 
 - title: Kedgeree with parsley and lemon

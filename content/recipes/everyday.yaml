@@ -671,7 +671,7 @@
     - Heat the grill to high. Wilt the spinach with the peas in the oil in an ovenproof frying pan over a medium heat for 3 minutes, until the pan is dry.
     - Beat the eggs with the hard cheese, pour them in and dot with the ricotta. Cook over a low heat for 6 minutes.
     - Slide under the grill for 4 minutes, until puffed, golden and set in the centre.
-    - Loosen the edge and cut into wedges.
+    - Holding the handle in an oven glove, loosen the edge and cut into wedges.
 
 - title: Beef, barley and root vegetable stew
   introduction: A slow pot with a little beef and a lot of vegetables, which freezes well.

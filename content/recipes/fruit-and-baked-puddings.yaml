@@ -19,7 +19,7 @@
     - 60 g oats
     - 30 g hazelnuts, chopped
   steps:
-    - Heat the oven to 190 °C (170 °C fan). Tumble the apples and blackberries in a baking dish with a little under half the sugar.
+    - Heat the oven to 190 °C (170 °C fan). Tumble the apples and blackberries in a 20 by 28 cm baking dish with a little under half the sugar.
     - Rub the dairy-free spread into the flour, leaving it lumpy, and mix in the oats, hazelnuts and remaining sugar.
     - Scatter it over the fruit without pressing down.
     - Bake for 40 minutes, until browned and a knife meets no resistance in the apples. Let it stand for 5 minutes.
@@ -139,7 +139,7 @@
     - 1 tbsp honey
     - 100 g ricotta
   steps:
-    - While the oven heats to 210 °C (190 °C fan), cut a deep cross in each fig and pinch the base to spread it. Put them in a small dish.
+    - While the oven heats to 210 °C (190 °C fan), cut a deep cross in each fig and pinch the base to spread it. Put them in a snug dish.
     - Grate a little of the orange rind into the ricotta and beat it smooth. Squeeze the juice over the figs and add the honey.
     - Bake for 12 minutes, until slumped and syrupy.
     - Drop the ricotta into the centres and baste with the juices.
@@ -166,7 +166,7 @@
   steps:
     - Heat the oven to 180 °C (160 °C fan). Scoop a little flesh from each peach half to widen the hollow, and chop it to a pulp.
     - Mix the pulp with the ground almonds, sugar, cocoa and oil, and mound it back into the fruit.
-    - Arrange in a dish with a splash of water, press on the flaked almonds and bake for 30 minutes, until the peaches are tender and the filling has a crust.
+    - Arrange in a snug dish with a splash of water, press on the flaked almonds and bake for 30 minutes, until the peaches are tender and the filling has a crust.
     - They taste best after 12 minutes, just warm.
 
 - title: Foil-baked bananas with maple
@@ -338,7 +338,7 @@
     - 30 g caster-sugar
     - 3 pinch nutmeg
   steps:
-    - Spread the bread with the butter and jam, cut it into triangles and overlap them in a baking dish.
+    - Spread the bread with the butter and jam, cut it into triangles and overlap them in an 18 by 24 cm baking dish.
     - Beat the eggs, milk and sugar, pour over and push the bread under. Soak for 25 minutes while the oven heats to 170 °C (150 °C fan).
     - Sprinkle with the nutmeg, cover loosely with foil and bake for 42 minutes, until the custard is set when you part the middle.
     - Let it stand for 20 minutes, until just warm.
@@ -420,7 +420,7 @@
   steps:
     - Heat the oven to 180 °C (160 °C fan). Beat the butter, sugar and lemon zest, then add the yolks of the eggs, the flour, lemon juice and milk. It will look curdled.
     - With clean beaters, whisk the whites until they hold a peak, and fold them in.
-    - Pour into a deep dish, stand it in a roasting tin and add hot water to reach halfway up.
+    - Pour into a deep 18 cm dish, stand it in a roasting tin and add hot water to reach halfway up.
     - Bake for 45 minutes, until the top is golden and firm and the sauce beneath is piping hot. Dig to the bottom as you serve.
 
 - title: Peach cobbler
@@ -444,7 +444,7 @@
     - 50 g caster-sugar
     - 90 ml oat-drink
   steps:
-    - Heat the oven to 190 °C (170 °C fan). In a baking dish, stir the peaches and a good splash of their juice with the cornflour and ginger.
+    - Heat the oven to 190 °C (170 °C fan). In an 18 by 24 cm baking dish, stir the peaches and a good splash of their juice with the cornflour and ginger.
     - Rub the dairy-free spread into the self-raising flour, add most of the sugar and stir in the oat drink to make a sticky dough.
     - Drop it over the fruit in rough spoonfuls, with gaps between, and sprinkle on the sugar that is left.
     - Bake for 32 minutes, until golden and dry underneath when you lift the middle piece. Cool for 15 minutes, until just warm.

@@ -53,7 +53,7 @@
   temperature: hot
   form: rice_dish
   servings: 4
-  minutes: 50
+  minutes: 55
   activeMinutes: 14
   toppings: [dill, saffron]
   ingredients:
@@ -64,7 +64,7 @@
     - 2 pinch saffron
   steps:
     - Boil the rice in a big pan of water for 5 minutes, until soft outside with a hard core, and drain.
-    - Put the oil and a splash of water in a non-stick pot. Build the rice, dill and salt into a loose cone, in layers.
+    - Put the oil and a splash of water in a non-stick pot. Build the rice, dill and salt into a loose cone, in layers. Cover and set over a medium heat for 4 minutes, until steam rises.
     - Wrap the lid in a cloth, tying the corners well away from the heat, and steam on low for 30 minutes, until fluffy with a crust below.
     - Steep the saffron in a little hot water, sprinkle it over and serve with pieces of the crust.
 
@@ -515,7 +515,7 @@
     - 40 g cheddar, grated
     - 2 egg
   steps:
-    - Heat the oven to 180 °C (160 °C fan). Grease a deep baking dish with the butter. Heat the milk until steaming, whisk in the polenta and salt and stir on low for 4 minutes, until thick.
+    - Heat the oven to 180 °C (160 °C fan). Grease a deep 20 cm baking dish with the butter. Heat the milk until steaming, whisk in the polenta and salt and stir on low for 4 minutes, until thick.
     - Mix in the Cheddar and cool for 8 minutes. Separate the eggs and beat the yolks into the pan.
     - Whisk the whites to soft peaks, fold them in and scrape into the dish.
     - Bake for 30 minutes, until puffed and set in the centre.
@@ -570,7 +570,7 @@
   steps:
     - Bring the milk and nutmeg to a simmer, pour in the semolina in a stream and stir on low for 6 minutes, until the spoon stands up.
     - Heat the oven to 190 °C (170 °C fan). Off the heat, beat in most of the hard cheese and the egg yolk. Spread 1 cm thick on wet baking paper and chill for 30 minutes.
-    - Stamp out rounds with a glass and overlap them in a dish, with the trimmings hidden underneath. Top with the butter and remaining cheese.
+    - Stamp out rounds with a glass and overlap them in a 20 by 28 cm dish, with the trimmings hidden underneath. Top with the butter and remaining cheese.
     - Cover and bake for 22 minutes, until piping hot, then leave for 12 minutes, until just warm.
 
 - title: Garlic rice, Filipino style

@@ -325,7 +325,7 @@
     - 5 pinch salt
   steps:
     - Heat the oven to 190 °C (170 °C fan). Soften the onions with the thyme in half the oil over a medium heat for 8 minutes, until straw coloured.
-    - Layer them in a dish with the potatoes, salt and black pepper, ending with neat overlapping slices. Pour in the stock and brush with the remaining oil.
+    - Layer them in a 20 by 28 cm dish with the potatoes, salt and black pepper, ending with neat overlapping slices. Pour in the stock and brush with the remaining oil.
     - Cover with foil and bake for 35 minutes.
     - Uncover and bake for 30 minutes more, until browned and a knife meets no resistance.
 
@@ -351,7 +351,7 @@
     - 70 g cheddar, grated
   steps:
     - Heat the oven to 160 °C (140 °C fan). Heat the milk and cream with the garlic, nutmeg and salt. Add the potatoes, unrinsed, and simmer gently for 8 minutes, nudging them, until the liquid thickens.
-    - Slide it all into a baking dish, level it and scatter with the Cheddar.
+    - Slide it all into a 20 by 28 cm baking dish, level it and scatter with the Cheddar.
     - Cover and bake for 55 minutes, until the centre is meltingly tender.
     - Stand for 20 minutes, until just warm and settled enough to cut.
 

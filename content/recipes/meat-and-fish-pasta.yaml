@@ -57,7 +57,7 @@
   steps:
     - Heat the oven to 190 °C (170 °C fan). Brown the beef and garlic in the oil over a high heat for 6 minutes. Add the passata, oregano, salt and water and simmer for 15 minutes, until cooked through.
     - Beat the spinach into the ricotta with the nutmeg.
-    - Layer meat sauce, lasagne and ricotta in a deep dish until all are used, ending with sauce. Cover with the mozzarella.
+    - Layer meat sauce, lasagne and ricotta in a deep 22 by 30 cm dish until all are used, ending with sauce. Cover with the mozzarella.
     - Bake under foil for 30 minutes, then uncovered for 15 minutes, until a knife passes easily through the pasta.
     - Let it settle for 10 minutes and add the basil.
 
@@ -145,7 +145,7 @@
     - Heat the oven to 200 °C (180 °C fan). Boil the fusilli for 8 minutes, with the broccoli for the last 2 minutes, and drain.
     - Meanwhile, cook the chicken in the butter over a medium heat for 5 minutes. Dust with the flour and stir.
     - Add the milk gradually with the garlic granules and salt and simmer for 4 minutes. Melt in half the Cheddar and fold in the pasta and broccoli.
-    - Top with the remaining cheese in a dish and bake for 20 minutes, until golden and the chicken is cooked through.
+    - Top with the remaining cheese in a 20 by 28 cm dish and bake for 20 minutes, until golden and the chicken is cooked through.
 
 - title: One-pan lemon chicken orzo
   introduction: Creamy without any cream, and fresh with dill and lemon.
@@ -279,7 +279,7 @@
   steps:
     - Heat the oven to 190 °C (170 °C fan). Cook the mushrooms and celery in the butter over a medium-high heat for 7 minutes. Stir in the flour, then the milk, and simmer for 4 minutes.
     - Meanwhile, boil the noodles and peas for 3 minutes, so that they are still a little firm, and drain.
-    - Combine both with the tuna in a baking dish and cover with the Cheddar and breadcrumbs.
+    - Combine both with the tuna in a 20 by 28 cm baking dish and cover with the Cheddar and breadcrumbs.
     - Bake for 20 minutes, until crisp on top and bubbling beneath.
 
 - title: Pasta con le sarde, with sardines and fennel

@@ -287,7 +287,7 @@
   steps:
     - Heat the oven to 200 °C (180 °C fan). Simmer the chicken in water for 17 minutes, until cooked through, and tear it into strips.
     - Meanwhile, parboil the rice for 6 minutes and drain. Dissolve the saffron in a splash of boiling water.
-    - Beat the yoghurt, yolks, salt, saffron and half the butter, and fold in the rice. Coat a glass baking dish with the remaining butter.
+    - Beat the yoghurt, yolks, salt, saffron and half the butter, and fold in the rice. Coat a 23 cm glass baking dish with the remaining butter.
     - Press in half the rice, add the chicken and press the rest on top. Cover and bake for 65 minutes, until set and deep gold underneath.
     - Wait 10 minutes, turn out and decorate with the cranberries and pistachios.
 

@@ -209,7 +209,7 @@
     - 5 g dill, washed and finely chopped
   steps:
     - Heat the oven to 180 °C (160 °C fan). Simmer the potato slices for 9 minutes, until tender, and drain them carefully.
-    - Grease a small dish with some of the butter. Mash the salmon finely, so that no bone can be felt, and sandwich it between layers of potato.
+    - Grease an 18 cm dish with some of the butter. Mash the salmon finely, so that no bone can be felt, and sandwich it between layers of potato.
     - Whisk the eggs, milk and dill, pour over and dot with the remaining butter.
     - Cover and bake for 35 minutes, until set in the centre. Stand for 15 minutes, until just warm.
 

@@ -21,7 +21,7 @@
     - 1 tsp baking-powder
     - 4 pear, ripe, cored
   steps:
-    - Grease a wide baking dish with the butter and set the oven to 180 °C (160 °C fan).
+    - Grease a 20 by 28 cm baking dish with the butter and set the oven to 180 °C (160 °C fan).
     - Beat the eggs, milk, sugar and cardamom together, then stir in the oats, linseed and baking powder.
     - Dice most of the pears into the mixture and pour it into the dish. Slice the rest and fan them on top.
     - Bake for 35 minutes, until the centre is set and the edges are brown.
@@ -49,7 +49,7 @@
     - 1.5 tbsp coconut-oil
   steps:
     - Boil the quinoa for 10 minutes, until nearly tender, and let it steam dry in a sieve while the oven heats to 190 °C (170 °C fan).
-    - Lay the apricots in a shallow dish with the orange juice.
+    - Lay the apricots in a shallow 20 by 28 cm dish with the orange juice.
     - Mix the hot quinoa with the oil, oats, almonds, linseed and maple syrup and drop it over the fruit in loose clumps.
     - Bake for 30 minutes, until the top is crisp and juice bubbles at the sides.
 
@@ -75,7 +75,7 @@
     - 3 tbsp soured-cream
   steps:
     - Heat the oven to 180 °C (160 °C fan). Blend the cottage cheese, eggs and sugar until smooth. Stir in the semolina and sultanas and leave for 15 minutes to swell.
-    - Rub a small baking dish with the butter, pour in the mixture and brush the soured cream over the top.
+    - Rub an 18 cm baking dish with the butter, pour in the mixture and brush the soured cream over the top.
     - Bake for 40 minutes, until set in the middle and patchily golden.
     - It slices best after 15 minutes, when just warm.
 
@@ -228,9 +228,9 @@
     - 1 tsp orange-zest, from washed fruit
     - 1 tbsp butter
   steps:
-    - Put an ovenproof frying pan in the oven as it heats to 220 °C (200 °C fan). Whisk the eggs, flour and milk until frothy.
-    - Roll the rhubarb in the sugar and orange zest in a small roasting dish and cover with foil.
-    - Swirl the butter round the hot pan, pour in the batter and return it to the oven with the rhubarb on the shelf below.
+    - Put a 26 cm ovenproof frying pan in the oven as it heats to 220 °C (200 °C fan). Whisk the eggs, flour and milk until frothy.
+    - Roll the rhubarb in the sugar and orange zest in a snug dish and cover with foil.
+    - Wearing oven gloves, swirl the butter round the hot pan, pour in the batter and return it to the oven with the rhubarb on the shelf below.
     - Keep the door shut for 17 minutes, until the pancake is puffed, brown and set. Fill it with the rhubarb and its syrup.
 
 - title: Baghrir, Moroccan thousand-hole pancakes
@@ -525,7 +525,7 @@
     - 150 g strawberries, washed and sliced
     - 120 g blueberries, washed
   steps:
-    - Melt the butter in a roasting tin as the oven comes up to 220 °C (200 °C fan), and brush it up the sides.
+    - Melt the butter in a 25 by 32 cm roasting tin as the oven comes up to 220 °C (200 °C fan), and brush it up the sides.
     - Whisk the flour and salt with half the milk until smooth, then add the other half and the eggs.
     - Pour in a layer about 1.5 cm deep and bake for 27 minutes, until blistered, golden and set. Let it settle for 5 minutes.
     - Stir the jam through the strawberries and blueberries and spoon over squares of pancake.

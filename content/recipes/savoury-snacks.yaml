@@ -240,7 +240,7 @@
     - Boil the eggs over a medium heat for 10 minutes, until hard-boiled, and rinse until cool enough to hold.
     - Tap each shell all over with the back of a spoon, so that it crazes but stays on.
     - Put the water, tea, tamari, star anise, cinnamon and sugar in a small pan. Add the eggs and simmer on a low heat for 20 minutes, until the shells are deep brown.
-    - Stand the pan in a cold sink for 10 minutes, then move everything to a covered tub and chill for 8 hours.
+    - Stand the pan in a sink of cold water for 10 minutes, then move everything to a covered tub and chill for 8 hours.
     - Lift out the eggs and peel just before eating. Keep them in the fridge and finish them within 24 hours.
 
 - title: Plain onigiri with nori

@@ -17,7 +17,7 @@
     - 900 ml whole-milk
     - 5 pinch nutmeg
   steps:
-    - Heat the oven to 150 °C (130 °C fan) and rub a deep baking dish with the butter.
+    - Heat the oven to 150 °C (130 °C fan) and rub a deep 18 by 24 cm baking dish with the butter.
     - Stir the rice, sugar and milk together in the dish and bake for 30 minutes.
     - Stir again, dust with the nutmeg and bake for a further 90 minutes, until the grains are very soft and the pudding wobbles lazily.
     - Spoon into bowls, leaving the skin behind if your mouth is tender, and cool for 15 minutes, until just warm. Chill leftovers promptly and eat within 24 hours.

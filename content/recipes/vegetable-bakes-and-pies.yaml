@@ -21,7 +21,7 @@
   steps:
     - Heat the oven to 220 °C (200 °C fan). Brush the aubergines with most of the oil and roast on lined trays for 30 minutes, swapping shelves halfway, until golden and floppy.
     - Meanwhile, soften the onion in the remaining oil over a medium heat for 6 minutes, add the tomatoes and reduce for 20 minutes, until really thick.
-    - Layer aubergine, sauce, mozzarella, most of the basil and the hard cheese in a dish, finishing with cheese.
+    - Layer aubergine, sauce, mozzarella, most of the basil and the hard cheese in a 20 by 28 cm dish, finishing with cheese.
     - Lower the oven to 190 °C (170 °C fan) and bake for 30 minutes, until browned and bubbling. Rest for 15 minutes before cutting, and add the remaining basil.
 
 - title: Spanakopita
@@ -109,7 +109,7 @@
   steps:
     - Cook the onion and carrots in half the oil over a medium heat for 10 minutes. Add the rosemary, tomato purée, lentils, stock and vinegar and simmer for 12 minutes, until thick, then add the peas.
     - Meanwhile, heat the oven to 200 °C (180 °C fan) and boil the potatoes for 18 minutes, until soft. Mash with the oat drink, salt and remaining oil.
-    - Spread the lentils in a dish and cover with the mash, working from the edges inwards. Roughen with a fork.
+    - Spread the lentils in a 20 by 28 cm dish and cover with the mash, working from the edges inwards. Roughen with a fork.
     - Bake for 28 minutes, until the peaks are brown and gravy bubbles at the sides.
 
 - title: Homity pie
@@ -197,7 +197,7 @@
     - Boil the parsnips for 15 minutes, until soft, and mash them. Heat the oven to 190 °C (170 °C fan) and line a 21 cm loaf tin.
     - Meanwhile, cook the onion in the oil over a medium heat for 6 minutes, then add the cashews and thyme for 4 minutes, until golden. Stir the linseed and yeast extract into the hot water.
     - Mix all of these with the breadcrumbs and nutmeg and press into the tin. Bake for 45 minutes, until browned and firm, and leave in the tin for 10 minutes.
-    - Meanwhile, steam the cabbage for 5 minutes, until tender, to serve with thick slices.
+    - Near the end of that time, steam the cabbage for 5 minutes, until tender, to serve with thick slices.
 
 - title: Roasted vegetable toad in the hole
   introduction: Mustardy batter billows up around carrots, parsnips and red onion.
@@ -223,7 +223,7 @@
     - 4 pinch salt
     - 60 g cheddar, grated
   steps:
-    - Heat the oven to 220 °C (200 °C fan) and roast the carrots, parsnips and onions with the oil in a metal tin for 25 minutes, until colouring.
+    - Heat the oven to 220 °C (200 °C fan) and roast the carrots, parsnips and onions with the oil in a 23 by 33 cm metal tin for 25 minutes, until colouring.
     - Meanwhile, whisk the flour, eggs, milk, mustard and salt to a smooth batter and let it stand.
     - Working quickly, pour the batter into the sizzling tin and scatter with the Cheddar.
     - Bake for 27 minutes without opening the door, until towering at the edges and set in the middle.
@@ -367,7 +367,7 @@
   steps:
     - Simmer the celeriac and leek in the stock, covered, over a medium heat for 14 minutes, until tender. Heat the oven to 200 °C (180 °C fan).
     - Meanwhile, rub the butter into the flour until it clumps, and toss in the oats and Cheddar.
-    - Stir the beans, apple, crème fraîche and mustard into the undrained vegetables and tip into a baking dish.
+    - Stir the beans, apple, crème fraîche and mustard into the undrained vegetables and tip into a 20 by 28 cm baking dish.
     - Scatter the crumble loosely over and bake for 28 minutes, until golden with sauce seeping up the sides.
 
 - title: Twice-baked cheese soufflés
@@ -419,7 +419,7 @@
   steps:
     - Heat the oven to 180 °C (160 °C fan). Boil the rice for 12 minutes, adding the courgette for the last 3 minutes, then drain and press out the water.
     - Beat the egg with the milk, salt and most of the hard cheese, and stir in the rice.
-    - Spoon into a small dish rubbed with the oil, add the remaining hard cheese and cover with foil. Bake for 28 minutes, until set in the middle.
+    - Spoon into an 18 cm dish rubbed with the oil, add the remaining hard cheese and cover with foil. Bake for 28 minutes, until set in the middle.
     - Uncover and leave for 12 minutes, until just warm.
 
 - title: Rakott krumpli, potato and egg bake
@@ -445,7 +445,7 @@
   steps:
     - Simmer the potatoes for 11 minutes, until tender but whole, while the oven heats to 180 °C (160 °C fan).
     - Meanwhile, boil the eggs for 10 minutes, until hard-boiled, then cool under the tap, shell and slice.
-    - Thin the soured cream with the milk and salt. Smear a dish with the butter and layer potato, egg and sauce, ending with potato well covered in sauce.
+    - Thin the soured cream with the milk and salt. Smear a 20 by 28 cm dish with the butter and layer potato, egg and sauce, ending with potato well covered in sauce.
     - Dust with the paprika, cover and bake for 28 minutes, until bubbling. Let it stand for 15 minutes, until just warm.
 
 - title: Black bean and sweet potato enchiladas
@@ -473,7 +473,7 @@
   steps:
     - Steam the sweet potatoes for 12 minutes, until soft, and heat the oven to 200 °C (180 °C fan). Stir the passata with the chipotle paste and garlic granules.
     - Crush the sweet potatoes with the beans, cumin, most of the spring onions and a handful of the Cheddar.
-    - Microwave the tortillas in a damp cloth for 1 minute so that they bend. Roll them around the filling and pack into a dish on a little of the sauce.
+    - Microwave the tortillas in a damp cloth for 1 minute so that they bend. Roll them around the filling and pack into a 23 by 33 cm dish on a little of the sauce.
     - Cover with the remaining sauce and Cheddar and bake for 20 minutes, until bubbling. Add the last of the spring onion.
 
 - title: Tamale pie with pinto beans
@@ -503,10 +503,10 @@
     - 300 ml gluten-free-oat-drink
     - 150 g sweetcorn
   steps:
-    - Heat the oven to 200 °C (180 °C fan). In an ovenproof frying pan, soften the onion and green pepper in a little of the oil over a medium heat for 7 minutes.
+    - Heat the oven to 200 °C (180 °C fan). In a 28 cm ovenproof frying pan, soften the onion and green pepper in a little of the oil over a medium heat for 7 minutes.
     - Add the chilli powder, cumin, beans, tomatoes and a splash of water and simmer for 8 minutes, keeping it juicy.
     - Mix the polenta, masa harina, baking powder and salt, then stir in the oat drink, sweetcorn and remaining oil.
-    - Spread over the beans and bake for 25 minutes, until the top is cracked and springs back.
+    - Spread over the beans and bake for 25 minutes, until the top is cracked and springs back. Lift it out in oven gloves, as the handle stays hot.
 
 - title: Chilaquiles with tomato and feta
   introduction: Toasted tortilla pieces are folded through hot salsa and eaten while half crisp, half soft.
@@ -896,7 +896,7 @@
     - Knead the flour, yeast, salt and water for 6 minutes, until smooth. Shape a ball for each serving, cover and leave for 60 minutes, until doubled.
     - Turn the grill to its highest and set a dry ovenproof frying pan over a high heat. Stretch a ball to 24 cm and lay it in.
     - Spread with its share of passata, mozzarella and oil while the base cooks for 3 minutes, until brown-spotted underneath.
-    - Grill for 3 minutes, until the rim is puffed and charred, and add some basil. Allow 6 minutes for the next.
+    - Wearing an oven glove, move the pan under the grill for 3 minutes, until the rim is puffed and charred, and add some basil. Allow 6 minutes for the next.
 
 - title: Potato and rosemary pizza
   introduction: Roman bakeries sell this plain white pizza by the slab, with no tomato and no cheese.
@@ -978,7 +978,7 @@
     - 25 g black-olives, torn
   steps:
     - Whisk the gram flour, water, salt and black pepper and rest for 30 minutes. Put a 28 cm ovenproof pan in the oven and heat to 240 °C (220 °C fan).
-    - Swirl most of the oil around the hot pan, pour in the batter and bake for 18 minutes, until firm, blistered and pulling from the sides.
+    - Wearing oven gloves, swirl most of the oil around the hot pan, pour in the batter and bake for 18 minutes, until firm, blistered and pulling from the sides.
     - Meanwhile, let the courgette soften in the lemon juice and remaining oil.
     - Toss it with the rocket and olives and heap on wedges of socca.
 

@@ -606,7 +606,7 @@
   steps:
     - Heat the oven to 190 °C (170 °C fan) and boil the lasagne sheets for 5 minutes, until bendy. Lay them on a damp cloth.
     - Chop the spinach and mix with the ricotta, nutmeg and half the hard cheese. Spoon a line along the short end of each sheet and roll up.
-    - Season the passata with the oil and salt and spread half in a baking dish. Add the rolls, seam down, and cover with the rest, then the mozzarella and remaining hard cheese.
+    - Season the passata with the oil and salt and spread half in a 23 by 33 cm baking dish. Add the rolls, seam down, and cover with the rest, then the mozzarella and remaining hard cheese.
     - Bake under foil for 20 minutes, then uncovered for 15 minutes, until bubbling and a knife meets no resistance.
 
 - title: Roasted vegetable lasagne
@@ -638,7 +638,7 @@
   steps:
     - Heat the oven to 220 °C (200 °C fan). Roast the aubergines, courgettes, red peppers and onion with the oil and oregano in roomy tins for 30 minutes, until browned, then stir in the passata and salt.
     - Meanwhile, melt the butter over a medium heat, stir in the flour for 1 minute and whisk in the milk. Simmer for 5 minutes, until thick, and add half the Cheddar.
-    - Lower the oven to 190 °C (170 °C fan). Layer vegetables, lasagne sheets and a little white sauce in a deep dish, ending with plenty of sauce and the remaining Cheddar.
+    - Lower the oven to 190 °C (170 °C fan). Layer vegetables, lasagne sheets and a little white sauce in a deep 20 by 28 cm dish, ending with plenty of sauce and the remaining Cheddar.
     - Bake for 35 minutes, until blistered and tender to a knife, and rest for 10 minutes so that it cuts cleanly.
 
 - title: Alpine macaroni with apple purée
@@ -739,7 +739,7 @@
     - Turn the grill to high. Warm the oil and garlic in an ovenproof frying pan over a medium heat for 1 minute, add the tomatoes and simmer for 7 minutes.
     - Meanwhile, boil the gnocchi for 2 minutes, until they bob to the surface.
     - Scoop them into the sauce with half the basil and lay the mozzarella over.
-    - Grill for 5 minutes, until molten and spotted brown, and add the remaining basil.
+    - Grill for 5 minutes, until molten and spotted brown. Use an oven glove to take it out, and add the remaining basil.
 
 - title: Crisp gnocchi traybake with peppers
   introduction: Roasted straight from the packet, gnocchi turn crunchy outside and chewy within.

@@ -295,7 +295,7 @@
   steps:
     - Heat the oven to 190 °C (170 °C fan). Slice a lid off each tomato, scoop out the middle and chop it finely.
     - Soften the onion in half the oil over a medium heat for 5 minutes. Add the rice and the pulp and simmer for 6 minutes, then stir in most of the mint, the parsley and salt.
-    - Fill the shells loosely, replace the lids and prop them in a dish with the potato. Pour on the water and remaining oil.
+    - Fill the shells loosely, replace the lids and prop them in a snug dish with the potato. Pour on the water and remaining oil.
     - Bake under foil for 40 minutes and uncovered for 25 minutes, until the tops are wrinkled and the rice is soft. Add the remaining mint.
 
 - title: Chard dolmas with rice and mint
@@ -812,7 +812,7 @@
   steps:
     - Boil the water, whisk in the polenta and stir over a low heat for 5 minutes, until stiff. Beat in the butter, salt and half the hard cheese.
     - Spread 1.5 cm thick on a lined tray and leave for 25 minutes, until set, while the oven heats to 210 °C (190 °C fan).
-    - Season the passata with the oregano and garlic granules. Cut the polenta into squares and overlap in a dish with the sauce and mozzarella between them.
+    - Season the passata with the oregano and garlic granules. Cut the polenta into squares and overlap in a 20 by 28 cm dish with the sauce and mozzarella between them.
     - Sprinkle with the remaining hard cheese and bake for 25 minutes, until the ridges are browned.
 
 - title: Buckwheat with roasted roots and horseradish

@@ -166,7 +166,7 @@
     - 1 tsp dijon-mustard
     - 120 g cheddar, grated
   steps:
-    - Heat the oven to 200 °C (180 °C fan). Boil the cauliflower for 6 minutes, until nearly tender. Drain very well and put it in an ovenproof dish.
+    - Heat the oven to 200 °C (180 °C fan). Boil the cauliflower for 6 minutes, until nearly tender. Drain very well and put it in a 20 by 28 cm ovenproof dish.
     - Melt the butter over a medium heat and stir in the flour for 1 minute. Whisk in the milk gradually and simmer for 4 minutes, until thick.
     - Off the heat, add the mustard and most of the Cheddar. Pour it over the florets and top with what is left.
     - Bake for 20 minutes, until blistered with brown.
@@ -429,7 +429,7 @@
     - 30 g italian-hard-cheese, grated
     - 20 g breadcrumbs
   steps:
-    - Heat the oven to 190 °C (170 °C fan). Parboil the fennel for 8 minutes, until it starts to soften, then drain and pack into a small baking dish.
+    - Heat the oven to 190 °C (170 °C fan). Parboil the fennel for 8 minutes, until it starts to soften, then drain and pack into an 18 cm baking dish.
     - Stir the cream with the lemon zest and half the hard cheese and pour it over.
     - Mix the other half with the breadcrumbs for the top. Bake for 25 minutes, until golden and bubbling at the sides.
 

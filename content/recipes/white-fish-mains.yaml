@@ -23,7 +23,7 @@
   steps:
     - Heat the oven to 190 °C (170 °C fan). Boil the potatoes for 16 minutes, until they fall off a fork, and drain well.
     - Meanwhile, whisk the butter, flour, salt and most of the milk over a medium heat for 6 minutes, until thick and smooth.
-    - Mash the potatoes with the Cheddar and remaining milk. Fold the pollock, salmon and chives into the sauce, pour into a dish and spread the mash on top.
+    - Mash the potatoes with the Cheddar and remaining milk. Fold the pollock, salmon and chives into the sauce, pour into an 18 by 24 cm dish and spread the mash on top.
     - Tent with foil and bake for 35 minutes, until bubbling and the fish is opaque.
     - Spoon on to plates and leave for 10 minutes, until just warm.
 
@@ -101,7 +101,7 @@
     - 35 g cheddar, grated
   steps:
     - Heat the oven to 200 °C (180 °C fan). Boil the potatoes for 8 minutes, until just tender. Drain them over the spinach in a colander to wilt it, then press the leaves dry.
-    - Layer the potatoes, spinach and haddock in a shallow dish.
+    - Layer the potatoes, spinach and haddock in a shallow 20 cm dish.
     - Spread with the crème fraîche, dust with the nutmeg and cover with the Cheddar.
     - Bake for 22 minutes, until browned on top and the fish is cooked through.
 
@@ -320,7 +320,7 @@
     - 2 hake
   steps:
     - Heat the oven to 200 °C (180 °C fan). Blend the coriander, garlic, cumin, paprika, lemon juice, oil and salt to a rough paste.
-    - Toss half with the potatoes, green pepper and tomatoes in a dish. Add a splash of water, cover and bake for 35 minutes, until tender.
+    - Toss half with the potatoes, green pepper and tomatoes in a 20 by 28 cm dish. Add a splash of water, cover and bake for 35 minutes, until tender.
     - Meanwhile, coat the hake in the remaining paste and keep it in the fridge.
     - Lay the fish on the vegetables and bake uncovered for 13 minutes, until it flakes easily.
 
@@ -502,7 +502,7 @@
     - 2 pinch salt
     - 1 g thyme, washed, leaves only
   steps:
-    - Heat the oven to 200 °C (180 °C fan). Fan the potatoes over a shallow dish with the bay leaves and pour on the stock and half the oil.
+    - Heat the oven to 200 °C (180 °C fan). Fan the potatoes over a shallow 18 by 24 cm dish with the bay leaves and pour on the stock and half the oil.
     - Bake for 35 minutes, until tender and most of the liquid has gone.
     - Rub the sea bass with the remaining oil, the salt and thyme. Lay it on top and bake for 9 minutes, until opaque. Leave the bay in the dish.
 

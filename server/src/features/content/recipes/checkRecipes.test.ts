@@ -88,6 +88,8 @@ describe('checkRecipes', () => {
     ['step 3 follows a parallel step', { steps: [STEP, `Meanwhile, ${RICE_STEP}`, 'Add the butter.'] }],
     ['without bringing it to the boil', { steps: [STEP, 'Add the rice and water, cover and cook on low.'] }],
     ['no doneness cue after "Boil the rice', { steps: [STEP, 'Boil the rice for 10 minutes and drain.'] }],
+    ['a baking dish needs a size', { method: 'bake', steps: [OVEN_STEP, 'Fill a deep dish.', BAKING_STEP] }],
+    ['"oven glove"', { steps: ['Heat an ovenproof pan.', STEP] }],
     ['skewers that could burn', { steps: [STEP, 'Thread on to skewers and grill.'] }],
     ['before "at 200 °C', { steps: [OVEN_STEP, BAKING_STEP, 'Brown at 200 °C (180 °C fan).'] }],
     ['no step removes bay-leaf', { ingredients: [...LINES, '1 bay-leaf (infused)'], steps: [STEP, 'Add the bay leaf.'] }],

@@ -5,7 +5,7 @@ import { checkNotes, checkRawIngredients, checkRemovals, checkWholeSpices } from
 import { checkServing } from './servingRules';
 import { checkDoneness, checkFixedAmounts, checkPreparation } from './stepRules';
 import { checkStorage } from './storageRules';
-import { checkAbsorptionMethod, checkAdditionTargets, checkStepTechniques } from './techniqueRules';
+import { checkAbsorptionMethod, checkAdditionTargets, checkEquipment, checkStepTechniques } from './techniqueRules';
 import { checkMinutes, checkOvenHeating, checkParallelSteps, checkStarchWait } from './timingRules';
 import { checkVariety } from './variety';
 
@@ -37,6 +37,7 @@ export function checkRecipes(recipes: RecipeSource[], ingredients: Ingredient[])
       ...checkAdditionTargets(recipe),
       ...checkAbsorptionMethod(recipe),
       ...checkStepTechniques(recipe),
+      ...checkEquipment(recipe),
       ...checkDoneness(recipe, listedIngredients),
       ...checkPreparation(recipe),
       ...checkServing(recipe, serving),

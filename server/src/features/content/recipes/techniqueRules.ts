@@ -12,6 +12,9 @@ const STARCH_BOILING_PATTERN = new RegExp(String.raw`^[^.]*\b(?:boil|cook|put) t
 /** An addition whose first sentence names no pan or dish. */
 const UNDIRECTED_ADDITION_PATTERN = /^(?:Lower the heat and add|Add|Return|(?:Stir|Tip|Pour|Drop|Slide) in)\b(?![^.]*\b(?:in)?to the\b)/;
 
+const SIZED_DISH_PATTERN = /\b(?:cm (?:\w+ ){0,2}|snug )(?:dish|tin)\b|\bramekin/;
+const OVENPROOF_PAN_PATTERN = /\bovenproof (?:frying )?pan\b/;
+
 const STEP_RULES: TextRule[] = [
   { description: 'skewers that could burn', pattern: /\b(?:on to skewers|Skewer the)\b[^.]*\bgrill/ },
   { description: 'no doneness cue after', pattern: new RegExp(String.raw`\b[Bb]oil the (?:[\w-]+ )?${STARCH} for \d+ minutes(?![^.]*\b(?:until|so that|for the last)\b)`) },
@@ -19,6 +22,19 @@ const STEP_RULES: TextRule[] = [
 
 export function checkStepTechniques({ steps }: RecipeSource): string[] {
   return steps.flatMap((step, index) => findViolations(step, STEP_RULES).map(violation => `step ${index + 1} has ${violation}`));
+}
+
+/** A baking time holds only for one depth, and a pan's handle gives no sign that it has been in the oven. */
+export function checkEquipment({ method, steps }: RecipeSource): string[] {
+  const text = steps.join(' ');
+  const faults: string[] = [];
+  if (method === 'bake' && /\bdish\b/.test(text) && !SIZED_DISH_PATTERN.test(text)) {
+    faults.push('a baking dish needs a size in cm, or the word "snug"');
+  }
+  if (OVENPROOF_PAN_PATTERN.test(text) && !text.includes('oven glove')) {
+    faults.push('an ovenproof pan needs a step that says "oven glove"');
+  }
+  return faults;
 }
 
 /** On a low heat, cold liquid takes most of the stated time to reach a simmer, which leaves the grains hard. */

@@ -11,8 +11,8 @@ const MAX_PARALLEL_OVERRUN_MINUTES = 1;
 const MAX_STARCH_WAIT_MINUTES = 15;
 const LATE_PARALLEL_PREFIX = 'Near the end of that time';
 
-export const STARCH = '(?:rice|noodles|vermicelli|spaghetti|linguine|tagliatelle|penne|fusilli|macaroni|pasta|quinoa|millet|bulgur)';
-const EARLY_STARCH_PATTERN = new RegExp(String.raw`^Meanwhile, (?:boil|cook|simmer|give|put|set|rinse) the (?:[\w-]+ )?${STARCH}\b`);
+export const STARCH = '(?:rice|noodles|vermicelli|spaghetti|linguine|tagliatelle|penne|fusilli|macaroni|pasta|quinoa|millet|bulgur|polenta)';
+const EARLY_STARCH_PATTERN = new RegExp(String.raw`^Meanwhile, (?:boil|cook|simmer|give|put|set|rinse|whisk) the (?:[\w-]+ )?${STARCH}\b`);
 /** A starch that is later baked, or steamed under foil, may wait. */
 const FURTHER_COOKING_PATTERN = /\b(bake|seal with foil)\b/i;
 
