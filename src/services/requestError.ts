@@ -3,7 +3,7 @@ import { API_ERRORS, type ApiErrorCode } from '@sorrel/domain';
 /** `unreachable` covers no connection, a timeout, and a reply that is not from our API. */
 export type RequestErrorCode = ApiErrorCode | 'unreachable';
 
-const RETRYABLE_STATUSES = [401, 429, 500];
+const RETRYABLE_STATUSES = [401, 429, 500, 503];
 
 export class RequestError extends Error {
   constructor(

@@ -26,6 +26,7 @@ export const API_ERRORS = {
   unsupported_media_type: { status: 415, message: 'Content-Type must be application/json' },
   rate_limited: { status: 429, message: 'Too many attempts. Retry after the time in Retry-After' },
   internal_error: { status: 500, message: 'Internal server error' },
+  server_busy: { status: 503, message: 'The request was not processed. Retry after the time in Retry-After' },
 } as const;
 
 export type ApiErrorCode = keyof typeof API_ERRORS;

@@ -18,3 +18,11 @@ export class RateLimitError extends ApiError {
     this.retryAfterSec = Math.ceil((retryAt.getTime() - now.getTime()) / 1000);
   }
 }
+
+export class ServerBusyError extends ApiError {
+  readonly retryAfterSec = 2;
+
+  constructor() {
+    super('server_busy');
+  }
+}

@@ -1,7 +1,7 @@
 import { API_ERRORS, type ApiErrorBody, type ApiErrorCode } from '@sorrel/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { ApiError, RateLimitError } from './apiError';
+import { ApiError, RateLimitError, ServerBusyError } from './apiError';
 
 const CODES_BY_STATUS: Record<number, ApiErrorCode> = {
   404: 'not_found',
@@ -24,7 +24,7 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  if (error instanceof RateLimitError) {
+  if (error instanceof RateLimitError || error instanceof ServerBusyError) {
     reply.header('retry-after', error.retryAfterSec);
   }
   if (error instanceof ApiError) {

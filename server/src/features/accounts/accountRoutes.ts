@@ -2,6 +2,7 @@ import { accountSchema, passwordChangeSchema, profileSchema } from '@sorrel/doma
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { passwordQueue } from '../../load/jobQueues';
 import { getAccount, saveProfile } from './accounts';
 import { changePassword } from './changePassword';
 
@@ -44,7 +45,7 @@ export function registerAccountRoutes(api: Api, dependencies: Dependencies): voi
       schema: { summary: 'Change the password and end the other sessions', body: passwordChangeSchema },
     },
     async (request, reply) => {
-      await changePassword(dependencies, request.caller, request.body);
+      await passwordQueue.runTask(() => changePassword(dependencies, request.caller, request.body));
       return reply.status(204).send();
     },
   );

@@ -2,6 +2,7 @@ import { deletionRequestSchema, deletionStatusRequestSchema, deletionStatusSchem
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { passwordQueue } from '../../load/jobQueues';
 import { confirmPassword } from '../accounts/accounts';
 import { ADDRESS_RATE_LIMIT } from '../rateLimits/rateLimits';
 import { eraseUser, isUserErased } from './eraseUser';
@@ -15,7 +16,7 @@ export function registerDeletionRoutes(api: Api, dependencies: Dependencies): vo
     },
     async (request, reply) => {
       const { userId } = request.caller;
-      await confirmPassword(dependencies, userId, request.body.password);
+      await passwordQueue.runTask(() => confirmPassword(dependencies, userId, request.body.password));
       await eraseUser(dependencies.stores, userId);
       // Operators pass these ids to `npm run erase` after they restore a backup.
       request.log.info({ erasedUserId: userId }, 'Erased a user');

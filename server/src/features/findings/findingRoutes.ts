@@ -13,6 +13,8 @@ import type { Api } from '../../http/api';
 import { ApiError } from '../../http/apiError';
 import { handleError } from '../../http/errorHandler';
 import { cursorQuerySchema, uuidParamsSchema } from '../../http/routeSchemas';
+import { renderQueue } from '../../load/jobQueues';
+import { limitImageTransfers } from '../../load/transferHooks';
 import { ADDRESS_RATE_LIMIT } from '../rateLimits/rateLimits';
 import { listFindingChanges, readFindingWithImage } from './readFindings';
 import { createFinding, deleteFinding, editFinding } from './writeFindings';
@@ -33,6 +35,7 @@ export function registerFindingRoutes(api: Api, dependencies: Dependencies): voi
     '/findings',
     {
       config,
+      preParsing: limitImageTransfers,
       schema: {
         summary: 'List own findings changed after a cursor, with thumbnails only',
         querystring: cursorQuerySchema,
@@ -46,6 +49,7 @@ export function registerFindingRoutes(api: Api, dependencies: Dependencies): voi
     '/findings/:id',
     {
       config,
+      preParsing: limitImageTransfers,
       schema: {
         summary: 'Get an own finding with its full image',
         params: uuidParamsSchema,
@@ -67,14 +71,17 @@ export function registerFindingRoutes(api: Api, dependencies: Dependencies): voi
       config: { ...config, rateLimit: ADDRESS_RATE_LIMIT },
       bodyLimit: MAX_IMAGE_DATA_LENGTH + MAX_DETAILS_BYTES,
       errorHandler: handleUploadError,
+      preParsing: limitImageTransfers,
       schema: {
         summary: 'Store a finding under a client-made id',
         body: findingUploadSchema,
         response: { 201: findingSchema },
       },
     },
-    async ({ caller, body }, reply) =>
-      reply.status(201).send(await createFinding(dependencies, caller.userId, body)),
+    async ({ caller, body }, reply) => {
+      const finding = await renderQueue.runTask(() => createFinding(dependencies, caller.userId, body));
+      return reply.status(201).send(finding);
+    },
   );
 
   api.patch(

@@ -45,6 +45,16 @@ describe('sanitizeImage', () => {
     await expect(sanitizeBytes(declareDimensions(width, height))).rejects.toThrow('8000 pixels per side');
   });
 
+  it('accepts a baseline JPEG of 12 megapixels', async () => {
+    const { imageData } = await sanitizeBytes(await createBlankImage(4000, 3000).jpeg().toBuffer());
+    expect(await readImageMetadata(imageData)).toMatchObject({ width: 3000, height: 2250 });
+  });
+
+  it('refuses a progressive JPEG of 12 megapixels', async () => {
+    const bytes = await createBlankImage(4000, 3000).jpeg({ progressive: true }).toBuffer();
+    await expect(sanitizeBytes(bytes)).rejects.toThrow('4000000 pixels in total');
+  });
+
   it('turns a JPEG with orientation 6 upright', async () => {
     const { imageData, thumbnailData } = await sanitizeBytes(await createRotatedJpeg());
     expect(await readImageMetadata(imageData)).toMatchObject({

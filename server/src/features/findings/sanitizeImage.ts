@@ -11,6 +11,8 @@ import { ApiError } from '../../http/apiError';
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const MAX_SIDE_PX = 8000;
 const MAX_PIXEL_COUNT = 25_000_000;
+/** A progressive JPEG cannot be streamed: its decoder keeps up to 8 bytes a pixel. The app sends baseline JPEG. */
+const MAX_PROGRESSIVE_PIXEL_COUNT = 4_000_000;
 
 // No image is processed twice, so libvips' cache would only keep decoded findings in memory.
 sharp.cache(false);
@@ -26,25 +28,24 @@ async function decodeJpeg(jpeg: Buffer): Promise<DecodedImage> {
   }
   // Reads only the header: a small file can declare dimensions that need gigabytes to decode.
   const header = await sharp(jpeg, { limitInputPixels: false }).metadata().catch(throwInvalidImage);
-  if (Math.max(header.width, header.height) > MAX_SIDE_PX || header.width * header.height > MAX_PIXEL_COUNT) {
+  const maxPixelCount = header.isProgressive ? MAX_PROGRESSIVE_PIXEL_COUNT : MAX_PIXEL_COUNT;
+  if (Math.max(header.width, header.height) > MAX_SIDE_PX || header.width * header.height > maxPixelCount) {
     throw new ApiError(
       'image_too_large',
-      `Image too large: the limits are ${MAX_SIDE_PX} pixels per side and ${MAX_PIXEL_COUNT} pixels in total`,
+      `Image too large: the limits are ${MAX_SIDE_PX} pixels per side and ${maxPixelCount} pixels in total`,
     );
   }
-  const { data: pixels, info } = await sharp(jpeg, { autoOrient: true })
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(throwInvalidImage);
-  const { width, height, channels } = info;
   return {
-    width,
-    height,
+    ...header.autoOrient,
+    // Decodes again for each call. libvips then streams the rows, whereas a kept bitmap needs 3 bytes a pixel
+    // until the next garbage collection.
     async encodeJpeg(size, quality) {
-      const encoded = await sharp(pixels, { raw: { width, height, channels } })
+      const encoded = await sharp(jpeg, { autoOrient: true })
         .resize({ ...size, fit: 'fill' })
-        .jpeg({ quality })
-        .toBuffer();
+        // Optimised Huffman tables would need the whole image in memory.
+        .jpeg({ quality, optimiseCoding: false })
+        .toBuffer()
+        .catch(throwInvalidImage);
       return encoded.toString('base64');
     },
   };

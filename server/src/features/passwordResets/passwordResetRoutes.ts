@@ -2,6 +2,7 @@ import { resetConfirmationSchema, resetRequestSchema, tokenPairSchema } from '@s
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { passwordQueue } from '../../load/jobQueues';
 import { ADDRESS_RATE_LIMIT } from '../rateLimits/rateLimits';
 import { startSession } from '../sessions/sessions';
 import { confirmPasswordReset, createPasswordReset } from './passwordResets';
@@ -34,6 +35,9 @@ export function registerPasswordResetRoutes(api: Api, dependencies: Dependencies
         response: { 200: tokenPairSchema },
       },
     },
-    async request => startSession(dependencies, await confirmPasswordReset(dependencies, request.body)),
+    async request => {
+      const userId = await passwordQueue.runTask(() => confirmPasswordReset(dependencies, request.body));
+      return startSession(dependencies, userId);
+    },
   );
 }

@@ -3,6 +3,7 @@ import { loginSchema, refreshRequestSchema, registrationSchema, tokenPairSchema 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
 import { ApiError } from '../../http/apiError';
+import { passwordQueue } from '../../load/jobQueues';
 import { findUserByCredentials, registerUser } from '../accounts/accounts';
 import { ADDRESS_RATE_LIMIT } from '../rateLimits/rateLimits';
 import { endSession, refreshSession, startSession } from './sessions';
@@ -17,7 +18,7 @@ export function registerSessionRoutes(api: Api, dependencies: Dependencies): voi
       schema: { summary: 'Create an account', body: registrationSchema, response: { 201: tokenPairSchema } },
     },
     async (request, reply) => {
-      const user = await registerUser(dependencies, request.body);
+      const user = await passwordQueue.runTask(() => registerUser(dependencies, request.body));
       return reply.status(201).send(await startSession(dependencies, user.id));
     },
   );
@@ -26,7 +27,7 @@ export function registerSessionRoutes(api: Api, dependencies: Dependencies): voi
     '/auth/login',
     { config, schema: { summary: 'Sign in', body: loginSchema, response: { 200: tokenPairSchema } } },
     async request => {
-      const user = await findUserByCredentials(dependencies, request.body);
+      const user = await passwordQueue.runTask(() => findUserByCredentials(dependencies, request.body));
       if (!user) {
         throw new ApiError('wrong_credentials');
       }

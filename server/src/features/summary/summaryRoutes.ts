@@ -2,6 +2,7 @@ import { summaryFileSchema, summaryRequestSchema } from '@sorrel/domain';
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { renderQueue } from '../../load/jobQueues';
 import { consumeAttempt, type RateLimit } from '../rateLimits/rateLimits';
 import { loadSummary } from './loadSummary';
 import { renderSummary } from './renderSummary';
@@ -20,8 +21,10 @@ export function registerSummaryRoutes(api: Api, dependencies: Dependencies): voi
       },
     },
     async ({ caller, body }) => {
-      await consumeAttempt(dependencies, SUMMARY_RATE_LIMIT, caller.userId);
-      const pdf = await renderSummary(await loadSummary(dependencies, caller.userId, body));
+      const pdf = await renderQueue.runTask(async () => {
+        await consumeAttempt(dependencies, SUMMARY_RATE_LIMIT, caller.userId);
+        return renderSummary(await loadSummary(dependencies, caller.userId, body));
+      });
       return { fileName: `Sorrel-summary-${body.today}.pdf`, data: pdf.toString('base64') };
     },
   );
