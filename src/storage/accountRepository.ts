@@ -1,4 +1,4 @@
-import type { Account, Profile } from '@sorrel/domain';
+import { rebaseProfileEdit, type Account, type Profile } from '@sorrel/domain';
 
 import type { Outbox } from './outbox';
 import type { ChangeListener, UserTables } from './userTables';
@@ -28,7 +28,7 @@ export class AccountRepository {
     let { profile } = this.cachedAccount;
     for (const { write } of this.outbox.listEntries()) {
       if (write.kind === 'profile') {
-        profile = { ...profile, ...write.changes };
+        profile = { ...profile, ...rebaseProfileEdit(write, profile) };
       }
     }
     return { ...this.cachedAccount, profile };
@@ -39,8 +39,9 @@ export class AccountRepository {
     return this.cachedAccount;
   }
 
-  updateProfile(changes: Partial<Profile>): Promise<void> {
-    return this.outbox.appendWrite({ kind: 'profile', changes });
+  /** A form passes the `baseProfile` that it opened with, because a sync can change the profile meanwhile. */
+  updateProfile(changes: Partial<Profile>, baseProfile = this.getAccount()?.profile): Promise<void> {
+    return this.outbox.appendWrite({ kind: 'profile', changes, baseProfile });
   }
 
   async cacheAccount(account: Account): Promise<void> {

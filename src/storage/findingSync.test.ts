@@ -67,7 +67,8 @@ describe('a finding added offline', () => {
     const { phone } = await setUpQueuedFinding();
     await phone.session.account.updateProfile({ fitnessLevel: 3 });
     expect(await reconnectPhone(phone)).toEqual([
-      expect.stringMatching(/^PATCH/),
+      'GET /me',
+      'PATCH /me/profile',
       'POST /findings',
       'GET /sync',
       'GET /findings',

@@ -1,4 +1,4 @@
-import type { FindingDetails, FindingEdit, Profile, RecordChange } from '@sorrel/domain';
+import type { FindingDetails, FindingEdit, ProfileEdit, RecordChange } from '@sorrel/domain';
 
 import type { RequestErrorCode } from '../services/requestError';
 import type { TableWrite, UserTables } from './userTables';
@@ -14,7 +14,7 @@ export type FindingWrite = { kind: 'finding'; id: string } & (
 );
 
 export type PendingWrite =
-  { kind: 'record'; change: RecordChange } | { kind: 'profile'; changes: Partial<Profile> } | FindingWrite;
+  { kind: 'record'; change: RecordChange } | ({ kind: 'profile' } & ProfileEdit) | FindingWrite;
 
 export interface OutboxEntry {
   /** A zero-padded sequence number, so key order is write order. */

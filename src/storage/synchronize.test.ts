@@ -93,6 +93,48 @@ describe('synchronize', () => {
     expect(phone.session.account.getAccount().profile).toMatchObject({ diets: ['vegan'], fitnessLevel: 2 });
   });
 
+  it('keeps an allergy that another device added while a change of diets was queued', async () => {
+    const { user, phone } = await createUserWithPhone();
+    phone.device.isOffline = true;
+    await phone.session.account.updateProfile({ diets: ['vegan'] });
+    await user.sendRequest('PATCH', '/me/profile', { diets: ['peanut_free'] });
+
+    phone.device.isOffline = false;
+    await phone.synchronize();
+
+    expect((await user.sendRequest('GET', '/me')).body.profile.diets).toEqual(['peanut_free', 'vegan']);
+  });
+
+  it('removes only the precaution that the user lifted on this device', async () => {
+    const { user, phone } = await createUserWithPhone({ profile: { precautions: ['port_or_picc'] } });
+    await user.sendRequest('PATCH', '/me/profile', { precautions: ['port_or_picc', 'bone_metastases'] });
+
+    await phone.session.account.updateProfile({ precautions: [] });
+    await phone.synchronize();
+
+    expect(phone.session.account.getAccount().profile.precautions).toEqual(['bone_metastases']);
+  });
+
+  it('keeps an allergy that was pulled while the profile form was open', async () => {
+    const { user, phone } = await createUserWithPhone();
+    const baseProfile = phone.session.account.getAccount().profile;
+    await user.sendRequest('PATCH', '/me/profile', { diets: ['peanut_free'] });
+    await phone.synchronize();
+
+    phone.device.isOffline = true;
+    await phone.session.account.updateProfile({ diets: ['vegan'] }, baseProfile);
+
+    expect(phone.session.account.getAccount().profile.diets).toEqual(['peanut_free', 'vegan']);
+  });
+
+  it('sends a profile change that an earlier release queued without baseProfile', async () => {
+    const { user, phone } = await createUserWithPhone({ profile: { diets: ['vegetarian'] } });
+    await phone.session.outbox.appendWrite({ kind: 'profile', changes: { diets: ['vegan'] } });
+    await phone.synchronize();
+
+    expect((await user.sendRequest('GET', '/me')).body.profile.diets).toEqual(['vegan']);
+  });
+
   it('sends queued writes after the licence has expired', async () => {
     const { user, phone } = await createUserWithPhone({ licenceDays: 1 });
     server.clock.advanceBy({ days: 2 });

@@ -1,6 +1,6 @@
-import type { SyncPage } from '@sorrel/domain';
+import { rebaseProfileEdit, type SyncPage } from '@sorrel/domain';
 
-import { patchProfile } from '../services/accountApi';
+import { fetchAccount, patchProfile } from '../services/accountApi';
 import type { ApiClient } from '../services/apiClient';
 import { isRefusal } from '../services/requestError';
 import { fetchSyncPage, sendRecordChange } from '../services/syncApi';
@@ -28,9 +28,11 @@ async function sendEntry(dependencies: SyncDependencies, entry: OutboxEntry): Pr
       const value = await sendRecordChange(api, write.change);
       return outbox.removeEntry(entry, [createRecordCacheWrite({ ...write.change, value })]);
     }
-    case 'profile':
-      await account.cacheAccountFields({ profile: await patchProfile(api, write.changes) });
+    case 'profile': {
+      const changes = rebaseProfileEdit(write, (await fetchAccount(api)).profile);
+      await account.cacheAccountFields({ profile: await patchProfile(api, changes) });
       return outbox.removeEntry(entry);
+    }
     case 'finding':
       return pushFindingWrite(dependencies, entry, write);
   }

@@ -33,7 +33,7 @@ export function useUpdateProfile(savedProfile: Profile): UseMutationResult<void,
         await account.cacheAccountFields({ profile: await patchProfile(api, { nickname }) });
       }
       if (!isEmpty(queuedChanges)) {
-        await account.updateProfile(queuedChanges);
+        await account.updateProfile(queuedChanges, savedProfile);
       }
       await saveArmClearances(
         session,
