@@ -1,5 +1,5 @@
 /** The characters to dial. In `+44 (0)20 …` the bracketed trunk prefix must not be dialled. */
 export function toDialDigits(phoneNumber: string): string {
-  const withoutTrunkPrefix = phoneNumber.replace(/(\d\)?\s*)\(0\)/, '$1');
+  const withoutTrunkPrefix = phoneNumber.replace(/(\d\D*)\(0\)/, '$1');
   return withoutTrunkPrefix.replace(/[^\d+]/g, '');
 }

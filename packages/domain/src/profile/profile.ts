@@ -16,7 +16,8 @@ const MAX_NICKNAME_LENGTH = 20;
 
 const RESERVED_NICKNAMES = ['formermember', 'moderator'];
 const NICKNAME_PATTERN = /^[\p{L}\p{N}][\p{L}\p{M}\p{N} ._'’-]*$/u;
-const PHONE_NUMBER_PATTERN = /^\s*\(?\+?(?:[\s()./\p{Pd}]*\d){3,20}[\s)]*$/u;
+/** A number copied from a contacts app can be wrapped in invisible direction marks, which are in `\p{Cf}`. */
+const PHONE_NUMBER_PATTERN = /^[\s\p{Cf}]*\(?\+?(?:[\s()./\p{Pd}]*\d){3,20}[\s\p{Cf})]*$/u;
 
 export function normalizeNickname(nickname: string): string {
   return nickname.normalize('NFKC').trim().replace(/\s+/g, ' ');

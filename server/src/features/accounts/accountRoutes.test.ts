@@ -43,6 +43,11 @@ describeApi('profile', server => {
     },
   );
 
+  it('accepts a pasted phone number with invisible direction marks', async () => {
+    const careTeamPhone = '\u202d+44 20 7946 0000\u202c';
+    expect((await patchProfile(await createUser(server), { careTeamPhone })).status).toBe(200);
+  });
+
   it.each(['+44 (0)20 7946 0000', '(020) 7946-0000 ', '030/1234567'])(
     'accepts the phone number %j',
     async careTeamPhone => {
