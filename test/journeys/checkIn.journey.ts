@@ -67,6 +67,36 @@ test('correcting a severe entry removes the warning and the rest goal', async ({
   await expect(app.getByText('Contact your care team now.')).toBeHidden();
 });
 
+test.describe('a fever entered just before midnight', () => {
+  test.beforeEach(async ({ app, server }) => {
+    server.clock.setTime(new Date('2027-01-11T23:30:00Z'));
+    await app.signInAsNewUser();
+    await app.pressButton(/^Check in/);
+    await app.getByRole('checkbox', /^Fever, chills/).click();
+    await app.pressButton('Close');
+    await app.pressButton('Done');
+    await app.setClock(new Date('2027-01-12T00:01:00Z'));
+    await expect(app.getByText('Tuesday, 12 January')).toBeVisible();
+    await app.pressButton('Change my answers');
+  });
+
+  test('keeps its warning when another question is answered after midnight', async ({ app }) => {
+    await getAnswer(app, 'Energy', 'Very low').click();
+    await expect(getAnswer(app, 'Energy', 'Very low')).toBeChecked();
+    await app.pressButton('Done');
+
+    await expect(app.getByText('Contact your care team now.')).toBeVisible();
+  });
+
+  test('can be withdrawn after midnight', async ({ app }) => {
+    await expect(app.getByRole('checkbox', /^Fever, chills/)).toBeChecked();
+    await app.getByRole('checkbox', /^Fever, chills/).click();
+    await app.pressButton('Done');
+
+    await expect(app.getByRole('button', /^Check in/)).toBeVisible();
+  });
+});
+
 test.describe('in a region without helplines', () => {
   test.use({ locale: 'en-KE' });
 

@@ -10,7 +10,6 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionCard } from '../../components/SectionCard';
 import { Segments } from '../../components/Segments';
 import { useCheckIn } from '../../hooks/useCheckIn';
-import { useToday } from '../../hooks/useClock';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import type { AppScreenProps } from '../../navigation/routes';
 import { saveCheckInAnswer } from '../../session/checkInActions';
@@ -23,7 +22,8 @@ const RATING_QUESTIONS = ['energy', 'mood'] as const;
 /** Each answer is saved as it is given, so leaving at any point loses nothing. */
 export function CheckInScreen({ navigation, route }: AppScreenProps<'CheckIn'>): ReactElement {
   const { t } = useTranslation();
-  const { checkIn, warning } = useCheckIn(useToday());
+  const { checkIn, warning } = useCheckIn();
+  const hasWarningSign = warning?.hasWarningSign ?? false;
   const writeAnswer = useLocalWrite(saveCheckInAnswer);
   const [lastQuestion, setLastQuestion] = useState<CheckInAnswer['question']>();
   const ratingOptions = RATINGS.map(value => ({ value, label: t(`checkIn.ratings.${value}`) }));
@@ -49,8 +49,8 @@ export function CheckInScreen({ navigation, route }: AppScreenProps<'CheckIn'>):
         icon="thermometer-alert"
         title={t('checkIn.warningSign.title')}
         description={t('checkIn.warningSign.description')}
-        isSelected={checkIn.hasWarningSign}
-        onPress={() => saveAnswer({ question: 'hasWarningSign', value: !checkIn.hasWarningSign })}
+        isSelected={hasWarningSign}
+        onPress={() => saveAnswer({ question: 'hasWarningSign', value: !hasWarningSign })}
       />
       {RATING_QUESTIONS.map(question => (
         <SectionCard key={question} title={t(`checkIn.${question}`)}>
@@ -64,6 +64,7 @@ export function CheckInScreen({ navigation, route }: AppScreenProps<'CheckIn'>):
       ))}
       <SymptomQuestions
         checkIn={checkIn}
+        warning={warning}
         includedSideEffect={route.params?.sideEffect}
         onAnswer={saveAnswer}
       />

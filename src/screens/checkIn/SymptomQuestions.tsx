@@ -1,10 +1,12 @@
 import {
+  isWarningCause,
   listSymptoms,
   SEVERITIES,
   SEVERITY,
   SIDE_EFFECTS,
   type CheckIn,
   type CheckInAnswer,
+  type CheckInWarning,
   type SideEffect,
 } from '@sorrel/domain';
 import compact from 'lodash/compact';
@@ -26,6 +28,8 @@ import { useProfile } from '../../hooks/useAccount';
 
 interface SymptomQuestionsProps {
   checkIn: CheckIn;
+  /** Its symptoms are listed, so that one carried over from yesterday can be answered again. */
+  warning: CheckInWarning | undefined;
   /** Listed first, even if it is not in the profile. */
   includedSideEffect: SideEffect | undefined;
   onAnswer: (answer: CheckInAnswer) => void;
@@ -33,6 +37,7 @@ interface SymptomQuestionsProps {
 
 export function SymptomQuestions({
   checkIn,
+  warning,
   includedSideEffect,
   onAnswer,
 }: SymptomQuestionsProps): ReactElement {
@@ -46,6 +51,7 @@ export function SymptomQuestions({
     profile.sideEffects,
     addedSideEffects,
     listSymptoms(checkIn, SEVERITY.none),
+    SIDE_EFFECTS.filter(sideEffect => warning && isWarningCause(sideEffect, warning)),
   );
   const otherSideEffects = difference(SIDE_EFFECTS, listedSideEffects);
   const options = SEVERITIES.map(value => ({ value, label: t(`checkIn.severities.${value}`) }));

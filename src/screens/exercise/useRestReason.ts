@@ -1,13 +1,13 @@
 import { appointmentCollection, countDaysSinceTreatments } from '@sorrel/domain';
 
-import { useActiveWarning } from '../../hooks/useCheckIn';
+import { useCheckIn } from '../../hooks/useCheckIn';
 import { useToday } from '../../hooks/useClock';
 import { useRecords } from '../../hooks/useRecords';
 
 /** Why the user should not exercise at all today. Null on other days. */
 export function useRestReason(): 'checkIn' | 'surgeryDay' | null {
   const date = useToday();
-  const warning = useActiveWarning();
+  const { warning } = useCheckIn();
   const appointments = useRecords(appointmentCollection) ?? [];
   if (warning) {
     return 'checkIn';

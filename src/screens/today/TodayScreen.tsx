@@ -12,7 +12,7 @@ import { SyncNotice } from '../../components/SyncNotice';
 import { TabHeader } from '../../components/TabHeader';
 import { formatWeekdayAndDate } from '../../helpers/dateFormats';
 import { useProfile } from '../../hooks/useAccount';
-import { useActiveWarning, useCheckIn } from '../../hooks/useCheckIn';
+import { useCheckIn } from '../../hooks/useCheckIn';
 import { useClockValue, useToday } from '../../hooks/useClock';
 import { useGoals } from '../../hooks/useGoals';
 import { useAppNavigation } from '../../navigation/routes';
@@ -44,8 +44,7 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const partOfDay = useClockValue(getPartOfDay);
   const goals = useGoals(today);
-  const { checkIn } = useCheckIn(today);
-  const warning = useActiveWarning();
+  const { checkIn, warning } = useCheckIn();
   const isReturning = useIsReturning(today);
 
   return (

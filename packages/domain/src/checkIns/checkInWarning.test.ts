@@ -2,7 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { buildCheckIn } from '../../../../test/support/checkInFixtures';
 import { toLocalInstant } from '../dates';
-import { findCheckInWarning, getWarningDate } from './checkInWarning';
+import { applyCheckInAnswer, createEmptyCheckIn } from './checkIn';
+import { findActiveWarning, findCheckInWarning } from './checkInWarning';
 
 const findWarning = (...checkIns) => findCheckInWarning(checkIns.map(buildCheckIn), '2027-01-11');
 
@@ -44,23 +45,40 @@ describe('findCheckInWarning', () => {
   });
 });
 
-describe('getWarningDate, after a fever entered at 23:55 on 10 January', () => {
-  const feverCheckIn = buildCheckIn({
-    date: '2027-01-10',
-    hasWarningSign: true,
-    answeredAt: { hasWarningSign: toLocalInstant('2027-01-10', '23:55').toISOString() },
+describe('findActiveWarning, after an answer at 23:55 on the day before', () => {
+  const createCheckIn = (date, time, question, value) =>
+    applyCheckInAnswer(createEmptyCheckIn(date), { question, value }, toLocalInstant(date, time));
+  const answerYesterday = (question, value) => createCheckIn('2027-01-10', '23:55', question, value);
+  const answerToday = (question, value) => createCheckIn('2027-01-11', '00:01', question, value);
+  const findWarningAt = (time, ...checkIns) =>
+    findActiveWarning(checkIns, toLocalInstant('2027-01-11', time));
+  const fever = answerYesterday('hasWarningSign', true);
+
+  it.each(['00:00', '11:54'])('warns of the fever at %s', time => {
+    expect(findWarningAt(time, fever)).toMatchObject({ hasWarningSign: true });
+  });
+
+  it('ends the warning after 12 hours', () => {
+    expect(findWarningAt('11:55', fever)).toBeUndefined();
+  });
+
+  it('keeps the fever when another question is answered', () => {
+    expect(findWarningAt('00:02', fever, answerToday('energy', 1))).toMatchObject({ hasWarningSign: true });
+  });
+
+  it("keeps the fever's urgency when today adds a less urgent cause", () => {
+    expect(findWarningAt('00:02', fever, answerToday('mood', 1))).toMatchObject({
+      urgency: 'urgent',
+      showsCrisisLine: true,
+    });
   });
 
   it.each([
-    ['00:00', '2027-01-10'],
-    ['11:54', '2027-01-10'],
-    ['11:55', '2027-01-11'],
-  ])('at %s on the next day is %s', (time, expectedDate) => {
-    expect(getWarningDate([feverCheckIn], toLocalInstant('2027-01-11', time))).toBe(expectedDate);
-  });
-
-  it('is the next day once that day has a check-in', () => {
-    const checkIns = [feverCheckIn, buildCheckIn({ date: '2027-01-11', energy: 3 })];
-    expect(getWarningDate(checkIns, toLocalInstant('2027-01-11', '08:00'))).toBe('2027-01-11');
+    ['hasWarningSign', true, false],
+    ['mood', 1, 3],
+    ['nausea', 3, 1],
+  ])('ends the warning when %s is answered again', (question, yesterdaysValue, todaysValue) => {
+    const checkIns = [answerYesterday(question, yesterdaysValue), answerToday(question, todaysValue)];
+    expect(findWarningAt('00:02', ...checkIns)).toBeUndefined();
   });
 });

@@ -5,7 +5,14 @@ import maxBy from 'lodash/maxBy';
 import type { UrgencyLevel } from '../chat/chatTopic';
 import { addLocalDays, toLocalDate, type LocalDate } from '../dates';
 import type { SideEffect } from '../profile/vocabulary';
-import { listSymptoms, RATING, SEVERITY, type CheckIn, type CheckInAnswer } from './checkIn';
+import {
+  createEmptyCheckIn,
+  listSymptoms,
+  RATING,
+  SEVERITY,
+  type CheckIn,
+  type CheckInAnswer,
+} from './checkIn';
 
 /** A symptom is worsening fast when it goes from none to strong within this many days. */
 export const WORSENING_WINDOW_DAYS = 2;
@@ -26,11 +33,14 @@ const URGENT_SIDE_EFFECTS: readonly SideEffect[] = [
 ];
 const DISTRESS_SIDE_EFFECTS: readonly SideEffect[] = ['anxiety', 'low_mood'];
 
-export interface CheckInWarning {
+interface WarningCauses {
   hasWarningSign: boolean;
   hasVeryLowMood: boolean;
   severeSymptoms: SideEffect[];
   worseningSymptoms: SideEffect[];
+}
+
+export interface CheckInWarning extends WarningCauses {
   urgency: UrgencyLevel;
   showsCrisisLine: boolean;
 }
@@ -45,46 +55,68 @@ function listWorseningSymptoms(checkIn: CheckIn, checkIns: readonly CheckIn[]): 
   });
 }
 
+/** An empty check-in if `checkIns` has none for `date`. */
+export function getCheckIn(checkIns: readonly CheckIn[], date: LocalDate): CheckIn {
+  return checkIns.find(checkIn => checkIn.date === date) ?? createEmptyCheckIn(date);
+}
+
+function getWarningCauses(checkIn: CheckIn, checkIns: readonly CheckIn[]): WarningCauses {
+  return {
+    hasWarningSign: checkIn.hasWarningSign,
+    hasVeryLowMood: checkIn.mood === RATING.veryLow,
+    severeSymptoms: listSymptoms(checkIn, SEVERITY.severe),
+    worseningSymptoms: listWorseningSymptoms(checkIn, checkIns),
+  };
+}
+
+function createWarning(causes: WarningCauses): CheckInWarning | undefined {
+  const { hasWarningSign, hasVeryLowMood } = causes;
+  const symptoms = [...causes.severeSymptoms, ...causes.worseningSymptoms];
+  if (!hasWarningSign && !hasVeryLowMood && symptoms.length === 0) {
+    return undefined;
+  }
+  const isUrgent = hasWarningSign || symptoms.some(symptom => URGENT_SIDE_EFFECTS.includes(symptom));
+  return {
+    ...causes,
+    urgency: isUrgent ? 'urgent' : 'care_team',
+    showsCrisisLine: hasVeryLowMood || symptoms.some(symptom => DISTRESS_SIDE_EFFECTS.includes(symptom)),
+  };
+}
+
 /** What in the check-in of `date` calls for the care team. `checkIns` must cover `WORSENING_WINDOW_DAYS`. */
 export function findCheckInWarning(
   checkIns: readonly CheckIn[],
   date: LocalDate,
 ): CheckInWarning | undefined {
   const checkIn = checkIns.find(candidate => candidate.date === date);
-  if (!checkIn) {
-    return undefined;
-  }
-  const { hasWarningSign } = checkIn;
-  const hasVeryLowMood = checkIn.mood === RATING.veryLow;
-  const severeSymptoms = listSymptoms(checkIn, SEVERITY.severe);
-  const worseningSymptoms = listWorseningSymptoms(checkIn, checkIns);
-  const symptoms = [...severeSymptoms, ...worseningSymptoms];
-  if (!hasWarningSign && !hasVeryLowMood && symptoms.length === 0) {
-    return undefined;
-  }
-  const isUrgent = hasWarningSign || symptoms.some(symptom => URGENT_SIDE_EFFECTS.includes(symptom));
-  return {
-    hasWarningSign,
-    hasVeryLowMood,
-    severeSymptoms,
-    worseningSymptoms,
-    urgency: isUrgent ? 'urgent' : 'care_team',
-    showsCrisisLine: hasVeryLowMood || symptoms.some(symptom => DISTRESS_SIDE_EFFECTS.includes(symptom)),
-  };
+  return checkIn && createWarning(getWarningCauses(checkIn, checkIns));
+}
+
+function isCarriedOver({ answeredAt }: CheckIn, now: Date): boolean {
+  return compact(Object.values<string | undefined>(answeredAt)).some(
+    timestamp => differenceInHours(now, timestamp) < WARNING_CARRY_OVER_HOURS,
+  );
 }
 
 /**
- * The date of the check-in whose warning applies at `now`. A fever entered at 23:55 must not vanish at midnight,
- * so yesterday's check-in applies for `WARNING_CARRY_OVER_HOURS` after its last answer, unless today has one.
+ * The warning that applies at `now`. A fever entered at 23:55 must not vanish at midnight, so each of yesterday's
+ * causes applies for `WARNING_CARRY_OVER_HOURS` after yesterday's last answer, or until it is answered again.
  */
-export function getWarningDate(checkIns: readonly CheckIn[], now: Date): LocalDate {
-  const today = toLocalDate(now);
-  const yesterday = addLocalDays(today, -1);
-  const answeredAt = checkIns.find(({ date }) => date === yesterday)?.answeredAt ?? {};
-  const isYesterdayRecent = compact(Object.values<string | undefined>(answeredAt)).some(
-    timestamp => differenceInHours(now, timestamp) < WARNING_CARRY_OVER_HOURS,
-  );
-  return isYesterdayRecent && !checkIns.some(({ date }) => date === today) ? yesterday : today;
+export function findActiveWarning(checkIns: readonly CheckIn[], now: Date): CheckInWarning | undefined {
+  const today = getCheckIn(checkIns, toLocalDate(now));
+  const yesterday = getCheckIn(checkIns, addLocalDays(today.date, -1));
+  const current = getWarningCauses(today, checkIns);
+  if (!isCarriedOver(yesterday, now)) {
+    return createWarning(current);
+  }
+  const previous = getWarningCauses(yesterday, checkIns);
+  const isUnanswered = (question: CheckInAnswer['question']): boolean => !today.answeredAt[question];
+  return createWarning({
+    hasWarningSign: current.hasWarningSign || (previous.hasWarningSign && isUnanswered('hasWarningSign')),
+    hasVeryLowMood: current.hasVeryLowMood || (previous.hasVeryLowMood && isUnanswered('mood')),
+    severeSymptoms: [...current.severeSymptoms, ...previous.severeSymptoms.filter(isUnanswered)],
+    worseningSymptoms: [...current.worseningSymptoms, ...previous.worseningSymptoms.filter(isUnanswered)],
+  });
 }
 
 /** True if the answer to `question` is one of the causes of `warning`. */
