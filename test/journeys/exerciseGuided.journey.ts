@@ -1,3 +1,5 @@
+import { buildAppointment } from '../support/appointmentFixtures';
+import { signInWithAppointments } from '../support/appointmentSteps';
 import {
   expectClipToPlay,
   getCard,
@@ -89,6 +91,32 @@ test('time in the background does not count', async ({ app, page }) => {
   await app.pressButton('Resume');
   await expectClipToPlay(app);
   await expect(app.getByText('Exercise 1 of 5')).toBeVisible();
+});
+
+test('a session stops when a new precaution excludes its exercise', async ({ app, page }) => {
+  const user = await app.signInAsNewUser({ profile: { fitnessLevel: 3 } });
+  await openExercise(app, 'Wall push-up');
+  await app.pressButton('Guide me');
+  await expect(app.getByRole('timer')).toBeVisible();
+  await setPageVisibility(page, 'hidden');
+  await user.sendRequest('PATCH', '/me/profile', { precautions: ['no_arm_loading'] });
+  await setPageVisibility(page, 'visible');
+
+  await expect(app.getByText('This does not suit you at the moment')).toBeVisible();
+  await expect(app.getByRole('timer')).toBeHidden();
+});
+
+test('a session left paused until the day of an operation cannot be resumed', async ({ app, server }) => {
+  const surgery = buildAppointment({ type: 'surgery', startsAt: '2027-01-12T14:00:00.000Z' });
+  await signInWithAppointments(app, server, [surgery]);
+  await openWorkout(app, WORKOUT_TITLE);
+  await app.pressButton('Start workout');
+  await app.pressButton('Pause');
+  await app.advanceClock({ days: 1 });
+
+  await expect(app.getByText('Today is a day to rest')).toBeVisible();
+  await expect(app.getByRole('button', 'Resume')).toBeHidden();
+  await app.checkScreen('guided-stopped');
 });
 
 test('a workout resumes offline after an app restart', async ({ app, page }) => {

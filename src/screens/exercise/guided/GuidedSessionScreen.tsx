@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ContentItemLoader } from '../../../components/ContentItemLoader';
+import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
@@ -17,6 +18,7 @@ import { GuidedSummary } from './GuidedSummary';
 import { SkippedSummary } from './SkippedSummary';
 import { useCheckpoint, useIsResumable } from './useCheckpoint';
 import { useGuidedTimer } from './useGuidedTimer';
+import { useStopReason } from './useStopReason';
 
 interface GuidedSessionProps {
   source: GuidedSource;
@@ -30,7 +32,8 @@ function GuidedSession({ source, initialRoutine, resumedProgress }: GuidedSessio
   // Feedback or a sync can change the doses, but the timeline of a running session must stay fixed.
   const [routine] = useState(initialRoutine);
   const timeline = useMemo(() => buildTimeline(routine.items), [routine]);
-  const timer = useGuidedTimer(timeline, resumedProgress);
+  const stopReason = useStopReason(routine);
+  const timer = useGuidedTimer(timeline, resumedProgress, stopReason !== null);
   const { progress } = timer;
   const segment = timeline[progress.segmentIndex];
   const item = segment && routine.items[segment.itemIndex];
@@ -46,6 +49,20 @@ function GuidedSession({ source, initialRoutine, resumedProgress }: GuidedSessio
     }
   }, [segment]);
 
+  if (segment && stopReason) {
+    return (
+      <Screen
+        header={<ScreenHeader title={routine.title} />}
+        footer={<Button label={t('common.close')} onPress={() => navigation.goBack()} />}
+      >
+        <EmptyState
+          icon="pause-circle-outline"
+          title={t(`exercise.start.${stopReason}Title`)}
+          message={t(`exercise.start.${stopReason}Message`)}
+        />
+      </Screen>
+    );
+  }
   if (segment && item) {
     return <GuidedPlayer routine={routine} timeline={timeline} timer={timer} segment={segment} item={item} />;
   }

@@ -22,16 +22,20 @@ export interface GuidedTimer {
 
 /**
  * Advances by the clock rather than by counting ticks, so a late timer does not stretch a set.
- * Pauses when the app leaves the foreground. With `resumedProgress` it starts paused.
+ * Pauses when the app leaves the foreground or `isBlocked` is true. With `resumedProgress` it starts paused.
  */
 export function useGuidedTimer(
   timeline: readonly TimelineSegment[],
   resumedProgress: GuidedProgress | null,
+  isBlocked: boolean,
 ): GuidedTimer {
   const { clock } = useDevice();
   const navigation = useNavigation();
   const [progress, setProgress] = useState(resumedProgress ?? INITIAL_GUIDED_PROGRESS);
   const [isPaused, setIsPaused] = useState(resumedProgress !== null);
+  if (isBlocked && !isPaused) {
+    setIsPaused(true);
+  }
   const isRunning = !isPaused && progress.segmentIndex < timeline.length;
 
   // A pressed reminder opens its appointment above this screen, which stays mounted.
