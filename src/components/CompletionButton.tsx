@@ -42,9 +42,14 @@ export function CompletionButton({
   }
 
   function handlePress(): void {
+    // Saving again would raise the minutes of a shortened session to `item.minutes`.
+    if (isDone) {
+      showConfirmation();
+      return;
+    }
     saveCompletion(
       { area, contentId: item.id, minutes: item.minutes },
-      { onSuccess: onComplete && !isDone ? onComplete : showConfirmation },
+      { onSuccess: onComplete ?? showConfirmation },
     );
   }
 

@@ -22,6 +22,7 @@ import {
   type LocalDate,
   type SwapDirection,
 } from '@sorrel/domain';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { UserSession } from './userSession';
 
@@ -98,14 +99,14 @@ export async function saveGoalSwap(
   return replacement !== undefined;
 }
 
-/** Records that the user finished a recipe, exercise or session, and ticks today's goal if it links to it. */
+/** Records that the user finished a recipe, exercise or session, and ticks the goal of `date` that links to it. */
 export async function completeContent(
   { records }: UserSession,
   completed: Omit<Activity, 'date'>,
   now: Date,
+  date: LocalDate = toLocalDate(now),
 ): Promise<void> {
   const { contentId } = completed;
-  const date = toLocalDate(now);
   const progress = await records.findRecord(progressCollection, contentId);
   await records.saveRecord(progressCollection, {
     contentId,
@@ -120,4 +121,16 @@ export async function completeContent(
   if (linkedGoal) {
     await records.saveRecord(goalCollection, setGoalDone(linkedGoal, true, now));
   }
+}
+
+/** Records a session that ran until `now`. One that began before midnight counts for that day if it was its goal. */
+export async function completeTimedContent(
+  session: UserSession,
+  completed: Omit<Activity, 'date'>,
+  now: Date,
+): Promise<void> {
+  const startDate = toLocalDate(subMinutes(now, completed.minutes));
+  const goals = await session.records.listRecords(goalCollection, toDateKeyRange(startDate, startDate));
+  const isStartDateGoal = goals.some(goal => goal.contentRef === completed.contentId);
+  await completeContent(session, completed, now, isStartDateGoal ? startDate : toLocalDate(now));
 }

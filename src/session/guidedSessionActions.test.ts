@@ -1,8 +1,15 @@
-import { createExerciseRoutine, createPersonalCatalogue, planEnrolmentCollection } from '@sorrel/domain';
+import {
+  activityCollection,
+  createExerciseRoutine,
+  createPersonalCatalogue,
+  goalCollection,
+  planEnrolmentCollection,
+} from '@sorrel/domain';
 import { addHours } from 'date-fns/addHours';
 import { describe, expect, it } from 'vitest';
 
 import { createExercise, createPlan, EMPTY_EXERCISE_HISTORY } from '../../test/support/exerciseFixtures';
+import { buildGoal } from '../../test/support/goalFixtures';
 import { createHealthProfile } from '../../test/support/healthProfiles';
 import { setUpStandInBackend } from '../../test/support/standInBackend';
 import { updatePlanEnrolment } from './exerciseActions';
@@ -65,6 +72,36 @@ describe('a checkpoint', () => {
 });
 
 describe('completeGuidedSession', () => {
+  it.each([
+    [1, 20],
+    [20, 1],
+  ])('records the longer of two attempts on one day, of %i and %i minutes', async (...attemptMinutes) => {
+    const { session } = (await createUserWithPhone()).phone;
+    for (const minutes of attemptMinutes) {
+      await completeGuidedSession(session, { source, minutes }, NOW);
+    }
+    expect(await session.records.listRecords(activityCollection)).toMatchObject([{ minutes: 20 }]);
+  });
+
+  describe('with a session of 10 minutes that is the goal of 11 January', () => {
+    async function finishSessionAt(endTime) {
+      const { session } = (await createUserWithPhone()).phone;
+      await session.records.saveRecord(goalCollection, buildGoal({ area: 'exercise', contentRef: 'bridge' }));
+      await completeGuidedSession(session, { source, minutes: 10 }, endTime);
+      return session.records;
+    }
+
+    it('ticks that goal when the session ends at 00:05', async () => {
+      const records = await finishSessionAt(new Date(2027, 0, 12, 0, 5));
+      expect(await records.listRecords(goalCollection)).toMatchObject([{ date: '2027-01-11', done: true }]);
+    });
+
+    it('counts for 12 January when the session ends at 00:15', async () => {
+      const records = await finishSessionAt(new Date(2027, 0, 12, 0, 15));
+      expect(await records.listRecords(activityCollection)).toMatchObject([{ date: '2027-01-12' }]);
+    });
+  });
+
   it.each([
     ['advances an active plan by its next workout', true, 'legs', 1],
     ['does not advance a plan by another workout', true, 'arms', 0],

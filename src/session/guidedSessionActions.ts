@@ -2,7 +2,7 @@ import type { GuidedProgress, Routine } from '@sorrel/domain';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { advancePlans } from './exerciseActions';
-import { completeContent } from './goalActions';
+import { completeTimedContent } from './goalActions';
 import type { UserSession } from './userSession';
 
 export const GUIDED_CHECKPOINT_QUERY_KEY = ['guidedCheckpoint'];
@@ -72,7 +72,7 @@ export async function completeGuidedSession(
   { source, minutes }: { source: GuidedSource; minutes: number },
   now: Date,
 ): Promise<void> {
-  await completeContent(session, { area: 'exercise', contentId: source.completionId, minutes }, now);
+  await completeTimedContent(session, { area: 'exercise', contentId: source.completionId, minutes }, now);
   await deleteCheckpoint(session);
   // Last, because it is the only step that a retry must not repeat.
   if (source.kind === 'workout') {

@@ -23,5 +23,6 @@ export const activityCollection: Collection<Activity> = {
   schema: activitySchema,
   isDeletable: false,
   getKey: activity => `${activity.date}:${activity.contentId}`,
-  merge: stored => stored,
+  // The longer attempt wins, so a session that was mostly skipped does not hide a full one on the same date.
+  merge: (stored, incoming) => (incoming.minutes > stored.minutes ? incoming : stored),
 };

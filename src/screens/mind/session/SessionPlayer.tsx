@@ -14,7 +14,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Segments } from '../../../components/Segments';
 import { space } from '../../../constants/theme';
 import { useLocalWrite } from '../../../hooks/useLocalWrite';
-import { completeContent } from '../../../session/goalActions';
+import { completeTimedContent } from '../../../session/goalActions';
 import { ListeningView } from './ListeningView';
 import { TranscriptView } from './TranscriptView';
 
@@ -24,7 +24,7 @@ export function SessionPlayer({ session }: { session: MindSession }): ReactEleme
   const { t } = useTranslation();
   const { id, title, minutes, script, audioUrl, durationSec } = session;
   const playback = usePlayback(id, audioUrl, durationSec ?? minutes * secondsInMinute);
-  const saveCompletion = useLocalWrite(completeContent);
+  const saveCompletion = useLocalWrite(completeTimedContent);
   const [selectedView, setSelectedView] = useState<(typeof VIEWS)[number]>('listen');
   const { isUnavailable, positionSec } = playback;
   const segmentIndex = findScriptSegmentIndex(script, positionSec);
