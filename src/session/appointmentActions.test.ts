@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { appointmentCollection, questionCollection } from '@sorrel/domain';
 import { describe, expect, it } from 'vitest';
 
@@ -18,10 +20,22 @@ function renameAppointment(phone, appointment, title) {
 }
 
 describe('appointment actions', () => {
+  it('stores a series once when its draft is saved twice', async () => {
+    const { user, phone } = await createUserWithPhone();
+    const repeat = { frequency: 'weekdays', occurrenceCount: 5 };
+    const draft = { draftId: randomUUID(), fields: buildAppointment(), repeat };
+    await addAppointments(phone.session, draft, server.clock.now());
+    await addAppointments(phone.session, draft, server.clock.now());
+    await phone.synchronize();
+
+    expect((await user.sendRequest('GET', '/appointments')).body.items).toHaveLength(5);
+  });
+
   it('leaves no appointment after one is created, edited and deleted offline', async () => {
     const { user, phone } = await createUserWithPhone();
     phone.device.isOffline = true;
-    await addAppointments(phone.session, { fields: buildAppointment(), repeat: null }, server.clock.now());
+    const draft = { draftId: randomUUID(), fields: buildAppointment(), repeat: null };
+    await addAppointments(phone.session, draft, server.clock.now());
     const [appointment] = await listAppointments(phone);
     await renameAppointment(phone, appointment, 'Scan');
     await deleteAppointments(phone.session, [appointment]);

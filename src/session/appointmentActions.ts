@@ -8,16 +8,28 @@ import {
   type AppointmentFields,
   type Repeat,
 } from '@sorrel/domain';
-import { v4 as createUuid } from 'uuid';
+import { v5 as deriveUuid } from 'uuid';
 
 import type { UserSession } from './userSession';
 
+interface AppointmentDraft {
+  /** A UUID that the record ids derive from, so that saving the same draft twice creates no duplicates. */
+  draftId: string;
+  fields: AppointmentFields;
+  repeat: Repeat | null;
+}
+
 export function addAppointments(
   { records }: UserSession,
-  { fields, repeat }: { fields: AppointmentFields; repeat: Repeat | null },
+  { draftId, fields, repeat }: AppointmentDraft,
   now: Date,
 ): Promise<void> {
-  return records.saveRecords(appointmentCollection, createAppointments(fields, repeat, now, createUuid));
+  let idCount = 0;
+  function createId(): string {
+    idCount += 1;
+    return deriveUuid(String(idCount), draftId);
+  }
+  return records.saveRecords(appointmentCollection, createAppointments(fields, repeat, now, createId));
 }
 
 interface AppointmentEdit {

@@ -13,11 +13,11 @@ import type { UserSession } from './userSession';
 
 export async function addQuestion(
   { records }: UserSession,
-  input: Pick<Question, 'text' | 'appointmentId'>,
+  input: Pick<Question, 'id' | 'text' | 'appointmentId'>,
   now: Date,
 ): Promise<void> {
   const createdAt = now.toISOString();
-  const question = { ...input, id: createUuid(), isAnswered: false, createdAt, updatedAt: createdAt };
+  const question = { ...input, isAnswered: false, createdAt, updatedAt: createdAt };
   await records.saveRecord(questionCollection, questionSchema.validateSync(question));
 }
 
@@ -32,7 +32,7 @@ export async function addQuestionForNextAppointment(
     return;
   }
   const nextAppointment = findNextAppointment(await session.records.listRecords(appointmentCollection), now);
-  await addQuestion(session, { text, appointmentId: nextAppointment?.id ?? null }, now);
+  await addQuestion(session, { id: createUuid(), text, appointmentId: nextAppointment?.id ?? null }, now);
 }
 
 /** `question` is a stored question with changed fields. */

@@ -1,7 +1,37 @@
+import type { AppDriver } from '../support/appDriver';
 import { buildAppointment } from '../support/appointmentFixtures';
 import { listStoredStarts, openAppointments, signInWithAppointments } from '../support/appointmentSteps';
 import { openWorkout } from '../support/exerciseSteps';
 import { expect, test } from '../support/journey';
+
+/** Both presses arrive before the next render, as they do while a phone's JavaScript thread is busy. */
+function pressButtonTwice(app: AppDriver, name: string | RegExp) {
+  return app.getByRole('button', name).evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+}
+
+test('a double tap on Save adds one appointment', async ({ app }) => {
+  await app.signInAsNewUser();
+  await openAppointments(app);
+  await app.pressButton('Add an appointment');
+  await app.fillField('Title', 'Oncology review');
+  await pressButtonTwice(app, 'Save');
+
+  await expect(app.getByRole('button', /Oncology review/)).toHaveCount(1);
+});
+
+test('a double tap on Save adds one question', async ({ app, server }) => {
+  await signInWithAppointments(app, server, [buildAppointment()]);
+  await app.pressButton(/Oncology review/);
+  await app.pressButton('Add a question');
+  await app.getByRole('textbox').fill('Can I swim?');
+  await pressButtonTwice(app, /^Save/);
+
+  await expect(app.getByRole('textbox')).toBeHidden();
+  await expect(app.getByRole('checkbox', 'Can I swim?')).toHaveCount(1);
+});
 
 test('a licence that ends while a form has input locks the app after the save', async ({ app }) => {
   const user = await app.signInAsNewUser({ licenceDays: 1 });

@@ -1,6 +1,7 @@
 import { addLocalDays, toLocalInstant, type AppointmentFields } from '@sorrel/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { useToday } from '../../hooks/useClock';
 import { useLocalMutation } from '../../hooks/useLocalWrite';
@@ -14,6 +15,7 @@ const DEFAULT_START_TIME = '09:00';
 export function NewAppointmentScreen({ route }: AppScreenProps<'NewAppointment'>): ReactElement {
   const { t } = useTranslation();
   const tomorrow = addLocalDays(useToday(), 1);
+  const [draftId] = useState(() => createUuid());
   const saveAppointments = useLocalMutation(addAppointments);
   const initialFields: AppointmentFields = {
     title: '',
@@ -28,7 +30,7 @@ export function NewAppointmentScreen({ route }: AppScreenProps<'NewAppointment'>
       initialFields={initialFields}
       isSaving={saveAppointments.isPending}
       isSaved={saveAppointments.isSuccess}
-      onSubmit={(fields, repeat) => saveAppointments.mutate({ fields, repeat })}
+      onSubmit={(fields, repeat) => saveAppointments.mutate({ draftId, fields, repeat })}
     >
       <RepeatFields />
     </AppointmentForm>

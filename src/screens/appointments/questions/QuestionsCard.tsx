@@ -6,6 +6,7 @@ import {
 } from '@sorrel/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -26,7 +27,8 @@ interface QuestionsCardProps {
 export function QuestionsCard({ appointmentId, appointments }: QuestionsCardProps): ReactElement {
   const { t } = useTranslation();
   const now = useCurrentMinute();
-  const [isAdding, setIsAdding] = useState(false);
+  // The id is created when the editor opens, so that a double tap on Save writes one record.
+  const [draftId, setDraftId] = useState<string>();
   const { mutate: saveQuestion, isPending: isSaving } = useLocalMutation(addQuestion);
   const allQuestions = useRecords(questionCollection) ?? [];
   const questions = appointmentId
@@ -41,19 +43,21 @@ export function QuestionsCard({ appointmentId, appointments }: QuestionsCardProp
       {questions.map(question => (
         <QuestionRow key={question.id} question={question} appointmentId={appointmentId} />
       ))}
-      {isAdding ? (
+      {draftId ? (
         <QuestionEditor
           initialText=""
           isSaving={isSaving}
-          onSave={text => saveQuestion({ text, appointmentId }, { onSuccess: () => setIsAdding(false) })}
-          onCancel={() => setIsAdding(false)}
+          onSave={text =>
+            saveQuestion({ id: draftId, text, appointmentId }, { onSuccess: () => setDraftId(undefined) })
+          }
+          onCancel={() => setDraftId(undefined)}
         />
       ) : (
         <Button
           variant="secondary"
           icon="plus"
           label={t('appointments.questions.add')}
-          onPress={() => setIsAdding(true)}
+          onPress={() => setDraftId(createUuid())}
         />
       )}
     </SectionCard>
