@@ -9,6 +9,7 @@ import type {
 } from '@sorrel/domain';
 
 import type { ApiClient } from './apiClient';
+import { hasErrorCode } from './requestError';
 
 interface MessageReference {
   kind: MessageKind;
@@ -51,8 +52,15 @@ export function publishMessage(
   return api.requestBody({ method: 'POST', url, data: draft });
 }
 
-export function deleteMessage(api: ApiClient, { kind, id }: MessageReference): Promise<void> {
-  return api.requestBody({ method: 'DELETE', url: `/${kind}/${id}` });
+/** Also resolves if the message is already gone, as it is on a retry after a lost reply. */
+export async function deleteMessage(api: ApiClient, { kind, id }: MessageReference): Promise<void> {
+  try {
+    await api.requestBody({ method: 'DELETE', url: `/${kind}/${id}` });
+  } catch (error) {
+    if (!hasErrorCode(error, 'not_found')) {
+      throw error;
+    }
+  }
 }
 
 export function markCommentsRead(api: ApiClient, postId: string): Promise<void> {

@@ -129,3 +129,16 @@ test('a group says that it needs a connection', async ({ app }) => {
   await expect(app.getByRole('heading', 'Connection needed')).toBeVisible();
   await app.checkScreen('community-offline');
 });
+
+test('deleting a post succeeds on the retry after a lost reply', async ({ app, server }) => {
+  await publishPost(await app.signInAsNewUser(), 'radiotherapy', 'I said too much here.');
+  await openGroup(app, 'Radiotherapy');
+  await app.pressButton('Delete my post');
+  server.failureSwitch.mode = 'dropReply';
+  await app.pressButton('Delete');
+  await expect(app.getByText('We could not reach Sorrel.')).toBeVisible();
+
+  server.failureSwitch.mode = 'none';
+  await app.pressButton('Delete');
+  await expect(app.getByText('No posts here yet')).toBeVisible();
+});
