@@ -18,6 +18,8 @@ export async function createPreviewDevice(): Promise<Device> {
   const http = createPreviewHttp(API_URL);
   return {
     apiUrl: API_URL,
+    // A browser follows the system's time zone by itself.
+    applyTimeZoneChange: () => Promise.resolve(),
     authenticateOwner: confirmOwner,
     clock: previewClock,
     connectivity: previewConnectivity,

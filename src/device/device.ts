@@ -27,6 +27,8 @@ export interface Connectivity {
 export interface Device {
   /** The backend's address, without a trailing slash. */
   apiUrl: string;
+  /** Makes `Date` follow the system's time zone if that has changed, which may reload the app. */
+  applyTimeZoneChange(): Promise<void>;
   authenticateOwner: AuthenticateOwner;
   clock: Clock;
   connectivity: Connectivity;

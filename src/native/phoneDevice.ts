@@ -2,6 +2,7 @@ import type Realm from 'realm';
 
 import { systemClock } from '../device/clock';
 import type { Device } from '../device/device';
+import { applyTimeZoneChange } from './applyTimeZoneChange';
 import { authenticateOwner } from './authenticateOwner';
 import { keepScreenAwake } from './keepScreenAwake';
 import { keychainSecrets } from './keychainSecrets';
@@ -19,6 +20,7 @@ export function createPhoneDevice(realm: Realm): Device {
   const apiUrl = getApiUrl();
   return {
     apiUrl,
+    applyTimeZoneChange,
     authenticateOwner,
     clock: systemClock,
     connectivity: createPhoneConnectivity(),

@@ -5,6 +5,7 @@ import { renderScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 import { UnsavedFormContext } from '../context/appContexts';
 import { useReminderTriggers } from '../hooks/useReminderTriggers';
 import { useSyncTriggers } from '../hooks/useSync';
+import { useTimeZoneTrigger } from '../hooks/useTimeZoneTrigger';
 import { AppointmentScreen } from '../screens/appointments/AppointmentScreen';
 import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
 import { EditAppointmentScreen } from '../screens/appointments/EditAppointmentScreen';
@@ -73,7 +74,8 @@ const { Navigator, Group, Screen } = createNativeStackNavigator<AppRoutes>();
 export function SignedInStack(): ReactElement {
   useSyncTriggers();
   useReminderTriggers();
-  const { stage, registerUnsavedForm } = useAccountStage();
+  const { stage, hasUnsavedForm, registerUnsavedForm } = useAccountStage();
+  useTimeZoneTrigger(hasUnsavedForm);
   useNotificationNavigation({ isReady: stage === 'ready', isLocked: stage === 'locked' });
 
   return (

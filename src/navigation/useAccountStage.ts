@@ -22,17 +22,24 @@ function getAccountStage(account: Account | null, now: Date): AccountStage {
   return profile ? 'ready' : 'profileSetup';
 }
 
+interface AccountStageState {
+  stage: AccountStage;
+  hasUnsavedForm: boolean;
+  registerUnsavedForm: RegisterUnsavedForm;
+}
+
 /**
  * Locking unmounts every open screen, so it waits until no form has unsaved input.
  * The server accepts private writes after expiry, so that input can still be saved.
  */
-export function useAccountStage(): { stage: AccountStage; registerUnsavedForm: RegisterUnsavedForm } {
+export function useAccountStage(): AccountStageState {
   const account = useAccount();
   const targetStage = useClockValue(now => getAccountStage(account, now));
   const [previousStage, setPreviousStage] = useState(targetStage);
   const [unsavedFormCount, setUnsavedFormCount] = useState(0);
 
-  const isLockDeferred = previousStage === 'ready' && targetStage === 'locked' && unsavedFormCount > 0;
+  const hasUnsavedForm = unsavedFormCount > 0;
+  const isLockDeferred = previousStage === 'ready' && targetStage === 'locked' && hasUnsavedForm;
   const stage = isLockDeferred ? previousStage : targetStage;
   if (stage !== previousStage) {
     setPreviousStage(stage);
@@ -42,5 +49,5 @@ export function useAccountStage(): { stage: AccountStage; registerUnsavedForm: R
     setUnsavedFormCount(count => count + 1);
     return () => setUnsavedFormCount(count => count - 1);
   }, []);
-  return { stage, registerUnsavedForm };
+  return { stage, hasUnsavedForm, registerUnsavedForm };
 }

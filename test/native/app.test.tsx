@@ -1,7 +1,10 @@
-import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
-import { configure, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { act, configure, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 import { authenticateAsync } from 'expo-local-authentication';
+import { getCalendars } from 'expo-localization';
 import { t } from 'i18next';
+import { AppState } from 'react-native';
 import Config from 'react-native-config';
 
 import { PhoneApp } from '../../App';
@@ -62,6 +65,38 @@ it('shows the lock screen in place of the tabs when the launch prompt is cancell
 
   expect(await screen.findByText(t('appLock.screen.title'))).toBeVisible();
   expect(screen.queryAllByRole('tab')).toHaveLength(0);
+});
+
+describe('on returning to the foreground in another time zone', () => {
+  function returnToForegroundInAuckland() {
+    return getCalendars.withImplementation(
+      () => [{ timeZone: 'Pacific/Auckland' }],
+      async () => {
+        const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+        await act(async () => listeners.forEach(listener => listener('active')));
+      },
+    );
+  }
+
+  beforeEach(async () => {
+    render(<PhoneApp />);
+    await signIn();
+  });
+
+  it('reloads the app', async () => {
+    await returnToForegroundInAuckland();
+
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not reload the app while a form has unsaved input', async () => {
+    await pressByRole('button', t('reminders.title'));
+    await pressByRole('button', t('appointments.add'));
+    await userEvent.paste(await screen.findByLabelText(t('appointments.form.title')), 'Scan');
+    await returnToForegroundInAuckland();
+
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+  });
 });
 
 it('renders a picked photo in the zoom viewer', async () => {
