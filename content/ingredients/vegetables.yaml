@@ -821,8 +821,8 @@
   nutrients: { kcal: 30, protein: 3.04, fat: 0.18, saturatedFat: 0.05, carbohydrate: 4.14, sugars: 4.13, fibre: 1.8, salt: 0.01, calciumMg: 13, ironMg: 0.91 }
 
 - id: plantain
-  name: ripe plantain
-  pluralName: ripe plantains
+  name: plantain
+  pluralName: plantains
   terms: [plantain]
   aisle: vegetables
   origins: [plant]

@@ -493,7 +493,7 @@
     - 4 pinch salt
     - 200 g beef-steak, in long thin slices
     - 1 tbsp rapeseed-oil
-    - 1 plantain, peeled and sliced
+    - 1 plantain, ripe, peeled and sliced
     - 2 tomato, washed and sliced
     - 0.5 red-onion, in thin rings
   steps:
