@@ -525,9 +525,9 @@
     - 150 g strawberries, washed and sliced
     - 120 g blueberries, washed
   steps:
-    - Melt the butter in a 25 by 32 cm roasting tin as the oven comes up to 220 °C (200 °C fan), and brush it up the sides.
+    - Heat the oven to 220 °C (200 °C fan) with a 25 by 32 cm roasting tin inside.
     - Whisk the flour and salt with half the milk until smooth, then add the other half and the eggs.
-    - Pour in a layer about 1.5 cm deep and bake for 27 minutes, until blistered, golden and set. Let it settle for 5 minutes.
+    - Wearing oven gloves, melt the butter in the hot tin and brush it up the sides. Pour in the batter about 1.5 cm deep and bake for 27 minutes, until blistered, golden and set. Let it settle for 5 minutes.
     - Stir the jam through the strawberries and blueberries and spoon over squares of pancake.
 
 - title: Cachapas, Venezuelan sweetcorn pancakes
@@ -702,7 +702,7 @@
     - 1 tbsp butter
     - 1 apple, peeled, cored and sliced
   steps:
-    - Dice half the potato, boil for 12 minutes until soft, and mash. Grate the other half and wring it dry in a cloth.
+    - Dice half the potato, boil for 12 minutes until soft, drain and mash. Grate the other half and wring it dry in a cloth.
     - Mix both with the flour, bicarbonate of soda, salt and buttermilk to a stiff batter.
     - Flatten spoonfuls in most of the butter over a medium-low heat and cook for 5 minutes a side, until brown with no raw taste.
     - Turn the apple in the remaining butter for 3 minutes, until bendy, and lay it over the boxty.

@@ -41,7 +41,7 @@
     - 2 tsp honey
   steps:
     - Pour boiling water over the millet in a sieve to wash away its bitterness.
-    - Simmer it with the pumpkin and measured water, covered, over a medium-low heat for 10 minutes.
+    - Bring it to the boil with the pumpkin and measured water, then simmer, covered, over a medium-low heat for 10 minutes.
     - Add the milk and cook on the lowest heat for 25 minutes, stirring often, until the grains have burst.
     - Mash in the butter, stand for 10 minutes until just warm, and trickle with the honey.
 
@@ -226,7 +226,7 @@
   temperature: hot
   form: porridge
   servings: 2
-  minutes: 28
+  minutes: 30
   activeMinutes: 10
   toppings: [cherries, flaked-almonds]
   ingredients:
@@ -238,7 +238,7 @@
     - 2 tbsp almond-butter
     - 15 g flaked-almonds
   steps:
-    - Simmer the quinoa in the almond drink, half covered, over a low heat for 22 minutes, until each grain shows its curly tail.
+    - Bring the quinoa and almond drink to the boil, then simmer, half covered, over a low heat for 22 minutes, until each grain shows its curly tail.
     - Meanwhile, cook the cherries with the maple syrup over a medium heat for 5 minutes, until their juice runs.
     - Beat the linseed and almond butter into the quinoa, then top with the cherries and flaked almonds.
 
@@ -251,7 +251,7 @@
   temperature: hot
   form: porridge
   servings: 2
-  minutes: 55
+  minutes: 58
   activeMinutes: 10
   toppings: [plum, hazelnuts]
   ingredients:
@@ -263,7 +263,7 @@
     - 4 pinch allspice
     - 20 g hazelnuts, chopped
   steps:
-    - Cover the barley with the water and simmer over a low heat, lid on, for 30 minutes.
+    - Bring the barley and water to the boil and simmer over a low heat, lid on, for 30 minutes.
     - Heat the oven to 190 °C (170 °C fan). Add the oat drink to the barley and cook uncovered for 20 minutes, stirring now and then, until plump and creamy.
     - Meanwhile, sprinkle the plums with the sugar and allspice and bake for 18 minutes, until slumped.
     - Spoon the plums and their syrup over the barley and scatter with the hazelnuts.
@@ -324,7 +324,7 @@
   temperature: warm
   form: porridge
   servings: 2
-  minutes: 40
+  minutes: 43
   activeMinutes: 10
   toppings: [coconut-milk]
   ingredients:
@@ -335,7 +335,7 @@
     - 1 pinch salt
     - 100 ml coconut-milk
   steps:
-    - Simmer the rice in the water over a low heat for 20 minutes, scraping the base now and then, until swollen and sticky.
+    - Bring the rice and water to the boil and simmer over a low heat for 20 minutes, scraping the base now and then, until swollen and sticky.
     - Mix the cocoa, sugar and salt with a ladleful of the hot liquid and stir it in. Cook for 7 minutes more, until glossy.
     - Cool for 8 minutes, until just warm, then pour the coconut milk over in a spiral.
 
@@ -475,7 +475,7 @@
     - 2 tbsp brown-sugar
     - 2 pinch salt
   steps:
-    - Simmer the squash in most of the water over a medium heat for 15 minutes, until it falls off a knife. Blend it in the pan.
+    - Simmer the squash in all but a quarter of the water over a medium heat for 15 minutes, until it falls off a knife. Blend it in the pan.
     - Mix the rice flour with the remaining cold water and whisk it into the squash.
     - Add the sugar and salt and stir over a low heat for 6 minutes, until thick and shining.
     - Ladle out and allow 8 minutes for it to become just warm.
@@ -511,7 +511,7 @@
   temperature: warm
   form: porridge
   servings: 2
-  minutes: 70
+  minutes: 73
   activeMinutes: 10
   toppings: [haddock]
   ingredients:
@@ -523,7 +523,7 @@
     - 2 tsp rapeseed-oil
     - 3 pinch salt
   steps:
-    - Simmer the rice, water and ginger over a low heat with the lid ajar for 50 minutes, until the grains lose their shape.
+    - Bring the rice, water and ginger to the boil and simmer over a low heat with the lid ajar for 50 minutes, until the grains lose their shape.
     - Meanwhile, slice the haddock 5 mm thick, turn it in the cornflour, oil and salt and keep it in the fridge.
     - Discard the ginger and whisk the congee until creamy. Slip in the fish and simmer for 3 minutes, until opaque.
     - Leave in wide bowls for 10 minutes, until just warm.
@@ -550,7 +550,7 @@
     - 1 pinch saffron
   steps:
     - Warm the oil over a medium heat and stir the ginger and rice in it for 2 minutes, without browning.
-    - Add the chicken, stock, water and saffron. Simmer on low for 40 minutes, stirring now and then, until the chicken falls apart.
+    - Add the chicken, stock, water and saffron and bring to the boil. Simmer on low for 40 minutes, stirring now and then, until the chicken falls apart.
     - Lift out the meat, chop it very finely and return most of it to the pan.
     - Pile the rest on top of each bowl and cool for 10 minutes, until just warm.
 
@@ -586,7 +586,7 @@
   temperature: hot
   form: porridge
   servings: 2
-  minutes: 38
+  minutes: 40
   activeMinutes: 15
   toppings: [pork-mince, ginger, spring-onion]
   ingredients:
@@ -599,7 +599,7 @@
     - 8 g ginger, cut in fine shreds
     - 1 spring-onion, washed and sliced
   steps:
-    - Pulse the dry rice in a blender to coarse grit. Simmer with the stock and water over a low heat for 25 minutes, stirring often.
+    - Pulse the dry rice in a blender to coarse grit. Bring to the boil with the stock and water, then simmer over a low heat for 25 minutes, stirring often.
     - Meanwhile, work the pork with the tamari and cornflour until sticky.
     - Drop marble-sized lumps into the bubbling rice and cook for 6 minutes, until there is no pink inside.
     - Serve with the ginger and spring onion heaped on top.
@@ -628,7 +628,7 @@
     - 10 g ginger, finely chopped
   steps:
     - Stir the dal in a dry pan over a medium heat for 3 minutes, until fragrant, then rinse it.
-    - Simmer it with the rice, water and salt, covered, on low for 30 minutes, until mushy. Mash with the spoon.
+    - Bring it to the boil with the rice, water and salt, then simmer, covered, on low for 30 minutes, until mushy. Mash with the spoon.
     - Heat the ghee in a small pan over a medium heat. Add the cashews, cumin, black pepper and ginger for 2 minutes, until the cashews are golden.
     - Pour the sizzling mixture over the pongal and half stir it in.
 

@@ -251,9 +251,9 @@
     - 0.2 cucumber, washed and thinly sliced
     - 4 pinch ground-cumin
   steps:
-    - Simmer the potato slices over a medium heat for 8 minutes, until tender but whole, and cool them in cold water for 3 minutes.
+    - Simmer the potato slices over a medium heat for 8 minutes, until tender but whole, then cool them in cold water for 3 minutes and pat dry.
     - Blend the fresh coriander, mint, chilli, peanuts, lemon juice and salt with just enough water to make a thick chutney.
-    - Spread it on all the bread. Layer up the dried potato, beetroot and cucumber, dusting with the cumin, then close and cut in quarters.
+    - Spread it on all the bread. Layer up the potato, beetroot and cucumber, dusting with the cumin, then close and cut in quarters.
 
 - title: Sabich, pitta with aubergine and egg
   introduction: An Iraqi Jewish breakfast turned street food, dripping with tahini and mango.
@@ -577,7 +577,7 @@
     - Knead nearly all the flour with the yoghurt, water and a third of the oil for 4 minutes, until smooth. Rest it, covered, for 20 minutes.
     - Squeeze the spinach in your hands until it shrinks, then mix with the spring onions, feta and chilli flakes.
     - Using the spare flour, roll a sheet 2 mm thick for each serving. Put the filling in the centre and fold the edges over to seal.
-    - Brush with the remaining oil and cook over a medium heat for 4 minutes a side, until brown-spotted with no doughy patches.
+    - Brush with the remaining oil and cook in a large frying pan over a medium heat for 4 minutes a side, until brown-spotted with no doughy patches.
 
 - title: Sweetcorn and pinto bean quesadillas
   introduction: Charred corn and soft beans, glued together with cheese.
@@ -706,7 +706,7 @@
     - 0.3 cucumber, washed and grated
   steps:
     - Mix the flour, yeast, turmeric, half the salt and the measured water to a sticky dough. Cover for 1 hour, until doubled.
-    - Meanwhile, soften the onion in half the oil on medium for 5 minutes. Add the curry powder, chickpeas, remaining salt and enough extra water to cover, and simmer for 25 minutes, until breaking down.
+    - Meanwhile, once the dough has had half its time, soften the onion in half the oil on medium for 5 minutes. Add the curry powder, chickpeas, remaining salt and enough extra water to cover, and simmer for 25 minutes, until breaking down.
     - With oil on your fingers, pat lumps of dough into thin rounds 12 cm wide. Cook in the remaining oil on medium-high for 1 to 2 minutes a side, until puffed, and wrap in a cloth.
     - Overlap them in pairs and add the chickpeas and cucumber. Stir the tamarind and sugar with a splash of hot water and trickle over.
 
@@ -974,7 +974,7 @@
     - 4 pinch black-pepper
   steps:
     - Make a firm dough from the water, half the salt and all but a dusting of the flour. Knead for 5 minutes and rest under a bowl for 30 minutes.
-    - Meanwhile, boil the potatoes for 13 minutes and wilt the leek in a little of the oil. Mash together with the coriander, black pepper and remaining salt.
+    - Meanwhile, boil the potatoes for 13 minutes, until soft, and drain. Wilt the leek in a little of the oil over a medium heat for 5 minutes. Mash together with the coriander, black pepper and remaining salt.
     - Roll the dough thinly into rounds 20 cm wide. Spread filling over half of each, fold, press out the air and pinch shut.
     - Cook in the remaining oil over a medium heat for 3 minutes a side, pressing the edges down, until golden and blistered.
 
@@ -1001,9 +1001,9 @@
     - 10 wholemeal-bread
     - 20 g basil, washed
   steps:
-    - Heat the oven to 220 °C (200 °C fan). Brush the aubergine, courgettes and peppers with most of the oil. Roast for 30 minutes, until soft and browned, then cool for 15 minutes.
+    - Heat the oven to 220 °C (200 °C fan). Brush the aubergine, courgettes and peppers with most of the oil. Roast on large trays for 30 minutes, until soft and browned, then cool for 15 minutes.
     - Blend the beans, olives, vinegar and remaining oil to a paste and spread it on the bread.
-    - Line a loaf tin with baking paper and then most of the slices, paste inwards. Pack with layers of vegetables and basil and cover with the other slices.
+    - Line a 23 cm loaf tin with baking paper and then most of the slices, paste inwards. Pack with layers of vegetables and basil and cover with the other slices.
     - Wrap, set something heavy on top and refrigerate for 4 hours. Turn out and cut thickly with a serrated knife.
 
 - title: Pork and apple pitta with mustard

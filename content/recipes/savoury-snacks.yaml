@@ -799,7 +799,7 @@
     - Heat the oven to 160 °C (140 °C fan). Warm the milk with the bay leaf over a low heat for 5 minutes, until steaming, then remove the leaf and stir in the Cheddar to melt.
     - Whisk the eggs with the cornflour, pour on the milk gradually and strain into ramekins.
     - Stand them in a roasting tin, add hot water to halfway up and cover with foil. Bake for 30 minutes, until set and a knife comes out clean.
-    - Lift out and cool for 18 minutes, until just warm. Put spare pots in the fridge and eat them within 24 hours.
+    - Lift out with oven gloves and cool for 18 minutes, until just warm. Put spare pots in the fridge and eat them within 24 hours.
 
 - title: Quick pickled ginger with rice cakes
   introduction: Sweet, sharp slivers of ginger wake up the plainest of crackers.

@@ -19,7 +19,7 @@
   steps:
     - Melt the butter over a low heat, add the leeks, cover and cook for 10 minutes, until limp but still pale.
     - Add the potatoes, stock and salt and simmer, covered, for 15 minutes, until the cubes break under a spoon.
-    - Pour in the milk, heat for 2 minutes and blend only until smooth, as long blending makes it gluey.
+    - Pour in the milk, heat for 2 minutes and blend only until smooth, as long blending makes it gluey. Use a stick blender, as hot soup can burst from a closed jug.
     - Ladle out and leave for 8 minutes, until just warm.
 
 - title: Roasted tomato and basil soup
@@ -47,7 +47,7 @@
     - Heat the oven to 200 °C (180 °C fan) and lay the tomatoes cut side up in a tin, with the onion and garlic tucked between them.
     - Spoon over most of the oil and roast for 35 minutes, until slumped and browning at the rims.
     - Slip the garlic from its skins, scrape the whole tin into a pan with the stock and simmer over a medium heat for 5 minutes.
-    - Blend with the vinegar, salt and most of the basil, then sieve. Finish with the remaining leaves and oil.
+    - Blend with the vinegar, salt and most of the basil, then sieve. Use a stick blender, as hot soup can burst from a closed jug. Finish with the remaining leaves and oil.
 
 - title: Butternut and sage soup
   introduction: Roasted squash blends to velvet, with sage to keep its sweetness in check.
@@ -71,7 +71,7 @@
   steps:
     - Heat the oven to 200 °C (180 °C fan). Toss the squash and shallots with the oil and roast for 35 minutes, turning once, until soft and golden at the corners.
     - Tip them into a pan with the stock, water, salt and sage and simmer over a low heat for 5 minutes, until the leaves have darkened.
-    - Blend until glossy and free of flecks, then cool in bowls for 8 minutes, until just warm.
+    - Blend until glossy and free of flecks, then cool in bowls for 8 minutes, until just warm. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Curried parsnip and apple soup
   introduction: Sweet roots, a sharp apple and mild spice make a bowl for a frosty day.
@@ -98,7 +98,7 @@
   steps:
     - Soften the onion in the oil over a medium heat for 6 minutes, then stir in the curry powder for 1 minute, until fragrant.
     - Turn the parsnips and apple through the spice, add the stock, water and salt and simmer with a lid on for 20 minutes, until the thickest slices are tender.
-    - Blend well, thinning with a little more water if it stands in peaks, and ripple the yoghurt through each bowl.
+    - Blend well, thinning with a little more water if it stands in peaks, and ripple the yoghurt through each bowl. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Broccoli and Cheddar soup
   introduction: The stalk goes in too, and gives this cheesy green soup its thickness.
@@ -122,7 +122,7 @@
   steps:
     - Peel and thinly slice the broccoli stalk and boil it in the stock for 4 minutes. Add the florets, cover and cook for 5 minutes more, until tender but still green.
     - Slake the cornflour with the milk, pour it in and stir over a medium heat for 2 minutes, until it bubbles and thickens.
-    - Off the heat, blend in the mustard and most of the Cheddar. Let the rest melt on top.
+    - Off the heat, blend in the mustard and most of the Cheddar. Use a stick blender, as hot soup can burst from a closed jug. Let the rest melt on top.
 
 - title: Cream of mushroom soup
   introduction: Browning the mushrooms well is the secret of this dark, savoury, silky soup.
@@ -149,7 +149,7 @@
   steps:
     - Foam the butter in a wide pan over a medium-high heat and cook the mushrooms and shallots for 10 minutes, until their liquid has gone and they brown.
     - Stir in the flour and thyme for 1 minute, then work in the stock, water and salt, scraping up the brown bits.
-    - Simmer gently for 12 minutes, until lightly thickened, and blend very thoroughly with most of the cream.
+    - Simmer gently for 12 minutes, until lightly thickened, and blend very thoroughly with most of the cream. Use a stick blender, as hot soup can burst from a closed jug.
     - Swirl in the last of the cream and wait 8 minutes, until just warm.
 
 - title: Watercress soup with crème fraîche
@@ -175,7 +175,7 @@
     - Wilt the spring onions in the butter over a medium heat for 2 minutes.
     - Add the potato and stock, cover and boil for 9 minutes, until the dice are soft right through.
     - Push in the watercress, stalks and all, and give it 2 minutes, until collapsed.
-    - Blend at once with half the crème fraîche and float the rest on top.
+    - Blend at once with half the crème fraîche and float the rest on top. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Celeriac and hazelnut soup
   introduction: Toasted nuts are blended into this ivory soup, which tastes far richer than it is.
@@ -201,7 +201,7 @@
     - Shake the hazelnuts in a dry soup pan over a medium heat for 4 minutes, until golden.
     - Add most of the oil, the leek and the celeriac and cook for 7 minutes, until the edges begin to colour.
     - Pour in the stock and oat drink and simmer, half covered, for 22 minutes, until a knife meets no resistance.
-    - Blend for 2 minutes so that no grit is left, sharpen with the lemon juice and dot with the remaining oil.
+    - Blend for 2 minutes so that no grit is left, sharpen with the lemon juice and dot with the remaining oil. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Cauliflower and almond velouté
   introduction: Pale and delicate, this gets all its creaminess from almonds.
@@ -227,7 +227,7 @@
   steps:
     - Sweat the onion in the oil over a low heat for 6 minutes, then stir in the ground almonds for 2 minutes, until they smell toasty.
     - Add the cauliflower, stock, salt and almond drink and simmer uncovered for 14 minutes, until the stems squash easily.
-    - Blend until light and almost frothy, and dust each bowl with nutmeg.
+    - Blend until light and almost frothy, and dust each bowl with nutmeg. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Sweet potato, coconut and lime soup
   introduction: Lime and ginger cut cleanly through this thick, sunset-coloured soup.
@@ -252,7 +252,7 @@
   steps:
     - Sizzle the ginger and chilli in the coconut oil over a medium heat for 2 minutes, without browning.
     - Add the sweet potatoes, stock and nearly all the coconut milk. Simmer for 16 minutes, until the cubes are falling apart.
-    - Blend, then add the lime juice a little at a time until it tastes bright to you. Trail the last of the coconut milk over the top.
+    - Blend, then add the lime juice a little at a time until it tastes bright to you. Use a stick blender, as hot soup can burst from a closed jug. Trail the last of the coconut milk over the top.
 
 - title: Roasted red pepper and butter bean soup
   introduction: Charred peppers bring the sweetness and beans make it a proper lunch.
@@ -279,7 +279,7 @@
     - Heat the oven to 220 °C (200 °C fan). Rub the peppers and onion with the oil and roast skin side up for 30 minutes, until blistered and soft.
     - Pull off any blackened skin with tongs, then put the vegetables in a pan with the beans, most of the paprika, the stock and the water.
     - Simmer over a medium heat for 8 minutes, until the beans begin to split.
-    - Blend with the vinegar and serve with the remaining paprika shaken over.
+    - Blend with the vinegar and serve with the remaining paprika shaken over. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Courgette and cream cheese soup
   introduction: A French nursery favourite, pale green and very soothing.
@@ -300,7 +300,7 @@
     - 5 g basil, washed
   steps:
     - Pack the courgettes into a pan with the stock and water, which will not cover them. Put on a lid and boil over a medium-high heat for 9 minutes, until translucent.
-    - Drop in the cream cheese and basil and blend until the skins are no more than a green tint.
+    - Drop in the cream cheese and basil and blend until the skins are no more than a green tint. Use a stick blender, as hot soup can burst from a closed jug.
     - Pour into wide bowls and leave for 5 minutes, until just warm.
 
 - title: Asparagus and tarragon soup
@@ -327,7 +327,7 @@
   steps:
     - Turn the asparagus and shallot in the butter over a medium heat for 3 minutes, until glossy and bright.
     - Add the stock, water, salt and tarragon and simmer for 7 minutes, until the stalks are quite soft.
-    - Blend with most of the cream and push through a sieve to catch any strings.
+    - Blend with most of the cream and push through a sieve to catch any strings. Use a stick blender, as hot soup can burst from a closed jug.
     - Let it stand for 3 minutes, until just warm, and marble with the remaining cream.
 
 - title: Fennel and potato soup
@@ -352,7 +352,7 @@
   steps:
     - Stew the fennel with most of the oil and the salt in a covered pan over a low heat for 12 minutes, until floppy.
     - Add the potatoes and water and simmer for 18 minutes, until both vegetables mash against the side of the pan.
-    - Blend briefly with the lemon zest and sieve out the fibres.
+    - Blend briefly with the lemon zest and sieve out the fibres. Use a stick blender, as hot soup can burst from a closed jug.
     - Rest for 7 minutes, until just warm, and add a thread of the remaining oil.
 
 - title: Silky sweetcorn soup
@@ -376,7 +376,7 @@
   steps:
     - Melt the dairy-free spread over a medium heat and cook the shallot for 3 minutes, until clear.
     - Tip in the sweetcorn, turmeric, stock and oat drink and simmer for 8 minutes, until the kernels are plump and tender.
-    - Blend on full speed for 2 minutes, then rub through a fine sieve with the back of a ladle until only dry husks remain.
+    - Blend on full speed for 2 minutes, then rub through a fine sieve with the back of a ladle until only dry husks remain. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Beetroot, apple and caraway soup
   introduction: Ready-cooked beetroot makes short work of this sweet and earthy crimson soup.
@@ -402,7 +402,7 @@
   steps:
     - Warm the caraway in the oil over a medium heat for 1 minute, then add the onion and cook for 5 minutes, until soft.
     - Add the beetroot, apples and stock and simmer under a lid for 15 minutes, until the fruit has turned to pulp.
-    - Blend in a deep jug, as the splashes stain. Balance with the vinegar and scatter with dill.
+    - Use a stick blender in a deep pan, as the splashes stain. Balance with the vinegar and scatter with dill.
 
 - title: Chestnut and thyme soup
   introduction: Soft, sweet and woody, this is a filling soup for the darkest weeks of the year.
@@ -428,7 +428,7 @@
   steps:
     - Cook the carrot, parsnip and shallot in the oil over a medium-low heat for 6 minutes, until lightly gilded.
     - Crumble in the chestnuts, add the thyme, stock, water and salt, and simmer covered for 20 minutes, until everything is soft.
-    - Take out the sprigs and blend to a fine purée, loosening it with more water until it pours.
+    - Take out the sprigs and blend to a fine purée, loosening it with more water until it pours. Use a stick blender, as hot soup can burst from a closed jug.
     - Give it 8 minutes in the bowl, until just warm.
 
 - title: Spinach and nutmeg soup
@@ -453,7 +453,7 @@
   steps:
     - Stir the butter and rice flour over a medium heat for 1 minute, then whisk in the milk and simmer for 4 minutes, until it coats the whisk.
     - Feed in the spinach by the handful and cook for 3 minutes, until fully wilted.
-    - Blend with the salt and most of the nutmeg to an even green.
+    - Blend with the salt and most of the nutmeg to an even green. Use a stick blender, as hot soup can burst from a closed jug.
     - Sprinkle on the remaining nutmeg and cool for 6 minutes, until just warm.
 
 - title: Pumpkin and miso soup
@@ -477,7 +477,7 @@
     - 2 tsp sesame-oil
   steps:
     - Put the pumpkin, ginger and water in a tightly covered pan and simmer over a medium-low heat for 15 minutes, until the flesh collapses.
-    - Discard the ginger, add the miso and soya drink and blend.
+    - Discard the ginger, add the miso and soya drink and blend. Use a stick blender, as hot soup can burst from a closed jug.
     - Return to the hob and stir for 2 minutes, until piping hot.
     - Bead the surface with the sesame oil and set aside for 8 minutes, until just warm.
 
@@ -505,7 +505,7 @@
   steps:
     - Boil the split peas hard in the water for 10 minutes, skimming off the foam.
     - Add the onion, carrots, thyme and cloves, cover and cook on a low heat for 1 hour, stirring now and then, until the peas have dissolved.
-    - Season with the salt and blend, adding hot water if it is too thick to pour.
+    - Season with the salt and blend, adding hot water if it is too thick to pour. Use a stick blender, as hot soup can burst from a closed jug.
     - Put a dab of mustard on each bowl, to be stirred in as you eat.
 
 - title: Cuban black bean soup
@@ -535,7 +535,7 @@
     - Give the onion and green pepper 10 minutes in the oil over a medium-low heat, until shrunken and sweet.
     - Stir in the garlic, cumin and oregano for 1 minute, then add the beans and stock.
     - Simmer for 15 minutes, until the liquid is dark and cloudy.
-    - Blend with the lime juice and most of the coriander, keeping a little for the top.
+    - Blend with the lime juice and most of the coriander, keeping a little for the top. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Bissara, Moroccan broad bean soup
   introduction: This green version of a market breakfast is finished with a pool of oil and cumin.
@@ -560,7 +560,7 @@
     - 0.5 tsp paprika
   steps:
     - Boil the broad beans and garlic in the water over a medium-high heat for 10 minutes, until the skins wrinkle and split.
-    - Add half the cumin, the salt, the lemon juice and half the oil, and blend for 3 minutes, until no scrap of skin remains.
+    - Add half the cumin, the salt, the lemon juice and half the oil, and blend for 3 minutes, until no scrap of skin remains. Use a stick blender, as hot soup can burst from a closed jug.
     - Pour into deep bowls and top with the rest of the oil, the paprika and the remaining cumin.
 
 - title: Chickpea and rosemary soup
@@ -586,7 +586,7 @@
   steps:
     - Heat most of the oil gently with the garlic and rosemary for 2 minutes, until the slices are straw-coloured.
     - Stir in the tomato purée, then the chickpeas and stock, and keep at a lively simmer for 10 minutes, until a chickpea crushes to paste.
-    - Remove the sprig and blend. Serve with the black pepper and the last of the oil.
+    - Remove the sprig and blend. Use a stick blender, as hot soup can burst from a closed jug. Serve with the black pepper and the last of the oil.
 
 - title: Swede and maple soup
   introduction: A quick glaze of maple syrup takes away any bitterness from this humble root.
@@ -611,7 +611,7 @@
   steps:
     - Cook the swede and carrots in the oil over a medium heat for 6 minutes. Add the maple syrup and stir for 2 minutes, until sticky and amber.
     - Pour in the stock, cover and simmer for 30 minutes, until the swede has turned deep gold and is completely soft.
-    - Blend with the oat drink, allspice and salt, and let the bowls sit for 6 minutes, until just warm.
+    - Blend with the oat drink, allspice and salt, and let the bowls sit for 6 minutes, until just warm. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Lettuce and chive soup
   introduction: Cooked lettuce is surprisingly sweet, and this is a fine use for one that has gone limp.
@@ -636,7 +636,7 @@
   steps:
     - Whisk the ground rice into the cold stock, add the peas and boil over a medium heat for 5 minutes, until slightly thickened.
     - Stir in the lettuce and cook for 3 minutes, until the ribs are limp.
-    - Blend with the chives, salt and most of the cream. Drizzle on the rest and cool for 5 minutes, until just warm.
+    - Blend with the chives, salt and most of the cream. Use a stick blender, as hot soup can burst from a closed jug. Drizzle on the rest and cool for 5 minutes, until just warm.
 
 - title: Cream of celery soup
   introduction: Clean-tasting and old-fashioned, with every string sieved away.
@@ -660,7 +660,7 @@
   steps:
     - Let the celery and onion sweat in the butter, covered, over a low heat for 12 minutes, until they have lost their crunch.
     - Add the potato, stock and bay leaf, replace the lid and simmer for 18 minutes, until very tender.
-    - Discard the leaf, add the milk, blend and press through a sieve into the rinsed pan.
+    - Discard the leaf, add the milk, blend and press through a sieve into the rinsed pan. Use a stick blender, as hot soup can burst from a closed jug.
     - Stir over a low heat for 2 minutes, until evenly just warm.
 
 - title: Artichoke and lemon soup
@@ -687,7 +687,7 @@
   steps:
     - Cook the spring onions and artichokes in the oil over a medium-high heat for 4 minutes, until touched with gold.
     - Add the beans and stock and bubble for 7 minutes, until the hearts come apart into petals.
-    - Blend with the lemon juice, sieve if you see any fibres, and sprinkle with the parsley and lemon zest.
+    - Blend with the lemon juice, sieve if you see any fibres, and sprinkle with the parsley and lemon zest. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Smoky aubergine and tahini soup
   introduction: Aubergines blackened under the grill give this the flavour of baba ganoush.
@@ -714,7 +714,7 @@
     - Prick the aubergines all over and put them under a high grill for 25 minutes, turning now and then, until charred and sunken.
     - Leave for 10 minutes, then split them and scrape the flesh into a pan.
     - Add the stock, garlic and cumin and simmer over a medium heat for 8 minutes, until the garlic has lost its raw smell.
-    - Blend in the lemon juice, salt and most of the tahini. Streak the top with the rest and add the sumac.
+    - Blend in the lemon juice, salt and most of the tahini. Use a stick blender, as hot soup can burst from a closed jug. Streak the top with the rest and add the sumac.
 
 - title: Carrot and coriander soup
   introduction: Both the warm spice and the fresh leaf go into this cheerful classic.
@@ -739,7 +739,7 @@
   steps:
     - Start the onion in the oil over a medium heat for 5 minutes, then add the ground coriander and carrots and stir for 2 minutes, until aromatic.
     - Cover with the stock, add the salt and simmer for 20 minutes, until a slice slides off the point of a knife.
-    - Blend to a purée, then add most of the fresh coriander and pulse until finely speckled. Scatter the rest over.
+    - Blend to a purée, then add most of the fresh coriander and pulse until finely speckled. Use a stick blender, as hot soup can burst from a closed jug. Scatter the rest over.
 
 - title: Plain potato and bay soup
   introduction: About as quiet as food can be, for days when any flavour feels like too much.
@@ -760,7 +760,7 @@
     - 200 ml rice-drink
     - 1 tbsp olive-oil
   steps:
-    - Simmer the potatoes with the bay leaves, water and salt in a covered pan over a low heat for 18 minutes, until the slices crumble.
+    - Bring the potatoes, bay leaves, water and salt to the boil, then cover and simmer over a low heat for 18 minutes, until the slices crumble.
     - Pick out the leaves and press everything through a sieve, which keeps it lighter than a blender would.
     - Whisk in the rice drink and oil and leave for 3 minutes, until just warm.
 
@@ -785,7 +785,7 @@
   steps:
     - Bring the chicken, rice, stock and salt to a simmer and skim the surface.
     - Cover tightly and cook on a low heat for 25 minutes, until the chicken is cooked through and the grains have split.
-    - Add the milk and butter and blend for 2 minutes, until perfectly smooth, with a splash of boiled water if it is too thick.
+    - Add the milk and butter and blend for 2 minutes, until perfectly smooth, with a splash of boiled water if it is too thick. Use a stick blender, as hot soup can burst from a closed jug.
     - Serve small bowls after 5 minutes, when just warm. Chill any spare within 1 hour and eat it within 24 hours.
 
 - title: Polenta soup with hard cheese
@@ -857,7 +857,7 @@
     - Slit the plantains along their ridges, prise off the skins and grate the flesh coarsely.
     - Soften the onion and yellow pepper in the oil over a medium-low heat for 5 minutes, then add the stock and salt and bring to the boil.
     - Scatter in the plantain, stirring so that it does not clump, and simmer for 22 minutes, until the shreds melt.
-    - Blend with the coriander and allow 8 minutes for it to cool until just warm.
+    - Blend with the coriander and allow 8 minutes for it to cool until just warm. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Courgette, rice and dill soup
   introduction: Peeling the courgettes makes this soup especially soft and light.
@@ -881,7 +881,7 @@
   steps:
     - Stir the courgettes in most of the oil over a medium heat for 3 minutes, until they start to glisten.
     - Add the rice, stock and salt, cover and simmer for 22 minutes, until the grains are swollen and ragged.
-    - Blend in the dill, finish with the remaining drops of oil and stand for 8 minutes, until just warm.
+    - Blend in the dill, finish with the remaining drops of oil and stand for 8 minutes, until just warm. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Toasted semolina soup with star anise
   introduction: Based on Moroccan hssoua, this is milky, lightly scented and finished with honey.
@@ -931,7 +931,7 @@
   steps:
     - Cook the onion and carrot in the butter over a medium heat for 3 minutes, then toast the oats with them for 1 minute.
     - Add the stock, salt and half the milk and simmer for 8 minutes, stirring, until the flakes have melted.
-    - Blend with the remaining cold milk and wait 3 minutes, until just warm.
+    - Blend with the remaining cold milk and wait 3 minutes, until just warm. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Silken tofu and squash potage
   introduction: Tofu vanishes into steamed squash and leaves only a silky finish.
@@ -954,7 +954,7 @@
   steps:
     - Steam the squash and potato over fast-boiling water for 15 minutes, until a spoon cuts through them. Sit the tofu on top for the last 3 minutes.
     - Meanwhile, warm the soya drink in a small pan over a low heat for 3 minutes, without boiling.
-    - Blend everything with the tamari and oil until it shines, then rest for 6 minutes, until just warm.
+    - Blend everything with the tamari and oil until it shines, then rest for 6 minutes, until just warm. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Smooth white fish and potato soup
   introduction: Mild cod poached in milk under a lid makes very little smell.
@@ -978,7 +978,7 @@
   steps:
     - Cook the potatoes in the water in a small covered pan over a medium-low heat for 12 minutes, until tender. Do not drain.
     - Add the milk, bring back to a bare simmer and lay in the cod. Cover and poach for 7 minutes, until it is opaque and flakes easily.
-    - Check the flakes for bones, then blend the whole pan in short bursts with the butter, salt and nutmeg.
+    - Check the flakes for bones, then blend the whole pan in short bursts with the butter, salt and nutmeg. Use a stick blender, as hot soup can burst from a closed jug.
     - Cool for 7 minutes before eating, until just warm.
 
 - title: Turkey and parsnip velouté
@@ -1004,7 +1004,7 @@
     - Colour the parsnips lightly in the butter over a medium heat for 5 minutes.
     - Add the stock, sage and salt and simmer, covered, for 12 minutes, until nearly soft.
     - Lower the heat, slip in the turkey and poach for 8 minutes, until no pink remains.
-    - Blend with the cream for 2 minutes, pass through a sieve and let it cool for 6 minutes, until just warm.
+    - Blend with the cream for 2 minutes, pass through a sieve and let it cool for 6 minutes, until just warm. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Salmon bisque
   introduction: Coral pink and rich, this is best served in small bowls.
@@ -1033,7 +1033,7 @@
     - Soften the shallots and carrot in the butter over a medium heat for 5 minutes. Add the tomato purée and most of the paprika and stir for 1 minute, until brick red.
     - Tip in the rice, stock and salt, cover and simmer for 15 minutes.
     - Add the salmon and cook gently for 7 minutes, until opaque in the middle.
-    - Blend with most of the cream, then decorate with the rest and the remaining paprika.
+    - Blend with most of the cream, then decorate with the rest and the remaining paprika. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Kale, apple and white bean soup
   introduction: An apple rounds off the bitterness of dark greens.
@@ -1057,7 +1057,7 @@
   steps:
     - Cook the apple and garlic in the oil over a medium heat for 3 minutes, until the slices bend.
     - Add the beans and stock, bring to the boil and press in the kale. Cook without a lid for 8 minutes, until a leaf tears easily.
-    - Blend for 2 minutes, as kale takes a while to break down, and stir in the vinegar.
+    - Blend for 2 minutes, as kale takes a while to break down, and stir in the vinegar. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Roasted garlic and bread soup
   introduction: A whole bulb's worth turns sweet and mild in the oven, and stale bread does the thickening.
@@ -1082,7 +1082,7 @@
     - Heat the oven to 190 °C (170 °C fan). Wrap the garlic in foil with a little of the oil and roast for 30 minutes, until squashy and tan.
     - Turn the bread in the remaining oil in a pan over a medium heat for 4 minutes, until golden. Stir in most of the paprika off the heat.
     - Squeeze in the garlic, add the stock and simmer for 10 minutes, until the crusts disintegrate.
-    - Blend with the vinegar and redden the top with the last of the paprika.
+    - Blend with the vinegar and redden the top with the last of the paprika. Use a stick blender, as hot soup can burst from a closed jug.
 
 - title: Tarascan pinto bean soup
   introduction: This rust-red soup from Michoacán is smoky with charred tomato and chipotle.
@@ -1106,7 +1106,7 @@
     - 0.5 tsp dried-oregano
   steps:
     - Scorch the tomatoes, onion and garlic in a dry heavy pan over a high heat for 8 minutes, turning, until patched with black.
-    - Blend them with the beans, chipotle paste and stock until smooth.
+    - Blend them with the beans, chipotle paste and stock until smooth. Use a stick blender, as hot soup can burst from a closed jug.
     - Heat the oil and oregano in a deep pan and pour in the purée, standing back as it spits.
     - Simmer on a low heat for 15 minutes, stirring across the base, until darker and thick enough to coat a spoon.
 
@@ -1132,6 +1132,6 @@
     - 4 pinch salt
   steps:
     - Bring the dal and water to the boil and spoon off the froth. Add the ginger and turmeric, half cover and simmer on a low heat for 28 minutes, until shapeless.
-    - Remove the ginger, add the salt and blend.
+    - Remove the ginger, add the salt and blend. Use a stick blender, as hot soup can burst from a closed jug.
     - Warm the cumin in the oil over a low heat for 30 seconds, until it smells toasted, and swirl it in.
     - Pour into cups and cool for 8 minutes, until just warm.

@@ -68,7 +68,7 @@
     - 2 tsp rose-water
     - 4 pinch cinnamon
   steps:
-    - Simmer the rice in the water over a low heat, partly covered, for 40 minutes, until a grain smears to nothing between your fingers.
+    - Bring the rice and water to the boil and simmer over a low heat, partly covered, for 40 minutes, until a grain smears to nothing between your fingers.
     - Meanwhile, crush the saffron and steep it in a splash of hot water.
     - Stir in the saffron, sugar and coconut oil. Cook gently for 20 minutes, stirring often, until thick and evenly gold, then add the rose water.
     - Pour into shallow bowls and cool for 20 minutes, until lukewarm. Draw fine lines of cinnamon across the top.
@@ -96,7 +96,7 @@
   steps:
     - Bring the rice and water to a simmer, cover tightly and cook on a very low heat for 15 minutes, until tender.
     - Meanwhile, warm the coconut milk, sugar and salt over a low heat for 3 minutes, until the sugar has gone.
-    - Stir most of it into the rice, cover and leave for 22 minutes, until absorbed and just warm.
+    - Take the rice off the heat and stir in most of this sauce. Cover and leave for 22 minutes, until absorbed and just warm.
     - Peel and slice the mango, lay it beside mounds of the rice and spoon the remaining sauce over. Eat it freshly made.
 
 - title: Muhallabi with rose water
@@ -167,7 +167,7 @@
     - 350 ml light-coconut-milk
   steps:
     - Soak the tapioca in a bowl of cold water for 15 minutes. Toss the bananas with the sugar and salt and let them wait alongside.
-    - Drain the pearls and simmer them in the measured water over a medium-low heat for 10 minutes, stirring, until nearly clear.
+    - Bring the measured water to the boil, add the drained pearls and simmer over a medium-low heat for 10 minutes, stirring, until nearly clear.
     - Add the coconut milk and the bananas with their syrup. Cook very gently for 7 minutes, until the fruit is soft and the pearls are glassy.
     - Cool in bowls for 15 minutes, until just warm, by which time it will have thickened.
 
@@ -237,7 +237,7 @@
   steps:
     - Heat the oven to 150 °C (130 °C fan). Dissolve a good half of the sugar in a splash of water, then boil over a medium heat for 6 minutes, without stirring, until amber. Pour it carefully into ramekins.
     - Warm the milk for 3 minutes, until steaming. Stir it into the eggs, egg yolk, vanilla and remaining sugar, and strain over the caramel.
-    - Bake in a tin half filled with hot water for 40 minutes, until set and a knife tip comes out clean.
+    - Stand the ramekins in a tin, add hot water to halfway up their sides and bake for 40 minutes, until set and a knife tip comes out clean.
     - Cool for 30 minutes and chill for 6 hours, so that the caramel melts. Loosen the edges and upend on to saucers.
 
 - title: Pouring custard with sliced banana
@@ -284,7 +284,7 @@
     - Squeeze the ginger through a tea strainer into a pan and discard the pulp. Let the juice bubble over a medium heat for 20 seconds, so that it will not curdle the milk.
     - Add the milk and sugar, warm for 2 minutes to dissolve, then cool for 5 minutes.
     - Loosen the egg whites with a fork, stir in the milk and strain into small bowls. Cover each with foil.
-    - Steam over a low heat for 18 minutes, until set with an even quiver.
+    - Steam over gently simmering water for 18 minutes, until set with an even quiver.
     - Uncover and leave for 20 minutes, until just warm.
 
 - title: Whipped cranberry semolina
@@ -491,7 +491,7 @@
   activeMinutes: 15
   ingredients:
     - 25 g butter
-    - 75 g brown-sugar, dark
+    - 75 g brown-sugar
     - 170 ml evaporated-milk
     - 40 g cornflour
     - 570 ml semi-skimmed-milk
@@ -928,13 +928,13 @@
   ingredients:
     - 110 g moong-dal
     - 550 ml water
-    - 75 g brown-sugar, dark
+    - 75 g brown-sugar
     - 220 ml coconut-milk
     - 5 pinch cardamom
     - 4 pinch ground-ginger
   steps:
     - Toast the dal in a dry saucepan over a medium heat for 4 minutes, until some of it turns gold, then rinse.
-    - Simmer it in the water, half covered, over a low heat for 30 minutes, until completely soft. Mash well.
+    - Bring it to the boil in the water and simmer, half covered, over a low heat for 30 minutes, until completely soft. Mash well.
     - Stir in the sugar and cook for 5 minutes, until dark and glossy.
     - Add the cardamom, ginger and most of the coconut milk and heat for 2 minutes without boiling.
     - Leave in bowls for 15 minutes, until just warm, and swirl in the coconut milk that is left.
@@ -963,7 +963,7 @@
     - 40 g walnuts, chopped
     - 0.5 tsp cinnamon
   steps:
-    - Simmer the barley in the water over a low heat, with the lid tilted, for 60 minutes, until the grains split and the liquid is silky.
+    - Bring the barley and water to the boil and simmer over a low heat, with the lid tilted, for 60 minutes, until the grains split and the liquid is silky.
     - Add the chickpeas, beans and apricots and cook for 12 minutes, until the fruit is plump.
     - Stir in the sugar and orange zest and bubble for 8 minutes, until like a loose porridge.
     - Ladle into bowls and leave for 30 minutes, until lukewarm. Decorate with the figs, walnuts and cinnamon.

@@ -71,7 +71,7 @@
   activeMinutes: 20
   toppings: [firm-tofu, long-stem-broccoli, orange-zest]
   ingredients:
-    - 280 g firm-tofu, dried, in triangles
+    - 280 g firm-tofu, patted dry, in triangles
     - 2 tbsp cornflour
     - 4 tsp rapeseed-oil
     - 120 g long-grain-rice
@@ -528,7 +528,7 @@
   steps:
     - Fry the spring onions in the oil over a medium-low heat for 13 minutes, until brown and brittle, and lift them out.
     - Meanwhile, boil the spaghetti for 9 minutes, with the edamame for the last 5 minutes, until tender.
-    - Add the soy sauce and sugar to the oil and let it foam on low for 30 seconds.
+    - Take the pan of oil off the heat and add the soy sauce and sugar, standing back as it spits. Let it foam for 30 seconds.
     - Toss in the drained spaghetti and edamame until evenly dark, and heap the spring onions on top.
 
 - title: Miso butter udon with sweetcorn
@@ -748,6 +748,6 @@
     - 20 g mint, washed
   steps:
     - Whisk the rice flour, turmeric, coconut milk and water and rest for 20 minutes. For the dip, stir the salt, chilli, lime juice and sugar with a splash of water.
-    - Meanwhile, brown the mushrooms in a little of the oil over a high heat for 4 minutes. Add the beansprouts for 3 minutes, until piping hot, and tip out.
+    - Near the end of that time, brown the mushrooms in a little of the oil in a non-stick pan over a high heat for 4 minutes. Add the beansprouts for 3 minutes, until piping hot, and tip out.
     - Oil the pan again over a medium-high heat and swirl in a thin layer of batter, which should hiss. Cook for 5 minutes, until crisp and lifting, then add some filling and fold.
     - Allow 15 minutes for the rest, and eat each as it comes with the lettuce, mint and dip.

@@ -23,7 +23,7 @@
     - Soften the leek and carrots in half the oil over a medium heat for 6 minutes, then break in the turkey finely.
     - Heat the oven to 180 °C (160 °C fan). Add the lentils, stock and herbs to the pan and simmer for 25 minutes, until the lentils dissolve and the meat is cooked through.
     - Meanwhile, boil the sweet potatoes for 15 minutes, drain and mash with the remaining oil.
-    - Spread the mash over the filling in a 20 by 28 cm dish, cover with foil so that no crust forms and bake for 20 minutes.
+    - Spread the mash over the filling in a deep 20 by 28 cm dish, cover with foil so that no crust forms and bake for 20 minutes.
     - Serve out and leave for 10 minutes, until just warm.
 
 - title: Turkey burgers with apple and sage
@@ -132,7 +132,7 @@
   steps:
     - Heat the oven to 180 °C (160 °C fan). Mash the bread to a paste with half the milk. Mix in the turkey, egg, apple purée and salt with a light hand.
     - Pat into a lined 21 cm loaf tin, cover tightly with foil and bake for 50 minutes, until cooked through and piping hot in the centre.
-    - Near the end of that time, boil the potatoes and carrots in separate pans for 20 minutes, until very soft. Mash the potatoes with the remaining milk.
+    - Near the end of that time, boil the potatoes and carrots in separate pans for 20 minutes, until very soft. Drain both and mash the potatoes with the remaining milk.
     - Rest the loaf for 10 minutes, then slice, moisten with its juices and serve just warm with the mash and carrots.
 
 - title: Turkey lettuce cups with water chestnuts
@@ -215,6 +215,6 @@
     - 110 g rice-noodles
   steps:
     - Squeeze half the oranges and whisk the juice with the tamari and cornflour. Peel and slice the rest.
-    - Boil the noodles for 5 minutes, until supple, then drain and cover them.
-    - Stir-fry the turkey in the oil over a high heat for 4 minutes. Add the ginger, sugar snaps and carrot for 3 minutes, until the meat is cooked through.
+    - Stir-fry the turkey in the oil in a wok over a high heat for 4 minutes. Add the ginger, sugar snaps and carrot for 3 minutes, until the meat is cooked through.
+    - Meanwhile, boil the noodles for 5 minutes, until supple, and drain.
     - Pour the sauce into the wok and let it thicken for 1 minute. Fold in the orange slices and serve on the noodles.

@@ -108,8 +108,8 @@
     - 0.5 tsp salt
   steps:
     - Cook the onion and carrots in half the oil over a medium heat for 10 minutes. Add the rosemary, tomato purée, lentils, stock and vinegar and simmer for 12 minutes, until thick, then add the peas.
-    - Meanwhile, heat the oven to 200 °C (180 °C fan) and boil the potatoes for 18 minutes, until soft. Mash with the oat drink, salt and remaining oil.
-    - Spread the lentils in a 20 by 28 cm dish and cover with the mash, working from the edges inwards. Roughen with a fork.
+    - Meanwhile, heat the oven to 200 °C (180 °C fan) and boil the potatoes for 18 minutes, until soft. Drain and mash with the oat drink, salt and remaining oil.
+    - Spread the lentils in a deep 20 by 28 cm dish and cover with the mash, working from the edges inwards. Roughen with a fork.
     - Bake for 28 minutes, until the peaks are brown and gravy bubbles at the sides.
 
 - title: Homity pie
@@ -194,7 +194,7 @@
     - 4 pinch nutmeg
     - 400 g savoy-cabbage, shredded
   steps:
-    - Boil the parsnips for 15 minutes, until soft, and mash them. Heat the oven to 190 °C (170 °C fan) and line a 21 cm loaf tin.
+    - Boil the parsnips for 15 minutes, until soft, then drain and mash them. Heat the oven to 190 °C (170 °C fan) and line a 21 cm loaf tin.
     - Meanwhile, cook the onion in the oil over a medium heat for 6 minutes, then add the cashews and thyme for 4 minutes, until golden. Stir the linseed and yeast extract into the hot water.
     - Mix all of these with the breadcrumbs and nutmeg and press into the tin. Bake for 45 minutes, until browned and firm, and leave in the tin for 10 minutes.
     - Near the end of that time, steam the cabbage for 5 minutes, until tender, to serve with thick slices.
@@ -225,7 +225,7 @@
   steps:
     - Heat the oven to 220 °C (200 °C fan) and roast the carrots, parsnips and onions with the oil in a 23 by 33 cm metal tin for 25 minutes, until colouring.
     - Meanwhile, whisk the flour, eggs, milk, mustard and salt to a smooth batter and let it stand.
-    - Working quickly, pour the batter into the sizzling tin and scatter with the Cheddar.
+    - Wearing oven gloves and working quickly, pour the batter into the sizzling tin and scatter with the Cheddar.
     - Bake for 27 minutes without opening the door, until towering at the edges and set in the middle.
 
 - title: Leek and Cheddar crustless quiche
@@ -306,7 +306,7 @@
     - 25 g walnuts, broken
   steps:
     - Cook the onions in the oil over a medium-low heat for 22 minutes, until collapsed. Stir in the vinegar, honey and thyme and cool for 15 minutes while the oven heats to 200 °C (180 °C fan).
-    - Roll the pastry to a 32 cm round on baking paper. Mash half the goat's cheese with most of the egg and spread it on, leaving a wide border.
+    - Roll the pastry to a 32 cm round on baking paper and slide it on to a large tray. Mash half the goat's cheese with most of the egg and spread it on, leaving a wide border.
     - Add the onions and remaining goat's cheese, pleat the border over and brush with the last of the egg.
     - Bake for 32 minutes, adding the walnuts for the last 6 minutes, until the pastry is brown and the filling set.
 
@@ -338,7 +338,7 @@
     - Heat the oven to 200 °C (180 °C fan). Roast the squash and onions with the ras el hanout and half the oil for 30 minutes, until soft.
     - Crush roughly with the chickpeas, apricots, salt and most of the almonds.
     - Brush the filo with the remaining oil and fan the sheets around a 23 cm round tin, overhanging well. Fill, then fold the ends over to seal.
-    - Bake for 30 minutes, until crisp and golden. Invert on to a plate and finish with the icing sugar, lines of cinnamon and the remaining almonds.
+    - Bake for 30 minutes, until crisp and golden. Wearing oven gloves, invert on to a plate and finish with the icing sugar, lines of cinnamon and the remaining almonds.
 
 - title: Savoury crumble with celeriac and beans
   introduction: A cheesy oat topping covers celeriac and apple in a mustard sauce.
@@ -367,7 +367,7 @@
   steps:
     - Simmer the celeriac and leek in the stock, covered, over a medium heat for 14 minutes, until tender. Heat the oven to 200 °C (180 °C fan).
     - Meanwhile, rub the butter into the flour until it clumps, and toss in the oats and Cheddar.
-    - Stir the beans, apple, crème fraîche and mustard into the undrained vegetables and tip into a 20 by 28 cm baking dish.
+    - Stir the beans, apple, crème fraîche and mustard into the undrained vegetables and tip into a deep 20 by 28 cm baking dish.
     - Scatter the crumble loosely over and bake for 28 minutes, until golden with sauce seeping up the sides.
 
 - title: Twice-baked cheese soufflés
@@ -589,9 +589,10 @@
     - 6 corn-tortilla
   steps:
     - Heat the oven to 220 °C (200 °C fan). Rub the cauliflower with the oil, chipotle paste and maple syrup and roast for 22 minutes, until tender and blackened in places.
-    - Meanwhile, squeeze the cabbage with the lime juice until it softens, and add the coriander. Crush the beans with a splash of water over a medium heat for 3 minutes, until hot and spreadable.
+    - Meanwhile, squeeze the cabbage with the lime juice until it softens, and add the coriander.
     - Wrap the tortillas in foil and warm them in the oven for 4 minutes.
-    - Spread each with beans and fill with cauliflower and slaw.
+    - Meanwhile, crush the beans with a splash of water over a medium heat for 3 minutes, until hot and spreadable.
+    - Spread each tortilla with beans and fill with cauliflower and slaw.
 
 - title: Pupusas with beans and cheese
   introduction: El Salvador's thick, filled corn cakes always come with a sharp cabbage relish.
@@ -647,7 +648,7 @@
     - 20 g sunflower-seeds
   steps:
     - Heat the oven to 200 °C (180 °C fan), rub the red peppers with half the oil and roast cut side down for 20 minutes.
-    - Meanwhile, simmer the quinoa in the stock under a lid on low for 15 minutes, until dry. Fork in the beans, sun-dried tomatoes, olives, garlic and half the basil.
+    - Meanwhile, bring the quinoa and stock to the boil and simmer under a lid on low for 15 minutes, until dry. Fork in the beans, sun-dried tomatoes, olives, garlic and half the basil.
     - Turn the peppers over and fill them. Add the sunflower seeds and remaining oil and bake for 15 minutes, until toasted on top.
     - Finish with the other half of the basil.
 
@@ -867,7 +868,7 @@
     - 1 tbsp lemon-juice
   steps:
     - Heat the oven to 210 °C (190 °C fan). Brush the celeriac with a little of the oil and roast for 38 minutes, turning halfway, until browned and yielding.
-    - Meanwhile, simmer the beans with the garlic and water over a medium heat for 5 minutes and mash until creamy.
+    - Near the end of that time, simmer the beans with the garlic and water over a medium heat for 5 minutes and mash until creamy.
     - Stir the capers, parsley, mustard and lemon juice into the remaining oil.
     - Lean the slices on the mash and spoon the dressing over while they are hot.
 
@@ -894,9 +895,9 @@
     - 8 g basil, washed
   steps:
     - Knead the flour, yeast, salt and water for 6 minutes, until smooth. Shape a ball for each serving, cover and leave for 60 minutes, until doubled.
-    - Turn the grill to its highest and set a dry ovenproof frying pan over a high heat. Stretch a ball to 24 cm and lay it in.
+    - Turn the grill to its highest and set a dry 28 cm ovenproof frying pan over a high heat. Stretch a ball to 24 cm and lay it in.
     - Spread with its share of passata, mozzarella and oil while the base cooks for 3 minutes, until brown-spotted underneath.
-    - Wearing an oven glove, move the pan under the grill for 3 minutes, until the rim is puffed and charred, and add some basil. Allow 6 minutes for the next.
+    - Wearing an oven glove, move the pan under the grill for 3 minutes, until the rim is puffed and charred, and add some basil. Allow 6 minutes for the next, and keep the glove on, as the handle stays hot.
 
 - title: Potato and rosemary pizza
   introduction: Roman bakeries sell this plain white pizza by the slab, with no tomato and no cheese.

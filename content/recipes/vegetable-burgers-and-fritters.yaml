@@ -78,7 +78,7 @@
     - 1 tsp thyme, leaves only
     - 1 tsp dijon-mustard
     - 1 egg, separated
-    - 30 ml semi-skimmed-milk
+    - 55 ml semi-skimmed-milk
     - 40 g watercress, washed
     - 1 apple, washed and sliced
   steps:
@@ -96,8 +96,8 @@
   temperature: hot
   form: patties
   servings: 2
-  minutes: 20
-  activeMinutes: 20
+  minutes: 28
+  activeMinutes: 28
   toppings: [natural-yoghurt, mint, sumac]
   ingredients:
     - 2 courgette, coarsely grated
@@ -111,8 +111,8 @@
     - 0.5 tsp sumac
   steps:
     - Twist the courgettes in a clean cloth until no more water comes. Stir with the eggs, flour, feta, spring onions and most of the mint.
-    - Heat the oil in your largest frying pan over a medium heat, drop in heaped spoonfuls and flatten to 1 cm.
-    - Fry for 8 minutes, turning once, until well browned and set inside.
+    - Heat half the oil in your largest frying pan over a medium heat, drop in heaped spoonfuls and flatten to 1 cm.
+    - Fry for 8 minutes, turning once, until well browned and set inside. Keep them warm for the 8 minutes that the rest take in the remaining oil.
     - Serve with the yoghurt, sprinkled with the sumac and remaining mint.
 
 - title: Sweetcorn fritters with avocado
@@ -124,8 +124,8 @@
   temperature: hot
   form: patties
   servings: 2
-  minutes: 20
-  activeMinutes: 18
+  minutes: 29
+  activeMinutes: 27
   toppings: [avocado, red-chilli]
   ingredients:
     - 110 g gram-flour
@@ -141,7 +141,7 @@
     - 0.5 red-chilli, washed and finely chopped
   steps:
     - Whisk the gram flour, baking powder, ground coriander, salt and water to a thick batter, and fold in the sweetcorn and spring onions.
-    - Film a wide pan with the oil over a medium heat and spoon in flat rounds. Cook for 9 minutes, turning once and standing back as kernels may pop, until brown with no wet batter inside.
+    - Film a wide pan with half the oil over a medium heat and spoon in flat rounds. Cook for 9 minutes, turning once and standing back as kernels may pop, until brown with no wet batter inside. Allow 9 minutes for the rest, in the remaining oil.
     - Meanwhile, crush the avocado with the lime juice.
     - Stack the fritters with the avocado and chilli on top.
 
@@ -171,7 +171,7 @@
     - 3 little-gem, washed, leaves separated
     - 2 lemon, washed, in wedges
   steps:
-    - Simmer the lentils in the water over a medium-low heat for 17 minutes, until collapsed but still wet. Stir in the bulgur, cover and leave off the heat for 20 minutes.
+    - Bring the lentils and water to the boil and simmer over a medium-low heat for 17 minutes, until collapsed but still wet. Stir in the bulgur, cover and leave off the heat for 20 minutes.
     - Meanwhile, cook the onion in the oil over a medium heat for 8 minutes, then add the tomato purée, harissa, cumin and salt for 2 minutes.
     - Mix the lot in a wide bowl and cool for 10 minutes. Knead in the parsley, then squeeze small handfuls into ridged ovals.
     - Lay each in a lettuce leaf and squeeze lemon over as you eat.
@@ -202,7 +202,7 @@
   steps:
     - Boil the potatoes for 18 minutes, until soft, and drain until dry. Mash with most of the spring onions, the paprika, cornflour and salt, and leave for 20 minutes to firm up.
     - Roll into balls 6 cm across, push some mozzarella into each, seal and flatten.
-    - Cook in the oil over a medium-high heat for 10 minutes, turning only once, until each side has a brown crust.
+    - Cook in the oil in a non-stick pan over a medium heat for 10 minutes, turning only once, until each side has a brown crust.
     - Meanwhile, whisk the peanut butter and milk over a low heat for 4 minutes, until smooth. Pour over the cakes and serve with the tomatoes and remaining spring onion.
 
 - title: Baked arancini with mozzarella
@@ -229,7 +229,7 @@
     - 280 ml passata
     - 1 garlic, crushed
   steps:
-    - Simmer the rice with the stock and saffron, covered, on low for 18 minutes, until tender and stiff. Stir in the hard cheese and spread thinly on a tray for 20 minutes to cool.
+    - Bring the rice, stock and saffron to the boil, then simmer, covered, on low for 18 minutes, until tender and stiff. Stir in the hard cheese and spread thinly on a tray for 20 minutes to cool.
     - Meanwhile, stir the breadcrumbs in the oil over a medium heat for 4 minutes, until golden, and heat the oven to 220 °C (200 °C fan).
     - Mix the egg into the rice. With wet hands, mould balls 5 cm across around the mozzarella and roll in the breadcrumbs.
     - Bake on a lined tray for 20 minutes, until crisp and piping hot in the centre.

@@ -74,7 +74,7 @@
     - 3 pinch salt
   steps:
     - Heat the oven to 220 °C (200 °C fan). Spread the aubergine on a tray with the salt and most of the oil and roast for 25 minutes, until dark gold and creamy inside.
-    - Meanwhile, sizzle the garlic in the remaining oil over a medium heat for 1 minute, add the passata and oregano and simmer for 12 minutes. Boil the penne alongside for 11 minutes, until just tender.
+    - Near the end of that time, sizzle the garlic in the remaining oil over a medium heat for 1 minute, add the passata and oregano and simmer for 12 minutes. Boil the penne alongside for 11 minutes, until just tender.
     - Fold the aubergine and drained pasta through the sauce for 2 minutes.
     - Add the basil and crumble the feta finely over each plate.
 
@@ -206,7 +206,7 @@
     - 25 g italian-hard-cheese, grated
   steps:
     - Let the butter foam in a large frying pan over a medium-high heat. Add the mushrooms and cook for 7 minutes, turning only once or twice, until brown and dry.
-    - Meanwhile, boil the tagliatelle for 7 minutes, until the ribbons are supple.
+    - Meanwhile, boil the tagliatelle for 7 minutes, until the ribbons are supple, and drain, keeping some of the water.
     - Add the shallot, thyme and salt to the frying pan and cook on a lower heat for 3 minutes.
     - Melt the crème fraîche into the mushrooms with a ladleful of pasta water, scraping the pan. Toss with the pasta and hard cheese for 1 minute.
 
@@ -239,7 +239,7 @@
     - Cook the onion, carrots and celery in the oil over a medium-low heat for 12 minutes, until shrunken and sweet.
     - Add the lentils, mixed herbs and stock. Cover and simmer for 22 minutes, until almost soft.
     - Stir in the chopped tomatoes, sun-dried tomatoes and salt and cook uncovered for 20 minutes, until thick, then crush a little with a masher.
-    - Meanwhile, boil the spaghetti for 11 minutes, until tender. Drain, toss with the ragù and dust with the nutritional yeast.
+    - Near the end of that time, boil the spaghetti for 11 minutes, until tender. Drain, toss with the ragù and dust with the nutritional yeast.
 
 - title: Pasta e fagioli
   introduction: Pasta cooks right in among the borlotti beans, until a spoon will almost stand in the pot.

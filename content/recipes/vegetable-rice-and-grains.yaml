@@ -20,10 +20,10 @@
     - 45 g italian-hard-cheese, grated
     - 6 g parsley, washed and chopped
   steps:
-    - Brown the sliced mushrooms in a little of the butter over a high heat for 4 minutes and set aside.
+    - Brown the sliced mushrooms in a little of the butter over a medium-high heat for 4 minutes and set aside.
     - Cook the chopped mushrooms, shallots and garlic in half the remaining butter over a medium heat for 6 minutes, until dry. Stir in the rice.
     - Add the stock a ladleful at a time, stirring, for 18 minutes, until the rice is tender and the risotto ripples when you shake the pan.
-    - Beat in the hard cheese and last of the butter, cover for 2 minutes and serve with the browned mushrooms and parsley.
+    - Beat in the hard cheese and last of the butter. Lay the browned mushrooms on top, cover for 2 minutes to warm them and serve with the parsley.
 
 - title: Risi e bisi, Venetian rice and peas
   introduction: Looser than a risotto and needing far less stirring, this is eaten with a spoon.
@@ -102,7 +102,7 @@
     - 20 g sunflower-seeds
   steps:
     - Soften the onion with the caraway in the oil over a medium heat for 5 minutes.
-    - Add the barley, beetroot and stock. Half cover and simmer on low for 40 minutes, stirring occasionally, until the barley is swollen and tender.
+    - Add the barley, beetroot and stock and bring to the boil. Half cover and simmer on low for 40 minutes, stirring occasionally, until the barley is swollen and tender.
     - Stir hard for 2 minutes to make it creamy, then add the vinegar and half the dill.
     - Top with the yoghurt, sunflower seeds and remaining dill.
 
@@ -213,7 +213,7 @@
     - Brown the artichokes in the oil in your widest pan over a medium-high heat for 4 minutes and lift out.
     - Add the runner beans, tomatoes, garlic and smoked paprika and cook for 6 minutes, until the tomato is a dark paste.
     - Stir in the rice, stock, saffron and broad beans and shake level. Boil for 8 minutes, then set the artichokes on top and cook on low for 10 minutes, until the liquid has gone and the base crackles.
-    - Rest under a cloth for 5 minutes and serve from the pan with the lemon.
+    - Take off the heat, rest under a cloth for 5 minutes and serve from the pan with the lemon.
 
 - title: Portuguese tomato and bean rice
   introduction: This rice is meant to be runny enough to spread across the plate.
@@ -354,7 +354,7 @@
     - Cook the onions in the oil in a wide pan over a medium heat for 28 minutes, stirring more often towards the end, until dark brown. Lift out half.
     - Meanwhile, boil the lentils for 18 minutes, until nearly tender, and drain.
     - Stir the cumin seeds, allspice, rice and lentils into the pan. Add the water and salt, bring to the boil, cover and cook on low for 15 minutes, until absorbed.
-    - Leave unopened for 10 minutes, then fork up and crown with the reserved onions and the sumac.
+    - Leave unopened off the heat for 10 minutes, then fork up and crown with the reserved onions and the sumac.
 
 - title: Koshari
   introduction: Cairo's street-food bowl of rice, lentils and macaroni comes with a vinegary tomato sauce.
@@ -536,7 +536,7 @@
     - 2 tsp rice-vinegar
     - 2 tsp sesame-seeds
   steps:
-    - Bring the rice and water to the boil, cover and cook over a low heat for 12 minutes, then leave it shut for 10 minutes.
+    - Bring the rice and water to the boil, cover and cook over a low heat for 12 minutes, then leave it shut off the heat for 10 minutes.
     - Meanwhile, boil the spinach for 1 minute and the beansprouts for 3 minutes, until piping hot. Squeeze each dry and dress separately with the soy sauce and half the sesame oil.
     - Meanwhile, heat the rapeseed oil over a medium-high heat. Cook the carrot for 2 minutes and lift out, then brown the tofu for 4 minutes a side.
     - Mix the gochujang with the vinegar and remaining sesame oil. Set the vegetables and tofu in heaps on the rice, with the sauce and sesame seeds in the middle.
@@ -896,7 +896,7 @@
     - 25 g flaked-almonds, toasted
   steps:
     - Cook the onion and chard stalks in the oil over a medium heat for 8 minutes, until lightly coloured.
-    - Add the freekeh, allspice and stock, cover and simmer on low for 17 minutes.
+    - Add the freekeh, allspice and stock, bring to the boil, cover and simmer on low for 17 minutes.
     - Pack the chard leaves on top and cover for 6 minutes more, until they have wilted and the grains are tender. Stir together.
     - Beat the yoghurt with the garlic, spoon it over and add the almonds.
 

@@ -72,7 +72,7 @@
   steps:
     - Cook the onion in the oil in a heavy pot over a medium heat for 5 minutes, until limp.
     - Pack in the cabbage and apple and add the vinegar, sugar, cloves, salt and water.
-    - Cover tightly and cook on the lowest heat for 75 minutes, stirring now and then, until there is no bite left. Boil off any liquid that remains.
+    - Bring to the boil, cover tightly and cook on the lowest heat for 75 minutes, stirring now and then, until there is no bite left. Boil off any liquid that remains.
 
 - title: Charred sweetheart cabbage with miso
   introduction: Wedges are blackened, steamed tender and painted with a savoury glaze.
@@ -143,7 +143,7 @@
     - 1.5 tbsp balsamic-vinegar
   steps:
     - Heat the oven to 220 °C (200 °C fan). Let a tray get hot in it while you toss the sprouts and shallots with the oil and salt.
-    - Tip them on, cut sides down, loose leaves and all. Roast for 20 minutes, until dark underneath.
+    - Tip them on, loose leaves and all, and turn them cut side down with tongs. Roast for 20 minutes, until dark underneath.
     - Splash with the vinegar, shake, and give them 2 minutes more to glaze.
 
 - title: Cauliflower cheese
@@ -802,7 +802,7 @@
   steps:
     - Chop the mint, parsley and garlic together finely and push pinches of it between the leaves of the artichokes.
     - Stand them close together in a small pan and pour round the oil, water and vinegar.
-    - Cover and simmer over a medium-low heat for 11 minutes, until only a herby oil is left to spoon over them.
+    - Cover and simmer over a medium-low heat for 6 minutes, then uncovered for 5 minutes, until only a herby oil is left to spoon over them.
 
 - title: Provençal baked tomatoes
   introduction: Each half softens under a green, garlicky crust.

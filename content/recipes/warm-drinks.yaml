@@ -313,7 +313,7 @@
   temperature: warm
   form: hot_drink
   servings: 3
-  minutes: 58
+  minutes: 60
   activeMinutes: 7
   ingredients:
     - 4 cinnamon-stick (infused)
@@ -322,7 +322,7 @@
     - 3 tbsp brown-sugar
     - 1 persimmon (infused), ripe, washed, peeled and sliced
   steps:
-    - Simmer the cinnamon and ginger in the water, covered, over a low heat for 30 minutes, until reddish brown.
+    - Bring the cinnamon, ginger and water to the boil and simmer, covered, over a low heat for 30 minutes, until reddish brown.
     - Stir in the sugar, add the persimmon and steep off the heat, uncovered, for 20 minutes, until just warm.
     - Strain into small cups, pressing the fruit lightly to sweeten the punch.
 
@@ -454,5 +454,5 @@
     - 1 tbsp brown-sugar
   steps:
     - Rub the quinoa in a sieve under the tap until it stops foaming, which removes its bitterness.
-    - Simmer it with the apple, water, cinnamon and cloves, covered, over a low heat for 25 minutes, until the grains have burst.
+    - Bring it to the boil with the apple, water, cinnamon and cloves, then simmer, covered, over a low heat for 25 minutes, until the grains have burst.
     - Take out the stick, add the sugar and blend until it is smooth enough to drink from a mug.

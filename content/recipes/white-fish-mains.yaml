@@ -76,7 +76,7 @@
     - 14 g parsley, washed, leaves very finely chopped
   steps:
     - Put the potatoes on to boil for 15 minutes, until completely soft.
-    - Meanwhile, poach the haddock in the milk over a low heat for 6 minutes, until it flakes easily, and lift it out.
+    - Meanwhile, bring the milk to a bare simmer, poach the haddock in it over a low heat for 6 minutes, until it flakes easily, and lift it out.
     - Stir half the butter with the flour over a medium heat, whisk in most of the poaching milk and simmer for 4 minutes. Add the parsley.
     - Drain the potatoes and mash with the remaining butter and milk. Top with the fish and sauce and wait 4 minutes, until just warm.
 
@@ -206,7 +206,7 @@
     - 2 pinch salt
   steps:
     - Boil the potatoes and carrot together for 20 minutes, until both squash under a fork. Drain and set the carrot aside.
-    - Meanwhile, cook the cod in the milk in a small covered pan over a low heat for 7 minutes, until it flakes easily.
+    - Meanwhile, bring the milk to a bare simmer in a small pan. Add the cod, cover and cook over a low heat for 7 minutes, until it flakes easily.
     - Pound the fish to fine threads with a wooden spoon, working in most of the oil. Mash in the potatoes, salt and poaching milk until light.
     - Top with the carrot and the last of the oil, and let it cool for 4 minutes, until just warm.
 
@@ -361,7 +361,7 @@
   temperature: warm
   form: mash
   servings: 2
-  minutes: 20
+  minutes: 25
   activeMinutes: 10
   toppings: [plaice]
   ingredients:
@@ -371,7 +371,7 @@
     - 75 g ground-rice
     - 1 pinch nutmeg
   steps:
-    - Coil each strip of plaice from the tail end and stand it in a small pan with the milk and bay leaf. Cover and poach on low for 7 minutes, until opaque in the centre.
+    - Coil each strip of plaice from the tail end and stand it in a small pan with the milk and bay leaf. Bring to a bare simmer over a medium heat, then cover and poach on low for 7 minutes, until opaque in the centre.
     - Lift out the fish and discard the bay. Whisk the ground rice and nutmeg into the milk and stir for 5 minutes, thinning with hot water to a soft purée.
     - Spread it on plates, set the fish on top and leave for 3 minutes or so, until just warm.
 
@@ -579,7 +579,7 @@
   ingredients:
     - 230 g potato, peeled and diced
     - 200 g haddock, skinned, boned and very cold
-    - 1 pinch salt
+    - 2 pinch salt
     - 35 g cornflour
     - 300 ml lactose-free-milk, cold
     - 16 g butter
@@ -771,7 +771,7 @@
     - 12 g coriander, washed
   steps:
     - Soak the mustard seeds and poppy seeds in the water for 15 minutes. Blend smooth with half the chillies, the salt and yoghurt.
-    - Meanwhile, set the rice to boil for 10 minutes, until soft, then drain and cover it.
+    - Near the end of that time, set the rice to boil for 10 minutes, until soft, then drain and cover it.
     - Rub the sea bass with the turmeric and sear it in the oil over a medium-high heat for 2 minutes, with the nigella seeds.
     - Pour in the paste, add the remaining chilli whole and simmer on low for 6 minutes, until the fish is cooked through. Hard boiling makes it bitter. Spoon over the rice and add the coriander.
 
