@@ -22,8 +22,8 @@
     - 15 g coriander, washed
     - 1 lime, washed and cut into wedges
   steps:
-    - Blend the tomatoes, onion, garlic and chipotle paste. Cook the purée in half the oil over a medium-high heat for 8 minutes, until thick and dark.
-    - Heat the oven to 200 °C (180 °C fan). Add the stock to the purée and simmer for 15 minutes.
+    - Heat the oven to 200 °C (180 °C fan). Blend the tomatoes, onion, garlic and chipotle paste. Cook the purée in half the oil in a deep pan over a medium-high heat for 8 minutes, standing back as it spits, until thick and dark.
+    - Add the stock to the purée and simmer for 15 minutes.
     - Meanwhile, toss the tortillas with the remaining oil and bake for 9 minutes, until they snap.
     - Put the avocado in the bowls, pour in the broth and top with the crisp strips, coriander and lime.
 
@@ -36,7 +36,7 @@
   temperature: hot
   form: chunky_soup
   servings: 4
-  minutes: 42
+  minutes: 45
   activeMinutes: 20
   toppings: [turkey-breast, lime, radishes, green-pepper]
   ingredients:
@@ -52,7 +52,7 @@
     - 6 radishes, washed and thinly sliced
     - 16 g coriander, washed and chopped
   steps:
-    - Poach the turkey in the stock with the oregano and allspice over a low heat for 18 minutes, until cooked through, then shred it on a board.
+    - Bring the turkey, stock, oregano and allspice to a simmer. Poach over a low heat for 18 minutes, until cooked through, then shred it on a board.
     - Meanwhile, cook the onion, green pepper and tomatoes in the oil over a medium heat for 9 minutes, until soft and nearly dry.
     - Add the vegetables and meat to the broth and simmer for 8 minutes.
     - Turn off the heat before squeezing in the limes, as boiling makes them bitter. Garnish with the radishes and coriander.
@@ -104,8 +104,8 @@
     - 4 tbsp soured-cream
     - 2 tbsp capers
   steps:
-    - Simmer the chicken, sliced potatoes and spring onions in the stock over a medium-low heat for 20 minutes, until the meat is cooked through. Set it aside, covered.
-    - Add the new potatoes, corn on the cob and oregano and cook for 28 minutes, stirring firmly now and then, until the slices have dissolved.
+    - Simmer the chicken, sliced potatoes and spring onions in the stock over a medium-low heat for 20 minutes, until the meat is cooked through. Lift the chicken on to a plate and cover it.
+    - Add the new potatoes, corn on the cob and oregano to the pot and cook for 28 minutes, stirring firmly now and then, until the slices have dissolved.
     - Discard the spring onions. Shred the chicken and reheat it in the soup for 2 minutes.
     - Spoon the soured cream and capers on at the table.
 
@@ -194,7 +194,7 @@
   steps:
     - Put the pumpkin, okra, onion, chilli and thyme in a pot with the coconut milk, water and salt. Cover and simmer over a medium-low heat for 18 minutes.
     - Pack in the spinach and cook for 10 minutes, until it is dark and the okra is falling to pieces.
-    - Spin a whisk between your palms in the pot, or pulse very briefly with a blender, to make a rough, thick soup.
+    - Off the heat, whisk it in the pot, or pulse very briefly with a stick blender, to make a rough, thick soup.
 
 - title: Jamaican fish tea
   introduction: Despite the name this is a light, peppery soup, with green plantain for substance.
@@ -292,7 +292,7 @@
   temperature: warm
   form: chunky_soup
   servings: 2
-  minutes: 60
+  minutes: 67
   activeMinutes: 12
   toppings: [egg-noodles, chicken-thigh, carrot, parsley]
   ingredients:
@@ -307,7 +307,7 @@
     - Keep the chicken, carrot, celery and bay leaf at a bare simmer in the stock, covered, for 35 minutes, until the meat is cooked through and falls apart.
     - Throw away the celery and bay. Lift out the chicken and chop it very finely.
     - Boil the noodles in the broth for 7 minutes, until thoroughly soft, then stir in the meat and parsley.
-    - Let the soup settle in bowls for 8 minutes, until just warm.
+    - Let the soup settle in wide bowls for 15 minutes, until just warm.
 
 - title: Black-eyed bean and spring green soup
   introduction: Beans and greens in a smoky broth, as they are eaten for luck in the American South.

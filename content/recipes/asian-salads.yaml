@@ -206,7 +206,7 @@
   temperature: cold
   form: salad
   servings: 2
-  minutes: 45
+  minutes: 50
   activeMinutes: 15
   toppings: [chicken-thigh, cucumber, spring-onion, sesame-seeds]
   ingredients:
@@ -221,7 +221,7 @@
     - 1 spring-onion, washed and shredded
     - 2 tsp sesame-seeds
   steps:
-    - Cover the chicken and ginger with water and simmer on low for 18 minutes, until the juices run clear. Lift out the meat to cool for 15 minutes, keeping the broth.
+    - Cover the chicken and ginger with water, bring to the boil and simmer on low for 18 minutes, until the juices run clear. Lift out the meat to cool for 15 minutes, keeping the broth.
     - Beat the tahini, soy sauce, vinegar, sugar and chilli flakes with enough broth to run off a spoon.
     - Tap the chicken with a rolling pin until the fibres part, and tear it into strips.
     - Pile it on the cucumber, coat with the sauce and add the spring onion and sesame seeds.

@@ -280,7 +280,7 @@
   temperature: warm
   form: noodles
   servings: 2
-  minutes: 18
+  minutes: 23
   activeMinutes: 6
   ingredients:
     - 300 g udon-noodles
@@ -292,7 +292,7 @@
   steps:
     - Boil the noodles in plenty of water for 9 minutes, until they cut easily with a spoon, and rinse briefly under the tap.
     - Meanwhile, simmer the stock with the ginger, soy sauce and sugar over a low heat for 6 minutes. Remove the slices, stir in the cornflour mixed with a little cold water and boil until clear.
-    - Pour the broth over the noodles and leave for 5 minutes, until just warm.
+    - Pour the broth over the noodles and leave for 10 minutes, until just warm.
 
 - title: Sesame and soya ramen with pak choi
   introduction: Tahini and soya drink make a creamy ramen broth in minutes.
@@ -319,7 +319,7 @@
     - 3 pinch chilli-flakes
   steps:
     - Whisk the tahini, miso and garlic with the stock in a pan and simmer over a medium heat for 3 minutes.
-    - Add the soya drink and heat gently for 3 minutes, until the miso broth is piping hot. A hard boil would curdle it.
+    - Add the soya drink and heat gently for 3 minutes, until the miso broth is piping hot. Keep it on the lowest heat, as a hard boil would curdle it.
     - In another pan, boil the noodles and edamame for 5 minutes, with the pak choi in for the last 2 minutes, until all are just tender.
     - Drain into bowls, flood with the broth and sprinkle with the sesame seeds and chilli flakes.
 
@@ -358,7 +358,7 @@
   temperature: warm
   form: chunky_soup
   servings: 2
-  minutes: 65
+  minutes: 75
   activeMinutes: 20
   toppings: [courgette, potato]
   ingredients:
@@ -374,7 +374,7 @@
     - Boil the potato in the stock over a medium heat for 5 minutes.
     - With wet fingers, stretch the dough until almost see-through and tear small pieces straight into the pan.
     - Add the courgette and simmer for 10 minutes, until the pieces are limp and very tender.
-    - Season with the soy sauce and remaining sesame oil, and cool for 8 minutes, until just warm.
+    - Season with the soy sauce and remaining sesame oil, and cool in wide bowls for 15 minutes, until just warm.
 
 - title: Korean beansprout soup
   introduction: Kongnamul guk is clean, light and refreshing, with a little rice to fill it out.
@@ -429,7 +429,7 @@
   steps:
     - Boil the lemongrass, ginger and chilli in the water for 6 minutes, until the steam is strongly scented.
     - Add the mushrooms and tomatoes for 2 minutes, then lower the heat and add the prawns for 4 minutes, until curled, opaque and cooked through.
-    - Away from the heat, season with the fish sauce, sugar and lime juice and add the coriander. Leave the woody pieces in the bowl as you eat.
+    - Away from the heat, season with the fish sauce, sugar and lime juice and add the coriander. Leave the woody pieces and the chilli in the bowl as you eat.
 
 - title: Tom kha with mushrooms
   introduction: Coconut milk makes this the mellow one among Thai soups, though it still has a tang.
@@ -509,7 +509,7 @@
     - 1 lime, washed and quartered
   steps:
     - Press the onion and ginger cut side down in a dry pan over a high heat for 5 minutes, until blackened in places.
-    - Add the star anise, cinnamon, stock and chicken and poach on a low heat for 20 minutes, until the meat is cooked through. Lift it out and slice it.
+    - Add the star anise, cinnamon, stock and chicken, bring to a simmer and poach on a low heat for 20 minutes, until the meat is cooked through. Lift it out and slice it.
     - Boil the noodles separately for 5 minutes, until supple, and share them between big bowls with the chicken.
     - Add the fish sauce to the broth, bring it to the boil and strain it over. Eat with the mint, coriander and lime.
 
@@ -599,7 +599,7 @@
   steps:
     - Cook the curry paste and turmeric in the thick top of the coconut milk over a medium heat for 3 minutes, until it splits and smells sweet.
     - Add the remaining coconut milk, the stock and the squash and simmer for 15 minutes, until tender. Mash some of the cubes and add the tofu for 2 minutes.
-    - Meanwhile, soak the vermicelli in boiling water for 4 minutes, until soft, and drain.
+    - Near the end of that time, soak the vermicelli in boiling water for 4 minutes, until soft, and drain.
     - Stir the lime juice into the broth, ladle it over the vermicelli and pile on the cucumber and mint.
 
 - title: Soto ayam
@@ -629,8 +629,8 @@
     - 2 lime, washed and halved
   steps:
     - Blend the shallots, ginger, turmeric, ground coriander and oil to a paste. Stir it with the lemongrass over a medium heat for 5 minutes, until it no longer smells raw.
-    - Add the chicken and stock and simmer for 28 minutes, until the meat is cooked through. Take it out and shred it.
-    - Meanwhile, boil the eggs for 10 minutes, until hard-boiled, and scald the vermicelli and cabbage in boiling water for 4 minutes.
+    - Add the chicken and stock and simmer for 28 minutes, until the meat is cooked through. Take it out and shred it, and discard the lemongrass.
+    - Meanwhile, boil the eggs for 10 minutes, until hard-boiled, then cool under the tap and peel. Scald the vermicelli and cabbage in boiling water for 4 minutes, until soft, and drain.
     - Arrange the vermicelli, cabbage, chicken and halved eggs in bowls, pour on the hot broth and squeeze in plenty of lime.
 
 - title: Tinola, chicken and papaya broth
@@ -642,7 +642,7 @@
   temperature: hot
   form: chunky_soup
   servings: 3
-  minutes: 50
+  minutes: 55
   activeMinutes: 17
   toppings: [chicken-thigh, papaya, spinach]
   ingredients:
@@ -656,7 +656,7 @@
     - 90 g spinach, washed
   steps:
     - Cook the ginger and onion in the oil over a medium heat for 3 minutes, then add the chicken and turn it for 4 minutes, until white outside.
-    - Add the water and salt, cover and simmer on low for 15 minutes.
+    - Add the water and salt and bring to the boil. Cover and simmer on low for 15 minutes.
     - Put in the papaya and cook for 15 minutes, until it is fork-tender and the chicken is cooked through.
     - Lay the spinach on top, turn off the heat and cover for 2 minutes to wilt it.
 
@@ -697,7 +697,7 @@
   temperature: warm
   form: noodles
   servings: 2
-  minutes: 20
+  minutes: 30
   activeMinutes: 6
   toppings: [carrot]
   ingredients:
@@ -709,4 +709,4 @@
   steps:
     - Simmer the lemongrass and carrot in the stock under a lid, over a medium heat, for 7 minutes.
     - Add the vermicelli and cook for 4 minutes, until the strands are very soft.
-    - Remove every piece of lemongrass, stir in the oil and spread the soup between wide bowls for 6 minutes, until just warm.
+    - Remove every piece of lemongrass, stir in the oil and spread the soup between wide bowls for 15 minutes, until just warm.

@@ -251,12 +251,13 @@
     - 900 ml vegetable-stock
     - 160 g puy-lentils, rinsed
     - 2 tsp thyme, washed, leaves only
+    - 4 pinch salt
     - 600 g new-potatoes
     - 180 g chestnuts
     - 2 tbsp balsamic-vinegar
   steps:
     - Brown the shallots and mushrooms in the oil in a casserole over a medium-high heat for 10 minutes, stirring only now and then.
-    - Add the carrots, flour and tomato purée for 1 minute, then the stock, lentils and thyme. Half cover and simmer on low for 30 minutes, until the lentils are tender.
+    - Add the carrots, flour and tomato purée for 1 minute, then the stock, lentils, thyme and salt. Half cover and simmer on low for 30 minutes, until the lentils are tender.
     - Near the end of that time, boil the potatoes for 18 minutes, until they slip off a knife. Drain and crush them lightly.
     - Add the chestnuts and vinegar to the stew and bubble for 6 minutes, until glossy. Ladle over the potatoes.
 
@@ -520,7 +521,7 @@
   steps:
     - Cook the onions in the oil over a medium heat for 8 minutes, until their layers loosen. Stir in the ginger, cinnamon and harissa.
     - Add the squash, chickpeas and stock, cover and simmer on low for 15 minutes.
-    - Meanwhile, boil the quinoa for 14 minutes, until the little tails show, and drain well.
+    - Meanwhile, boil the quinoa for 14 minutes, until the little tails show, then drain well and keep it covered.
     - Drop the dates into the tagine and cook uncovered for 12 minutes, until the squash is tender and the sauce is syrupy.
     - Add the lemon juice to the tagine and serve on the quinoa with the coriander.
 
@@ -648,7 +649,7 @@
   temperature: hot
   form: stew
   servings: 4
-  minutes: 60
+  minutes: 65
   activeMinutes: 20
   ingredients:
     - 3 red-onion, very finely chopped
@@ -666,7 +667,7 @@
   steps:
     - Cook the onions in a dry, covered pan over a medium-low heat for 8 minutes, stirring often, until collapsed. Add the oil and cook uncovered for 7 minutes more.
     - Stir in the garlic, paprika, chilli powder, cardamom, allspice and tomato purée for 3 minutes, with a splash of water to stop them catching.
-    - Add the lentils, water and salt and simmer on low for 28 minutes, until thick enough to stand in a mound.
+    - Add the lentils, water and salt and bring to the boil. Simmer on low for 28 minutes, stirring often and adding water if it catches, until thick enough to stand in a mound.
     - Meanwhile, boil the millet for 18 minutes, until the beads open. Drain and serve with the lentils.
 
 - title: Shiro with tomato salad
@@ -741,7 +742,7 @@
   activeMinutes: 15
   toppings: [plantain]
   ingredients:
-    - 2 plantain, mostly black, thickly sliced
+    - 2 plantain, mostly black, peeled and thickly sliced
     - 2 tbsp rapeseed-oil
     - 1 onion, sliced
     - 20 g ginger, grated
@@ -776,14 +777,15 @@
     - 3 sweet-potato, peeled, in chunks
     - 1 red-chilli (infused), whole and pricked
     - 900 ml free-from-vegetable-stock
+    - 4 pinch salt
     - 140 g peanut-butter
     - 200 g spring-greens, shredded
     - 200 g long-grain-rice
     - 1 tbsp lime-juice
   steps:
     - Soften the onion in the oil over a medium heat for 6 minutes, then cook the tomato purée and garlic with it for 3 minutes, until rust-coloured.
-    - Add the sweet potatoes, chilli and stock and simmer for 12 minutes.
-    - Thin the peanut butter with a ladleful of the broth and stir it in with the spring greens. Simmer on low for 15 minutes, until small beads of oil rise.
+    - Add the sweet potatoes, chilli, stock and salt and simmer for 12 minutes.
+    - Thin the peanut butter with a ladleful of the broth and stir it in with the spring greens. Simmer on low for 15 minutes, stirring along the bottom, until small beads of oil rise.
     - Meanwhile, boil the rice for 12 minutes, until cooked, and drain it.
     - Take out the chilli, add the lime juice and serve the stew on the rice.
 
@@ -865,7 +867,7 @@
     - 1 tsp allspice
     - 1 red-chilli (infused), whole
     - 500 g pumpkin, peeled, in chunks
-    - 2 plantain, just yellow, thickly sliced
+    - 2 plantain, just yellow, peeled and thickly sliced
     - 480 g kidney-beans, rinsed
     - 160 g okra, trimmed
   steps:

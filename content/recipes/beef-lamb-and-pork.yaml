@@ -25,7 +25,7 @@
   steps:
     - Brown the mince in a non-stick pan over a high heat for 5 minutes. Add the onion, carrots and celery and cook on medium for 6 minutes.
     - Heat the oven to 200 °C (180 °C fan). Stir the tomato purée, lentils, stock and tamari into the mince. Simmer for 20 minutes, until thick and the beef is cooked through.
-    - Meanwhile, boil the potatoes for 18 minutes, let them steam dry and mash with the butter and milk.
+    - Meanwhile, boil the potatoes for 18 minutes, until soft. Drain, let them steam dry and mash with the butter and milk.
     - Put the filling in a 20 by 28 cm dish, top with the mash and rough it up with a fork. Bake for 25 minutes, until the ridges brown.
 
 - title: Beef stroganoff
@@ -171,9 +171,9 @@
     - 12 g parsley, washed and chopped
   steps:
     - Wet the bread, squeeze it out and knead it with the mince, egg and anchovies. Shape into balls 4 cm across.
-    - Poach in the gently simmering stock for 14 minutes, until cooked through and piping hot, then lift them out.
+    - Bring the stock to a gentle simmer in a wide pan. Add the meatballs, cover and poach for 14 minutes, turning once, until cooked through and piping hot, then lift them out.
     - Meanwhile, cook the rice in boiling water for 13 minutes, until soft, and drain.
-    - Melt the butter over a medium heat, stir in the flour and gradually whisk in the poaching stock. Simmer for 5 minutes.
+    - Melt the butter in another pan over a medium heat, stir in the flour and gradually whisk in the poaching stock. Simmer for 5 minutes.
     - Add the capers, lemon juice, crème fraîche and meatballs, warm through and serve on the rice with the parsley.
 
 - title: Stuffed cabbage rolls
@@ -233,7 +233,7 @@
   steps:
     - Cook the onion and peppers in the oil over a medium heat for 7 minutes. Turn up the heat, add the mince and brown it for 5 minutes with the cumin and chilli powder.
     - Add the tomatoes, beans, cocoa and salt. Half cover and simmer on low for 40 minutes, until dark, thick and cooked through, adding water if it sticks.
-    - Meanwhile, simmer the rice in plenty of water for 25 minutes, then drain and serve under the chilli.
+    - Near the end of that time, simmer the rice in plenty of water for 25 minutes, until tender, then drain and serve under the chilli.
 
 - title: Cuban picadillo
   introduction: Savoury mince with sweet raisins and briny olives in every forkful.
@@ -460,6 +460,7 @@
     - 1 tbsp rapeseed-oil
     - 400 g beef-mince
     - 1 tbsp curry-powder
+    - 4 pinch salt
     - 2 tbsp mango-chutney
     - 40 g sultanas
     - 2 egg
@@ -467,7 +468,7 @@
     - 200 g basmati-rice
     - 0.5 tsp turmeric
   steps:
-    - Heat the oven to 180 °C (160 °C fan). Leave the bread in the milk while you soften the onion in the oil over a medium heat for 6 minutes. Add the beef and curry powder and cook for 6 minutes, until no longer pink.
+    - Heat the oven to 180 °C (160 °C fan). Leave the bread in the milk while you soften the onion in the oil over a medium heat for 6 minutes. Add the beef, curry powder and salt and cook for 6 minutes, until no longer pink.
     - Squeeze the bread, saving the milk, and mash it into the meat with the chutney and sultanas. Press level in an 18 by 24 cm baking dish.
     - Beat the eggs into the milk, pour over and float the bay leaves on top. Bake for 35 minutes, until set.
     - Near the end of that time, boil the rice with the turmeric for 10 minutes, until tender, and drain. Lift off the bay as you serve.
@@ -498,8 +499,8 @@
     - 0.5 red-onion, in thin rings
   steps:
     - Pulse the peanuts to a coarse powder with the ginger, paprika, chilli powder, garlic granules and salt.
-    - Weave the beef on to metal skewers, brush with half the oil and press into the powder.
-    - Brush the plantain with the remaining oil. Grill both on medium-high for 12 minutes, turning once, until the plantain is tender and the beef is cooked through.
+    - Weave the beef on to metal skewers, brush with half the oil and press into the powder, then wash your hands.
+    - Brush the plantain with the remaining oil and grill on medium-high for 5 minutes. Add the skewers and grill both for 7 minutes, turning once, until the plantain is tender and the beef is cooked through.
     - Serve with the raw tomato and onion.
 
 - title: Keema with peas
@@ -609,6 +610,7 @@
     - 350 g lamb-mince
     - 1 onion, chopped
     - 1 tsp cinnamon
+    - 3 pinch salt
     - 400 g chopped-tomatoes
     - 30 g butter
     - 40 g plain-flour
@@ -617,9 +619,9 @@
     - 1 egg
   steps:
     - Heat the oven to 210 °C (190 °C fan). Brush the aubergines and potatoes with the oil and roast on trays for 25 minutes, until tender.
-    - Meanwhile, brown the lamb with the onion over a medium-high heat for 8 minutes. Add the cinnamon and tomatoes and simmer for 15 minutes, until thick.
+    - Meanwhile, brown the lamb with the onion over a medium-high heat for 8 minutes. Add the cinnamon, salt and tomatoes and simmer for 15 minutes, until thick.
     - Whisk the butter, flour and milk over a medium heat for 7 minutes, until thickened. Off the heat, beat in most of the cheese, then the egg.
-    - Layer the potatoes, half the aubergine, the lamb and the remaining aubergine. Cover with the sauce and the rest of the cheese.
+    - In a deep 20 by 28 cm dish, layer the potatoes, half the aubergine, the lamb and the remaining aubergine. Cover with the sauce and the rest of the cheese.
     - Lower the oven to 180 °C (160 °C fan) and bake for 35 minutes, until the top is set and the meat is cooked through. Stand for 15 minutes before cutting.
 
 - title: Kleftiko parcels
@@ -782,7 +784,7 @@
   temperature: hot
   form: flatbread
   servings: 4
-  minutes: 115
+  minutes: 120
   activeMinutes: 35
   toppings: [lamb-mince, parsley, red-onion, sumac]
   ingredients:
@@ -801,8 +803,8 @@
   steps:
     - Knead the flour, yeast, half the salt and the water for 7 minutes. Cover and leave to double for 1 hour.
     - Meanwhile, chop the red pepper and half the onion very finely, squeeze dry and mix with the lamb, tomato purée, chilli flakes and remaining salt.
-    - Heat the oven to 240 °C (220 °C fan) for 15 minutes, with baking trays inside. Flatten the dough into rounds 20 cm across and 2 mm thick, and press the meat thinly right to the edges.
-    - Bake for 7 minutes, until the rims brown and the lamb is cooked through. Allow 8 minutes for the next batch.
+    - Heat the oven to 220 °C (200 °C fan) for 15 minutes, with baking trays inside. On baking paper, flatten the dough into rounds 20 cm across and 2 mm thick, and press the meat thinly right to the edges. Wash your hands.
+    - Wearing oven gloves, slide them on their paper on to the hot trays. Bake for 9 minutes, until the rims brown and the lamb is cooked through. Allow 10 minutes for the next batch.
     - Slice the remaining onion, toss with the parsley, sumac and the juice of the lemon, and fold inside each one.
 
 - title: Bamia, lamb and okra stew
@@ -833,7 +835,7 @@
     - Colour the lamb and onion in the oil over a medium-high heat for 8 minutes. Add the garlic and ground coriander and stir for 1 minute.
     - Add the tomatoes, water and salt and simmer under a lid for 55 minutes.
     - Push the okra into the sauce with the tamarind. Cook for 25 minutes, shaking the pan rather than stirring, until the pods are soft and the lamb is cooked through.
-    - Meanwhile, cook the rice in boiling water for 25 minutes, and drain it to serve with the stew.
+    - Meanwhile, cook the rice in boiling water for 25 minutes, until tender, and drain it to serve with the stew.
 
 - title: Cumin lamb with peppers
   introduction: A dry, aromatic stir-fry from north-west China, crusted with crushed seeds.
@@ -927,7 +929,7 @@
   temperature: hot
   form: stew
   servings: 4
-  minutes: 70
+  minutes: 50
   activeMinutes: 20
   toppings: [pork-loin, butter-beans, spring-greens]
   ingredients:
@@ -943,7 +945,7 @@
     - 200 g spring-greens, shredded
   steps:
     - Brown the pork in the oil over a medium-high heat for 5 minutes. Add the onion, carrots and garlic and cook for 6 minutes more.
-    - Stir in the paprika, tomato purée and stock. Cover and simmer very gently for 35 minutes, until the pork is tender and cooked through.
+    - Stir in the paprika, tomato purée and stock. Cover and simmer very gently for 15 minutes, until the carrots are nearly tender and the pork is cooked through.
     - Add the beans, crushing a few, and the greens. Simmer uncovered for 10 minutes, until the sauce is thick and the greens are soft.
 
 - title: Sweet and sour pork with pineapple
@@ -1015,7 +1017,7 @@
   temperature: warm
   form: stew
   servings: 2
-  minutes: 70
+  minutes: 77
   activeMinutes: 15
   toppings: [pork-mince, chinese-leaf]
   ingredients:
@@ -1032,7 +1034,7 @@
     - Stir the pork, tofu, cornflour, spring onion, ginger and salt in one direction for 2 minutes, until tacky. Shape into balls 6 cm across.
     - Bring half the Chinese leaf and the stock to a simmer. Lower in the meatballs and cover with the remaining leaves.
     - Put on a lid and cook on low for 40 minutes, until cooked through and soft enough to cut with a spoon.
-    - Push the noodles into the broth for 6 minutes, then snip them short. Cool in bowls for 8 minutes, until just warm.
+    - Push the noodles into the broth for 6 minutes, then snip them short. Cool in wide bowls for 15 minutes, until just warm.
 
 - title: Steamed pork and egg custard with rice
   introduction: A wobbly savoury custard with fine crumbs of pork, to spoon over soft rice.
@@ -1043,7 +1045,7 @@
   temperature: warm
   form: bowl
   servings: 2
-  minutes: 38
+  minutes: 42
   activeMinutes: 10
   ingredients:
     - 130 g pork-mince
@@ -1053,9 +1055,9 @@
     - 1 tsp tamari
   steps:
     - Loosen the pork in the stock with a fork until no lumps are left, then beat in the eggs.
-    - Pour into a shallow dish, cover with foil and steam over a medium-low heat for 22 minutes, until the custard is set in the middle and the pork is cooked through.
-    - Meanwhile, boil the rice for 16 minutes, so that it is softer than usual, and drain.
-    - Trickle the tamari over the custard and leave for 7 minutes, until just warm. Scoop it on to the rice.
+    - Pour into a heatproof dish to a depth of about 2 cm, cover with foil and steam over gently simmering water for 22 minutes, until the custard is set in the middle and the pork is cooked through.
+    - Near the end of that time, boil the rice for 16 minutes, so that it is softer than usual, and drain.
+    - Lift out the dish in oven gloves and uncover it. Trickle the tamari over the custard and leave for 10 minutes, until just warm. Scoop it on to the rice.
 
 - title: Ginger pork with shredded cabbage
   introduction: A Japanese lunch of hot, gingery slices against a cold, crisp heap of cabbage.

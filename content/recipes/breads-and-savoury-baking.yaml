@@ -145,7 +145,7 @@
   activeMinutes: 15
   toppings: [walnuts]
   ingredients:
-    - 500 g spelt-flour, wholegrain
+    - 500 g spelt-flour
     - 6 g dried-yeast
     - 1 tsp salt
     - 0.5 tsp caraway-seeds
@@ -185,7 +185,7 @@
     - Blend half the oats to a powder. Mix with the whole oats, pumpkin seeds, hemp seeds, linseed, chia seeds and salt.
     - Add the water, oil and maple syrup and stir until very thick. Press into a lined 21 cm loaf tin and soak in the fridge for 2 hours.
     - Heat the oven to 190 °C (170 °C fan) and bake for 35 minutes, until the loaf holds its shape.
-    - Take it out of the tin and bake upside down on the oven shelf for 35 minutes more, until crusty all over.
+    - Wearing oven gloves, take it out of the tin and bake upside down on the oven shelf for 35 minutes more, until crusty all over.
     - Cool for 2 hours before slicing. Freeze what you will not eat within 24 hours, and toast it from frozen.
 
 - title: Buttermilk cornbread
@@ -238,7 +238,7 @@
     - Whisk the flour, water, yeast, sugar and salt hard for 2 minutes. Cover and keep warm for 40 minutes, until frothy.
     - Whisk in the baking powder. Grease some 9 cm metal rings and a non-stick pan with the oil and set them over a medium-high heat.
     - Ladle batter 1 cm deep into each ring. Cook for 2 minutes, until bubbles rise, then turn the heat low for 7 minutes, until the tops are dry and full of holes.
-    - Lift off the rings and flip for 30 seconds to colour. Allow 10 minutes for the next batch, and eat them fresh or toasted.
+    - Lift off the hot rings with tongs and flip for 30 seconds to colour. Allow 10 minutes for the next batch, and eat them fresh or toasted.
 
 - title: Wholemeal chapatis
   introduction: Thin, supple everyday breads that balloon in a dry pan.
@@ -272,7 +272,7 @@
   temperature: hot
   form: flatbread
   servings: 6
-  minutes: 100
+  minutes: 108
   activeMinutes: 25
   toppings: [zaatar, tomato, mint]
   ingredients:
@@ -286,9 +286,9 @@
     - 10 g mint, washed
   steps:
     - Knead the flour, yeast, salt and water with a spoonful of the oil for 7 minutes, until springy. Let it double in a covered bowl for 1 hour.
-    - Heat the oven to 240 °C (220 °C fan) with a heavy tray inside, and stir the za'atar into the rest of the oil.
-    - Roll out a 16 cm round for each serving, dent it all over with your fingertips and spread with the paste.
-    - Slide half of them on to the hot tray and bake for 7 minutes, until the rims are barely golden. Give the others 7 minutes too.
+    - Heat the oven to 220 °C (200 °C fan) with a heavy tray inside, and stir the za'atar into the rest of the oil.
+    - On baking paper, roll out a 16 cm round for each serving, dent it all over with your fingertips and spread with the paste.
+    - Wearing oven gloves, slide half of them on their paper on to the hot tray and bake for 9 minutes, until the rims are barely golden. Give the others 9 minutes too.
     - Scatter with the tomatoes and mint, and fold to eat.
 
 - title: Simit, sesame bread rings

@@ -34,7 +34,7 @@
   temperature: room
   form: loaf
   servings: 10
-  minutes: 135
+  minutes: 150
   activeMinutes: 15
   toppings: [prunes]
   ingredients:
@@ -49,9 +49,9 @@
     - 50 g malted-milk-powder
     - 2 tsp baking-powder
   steps:
-    - Brew the tea in the water for 4 minutes, take out the bag and pour it over the prunes, treacle and most of the syrup. Soak for 20 minutes while the oven heats to 160 °C (140 °C fan).
+    - Brew the tea in the water for 4 minutes, take out the bag and pour the tea over the prunes, treacle and most of the syrup. Soak for 20 minutes while the oven heats to 160 °C (140 °C fan).
     - Beat in the eggs, followed by the flour, bran, malted milk powder and baking powder.
-    - Pour into a lined 21 cm loaf tin and bake for 60 minutes, until firm when pressed in the centre.
+    - Pour into a lined 21 cm loaf tin and bake for 75 minutes, until firm in the centre and a skewer finds no wet batter.
     - Brush the hot top with the last of the syrup and cool in the tin for 40 minutes.
 
 - title: Bara brith
@@ -63,7 +63,7 @@
   temperature: room
   form: loaf
   servings: 12
-  minutes: 500
+  minutes: 535
   activeMinutes: 12
   toppings: [raisins, sultanas]
   ingredients:
@@ -76,7 +76,7 @@
     - 270 g self-raising-flour
     - 2 tsp mixed-spice
   steps:
-    - Steep the tea in the water for 5 minutes and take out the bags. Add the raisins, sultanas and sugar, cover, and once cool leave in the fridge for 6 hours.
+    - Steep the tea in the water for 5 minutes and take out the bags. Add the raisins, sultanas and sugar and cool for 30 minutes, then cover and leave in the fridge for 6 hours.
     - Heat the oven to 160 °C (140 °C fan). Stir the egg, flour and mixed spice into the fruit and all its liquid.
     - Level the mixture in a lined 23 cm loaf tin and bake for 75 minutes, until a skewer pushed to the bottom comes out clean.
     - Cool on a rack for 45 minutes, and cut into thick slices.
@@ -146,7 +146,7 @@
   temperature: room
   form: loaf
   servings: 10
-  minutes: 120
+  minutes: 130
   activeMinutes: 12
   toppings: [dates]
   ingredients:
@@ -161,7 +161,7 @@
     - Heat the oat drink over a medium heat for 3 minutes, until nearly boiling. Take it off and add the dates, bicarbonate of soda and bran.
     - Leave to soften for 15 minutes, and heat the oven to 170 °C (150 °C fan).
     - Squash the dates roughly with a fork, then mix in the oil, orange zest and flour.
-    - Spread in a lined 21 cm loaf tin and bake for 55 minutes, until the crack along the top looks dry.
+    - Spread in a lined 21 cm loaf tin and bake for 65 minutes, until a skewer in the centre finds no wet batter.
     - Slice after 35 minutes, and have something to drink with it.
 
 - title: Carrot cake with quark frosting
@@ -256,7 +256,7 @@
   temperature: room
   form: cake
   servings: 12
-  minutes: 105
+  minutes: 115
   activeMinutes: 18
   toppings: [vegan-dark-chocolate]
   ingredients:
@@ -272,7 +272,7 @@
   steps:
     - Heat the oven to 180 °C (160 °C fan). Hold back a generous splash of the soya drink and blend the rest with the beetroot, oil, sugar and vinegar.
     - Sift the flour, cocoa and bicarbonate of soda into a bowl and whisk in the crimson liquid.
-    - Pour at once into a lined 20 cm round tin. Bake for 40 minutes, until a skewer brings out only damp crumbs, and cool for 45 minutes.
+    - Pour at once into a lined 20 cm round tin. Bake for 50 minutes, until a skewer brings out only damp crumbs, and cool for 45 minutes.
     - Warm the chocolate with the reserved soya drink over a very low heat for 2 minutes, stirring until glossy, and spread it on top.
 
 - title: Olive oil and polenta cake with plums
@@ -311,7 +311,7 @@
   temperature: warm
   form: cake
   servings: 10
-  minutes: 85
+  minutes: 90
   activeMinutes: 20
   toppings: [pear]
   ingredients:
@@ -328,8 +328,8 @@
     - Heat the oven to 180 °C (160 °C fan). Line a solid-based 22 cm tin, spread the syrup over the bottom and arrange the pears in a circle.
     - Beat the butter and sugar for 3 minutes, until fluffy, then beat in the eggs and fresh ginger.
     - Fold in the flour and ground ginger by turns with the buttermilk, and smooth the batter over the fruit.
-    - Bake for 40 minutes, until the sponge is firm and has shrunk a little from the tin.
-    - Wait 20 minutes, until just warm, then invert on to a plate and peel away the paper.
+    - Bake for 45 to 50 minutes, until the sponge is firm and a skewer in the centre comes out clean.
+    - Wait 20 minutes, until just warm, then invert on to a plate in oven gloves and peel away the paper.
 
 - title: Rhubarb crumble cake
   introduction: Sponge, sharp pink fruit and a rubbly top come together in a single tin.
@@ -438,7 +438,7 @@
     - Whisk the eggs and sugar for 5 minutes, until doubled in volume, then add the milk, oil and vanilla.
     - Sift in the plain flour and cornflour, fold until smooth and rest the batter for 25 minutes.
     - Sift over the baking powder, fold it in thoroughly and pour into a lined 18 cm tin.
-    - Tie a cloth round the steamer lid to catch drips, with its ends well clear of the hob. Steam over a medium-high heat for 30 minutes, until a skewer comes out clean.
+    - Tie a cloth round the steamer lid to catch drips, with its ends well clear of the hob. Steam over a medium-high heat for 30 minutes, topping up with boiling water if it runs low, until a skewer comes out clean.
     - Slice after 18 minutes, when it is just warm.
 
 - title: Courgette and lime cake
@@ -450,7 +450,7 @@
   temperature: room
   form: cake
   servings: 12
-  minutes: 110
+  minutes: 120
   activeMinutes: 18
   toppings: [lime, icing-sugar]
   ingredients:
@@ -466,7 +466,7 @@
   steps:
     - Heat the oven to 180 °C (160 °C fan). Grate the rind from the limes and squeeze them.
     - Stir the courgette, caster sugar, oil, yoghurt and ginger with half the juice and most of the rind. Add the flour and bicarbonate of soda and mix briefly.
-    - Bake in a lined 20 cm round tin for 45 minutes, until the centre bounces back. Leave on a rack for 45 minutes.
+    - Bake in a lined 20 cm round tin for 55 minutes, until a skewer in the centre comes out clean. Leave on a rack for 45 minutes.
     - Slacken the icing sugar with enough of the remaining juice to make it pour, drizzle it over and finish with the rest of the rind.
 
 - title: Honey spice cake with rye
@@ -529,7 +529,7 @@
   texture: soft
   temperature: room
   form: muffins
-  servings: 10
+  servings: 12
   minutes: 65
   activeMinutes: 12
   toppings: [blueberries, oats]
@@ -546,7 +546,7 @@
   steps:
     - Soak most of the oats in the buttermilk for 15 minutes while the oven heats to 200 °C (180 °C fan).
     - Beat in the egg, oil, sugar and apple purée.
-    - Add the flour, baking powder and blueberries together and fold with as few strokes as you can. Spoon into paper cases in a muffin tin and sprinkle with the dry oats.
+    - Add the flour, baking powder and blueberries together and fold with as few strokes as you can. Put a paper case for each serving in a muffin tin, fill them and sprinkle with the dry oats.
     - Bake for 22 minutes, until the berries have burst and the tops are firm. Move to a rack for 15 minutes.
 
 - title: Pumpkin and seed muffins
@@ -575,7 +575,7 @@
   steps:
     - Heat the oven to 190 °C (170 °C fan). Stir the linseed into the oat drink and give it 5 minutes to thicken.
     - Whisk in the pumpkin purée, maple syrup and oil, then the gluten-free flour, buckwheat flour, baking powder and mixed spice.
-    - Mound into a lined muffin tin and press the pumpkin seeds thickly over the tops.
+    - Put a paper case for each serving in a muffin tin, mound in the batter and press the pumpkin seeds thickly over the tops.
     - Bake for 27 minutes, until cracked and a skewer comes out dry. They need 25 minutes of cooling for the crumb to firm.
 
 - title: Raspberry and ricotta muffins
@@ -586,7 +586,7 @@
   texture: soft
   temperature: room
   form: muffins
-  servings: 9
+  servings: 12
   minutes: 58
   activeMinutes: 13
   toppings: [raspberries]
@@ -602,7 +602,7 @@
   steps:
     - Heat the oven to 190 °C (170 °C fan) and beat the ricotta until smooth. Add the eggs, sugar, butter and vanilla.
     - Fold in the flour and almonds to make a thick batter.
-    - Half fill a muffin case for each serving and drop in half the raspberries. Cover with the remaining batter and press the other berries on top.
+    - Put a paper case for each serving in a muffin tin, half fill them and drop in half the raspberries. Cover with the remaining batter and press the other berries on top.
     - Bake for 24 minutes, until pale gold and firm in the centre, and cool for 20 minutes.
 
 - title: Lemon and poppy seed muffins
@@ -630,7 +630,7 @@
   steps:
     - Heat the oven to 190 °C (170 °C fan). Mix the flour, baking powder and poppy seeds with most of the sugar.
     - In a jug, whisk the yoghurt, soya drink, oil, lemon zest and half the lemon juice. Pour into the bowl and stir until barely combined.
-    - Divide among muffin cases and bake for 21 minutes, until peaked and springy.
+    - Put a paper case for each serving in a muffin tin, fill them and bake for 21 minutes, until peaked and springy.
     - Stir the leftover sugar into the leftover juice and spoon it over the hot muffins. It dries to a crust in 20 minutes.
 
 - title: Banana and rice flour mini muffins
@@ -678,7 +678,7 @@
   steps:
     - Put a tray in the oven and heat it to 220 °C (200 °C fan). Save a little flour for the worktop, and rub the butter into the rest with the baking powder.
     - Add the sugar and nearly all the milk, and stir with a knife until the dough gathers.
-    - Fold it over on itself a few times, press out 3 cm deep and cut into rounds 6 cm across.
+    - Fold it over on itself a few times, press out 2.5 cm deep and cut into rounds 6 cm across.
     - Paint the tops with the remaining milk and bake on the hot tray for 12 minutes, until tall and golden with a split round the middle.
     - Cool under a tea towel for 15 minutes.
 
@@ -1087,7 +1087,7 @@
     - 20 g peanuts, chopped
   steps:
     - As the oven heats to 180 °C (160 °C fan), stir the peanut butter, sugar, egg and bicarbonate of soda until the mixture stiffens.
-    - Roll into small balls, flatten them on a lined tray with a criss-cross of the fork and press on the chopped peanuts.
+    - Roll into balls 3 cm across, flatten them on a lined tray with a criss-cross of the fork and press on the chopped peanuts.
     - Bake for 11 minutes, until puffed and set.
     - They break if moved hot, so wait 8 minutes, until just warm.
 

@@ -56,7 +56,7 @@
   steps:
     - Mix a quarter of the yoghurt with the garam masala, paprika, ginger, garlic, lemon juice and salt. Work it into the chicken and chill for 2 hours. Towards the end, heat the oven to 230 °C (210 °C fan).
     - Roast on a rack over a lined tray for 22 minutes, until dark at the tips and the juices run clear.
-    - Meanwhile, boil the rice for 10 minutes, until tender, and drain. Squeeze the cucumber and stir it into the remaining yoghurt with the mint.
+    - Meanwhile, boil the rice for 10 minutes, until tender, and drain. With washed hands, squeeze the cucumber and stir it into the remaining yoghurt with the mint.
     - Slice the chicken over the rice, with a generous helping of raita.
 
 - title: Chicken saag
@@ -85,10 +85,10 @@
     - 80 g natural-yoghurt
   steps:
     - Crackle the cumin seeds in the oil over a medium heat, then add the onion, garlic and chilli and cook for 8 minutes, until browning.
-    - Meanwhile, boil the brown rice for 25 minutes, until tender with a little chew.
+    - Meanwhile, boil the brown rice for 25 minutes, until tender with a little chew, then drain and cover it.
     - Add the chicken and ground coriander to the onion and stir for 4 minutes.
     - Tip in the spinach, salt and a good splash of water. Cover and simmer for 20 minutes, stirring now and then, until the chicken is cooked through.
-    - Ripple the yoghurt through the curry and serve with the drained rice.
+    - Ripple the yoghurt through the curry and serve with the rice.
 
 - title: Keralan chicken and potato ishtu
   introduction: A white coconut stew, scented with whole spices rather than heated by them.
@@ -144,9 +144,9 @@
     - 15 g basil, washed
   steps:
     - Boil a ladle of the coconut milk with the curry paste over a medium-high heat for 3 minutes, until thick and fragrant.
-    - Add the remaining coconut milk and the aubergine and simmer for 8 minutes.
+    - Add the remaining coconut milk and the aubergine, cover and simmer for 8 minutes.
     - Meanwhile, boil the jasmine rice for 11 minutes, until tender, drain and keep it covered.
-    - Slide the chicken and sugar snaps into the curry and simmer for 6 minutes, until the meat is no longer pink inside.
+    - Slide the chicken and sugar snaps into the curry, cover again and simmer for 6 minutes, until the meat is no longer pink inside.
     - Season the curry with the fish sauce and lime, stir in the basil and ladle over the rice.
 
 - title: Thai basil chicken
@@ -205,7 +205,7 @@
   steps:
     - Coat the chicken in the turmeric, ground coriander and a quarter of the coconut milk. Refrigerate for 30 minutes.
     - Meanwhile, steep the cucumber and shallot in the vinegar and half the sugar.
-    - Weave the chicken on to metal skewers and grill on high for 10 minutes, turning once, until cooked through.
+    - Weave the chicken on to metal skewers, wash your hands and grill on high for 10 minutes, turning once, until cooked through.
     - Meanwhile, boil the rice for 11 minutes, until the grains are soft.
     - Whisk the peanut butter and tamari with the remaining coconut milk and sugar over a low heat for 2 minutes. Serve with the skewers, drained rice and relish.
 
@@ -335,7 +335,7 @@
   temperature: warm
   form: patties
   servings: 2
-  minutes: 35
+  minutes: 40
   activeMinutes: 15
   ingredients:
     - 120 g sushi-rice, rinsed
@@ -350,7 +350,7 @@
     - Simmer the rice in plenty of water for 20 minutes, until very soft, then drain.
     - Meanwhile, knead the mince, tofu, ginger and most of the cornflour until sticky. With wet hands, shape ovals 5 cm long.
     - Meanwhile, bring the measured water, tamari and sugar to a simmer in a frying pan. Add the patties, cover and poach on low for 10 minutes, until cooked through.
-    - Mix the remaining cornflour with a splash of cold water and swirl it in for 1 minute to glaze. Spoon over the rice and cool for 5 minutes, until just warm.
+    - Mix the remaining cornflour with a splash of cold water and swirl it in for 1 minute to glaze. Spoon over the rice and cool for 10 minutes, until just warm.
 
 - title: Chicken and cashew stir-fry
   introduction: Golden nuts and crisp celery in a light hoisin glaze.
@@ -389,7 +389,7 @@
   temperature: warm
   form: bowl
   servings: 2
-  minutes: 25
+  minutes: 32
   activeMinutes: 15
   toppings: [chicken-breast, courgette]
   ingredients:
@@ -405,7 +405,7 @@
     - Boil the rice for 15 minutes, until very soft, and drain.
     - Meanwhile, simmer the courgette in the stock, covered, for 7 minutes, until it squashes easily. Beat the chicken with the egg white, cornflour, salt and a good splash of cold water.
     - Stir the chicken into the pan over a low heat for 4 minutes, until it forms soft white curds and is cooked through.
-    - Add the sesame oil, spread over the rice in wide bowls and leave for 3 minutes, until just warm.
+    - Add the sesame oil, spread over the rice in wide bowls and leave for 10 minutes, until just warm.
 
 - title: Steamed chicken with shiitake
   introduction: A Cantonese home dish that makes its own clear, gingery gravy.
@@ -432,7 +432,7 @@
     - Mix the chicken with the tamari, cornflour, oil, ginger and a splash of water, and leave in the fridge for 15 minutes.
     - Spread it in a heatproof rimmed dish with the mushrooms. Steam, covered, over briskly boiling water for 15 minutes, until no pink remains.
     - Meanwhile, give the rice 11 minutes in boiling water, until tender, and drain.
-    - Stir the juices in the dish, then spoon everything over the rice with the spring onion.
+    - Lift out the dish in oven gloves and stir the juices, then spoon everything over the rice with the spring onion.
 
 - title: Dak galbi with cabbage and sweet potato
   introduction: Korean chicken, sweet and fiery, cooked in one wide pan with its vegetables.
@@ -521,7 +521,7 @@
     - Pick out the chicken, pat it dry and brown in the oil over a high heat for 5 minutes. Set aside.
     - Lower the heat and cook the onions with their marinade for 18 minutes, until slumped and golden.
     - Add the chicken, stock, chilli and olives and simmer, covered, for 25 minutes, until cooked through.
-    - Meanwhile, boil the rice for 11 minutes, until tender, and drain. Remove the chilli and heap the yassa on top.
+    - Near the end of that time, boil the rice for 11 minutes, until tender, and drain. Remove the chilli and heap the yassa on top.
 
 - title: Doro wat with egg
   introduction: Ethiopia's feast-day stew gets its depth from onions cooked very slowly.
@@ -552,8 +552,8 @@
     - Cook the onions in a covered heavy pan with a splash of the water over a low heat for 25 minutes, stirring often, until almost a paste.
     - Add the ghee, ginger, garlic, paprika, chilli powder and cardamom and stir for 5 minutes, until dark red.
     - Add the chicken, salt and remaining water and simmer for 30 minutes, until thick and cooked through.
-    - Meanwhile, boil the eggs for 10 minutes, until hard-boiled, and the millet in another pan for 15 minutes, until tender.
-    - Peel and score the eggs, turn them in the sauce for 5 minutes and serve on the drained millet.
+    - Near the end of that time, boil the eggs for 10 minutes, until hard-boiled, and the millet in another pan for 15 minutes, until tender. Drain and cover the millet.
+    - Cool the eggs under the tap, then peel and score them. Turn them in the sauce for 5 minutes and serve on the millet.
 
 - title: Kuku paka, coconut chicken from Mombasa
   introduction: Grilling the chicken first lends a little smoke to the coconut sauce.

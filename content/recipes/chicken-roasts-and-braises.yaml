@@ -23,7 +23,7 @@
     - Heat the oven to 200 °C (180 °C fan). Toss the potatoes in a tin with half the oil and the salt. Roast for 15 minutes.
     - Turn the chicken, courgette, garlic and thyme in the remaining oil and add them to the tin with the lemon.
     - Roast for 30 minutes more, until the chicken is golden and its juices run clear.
-    - Squeeze the soft garlic and roasted lemon into the tin and stir to coat everything.
+    - With a fork, as they are very hot, press the garlic from its skins and the juice from the lemon, and stir to coat everything.
 
 - title: Chicken cacciatore
   introduction: A hunter's stew of tomato, rosemary and olives, spooned over soft polenta.
@@ -92,7 +92,7 @@
   temperature: warm
   form: stew
   servings: 4
-  minutes: 90
+  minutes: 100
   activeMinutes: 15
   toppings: [chicken-thigh, carrot, leek, turnip]
   ingredients:
@@ -108,7 +108,7 @@
     - Bring the chicken, stock, bay and thyme to a simmer and skim off the froth. Cover and cook on the lowest heat for 35 minutes.
     - Add the potatoes, carrots, turnips and leek and poach for 35 minutes more, until the vegetables crush easily and the chicken falls apart.
     - Lift out the bay and thyme, and pull the meat into short, fine shreds.
-    - Ladle into bowls with plenty of broth and leave for 8 minutes, until just warm.
+    - Ladle into wide bowls with plenty of broth and leave for 15 minutes, until just warm.
 
 - title: Normandy chicken with apples
   introduction: Buttery apple wedges bring a soft sweetness to a creamy pan sauce.
@@ -164,7 +164,7 @@
   steps:
     - Heat the oven to 190 °C (170 °C fan). Soften the leeks in the butter over a medium heat for 7 minutes. Add the chicken and stir for 4 minutes, until white all over.
     - Sprinkle in the flour, then add the milk little by little and simmer for 4 minutes, until thick. Mix in the Cheddar and mustard.
-    - Tip into a 23 cm pie dish. Brush the filo with the oil, scrunch each sheet loosely and cover the filling.
+    - Tip into a deep 23 cm pie dish. Brush the filo with the oil, scrunch each sheet loosely and cover the filling.
     - Bake for 25 minutes, until the pastry is deep gold and the chicken is cooked through.
 
 - title: Chicken and dumplings
@@ -176,7 +176,7 @@
   temperature: warm
   form: stew
   servings: 4
-  minutes: 85
+  minutes: 92
   activeMinutes: 25
   toppings: [chicken-thigh, carrot]
   ingredients:
@@ -194,7 +194,7 @@
     - Add the chicken, cover and simmer for 40 minutes, until it falls apart. Shred it finely in the pot.
     - Rub the remaining butter into the remaining flour and stir in the milk to make a sticky dough.
     - Drop small spoonfuls on to the stew, cover and simmer for 15 minutes, until puffed and dry in the middle.
-    - Split the dumplings in bowls so that they soak up the gravy, and wait 8 minutes, until just warm.
+    - Split the dumplings in bowls so that they soak up the gravy, and wait 15 minutes, until just warm.
 
 - title: Chicken piccata with green beans
   introduction: Thin cutlets in a sharp, glossy sauce of lemon and capers.
@@ -253,7 +253,7 @@
     - Heat the oven to 220 °C (200 °C fan). Stir the breadcrumbs and oil in a frying pan over a medium heat for 4 minutes, until pale gold, and tip on to a plate.
     - Beat the chicken out to 1 cm thick and season it with the salt. Coat it in the flour, then the egg, then the crumbs.
     - Bake on a rack for 15 minutes, until crisp and cooked through.
-    - Meanwhile, squeeze the cucumber in a clean cloth and dress it with the soured cream, vinegar and dill. Heap beside the schnitzels.
+    - Meanwhile, wash your hands and the board. Squeeze the cucumber in a clean cloth and dress it with the soured cream, vinegar and dill. Heap beside the schnitzels.
 
 - title: Chicken paprikash
   introduction: Slow-cooked onion and sweet paprika make a brick-red sauce for ribbons of pasta.
@@ -310,7 +310,7 @@
     - 10 g parsley, washed
   steps:
     - Whisk the oil, lemon juice, oregano and salt, and set half aside for the salad. Mix the rest with the chicken and garlic and chill for 30 minutes.
-    - Thread on to metal skewers and grill on high for 12 minutes, turning often, until browned with no pink in the centre.
+    - Thread on to metal skewers, wash your hands and grill on high for 12 minutes, turning often, until browned with no pink in the centre.
     - Meanwhile, boil the rice for 12 minutes, until tender, and drain. Toss the tomatoes, onion and parsley in the saved dressing.
     - Lay the skewers on the rice and spoon the salad and its juices alongside.
 
@@ -323,7 +323,7 @@
   temperature: hot
   form: traybake
   servings: 2
-  minutes: 50
+  minutes: 55
   activeMinutes: 10
   toppings: [chicken-thigh, sweet-potato, watercress]
   ingredients:
@@ -426,7 +426,7 @@
   steps:
     - Heat the oven to 200 °C (180 °C fan). Rub the chicken with a little of the oil, the allspice and a quarter of the sumac. Roast for 25 minutes, until the juices run clear.
     - Meanwhile, stew the onions and salt in the remaining oil over a low heat for 22 minutes, until meltingly soft. Stir in the rest of the sumac.
-    - Spread the onions over the pittas and top with the torn chicken, its juices and the pine nuts.
+    - Spread the onions over the pittas and top with the sliced chicken, its juices and the pine nuts.
     - Return to the oven for 5 minutes to crisp the edges, then add the parsley.
 
 - title: Shish taouk with bulgur
@@ -523,7 +523,7 @@
   temperature: warm
   form: plate
   servings: 2
-  minutes: 55
+  minutes: 58
   activeMinutes: 25
   ingredients:
     - 3 white-bread, crusts removed
@@ -538,7 +538,7 @@
     - Soak the bread in half the milk, then blend with the chicken, egg white and nutmeg to a very smooth paste. Chill for 25 minutes.
     - Meanwhile, boil the carrot and rice for 20 minutes, until very soft. Drain and blend in a clean jug with the butter, the remaining milk and enough hot water to make a pouring sauce.
     - Shape the paste into ovals with two spoons and slip them into barely simmering water. Poach for 10 minutes, turning once, until set and cooked through.
-    - Drain the quenelles, coat them in the sauce and leave for 5 minutes, until just warm.
+    - Heat the sauce through in a small pan. Drain the quenelles, coat them in the sauce and leave for 5 minutes, until just warm.
 
 - title: Milk-braised chicken with sage and polenta
   introduction: Long, slow cooking in milk leaves the meat tender enough to mash into its sauce.
@@ -549,7 +549,7 @@
   temperature: warm
   form: mash
   servings: 2
-  minutes: 70
+  minutes: 75
   activeMinutes: 15
   toppings: [chicken-thigh]
   ingredients:
@@ -562,10 +562,10 @@
     - 10 g italian-hard-cheese, finely grated
     - 500 ml water
   steps:
-    - Put the chicken, milk, sage, bay leaf and salt in a small pan. Half cover and keep at the gentlest simmer for 55 minutes, until the meat falls apart. The milk may separate.
+    - Put the chicken, milk, sage, bay leaf and salt in a small pan. Half cover and keep at the gentlest simmer for 55 minutes, stirring now and then and adding water if it runs low, until the meat falls apart. The milk may separate.
     - Near the end of that time, bring the water to the boil in another pan, whisk in the polenta and stir on low for 10 minutes, adding more water to keep it loose. Beat in the cheese.
     - Discard the sage and bay, chop the chicken very finely and blend the milk smooth, then stir them back together.
-    - Spoon over the polenta and let it stand for 5 minutes, until just warm.
+    - Spoon over the polenta and let it stand for 10 minutes, until just warm.
 
 - title: Cold poached chicken with green sauce and potatoes
   introduction: Cool slices with a bright herb dressing, and almost no cooking smell.
@@ -632,7 +632,7 @@
   temperature: warm
   form: stew
   servings: 2
-  minutes: 45
+  minutes: 50
   activeMinutes: 10
   toppings: [chicken-mince, potato]
   ingredients:
@@ -646,7 +646,7 @@
     - Stir the mince into the cold stock in a saucepan, breaking it up completely so that it cooks in fine, soft grains.
     - Bring to a simmer with the potato, thyme and salt. Cover and cook on low for 25 minutes, until the chicken is cooked through and the potato is collapsing.
     - Slake the cornflour with a little cold water and stir it in for 2 minutes to make a gravy.
-    - Spoon into shallow bowls and leave for 7 minutes, until just warm.
+    - Spoon into shallow bowls and leave for 12 minutes, until just warm.
 
 - title: Ají de gallina, creamy Peruvian chicken
   introduction: Shredded chicken in a yellow sauce thickened with bread and walnuts.
@@ -768,4 +768,4 @@
     - Heat the oven to 220 °C (200 °C fan). On a large tray, toss the chicken, red pepper, yellow pepper and onion with the oil, paprika, cumin and salt.
     - Roast in a single layer for 18 minutes, until the vegetables catch and the chicken has no pink inside.
     - Lay the tortillas on top for 1 minute to warm through.
-    - Squeeze the lime over the tray, spread the tortillas with the yoghurt, then fill and fold.
+    - Squeeze the lime over the tray, spread the tortillas with the yoghurt, then fill and fold. Eat what does not fit alongside.

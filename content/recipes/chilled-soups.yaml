@@ -232,7 +232,7 @@
   temperature: cold
   form: smooth_soup
   servings: 2
-  minutes: 165
+  minutes: 170
   activeMinutes: 10
   ingredients:
     - 1.5 potato, peeled and chopped
@@ -241,7 +241,7 @@
     - 3 pinch salt
     - 250 ml light-coconut-milk
   steps:
-    - Put the potatoes, leek, stock and salt in a small pan, cover and cook over a low heat for 20 minutes, until all is meltingly soft.
+    - Put the potatoes, leek, stock and salt in a small pan and bring to the boil. Cover and cook over a low heat for 20 minutes, until all is meltingly soft.
     - Add the coconut milk and blend in a few short pulses, then sieve into a jug.
     - Cool for 15 minutes, cover and chill for 2 hours. It thickens in the fridge, so whisk in cold water until it pours.
 

@@ -188,7 +188,7 @@
     - 5 g chives, washed and snipped
   steps:
     - Lower the eggs into boiling water and cook for 10 minutes, until hard-boiled. Chill in cold water, then shell and chop.
-    - Meanwhile, rub the turkey with the paprika and a little of the oil. Cook in a pan over a medium-high heat for 4 minutes a side, until no longer pink inside, and dice.
+    - Meanwhile, rub the turkey with the paprika and a little of the oil, then wash your hands. Cook in a pan over a medium-high heat for 4 minutes a side, until no longer pink inside, and dice.
     - Dress the lettuce with the vinegar and remaining oil and spread it over a platter.
     - Lay the turkey, egg, avocado, tomatoes and Cheddar across it in rows, then scatter with the chives.
 

@@ -87,13 +87,13 @@
     - 220 g rhubarb, cut in short lengths
     - 2 tbsp caster-sugar
     - 1 egg-yolk
-    - 2 tsp cornflour
+    - 1 tbsp cornflour
     - 1 tsp vanilla
     - 400 ml semi-skimmed-milk
     - 70 g oats
   steps:
     - Cook the rhubarb with most of the sugar and a splash of water, covered, over a low heat for 8 minutes, until it collapses.
-    - Meanwhile, whisk the yolk, cornflour, vanilla, milk and remaining sugar over a medium-low heat for 6 minutes, until the custard coats the back of a spoon.
+    - Meanwhile, whisk the yolk, cornflour, vanilla, milk and remaining sugar in another pan over a medium heat for 8 minutes, until the custard just bubbles and coats the back of a spoon.
     - Stir the oats into the custard, divide between jars and cool for 15 minutes.
     - Top with the rhubarb, cover and leave in the fridge for 8 hours.
 

@@ -205,7 +205,7 @@
     - 1 red-chilli, washed and sliced
     - 1 tbsp lime-juice
   steps:
-    - Put the moong dal, water and turmeric over a medium-low heat and simmer for 22 minutes, until the dal starts to break up.
+    - Put the moong dal, water and turmeric over a medium-low heat and simmer, half covered, for 22 minutes, until the dal starts to break up.
     - Meanwhile, set the rice boiling in another pan for 25 minutes, and drain it once tender.
     - Add the mango and salt to the dal and cook for 12 minutes, until the fruit gives under a spoon.
     - Heat the coconut oil over a medium-high heat and crackle the mustard seeds, ginger and chilli for 1 minute. Stir into the dal with the lime juice and serve on the rice.
@@ -436,8 +436,8 @@
   temperature: hot
   form: stew
   servings: 2
-  minutes: 20
-  activeMinutes: 14
+  minutes: 25
+  activeMinutes: 18
   toppings: [cumin-seeds, coriander]
   ingredients:
     - 320 g low-fat-yoghurt
@@ -453,7 +453,7 @@
     - 5 g coriander, washed and chopped
   steps:
     - Whisk the yoghurt and gram flour in a cold pan until free of lumps, then whisk in the water, ginger, sugar and salt.
-    - Stir over a medium heat for 4 minutes, until it just bubbles, then simmer on low for 9 minutes, until it no longer tastes floury.
+    - Stir over a medium heat for 8 minutes, until it just bubbles, then simmer on low for 9 minutes, until it no longer tastes floury.
     - Meanwhile, boil the rice for 11 minutes, until quite soft, and drain.
     - Melt the ghee in a tiny pan over a medium heat and sizzle the cumin seeds and cinnamon stick for 30 seconds. Tip into the kadhi, then ladle over the rice, leaving the stick behind, and add the coriander.
 
@@ -483,9 +483,9 @@
     - 150 g natural-yoghurt
   steps:
     - Lay the carrots, plantain and beans in a pan with the turmeric, salt and most of the water. Cover and cook over a medium heat for 14 minutes, until tender but unbroken.
-    - Meanwhile, boil the rice for 12 minutes, until tender, and grind the coconut, chilli and cumin seeds to a coarse paste with the remaining water.
+    - Meanwhile, boil the rice for 12 minutes, until tender, then drain and cover it. Grind the coconut, chilli and cumin seeds to a coarse paste with the remaining water.
     - Spoon the paste over the vegetables, cover again and cook on low for 5 minutes.
-    - Off the heat, fold in the yoghurt with care and serve with the drained rice.
+    - Off the heat, fold in the yoghurt with care and serve with the rice.
 
 - title: Egg curry with tomato and fennel seed
   introduction: Boiled eggs are rolled in a thick, sweet onion masala with a hint of aniseed.
@@ -761,9 +761,9 @@
   steps:
     - Blend the shallots, garlic, chilli and turmeric to a paste. Cook it in the oil with the lemongrass over a medium heat for 5 minutes, until the raw smell has gone.
     - Add the coconut milk, stock, salt and tempeh and simmer gently for 8 minutes.
-    - Meanwhile, put the rice on to boil for 11 minutes, until soft.
+    - Meanwhile, put the rice on to boil for 11 minutes, until soft, then drain and cover it.
     - Add the beans and cabbage to the stew and cook for 8 minutes more, until they are tender and the tempeh is piping hot.
-    - Drain the rice, press it into bowls and ladle the stew around it, leaving out the lemongrass.
+    - Press the rice into bowls and ladle the stew around it, leaving out the lemongrass.
 
 - title: Vietnamese sweet potato and lemongrass curry
   introduction: Light, golden and brothy, it is ladled over noodles and heaped with herbs.
@@ -835,7 +835,7 @@
   temperature: warm
   form: noodles
   servings: 2
-  minutes: 35
+  minutes: 40
   activeMinutes: 10
   toppings: [potato]
   ingredients:
@@ -850,7 +850,7 @@
     - Simmer the potatoes with the ginger, cinnamon stick, water and salt in a covered pan over a medium-low heat for 15 minutes, until falling apart at the edges.
     - Near the end of that time, boil the noodles for 7 minutes, until very soft, and drain.
     - Lift out the ginger and cinnamon stick. Crush some of the potato to thicken the broth, add the coconut milk and heat gently for 3 minutes.
-    - Pour over the noodles and let the bowls stand for 8 minutes, until just warm.
+    - Pour over the noodles and let the bowls stand for 12 minutes, until just warm.
 
 - title: Rajma with rice
   introduction: Kidney beans in a thick, gingery gravy are Sunday lunch in much of northern India.
@@ -881,4 +881,4 @@
     - Blend the onions, ginger and garlic to a pulp. Cook in the oil with the bay leaves over a medium heat for 12 minutes, until dry and starting to brown.
     - Add the ground coriander, chilli powder, ground cloves and passata and stir for 5 minutes, until the oil shows at the edges.
     - Add the beans and water and simmer over a low heat for 25 minutes, mashing a ladleful halfway, until the gravy is creamy.
-    - Meanwhile, rinse the rice and boil it for 10 minutes, until tender. Drain it, remove the bay leaves and pour the rajma generously over.
+    - Near the end of that time, rinse the rice and boil it for 10 minutes, until tender. Drain it, remove the bay leaves and pour the rajma generously over.

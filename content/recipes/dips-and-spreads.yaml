@@ -49,7 +49,7 @@
     - 2 red-pepper, washed and cut in wide strips
   steps:
     - Prick the aubergines and grill on the highest heat for 30 minutes, turning, until charred and caved in.
-    - Slit them, scoop the flesh into a sieve and let it drain for 15 minutes.
+    - Slit them, minding the steam, then scoop the flesh into a sieve and let it drain for 15 minutes.
     - Beat with a fork, adding the tahini, lemon juice, garlic and salt, until creamy but still stranded.
     - Top with the oil and sumac and scoop up with the red pepper.
 
@@ -343,7 +343,7 @@
   temperature: room
   form: dip
   servings: 3
-  minutes: 70
+  minutes: 75
   activeMinutes: 12
   toppings: [tahini, avocado]
   ingredients:
@@ -355,7 +355,7 @@
     - 90 ml water
     - 1 avocado, ripe, cut in thick wedges
   steps:
-    - Heat the oven to 200 °C (180 °C fan). Seal the carrots in a foil parcel with the oil, ground coriander and salt. Roast for 40 minutes, until they squash through the foil.
+    - Heat the oven to 200 °C (180 °C fan). Seal the carrots in a foil parcel with the oil, ground coriander and salt. Roast for 40 minutes, until a spoon squashes them through the foil.
     - Open it, minding the steam, and cool for 15 minutes.
     - Blend with the water and most of the tahini until velvety. Drizzle with the remainder and eat with the avocado and a fork.
 
@@ -394,7 +394,7 @@
   temperature: warm
   form: dip
   servings: 4
-  minutes: 45
+  minutes: 55
   activeMinutes: 8
   toppings: [cheddar, artichoke-hearts, celery]
   ingredients:
@@ -407,7 +407,7 @@
   steps:
     - Heat the oven to 190 °C (170 °C fan). Squeeze the artichokes dry and chop them. Mix with the cream cheese, yoghurt, garlic granules and most of the Cheddar.
     - Smooth into an 18 cm ovenproof dish, cover with the last of the Cheddar and bake for 20 minutes, until brown round the rim.
-    - Wait 10 minutes, until just warm, and dig in with the celery.
+    - Wait 20 minutes, until just warm, and dig in with the celery.
 
 - title: Red lentil and apricot spread
   introduction: Dried apricots dissolve into the lentils and leave a gentle, fruity tang.
@@ -432,7 +432,7 @@
     - 0.5 tsp nigella-seeds
     - 6 rice-cake
   steps:
-    - Simmer the lentils, apricots, shallot and cumin in the water over a low heat for 20 minutes, stirring towards the end, until shapeless and thick.
+    - Simmer the lentils, apricots, shallot and cumin in the water, covered, over a low heat for 20 minutes, stirring towards the end, until shapeless and thick.
     - Blend with the oil and salt, then leave in a shallow bowl for 20 minutes to cool and firm up.
     - Speckle with the nigella seeds and serve on the rice cakes.
 
