@@ -16,7 +16,7 @@ import type { MindSession } from '../mind/mindSession';
 import type { Recipe } from '../nutrition/recipe';
 import type { HealthProfile } from '../profile/profile';
 import type { SideEffect } from '../profile/vocabulary';
-import { isSuitable } from '../suitability/suitability';
+import { createRecipeSuitabilityTest, isSuitable } from '../suitability/suitability';
 import type { DayAssessment } from './assessDay';
 import { cacheLastResult } from './cacheLastResult';
 import {
@@ -56,7 +56,8 @@ export interface GoalCandidate {
 // Today validates its goals after every tick and check-in, so the lists for the day's profile are cached.
 const listRecipeCandidates = cacheLastResult((recipes: readonly Recipe[], profile: HealthProfile) =>
   recipes
-    .filter(recipe => recipe.minutes <= MAX_GOAL_RECIPE_MINUTES && isSuitable(recipe, profile))
+    .filter(recipe => recipe.minutes <= MAX_GOAL_RECIPE_MINUTES)
+    .filter(createRecipeSuitabilityTest(profile))
     .map((recipe): GoalCandidate => {
       const { id, title, minutes, imageUrl, meal, helpsWith } = recipe;
       const effort = getRecipeEffort(recipe);

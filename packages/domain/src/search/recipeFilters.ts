@@ -6,7 +6,7 @@ import sortBy from 'lodash/sortBy';
 import type { Meal, Recipe } from '../nutrition/recipe';
 import type { HealthProfile } from '../profile/profile';
 import type { Diet, SideEffect, TherapyPhase } from '../profile/vocabulary';
-import { isSuitable } from '../suitability/suitability';
+import { createRecipeSuitabilityTest } from '../suitability/suitability';
 
 export type RecipeFilter =
   | { kind: 'suitable' }
@@ -44,22 +44,22 @@ export function toggleFilter(filters: readonly RecipeFilter[], filter: RecipeFil
   return [...keptFilters, filter];
 }
 
-function matchesFilter(recipe: Recipe, filter: RecipeFilter, context: RecipeFilterContext): boolean {
+function createPredicate(filter: RecipeFilter, context: RecipeFilterContext): (recipe: Recipe) => boolean {
   switch (filter.kind) {
     case 'suitable':
-      return isSuitable(recipe, context.profile);
+      return createRecipeSuitabilityTest(context.profile);
     case 'favourite':
-      return context.favouriteIds.has(recipe.id);
+      return recipe => context.favouriteIds.has(recipe.id);
     case 'maxMinutes':
-      return recipe.minutes <= filter.value;
+      return recipe => recipe.minutes <= filter.value;
     case 'meal':
-      return recipe.meal === filter.value;
+      return recipe => recipe.meal === filter.value;
     case 'helpsWith':
-      return recipe.helpsWith.includes(filter.value);
+      return recipe => recipe.helpsWith.includes(filter.value);
     case 'diet':
-      return recipe.diets.includes(filter.value);
+      return recipe => recipe.diets.includes(filter.value);
     case 'therapy':
-      return recipe.therapyTags.includes(filter.value);
+      return recipe => recipe.therapyTags.includes(filter.value);
   }
 }
 
@@ -72,10 +72,12 @@ export function filterRecipes(
   // Suitability is the most expensive test, so it runs last.
   const orderedFilters = sortBy(filters, ({ kind }) => kind === 'suitable');
   const [mealFilters, otherFilters] = partition(orderedFilters, ({ kind }) => kind === 'meal');
+  const mealPredicates = mealFilters.map(filter => createPredicate(filter, context));
+  const otherPredicates = otherFilters.map(filter => createPredicate(filter, context));
   return recipes.filter(
     recipe =>
-      (mealFilters.length === 0 || mealFilters.some(filter => matchesFilter(recipe, filter, context))) &&
-      otherFilters.every(filter => matchesFilter(recipe, filter, context)),
+      (mealPredicates.length === 0 || mealPredicates.some(isMatch => isMatch(recipe))) &&
+      otherPredicates.every(isMatch => isMatch(recipe)),
   );
 }
 

@@ -7,7 +7,7 @@ import type { LocalDate } from '../dates';
 import { FOOD_SIDE_EFFECTS, type FoodSideEffect } from '../nutrition/deriveHelpsWith';
 import type { Meal, Recipe } from '../nutrition/recipe';
 import type { HealthProfile } from '../profile/profile';
-import { isSuitable } from '../suitability/suitability';
+import { createRecipeSuitabilityTest } from '../suitability/suitability';
 
 /** The relative frequency of each meal in the interleaved list. */
 const MEAL_WEIGHTS: Record<Meal, number> = {
@@ -50,7 +50,7 @@ export function orderRecipes(recipes: readonly Recipe[], profile: HealthProfile,
     recipe => recipe.minutes > MAX_EVERYDAY_MINUTES,
     recipe => murmurHash(`${date}:${recipe.id}`).result(),
   ]);
-  const [suitable, unsuitable] = partition(shuffled, recipe => isSuitable(recipe, profile));
+  const [suitable, unsuitable] = partition(shuffled, createRecipeSuitabilityTest(profile));
   const [helpful, neutral] = partition(suitable, recipe => listHelpedSideEffects(recipe, profile).length > 0);
   return [helpful, neutral, unsuitable].flatMap(interleaveMeals);
 }

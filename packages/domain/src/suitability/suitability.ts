@@ -14,9 +14,17 @@ import {
   type ProfileFact,
 } from './exclusions';
 
+type Trait = FoodTrait | MovementTrait;
+
+interface TraitConflict {
+  kind: 'trait';
+  trait: Trait;
+  fact: ProfileFact;
+}
+
 /** One reason why an item does not suit a profile. */
 export type Conflict =
-  | { kind: 'trait'; trait: FoodTrait | MovementTrait; fact: ProfileFact }
+  | TraitConflict
   | { kind: 'diet'; diet: Diet }
   | { kind: 'level' }
   | { kind: 'therapy' }
@@ -27,35 +35,39 @@ type ExerciseTags = Pick<Exercise, 'level' | 'traits'>;
 type MindSessionTags = Pick<MindSession, 'type' | 'therapyTags'>;
 export type TaggedItem = RecipeTags | ExerciseTags | MindSessionTags;
 
-function findTraitConflicts<Trait extends FoodTrait | MovementTrait>(
-  traits: readonly Trait[],
-  exclusions: ExclusionTable<Trait>,
-  profile: HealthProfile,
-): Conflict[] {
+/** Each trait that `exclusions` rules out for `profile`, with the fact that does so. */
+function listExcludedTraits(exclusions: ExclusionTable<Trait>, profile: HealthProfile): TraitConflict[] {
   const facts: ProfileFact[] = [
     'everyone',
     ...listTherapies(profile),
     ...profile.precautions,
     ...profile.sideEffects,
   ];
-  return facts.flatMap(fact =>
-    traits.filter(trait => exclusions[fact]?.includes(trait)).map(trait => ({ kind: 'trait', trait, fact })),
-  );
+  return facts.flatMap(fact => (exclusions[fact] ?? []).map(trait => ({ kind: 'trait', trait, fact })));
 }
 
-function findRecipeConflicts(recipe: RecipeTags, profile: HealthProfile): Conflict[] {
+function findRecipeConflicts(
+  recipe: RecipeTags,
+  profile: HealthProfile,
+  excludedTraits: TraitConflict[],
+): Conflict[] {
   const dietConflicts = profile.diets
     .filter(diet => !recipe.diets.includes(diet))
     .map((diet): Conflict => ({ kind: 'diet', diet }));
-  return [...dietConflicts, ...findTraitConflicts(recipe.traits, FOOD_EXCLUSIONS, profile)];
+  const traits: readonly Trait[] = recipe.traits;
+  return [...dietConflicts, ...excludedTraits.filter(({ trait }) => traits.includes(trait))];
 }
 
 function findExerciseConflicts(exercise: ExerciseTags, profile: HealthProfile): Conflict[] {
   if (exercise.traits === null) {
     return [{ kind: 'untagged' }];
   }
-  const traits = new Set(exercise.traits.flatMap(trait => [trait, GENERAL_MOVEMENT_TRAITS[trait] ?? trait]));
-  const traitConflicts = findTraitConflicts([...traits], MOVEMENT_EXCLUSIONS, profile);
+  const traits = new Set<Trait>(
+    exercise.traits.flatMap(trait => [trait, GENERAL_MOVEMENT_TRAITS[trait] ?? trait]),
+  );
+  const traitConflicts = listExcludedTraits(MOVEMENT_EXCLUSIONS, profile).filter(({ trait }) =>
+    traits.has(trait),
+  );
   // Drains or an open wound call for the gentlest level, however fit the user was before surgery.
   const maxLevel = profile.precautions.includes('no_arm_raising') ? 1 : profile.fitnessLevel;
   return exercise.level > maxLevel ? [...traitConflicts, { kind: 'level' }] : traitConflicts;
@@ -70,7 +82,7 @@ function findMindSessionConflicts(session: MindSessionTags, profile: HealthProfi
 /** The single rule for what suits a profile. Goals, lists and warnings all call it. */
 export function findConflicts(item: TaggedItem, profile: HealthProfile): Conflict[] {
   if ('diets' in item) {
-    return findRecipeConflicts(item, profile);
+    return findRecipeConflicts(item, profile, listExcludedTraits(FOOD_EXCLUSIONS, profile));
   }
   if ('level' in item) {
     return findExerciseConflicts(item, profile);
@@ -80,4 +92,10 @@ export function findConflicts(item: TaggedItem, profile: HealthProfile): Conflic
 
 export function isSuitable(item: TaggedItem, profile: HealthProfile): boolean {
   return findConflicts(item, profile).length === 0;
+}
+
+/** `isSuitable` for a whole catalogue: the exclusions of `profile` are resolved once, not for each recipe. */
+export function createRecipeSuitabilityTest(profile: HealthProfile): (recipe: RecipeTags) => boolean {
+  const excludedTraits = listExcludedTraits(FOOD_EXCLUSIONS, profile);
+  return recipe => findRecipeConflicts(recipe, profile, excludedTraits).length === 0;
 }
