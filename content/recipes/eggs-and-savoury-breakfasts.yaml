@@ -73,8 +73,9 @@
     - 4 egg
     - 4 pinch chilli-flakes
   steps:
+    - Grate the tomatoes into a bowl, leaving the skins behind.
     - Let the green pepper sizzle in the oil over a medium heat for 6 minutes, until soft but not brown.
-    - Grate in the tomatoes, leaving the skins behind. Add the oregano and salt and reduce for 5 minutes.
+    - Add the tomatoes, oregano and salt and reduce for 5 minutes.
     - Crack in the eggs, break the yolks and drag a spoon through now and then for 4 minutes, until set. Sprinkle with the chilli flakes.
 
 - title: French omelette with fines herbes
@@ -122,7 +123,7 @@
     - 1 tbsp creme-fraiche
     - 3 egg, beaten
   steps:
-    - Sear the mushrooms in half the oil over a high heat for 5 minutes, until dry and brown. Tip into a bowl with the thyme, salt and crème fraîche.
+    - Sear the mushrooms in half the oil in a small non-stick pan over a medium-high heat for 5 minutes, until dry and brown. Tip into a bowl with the thyme, salt and crème fraîche.
     - Lower the heat to medium, add the remaining oil and pour in the eggs. Draw the edges inwards for 3 minutes, until the top is set.
     - Spoon the mushrooms over half, flip the other half across and slide on to a plate.
 
@@ -147,7 +148,7 @@
     - Turn the potatoes, onion and salt in most of the oil in a small non-stick pan. Cover and cook on medium-low for 20 minutes, turning often, until breaking up.
     - Beat the eggs in a large bowl, fold in the hot vegetables and let them soak for 5 minutes.
     - Return everything to the pan with the remaining oil and cook on low for 8 minutes, until nearly set, tucking in the edge.
-    - Invert on to a plate, slide it back in and cook for 5 minutes, until firm at the centre.
+    - Wearing oven gloves, invert it on to a plate, slide it back in and cook for 5 minutes, until firm at the centre.
     - Rest for 10 minutes, until just warm, before cutting in wedges.
 
 - title: Kuku sabzi, Persian herb omelette
@@ -200,7 +201,7 @@
     - 1 tsp rapeseed-oil
   steps:
     - Bring the rice and water to the boil, cover and cook on low for 11 minutes. Leave the lid on for 5 minutes off the heat.
-    - Meanwhile, beat the eggs with the sugar and tamari. Wipe a small pan with the oil over a medium heat, add a thin layer of egg and roll it to the side when set, after about 1 minute.
+    - Meanwhile, beat the eggs with the sugar and tamari. Wipe a small non-stick pan with the oil over a medium heat, add a thin layer of egg and roll it to the side when set, after about 1 minute.
     - Pour in another layer, letting it run under the roll, and roll back the other way. Repeat until the egg is used up and the roll is firm.
     - Slice thickly and lay the pieces on the rice.
 
@@ -409,7 +410,7 @@
     - Prick the aubergines and grill on high for 22 minutes, turning, until black and collapsed. Cover for 10 minutes, then peel, leaving the stalks on.
     - Near the end of that time, boil the rice for 11 minutes, until soft, then drain and keep covered.
     - Fan out the aubergine flesh with a fork. Beat the eggs with the fish sauce and bathe each aubergine in it.
-    - Lay them in the oil over a medium heat, pour on any spare egg and cook for 4 minutes a side, until golden and set. Eat with the rice.
+    - Lay them in the oil in a wide non-stick pan over a medium heat, pour on any spare egg and cook for 4 minutes a side, until golden and set. Eat with the rice.
 
 - title: Smoked haddock omelette
   introduction: A simpler omelette Arnold Bennett, served flat and bubbling from the grill.
@@ -432,8 +433,8 @@
     - 30 g cheddar, grated
     - 4 g chives, washed and snipped
   steps:
-    - Poach the haddock in the milk over a low heat for 5 minutes, until it flakes easily. Lift it out and check for bones.
-    - Slake the cornflour with a little cold water, stir it into the milk for 2 minutes to thicken and add the flaked fish.
+    - Heat the grill to high. Bring the milk to a bare simmer and poach the haddock in it on low for 5 minutes, until it flakes easily. Lift it out and check for bones.
+    - Mix the cornflour with a little cold water, stir it into the milk for 2 minutes to thicken and add the flaked fish.
     - Cook the eggs in the butter in an ovenproof pan over a medium heat for 3 minutes, lifting the edges.
     - Cover with the sauce and Cheddar and grill on high for 3 minutes, until browned and set. Hold the pan in an oven glove and sprinkle with the chives.
 
@@ -446,7 +447,7 @@
   temperature: warm
   form: bake
   servings: 2
-  minutes: 45
+  minutes: 50
   activeMinutes: 6
   toppings: [egg, tarragon]
   ingredients:
@@ -456,9 +457,9 @@
     - 2 g tarragon, washed and finely chopped
     - 15 g italian-hard-cheese, finely grated
   steps:
-    - Heat the oven to 170 °C (150 °C fan). Rub a ramekin for each person with the butter and stand them in a deep tin.
+    - Heat the oven to 170 °C (150 °C fan). Rub a large 10 cm ramekin for each person with the butter and stand them in a deep tin.
     - Break in the eggs. Stir the cream with the tarragon and hard cheese and pour it over.
-    - Fill the tin halfway with boiling water, cover with foil and bake for 22 minutes, until the yolks are firm.
+    - Pour boiling water into the tin to reach halfway up the ramekins, cover with foil and bake for 22 to 27 minutes, until the yolks are firm.
     - Lift out and leave for 10 minutes, until just warm, then mash the eggs into the cream as you eat.
 
 - title: Hard-boiled eggs with asparagus and dukkah
@@ -485,7 +486,7 @@
   steps:
     - Lower the eggs into boiling water and cook for 10 minutes, until hard-boiled, adding the asparagus for the last 3 minutes.
     - Meanwhile, toast the hazelnuts, sesame seeds and cumin seeds on medium for 3 minutes. Pound coarsely with the ground coriander and salt.
-    - Run the eggs under the cold tap, peel and halve them. Lay on the asparagus, gloss with the oil and cover with the dukkah.
+    - Drain the pan. Run the eggs under the cold tap, peel and halve them. Lay on the asparagus, gloss with the oil and cover with the dukkah.
 
 - title: Egg in a cup with soft buttered bread
   introduction: Chopped egg and crustless bread mashed together, the way many of us had it when small.
@@ -530,8 +531,8 @@
     - 90 g cheddar, grated
   steps:
     - Brush the holes of a muffin tin well with the oil and turn the oven to 180 °C (160 °C fan).
-    - Boil the broccoli for 4 minutes, until tender, pat it dry and share it among the holes.
-    - Whisk the eggs, milk and mustard in a jug, pour in almost to the top and cover with the Cheddar.
+    - Boil the broccoli for 4 minutes, until tender, pat it dry and half fill as many holes as it takes.
+    - Whisk the eggs, milk and mustard in a jug, pour over the broccoli almost to the top and cover with the Cheddar.
     - Bake for 18 minutes, until domed and firm, and ease out with a knife.
 
 - title: Microwave mug omelette with sweet pepper
@@ -579,9 +580,9 @@
     - 2 pinch black-pepper
     - 60 g goats-cheese
   steps:
-    - Stir the peas and spring onions in the oil in a small ovenproof pan over a medium heat for 4 minutes, until bright and tender.
+    - Heat the grill to high. Stir the peas and spring onions in the oil in a small ovenproof pan over a medium heat for 4 minutes, until bright and tender.
     - Beat the eggs with the black pepper and most of the mint, pour over and leave alone for 4 minutes.
-    - Dot with the goat's cheese and put under a hot grill for 4 minutes, until puffed and set to the middle. Take it out with an oven glove and add the last of the mint.
+    - Dot with the goat's cheese and put under the grill for 4 minutes, until puffed and set to the middle. Take it out with an oven glove and add the last of the mint.
 
 - title: Leftover spaghetti frittata
   introduction: Naples turns yesterday's pasta into a crisp-edged cake, and it is worth boiling some specially.
@@ -605,8 +606,8 @@
   steps:
     - Boil the spaghetti for 9 minutes, until just tender, and rinse it cool, or use some that was cooked yesterday and kept in the fridge.
     - Toss it with the beaten eggs, black pepper and most of the hard cheese.
-    - Heat the oil in a small pan on medium-low. Press in half the pasta, then the mozzarella, then the other half, and cook for 7 minutes, until crusty below.
-    - Flip with the help of a plate and cook for 6 minutes, until the egg is set inside. Dust with the remaining hard cheese.
+    - Heat the oil in a small non-stick pan on medium-low. Press in half the pasta, then the mozzarella, then the other half, and cook for 7 minutes, until crusty below.
+    - Wearing oven gloves, flip it with the help of a plate and cook for 6 minutes, until the egg is set inside. Dust with the remaining hard cheese.
 
 - title: Savoury bread pudding with tomato and basil
   introduction: Stale bread swells in a cheesy custard and bakes to crisp peaks.
@@ -785,7 +786,7 @@
     - 15 g rocket, washed
   steps:
     - Whisk the gram flour, nutritional yeast, baking powder, salt and water and set the batter aside.
-    - Brown the mushrooms in half the oil over a high heat for 4 minutes and take them out.
+    - Brown the mushrooms in half the oil in a non-stick pan over a medium-high heat for 4 minutes and take them out.
     - Add the remaining oil and the batter, cover and cook on medium-low for 5 minutes, until dry on top. Turn for 2 minutes so that none stays raw.
     - Fold it round the mushrooms and rocket.
 
@@ -891,7 +892,7 @@
     - 110 g halloumi, sliced
     - 40 g watercress, washed
   steps:
-    - Boil the potatoes for 15 minutes, until a knife slides in, then squash them flat on a large tray.
+    - Boil the potatoes for 15 minutes, until a knife slides in. Heat the grill to high, then drain them and squash them flat on a large tray.
     - Add the mushrooms and tomatoes, brush everything with the oil and thyme and grill on high for 8 minutes.
     - Turn the potatoes, fit in the halloumi and grill for 6 minutes more, flipping it once, until blotched with brown.
     - Share between plates with the watercress.
@@ -994,8 +995,8 @@
     - 70 g gouda, grated
   steps:
     - Grate the potatoes coarsely, squeeze out all the liquid you can and toss with the caraway and salt.
-    - Pat into a cake in the oil in a wide pan and fry over a medium heat for 12 minutes, until it slides about in one piece.
-    - Turn it out on a plate, melt the butter in the pan and fry the other side for 8 minutes.
+    - Pat into a cake in the oil in a wide non-stick pan and fry over a medium heat for 12 minutes, until it slides about in one piece.
+    - Wearing oven gloves, turn it out on a plate, melt the butter in the pan and fry the other side for 8 minutes.
     - Cover with the apple and Gouda and put a lid on for 4 minutes, until the cheese runs.
 
 - title: Jianbing, Beijing egg crêpe
@@ -1021,7 +1022,7 @@
     - 2 tsp hoisin-sauce
     - 30 g romaine-lettuce, washed
   steps:
-    - Whisk the plain flour, gram flour and water. Swirl over a large pan wiped with the oil and cook on medium for 1 minute.
+    - Whisk the plain flour, gram flour and water. Swirl over a large, hot non-stick pan wiped with the oil and cook on medium for 1 minute.
     - Spread the eggs across it, sprinkle with the spring onion and sesame seeds and cover for 2 minutes.
     - Flip and cook for 1 minute, until the egg is set, brushing the bare side with the hoisin sauce.
     - Lay the lettuce in the centre, fold in the sides like a parcel and cut in half.

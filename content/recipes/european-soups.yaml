@@ -83,7 +83,7 @@
     - Cover the onions and butter in a heavy pan and cook over a medium heat for 10 minutes. Uncover, lower the heat and cook for 40 minutes, stirring every 5 minutes, until mahogany brown.
     - Sprinkle in the flour, then add the stock by degrees, scraping the base clean.
     - Add the thyme and vinegar and simmer for 20 minutes, until glossy.
-    - Meanwhile, toast the sourdough, heap it with the Gouda and grill on high for 3 minutes, until bubbling. Float a slice in each bowl.
+    - Near the end of that time, toast the sourdough, heap it with the Gouda and grill on high for 3 minutes, until bubbling. Float a slice in each bowl.
 
 - title: Stracciatella, Roman egg broth
   introduction: The name means little rags, for the soft shreds of egg and cheese that float in it.
@@ -206,7 +206,7 @@
     - 4 tbsp lemon-juice
     - 12 g dill, washed and chopped
   steps:
-    - Poach the chicken in the stock with the rice and salt over a medium-low heat for 18 minutes, until cooked through. Lift it out and shred it.
+    - Bring the stock to the boil, add the chicken, rice and salt and simmer over a medium-low heat for 18 minutes, until cooked through. Lift it out and shred it.
     - Whisk the eggs until frothy, add the lemon juice, then whisk in hot broth a ladle at a time until the bowl feels hot.
     - Pour back into the pan and stir on the lowest heat for 5 minutes, without boiling, until the egg has thickened the soup and it coats the back of a spoon.
     - Return the shreds to the pot and finish with the dill.
@@ -262,7 +262,7 @@
     - 0.7 tsp salt
     - 2 tbsp red-wine-vinegar
   steps:
-    - Put the lentils, water, onion, garlic and bay leaves in a pot and simmer over a medium-low heat for 25 minutes, until almost tender.
+    - Put the lentils, water, onion, garlic and bay leaves in a pot, bring to the boil and simmer over a medium-low heat for 25 minutes, until almost tender.
     - Only now add the passata, oil, salt and most of the oregano. Cook for 20 minutes more, until the lentils are soft and the liquid has body.
     - Remove the leaves, and season each bowl with vinegar and a rub of the remaining oregano.
 
@@ -416,7 +416,7 @@
     - 4 pinch salt
     - 8 prunes, cut into strips
   steps:
-    - Simmer the chicken, green leek tops and bay leaves in the stock over a low heat for 30 minutes, until the meat is cooked through and pulls apart.
+    - Bring the chicken, green leek tops and bay leaves to the boil in the stock, then simmer over a low heat for 30 minutes, until the meat is cooked through and pulls apart.
     - Take out the chicken and bay. Add the rice, salt and white of the leeks and cook for 12 minutes, until tender.
     - Tear the chicken into the pot, add the prunes and heat for 3 minutes, until they swell.
 
@@ -443,7 +443,7 @@
     - 2 leek, washed and sliced
     - 80 g cheddar
   steps:
-    - Brown the lamb in the oil in a deep pot over a high heat for 6 minutes. Add the water and salt, skim, cover and simmer on low for 1 hour.
+    - Brown the lamb in the oil in a deep pot over a high heat for 6 minutes. Add the water and salt, bring to the boil, skim, cover and simmer on low for 1 hour.
     - Put in the potatoes, swede and parsnip and cook for 30 minutes, until the lamb falls apart under a spoon.
     - Scatter the leeks on top and give them 10 minutes, until silky.
     - Serve in deep bowls with a piece of Cheddar to nibble between spoonfuls.
@@ -616,7 +616,7 @@
     - 4 pinch salt
     - 15 g parsley, washed and chopped
   steps:
-    - Give the barley a head start of 25 minutes in the stock with the allspice, covered, over a low heat.
+    - Bring the barley to the boil in the stock with the allspice, then cover and cook over a low heat for 25 minutes.
     - Meanwhile, sear the mushrooms in the oil over a high heat for 7 minutes, until well browned, then add the leek and salt for 3 minutes.
     - Add these to the pot with the carrots and parsnips and simmer for 22 minutes, until the grains are plump and tender.
     - Stir through the parsley. Leftovers will need extra water, as the barley keeps swelling.
@@ -648,7 +648,7 @@
   steps:
     - Cook the onions in the oil over a medium heat for 10 minutes, until golden. Add the beef and stir for 5 minutes, until sealed.
     - Pull the pan off the heat to stir in the paprika and caraway, as scorched paprika is bitter.
-    - Add the tomato, water and salt, cover and simmer on low for 75 minutes.
+    - Add the tomato, water and salt, bring to the boil, cover and simmer on low for 75 minutes.
     - Add the potatoes, carrots and red pepper and cook for 25 minutes, until they are tender and the beef falls apart.
 
 - title: Semolina dumpling broth

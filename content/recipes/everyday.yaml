@@ -646,7 +646,7 @@
     - Heat the oven to 190 °C (170 °C fan). Stir the rice, courgette, oil and stock together in a casserole.
     - Cover tightly and bake for 25 minutes, until the rice is soft and most of the liquid has gone.
     - Meanwhile, blend the tofu and nutritional yeast until perfectly smooth.
-    - Beat this into the rice, cover and return to the oven for 3 minutes. Spread on plates and cool for 5 minutes, until just warm.
+    - Wearing oven gloves, lift the lid, beat this into the rice, cover and return to the oven for 3 minutes. Spread on plates and cool for 5 minutes, until just warm.
 
 - title: Spinach and ricotta frittata
   introduction: Good hot for supper, and just as good cold from the fridge tomorrow.
@@ -696,7 +696,7 @@
     - 130 g pearl-barley
   steps:
     - Brown the beef in the oil in a heavy pan over a high heat for 6 minutes.
-    - Lower the heat, add the leeks and stir for 4 minutes. Pour in the stock, add the thyme, cover and simmer very gently for 1 hour.
+    - Lower the heat, add the leeks and stir for 4 minutes. Pour in the stock, add the thyme, bring to the boil, cover and simmer very gently for 1 hour.
     - Add the barley, carrots and swede. Cover again and cook for 55 minutes, until the beef falls apart under a spoon.
     - Loosen with boiled water if the barley has drunk the gravy, and serve in deep bowls.
 
@@ -910,7 +910,7 @@
   texture: soft
   temperature: room
   form: muffins
-  servings: 10
+  servings: 12
   minutes: 60
   activeMinutes: 15
   toppings: [apple]
@@ -927,7 +927,7 @@
     - 70 g sultanas
   steps:
     - Heat the oven to 190 °C (170 °C fan) and put a paper case for each serving in a muffin tin. Mix the flour, bran, baking powder, mixed spice and sugar.
-    - Beat the eggs with the buttermilk and oil. Cut a few thin slices of apple for the tops and grate in the rest.
+    - Beat the eggs with the buttermilk and oil. Cut a few thin slices of apple for the tops and grate in the rest, without the cores.
     - Fold the wet mixture and sultanas into the dry, stopping as soon as no flour shows. Fill the cases and lay the slices on top.
     - Bake for 22 to 25 minutes, until a skewer comes out clean, and lift on to a rack to cool for 15 minutes.
 

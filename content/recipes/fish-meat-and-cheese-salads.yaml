@@ -20,6 +20,7 @@
     - 50 g watercress, washed
     - 3 pinch salt
   steps:
+    - Heat the grill to high and line its tray with foil.
     - Simmer the potatoes for 14 minutes, until they slide off a knife.
     - Meanwhile, grill the mackerel skin side up on high for 6 minutes, until the skin blisters and the flesh is opaque.
     - Drain the potatoes and leave them with the fish for 6 minutes, until just warm. Coat them in the crème fraîche, horseradish, lemon juice, chives and salt.
@@ -308,7 +309,7 @@
     - 55 g italian-hard-cheese
     - 20 g hazelnuts, chopped
   steps:
-    - Set the figs cut side up in a small tin, trickle with the honey and grill on high for 4 minutes, until bubbling. Let them cool for 5 minutes.
+    - Heat the grill to high. Set the figs cut side up in a small tin, trickle with the honey and grill for 4 minutes, until bubbling. Let them cool for 5 minutes.
     - Lift them out and stir the oil and vinegar into the syrup left behind.
     - Toss the rocket in this, add the figs, shave the hard cheese over with a peeler and finish with the hazelnuts.
 

@@ -202,7 +202,7 @@
     - 100 g vegan-dark-chocolate, finely chopped
   steps:
     - Whisk the water, sugar, cocoa and coffee over a medium heat for 5 minutes, until it has boiled up and turned glossy.
-    - Off the heat, add the chocolate and blend for 30 seconds, so that it will not separate.
+    - Off the heat, add the chocolate and mix with a stick blender for 30 seconds, so that it will not separate.
     - Pour into a tub and cool for 35 minutes.
     - Freeze for 5 hours, whisking hard every hour, until thick enough to scoop.
 

@@ -394,7 +394,7 @@
     - Steep the dates in the water with the bicarbonate of soda for 10 minutes, then mash. Heat the oven to 180 °C (160 °C fan).
     - Beat half the butter with half the sugar. Add the eggs, the flour and finally the warm date mixture.
     - Pour the loose batter into a lined 20 cm square tin and bake for 30 minutes, until risen and firm.
-    - Meanwhile, melt the remaining butter and sugar with the treacle over a low heat. Stir in the cream and barely simmer for 3 minutes, until smooth.
+    - Near the end of that time, melt the remaining butter and sugar with the treacle over a low heat. Stir in the cream and barely simmer for 3 minutes, until smooth.
     - Prick the sponge, flood it with half the sauce and hand round the rest.
 
 - title: Lemon surprise pudding
@@ -470,7 +470,7 @@
     - 2 tsp ground-ginger
     - 45 ml semi-skimmed-milk
   steps:
-    - Grease a small microwave-safe basin with a little of the butter and spoon the syrup into the bottom.
+    - Grease a 14 cm microwave-safe pudding basin with a little of the butter and spoon the syrup into the bottom.
     - Beat the rest of the butter with the sugar, egg, flour, ginger and milk for 1 minute, and scrape it on top.
     - Cover with a plate and microwave on high for 3 minutes, until risen and a skewer comes out clean. Add short bursts if it is still wet.
     - Stand for 2 minutes, then turn out carefully, as the syrup is very hot.
@@ -551,7 +551,7 @@
     - Slide a tray into the oven and heat it to 200 °C (180 °C fan). Roll the pastry on baking paper to a rough 30 cm circle.
     - Sprinkle with the almonds and half the sugar, leaving a 5 cm border, and crowd the apricots on top with their points up.
     - Pleat the border over the fruit, dampen it with water and scatter the remaining sugar over everything.
-    - Bake on the hot tray for 35 minutes, until the pastry is well browned and the tips of the fruit catch.
+    - Wearing oven gloves, slide it on its paper on to the hot tray. Bake for 35 minutes, until the pastry is well browned and the tips of the fruit catch.
     - Dab the jam over the hot fruit and leave for 20 minutes, until just warm.
 
 - title: Crustless pumpkin pie
@@ -563,7 +563,7 @@
   temperature: cold
   form: bake
   servings: 5
-  minutes: 215
+  minutes: 225
   activeMinutes: 8
   toppings: [cinnamon]
   ingredients:
@@ -576,9 +576,9 @@
     - 1 tsp cinnamon
     - 3 pinch allspice
   steps:
-    - Grease a 23 cm pie dish with the butter and heat the oven to 160 °C (140 °C fan).
+    - Grease a deep 23 cm pie dish with the butter and heat the oven to 160 °C (140 °C fan).
     - Whisk the eggs, sugar and cornflour, then stir in the pumpkin purée, evaporated milk, allspice and most of the cinnamon.
-    - Pour into the dish and bake for 50 minutes, until set and a knife near the centre comes out clean.
+    - Pour into the dish and bake for 55 to 60 minutes, until set and a knife near the centre comes out clean.
     - Cool for 30 minutes and chill for 2 hours. Dust with the remaining cinnamon and serve with a spoon.
 
 - title: Persimmon with yoghurt and honey

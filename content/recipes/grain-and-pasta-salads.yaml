@@ -23,7 +23,7 @@
     - 40 g parsley, washed and finely chopped
     - 2 little-gem, washed
   steps:
-    - Simmer the bulgur in the water over a low heat for 3 minutes. Cover and leave off the heat for 15 minutes, until swollen and dry.
+    - Bring the bulgur and water to the boil and simmer over a low heat for 3 minutes. Cover and leave off the heat for 15 minutes, until swollen and dry.
     - Work in the tomato purée, chilli flakes, cumin and salt with the back of a spoon, until every grain is red. Spread out to cool for 5 minutes.
     - Mix in the oil, lemon juice, spring onions and parsley.
     - Separate the lettuce leaves and use them as scoops.
@@ -373,7 +373,7 @@
     - 0.3 cucumber, washed, peeled and deseeded
     - 2 pinch salt
   steps:
-    - Simmer the rice with the water and ginger, covered, over a low heat for 20 minutes, until very soft.
+    - Bring the rice, water and ginger to the boil, then cover and cook over a low heat for 20 minutes, until very soft.
     - Mash it lightly with the cold milk, spread it in a shallow dish and chill for 15 minutes.
     - Grate the cucumber finely and fold most of it into the rice with the yoghurt and salt.
     - Top with the remaining cucumber. Keep any extra in the fridge and eat within 24 hours.
@@ -400,7 +400,7 @@
     - 2 pinch salt
   steps:
     - Simmer the potatoes and carrot together for 15 minutes, until both squash under a fork.
-    - Meanwhile, boil the egg for 10 minutes, until hard-boiled, then shell it and chop it finely.
+    - Meanwhile, boil the egg for 10 minutes, until hard-boiled, then cool it under the tap, shell it and chop it finely.
     - Drain the vegetables and crush the potato, leaving the carrot in pieces. Spread out and chill for 30 minutes.
     - Stir the mayonnaise, milk, sugar and salt together and fold in with the egg, until it holds in a soft mound.
 

@@ -41,7 +41,7 @@
     - 1 pinch cinnamon
   steps:
     - Stir the pasta in the oil over a medium heat for 3 minutes, until golden brown. Watch it, as it turns quickly.
-    - Add the rice and stir to coat, then the water and salt. Cover and simmer on low for 17 minutes, until dry and tender.
+    - Add the rice and stir to coat, then the water and salt. Bring to the boil, cover and simmer on low for 17 minutes, until dry and tender.
     - Fluff into a dish, dust with the cinnamon and give it 10 minutes, until just warm.
 
 - title: Persian dill rice
@@ -308,7 +308,7 @@
     - 4 pinch salt
   steps:
     - Cook the onion and green pepper in the oil over a medium heat for 6 minutes, until soft. Stir in the tomato purée for 1 minute, until it darkens.
-    - Add the grated tomatoes, bulgur, salt and stock, cover and simmer on low for 12 minutes, until no liquid shows.
+    - Add the grated tomatoes, bulgur, salt and stock, bring to the boil, cover and simmer on low for 12 minutes, until no liquid shows.
     - Take off the heat, lay kitchen paper under the lid and rest for 10 minutes before fluffing.
 
 - title: Buckwheat with golden onions
@@ -332,7 +332,7 @@
     - 2 pinch black-pepper
   steps:
     - Cook the onions in the oil with the salt over a medium-low heat for 25 minutes, stirring now and again, until deep gold.
-    - Meanwhile, toast the buckwheat in a dry saucepan for 3 minutes. Add the water, cover and simmer on low for 13 minutes, until it has all gone.
+    - Meanwhile, toast the buckwheat in a dry saucepan for 3 minutes. Add the water carefully, as it will spit. Bring to the boil, cover and simmer on low for 13 minutes, until it has all gone.
     - Fork most of the onions through the grains with the black pepper and pile the rest on top.
 
 - title: Buttered orzo with nutmeg
@@ -377,7 +377,7 @@
     - 15 g butter
   steps:
     - Beat the flour, eggs, sparkling water and salt for 3 minutes, until the batter is stretchy and shows bubbles. Rest it for 15 minutes.
-    - Hold a large-holed colander over a pan of simmering water and scrape half the batter through.
+    - Wearing an oven glove against the steam, hold a large-holed colander over a pan of simmering water and scrape half the batter through.
     - Cook for 3 minutes, until the pieces float and are cooked through. Scoop them into a bowl with the butter and repeat.
     - Toss with a spoonful of the cooking water and leave for 5 minutes, until just warm.
 
@@ -425,7 +425,7 @@
   steps:
     - Heat the oven to 220 °C (200 °C fan). Whisk the flour, salt and eggs to a paste, then thin it gradually with the milk. Rest the batter in a jug for 30 minutes.
     - Near the end of that time, share the oil between most of the holes of a muffin tin and heat it in the oven for 10 minutes.
-    - Carefully half fill the oiled holes, where the batter should sizzle.
+    - Take the tin out in oven gloves and carefully half fill the oiled holes, where the batter should sizzle.
     - Bake for 22 minutes without opening the door, until well risen, brown and set.
 
 - title: Sesame rice noodles
@@ -494,7 +494,7 @@
   steps:
     - Cook the onion in the oil over a medium heat for 5 minutes, until sweet and melted, adding the cumin near the end.
     - Tip in the beans and stock. Simmer for 7 minutes, crushing with a masher, until a spoon leaves a trail.
-    - Stop while they are still loose, as they stiffen over the 4 minutes they need until just warm.
+    - Take them off the heat while still loose, as they will stiffen, and leave for 4 minutes, until just warm.
 
 - title: Cornmeal spoonbread
   introduction: This dish from the American South is somewhere between a soufflé and a savoury custard.

@@ -102,7 +102,7 @@
     - 2 pinch chilli-flakes
   steps:
     - Lay the broccoli in a wide pan with the oil over a high heat and leave for 3 minutes a side, until charred in places.
-    - Add the beans and a splash of water, cover and steam for 3 minutes, until the stalks are just tender.
+    - Turn the heat to medium and add the beans and a good splash of water, which will spit. Cover and steam for 3 minutes, until the stalks are just tender.
     - Loosen the almond butter with the lemon juice, salt and a little warm water.
     - Tip on to plates, zigzag with the dressing and sprinkle with the chopped almonds and chilli flakes.
 

@@ -269,8 +269,8 @@
     - 10 g coriander, washed and chopped
     - 1 avocado, cubed
   steps:
-    - Rub the onion with the salt, wait 5 minutes, then rinse and squeeze it to take out the harshness.
-    - Mix with the tomatoes, chilli, lemon juice and coriander.
+    - Rub the onion with a little of the salt, wait 5 minutes, then rinse and squeeze it to take out the harshness.
+    - Mix with the tomatoes, chilli, lemon juice, coriander and remaining salt.
     - Slip the avocado in last, turning it only enough to coat.
 
 - title: Kosambari with carrot and coconut

@@ -112,7 +112,7 @@
     - 3 pinch salt
     - 4 tsp olive-oil
   steps:
-    - Simmer the carrots and rice in the water with the salt, lid on and heat low, for 25 minutes, until the grains smear between your fingers.
+    - Bring the carrots, rice, water and salt to the boil, then cover and cook on low for 25 minutes, until the grains smear between your fingers.
     - Blend with the liquid left in the pan and most of the oil for 2 minutes, until glossy. Add a splash of water if the blades stick.
     - Cool for 8 minutes, until lukewarm, and finish with the last drops of oil.
 
@@ -158,7 +158,7 @@
     - 1 apple, peeled, cored and chopped
   steps:
     - Turn the celeriac in the oil over a medium heat for 3 minutes, without browning it.
-    - Add the stock and bay leaf, cover and simmer for 14 minutes. Put in the apple and cook for 10 minutes more, until all is soft and the pan is nearly dry.
+    - Add the stock and bay leaf, cover and simmer gently for 14 minutes. Put in the apple and cook for 10 minutes more, until all is soft and the pan is nearly dry.
     - Remove the bay leaf and mash thoroughly. It will be ready in 6 minutes, when just warm.
 
 - title: Minted mushy peas
@@ -274,7 +274,7 @@
     - 1 pinch allspice
     - 2 pinch salt
   steps:
-    - Put the pumpkin and potato in a small pan with the allspice, salt and all but a spoonful of the coconut milk. Cover and simmer on low for 20 minutes, until collapsing.
+    - Put the pumpkin and potato in a small pan with the allspice, salt and all but a spoonful of the coconut milk. Bring to a simmer, cover and cook on low for 20 minutes, until collapsing.
     - Uncover and bubble for 2 minutes to thicken, then mash in the pan.
     - Let it sit for 7 minutes, until just warm, and swirl in the coconut milk you saved.
 
@@ -404,7 +404,7 @@
     - 1 tsp sherry-vinegar
   steps:
     - Heat the oven to 220 °C (200 °C fan). Rinse and dry the potatoes, and toss with the salt and most of the oil. Roast well apart for 38 minutes, shaking once, until crisp.
-    - Meanwhile, sizzle the garlic in the remaining oil for 1 minute. Stir in the paprika, chilli powder and passata and simmer on low for 10 minutes, until thick.
+    - Near the end of that time, sizzle the garlic in the remaining oil over a medium heat for 1 minute. Stir in the paprika, chilli powder and passata and simmer on low for 10 minutes, until thick.
     - Sharpen the sauce with the vinegar and spoon it over the middle of the pile.
 
 - title: Hasselback potatoes with bay

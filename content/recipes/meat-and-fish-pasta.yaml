@@ -195,7 +195,7 @@
     - 10 g italian-hard-cheese, finely grated
   steps:
     - Mash the turkey and carrot into the milk and stock in a cold pan, so that no clumps form, and add the rosemary.
-    - Simmer half covered on low for 30 minutes, until the meat is cooked through and only a little liquid is left. Remove the sprig and any loose needles.
+    - Bring to a simmer, stirring, then cook half covered on low for 30 minutes, until the meat is cooked through and only a little liquid is left. Remove the sprig and any loose needles.
     - Near the end of that time, boil the tagliatelle for 12 minutes, until properly soft.
     - Drain and stir it into the ragù with the cheese. Leave for 6 minutes, until just warm.
 
@@ -514,7 +514,7 @@
     - 25 g peanuts, crushed
     - 1 lime, washed, in wedges
   steps:
-    - Soak the noodles in hot water for 8 minutes, until bendy, and drain. Stir the tamarind, sugar and fish sauce with a good splash of water.
+    - Soak the noodles in just-boiled water for 8 minutes, until bendy, and drain. Stir the tamarind, sugar and fish sauce with a good splash of water.
     - Stir-fry the prawns and shallots in the oil over a high heat for 3 minutes, until opaque. Push aside, crack in the eggs and scramble for 1 minute, until set.
     - Add the noodles, sauce and beansprouts and toss for 4 minutes, until tender and piping hot.
     - Mix in the chives and serve with the peanuts and lime.
@@ -645,7 +645,7 @@
   activeMinutes: 15
   toppings: [chicken-breast, carrot, chinese-leaf, lime]
   ingredients:
-    - 200 g chicken-breast
+    - 200 g chicken-breast, halved through its thickness
     - 400 ml gluten-free-chicken-stock
     - 1 carrot, in matchsticks
     - 1 celery, thinly sliced
@@ -690,7 +690,7 @@
     - Ladle on the curry and top with the shallot, coriander and lime.
 
 - title: Soft udon with chicken and egg
-  introduction: Noodles simmered until yielding, in a thickened broth with wisps of egg.
+  introduction: Noodles simmered until yielding, in a thick, mild sauce with wisps of egg.
   meal: main
   cuisine: japanese
   method: simmer

@@ -48,7 +48,7 @@
     - 0.5 nori, shredded
   steps:
     - Boil the rice for 14 minutes, until tender, drain and pack loosely into bowls.
-    - Meanwhile, simmer the onion and chicken with the stock, tamari and sugar in a small frying pan over a medium heat for 9 minutes, until the meat is cooked through.
+    - Meanwhile, simmer the onion and chicken with the stock, tamari and sugar in a small covered frying pan over a medium-low heat for 9 minutes, until the meat is cooked through.
     - Pour the eggs over the chicken in a spiral, cover and cook on low for 4 minutes, until fully set.
     - Slide the egg and its juices on to the rice and add the nori.
 
@@ -198,7 +198,7 @@
   steps:
     - Blend the peppers, tomatoes, onion and chilli until smooth.
     - Heat the oven to 190 °C (170 °C fan). Stir the tomato purée in most of the oil in a casserole over a medium heat for 2 minutes. Add the blended mixture and curry powder and reduce for 14 minutes, until thick.
-    - Stir in the rice and stock, bring to the boil and cover tightly. Rub the chicken with the thyme, salt and remaining oil on a tray.
+    - Stir in the rice, stock and half the salt, bring to the boil and cover tightly. Rub the chicken with the thyme and the remaining salt and oil on a tray.
     - Bake both for 30 minutes, until the rice is tender and the chicken juices run clear.
     - Let the rice stand for 8 minutes before fluffing it and adding the chicken.
 
@@ -229,7 +229,7 @@
   steps:
     - Heat the sugar in the oil in a deep, heavy pot on medium for 3 minutes, until frothy and dark brown.
     - Add the chicken carefully, as it will spit, and stir for 6 minutes. Mix in most of the spring onions and the thyme.
-    - Add the rice, beans, squash, carrots, coconut milk and stock. Cover and simmer on low for 38 minutes, until the rice is tender and the chicken is cooked through.
+    - Add the rice, beans, squash, carrots, coconut milk and stock. Bring to the boil, cover and simmer on low for 38 minutes, until the rice is tender and the chicken is cooked through.
     - Stand for 5 minutes and finish with the remaining spring onion.
 
 - title: Maqluba with chicken and aubergine
@@ -260,7 +260,7 @@
     - Meanwhile, dust the chicken with the allspice and brown it in the remaining oil over a medium-high heat for 7 minutes.
     - Line the base of a saucepan with baking paper. Layer in the tomatoes, aubergine, chicken and rice, and pour on the stock mixed with the turmeric and salt.
     - Bring to a simmer, cover and cook on low for 25 minutes, until the rice is dry and the chicken is cooked through.
-    - Rest for 10 minutes, invert on to a platter, peel off the paper and add the almonds.
+    - Rest for 10 minutes. Wearing oven gloves, invert on to a platter, peel off the paper and add the almonds.
 
 - title: Tahchin, saffron yoghurt rice cake with chicken
   introduction: A crisp golden shell of rice around a soft middle, cut into wedges.
@@ -289,7 +289,7 @@
     - Meanwhile, parboil the rice for 6 minutes and drain. Dissolve the saffron in a splash of boiling water.
     - Beat the yoghurt, yolks, salt, saffron and half the butter, and fold in the rice. Coat a 23 cm glass baking dish with the remaining butter.
     - Press in half the rice, add the chicken and press the rest on top. Cover and bake for 65 minutes, until set and deep gold underneath.
-    - Wait 10 minutes, turn out and decorate with the cranberries and pistachios.
+    - Wait 10 minutes and loosen the edge with a knife. Wearing oven gloves, turn it out and decorate with the cranberries and pistachios.
 
 - title: Chicken and squash risotto
   introduction: Grated squash dissolves into the rice, which is cooked on until it has no bite at all.
@@ -520,7 +520,7 @@
     - Fold in the fish, cheese and black pepper and cover for 2 minutes before serving.
 
 - title: Sayadieh, fish with onion rice
-  introduction: Onions cooked almost to mahogany colour and sweeten this fishermen's rice.
+  introduction: Onions cooked almost to mahogany darken and sweeten this fishermen's rice.
   meal: main
   cuisine: middle_eastern
   method: simmer
@@ -576,9 +576,9 @@
   steps:
     - Pound the parsley and chilli, push the paste into slits in the hake and refrigerate.
     - Brown the onions in the oil over a medium heat for 8 minutes, then stir in the tomato purée for 3 minutes.
-    - Add the water, fish sauce, carrots, cabbage and sweet potatoes, cover and simmer for 22 minutes. Lay the hake on top for 8 minutes, until opaque.
-    - Lift the hake and vegetables into a covered dish and keep hot in a low oven. Add the rice to the pot and ladle off broth until it is covered by 1 cm.
-    - Cover and cook on low for 17 minutes, until dry, then rest for 5 minutes. Spread on a platter, arrange everything on top and moisten with the spare broth.
+    - Heat the oven to 120 °C (100 °C fan). Add the water, fish sauce, carrots, cabbage and sweet potatoes to the pot, cover and simmer for 22 minutes. Lay the hake on top for 8 minutes, until opaque.
+    - Lift the hake and vegetables into a covered dish and keep hot in the oven. Add the rice to the pot and ladle off broth until it is covered by 1 cm.
+    - Bring back to the boil, cover and cook on low for 17 minutes, until dry, then rest for 5 minutes. Spread on a platter, arrange everything on top and moisten with the spare broth.
 
 - title: Cod and carrot soft rice pot
   introduction: One pan and very little stirring give a moist, mild rice with fish melted through it.

@@ -49,7 +49,7 @@
     - 1 tsp chilli-flakes
     - 1 lemon, washed and cut into wedges
   steps:
-    - Simmer the lentils and bulgur in the stock over a medium-low heat for 28 minutes, until the lentils have broken down.
+    - Bring the lentils and bulgur to the boil in the stock. Simmer over a medium-low heat for 28 minutes, stirring now and then, until the lentils have broken down.
     - Meanwhile, cook the onion in the oil over a medium heat for 8 minutes, until golden. Add the garlic, tomato purée, mint and chilli flakes for 2 minutes, until the oil runs red.
     - Stir this into the soup and simmer for 7 minutes, beating with a whisk to make it creamy.
     - Squeeze lemon into each bowl at the table.
@@ -139,7 +139,7 @@
   steps:
     - Brown the chicken in the oil over a medium-high heat for 6 minutes, turning once, and push it to one side.
     - Add the onion and carrots for 4 minutes, then the freekeh, allspice and cardamom for 1 minute, until the grains crackle.
-    - Pour in the stock, add the chickpeas and simmer on low for 35 minutes, until the freekeh is tender and the chicken is cooked through.
+    - Pour in the stock, add the chickpeas, bring to the boil and simmer on low for 35 minutes, until the freekeh is tender and the chicken is cooked through.
     - Pull the meat into shreds in the pot and add the parsley.
 
 - title: Ash-e reshteh, Persian herb and noodle soup
@@ -169,7 +169,7 @@
     - 120 g greek-yoghurt
   steps:
     - Cook the onions in the oil over a medium heat for 18 minutes, until deep brown. Scoop half into a dish and stir the mint into them while hot.
-    - Add the turmeric, stock, beans, lentils, spinach, parsley and dill to the pot and simmer on low for 20 minutes, until the greens are dark and mellow.
+    - Add the turmeric, stock, beans, lentils, spinach, parsley and dill to the pot, bring to the boil and simmer on low for 20 minutes, until the greens are dark and mellow.
     - Stir in the linguine and cook for 14 minutes, until soft and the soup is thick.
     - Top each bowl with yoghurt and a tangle of the minted onions.
 
@@ -194,7 +194,7 @@
     - 620 ml whole-milk
     - 2 pinch salt
   steps:
-    - Turn the shallot in the ghee over a low heat for 3 minutes, then add the barley and stock.
+    - Turn the shallot in the ghee over a low heat for 3 minutes, then add the barley and stock and bring to the boil.
     - Cover tightly and simmer on the lowest heat for 1 hour, adding water if it looks dry, until the grains have split open.
     - Add the carrots, milk and salt and cook uncovered for 20 minutes, stirring often, until a grain smears between your fingers.
     - Blend half, stir it back and cool for 10 minutes, until just warm.
@@ -283,5 +283,5 @@
   steps:
     - Put the chicken in a pot with the ginger, garlic, salt and a splash of the water. Cover and let it steam in its juices over a medium-low heat for 10 minutes.
     - Add the remaining water, the whole tomatoes, onion, aubergine, chilli and tomato purée and boil gently for 18 minutes, until the vegetables are soft.
-    - Lift the vegetables into a blender, purée them and sieve back into the pot.
+    - Lift the vegetables into a deep jug, purée them with a stick blender and sieve back into the pot.
     - Simmer uncovered for 20 minutes, until the froth has cleared and the chicken is cooked through.

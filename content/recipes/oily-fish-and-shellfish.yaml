@@ -102,7 +102,7 @@
     - 4 g tarragon, washed and chopped
   steps:
     - Simmer the lentils, carrots and shallot in plenty of water for 23 minutes, until tender but whole.
-    - Meanwhile, season the salmon with the salt and cook skin down in a little of the oil over a medium heat for 6 minutes. Turn and give it 4 minutes, until opaque in the middle.
+    - Near the end of that time, season the salmon with the salt and cook skin down in a little of the oil over a medium heat for 6 minutes. Turn and give it 4 minutes, until opaque in the middle.
     - Drain the lentils and stir in the mustard, vinegar, remaining oil, parsley and tarragon. Set the fish on top.
 
 - title: Harissa salmon with couscous
@@ -127,7 +127,7 @@
     - 12 g mint, washed and torn
     - 15 g pistachios, chopped
   steps:
-    - Spread the harissa and honey over the salmon and grill on medium-high for 11 minutes, until darkened on top and cooked through.
+    - Heat the grill to medium-high. Spread the harissa and honey over the salmon on a foil-lined tray and grill for 11 minutes, until darkened on top and cooked through.
     - Meanwhile, put the couscous in a bowl with the stock and cover for 6 minutes.
     - Fork the clementines, mint and pistachios through the grains and serve under the fish.
 
@@ -156,7 +156,7 @@
     - Heat the oven to 200 °C (180 °C fan). Cook the spinach in a covered pan over a medium heat for 5 minutes, then press it very dry in a sieve. Mix with the ricotta, dill and black pepper.
     - Brush the filo with most of the butter and stack a double layer for each serving. Add the salmon, cover with the spinach and fold up, tucking in the ends.
     - Brush with the last of the butter and sprinkle with the poppy seeds.
-    - Bake seam down for 23 minutes, until crisp and the fish is cooked through.
+    - Bake seam down on a lined tray for 23 minutes, until crisp and the fish is cooked through.
 
 - title: Tikka salmon with kachumber salad
   introduction: Spiced, grilled fish with a finely chopped salad sharpened by lime.
@@ -183,8 +183,8 @@
     - 1 lime, washed
     - 12 g coriander, washed
   steps:
-    - Stir the yoghurt with the garam masala, turmeric and half the salt, and coat the salmon.
-    - Space the pieces on a lined tray and grill on high for 9 minutes, turning once, until browned at the corners and opaque inside.
+    - Heat the grill to high and put a pan of water on to boil. Stir the yoghurt with the garam masala, turmeric and half the salt, and coat the salmon.
+    - Space the pieces on a foil-lined tray and grill for 9 minutes, turning once, until browned at the corners and opaque inside.
     - Meanwhile, boil the rice for 10 minutes, until tender. Dice the cucumber, tomatoes and onion and toss with the lime juice, coriander and remaining salt.
     - Drain the rice and serve with the salmon and salad.
 
@@ -287,6 +287,7 @@
     - 2 pinch salt
     - 12 g chives, washed and snipped
   steps:
+    - Line the grill pan with foil and heat the grill to high.
     - Cook the potatoes in boiling water for 14 minutes, until soft in the middle.
     - Meanwhile, simmer the gooseberries, sugar and fennel seeds with a splash of water for 8 minutes, then crush to a rough sauce.
     - Meanwhile, slash the mackerel skin, rub in the salt and grill skin up on high for 6 minutes, until blistered and the flesh is opaque.
@@ -342,9 +343,8 @@
     - 130 g long-grain-rice
     - 180 g tinned-sardines
   steps:
-    - Cook the onion in the oil over a medium-high heat for 4 minutes, then stir in the ginger, chilli and curry powder.
-    - Meanwhile, boil the rice for 12 minutes, until it has no hard centre, and drain.
-    - Add the tomatoes to the onion and let them bubble hard for 8 minutes, until darker and thick.
+    - Boil the rice for 12 minutes, until it has no hard centre, then drain and cover.
+    - Meanwhile, cook the onion in the oil over a medium-high heat for 4 minutes. Stir in the ginger, chilli and curry powder, add the tomatoes and let them bubble hard for 8 minutes, until darker and thick.
     - Lay the sardines in the sauce for 3 minutes, until piping hot, and spoon over the rice.
 
 - title: Marmitako, Basque tuna stew
@@ -397,7 +397,7 @@
     - 12 g mint, washed and torn
   steps:
     - Cook the onions with most of the oil and a splash of water in a covered pan over a medium heat for 10 minutes, until limp.
-    - Meanwhile, season the tuna with the salt and sear it in the remaining oil for 4 minutes, turning once, until cooked through.
+    - Near the end of that time, season the tuna with the salt and sear it in the remaining oil in a second pan on medium-high for 4 minutes, turning once, until cooked through.
     - Add the vinegar, sugar and beans to the onions and simmer uncovered for 3 minutes.
     - Heap over the tuna and finish with the mint.
 
@@ -474,8 +474,8 @@
     - 55 g feta
     - 12 g dill, washed and chopped
   steps:
-    - Heat the garlic and fennel seeds in the oil for 1 minute, add the tomatoes and cook over a medium-high heat for 7 minutes, until saucy.
-    - Meanwhile, boil the rice for 12 minutes, until tender, and shake it dry in a sieve.
+    - Boil the rice for 12 minutes, until tender, then shake it dry in a sieve and cover.
+    - Meanwhile, heat the garlic and fennel seeds in the oil for 1 minute, add the tomatoes and cook over a medium-high heat for 7 minutes, until saucy.
     - Stir the spinach and prawns into the sauce and crumble the feta over. Cover for 5 minutes, until the prawns are opaque and the cheese is soft.
     - Scatter with the dill and serve with the rice.
 
@@ -728,5 +728,5 @@
   steps:
     - Heat the oven to 210 °C (190 °C fan). Boil the potato for 12 minutes, drain, mash and spread out to lose its steam.
     - Fold in the crab, yolk and spring onions and shape into cakes 7 cm across. Moisten the breadcrumbs with the oil and press them all over.
-    - Bake for 20 minutes, turning once, until golden and piping hot.
+    - Bake on a lined tray for 20 minutes, turning once, until golden and piping hot.
     - Meanwhile, mix the mango, chilli, lime juice and coriander to serve with them.
