@@ -324,7 +324,7 @@
     - Heat the oven to 210 °C (190 °C fan). Brush the chicken with the mayonnaise and press it into the breadcrumbs. Bake for 22 minutes, until golden with no pink inside.
     - Meanwhile, soften the carrots and onion in the oil over a medium heat for 5 minutes. Add the curry powder, apple and stock and simmer for 15 minutes.
     - Meanwhile, boil the sushi rice for 14 minutes, until tender and a little sticky, and drain.
-    - Blend the carrot mixture with the soy sauce. Slice the chicken, set it on the rice and pour the sauce around it.
+    - Blend the carrot mixture with the soy sauce. Slice the chicken, set it on the rice and pour the sauce around it. Use a stick blender, as hot liquid can burst from a closed jug.
 
 - title: Tsukune, soft chicken and tofu patties
   introduction: Silken tofu and a gentle poach make these Japanese patties tender enough for a spoon.

@@ -564,7 +564,7 @@
   steps:
     - Put the chicken, milk, sage, bay leaf and salt in a small pan. Half cover and keep at the gentlest simmer for 55 minutes, stirring now and then and adding water if it runs low, until the meat falls apart. The milk may separate.
     - Near the end of that time, bring the water to the boil in another pan, whisk in the polenta and stir on low for 10 minutes, adding more water to keep it loose. Beat in the cheese.
-    - Discard the sage and bay, chop the chicken very finely and blend the milk smooth, then stir them back together.
+    - Discard the sage and bay, chop the chicken very finely and blend the milk smooth, then stir them back together. Use a stick blender, as hot liquid can burst from a closed jug.
     - Spoon over the polenta and let it stand for 10 minutes, until just warm.
 
 - title: Cold poached chicken with green sauce and potatoes

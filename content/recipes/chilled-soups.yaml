@@ -242,7 +242,7 @@
     - 250 ml light-coconut-milk
   steps:
     - Put the potatoes, leek, stock and salt in a small pan and bring to the boil. Cover and cook over a low heat for 20 minutes, until all is meltingly soft.
-    - Add the coconut milk and blend in a few short pulses, then sieve into a jug.
+    - Add the coconut milk and blend in a few short pulses, then sieve into a jug. Use a stick blender, as hot liquid can burst from a closed jug.
     - Cool for 15 minutes, cover and chill for 2 hours. It thickens in the fridge, so whisk in cold water until it pours.
 
 - title: Okroshka with radish and dill

@@ -390,7 +390,7 @@
     - 5 pinch salt
     - 110 g basmati-rice
   steps:
-    - Simmer the tomatoes, cashews, shallots, ginger, garlic and water under a lid over a medium-low heat for 15 minutes, until the cashews are soft. Blend until completely smooth.
+    - Simmer the tomatoes, cashews, shallots, ginger, garlic and water under a lid over a medium-low heat for 15 minutes, until the cashews are soft. Blend until completely smooth. Use a stick blender, as hot liquid can burst from a closed jug.
     - Meanwhile, melt half the dairy-free spread in a non-stick pan over a medium heat and brown the tofu lightly for 8 minutes.
     - Add the remaining dairy-free spread, garam masala and cardamom to the tofu, then the sauce and salt. Simmer for 10 minutes, until glossy and a shade darker.
     - Meanwhile, boil the rice for 10 minutes, until tender, and drain it to serve under the curry.

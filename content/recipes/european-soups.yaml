@@ -288,7 +288,7 @@
     - 3 tbsp olive-oil
     - 2 tsp smoked-paprika
   steps:
-    - Boil the potatoes, onion and garlic in the water with the salt for 20 minutes, until soft, and blend in the pan.
+    - Boil the potatoes, onion and garlic in the water with the salt for 20 minutes, until soft, and blend in the pan. Use a stick blender, as hot liquid can burst from a closed jug.
     - Meanwhile, stack the spring greens, roll them tightly and shave them as finely as you can.
     - Add the greens to the pot and simmer over a medium heat for 5 minutes, until tender but still bright.
     - Warm the oil and paprika in a small pan over a low heat for 1 minute, until red, and spoon it over the soup.

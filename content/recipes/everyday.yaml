@@ -199,7 +199,7 @@
     - Warm most of the oil in a large pan over a medium heat. Soften the onion and carrots in it for 7 minutes.
     - Stir in the tomato purée and cumin and cook for 1 minute, until brick red.
     - Add the lentils, stock and salt. Simmer, half covered, for 20 minutes, until the lentils have collapsed.
-    - Blend until smooth, then squeeze in the lemon a little at a time, tasting as you go.
+    - Blend until smooth, then squeeze in the lemon a little at a time, tasting as you go. Use a stick blender, as hot liquid can burst from a closed jug.
     - Mix the mint with the remaining oil and trickle it over each bowl.
 
 - title: Carrot, rice and ginger soup
@@ -222,7 +222,7 @@
   steps:
     - Put the carrots, rice, ginger and stock in a pan and bring to the boil.
     - Cover and simmer over a low heat for 22 minutes, until the carrots crush easily and the rice is very soft.
-    - Add the oil and blend until silky, thinning with boiled water if you would like to sip it from a mug.
+    - Add the oil and blend until silky, thinning with boiled water if you would like to sip it from a mug. Use a stick blender, as hot liquid can burst from a closed jug.
     - Let the soup stand for 10 minutes, until just warm.
 
 - title: Pea and basil soup
@@ -247,7 +247,7 @@
   steps:
     - Soften the spring onions in the oil over a medium heat for 2 minutes.
     - Tip in the peas, beans and stock, and simmer for 5 minutes, until the peas are tender but still bright.
-    - Scoop out a spoonful of peas. Add most of the basil to the pan and blend until smooth.
+    - Scoop out a spoonful of peas. Add most of the basil to the pan and blend until smooth. Use a stick blender, as hot liquid can burst from a closed jug.
     - Serve topped with the saved peas and the smallest basil leaves.
 
 - title: Chicken and orzo broth
@@ -536,7 +536,7 @@
   steps:
     - Simmer the squash in the milk over a low heat, half covered, for 15 minutes, until completely tender. Watch that it does not boil over.
     - Meanwhile, boil the macaroni for 12 minutes, a little beyond the packet time, so that it is soft.
-    - Blend the squash and milk with the Cheddar and nutmeg until glossy.
+    - Blend the squash and milk with the Cheddar and nutmeg until glossy. Use a stick blender, as hot liquid can burst from a closed jug.
     - Drain the pasta, fold it into the sauce and let it sit for 5 minutes, until thickened and just warm.
 
 - title: Tofu and pak choi stir-fry

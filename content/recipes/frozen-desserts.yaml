@@ -402,7 +402,7 @@
     - 0.5 tsp cinnamon
   steps:
     - Simmer the pudding rice in the rice drink over a low heat, partly covered, for 30 minutes, stirring at times, until mushy.
-    - Add the coconut milk, sugar and cinnamon and blend for 2 minutes, since whole grains would freeze hard.
+    - Add the coconut milk, sugar and cinnamon and blend for 2 minutes, since whole grains would freeze hard. Use a stick blender, as hot liquid can burst from a closed jug.
     - Cool it fast by standing the jug in very cold water for 15 minutes.
     - Fill lolly moulds, add sticks and freeze at once for 5 hours. Do not refreeze any that have thawed.
 

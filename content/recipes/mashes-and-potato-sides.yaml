@@ -113,7 +113,7 @@
     - 4 tsp olive-oil
   steps:
     - Bring the carrots, rice, water and salt to the boil, then cover and cook on low for 25 minutes, until the grains smear between your fingers.
-    - Blend with the liquid left in the pan and most of the oil for 2 minutes, until glossy. Add a splash of water if the blades stick.
+    - Blend with the liquid left in the pan and most of the oil for 2 minutes, until glossy. Add a splash of water if the blades stick. Use a stick blender, as hot liquid can burst from a closed jug.
     - Cool for 8 minutes, until lukewarm, and finish with the last drops of oil.
 
 - title: Cauliflower and cream cheese purée
@@ -136,7 +136,7 @@
     - 1 pinch nutmeg
   steps:
     - Steam the cauliflower over fast-boiling water for 11 minutes, until even the stalks crush easily.
-    - Blend it with the cream cheese, milk and salt, scraping down the sides, until no graininess is left.
+    - Blend it with the cream cheese, milk and salt, scraping down the sides, until no graininess is left. Use a stick blender, as hot liquid can burst from a closed jug.
     - Spoon into a bowl, dust with the nutmeg and leave for 3 minutes, until just warm.
 
 - title: Celeriac and apple mash

@@ -197,7 +197,7 @@
     - Turn the shallot in the ghee over a low heat for 3 minutes, then add the barley and stock and bring to the boil.
     - Cover tightly and simmer on the lowest heat for 1 hour, adding water if it looks dry, until the grains have split open.
     - Add the carrots, milk and salt and cook uncovered for 20 minutes, stirring often, until a grain smears between your fingers.
-    - Blend half, stir it back and cool for 10 minutes, until just warm.
+    - Blend half with a stick blender, stir it back and cool for 10 minutes, until just warm.
 
 - title: Adas bi hamod, lentil and chard soup
   introduction: A Lebanese soup with so much lemon that it wakes up the whole mouth.

@@ -475,7 +475,7 @@
     - 2 tbsp brown-sugar
     - 2 pinch salt
   steps:
-    - Simmer the squash in all but a quarter of the water over a medium heat for 15 minutes, until it falls off a knife. Blend it in the pan.
+    - Simmer the squash in all but a quarter of the water over a medium heat for 15 minutes, until it falls off a knife. Blend it in the pan. Use a stick blender, as hot liquid can burst from a closed jug.
     - Mix the rice flour with the remaining cold water and whisk it into the squash.
     - Add the sugar and salt and stir over a low heat for 6 minutes, until thick and shining.
     - Ladle out and allow 8 minutes for it to become just warm.

@@ -523,7 +523,7 @@
     - 2 pinch nutmeg
   steps:
     - Simmer the sweet potatoes in the rice drink, covered, over a low heat for 16 minutes, until they fall off a fork.
-    - Add the coconut milk, cornflour, nutmeg and most of the maple syrup, and blend until velvety.
+    - Add the coconut milk, cornflour, nutmeg and most of the maple syrup, and blend until velvety. Use a stick blender, as hot liquid can burst from a closed jug.
     - Return to a low heat and stir for 3 minutes, until the purée plops and thickens.
     - Fill small pots, cool for 10 minutes and chill for 90 minutes. Pour the last of the syrup on top.
 

@@ -561,7 +561,7 @@
     - 1 avocado, sliced
   steps:
     - Scrunch a little of the onion with the lime juice and set aside. Cook the rest with the garlic in the oil over a medium-high heat for 4 minutes.
-    - Add the beans, stock, chipotle paste and oregano, simmer for 5 minutes and blend to a sauce that coats a spoon.
+    - Add the beans, stock, chipotle paste and oregano, simmer for 5 minutes and blend to a sauce that coats a spoon. Use a stick blender, as hot liquid can burst from a closed jug.
     - Meanwhile, warm the tortillas in a dry pan for 20 seconds a side, until supple.
     - Dip each in the sauce, fold into quarters and pour the rest over. Top with the avocado and pink onion.
 

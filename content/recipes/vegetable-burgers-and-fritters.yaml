@@ -284,6 +284,6 @@
     - 3 pinch salt
   steps:
     - Boil the potato for 15 minutes, until it breaks easily, and drain.
-    - Meanwhile, simmer the carrot in the stock under a lid for 15 minutes, until very soft, and blend with half the oil. Soak the flaked rice in boiling water for 5 minutes and squeeze it out in a sieve.
+    - Meanwhile, simmer the carrot in the stock under a lid for 15 minutes, until very soft, and blend with half the oil. Soak the flaked rice in boiling water for 5 minutes and squeeze it out in a sieve. Use a stick blender, as hot liquid can burst from a closed jug.
     - Mash the potato and flaked rice with the salt and remaining oil, and pat into cakes 2 cm thick.
     - Steam on baking paper over a medium heat for 10 minutes, until no grain feels firm. Set in the sauce and leave for 7 minutes, until just warm.

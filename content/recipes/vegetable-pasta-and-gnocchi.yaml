@@ -264,7 +264,7 @@
     - 120 g macaroni
   steps:
     - Soften the celery, garlic and rosemary in half the oil over a medium-low heat for 6 minutes.
-    - Add the tomato purée, beans and stock and simmer for 10 minutes. Blend a couple of ladlefuls and pour them back.
+    - Add the tomato purée, beans and stock and simmer for 10 minutes. Blend a couple of ladlefuls and pour them back. Use a stick blender, as hot liquid can burst from a closed jug.
     - Add the macaroni and cook for 12 minutes, scraping the bottom often and adding hot water if it sticks, until soft.
     - Stand for 3 minutes to thicken, then serve with the remaining oil poured over.
 
@@ -554,7 +554,7 @@
   steps:
     - Simmer the carrots in the oat drink with the thyme and salt, half covered, over a low heat for 18 minutes, until they crush easily.
     - Meanwhile, boil the penne for 12 minutes, stirring early on so that it does not clump, until soft. Save some of the water.
-    - Blend the carrots and their liquid with the oil until silky, thinning with the saved water.
+    - Blend the carrots and their liquid with the oil until silky, thinning with the saved water. Use a stick blender, as hot liquid can burst from a closed jug.
     - Fold in the drained penne gently and leave for 6 minutes, until just warm.
 
 - title: Pumpkin and sage soft spaghetti

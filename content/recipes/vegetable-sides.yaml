@@ -609,7 +609,7 @@
   steps:
     - Cook the shallot in the butter over a medium heat for 3 minutes, until clear.
     - Add the sweetcorn, milk, cream and salt and simmer for 8 minutes, until the kernels are tender.
-    - Blend about half, stir it back in and heat for 1 minute, until it plops. Season with the black pepper.
+    - Blend about half, stir it back in and heat for 1 minute, until it plops. Season with the black pepper. Use a stick blender, as hot liquid can burst from a closed jug.
 
 - title: Simmered squash, Japanese style
   introduction: Chunks sit in a lightly sweetened broth until they are soft enough to cut with chopsticks.

@@ -455,4 +455,4 @@
   steps:
     - Rub the quinoa in a sieve under the tap until it stops foaming, which removes its bitterness.
     - Bring it to the boil with the apple, water, cinnamon and cloves, then simmer, covered, over a low heat for 25 minutes, until the grains have burst.
-    - Take out the stick, add the sugar and blend until it is smooth enough to drink from a mug.
+    - Take out the stick, add the sugar and blend until it is smooth enough to drink from a mug. Use a stick blender, as hot liquid can burst from a closed jug.
