@@ -16,7 +16,7 @@ export function App({ device }: { device: Device }): ReactElement {
   useEffect(() => {
     void sessionManager.restoreSession();
     // Android remounts the app in the same JavaScript runtime, for example after a change of text size.
-    return () => void sessionManager.closeSession();
+    return () => sessionManager.dispose();
   }, [sessionManager]);
 
   return (

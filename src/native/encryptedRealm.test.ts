@@ -48,6 +48,12 @@ describe('openEncryptedRealm', () => {
     expect(keychainEntries.get('realmKey')).not.toBe(earlierKey);
   });
 
+  it('opens one database for two concurrent calls on the first launch', async () => {
+    realmFiles.clear();
+    const [firstRealm, secondRealm] = await Promise.all([openEncryptedRealm(), openEncryptedRealm()]);
+    expect(secondRealm).toBe(firstRealm);
+  });
+
   it('creates no database when the key cannot be stored', async () => {
     realmFiles.clear();
     setGenericPassword.mockResolvedValueOnce(false);

@@ -8,6 +8,7 @@ import { buildGoal } from '../../test/support/goalFixtures';
 import { createMemoryLocalStore } from '../../test/support/memoryLocalStore';
 import { setUpStandInBackend } from '../../test/support/standInBackend';
 import { createUser } from '../../test/support/testServer';
+import { SessionManager } from './sessionManager';
 
 const { server, createUserWithPhone } = await setUpStandInBackend();
 
@@ -17,6 +18,27 @@ describe('SessionManager', () => {
     phone.device.isOffline = true;
     await phone.restartApp();
     expect(phone.session.account.getAccount().profile).toEqual(user.profile);
+  });
+
+  it('opens no session when it is disposed during the restore', async () => {
+    const { phone } = await createUserWithPhone();
+    const manager = new SessionManager(phone.device);
+
+    const pendingRestore = manager.restoreSession();
+    manager.dispose();
+    await pendingRestore;
+
+    expect(manager.getState()).toEqual({ status: 'loading' });
+  });
+
+  it('opens no session for a sign-in that completes after it is disposed', async () => {
+    const { user, phone } = await createUserWithPhone();
+    const manager = new SessionManager(phone.device);
+
+    manager.dispose();
+    await manager.signIn(await startSession(server, user.id));
+
+    expect(manager.getState()).toEqual({ status: 'loading' });
   });
 
   it('refreshes once when five requests get 401 together', async () => {

@@ -19,6 +19,7 @@ type SessionState =
 export class SessionManager {
   private state: SessionState = { status: 'loading' };
   private activeSession: UserSession | undefined;
+  private isDisposed = false;
   private readonly listeners = new Set<() => void>();
 
   constructor(private readonly device: Device) {}
@@ -31,6 +32,8 @@ export class SessionManager {
   };
 
   async restoreSession(): Promise<void> {
+    // Fast Refresh reruns the root's effect, and so calls this after `dispose`.
+    this.isDisposed = false;
     try {
       const tokens = await loadTokens(this.device);
       if (tokens) {
@@ -102,6 +105,12 @@ export class SessionManager {
     }
   }
 
+  /** Closes the active session, and discards one that a pending restore or sign-in opens later. */
+  dispose(): void {
+    this.isDisposed = true;
+    this.closeSession();
+  }
+
   private async openSession(tokens: TokenPair): Promise<void> {
     // A refresh can finish after its session was closed, so both callbacks check that it is still active.
     const session: UserSession = await openUserSession(this.device, tokens, {
@@ -116,6 +125,9 @@ export class SessionManager {
         }
       },
     });
+    if (this.isDisposed) {
+      return;
+    }
     this.activeSession = session;
     this.setState({ status: 'signedIn', session });
     void session.reminders.requestReconciliation();
@@ -123,7 +135,7 @@ export class SessionManager {
   }
 
   /** Stops the active session's sync and writes, and leaves its tokens and data stored. */
-  closeSession(): UserSession | undefined {
+  private closeSession(): UserSession | undefined {
     const session = this.activeSession;
     this.activeSession = undefined;
     session?.sync.stop();
