@@ -24,11 +24,11 @@ export function App({ device }: { device: Device }): ReactElement {
       <SessionManagerContext value={sessionManager}>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <ToastProvider>
-              <AppLockProvider>
+            <AppLockProvider>
+              <ToastProvider>
                 <SessionSwitch />
-              </AppLockProvider>
-            </ToastProvider>
+              </ToastProvider>
+            </AppLockProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </SessionManagerContext>

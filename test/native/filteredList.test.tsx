@@ -1,9 +1,12 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { renderAsync, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { FilteredList } from '../../src/components/FilteredList';
+
+// FlashList sets state from a timer after its first render.
+jest.useFakeTimers();
 
 it.each([
   { isVisible: true, expectedHeight: 336 },

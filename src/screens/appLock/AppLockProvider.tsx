@@ -1,13 +1,15 @@
 import { useEffect, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState } from 'react-native';
 
+import { LockableContent } from '../../components/LockableContent';
 import { useDevice, useSessionManager } from '../../context/appContexts';
+import { ContentHiddenContext } from '../../context/contentHiddenContext';
 import { AppLock } from '../../session/appLock';
 import { AppLockContext } from './appLockContext';
 import { AppLockOverlay } from './AppLockOverlay';
 import { AppLockScreen } from './AppLockScreen';
 
-/** Hides `children` while the app is locked. They stay mounted, so typed text is kept and audio plays on. */
+/** Hides `children`, with their sheets and dialogs, while the app is locked. */
 export function AppLockProvider({ children }: { children: ReactNode }): ReactElement {
   const device = useDevice();
   const sessionManager = useSessionManager();
@@ -38,13 +40,9 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactEle
   const isContentHidden = lockStatus !== 'disabled' && lockStatus !== 'unlocked';
   return (
     <AppLockContext value={appLock}>
-      <View
-        collapsable={false}
-        aria-hidden={isContentHidden}
-        style={[styles.content, isContentHidden && styles.hidden]}
-      >
-        {children}
-      </View>
+      <ContentHiddenContext value={isContentHidden}>
+        <LockableContent>{children}</LockableContent>
+      </ContentHiddenContext>
       {lockStatus === 'locked' && sessionStatus === 'signedIn' && (
         <AppLockOverlay>
           <AppLockScreen />
@@ -53,8 +51,3 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactEle
     </AppLockContext>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
-});
