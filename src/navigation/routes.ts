@@ -71,7 +71,7 @@ export type AppRoutes = {
   NewFinding: undefined;
   Finding: { id: string };
   EditFinding: { id: string };
-  ShareFinding: { id: string; recipientLabel?: string };
+  ShareFinding: { id: string; recipientLabel?: string; selectedIds?: string[] };
   ShareLinks: undefined;
 
   Recipe: { id: string };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import times from 'lodash/times';
 import sharp from 'sharp';
 
 export function createBlankImage(width = 60, height = 80) {
@@ -27,6 +28,14 @@ export async function uploadFinding(user, overrides = {}) {
     throw new Error(`POST /findings failed with code ${body.code}`);
   }
   return body;
+}
+
+/** Stores findings titled "Page 1" to "Page `pageCount`", and returns their ids in that order. */
+export async function uploadPages(user, pageCount: number, overrides = {}) {
+  const uploads = times(pageCount, index =>
+    uploadFinding(user, { title: `Page ${index + 1}`, ...overrides }),
+  );
+  return (await Promise.all(uploads)).map(finding => finding.id);
 }
 
 /** Shares a finding of `user` and returns the share's `id`, `url` and URL `path`. */

@@ -1,3 +1,4 @@
+import { listShareFindingIds } from '@sorrel/domain';
 import sortBy from 'lodash/sortBy';
 
 import type { FindingStore, StoredFinding } from '../../../server/src/features/findings/findingStore';
@@ -40,7 +41,7 @@ export function createMemoryShareStore({ shares }: MemoryTables): ShareStore {
     async revokeByFinding(ownerId, findingId) {
       for (const { id } of selectRows(
         shares,
-        row => row.ownerId === ownerId && row.findingId === findingId,
+        row => row.ownerId === ownerId && listShareFindingIds(row).includes(findingId),
       )) {
         updateRow(shares, id, { revoked: true });
       }

@@ -12,7 +12,7 @@ import { useFindings } from './useFindings';
 
 interface FindingLoaderProps {
   id: string;
-  children: (finding: WalletFinding) => ReactElement;
+  children: (finding: WalletFinding, allFindings: WalletFinding[]) => ReactElement;
 }
 
 /** Renders the loading screen, the screen for a deleted finding, or `children`. */
@@ -22,8 +22,8 @@ export function FindingLoader({ id, children }: FindingLoaderProps): ReactElemen
   const findings = useFindings();
   const finding = findings?.find(candidate => candidate.id === id);
 
-  if (finding) {
-    return children(finding);
+  if (findings && finding) {
+    return children(finding, findings);
   }
   return (
     <Screen header={<ScreenHeader title={t('wallet.detail.title')} />}>

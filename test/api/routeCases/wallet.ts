@@ -3,8 +3,10 @@ import { PRIVATE_TEXT, type RouteCases } from '../routeCase';
 
 async function createSharedFinding(owner) {
   const finding = await uploadFinding(owner, { title: PRIVATE_TEXT, note: PRIVATE_TEXT });
-  const share = await shareFinding(owner, finding.id, { recipientLabel: PRIVATE_TEXT });
-  return { finding, share };
+  const secondPage = await uploadFinding(owner, { title: PRIVATE_TEXT, note: PRIVATE_TEXT });
+  const additionalFindingIds = [secondPage.id];
+  const share = await shareFinding(owner, finding.id, { additionalFindingIds, recipientLabel: PRIVATE_TEXT });
+  return { finding, additionalFindingIds, share };
 }
 
 function createWalletCase(access, buildRequest) {
@@ -27,8 +29,8 @@ export const routeCases: RouteCases = {
     url: `/findings/${finding.id}`,
   })),
   'GET /shares': createWalletCase('anyLicence', () => ({})),
-  'POST /shares': createWalletCase('activeLicence', ({ finding }) => ({
-    payload: { findingId: finding.id, recipientLabel: 'My GP', days: 7 },
+  'POST /shares': createWalletCase('activeLicence', ({ finding, additionalFindingIds }) => ({
+    payload: { findingId: finding.id, additionalFindingIds, recipientLabel: 'My GP', days: 7 },
   })),
   'DELETE /shares/{id}': createWalletCase('anyLicence', ({ share }) => ({ url: `/shares/${share.id}` })),
   'GET /s/{token}': createWalletCase('public', ({ share }) => ({ url: share.path })),

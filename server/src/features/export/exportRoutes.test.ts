@@ -14,7 +14,7 @@ import {
 } from '../../../../test/support/ownDataFixtures';
 import { readPdfPages } from '../../../../test/support/readPdfPages';
 import { createUser } from '../../../../test/support/testServer';
-import { uploadFinding } from '../../../../test/support/walletFixtures';
+import { shareFinding, uploadFinding, uploadPages } from '../../../../test/support/walletFixtures';
 import { consumeAttempt } from '../rateLimits/rateLimits';
 import { createExportStream } from './exportArchive';
 import { EXPORT_RATE_LIMIT } from './exportRoutes';
@@ -87,6 +87,15 @@ describeApi(
         const { member, memberPost } = fixture;
         expect(readAllJson()).not.toMatch(new RegExp([member.id, member.email, memberPost.body].join('|')));
       });
+    });
+
+    it('holds every page of a share', async () => {
+      const user = await createUser(server);
+      const [findingId, ...additionalFindingIds] = await uploadPages(user, 3);
+      await shareFinding(user, findingId, { additionalFindingIds });
+      const archive = await downloadExport(user);
+      expect(archive.readJson('data/shares.json')).toMatchObject([{ findingId, additionalFindingIds }]);
+      expect(await readPdfText(archive)).toContain('Page 1; Page 2; Page 3 My GP');
     });
 
     it('works before activation', async () => {

@@ -2,6 +2,7 @@ import {
   appointmentCollection,
   favouriteCollection,
   getShareStatus,
+  listShareFindingIds,
   planEnrolmentCollection,
   questionCollection,
 } from '@sorrel/domain';
@@ -101,14 +102,16 @@ function describeShares({ userData: { findings, shares }, formatInstant, now }: 
     title: 'Shared links',
     columns: [
       { header: 'Created', width: 110 },
-      { header: 'Finding' },
+      { header: 'Findings' },
       { header: 'For' },
       { header: 'Status', width: 60 },
       { header: 'Views', width: 45 },
     ],
     rows: shares.map(share => [
       formatInstant(share.createdAt),
-      titlesById.get(share.findingId) ?? 'A deleted finding',
+      listShareFindingIds(share)
+        .map(id => titlesById.get(id) ?? 'A deleted finding')
+        .join('; '),
       share.recipientLabel,
       SHARE_STATUS_LABELS[getShareStatus(share, now)],
       String(share.views),

@@ -1,11 +1,14 @@
+import { Readable } from 'node:stream';
+
+import { listShareFindingIds } from '@sorrel/domain';
 import type { FastifyReply } from 'fastify';
 import { object, string } from 'yup';
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
-import { readFindingWithImage } from '../findings/readFindings';
 import { ADDRESS_RATE_LIMIT } from '../rateLimits/rateLimits';
-import { renderFindingPage, renderLandingPage, renderUnavailablePage } from './sharePages';
+import { readSharedFindings } from './readSharedFindings';
+import { renderFindingsPage, renderLandingPage, renderUnavailablePage } from './sharePages';
 import { STYLESHEET_HASH } from './sharePageStyles';
 import { findLiveShare } from './shares';
 
@@ -21,7 +24,7 @@ const CONTENT_SECURITY_POLICY = [
 
 const tokenParamsSchema = object({ token: string().defined() });
 
-function sendPage(reply: FastifyReply, status: number, html: string): FastifyReply {
+function sendPage(reply: FastifyReply, status: number, html: string | Readable): FastifyReply {
   return reply
     .status(status)
     .type('text/html; charset=utf-8')
@@ -49,16 +52,18 @@ function registerPages(pages: Api, dependencies: Dependencies): void {
     '/s/:token',
     {
       config,
-      schema: { summary: 'Get the shared finding as HTML and count the view', params: tokenParamsSchema },
+      schema: { summary: 'Get the shared findings as HTML and count the view', params: tokenParamsSchema },
     },
     async ({ params }, reply) => {
       const share = await findLiveShare(dependencies, params.token);
-      const finding = share && (await readFindingWithImage(dependencies, share.ownerId, share.findingId));
-      if (!share || !finding) {
+      if (!share) {
         return sendPage(reply, 404, renderUnavailablePage());
       }
       await dependencies.stores.shares.incrementViews(share.id);
-      return sendPage(reply, 200, renderFindingPage(finding, share.expiresAt));
+      const findings = readSharedFindings(dependencies, share, params.token);
+      const htmlChunks = renderFindingsPage(findings, listShareFindingIds(share).length, share.expiresAt);
+      // Backpressure keeps the memory of a request independent of its page count.
+      return sendPage(reply, 200, Readable.from(htmlChunks, { objectMode: false }));
     },
   );
 }

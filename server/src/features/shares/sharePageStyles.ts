@@ -41,6 +41,11 @@ img { display: block; max-width: 100%; margin: 0 auto; border: 1px solid var(--b
 }
 .summary { display: flex; flex-wrap: wrap; align-items: center; gap: 16px; margin: 8px 0 24px; }
 .summary div { flex: 100 1 20rem; min-width: 0; }
+.page-count {
+  margin-bottom: 20px; padding: 12px 16px; border-radius: ${radius.button}px;
+  background: var(--leafSurface); color: var(--text);
+}
+section + section { margin-top: 32px; padding-top: 24px; border-top: 1px solid var(--border); }
 .expiry { margin-top: 16px; text-align: center; }
 .button {
   flex: 1 0 auto; padding: 14px 24px; border: 0; border-radius: ${radius.button}px; cursor: pointer;
@@ -56,11 +61,13 @@ img { display: block; max-width: 100%; margin: 0 auto; border: 1px solid var(--b
   header div, main { max-width: none; padding: 0; font-size: 10pt; }
   header svg { width: 6mm; height: 6mm; color: var(--brand); }
   h1 { font-size: 13pt; }
-  .summary { margin: 2mm 0; }
-  .button, .expiry, footer { display: none; }
-  /* The photo shrinks to the height that the heading leaves on one sheet of any size or orientation. */
-  html, body { height: 100%; }
-  body, main { display: flex; flex-direction: column; width: 100%; min-height: 0; }
+  .summary { margin: 0 24mm 2mm 0; }
+  .button, .expiry, .page-count, footer { display: none; }
+  header { position: absolute; top: 0; right: 0; }
+  /* Each photo shrinks to the height that its heading leaves on one sheet of any size or orientation. */
+  html, body, main, section { height: 100%; }
+  section { display: flex; flex-direction: column; break-inside: avoid; }
+  section + section { margin: 0; padding: 0; border: 0; break-before: page; }
   img { min-height: 0; border: 0; border-radius: 0; object-fit: contain; }
 }
 `;

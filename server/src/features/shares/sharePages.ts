@@ -18,8 +18,7 @@ const LOGO_SVG = `<svg viewBox="0 0 100 100" aria-hidden="true">
 </svg>`;
 
 /** The document title is the same on every page, because browsers keep it in their history. */
-function renderDocument(mainHtml: string): string {
-  return `<!doctype html>
+const DOCUMENT_START = `<!doctype html>
 <html lang="en-GB">
   <head>
     <meta charset="utf-8">
@@ -30,10 +29,21 @@ function renderDocument(mainHtml: string): string {
   </head>
   <body>
     <header><div>${LOGO_SVG}Sorrel</div></header>
-    <main>${mainHtml}</main>
+    <main>`;
+
+const DOCUMENT_END = `</main>
     <footer>Shared privately with Sorrel.</footer>
   </body>
 </html>`;
+
+const UNAVAILABLE_CARD = `
+    <div class="card">
+      <h1>Link no longer available.</h1>
+      <p>If you still need the document, please ask the sender for a new link.</p>
+    </div>`;
+
+function renderDocument(mainHtml: string): string {
+  return DOCUMENT_START + mainHtml + DOCUMENT_END;
 }
 
 export function renderLandingPage(): string {
@@ -47,26 +57,49 @@ export function renderLandingPage(): string {
 
 /** The same page for an unknown, expired, revoked or deleted link, so that it reveals none of these. */
 export function renderUnavailablePage(): string {
-  return renderDocument(`
-    <div class="card">
-      <h1>Link no longer available.</h1>
-      <p>If you still need the document, please ask the sender for a new link.</p>
-    </div>`);
+  return renderDocument(UNAVAILABLE_CARD);
 }
 
-export function renderFindingPage(
-  { title, date, imageData }: Pick<FindingWithImage, 'title' | 'date' | 'imageData'>,
-  expiresAt: Date,
+function renderFinding(
+  { title, date, imageData }: FindingWithImage,
+  pageNumber: number,
+  pageCount: number,
 ): string {
   const imageUri = toJpegDataUri(imageData);
-  return renderDocument(`
-    <div class="summary">
-      <div>
-        <h1 dir="auto">${escapeHtml(title)}</h1>
-        <p>Dated ${DATE_FORMAT.format(new Date(date))}</p>
+  const isOnlyPage = pageCount === 1;
+  const position = isOnlyPage ? '' : ` · ${pageNumber} of ${pageCount}`;
+  const fileName = isOnlyPage ? `finding-${date}.jpg` : `finding-${date}-${pageNumber}.jpg`;
+  const downloadLabel = isOnlyPage ? 'Download' : `Download ${pageNumber} of ${pageCount}`;
+  return `
+    <section>
+      <div class="summary">
+        <div>
+          <h1 dir="auto">${escapeHtml(title)}</h1>
+          <p>Dated ${DATE_FORMAT.format(new Date(date))}${position}</p>
+        </div>
+        <a class="button" download="${escapeHtml(fileName)}" href="${imageUri}">${downloadLabel}</a>
       </div>
-      <a class="button" download="finding-${escapeHtml(date)}.jpg" href="${imageUri}">Download</a>
-    </div>
-    <img alt="Photo of the shared document" src="${imageUri}">
-    <p class="expiry">This link works until ${INSTANT_FORMAT.format(expiresAt)} UTC, unless the sender ends it sooner.</p>`);
+      <img alt="Photo of the shared document" src="${imageUri}">
+    </section>`;
+}
+
+/** Yields one chunk for each finding. Fewer than `pageCount` findings means that the link ended meanwhile. */
+export async function* renderFindingsPage(
+  findings: AsyncIterable<FindingWithImage>,
+  pageCount: number,
+  expiresAt: Date,
+): AsyncGenerator<string> {
+  yield DOCUMENT_START;
+  if (pageCount > 1) {
+    yield `<p class="page-count">${pageCount} pages have been shared with you.</p>`;
+  }
+  let pageNumber = 0;
+  for await (const finding of findings) {
+    pageNumber += 1;
+    yield renderFinding(finding, pageNumber, pageCount);
+  }
+  yield pageNumber === pageCount
+    ? `<p class="expiry">This link works until ${INSTANT_FORMAT.format(expiresAt)} UTC, unless the sender ends it sooner.</p>`
+    : UNAVAILABLE_CARD;
+  yield DOCUMENT_END;
 }

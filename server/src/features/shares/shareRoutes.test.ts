@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { describeApi } from '../../../../test/support/describeApi';
 import { createRequester, createUser } from '../../../../test/support/testServer';
@@ -7,6 +7,7 @@ import {
   readImageMetadata,
   shareFinding,
   uploadFinding,
+  uploadPages,
 } from '../../../../test/support/walletFixtures';
 
 describeApi('shares', server => {
@@ -124,5 +125,89 @@ describeApi('shares', server => {
     const otherShare = await shareFinding(user, (await uploadFinding(user)).id);
     await user.sendRequest('DELETE', `/findings/${finding.id}`);
     expect((await listShares(user)).filter(share => !share.revoked)).toMatchObject([{ id: otherShare.id }]);
+  });
+
+  it('lists a share that was created without additionalFindingIds with an empty list', async () => {
+    const { user, finding } = await setUpShare();
+    expect(await listShares(user)).toMatchObject([{ findingId: finding.id, additionalFindingIds: [] }]);
+  });
+
+  describe('with several pages', () => {
+    async function setUpPages(pageCount) {
+      const user = await createUser(server);
+      return { user, findingIds: await uploadPages(user, pageCount) };
+    }
+
+    function requestShare(user, [findingId, ...additionalFindingIds]) {
+      return user.sendRequest('POST', '/shares', {
+        findingId,
+        additionalFindingIds,
+        recipientLabel: 'My GP',
+        days: 1,
+      });
+    }
+
+    async function viewTitles({ body: { url } }) {
+      const { body } = await viewFinding(new URL(url).pathname);
+      return [...body.matchAll(/<h1.*?>(.*?)<\/h1>/g)].map(([, title]) => title);
+    }
+
+    it('shows only the requested pages, in the requested order', async () => {
+      const { user, findingIds } = await setUpPages(4);
+      const response = await requestShare(user, [findingIds[1], findingIds[3], findingIds[0]]);
+      expect(await viewTitles(response)).toEqual(['Page 2', 'Page 4', 'Page 1']);
+    });
+
+    it('counts one view for all pages', async () => {
+      const { user, findingIds } = await setUpPages(3);
+      await viewTitles(await requestShare(user, findingIds));
+      expect(await listShares(user)).toMatchObject([{ views: 1 }]);
+    });
+
+    it('accepts 10 pages', async () => {
+      const { user, findingIds } = await setUpPages(10);
+      expect(await viewTitles(await requestShare(user, findingIds))).toHaveLength(10);
+    });
+
+    it('refuses 11 pages', async () => {
+      const { user, findingIds } = await setUpPages(11);
+      expect((await requestShare(user, findingIds)).body).toEqual({
+        code: 'invalid_request',
+        message: expect.stringMatching(/additionalFindingIds.* 9 items/),
+      });
+    });
+
+    it('refuses a repeated finding', async () => {
+      const { user, findingIds } = await setUpPages(2);
+      expect((await requestShare(user, [...findingIds, findingIds[0]])).status).toBe(400);
+    });
+
+    it('refuses a deleted finding as an additional page', async () => {
+      const { user, findingIds } = await setUpPages(2);
+      await user.sendRequest('DELETE', `/findings/${findingIds[1]}`);
+      expect((await requestShare(user, findingIds)).status).toBe(404);
+    });
+
+    it("refuses another user's finding as an additional page", async () => {
+      const { user, findingIds } = await setUpPages(1);
+      const { findingIds: foreignIds } = await setUpPages(1);
+      expect((await requestShare(user, [...findingIds, ...foreignIds])).status).toBe(404);
+      expect(await listShares(user)).toEqual([]);
+    });
+
+    it.each([0, 1, 2])('is revoked by the deletion of the page at index %i', async index => {
+      const { user, findingIds } = await setUpPages(3);
+      await requestShare(user, findingIds);
+      await user.sendRequest('DELETE', `/findings/${findingIds[index]}`);
+      expect(await listShares(user)).toMatchObject([{ revoked: true }]);
+    });
+
+    it("stays live when another user deletes an additional page's id", async () => {
+      const { user, findingIds } = await setUpPages(2);
+      const otherUser = await createUser(server);
+      await requestShare(user, findingIds);
+      await otherUser.sendRequest('DELETE', `/findings/${findingIds[1]}`);
+      expect(await listShares(user)).toMatchObject([{ revoked: false }]);
+    });
   });
 });

@@ -4,6 +4,7 @@ export interface StoredShare {
   id: string;
   ownerId: string;
   findingId: string;
+  additionalFindingIds: string[];
   encryptedRecipientLabel: Buffer;
   tokenHash: string;
   createdAt: Date;
@@ -20,6 +21,7 @@ export interface ShareStore {
   incrementViews(id: string): Promise<void>;
   /** False when the owner has no share with this `id`. */
   revokeById(ownerId: string, id: string): Promise<boolean>;
+  /** Revokes every share that shows the finding, on any of its pages. */
   revokeByFinding(ownerId: string, findingId: string): Promise<void>;
 }
 
@@ -45,7 +47,15 @@ export function createShareStore(database: Database): ShareStore {
       return result.numUpdatedRows === 1n;
     },
     async revokeByFinding(ownerId, findingId) {
-      await revocation.where('ownerId', '=', ownerId).where('findingId', '=', findingId).execute();
+      await revocation
+        .where('ownerId', '=', ownerId)
+        .where(expression =>
+          expression.or([
+            expression('findingId', '=', findingId),
+            expression(expression.val(findingId), '=', expression.fn.any('additionalFindingIds')),
+          ]),
+        )
+        .execute();
     },
   };
 }

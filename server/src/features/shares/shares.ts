@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import {
   getShareExpiry,
   getShareStatus,
+  listShareFindingIds,
   type CreatedShare,
   type Share,
   type ShareRequest,
@@ -31,7 +32,7 @@ function getLabelContext(shareId: string): string {
 export async function createShare(
   dependencies: Dependencies,
   ownerId: string,
-  { findingId, recipientLabel, days }: ShareRequest,
+  { findingId, additionalFindingIds = [], recipientLabel, days }: ShareRequest,
 ): Promise<CreatedShare> {
   const { stores, clock, settings } = dependencies;
   await consumeAttempt(dependencies, SHARE_RATE_LIMIT, ownerId);
@@ -41,16 +42,19 @@ export async function createShare(
   const cipher = createUserCipher(settings.secretKey, ownerId);
   const createdAt = clock.now();
 
-  // The lock keeps a concurrent deletion of the finding from missing this share.
+  // The lock keeps a concurrent deletion of a finding from missing this share.
   await stores.runTransaction(getWalletLockKey(ownerId), async ({ findings, shares }) => {
-    const finding = await findings.find(ownerId, findingId);
-    if (!finding?.encryptedDetails) {
-      throw new ApiError('not_found');
+    for (const sharedId of listShareFindingIds({ findingId, additionalFindingIds })) {
+      const finding = await findings.find(ownerId, sharedId);
+      if (!finding?.encryptedDetails) {
+        throw new ApiError('not_found');
+      }
     }
     await shares.insert({
       id,
       ownerId,
       findingId,
+      additionalFindingIds,
       encryptedRecipientLabel: cipher.encrypt(Buffer.from(recipientLabel), getLabelContext(id)),
       tokenHash: hashToken(settings.secretKey, token),
       createdAt,
@@ -69,6 +73,7 @@ export async function listShares({ stores, settings }: Dependencies, ownerId: st
   return rows.map(row => ({
     id: row.id,
     findingId: row.findingId,
+    additionalFindingIds: row.additionalFindingIds,
     recipientLabel: cipher.decrypt(row.encryptedRecipientLabel, getLabelContext(row.id)).toString(),
     createdAt: row.createdAt.toISOString(),
     expiresAt: row.expiresAt.toISOString(),

@@ -1,4 +1,3 @@
-import { sortFindings, type SearchText } from '@sorrel/domain';
 import { parseISO } from 'date-fns/parseISO';
 import groupBy from 'lodash/groupBy';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -12,15 +11,11 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { Stack } from '../../../components/Stack';
 import { SyncNotice } from '../../../components/SyncNotice';
 import { space } from '../../../constants/theme';
-import { formatFullDate, formatMonthAndYear } from '../../../helpers/dateFormats';
-import { useTextSearch } from '../../../hooks/useTextSearch';
+import { formatMonthAndYear } from '../../../helpers/dateFormats';
 import type { WalletFinding } from '../../../storage/findingRepository';
+import { useFindingSearch } from '../useFindingSearch';
 import { FindingRow } from './FindingRow';
 import { WalletSummary } from './WalletSummary';
-
-function getSearchText({ title, note, date }: WalletFinding): SearchText {
-  return { title, details: `${note} ${formatFullDate(parseISO(date))}` };
-}
 
 /** Puts the heading of each month before its findings. */
 function insertMonthHeadings(findings: WalletFinding[]): (string | WalletFinding)[] {
@@ -31,8 +26,8 @@ function insertMonthHeadings(findings: WalletFinding[]): (string | WalletFinding
 export function FindingList({ findings }: { findings: WalletFinding[] }): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const search = useTextSearch(findings, getSearchText);
-  const rows = useMemo(() => insertMonthHeadings(sortFindings(search.findMatches(query))), [search, query]);
+  const matches = useFindingSearch(findings, query);
+  const rows = useMemo(() => insertMonthHeadings(matches), [matches]);
 
   return (
     <FilteredList

@@ -1,5 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
-import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,20 +7,19 @@ import { useCardStyles } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { space } from '../../../constants/theme';
-import { formatFullDate } from '../../../helpers/dateFormats';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { WalletFinding } from '../../../storage/findingRepository';
 import { FindingSummary } from '../FindingSummary';
+import { formatFindingLabel } from '../formatFindingLabel';
 
 export function FindingRow({ finding }: { finding: WalletFinding }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const cardStyles = useCardStyles();
-  const { id, title, date, note, uploadStatus } = finding;
-  const statusText = uploadStatus !== 'uploaded' && t(`wallet.uploadStatus.${uploadStatus}`);
+  const { id, note } = finding;
   return (
     <Touchable
-      label={compact([title, formatFullDate(parseISO(date)), statusText]).join('. ')}
+      label={formatFindingLabel(finding, t)}
       onPress={() => navigation.navigate('Finding', { id })}
       style={[cardStyles.surface, styles.row]}
     >

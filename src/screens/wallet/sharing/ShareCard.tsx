@@ -1,4 +1,4 @@
-import { getShareStatus, toLocalTime, type Share } from '@sorrel/domain';
+import { getShareStatus, listShareFindingIds, toLocalTime, type Share } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,18 +10,23 @@ import { Stack } from '../../../components/Stack';
 import { formatFullDate } from '../../../helpers/dateFormats';
 import { useClockValue } from '../../../hooks/useClock';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useFindings } from '../useFindings';
 import { RevokeButton } from './RevokeButton';
 
 interface ShareCardProps {
   share: Share;
-  /** Shown where links to several findings are listed together. */
-  findingTitle?: string;
+  /** Lists what the link shows. */
+  hasFindingTitles: boolean;
   onRenew?: () => void;
 }
 
-export function ShareCard({ share, findingTitle, onRenew }: ShareCardProps): ReactElement {
+export function ShareCard({ share, hasFindingTitles, onRenew }: ShareCardProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const findings = useFindings() ?? [];
+  const sharedFindings = listShareFindingIds(share).flatMap(
+    id => findings.find(finding => finding.id === id) ?? [],
+  );
   const status = useClockValue(now => getShareStatus(share, now));
   const isLive = status === 'live';
   const expiresAt = new Date(share.expiresAt);
@@ -31,7 +36,7 @@ export function ShareCard({ share, findingTitle, onRenew }: ShareCardProps): Rea
         {!isLargeText && <IconTile icon={isLive ? 'link-variant' : 'link-variant-off'} />}
         <Stack fill gap="xxs">
           <AppText variant="bodyStrong">{share.recipientLabel}</AppText>
-          {findingTitle !== undefined && <AppText>{findingTitle}</AppText>}
+          {hasFindingTitles && sharedFindings.map(({ id, title }) => <AppText key={id}>{title}</AppText>)}
           <AppText variant="captionStrong" color={isLive ? 'teal' : 'textSecondary'}>
             {t(`wallet.links.status.${status}`, {
               date: formatFullDate(expiresAt),

@@ -7,16 +7,18 @@ import { ShareForm } from './ShareForm';
 import { useCreateShare } from './useShares';
 
 export function ShareFindingScreen({ route }: AppScreenProps<'ShareFinding'>): ReactElement {
-  const { id, recipientLabel = '' } = route.params;
+  const { id, recipientLabel = '', selectedIds = [] } = route.params;
   const creation = useCreateShare();
   if (creation.isSuccess) {
     return <CreatedLink url={creation.data.url} request={creation.variables} />;
   }
   return (
     <FindingLoader id={id}>
-      {finding => (
+      {(finding, findings) => (
         <ShareForm
           finding={finding}
+          findings={findings}
+          initialSelectedIds={selectedIds}
           initialRecipientLabel={recipientLabel}
           isCreating={creation.isPending}
           error={creation.error}

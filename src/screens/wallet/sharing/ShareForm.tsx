@@ -1,12 +1,16 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { SHARE_LIFETIME_DAYS, shareRequestSchema, type ShareRequest } from '@sorrel/domain';
+import {
+  SHARE_LIFETIME_DAYS,
+  shareOptionsSchema,
+  type ShareOptions,
+  type ShareRequest,
+} from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { ControlledTextField } from '../../../components/ControlledTextField';
 import { Notice } from '../../../components/Notice';
 import { RequestErrorNotice } from '../../../components/RequestErrorNotice';
@@ -16,10 +20,14 @@ import { Segments } from '../../../components/Segments';
 import { Stack } from '../../../components/Stack';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { WalletFinding } from '../../../storage/findingRepository';
-import { FindingSummary } from '../FindingSummary';
+import { SharePagesField } from './SharePagesField';
+import { usePageSelection } from './usePageSelection';
 
 interface ShareFormProps {
   finding: WalletFinding;
+  /** The whole wallet, in its order. */
+  findings: WalletFinding[];
+  initialSelectedIds: string[];
   initialRecipientLabel: string;
   isCreating: boolean;
   error: Error | null;
@@ -28,6 +36,8 @@ interface ShareFormProps {
 
 export function ShareForm({
   finding,
+  findings,
+  initialSelectedIds,
   initialRecipientLabel,
   isCreating,
   error,
@@ -35,18 +45,23 @@ export function ShareForm({
 }: ShareFormProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isUploaded = finding.uploadStatus === 'uploaded';
-  const { control, handleSubmit } = useForm<ShareRequest>({
-    resolver: yupResolver(shareRequestSchema),
-    defaultValues: { findingId: finding.id, recipientLabel: initialRecipientLabel, days: 7 },
+  const selection = usePageSelection(findings, finding.id, initialSelectedIds);
+  const pageCount = selection.pages.length;
+  const isUploaded = selection.pages.every(page => page.uploadStatus === 'uploaded');
+  const { control, handleSubmit } = useForm<ShareOptions>({
+    resolver: yupResolver(shareOptionsSchema),
+    defaultValues: { recipientLabel: initialRecipientLabel, days: 7 },
   });
   const { field: daysField } = useController({ control, name: 'days' });
-  const submitForm = handleSubmit(request => onSubmit(request));
+  const submitForm = handleSubmit(options => {
+    const [findingId = finding.id, ...additionalFindingIds] = selection.pages.map(page => page.id);
+    onSubmit({ ...options, findingId, additionalFindingIds });
+  });
 
   const createButton = (
     <Button
       icon="link-variant"
-      label={t('wallet.share.create')}
+      label={t('wallet.share.create', { count: pageCount })}
       disabled={!isOnline || !isUploaded}
       isBusy={isCreating}
       onPress={() => void submitForm()}
@@ -68,13 +83,11 @@ export function ShareForm({
             tone="caution"
             icon="cloud-upload-outline"
             title={t('wallet.share.notUploadedTitle')}
-            message={t('wallet.share.notUploaded')}
+            message={t('wallet.share.notUploaded', { count: pageCount })}
           />
         )}
         {isOnline && <RequestErrorNotice error={error} />}
-        <Card>
-          <FindingSummary finding={finding} />
-        </Card>
+        <SharePagesField finding={finding} findings={findings} selection={selection} />
         <ControlledTextField
           control={control}
           name="recipientLabel"
@@ -95,7 +108,7 @@ export function ShareForm({
             onSelect={days => daysField.onChange(days)}
           />
         </Stack>
-        <Notice icon="eye-outline" message={t('wallet.share.disclosure')} />
+        <Notice icon="eye-outline" message={t('wallet.share.disclosure', { count: pageCount })} />
       </Stack>
     </Screen>
   );

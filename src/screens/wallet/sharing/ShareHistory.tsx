@@ -1,3 +1,4 @@
+import { listShareFindingIds } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,9 @@ export function ShareHistory({ findingId }: { findingId: string }): ReactElement
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useShares();
-  const shares = query.isSuccess ? query.data.filter(share => share.findingId === findingId) : undefined;
+  const shares = query.isSuccess
+    ? query.data.filter(share => listShareFindingIds(share).includes(findingId))
+    : undefined;
   return (
     <>
       <SectionHeading title={t('wallet.links.title')} />
@@ -22,8 +25,13 @@ export function ShareHistory({ findingId }: { findingId: string }): ReactElement
         <ShareCard
           key={share.id}
           share={share}
+          hasFindingTitles={listShareFindingIds(share).length > 1}
           onRenew={() =>
-            navigation.navigate('ShareFinding', { id: findingId, recipientLabel: share.recipientLabel })
+            navigation.navigate('ShareFinding', {
+              id: findingId,
+              recipientLabel: share.recipientLabel,
+              selectedIds: listShareFindingIds(share),
+            })
           }
         />
       ))}

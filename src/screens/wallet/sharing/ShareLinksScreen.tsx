@@ -8,7 +8,6 @@ import { RequestPending } from '../../../components/RequestPending';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useCurrentMinute } from '../../../hooks/useClock';
-import { useFindings } from '../useFindings';
 import { ShareCard } from './ShareCard';
 import { useShares } from './useShares';
 
@@ -16,7 +15,6 @@ import { useShares } from './useShares';
 export function ShareLinksScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useCurrentMinute();
-  const findings = useFindings();
   const query = useShares();
   const liveShares = query.isSuccess
     ? query.data.filter(share => getShareStatus(share, now) === 'live')
@@ -35,11 +33,7 @@ export function ShareLinksScreen(): ReactElement {
         <AppText color="textSecondary">{t('wallet.links.introduction')}</AppText>
       )}
       {liveShares?.map(share => (
-        <ShareCard
-          key={share.id}
-          share={share}
-          findingTitle={findings?.find(finding => finding.id === share.findingId)?.title}
-        />
+        <ShareCard key={share.id} share={share} hasFindingTitles />
       ))}
     </Screen>
   );
