@@ -9,7 +9,7 @@ export interface CachedFile {
 export interface FileCache {
   /** Oldest first. */
   listFiles(): Promise<CachedFile[]>;
-  /** Rejects, and leaves no file, unless the whole of `url` arrives with a success status. */
+  /** Bypasses HTTP caches. Rejects, and leaves no file, unless the whole of `url` arrives with a success status. */
   downloadFile(url: string, name: string): Promise<CachedFile>;
   deleteFile(name: string): Promise<void>;
 }

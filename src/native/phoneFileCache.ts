@@ -25,7 +25,10 @@ export function createPhoneFileCache(): FileCache {
       // Android streams into the destination, so a file enters the media directory only once it is complete.
       const file = new File(ensureCacheDirectory(DOWNLOADS_DIRECTORY), name);
       try {
-        await File.downloadFileAsync(url, file, { idempotent: true });
+        await File.downloadFileAsync(url, file, {
+          idempotent: true,
+          headers: { 'Cache-Control': 'no-cache' },
+        });
         await file.move(new File(ensureCacheDirectory(MEDIA_DIRECTORY), name), { overwrite: true });
       } catch (error) {
         deleteIfExists(file);

@@ -85,7 +85,7 @@ export async function openUserSession(
     reminders: new ReminderReconciler(device, records, () => notifyChange(['reminderStatus'])),
     content: new ContentRepository(tables, api, notifyChange),
     findings: new FindingRepository(tables, outbox, api, notifyChange),
-    media: new MediaCache(device.fileCache, device.apiUrl),
+    media: new MediaCache(device),
   };
 
   await Promise.all([

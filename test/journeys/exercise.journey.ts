@@ -64,13 +64,14 @@ for (const [failureName, response] of Object.entries(VIDEO_FAILURES)) {
   test(`${failureName} leaves the poster, the steps and a retry`, async ({ app, page }) => {
     await app.signInAsNewUser();
     await openExercise(app, EXERCISE_TITLE);
-    await page.route('**/*.mp4*', route => route.fulfill(response), { times: 1 });
+    await page.route('**/*.mp4*', route => route.fulfill(response));
     await app.pressButton('Play the video');
 
     await expect(app.getByText('The video would not play')).toBeVisible();
     await expect(page.locator('img[src^="blob:"]:visible')).toHaveCount(1);
     await expect(app.getByText('Lower your foot softly to the floor.')).toBeVisible();
     await app.checkScreen('exercise-video-failed');
+    await page.unrouteAll();
     await app.pressButton('Try again');
     await expectClipToPlay(app);
   });

@@ -137,7 +137,7 @@ for (const [fault, response] of [
 ]) {
   test(`a ${fault} audio file shows the transcript and a retry`, async ({ app, page }) => {
     await app.signInAsNewUser();
-    await page.route(`**/${SESSION_ID}.m4a`, route => route.fulfill(response), { times: 1 });
+    await page.route(`**/${SESSION_ID}.m4a`, route => route.fulfill(response));
     await openSession(app);
     // A corrupt file downloads successfully and fails only in the player.
     if (fault === 'corrupt') {
@@ -147,6 +147,7 @@ for (const [fault, response] of [
     await expect(app.getByText(getScript()[0].text)).toBeVisible();
     await app.checkScreen(`mind-audio-${fault}`);
 
+    await page.unrouteAll();
     await app.pressButton('Try again');
     await app.pressButton('Play');
     await waitUntilPlayedPast(app, 0.5);

@@ -20,7 +20,10 @@ export async function openIndexedDbFileCache(http: AxiosInstance): Promise<FileC
     listFiles: async () =>
       sortBy(await database.getAll('files'), file => file.lastModified).map(toCachedFile),
     async downloadFile(url, name) {
-      const { data } = await http.get<Blob>(url, { responseType: 'blob' });
+      const { data } = await http.get<Blob>(url, {
+        responseType: 'blob',
+        headers: { 'Cache-Control': 'no-cache' },
+      });
       const file = new File([data], name, { type: data.type });
       await database.put('files', file, name);
       return toCachedFile(file);
