@@ -5,6 +5,7 @@ import type {
   Licence,
   PasswordChange,
   Profile,
+  ProfileEdit,
 } from '@sorrel/domain';
 
 import type { ApiClient } from './apiClient';
@@ -17,8 +18,8 @@ export function putProfile(api: ApiClient, profile: Profile): Promise<Profile> {
   return api.requestBody({ method: 'PUT', url: '/me/profile', data: profile });
 }
 
-export function patchProfile(api: ApiClient, changes: Partial<Profile>): Promise<Profile> {
-  return api.requestBody({ method: 'PATCH', url: '/me/profile', data: changes });
+export function patchProfile(api: ApiClient, edit: ProfileEdit): Promise<Profile> {
+  return api.requestBody({ method: 'PATCH', url: '/me/profile', data: edit });
 }
 
 export function fetchAccount(api: ApiClient): Promise<Account> {

@@ -80,7 +80,7 @@ export async function openUserSession(
     sync,
     outbox,
     queryClient,
-    account: new AccountRepository(tables, outbox, notifyChange),
+    account: new AccountRepository(tables, outbox, device.clock, notifyChange),
     records,
     reminders: new ReminderReconciler(device, records, () => notifyChange(['reminderStatus'])),
     content: new ContentRepository(tables, api, notifyChange),

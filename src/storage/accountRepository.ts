@@ -1,5 +1,15 @@
-import { rebaseProfileEdit, type Account, type Profile } from '@sorrel/domain';
+import {
+  applyProfileEdit,
+  getNextTimestamp,
+  PROFILE_LIST_FIELDS,
+  type Account,
+  type Profile,
+  type ProfileEdit,
+} from '@sorrel/domain';
+import max from 'lodash/max';
+import pick from 'lodash/pick';
 
+import type { Clock } from '../device/clock';
 import type { Outbox } from './outbox';
 import type { ChangeListener, UserTables } from './userTables';
 
@@ -12,6 +22,7 @@ export class AccountRepository {
   constructor(
     private readonly tables: UserTables,
     private readonly outbox: Outbox,
+    private readonly clock: Clock,
     private readonly onChange: ChangeListener,
   ) {}
 
@@ -26,10 +37,8 @@ export class AccountRepository {
       return this.cachedAccount;
     }
     let { profile } = this.cachedAccount;
-    for (const { write } of this.outbox.listEntries()) {
-      if (write.kind === 'profile') {
-        profile = { ...profile, ...rebaseProfileEdit(write, profile) };
-      }
+    for (const edit of this.listQueuedEdits()) {
+      profile = applyProfileEdit(profile, edit).profile;
     }
     return { ...this.cachedAccount, profile };
   }
@@ -41,7 +50,9 @@ export class AccountRepository {
 
   /** A form passes the `baseProfile` that it opened with, because a sync can change the profile meanwhile. */
   updateProfile(changes: Partial<Profile>, baseProfile = this.getAccount()?.profile): Promise<void> {
-    return this.outbox.appendWrite({ kind: 'profile', changes, baseProfile });
+    const previous = pick(baseProfile, PROFILE_LIST_FIELDS);
+    const editedAt = getNextTimestamp(this.clock.now(), this.getLatestEditedAt());
+    return this.outbox.appendWrite({ kind: 'profile', changes: { ...changes, previous, editedAt } });
   }
 
   async cacheAccount(account: Account): Promise<void> {
@@ -55,5 +66,20 @@ export class AccountRepository {
     if (this.cachedAccount) {
       await this.cacheAccount({ ...this.cachedAccount, ...fields });
     }
+  }
+
+  /** Call while the confirmed edit is still queued, so that the next edit is stamped after it. */
+  cacheEditedProfile(profile: Profile): Promise<void> {
+    return this.cacheAccountFields({ profile, profileEditedAt: this.getLatestEditedAt() });
+  }
+
+  private listQueuedEdits(): ProfileEdit[] {
+    return this.outbox
+      .listEntries()
+      .flatMap(({ write }) => (write.kind === 'profile' ? [write.changes] : []));
+  }
+
+  private getLatestEditedAt(): string | undefined {
+    return max([this.cachedAccount?.profileEditedAt, ...this.listQueuedEdits().map(edit => edit.editedAt)]);
   }
 }

@@ -67,7 +67,6 @@ describe('a finding added offline', () => {
     const { phone } = await setUpQueuedFinding();
     await phone.session.account.updateProfile({ fitnessLevel: 3 });
     expect(await reconnectPhone(phone)).toEqual([
-      'GET /me',
       'PATCH /me/profile',
       'POST /findings',
       'GET /sync',

@@ -14,7 +14,7 @@ export type FindingWrite = { kind: 'finding'; id: string } & (
 );
 
 export type PendingWrite =
-  { kind: 'record'; change: RecordChange } | ({ kind: 'profile' } & ProfileEdit) | FindingWrite;
+  { kind: 'record'; change: RecordChange } | { kind: 'profile'; changes: ProfileEdit } | FindingWrite;
 
 export interface OutboxEntry {
   /** A zero-padded sequence number, so key order is write order. */

@@ -127,12 +127,23 @@ describe('synchronize', () => {
     expect(phone.session.account.getAccount().profile.diets).toEqual(['peanut_free', 'vegan']);
   });
 
-  it('sends a profile change that an earlier release queued without baseProfile', async () => {
+  it('sends a profile change that an earlier release queued without editedAt and previous', async () => {
     const { user, phone } = await createUserWithPhone({ profile: { diets: ['vegetarian'] } });
     await phone.session.outbox.appendWrite({ kind: 'profile', changes: { diets: ['vegan'] } });
     await phone.synchronize();
 
     expect((await user.sendRequest('GET', '/me')).body.profile.diets).toEqual(['vegan']);
+  });
+
+  it('applies a profile edit from a phone whose clock is behind that of the previous edit', async () => {
+    const { user, phone } = await createUserWithPhone();
+    await user.sendRequest('PATCH', '/me/profile', { fitnessLevel: 2, editedAt: '2030-01-01T00:00:00.000Z' });
+    await phone.synchronize();
+
+    await phone.session.account.updateProfile({ fitnessLevel: 3 });
+    await phone.synchronize();
+
+    expect((await user.sendRequest('GET', '/me')).body.profile.fitnessLevel).toBe(3);
   });
 
   it('sends queued writes after the licence has expired', async () => {

@@ -1,6 +1,6 @@
-import { rebaseProfileEdit, type SyncPage } from '@sorrel/domain';
+import type { SyncPage } from '@sorrel/domain';
 
-import { fetchAccount, patchProfile } from '../services/accountApi';
+import { patchProfile } from '../services/accountApi';
 import type { ApiClient } from '../services/apiClient';
 import { isRefusal } from '../services/requestError';
 import { fetchSyncPage, sendRecordChange } from '../services/syncApi';
@@ -28,11 +28,9 @@ async function sendEntry(dependencies: SyncDependencies, entry: OutboxEntry): Pr
       const value = await sendRecordChange(api, write.change);
       return outbox.removeEntry(entry, [createRecordCacheWrite({ ...write.change, value })]);
     }
-    case 'profile': {
-      const changes = rebaseProfileEdit(write, (await fetchAccount(api)).profile);
-      await account.cacheAccountFields({ profile: await patchProfile(api, changes) });
+    case 'profile':
+      await account.cacheEditedProfile(await patchProfile(api, write.changes));
       return outbox.removeEntry(entry);
-    }
     case 'finding':
       return pushFindingWrite(dependencies, entry, write);
   }

@@ -22,11 +22,11 @@ export function createMemoryUserStore(tables: MemoryTables): UserStore {
       users.set(user.id, user);
       return true;
     },
-    async updateProfile(id, profile, nicknameKey) {
-      if (selectRows(users, user => user.id !== id && user.nicknameKey === nicknameKey).length > 0) {
+    async updateProfile(id, columns) {
+      if (selectRows(users, user => user.id !== id && user.nicknameKey === columns.nicknameKey).length > 0) {
         return false;
       }
-      updateRow(users, id, { profile, nicknameKey });
+      updateRow(users, id, columns);
       return true;
     },
     updatePasswordHash: async (id, passwordHash) => updateRow(users, id, { passwordHash }),

@@ -12,5 +12,7 @@ export const accountSchema = object({
   licence: licenceSchema.nullable().defined(),
   /** Null until profile setup is complete. */
   profile: profileSchema.nullable().defined(),
+  /** The latest `editedAt` of a profile edit, if any. A device stamps its next edit after it. */
+  profileEditedAt: createTimestampField().optional(),
 });
 export type Account = InferType<typeof accountSchema>;

@@ -1,36 +1,68 @@
-import difference from 'lodash/difference';
 import union from 'lodash/union';
+import xor from 'lodash/xor';
+import type { InferType } from 'yup';
 
-import type { Profile } from './profile';
+import { createTimestampField } from '../schemaFields';
+import { profileSchema, type Profile } from './profile';
 
-const LIST_FIELDS = ['otherTherapies', 'sideEffects', 'diets', 'precautions'] as const;
+export const PROFILE_LIST_FIELDS = ['otherTherapies', 'sideEffects', 'diets', 'precautions'] as const;
+type ListField = (typeof PROFILE_LIST_FIELDS)[number];
 
-export interface ProfileEdit {
-  changes: Partial<Profile>;
-  /** The profile that the user was shown. Without it, each list in `changes` replaces the current one. */
-  baseProfile?: Profile | null;
-}
+/** The changed fields, with what is needed to merge them with another device's edits. */
+export const profileEditSchema = profileSchema.partial().shape({
+  /** The lists as the user saw them before this edit. Defaults to the stored lists. */
+  previous: profileSchema.pick(PROFILE_LIST_FIELDS).partial().optional().default(undefined),
+  /** Without it, the edit always wins. */
+  editedAt: createTimestampField().optional(),
+});
+export type ProfileEdit = InferType<typeof profileEditSchema>;
 
-function mergeLists(base: string[], edited: string[], current: string[]): string[] {
-  const removed = difference(base, edited);
-  const added = difference(edited, base);
-  return union(difference(current, removed), added);
+/** The `editedAt` of the last edit, by field (`fitnessLevel`) or by list item (`diets.vegan`). */
+export type ProfileTimestamps = Record<string, string>;
+
+function isListField(field: string): field is ListField {
+  return PROFILE_LIST_FIELDS.includes(field as ListField);
 }
 
 /**
- * The fields to write to `currentProfile`. A list gains and loses only the entries that the edit added and
- * removed, so an allergy or a precaution that another device added after `baseProfile` is kept.
+ * The last writer wins separately for each field and each list item. A delayed or repeated `edit` therefore
+ * undoes no newer one, and precautions that were added on two devices both survive.
  */
-export function rebaseProfileEdit(
-  { changes, baseProfile }: ProfileEdit,
-  currentProfile: Profile | null,
-): Partial<Profile> {
-  if (!baseProfile || !currentProfile) {
-    return changes;
+export function applyProfileEdit(
+  storedProfile: Profile,
+  { previous, editedAt, ...changes }: ProfileEdit,
+  storedTimestamps: ProfileTimestamps = {},
+): { profile: Profile; timestamps: ProfileTimestamps } {
+  const timestamps = { ...storedTimestamps };
+
+  /** False, without a change, when `key` has an edit that is at least as recent. */
+  function advanceTimestamp(key: string): boolean {
+    if (editedAt === undefined) {
+      return true;
+    }
+    if (editedAt <= (timestamps[key] ?? '')) {
+      return false;
+    }
+    timestamps[key] = editedAt;
+    return true;
   }
-  const mergedLists = LIST_FIELDS.flatMap(name => {
-    const edited = changes[name];
-    return edited ? [[name, mergeLists(baseProfile[name], edited, currentProfile[name])] as const] : [];
-  });
-  return { ...changes, ...Object.fromEntries(mergedLists) };
+
+  function mergeList(field: ListField, editedItems: string[]): string[] {
+    const storedItems: string[] = storedProfile[field];
+    const toggledItems = xor(previous?.[field] ?? storedItems, editedItems);
+    const acceptedItems = toggledItems.filter(item => advanceTimestamp(`${field}.${item}`));
+    return union(storedItems, editedItems).filter(item =>
+      acceptedItems.includes(item) ? editedItems.includes(item) : storedItems.includes(item),
+    );
+  }
+
+  const acceptedChanges: Record<string, unknown> = {};
+  for (const [field, value] of Object.entries(changes)) {
+    if (isListField(field)) {
+      acceptedChanges[field] = mergeList(field, value as string[]);
+    } else if (advanceTimestamp(field)) {
+      acceptedChanges[field] = value;
+    }
+  }
+  return { profile: { ...storedProfile, ...acceptedChanges }, timestamps };
 }

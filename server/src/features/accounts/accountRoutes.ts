@@ -1,4 +1,4 @@
-import { accountSchema, passwordChangeSchema, profileSchema } from '@sorrel/domain';
+import { accountSchema, passwordChangeSchema, profileEditSchema, profileSchema } from '@sorrel/domain';
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
@@ -31,7 +31,7 @@ export function registerAccountRoutes(api: Api, dependencies: Dependencies): voi
       config: { access: 'anyLicence' },
       schema: {
         summary: 'Change some profile fields',
-        body: profileSchema.partial(),
+        body: profileEditSchema,
         response: { 200: profileSchema },
       },
     },

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  applyProfileEdit,
   normalizeEmail,
   normalizeNickname,
   profileSchema,
   type Account,
   type LoginRequest,
   type Profile,
+  type ProfileEdit,
 } from '@sorrel/domain';
+import max from 'lodash/max';
 
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
@@ -52,6 +55,7 @@ export async function registerUser(
     email: normalizeEmail(credentials.email),
     passwordHash: await hashPassword(credentials.password),
     profile: null,
+    profileTimestamps: {},
     nicknameKey: null,
     consentedAt: clock.now(),
     createdAt: clock.now(),
@@ -63,7 +67,7 @@ export async function registerUser(
 }
 
 export function presentAccount(
-  user: Pick<User, 'id' | 'email' | 'createdAt' | 'profile'>,
+  user: Pick<User, 'id' | 'email' | 'createdAt' | 'profile' | 'profileTimestamps'>,
   licence: LicencePeriod | undefined,
   now: Date,
 ): Account {
@@ -73,6 +77,7 @@ export function presentAccount(
     createdAt: user.createdAt.toISOString(),
     licence: licence ? presentLicence(licence, now) : null,
     profile: user.profile,
+    profileEditedAt: max(Object.values(user.profileTimestamps)),
   };
 }
 
@@ -87,20 +92,23 @@ export async function getAccount({ stores, clock }: Dependencies, userId: string
   return presentAccount(user, licence, clock.now());
 }
 
-/** Lays `changes` over the stored profile. Without a stored profile, `changes` must be complete. */
-export function saveProfile(
-  { stores }: Dependencies,
-  userId: string,
-  changes: Partial<Profile>,
-): Promise<Profile> {
+function toFirstProfile({ previous, editedAt, ...fields }: ProfileEdit): Profile {
+  if (!profileSchema.isValidSync(fields, { strict: true })) {
+    throw new ApiError('profile_required');
+  }
+  return fields;
+}
+
+/** Merges `edit` into the stored profile. Without a stored profile, `edit` must have every field. */
+export function saveProfile({ stores }: Dependencies, userId: string, edit: ProfileEdit): Promise<Profile> {
   return stores.runTransaction(`user:${userId}`, async ({ users }) => {
     const user = await users.findById(userId);
-    const merged = { ...user?.profile, ...changes };
-    if (!profileSchema.isValidSync(merged, { strict: true })) {
-      throw new ApiError('profile_required');
-    }
-    const profile = { ...merged, nickname: normalizeNickname(merged.nickname) };
-    if (!(await users.updateProfile(userId, profile, profile.nickname.toLowerCase()))) {
+    const merged = applyProfileEdit(user?.profile ?? toFirstProfile(edit), edit, user?.profileTimestamps);
+    const profile = { ...merged.profile, nickname: normalizeNickname(merged.profile.nickname) };
+    const nicknameKey = profile.nickname.toLowerCase();
+    if (
+      !(await users.updateProfile(userId, { profile, profileTimestamps: merged.timestamps, nicknameKey }))
+    ) {
       throw new ApiError('nickname_taken');
     }
     return profile;

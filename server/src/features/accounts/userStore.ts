@@ -1,4 +1,4 @@
-import type { Profile } from '@sorrel/domain';
+import type { Profile, ProfileTimestamps } from '@sorrel/domain';
 
 import { isUniqueViolation, type Database } from '../../database/connection';
 
@@ -7,6 +7,7 @@ export interface User {
   email: string;
   passwordHash: string;
   profile: Profile | null;
+  profileTimestamps: ProfileTimestamps;
   nicknameKey: string | null;
   consentedAt: Date;
   createdAt: Date;
@@ -17,8 +18,11 @@ export interface UserStore {
   findByEmail(email: string): Promise<User | undefined>;
   /** False when `user.email` is taken. */
   insert(user: User): Promise<boolean>;
-  /** False when `nicknameKey` is taken. */
-  updateProfile(id: string, profile: Profile, nicknameKey: string): Promise<boolean>;
+  /** False when `columns.nicknameKey` is taken. */
+  updateProfile(
+    id: string,
+    columns: Pick<User, 'profile' | 'profileTimestamps' | 'nicknameKey'>,
+  ): Promise<boolean>;
   updatePasswordHash(id: string, passwordHash: string): Promise<void>;
   /** Cascades to every row that refers to the user. False when `id` does not exist. */
   deleteById(id: string): Promise<boolean>;
@@ -38,9 +42,9 @@ export function createUserStore(database: Database): UserStore {
         .executeTakeFirst();
       return result.numInsertedOrUpdatedRows === 1n;
     },
-    async updateProfile(id, profile, nicknameKey) {
+    async updateProfile(id, columns) {
       try {
-        await tables.updateTable('users').set({ profile, nicknameKey }).where('id', '=', id).execute();
+        await tables.updateTable('users').set(columns).where('id', '=', id).execute();
         return true;
       } catch (error) {
         if (isUniqueViolation(error)) {

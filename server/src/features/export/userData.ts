@@ -7,6 +7,7 @@ import sortBy from 'lodash/sortBy';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { getAccount } from '../accounts/accounts';
+import type { User } from '../accounts/userStore';
 import type { StoredComment, StoredPost } from '../community/messageStore';
 import type { Report } from '../community/moderationStore';
 import { listFindings } from '../findings/readFindings';
@@ -21,7 +22,7 @@ export type ExportedFinding = Omit<Finding, 'thumbnailData'> & { imagePath: stri
 
 /** Everything stored about one user, except the images, the hashes of secrets and other users' ids. */
 export interface UserData {
-  account: Account & { consentedAt: Date };
+  account: Account & Pick<User, 'consentedAt' | 'profileTimestamps'>;
   /** By collection name. */
   records: Record<string, unknown[]>;
   findings: ExportedFinding[];
@@ -63,7 +64,10 @@ export async function readUserData(dependencies: Dependencies, userId: string): 
   const passwordReset = await passwordResets.findByUser(userId);
 
   return {
-    account: { ...(await getAccount(dependencies, userId)), consentedAt: user.consentedAt },
+    account: {
+      ...(await getAccount(dependencies, userId)),
+      ...pick(user, 'consentedAt', 'profileTimestamps'),
+    },
     records: recordsByCollection,
     findings: sortBy(await listFindings(dependencies, userId), 'date').map(toExportedFinding),
     shares: await listShares(dependencies, userId),

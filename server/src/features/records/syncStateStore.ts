@@ -3,7 +3,10 @@ import { executeSql } from '../../database/executeSql';
 import type { User } from '../accounts/userStore';
 
 /** What every sync reports, whether or not anything changed. */
-export interface SyncState extends Pick<User, 'id' | 'email' | 'createdAt' | 'profile'> {
+export interface SyncState extends Pick<
+  User,
+  'id' | 'email' | 'createdAt' | 'profile' | 'profileTimestamps'
+> {
   /** Null without a licence, as is `validUntil`. */
   activatedAt: Date | null;
   validUntil: Date | null;
@@ -22,7 +25,7 @@ export function createSyncStateStore(database: Database): SyncStateStore {
     async find(userId) {
       const { rows } = await executeSql<SyncState>(
         database,
-        `select id, email, created_at, profile, activated_at, valid_until,
+        `select id, email, created_at, profile, profile_timestamps, activated_at, valid_until,
            (select version from content_version) as content_version,
            (select coalesce(max(revision), 0) from user_records where user_id = $1) as record_revision,
            (select coalesce(max(revision), 0) from findings where user_id = $1) as wallet_revision
