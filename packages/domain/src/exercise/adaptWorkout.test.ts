@@ -103,6 +103,15 @@ describe('adaptWorkout exercises', () => {
     expect(listAdaptedIds(['squat'], catalogue)).toEqual(['march']);
   });
 
+  it('replaces a harder neighbour of an exercise that hurt', () => {
+    const exercises = [
+      createExercise('squat', { harderId: 'lunge' }),
+      createExercise('lunge'),
+      createExercise('march'),
+    ];
+    expect(listAdaptedIds(['lunge'], createCatalogue(exercises, { hurtIds: ['squat'] }))).toEqual(['march']);
+  });
+
   it('does not add a harder neighbour of an exercise that hurt', () => {
     const exercises = [
       createExercise('squat', { harderId: 'lunge' }),

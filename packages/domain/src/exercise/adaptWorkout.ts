@@ -1,7 +1,7 @@
 import type { Exercise } from './exercise';
 import { getNextDose } from './nextDose';
 import type { PersonalCatalogue } from './personalCatalogue';
-import { assignReplacements } from './replacements';
+import { assignReplacements, listExcludedExercises } from './replacements';
 import type { DosedExercise } from './timeline';
 import type { Workout } from './workout';
 
@@ -11,7 +11,7 @@ export interface AdaptedItem extends DosedExercise {
 }
 
 /**
- * Replaces each exercise that `catalogue` does not allow and sets the user's doses.
+ * Replaces each exercise that `listExcludedExercises` returns and sets the user's doses.
  * An item is omitted when its exercise is retired or no replacement remains; exclusions are never relaxed.
  */
 export function adaptWorkout(workout: Workout, catalogue: PersonalCatalogue): AdaptedItem[] {
@@ -21,10 +21,11 @@ export function adaptWorkout(workout: Workout, catalogue: PersonalCatalogue): Ad
   });
   const originals = items.map(item => item.original);
   const doseLevel = workout.level < catalogue.doseLevel ? workout.level : catalogue.doseLevel;
+  const excludedExercises = listExcludedExercises(originals, catalogue);
   const replacements = assignReplacements(originals, workout.level, catalogue);
 
   return items.flatMap(({ original, sets }) => {
-    const isAllowed = catalogue.allowedExercises.includes(original);
+    const isAllowed = !excludedExercises.includes(original);
     const exercise = isAllowed ? original : replacements.get(original);
     if (!exercise) {
       return [];

@@ -34,6 +34,14 @@ export function listHarderThanHurt(catalogue: PersonalCatalogue): Exercise[] {
   return [...catalogue.hurtIds].flatMap(hurtId => listNeighbours(hurtId, 'harderId', catalogue));
 }
 
+/** The `originals` that `catalogue` does not allow, or that are a harder version of an exercise that hurt. */
+export function listExcludedExercises(originals: Exercise[], catalogue: PersonalCatalogue): Exercise[] {
+  const harderThanHurt = listHarderThanHurt(catalogue);
+  return originals.filter(
+    original => !catalogue.allowedExercises.includes(original) || harderThanHurt.includes(original),
+  );
+}
+
 /** The last word of each part of `focus`, so that "upper arms" matches "arms". */
 function listBodyParts({ focus }: Exercise): string[] {
   return focus.match(/\w+(?=,|$)/g) ?? [];
@@ -71,7 +79,7 @@ function listReplacementCandidates(
 }
 
 /**
- * Maps each of `originals` that `catalogue` does not allow to a distinct replacement, while candidates remain.
+ * Maps each excluded exercise among `originals` to a distinct replacement, while candidates remain.
  * The order of preference is an easier neighbour, a harder neighbour, then the most similar candidate.
  */
 export function assignReplacements(
@@ -79,7 +87,7 @@ export function assignReplacements(
   level: FitnessLevel,
   catalogue: PersonalCatalogue,
 ): Map<Exercise, Exercise> {
-  const excludedExercises = difference(originals, catalogue.allowedExercises);
+  const excludedExercises = listExcludedExercises(originals, catalogue);
   const candidates = new Set(listReplacementCandidates(originals, level, catalogue));
   const replacements = new Map<Exercise, Exercise>();
 
