@@ -2,6 +2,7 @@ import type { MessageKind } from '@sorrel/domain';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
+import { rethrowInsertError } from './rethrowInsertError';
 
 export interface StoredMessage {
   id: string;
@@ -38,7 +39,8 @@ export function createMessageStore(database: Database): MessageStore {
         .insertInto(kind)
         .values(message)
         .onConflict(conflict => conflict.doNothing())
-        .execute();
+        .execute()
+        .catch(rethrowInsertError);
     },
     async deleteById(kind, id) {
       await tables.deleteFrom(kind).where('id', '=', id).execute();
@@ -58,7 +60,8 @@ export function createMessageStore(database: Database): MessageStore {
         .insertInto('hugs')
         .values(hug)
         .onConflict(conflict => conflict.doNothing())
-        .execute();
+        .execute()
+        .catch(rethrowInsertError);
     },
     async deleteHug({ postId, userId }) {
       await tables.deleteFrom('hugs').where('postId', '=', postId).where('userId', '=', userId).execute();

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
 import type { User } from '../accounts/userStore';
+import { rethrowInsertError } from './rethrowInsertError';
 
 /** Exactly one of `postId` and `commentId` is set. */
 export interface Report {
@@ -38,7 +39,8 @@ export function createModerationStore(database: Database): ModerationStore {
         .insertInto('reports')
         .values(report)
         .onConflict(conflict => conflict.doNothing())
-        .execute();
+        .execute()
+        .catch(rethrowInsertError);
     },
     async countUnsettledReports(column, messageId) {
       const { count } = await tables
@@ -54,7 +56,8 @@ export function createModerationStore(database: Database): ModerationStore {
         .insertInto('blocks')
         .values(block)
         .onConflict(conflict => conflict.doNothing())
-        .execute();
+        .execute()
+        .catch(rethrowInsertError);
     },
     listBlocks: userId =>
       tables
