@@ -106,6 +106,22 @@ test('a new reply is marked until the post is opened', async ({ app, server }) =
   await expect(app.getByText('1 new reply')).toBeHidden();
 });
 
+test('replies stay new while their last page has not been loaded', async ({ app, server }) => {
+  const user = await app.signInAsNewUser();
+  const post = await publishPost(user, 'men', 'Anyone else here?');
+  const replier = await createUser(server);
+  for (let replyNumber = 1; replyNumber <= 21; replyNumber += 1) {
+    await replier.sendRequest('POST', `/posts/${post.id}/comments`, { body: `Reply ${replyNumber}.` });
+  }
+  await openCommunity(app);
+  await app.pressButton('21 new replies');
+  await app.pressButton('21 replies');
+  await expect(app.getByText('Reply 1.')).toBeVisible();
+  await app.pressButton('Back');
+
+  expect((await user.sendRequest('GET', `/posts/${post.id}`)).body.newCommentCount).toBe(21);
+});
+
 test('a blocked member can be unblocked', async ({ app, server }) => {
   await publishPost(await createUser(server), 'surgery', 'Home again.');
   await app.signInAsNewUser();

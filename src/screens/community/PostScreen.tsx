@@ -23,11 +23,13 @@ function PostThread({ post }: { post: Post }): ReactElement {
   const comments = useComments(post.id);
   const { mutate: markRead } = useCommunityMutation(markCommentsRead);
 
+  // New comments are on the last page.
+  const hasLoadedAllComments = comments.isSuccess && !comments.hasNextPage;
   useEffect(() => {
-    if (post.newCommentCount > 0 && comments.isSuccess) {
+    if (post.newCommentCount > 0 && hasLoadedAllComments) {
       markRead(post.id);
     }
-  }, [post.id, post.newCommentCount, comments.isSuccess, markRead]);
+  }, [post.id, post.newCommentCount, hasLoadedAllComments, markRead]);
 
   const header = (
     <Stack>
