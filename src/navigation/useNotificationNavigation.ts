@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { isCookingTimerId, parseAppointmentId } from '@sorrel/domain';
 import { useEffect } from 'react';
 
@@ -22,7 +23,8 @@ export function useNotificationNavigation({
     return notifier.subscribeToPresses(notificationId => {
       const id = parseAppointmentId(notificationId);
       if (id) {
-        navigation.navigate(isLocked ? 'LockedAppointment' : 'Appointment', { id });
+        // `navigate` would reuse an open appointment screen and discard a question being typed there.
+        navigation.dispatch(StackActions.push(isLocked ? 'LockedAppointment' : 'Appointment', { id }));
       } else if (isReady && !isCookingTimerId(notificationId)) {
         navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
       }

@@ -57,3 +57,18 @@ test('a reminder that opens above a workout pauses it', async ({ app, server }) 
 
   await expect(app.getByRole('timer')).toContainText('Paused');
 });
+
+test('a reminder for another appointment keeps a question that is being typed', async ({ app, server }) => {
+  const bloodTest = buildAppointment({ title: 'Bloods', startsAt: '2027-01-11T09:45:00.000Z' });
+  const review = buildAppointment({ startsAt: '2027-01-11T10:30:00.000Z', place: 'Clinic 2' });
+  await signInWithAppointments(app, server, [bloodTest, review]);
+  await app.pressButton(/Bloods/);
+  await app.pressButton('Add a question');
+  await app.getByRole('textbox').fill('Can I swim?');
+  await app.setClock(new Date('2027-01-11T09:30:00Z'));
+  await app.pressButton(/^Sorrel Appointment reminder/);
+  await expect(app.getByText('Clinic 2')).toBeVisible();
+  await app.pressButton('Back');
+
+  await expect(app.getByRole('textbox')).toHaveValue('Can I swim?');
+});
