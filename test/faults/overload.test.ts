@@ -10,7 +10,7 @@ import { passwordQueue, renderQueue } from '../../server/src/load/jobQueues';
 import { TransferLimiter } from '../../server/src/load/transferLimiter';
 import { SUMMARY_REQUEST } from '../support/progressFixtures';
 import { createUser, startMemoryServer } from '../support/testServer';
-import { buildUpload, uploadFinding } from '../support/walletFixtures';
+import { buildUpload, shareFinding, uploadFinding } from '../support/walletFixtures';
 
 const BUSY_REPLY = { status: 503, headers: { 'retry-after': '2' }, body: { code: 'server_busy' } };
 
@@ -92,6 +92,15 @@ describe('without a free transfer slot', () => {
     expect(await user.sendRequest(method, path.replace(':id', finding.id), payload)).toMatchObject(
       BUSY_REPLY,
     );
+  });
+
+  it('a share link shows a page that offers to try again', async () => {
+    const share = await shareFinding(user, finding.id);
+    spyOnSlotRequests().mockRejectedValue(new ServerBusyError());
+    expect(await user.sendRequest('POST', share.path)).toMatchObject({
+      ...BUSY_REPLY,
+      body: expect.stringContaining('Try again</button>'),
+    });
   });
 });
 

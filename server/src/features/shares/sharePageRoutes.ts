@@ -1,14 +1,17 @@
 import { Readable } from 'node:stream';
 
 import { listShareFindingIds } from '@sorrel/domain';
-import type { FastifyReply } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { object, string } from 'yup';
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { ServerBusyError } from '../../http/apiError';
+import { handleError } from '../../http/errorHandler';
+import { limitImageTransfers } from '../../load/transferHooks';
 import { ADDRESS_RATE_LIMIT } from '../rateLimits/rateLimits';
 import { readSharedFindings } from './readSharedFindings';
-import { renderFindingsPage, renderLandingPage, renderUnavailablePage } from './sharePages';
+import { renderBusyPage, renderFindingsPage, renderLandingPage, renderUnavailablePage } from './sharePages';
 import { STYLESHEET_HASH } from './sharePageStyles';
 import { findLiveShare } from './shares';
 
@@ -33,6 +36,14 @@ function sendPage(reply: FastifyReply, status: number, html: string | Readable):
     .send(html);
 }
 
+function handlePageError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  if (error instanceof ServerBusyError) {
+    sendPage(reply.header('retry-after', error.retryAfterSec), 503, renderBusyPage());
+  } else {
+    handleError(error, request, reply);
+  }
+}
+
 function registerPages(pages: Api, dependencies: Dependencies): void {
   const config = { access: 'public', rateLimit: ADDRESS_RATE_LIMIT } as const;
 
@@ -52,6 +63,9 @@ function registerPages(pages: Api, dependencies: Dependencies): void {
     '/s/:token',
     {
       config,
+      // After parsing, so that a client without a link cannot hold a slot by withholding the body.
+      preHandler: limitImageTransfers,
+      errorHandler: handlePageError,
       schema: { summary: 'Get the shared findings as HTML and count the view', params: tokenParamsSchema },
     },
     async ({ params }, reply) => {

@@ -60,6 +60,15 @@ export function renderUnavailablePage(): string {
   return renderDocument(UNAVAILABLE_CARD);
 }
 
+export function renderBusyPage(): string {
+  return renderDocument(`
+    <form class="card" method="post">
+      <h1>Sorrel is very busy just now</h1>
+      <p>Please try again in a moment.</p>
+      <button class="button" type="submit">Try again</button>
+    </form>`);
+}
+
 function renderFinding(
   { title, date, imageData }: FindingWithImage,
   pageNumber: number,
