@@ -4,7 +4,7 @@ import { migrateDatabase } from '../server/src/database/migrate';
 import { createPostgresStores } from '../server/src/database/postgresStores';
 import { loadContentTables } from '../server/src/features/content/contentSources';
 import { seedContent } from '../server/src/features/content/seedContent';
-import { assessContentPools } from '../server/src/features/staff/assessContentPools';
+import { watchContentPools } from '../server/src/features/staff/watchContentPools';
 import type { Mailer } from '../server/src/mailer';
 import { loadShippedCatalogue } from '../test/support/shippedCatalogue';
 import { environment } from './environment';
@@ -24,7 +24,6 @@ runCommand(async () => {
   const database = connectDatabase(DEV_DATABASE_URL);
   await migrateDatabase(database);
   await seedContent(database, loadContentTables());
-  await assessContentPools(database);
 
   const server = await startDevServer({
     stores: createPostgresStores(database),
@@ -32,6 +31,7 @@ runCommand(async () => {
     port: Number(environment.PORT ?? 4000),
     secretKey: environment.SECRET_KEY,
   });
+  watchContentPools(database, server.api.log);
   await seedDemoData(server, loadShippedCatalogue);
 
   console.log('Building the preview. The first build takes about a minute.');

@@ -2,6 +2,7 @@ import { runCommand } from './cli/runCommand';
 import { createServer } from './createServer';
 import { connectDatabase } from './database/connection';
 import { createPostgresStores } from './database/postgresStores';
+import { watchContentPools } from './features/staff/watchContentPools';
 import { createSmtpMailer } from './mailer';
 import { environmentSchema, readEnvironment } from './settings';
 
@@ -14,7 +15,11 @@ runCommand(async () => {
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     settings: { publicUrl: environment.PUBLIC_URL, secretKey: environment.SECRET_KEY, logLevel: 'info' },
   });
-  server.addHook('onClose', () => database.destroy());
+  const stopWatchingPools = watchContentPools(database, server.log);
+  server.addHook('onClose', async () => {
+    await stopWatchingPools();
+    await database.destroy();
+  });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => void server.close());
   }

@@ -6,5 +6,5 @@ import { BoundedQueue } from './boundedQueue';
 /** Argon2 allocates 19 MiB per hash. */
 export const passwordQueue = new BoundedQueue({ concurrency: 1, maxWaitingCount: 64 });
 
-/** Decoding an upload or laying out a PDF allocates tens of megabytes. */
+/** Decoding an upload, laying out a PDF or assessing the content pools allocates tens of megabytes. */
 export const renderQueue = new BoundedQueue({ concurrency: 1, maxWaitingCount: 24 });
