@@ -49,7 +49,7 @@ export async function startDevServer({
   secretKey = DEV_SECRET_KEY,
 }: DevServerOptions): Promise<DevServer> {
   const clock = new SettableClock();
-  const settings = { publicUrl: '', secretKey, logLevel: 'warn' as const };
+  const settings = { publicUrl: '', secretKey, previousSecretKeys: [], logLevel: 'warn' as const };
   const api = createServer({ stores, clock, mailer, settings });
   allowPreviewOrigin(api);
   const failureSwitch = installFailureSwitch(api);

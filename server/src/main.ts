@@ -4,7 +4,7 @@ import { connectDatabase } from './database/connection';
 import { createPostgresStores } from './database/postgresStores';
 import { watchContentPools } from './features/staff/watchContentPools';
 import { createSmtpMailer } from './mailer';
-import { environmentSchema, readEnvironment } from './settings';
+import { environmentSchema, readEnvironment, readSecretKeys } from './settings';
 
 runCommand(async () => {
   const environment = readEnvironment(environmentSchema);
@@ -13,7 +13,7 @@ runCommand(async () => {
     stores: createPostgresStores(database),
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
-    settings: { publicUrl: environment.PUBLIC_URL, secretKey: environment.SECRET_KEY, logLevel: 'info' },
+    settings: { publicUrl: environment.PUBLIC_URL, ...readSecretKeys(), logLevel: 'info' },
   });
   const stopWatchingPools = watchContentPools(database, server.log);
   server.addHook('onClose', async () => {

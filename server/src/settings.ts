@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { number, object, string, ValidationError, type InferType, type Schema } from 'yup';
 
 const MISSING_MESSAGE = '${path} is missing';
@@ -21,6 +22,13 @@ export const environmentSchema = object({
     .trim()
     .required(MISSING_MESSAGE)
     .matches(/^[0-9a-f]{64}$/i, 'SECRET_KEY must be 64 hexadecimal digits'),
+  PREVIOUS_SECRET_KEYS: string()
+    .trim()
+    .default('')
+    .matches(/^[0-9a-f]{64}(,[0-9a-f]{64})*$/i, {
+      message: 'PREVIOUS_SECRET_KEYS must be keys of 64 hexadecimal digits, separated by commas',
+      excludeEmptyString: true,
+    }),
   HOST: string().default('127.0.0.1'),
   PORT: number().typeError('PORT must be a number').integer().min(0).max(65_535).default(4000),
 });
@@ -40,8 +48,20 @@ export function readEnvironment<EnvironmentSchema extends Schema>(
   }
 }
 
-export interface Settings {
-  publicUrl: string;
+export interface SecretKeys {
   secretKey: string;
+  /** Only for finding activation codes and share links that were hashed before a rotation. */
+  previousSecretKeys: string[];
+}
+
+export function readSecretKeys(): SecretKeys {
+  const { SECRET_KEY, PREVIOUS_SECRET_KEYS } = readEnvironment(
+    environmentSchema.pick(['SECRET_KEY', 'PREVIOUS_SECRET_KEYS']),
+  );
+  return { secretKey: SECRET_KEY, previousSecretKeys: compact(PREVIOUS_SECRET_KEYS.split(',')) };
+}
+
+export interface Settings extends SecretKeys {
+  publicUrl: string;
   logLevel: 'info' | 'warn' | 'error';
 }

@@ -5,8 +5,8 @@ import { number, object } from 'yup';
 import { withDatabase } from '../database/connection';
 import {
   DEFAULT_LICENCE_DAYS,
+  findActivationCode,
   getCodeStatus,
-  hashActivationCode,
   issueActivationCodes,
 } from '../features/licences/activationCodes';
 import {
@@ -14,7 +14,7 @@ import {
   type ActivationCode,
   type LicenceStore,
 } from '../features/licences/licenceStore';
-import { environmentSchema, readEnvironment } from '../settings';
+import { environmentSchema, readEnvironment, readSecretKeys, type SecretKeys } from '../settings';
 import { runCommand } from './runCommand';
 
 const USAGE = `Usage:
@@ -28,36 +28,38 @@ const issueOptionsSchema = object({
   days: positiveIntegerField.label('--days').max(3650).default(DEFAULT_LICENCE_DAYS),
 });
 
-type Subcommand = (store: LicenceStore, secretKey: string, args: string[]) => Promise<string>;
+type Subcommand = (store: LicenceStore, keys: SecretKeys, args: string[]) => Promise<string>;
 
 /** `args` are joined, so that a code typed with spaces needs no quotes. */
-async function getCode(store: LicenceStore, secretKey: string, args: string[]): Promise<ActivationCode> {
+async function getCode(store: LicenceStore, keys: SecretKeys, args: string[]): Promise<ActivationCode> {
   if (args.length === 0) {
     throw new Error(USAGE);
   }
-  const code = await store.findCode(hashActivationCode(secretKey, args.join('')));
+  const code = await findActivationCode(store, keys, args.join(''));
   if (!code) {
-    throw new Error('Unknown code. Check its spelling, and that SECRET_KEY is the one it was issued with.');
+    throw new Error(
+      'Unknown code. Check its spelling, and that SECRET_KEY or PREVIOUS_SECRET_KEYS has the key it was issued with.',
+    );
   }
   return code;
 }
 
-const issueCodes: Subcommand = async (store, secretKey, args) => {
+const issueCodes: Subcommand = async (store, { secretKey }, args) => {
   const { values } = parseArgs({ args, options: { count: { type: 'string' }, days: { type: 'string' } } });
   const { count, days } = issueOptionsSchema.validateSync({ ...values });
   const codes = await issueActivationCodes(store, { secretKey, count, durationDays: days, now: new Date() });
   return codes.join('\n');
 };
 
-const describeCode: Subcommand = async (store, secretKey, args) => {
-  const code = await getCode(store, secretKey, args);
+const describeCode: Subcommand = async (store, keys, args) => {
+  const code = await getCode(store, keys, args);
   const status = getCodeStatus(code, new Date());
   const date = code.usedAt ?? code.voidedAt ?? code.expiresAt;
   return `${status} (${code.durationDays} days, ${status === 'unused' ? 'expires' : 'since'} ${date.toISOString()})`;
 };
 
-const voidCode: Subcommand = async (store, secretKey, args) => {
-  const code = await getCode(store, secretKey, args);
+const voidCode: Subcommand = async (store, keys, args) => {
+  const code = await getCode(store, keys, args);
   if (!code.voidedAt && !(await store.updateUnusedCode(code.codeHash, { voidedAt: new Date() }))) {
     throw new Error('The code is already used and cannot be voided.');
   }
@@ -76,10 +78,9 @@ runCommand(async () => {
   if (!subcommand) {
     throw new Error(USAGE);
   }
-  const { DATABASE_URL, SECRET_KEY } = readEnvironment(
-    environmentSchema.pick(['DATABASE_URL', 'SECRET_KEY']),
-  );
+  const { DATABASE_URL } = readEnvironment(environmentSchema.pick(['DATABASE_URL']));
+  const keys = readSecretKeys();
   console.log(
-    await withDatabase(DATABASE_URL, database => subcommand(createLicenceStore(database), SECRET_KEY, args)),
+    await withDatabase(DATABASE_URL, database => subcommand(createLicenceStore(database), keys, args)),
   );
 });

@@ -6,7 +6,7 @@ import type { StoredFinding } from './findingStore';
 export type EncryptedFinding = Pick<StoredFinding, 'id' | 'encryptedDetails' | 'encryptedThumbnail'>;
 
 /** PostgreSQL returns a UUID in lower case, whichever case the client sent. */
-function getContext(id: string, field: 'details' | 'thumbnail' | 'image'): string {
+export function getFindingContext(id: string, field: 'details' | 'thumbnail' | 'image'): string {
   return `findings/${id.toLowerCase()}/${field}`;
 }
 
@@ -21,10 +21,13 @@ export class FindingCipher {
   encryptFinding({ id, thumbnailData, ...details }: Finding): EncryptedFinding {
     return {
       id,
-      encryptedDetails: this.cipher.encrypt(Buffer.from(JSON.stringify(details)), getContext(id, 'details')),
+      encryptedDetails: this.cipher.encrypt(
+        Buffer.from(JSON.stringify(details)),
+        getFindingContext(id, 'details'),
+      ),
       encryptedThumbnail: this.cipher.encrypt(
         Buffer.from(thumbnailData, 'base64'),
-        getContext(id, 'thumbnail'),
+        getFindingContext(id, 'thumbnail'),
       ),
     };
   }
@@ -34,19 +37,21 @@ export class FindingCipher {
     if (!encryptedDetails || !encryptedThumbnail) {
       return undefined;
     }
-    const detailsJson = this.cipher.decrypt(encryptedDetails, getContext(id, 'details')).toString();
+    const detailsJson = this.cipher.decrypt(encryptedDetails, getFindingContext(id, 'details')).toString();
     return {
       id,
       ...(JSON.parse(detailsJson) as Omit<Finding, 'id' | 'thumbnailData'>),
-      thumbnailData: this.cipher.decrypt(encryptedThumbnail, getContext(id, 'thumbnail')).toString('base64'),
+      thumbnailData: this.cipher
+        .decrypt(encryptedThumbnail, getFindingContext(id, 'thumbnail'))
+        .toString('base64'),
     };
   }
 
   encryptImage(id: string, jpeg: Buffer): Buffer {
-    return this.cipher.encrypt(jpeg, getContext(id, 'image'));
+    return this.cipher.encrypt(jpeg, getFindingContext(id, 'image'));
   }
 
   decryptImage(id: string, encryptedImage: Buffer): Buffer {
-    return this.cipher.decrypt(encryptedImage, getContext(id, 'image'));
+    return this.cipher.decrypt(encryptedImage, getFindingContext(id, 'image'));
   }
 }

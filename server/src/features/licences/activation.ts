@@ -4,8 +4,8 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, RateLimitError } from '../../http/apiError';
 import { getAttemptKey } from '../rateLimits/rateLimits';
-import { getCodeStatus, hashActivationCode } from './activationCodes';
-import type { LicenceStore, StoredLicence } from './licenceStore';
+import { findActivationCode, getCodeStatus } from './activationCodes';
+import type { ActivationCode, LicenceStore, StoredLicence } from './licenceStore';
 
 const MAX_FAILURES = 5;
 const FAILURE_WINDOW_MIN = 10;
@@ -26,13 +26,13 @@ export function presentLicence({ activatedAt, validUntil }: LicencePeriod, now: 
 async function redeemCode(
   store: LicenceStore,
   userId: string,
-  codeHash: string,
+  code: ActivationCode | undefined,
   now: Date,
 ): Promise<StoredLicence | ApiError> {
-  const code = await store.findCode(codeHash);
   if (!code) {
     return new ApiError('code_invalid');
   }
+  const { codeHash } = code;
   const current = await store.findLicence(userId);
   // A retry after a lost reply must neither fail nor extend the licence twice.
   if (code.usedBy === userId && current && getLicenceStatus(current.validUntil, now) === 'active') {
@@ -66,7 +66,8 @@ export async function activateLicence(
     if (block) {
       return new RateLimitError(block.expiresAt, now);
     }
-    const redemption = await redeemCode(licences, userId, hashActivationCode(settings.secretKey, code), now);
+    const storedCode = await findActivationCode(licences, settings, code);
+    const redemption = await redeemCode(licences, userId, storedCode, now);
     if (!(redemption instanceof ApiError)) {
       return redemption;
     }

@@ -4,14 +4,23 @@ import { ACTIVATION_CODE_ALPHABET, ACTIVATION_CODE_LENGTH, normalizeActivationCo
 import { addYears } from 'date-fns/addYears';
 import times from 'lodash/times';
 
-import { computeKeyedHash } from '../../keys';
+import { computeKeyedHash, findWithAnyKey } from '../../keys';
+import type { SecretKeys } from '../../settings';
 import type { ActivationCode, LicenceStore } from './licenceStore';
 
 export const DEFAULT_LICENCE_DAYS = 90;
 const CODE_LIFETIME_YEARS = 1;
 
-export function hashActivationCode(secretKey: string, code: string): string {
+function hashActivationCode(secretKey: string, code: string): string {
   return computeKeyedHash(secretKey, 'activation-code', normalizeActivationCode(code));
+}
+
+export function findActivationCode(
+  store: LicenceStore,
+  keys: SecretKeys,
+  code: string,
+): Promise<ActivationCode | undefined> {
+  return findWithAnyKey(keys, key => store.findCode(hashActivationCode(key, code)));
 }
 
 export function getCodeStatus(code: ActivationCode, now: Date): 'used' | 'void' | 'expired' | 'unused' {

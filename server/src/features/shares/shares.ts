@@ -13,7 +13,7 @@ import trimEnd from 'lodash/trimEnd';
 import type { Dependencies } from '../../dependencies';
 import { createUserCipher } from '../../encryption';
 import { ApiError } from '../../http/apiError';
-import { computeKeyedHash } from '../../keys';
+import { computeKeyedHash, findWithAnyKey } from '../../keys';
 import { getWalletLockKey } from '../findings/writeFindings';
 import { consumeAttempt, type RateLimit } from '../rateLimits/rateLimits';
 import type { StoredShare } from './shareStore';
@@ -25,7 +25,7 @@ function hashToken(secretKey: string, token: string): string {
   return computeKeyedHash(secretKey, 'share-token', token);
 }
 
-function getLabelContext(shareId: string): string {
+export function getLabelContext(shareId: string): string {
   return `shares/${shareId}/recipientLabel`;
 }
 
@@ -86,6 +86,6 @@ export async function findLiveShare(
   { stores, clock, settings }: Dependencies,
   token: string,
 ): Promise<StoredShare | undefined> {
-  const share = await stores.shares.findByTokenHash(hashToken(settings.secretKey, token));
+  const share = await findWithAnyKey(settings, key => stores.shares.findByTokenHash(hashToken(key, token)));
   return share && getShareStatus(share, clock.now()) === 'live' ? share : undefined;
 }
