@@ -91,9 +91,10 @@ export class FindingRepository {
     details: FindingDetails,
     { imageData, thumbnailData }: CompressedImage,
     now: Date,
+    id: string = createUuid(),
   ): Promise<void> {
     return this.outbox.appendWriteWithAttachments(
-      { kind: 'finding', action: 'upload', id: createUuid(), details, createdAt: now.toISOString() },
+      { kind: 'finding', action: 'upload', id, details, createdAt: now.toISOString() },
       { imageData, thumbnailData },
     );
   }

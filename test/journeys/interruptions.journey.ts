@@ -3,6 +3,8 @@ import { buildAppointment } from '../support/appointmentFixtures';
 import { listStoredStarts, openAppointments, signInWithAppointments } from '../support/appointmentSteps';
 import { openWorkout } from '../support/exerciseSteps';
 import { expect, test } from '../support/journey';
+import { createLetterPhoto } from '../support/letterPhoto';
+import { openWallet, pickPhoto } from '../support/walletSteps';
 
 /** Both presses arrive before the next render, as they do while a phone's JavaScript thread is busy. */
 function pressButtonTwice(app: AppDriver, name: string | RegExp) {
@@ -31,6 +33,18 @@ test('a double tap on Save adds one question', async ({ app, server }) => {
 
   await expect(app.getByRole('textbox')).toBeHidden();
   await expect(app.getByRole('checkbox', 'Can I swim?')).toHaveCount(1);
+});
+
+test('a double tap on Save adds one finding', async ({ app }) => {
+  const user = await app.signInAsNewUser();
+  await openWallet(app);
+  await app.pressButton('Add a finding');
+  await pickPhoto(app, 'Take a photo', await createLetterPhoto());
+  await app.fillField('Title', 'Blood test');
+  await pressButtonTwice(app, 'Save');
+
+  await expect(app.getByRole('button', /Blood test/)).toHaveCount(1);
+  await expect.poll(async () => (await user.sendRequest('GET', '/findings')).body.items).toHaveLength(1);
 });
 
 test('a licence that ends while a form has input locks the app after the save', async ({ app }) => {

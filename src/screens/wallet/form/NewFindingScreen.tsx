@@ -8,6 +8,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 
 import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { useShowToast } from '../../../context/appContexts';
@@ -25,6 +26,8 @@ export function NewFindingScreen(): ReactElement {
   const today = useToday();
   const [step, setStep] = useState<Step>('photo');
   const [image, setImage] = useState<CompressedImage>();
+  // One id for each page, so that a double tap on Save adds one finding.
+  const [draftId, setDraftId] = useState(() => createUuid());
   const [savedTitles, setSavedTitles] = useState<string[]>([]);
   const pageNumber = savedTitles.length + 1;
   const form = useForm<FindingDetails>({
@@ -32,8 +35,8 @@ export function NewFindingScreen(): ReactElement {
     defaultValues: { title: '', date: today, note: '' },
   });
   const saving = useLocalMutation(
-    ({ findings }, page: { details: FindingDetails; image: CompressedImage }, now) =>
-      findings.addFinding(page.details, page.image, now),
+    ({ findings }, page: { id: string; details: FindingDetails; image: CompressedImage }, now) =>
+      findings.addFinding(page.details, page.image, now, page.id),
   );
 
   useCloseAfterSave(step === 'finished');
@@ -48,13 +51,14 @@ export function NewFindingScreen(): ReactElement {
     showToast(t('wallet.form.pageSaved', { pageNumber }));
     form.reset({ title: appendPageSuffix(savedTitles[0] ?? title, pageSuffix), date, note: '' });
     setSavedTitles([...savedTitles, title]);
+    setDraftId(createUuid());
     setImage(undefined);
     setStep('photo');
   }
 
   function savePage(pageImage: CompressedImage, onSaved: (details: FindingDetails) => void): void {
     void form.handleSubmit(details =>
-      saving.mutate({ details, image: pageImage }, { onSuccess: () => onSaved(details) }),
+      saving.mutate({ id: draftId, details, image: pageImage }, { onSuccess: () => onSaved(details) }),
     )();
   }
 
