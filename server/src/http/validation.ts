@@ -28,6 +28,14 @@ function copyDescribedFields(value: unknown, description: SchemaFieldDescription
   if (typeof value === 'string' && UNSTORABLE_CHARACTER_PATTERN.test(value)) {
     throw new ApiError('invalid_request', `${path} contains a NUL character or an unpaired surrogate`);
   }
+  if (
+    typeof value === 'string' &&
+    'tests' in description &&
+    description.tests.some(({ name }) => name === 'uuid')
+  ) {
+    // Record keys and encryption contexts compare ids as text, and PostgreSQL returns UUIDs in lower case.
+    return value.toLowerCase();
+  }
   if ('fields' in description) {
     const source = value as Record<string, unknown>;
     const copy: Record<string, unknown> = {};

@@ -33,6 +33,10 @@ describe('merging check-ins', () => {
     fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 500 });
   });
 
+  it('replaces an answer that has no timestamp', () => {
+    expect(mergeCheckIns({ ...emptyCheckIn, energy: 1 }, { ...emptyCheckIn, energy: 4 }).energy).toBe(4);
+  });
+
   it('accepts a correction from a device whose clock is behind', () => {
     const stored = applyCheckInAnswer(emptyCheckIn, { question: 'energy', value: 1 }, getTime(30));
     const corrected = applyCheckInAnswer(stored, { question: 'energy', value: 4 }, getTime(0));

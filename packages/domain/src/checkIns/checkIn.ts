@@ -69,8 +69,10 @@ export function listSymptoms(checkIn: CheckIn | undefined, minSeverity: Severity
 }
 
 function mergeCheckIns(stored: CheckIn, incoming: CheckIn): CheckIn {
-  const selectLatest = (question: CheckInQuestion): CheckIn =>
-    (incoming.answeredAt[question] ?? '') > (stored.answeredAt[question] ?? '') ? incoming : stored;
+  function selectLatest(question: CheckInQuestion): CheckIn {
+    const storedAt = stored.answeredAt[question];
+    return storedAt === undefined || (incoming.answeredAt[question] ?? '') > storedAt ? incoming : stored;
+  }
 
   const symptoms = SIDE_EFFECTS.map(name => [name, selectLatest(name).symptoms[name]] as const);
   const timestamps = QUESTIONS.map(name => [name, selectLatest(name).answeredAt[name]] as const);

@@ -60,6 +60,11 @@ describeApi(
       expect(await listItems(reader, '/community/my-posts')).toHaveLength(1);
     });
 
+    it("refuses the id of another member's post", async () => {
+      const { status } = await reader.sendRequest('POST', FEED_PATH, { id: post.id, body: 'Hello' });
+      expect(status).toBe(400);
+    });
+
     it('refuses the eleventh post in an hour', async () => {
       await Promise.all(times(9, () => author.sendRequest('POST', FEED_PATH, { body: 'Hello' })));
       expect((await author.sendRequest('POST', FEED_PATH, { body: 'Hello' })).status).toBe(429);

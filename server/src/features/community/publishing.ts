@@ -33,6 +33,14 @@ async function prepareMessage(
   };
 }
 
+/** An insert with a known id is ignored, which is a harmless retry only for the same author. */
+function requireOwnMessage<Published extends Message>(message: Published): Published {
+  if (!message.mine) {
+    throw new ApiError('invalid_request', 'body.id is already in use');
+  }
+  return message;
+}
+
 export async function publishPost(
   dependencies: Dependencies,
   authorId: string,
@@ -46,7 +54,7 @@ export async function publishPost(
   }
   const message = await prepareMessage(dependencies, authorId, 'posts', draft);
   await messages.insert('posts', { ...message, groupId });
-  return getPost(feeds, authorId, message.id);
+  return requireOwnMessage(await getPost(feeds, authorId, message.id));
 }
 
 export async function publishComment(
@@ -59,7 +67,8 @@ export async function publishComment(
   await getPost(feeds, authorId, postId);
   const message = await prepareMessage(dependencies, authorId, 'comments', draft);
   await messages.insert('comments', { ...message, postId });
-  return presentMessage(await getVisibleMessage(feeds, authorId, 'comments', message.id), authorId);
+  const storedMessage = await getVisibleMessage(feeds, authorId, 'comments', message.id);
+  return requireOwnMessage(presentMessage(storedMessage, authorId));
 }
 
 export async function deleteOwnMessage(

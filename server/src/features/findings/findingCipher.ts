@@ -5,9 +5,8 @@ import type { StoredFinding } from './findingStore';
 
 export type EncryptedFinding = Pick<StoredFinding, 'id' | 'encryptedDetails' | 'encryptedThumbnail'>;
 
-/** PostgreSQL returns a UUID in lower case, whichever case the client sent. */
 export function getFindingContext(id: string, field: 'details' | 'thumbnail' | 'image'): string {
-  return `findings/${id.toLowerCase()}/${field}`;
+  return `findings/${id}/${field}`;
 }
 
 /** Converts between one user's findings and their encrypted columns. */

@@ -2,6 +2,7 @@ import { addLocalDays, goalCollection, setGoalDone } from '@sorrel/domain';
 import times from 'lodash/times';
 import { expect, it } from 'vitest';
 
+import { buildAppointment } from '../../../../test/support/appointmentFixtures';
 import { describeApi } from '../../../../test/support/describeApi';
 import { buildGoal } from '../../../../test/support/goalFixtures';
 import { createUser } from '../../../../test/support/testServer';
@@ -24,6 +25,13 @@ describeApi('records', server => {
     const user = await createUserWithGoals(5);
     const { body } = await user.sendRequest('GET', '/goals?from=2027-01-02&before=2027-01-04');
     expect(body.items.map(goal => goal.date)).toEqual(['2027-01-02', '2027-01-03']);
+  });
+
+  it('deletes a record by its id in upper case', async () => {
+    const user = await createUser(server);
+    const { body: appointment } = await user.sendRequest('PUT', '/appointments', buildAppointment());
+    await user.sendRequest('DELETE', `/appointments/${appointment.id.toUpperCase()}`);
+    expect((await user.sendRequest('GET', '/appointments')).body.items).toEqual([]);
   });
 
   it('returns the merged record, not the sent one', async () => {
