@@ -140,6 +140,7 @@ export function buildDemoHistory(
     const plannedGoals = planGoals({
       userId: profile.nickname,
       date,
+      now: toLocalInstant(date, '17:00'),
       profile,
       catalogue,
       goals: goals.filter(goal => goal.date >= firstContextDate),

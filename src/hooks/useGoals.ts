@@ -21,6 +21,7 @@ import { useShowToast, useUserSession } from '../context/appContexts';
 import { ensureGoals, saveGoalSwap } from '../session/goalActions';
 import { loadStreaks, type Streaks } from '../session/loadStreaks';
 import { useProfile } from './useAccount';
+import { useCheckIn } from './useCheckIn';
 import { useLocalWrite } from './useLocalWrite';
 import { useRecords } from './useRecords';
 import { useSyncStatus } from './useSync';
@@ -33,6 +34,8 @@ export function useGoals(date: LocalDate): Goal[] {
   const appointments = useRecords(appointmentCollection);
   const armClearances = useRecords(armClearanceCollection);
   const exerciseFeedback = useRecords(exerciseFeedbackCollection);
+  // The previous day's warning ends by the clock, without a change to any record.
+  const hasWarning = useCheckIn().warning !== undefined;
   const profile = useProfile();
   const { contentVersion } = useSyncStatus();
   const saveMissingGoals = useLocalWrite(ensureGoals);
@@ -46,6 +49,7 @@ export function useGoals(date: LocalDate): Goal[] {
     date,
     goals,
     checkIns,
+    hasWarning,
     appointments,
     armClearances,
     exerciseFeedback,
@@ -66,8 +70,8 @@ export function useToggleGoal(): (goal: Goal) => void {
 export function useSwapGoal(goal: Goal): (direction: SwapDirection) => void {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  return useLocalWrite(async (session, direction: SwapDirection) => {
-    if (await saveGoalSwap(session, goal, direction)) {
+  return useLocalWrite(async (session, direction: SwapDirection, now) => {
+    if (await saveGoalSwap(session, goal, direction, now)) {
       AccessibilityInfo.announceForAccessibility(t('goals.swap.swapped'));
     } else {
       showToast(t('goals.swap.nothingElse'), 'error');

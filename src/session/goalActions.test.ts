@@ -13,7 +13,7 @@ vi.stubEnv('TZ', 'Europe/Berlin');
 const { server, addPhone, createUserWithPhone } = await setUpStandInBackend(getShippedContent());
 
 const getToday = () => toLocalDate(server.clock.now());
-const openToday = phone => ensureGoals(phone.session, getToday());
+const openToday = phone => ensureGoals(phone.session, getToday(), server.clock.now());
 const listGoals = phone => phone.session.records.listRecords(goalCollection);
 const findGoal = (phone, area) => phone.session.records.findRecord(goalCollection, `${getToday()}:${area}`);
 
@@ -23,7 +23,7 @@ async function toggleGoal(phone, area) {
 }
 
 async function swapGoal(phone, area, direction) {
-  await saveGoalSwap(phone.session, await findGoal(phone, area), direction);
+  await saveGoalSwap(phone.session, await findGoal(phone, area), direction, server.clock.now());
 }
 
 async function answerCheckIn(phone, question, value) {

@@ -42,7 +42,11 @@ async function loadCatalogue({ content }: UserSession): Promise<GoalCatalogue | 
 }
 
 /** Undefined before the first download. */
-async function loadGoalContext(session: UserSession, date: LocalDate): Promise<GoalContext | undefined> {
+async function loadGoalContext(
+  session: UserSession,
+  date: LocalDate,
+  now: Date,
+): Promise<GoalContext | undefined> {
   const { account, records } = session;
   const catalogue = await loadCatalogue(session);
   const historyRange = toDateKeyRange(addLocalDays(date, -GOAL_HISTORY_DAYS), date);
@@ -64,6 +68,7 @@ async function loadGoalContext(session: UserSession, date: LocalDate): Promise<G
   return {
     userId: user.id,
     date,
+    now,
     profile: user.profile,
     catalogue,
     goals,
@@ -76,8 +81,8 @@ async function loadGoalContext(session: UserSession, date: LocalDate): Promise<G
 }
 
 /** Stores the goals for `date` that are missing or no longer suit. Does nothing before the first download. */
-export async function ensureGoals(session: UserSession, date: LocalDate): Promise<void> {
-  const context = await loadGoalContext(session, date);
+export async function ensureGoals(session: UserSession, date: LocalDate, now: Date): Promise<void> {
+  const context = await loadGoalContext(session, date, now);
   const plannedGoals = context ? planGoals(context) : [];
   if (plannedGoals.length > 0) {
     await session.records.saveRecords(goalCollection, plannedGoals);
@@ -89,8 +94,9 @@ export async function saveGoalSwap(
   session: UserSession,
   { id, date }: Pick<Goal, 'id' | 'date'>,
   direction: SwapDirection,
+  now: Date,
 ): Promise<boolean> {
-  const context = await loadGoalContext(session, date);
+  const context = await loadGoalContext(session, date, now);
   const storedGoal = context?.goals.find(goal => goal.id === id);
   const replacement = context && storedGoal && swapGoal(storedGoal, direction, context);
   if (replacement) {

@@ -88,6 +88,14 @@ test.describe('a fever entered just before midnight', () => {
     await expect(app.getByText('Contact your care team now.')).toBeVisible();
   });
 
+  test('keeps the rest goals until its warning ends', async ({ app }) => {
+    await app.pressButton('Done');
+    await expect(app.getByRole('button', /^Swap/)).toHaveCount(1);
+
+    await app.advanceClock({ hours: 12 });
+    await expect(app.getByRole('button', /^Swap/)).toHaveCount(3);
+  });
+
   test('can be withdrawn after midnight', async ({ app }) => {
     await expect(app.getByRole('checkbox', /^Fever, chills/)).toBeChecked();
     await app.getByRole('checkbox', /^Fever, chills/).click();

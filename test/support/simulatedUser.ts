@@ -47,6 +47,7 @@ export class SimulatedUser {
     return {
       userId,
       date,
+      now: this.getNoon(),
       profile,
       catalogue,
       goals,

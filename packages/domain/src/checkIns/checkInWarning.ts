@@ -102,8 +102,12 @@ function isCarriedOver({ answeredAt }: CheckIn, now: Date): boolean {
  * The warning that applies at `now`. A fever entered at 23:55 must not vanish at midnight, so each of yesterday's
  * causes applies for `WARNING_CARRY_OVER_HOURS` after yesterday's last answer, or until it is answered again.
  */
-export function findActiveWarning(checkIns: readonly CheckIn[], now: Date): CheckInWarning | undefined {
-  const today = getCheckIn(checkIns, toLocalDate(now));
+export function findActiveWarning(
+  checkIns: readonly CheckIn[],
+  now: Date,
+  date: LocalDate = toLocalDate(now),
+): CheckInWarning | undefined {
+  const today = getCheckIn(checkIns, date);
   const yesterday = getCheckIn(checkIns, addLocalDays(today.date, -1));
   const current = getWarningCauses(today, checkIns);
   if (!isCarriedOver(yesterday, now)) {

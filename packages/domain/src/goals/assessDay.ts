@@ -1,5 +1,5 @@
 import { listSymptoms, RATING, SEVERITY, type CheckIn } from '../checkIns/checkIn';
-import { findCheckInWarning } from '../checkIns/checkInWarning';
+import { findActiveWarning, findCheckInWarning } from '../checkIns/checkInWarning';
 import { addLocalDays } from '../dates';
 import type { HealthProfile } from '../profile/profile';
 import type { SideEffect } from '../profile/vocabulary';
@@ -37,7 +37,7 @@ function findTreatmentGentleReason({ surgery, chemotherapy }: DaysSinceTreatment
 }
 
 export function assessDay(context: GoalContext): DayAssessment {
-  const { date, checkIns } = context;
+  const { date, now, checkIns } = context;
   const checkIn = checkIns.find(candidate => candidate.date === date);
   const daysSince = countDaysSinceTreatments(context);
   const day: DayAssessment = {
@@ -49,7 +49,7 @@ export function assessDay(context: GoalContext): DayAssessment {
     restReasons: daysSince.surgery === 0 ? { nutrition: 'surgery_day', exercise: 'surgery_day' } : {},
   };
 
-  const warning = findCheckInWarning(checkIns, date);
+  const warning = findActiveWarning(checkIns, now, date);
   if (warning) {
     // A recipe must not read as a home remedy for fever or for being unable to drink.
     const nutrition = warning.hasWarningSign ? 'warning' : day.restReasons.nutrition;

@@ -28,6 +28,8 @@ export interface GoalCatalogue {
 export interface GoalContext {
   userId: string;
   date: LocalDate;
+  /** Decides only whether the previous day's warning still applies. */
+  now: Date;
   profile: HealthProfile;
   catalogue: GoalCatalogue;
   /** `goals` and `checkIns` are in date order, from `GOAL_HISTORY_DAYS` before `date` to `date` itself. */
