@@ -232,7 +232,7 @@
     - 240 g brown-rice
   steps:
     - Cook the onion and peppers in the oil over a medium heat for 7 minutes. Turn up the heat, add the mince and brown it for 5 minutes with the cumin and chilli powder.
-    - Add the tomatoes, beans, cocoa and salt. Half cover and simmer on low for 40 minutes, until dark, thick and cooked through, adding water if it sticks.
+    - Add the tomatoes, beans, cocoa and salt. Bring to the boil, half cover and simmer on low for 40 minutes, until dark, thick and cooked through, adding water if it sticks.
     - Near the end of that time, simmer the rice in plenty of water for 25 minutes, until tender, then drain and serve under the chilli.
 
 - title: Cuban picadillo

@@ -728,7 +728,7 @@
   steps:
     - Toast the peanuts in a dry casserole over a medium heat for 3 minutes, until patched with brown, and tip out half.
     - Add a ladleful of the coconut milk with the curry paste, cinnamon stick, star anise and cardamom and stir for 3 minutes, until darkened.
-    - Put in the potatoes, shallots, water and remaining coconut milk. Simmer, half covered, over a low heat for 28 minutes, until the potatoes are tender right through.
+    - Put in the potatoes, shallots, water and remaining coconut milk. Bring to the boil, then simmer, half covered, over a low heat for 28 minutes, until the potatoes are tender right through.
     - Near the end of that time, boil the rice for 11 minutes, until tender, and drain it well.
     - Stir the tamarind, tamari and sugar into the curry and pick out the whole spices. Serve over the rice with the reserved peanuts.
 

@@ -226,10 +226,11 @@
     - 2 carrot, sliced
     - 200 ml light-coconut-milk
     - 500 ml gluten-free-chicken-stock
+    - 0.5 tsp salt
   steps:
     - Heat the sugar in the oil in a deep, heavy pot on medium for 3 minutes, until frothy and dark brown.
     - Add the chicken carefully, as it will spit, and stir for 6 minutes. Mix in most of the spring onions and the thyme.
-    - Add the rice, beans, squash, carrots, coconut milk and stock. Bring to the boil, cover and simmer on low for 38 minutes, until the rice is tender and the chicken is cooked through.
+    - Add the rice, beans, squash, carrots, coconut milk, stock and salt. Bring to the boil, cover and simmer on low for 38 minutes, until the rice is tender and the chicken is cooked through.
     - Stand for 5 minutes and finish with the remaining spring onion.
 
 - title: Maqluba with chicken and aubergine
