@@ -85,6 +85,7 @@ test('an appointment moves to Past once it is over', async ({ app, server }) => 
   await openAppointments(app);
   await app.getByRole('radio', 'Past').click();
   await expect(app.getByText('No past appointments')).toBeVisible();
+  await app.checkScreen('appointments-past-empty');
   await app.advanceClock({ days: 2 });
 
   await expect(app.getByRole('button', /^Bloods before cycle 2/)).toBeVisible();

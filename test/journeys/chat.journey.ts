@@ -77,3 +77,10 @@ test('emoji, markup and very long text get the lists', async ({ app }) => {
   await app.getByRole('button', 'Warning signs').last().click();
   await app.checkScreen('chat-warning-signs');
 });
+
+test('"Get help" opens the care team sheet', async ({ app }) => {
+  await openChatOffline(app);
+  await app.pressButton('Get help');
+  await expect(app.getByRole('dialog', 'Get help')).toContainText('care team');
+  await app.checkScreen('chat-help');
+});

@@ -158,3 +158,42 @@ test('deleting a post succeeds on the retry after a lost reply', async ({ app, s
   await app.pressButton('Delete');
   await expect(app.getByText('No posts here yet')).toBeVisible();
 });
+
+test('a group offers a retry after a server error', async ({ app, server }) => {
+  await app.signInAsNewUser();
+  await openCommunity(app);
+  await expect(app.getByRole('button', /^Chemotherapy/)).toBeVisible();
+  server.failureSwitch.mode = 'serverError';
+  await app.pressButton(/^Chemotherapy/);
+  await expect(app.getByRole('button', 'Try again')).toBeVisible();
+  await app.checkScreen('community-error');
+});
+
+test('"My posts" is empty before the first post', async ({ app }) => {
+  await app.signInAsNewUser();
+  await openCommunity(app);
+  await app.pressButton('My posts');
+  await expect(app.getByText('You have not posted yet')).toBeVisible();
+  await app.checkScreen('community-my-posts-empty');
+});
+
+test('a post without comments says so', async ({ app, server }) => {
+  await publishPost(await createUser(server), 'surgery', 'Home again.');
+  await app.signInAsNewUser();
+  await openGroup(app, 'Surgery');
+  await app.pressButton('Reply');
+  await expect(app.getByText('No replies yet')).toBeVisible();
+  await app.checkScreen('community-post-empty');
+});
+
+test('a post that was deleted after the list loaded says so', async ({ app, server }) => {
+  const author = await createUser(server);
+  const post = await publishPost(author, 'surgery', 'Home again.');
+  await app.signInAsNewUser();
+  await openGroup(app, 'Surgery');
+  await expect(app.getByRole('article')).toBeVisible();
+  await author.sendRequest('DELETE', `/posts/${post.id}`);
+  await app.pressButton('Reply');
+  await expect(app.getByText('This post is no longer here')).toBeVisible();
+  await app.checkScreen('community-post-deleted');
+});

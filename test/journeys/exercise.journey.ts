@@ -136,6 +136,8 @@ test('"It hurt" pauses a movement until the user brings it back', async ({ app }
   await app.checkScreen('exercise-paused');
   await app.pressButton('Bring it back');
   await app.pressButton('Yes, bring it back');
+  await expect(app.getByText('Nothing is paused')).toBeVisible();
+  await app.checkScreen('exercise-paused-empty');
   await app.pressButton('Back');
   await searchSection(app, 'Exercises', EXERCISE_TITLE);
   await expect(getCard(app, EXERCISE_TITLE)).toBeVisible();

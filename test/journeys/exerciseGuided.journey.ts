@@ -211,3 +211,13 @@ test('the clip and the counter fit a small phone and a phone on its side', async
     await expect.soft(app.getByRole('timer')).toBeInViewport({ ratio: 0.95 });
   }
 });
+
+test('skipping every exercise shows the skipped summary', async ({ app }) => {
+  await startWorkout(app);
+  for (const exerciseNumber of [1, 2, 3, 4, 5]) {
+    await expect(app.getByText(`Exercise ${exerciseNumber} of 5`)).toBeVisible();
+    await app.pressButton('Skip exercise');
+  }
+  await expect(app.getByText('You skipped every movement, so nothing is noted.')).toBeVisible();
+  await app.checkScreen('guided-skipped');
+});

@@ -83,4 +83,5 @@ test('More reading asks for a connection and opens the page once online', async 
 
   await app.setOffline(false);
   await expect(app.getByText(/^https:\/\/www\.macmillan\.org\.uk\//)).toBeVisible();
+  await app.checkScreen('library-page');
 });

@@ -180,3 +180,11 @@ test('the breathing pacer runs to the end of the selected time', async ({ app })
   await app.advanceClock({ minutes: 4 });
   await expect(app.getByText('Let your breath find its own pace again.')).toBeVisible();
 });
+
+test('an empty Favourites filter says how to add a session', async ({ app }) => {
+  await app.signInAsNewUser();
+  await app.openTab('Mind');
+  await app.getByRole('checkbox', 'Favourites').click();
+  await expect(app.getByText('Tap the heart on a session to keep it here.')).toBeVisible();
+  await app.checkScreen('mind-empty');
+});

@@ -21,6 +21,7 @@ test('sign-up names each invalid field', async ({ app }) => {
     /at least 8 characters/,
     /your agreement/,
   ]);
+  await app.checkScreen('sign-up-error');
 });
 
 test('sign-in keeps its input while the server fails, and then succeeds', async ({ app, server }) => {
