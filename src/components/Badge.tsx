@@ -26,7 +26,7 @@ const useStyles = createUseStyles(colors => ({
     gap: 4,
     paddingHorizontal: space.sm,
     paddingVertical: 4,
-    borderRadius: radius.pill,
+    borderRadius: radius.hero,
     borderWidth: 1,
     borderColor: colors.tealBorder,
     backgroundColor: colors.tealSurface,

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, MAX_HEADER_FONT_SCALE, radius, space } from '../constants/theme';
 import { createUseStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
+import { Footer } from './Footer';
 import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
 import { Stack } from './Stack';
@@ -24,17 +25,21 @@ export function BottomSheet({ title, isVisible, onClose, footer, children }: Bot
   const insets = useSafeAreaInsets();
   return (
     <ModalFrame label={title} isVisible={isVisible} justify="flex-end" onClose={onClose}>
-      <Stack style={[styles.sheet, { paddingBottom: insets.bottom + space.md }]}>
-        <Stack row style={styles.section}>
+      <Stack gap="none" style={styles.sheet}>
+        <Stack row style={styles.header}>
           <AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} fill>
             {title}
           </AppText>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Stack>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: space.md + (footer ? 0 : insets.bottom) }]}
+        >
           {children}
         </ScrollView>
-        {footer && <Stack style={styles.section}>{footer}</Stack>}
+        {footer && <Footer>{footer}</Footer>}
       </Stack>
     </ModalFrame>
   );
@@ -45,10 +50,13 @@ const useStyles = createUseStyles(colors => ({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     maxHeight: '90%',
-    paddingTop: space.md,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
     backgroundColor: colors.background,
   },
-  section: { gap: space.sm, paddingHorizontal: space.md },
+  header: { padding: space.md, paddingBottom: space.sm },
+  content: { gap: space.sm, paddingHorizontal: space.md },
 }));

@@ -10,11 +10,12 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'urgent' | 'urgentOutline' | 'link';
+type ButtonVariant = 'primary' | 'secondary' | 'outline' | 'urgent' | 'urgentOutline' | 'link';
 
 const VARIANT_COLORS: Record<ButtonVariant, { text: ColorName; surface?: ColorName; border?: ColorName }> = {
   primary: { text: 'onPrimary', surface: 'primary' },
   secondary: { text: 'teal', surface: 'tealSurface', border: 'tealBorder' },
+  outline: { text: 'teal', surface: 'card', border: 'tealBorder' },
   urgent: { text: 'onPrimary', surface: 'urgent' },
   urgentOutline: { text: 'urgent', surface: 'card', border: 'urgentBorder' },
   link: { text: 'primary' },

@@ -54,7 +54,13 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 }
 
 const styles = StyleSheet.create({
-  state: { paddingVertical: space.lg, paddingHorizontal: space.md },
+  state: {
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    paddingVertical: space.lg,
+    paddingHorizontal: space.xs,
+  },
   actions: { marginTop: space.xs },
   picture: { width: 160, height: 128, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,12 +1,12 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { space } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
-import { createUseStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { Divider } from './Divider';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Stack } from './Stack';
@@ -22,7 +22,6 @@ interface ListRowProps {
 }
 
 export function ListRow({ icon, title, description, isOn, onPress }: ListRowProps): ReactElement {
-  const styles = useStyles();
   const isLargeText = useIsLargeText();
   const isSwitch = isOn !== undefined;
   return (
@@ -44,7 +43,7 @@ export function ListRow({ icon, title, description, isOn, onPress }: ListRowProp
       </Stack>
       {isSwitch ? (
         <Icon
-          name={isOn ? 'toggle-switch' : 'toggle-switch-off-outline'}
+          name={isOn ? 'toggle-switch' : 'toggle-switch-off'}
           size={46}
           color={isOn ? 'primary' : 'outline'}
         />
@@ -57,12 +56,11 @@ export function ListRow({ icon, title, description, isOn, onPress }: ListRowProp
 
 /** A card of rows with dividers between them. */
 export function ListCard({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
   return (
     <Card gap="none" style={styles.card}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={(child as ReactElement).key}>
-          {index > 0 && <View style={styles.divider} />}
+          {index > 0 && <Divider />}
           {child}
         </Fragment>
       ))}
@@ -70,8 +68,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const useStyles = createUseStyles(colors => ({
+const styles = StyleSheet.create({
   card: { paddingVertical: space.xxs, paddingHorizontal: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: space.sm },
-  divider: { height: 1, backgroundColor: colors.border },
-}));
+});

@@ -19,8 +19,8 @@ export function MeadowBackdrop(): ReactElement {
       <Path d="M0 84C60 66 110 110 170 96S260 66 300 78V120H0Z" fill={colors.leafBorder} opacity={0.55} />
       <Path d="M0 108C70 88 130 98 180 110S270 104 300 98V120H0Z" fill={colors.leaf} opacity={0.45} />
       <Circle cx={150} cy={60} r={31} fill={colors.card} />
-      <Path d={LEAF_PATH} transform="translate(206 44) rotate(35) scale(0.42)" fill={colors.leaf} />
-      <Path d={LEAF_PATH} transform="translate(94 50) rotate(-50) scale(0.32)" fill={colors.tealBorder} />
+      <Path d={LEAF_PATH} transform="translate(234 48) rotate(35) scale(0.42)" fill={colors.leaf} />
+      <Path d={LEAF_PATH} transform="translate(68 54) rotate(-50) scale(0.32)" fill={colors.tealBorder} />
     </Svg>
   );
 }

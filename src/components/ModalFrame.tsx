@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ContentHiddenContext } from '../context/contentHiddenContext';
+import { MaxFontScaleContext } from '../context/maxFontScaleContext';
 import { useColors } from '../hooks/useTheme';
 import { LockableContent } from './LockableContent';
 
@@ -50,7 +51,8 @@ export function ModalFrame({ label, isVisible, justify, onClose, children }: Mod
           style={[styles.frame, { justifyContent: justify, backgroundColor: colors.scrim }]}
         >
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          {children}
+          {/* A modal that opens from a footer must not inherit the footer's limit. */}
+          <MaxFontScaleContext value={undefined}>{children}</MaxFontScaleContext>
         </KeyboardAvoidingView>
       </LockableContent>
     </Modal>

@@ -6,7 +6,7 @@ import { radius, type ColorName } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { IconText } from './IconText';
 import { Stack } from './Stack';
 
 type NoticeTone = 'info' | 'caution' | 'urgent';
@@ -36,18 +36,22 @@ export function Notice({ tone = 'info', icon, title, message, children }: Notice
   const colors = useColors();
   const { text, surface, border, icon: toneIcon } = TONES[tone];
   const hasIcon = !useIsLargeText() || tone !== 'info';
+  const variant = title === undefined ? 'body' : 'bodyStrong';
   return (
     <Stack
       role={tone === 'urgent' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[surface], borderColor: colors[border] }]}
     >
       <Stack gap="xs">
-        <Stack row align={title === undefined ? 'flex-start' : 'center'}>
-          {hasIcon && <Icon name={icon ?? toneIcon} size={22} color={text} />}
-          <AppText variant={title === undefined ? 'body' : 'bodyStrong'} color={text} fill>
+        {hasIcon ? (
+          <IconText icon={icon ?? toneIcon} iconColor={text} textColor={text} variant={variant}>
+            {title ?? message}
+          </IconText>
+        ) : (
+          <AppText variant={variant} color={text}>
             {title ?? message}
           </AppText>
-        </Stack>
+        )}
         {title !== undefined && message !== undefined && <AppText>{message}</AppText>}
       </Stack>
       {children}

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { radius, space } from '../constants/theme';
+import { radius, space, textVariants } from '../constants/theme';
 import { createUseStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Stack } from './Stack';
 
 export function NumberedList({ items }: { items: readonly string[] }): ReactElement {
   const styles = useStyles();
+  const numberSize = textVariants.body.lineHeight * useWindowDimensions().fontScale;
   return (
     <Stack role="list">
       {items.map((item, index) => (
         <Stack key={index} row accessible role="listitem" align="flex-start">
-          <View style={styles.number}>
+          <View style={[styles.number, { minWidth: numberSize, minHeight: numberSize }]}>
             <AppText variant="captionStrong" color="primary">
               {index + 1}
             </AppText>
@@ -26,11 +27,9 @@ export function NumberedList({ items }: { items: readonly string[] }): ReactElem
 
 const useStyles = createUseStyles(colors => ({
   number: {
-    minWidth: 26,
-    minHeight: 26,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.xxs,
     borderRadius: radius.pill,
     backgroundColor: colors.leafSurface,
   },

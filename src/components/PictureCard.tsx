@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { radius, space } from '../constants/theme';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -39,6 +40,7 @@ export function PictureCard({
   const { t } = useTranslation();
   const colors = useColors();
   const cardStyles = useCardStyles();
+  const isNarrow = useIsNarrow();
   const duration = t('common.minutes', { count: minutes });
   const shownCaption = isUnsuitable ? t('suitability.unsuitable') : caption;
   return (
@@ -55,7 +57,7 @@ export function PictureCard({
           </View>
         )}
       </ContentImage>
-      <Stack gap="xxs" style={styles.text}>
+      <Stack gap="xxs" style={[styles.text, isNarrow && styles.narrowText]}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color={isUnsuitable ? 'caution' : 'textSecondary'}>
           {shownCaption}
@@ -75,6 +77,7 @@ const styles = StyleSheet.create({
     padding: space.xs,
     borderRadius: radius.pill,
   },
+  text: { padding: space.sm },
   // At 320 dp, a wider padding breaks a word as long as "chemotherapy".
-  text: { padding: space.sm, paddingRight: space.xxs },
+  narrowText: { paddingRight: space.xxs },
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, space } from '../constants/theme';
 import { createUseStyles } from '../hooks/useTheme';
-import { Stack } from './Stack';
+import { Footer } from './Footer';
 
 const FLOATING_ACTION_MARGIN = space.sm;
 const FLOATING_ACTION_CLEARANCE = MIN_TOUCH_SIZE + 2 * FLOATING_ACTION_MARGIN;
@@ -34,12 +34,18 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const bottomPadding = floatingAction ? FLOATING_ACTION_CLEARANCE : space.xl + (footer ? 0 : insets.bottom);
 
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={[{ height: insets.top }, hasBrandBand && styles.brandStatusBar]} />
-      {header && <View style={[styles.column, styles.header]}>{header}</View>}
+      {header && (
+        <View style={[styles.column, styles.header]}>
+          {header}
+          {isScrolled && <View style={styles.headerDivider} />}
+        </View>
+      )}
       {hasOwnScrolling ? (
         <View style={[styles.column, styles.body]}>{children}</View>
       ) : (
@@ -48,6 +54,7 @@ export function Screen({
           bottomOffset={footerHeight + space.xl}
           extraKeyboardSpace={footer ? -insets.bottom : 0}
           keyboardShouldPersistTaps="handled"
+          onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
           contentContainerStyle={[
             styles.column,
             styles.content,
@@ -60,12 +67,7 @@ export function Screen({
       {floatingAction && <View style={[styles.column, styles.floatingAction]}>{floatingAction}</View>}
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            style={[styles.footer, { paddingBottom: insets.bottom }]}
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            <Stack style={[styles.column, styles.footerContent]}>{footer}</Stack>
-          </View>
+          <Footer onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</Footer>
         </KeyboardStickyView>
       )}
     </View>
@@ -76,10 +78,17 @@ const useStyles = createUseStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: { paddingHorizontal: space.md, paddingTop: space.sm },
+  headerDivider: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: 0,
+    height: 2,
+    backgroundColor: colors.border,
+  },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.md },
   brandStatusBar: { backgroundColor: colors.brand },
-  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   floatingAction: {
     position: 'absolute',
     bottom: FLOATING_ACTION_MARGIN,
@@ -87,5 +96,4 @@ const useStyles = createUseStyles(colors => ({
     paddingHorizontal: space.md,
     pointerEvents: 'box-none',
   },
-  footerContent: { paddingHorizontal: space.md, paddingVertical: 12 },
 }));

@@ -34,5 +34,11 @@ export function SectionCard({ title, accessory, children }: SectionCardProps): R
 
 const useStyles = createUseStyles(colors => ({
   title: { flexShrink: 1 },
-  bar: { width: 5, height: 22, borderRadius: radius.pill, backgroundColor: colors.leaf },
+  bar: {
+    width: 5,
+    alignSelf: 'stretch',
+    marginVertical: 1,
+    borderRadius: radius.pill,
+    backgroundColor: colors.leaf,
+  },
 }));

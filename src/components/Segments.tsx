@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { space } from '../constants/theme';
+import { MAX_CONTROL_FONT_SCALE, space } from '../constants/theme';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createUseStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
@@ -38,7 +38,12 @@ export function Segments<Value>({
             onPress={() => onSelect(option.value)}
             style={[styles.segment, hasTwoColumns && styles.halfWidth, isSelected && styles.selected]}
           >
-            <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} align="center">
+            <AppText
+              variant="label"
+              color={isSelected ? 'onPrimary' : 'text'}
+              align="center"
+              maxFontSizeMultiplier={hasTwoColumns ? undefined : MAX_CONTROL_FONT_SCALE}
+            >
               {option.label}
             </AppText>
           </Touchable>

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { IconName } from '../constants/icons';
-import { radius, space } from '../constants/theme';
+import { MIN_TOUCH_SIZE, radius, space } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createUseStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -18,6 +19,9 @@ export const useSummaryStyles = createUseStyles(colors => ({
     borderColor: colors.summaryBorder,
     backgroundColor: colors.summaryTile,
   },
+  // Reserves the pill's height, so that the content below does not move when a pill appears.
+  header: { minHeight: MIN_TOUCH_SIZE },
+  message: { padding: 4 },
   pillTarget: { justifyContent: 'center' },
   pill: {
     paddingHorizontal: 12,
@@ -32,6 +36,57 @@ export const useSummaryStyles = createUseStyles(colors => ({
 export function SummaryCard({ style, ...stackProps }: StackProps): ReactElement {
   const styles = useSummaryStyles();
   return <Stack {...stackProps} style={[styles.card, style]} />;
+}
+
+interface SummaryHeaderProps {
+  title: string;
+  caption?: string;
+  /** A `SummaryPill`. It moves below the title in large text. */
+  action?: ReactNode;
+}
+
+export function SummaryHeader({ title, caption, action }: SummaryHeaderProps): ReactElement {
+  const styles = useSummaryStyles();
+  const isLargeText = useIsLargeText();
+  return (
+    <Stack row={!isLargeText} style={styles.header}>
+      <Stack fill={!isLargeText} gap="none">
+        <AppText role="heading" variant="subheading" color="onSummary">
+          {title}
+        </AppText>
+        {caption !== undefined && (
+          <AppText variant="caption" color="onSummarySecondary">
+            {caption}
+          </AppText>
+        )}
+      </Stack>
+      {action}
+    </Stack>
+  );
+}
+
+interface SummaryMessageProps {
+  icon: IconName;
+  title?: string;
+  message: string;
+}
+
+export function SummaryMessage({ icon, title, message }: SummaryMessageProps): ReactElement {
+  const styles = useSummaryStyles();
+  const isLargeText = useIsLargeText();
+  return (
+    <Stack row gap="md" style={styles.message}>
+      {!isLargeText && <Icon name={icon} size={40} color="onSummaryAccent" />}
+      <Stack fill gap="xxs">
+        {title !== undefined && (
+          <AppText variant="subheading" color="onSummary">
+            {title}
+          </AppText>
+        )}
+        <AppText color={title === undefined ? 'onSummary' : 'onSummarySecondary'}>{message}</AppText>
+      </Stack>
+    </Stack>
+  );
 }
 
 interface SummaryPillProps {

@@ -32,7 +32,7 @@ export function SyncNotice(): ReactElement | null {
         message={describeRequestError(new RequestError(refusedEntry.refusalCode), t)}
       >
         <Stack row wrap>
-          <Button fill variant="secondary" label={t('sync.retry')} onPress={() => retryEntry(refusedEntry)} />
+          <Button fill variant="outline" label={t('sync.retry')} onPress={() => retryEntry(refusedEntry)} />
           <DiscardWriteButton key={refusedEntry.key} entry={refusedEntry} />
         </Stack>
       </Notice>

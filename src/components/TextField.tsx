@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { radius, space, textVariants } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createUseStyles, useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -23,6 +24,7 @@ const PASSWORD_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as c
 export function TextField({
   label,
   hint,
+  placeholder,
   errorMessage,
   isPassword,
   style,
@@ -33,6 +35,9 @@ export function TextField({
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);
   const hasError = errorMessage !== undefined;
+  // A placeholder cannot wrap, so large text shows it as the hint.
+  const isLargeText = useIsLargeText();
+  const hintText = isLargeText ? (hint ?? placeholder) : hint;
 
   return (
     <Stack gap="xs">
@@ -40,7 +45,8 @@ export function TextField({
       <Stack justify="center">
         <TextInput
           aria-label={label}
-          accessibilityHint={errorMessage ?? hint}
+          accessibilityHint={errorMessage ?? hintText}
+          placeholder={isLargeText ? undefined : placeholder}
           placeholderTextColor={colors.textSecondary}
           secureTextEntry={isPassword && !isRevealed}
           {...(isPassword && PASSWORD_INPUT_PROPS)}
@@ -65,9 +71,9 @@ export function TextField({
         )}
       </Stack>
       {hasError && <FieldError message={errorMessage} />}
-      {!hasError && hint !== undefined && (
+      {!hasError && hintText !== undefined && (
         <AppText variant="caption" color="textSecondary">
-          {hint}
+          {hintText}
         </AppText>
       )}
     </Stack>

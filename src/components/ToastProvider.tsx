@@ -59,6 +59,8 @@ const useStyles = createUseStyles(colors => ({
     paddingHorizontal: space.md,
     paddingVertical: 12,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.summaryBorder,
     backgroundColor: colors.summary,
     boxShadow: shadows.raised,
   },

@@ -8,7 +8,7 @@ import { Icon } from '../components/Icon';
 import { Sprig } from '../components/Sprig';
 import { Touchable } from '../components/Touchable';
 import { AREA_ICONS } from '../constants/icons';
-import { radius, shadows, space, type ColorName } from '../constants/theme';
+import { MAX_CONTENT_WIDTH, radius, shadows, space, type ColorName } from '../constants/theme';
 import { createUseStyles } from '../hooks/useTheme';
 import type { TabRoutes } from './routes';
 
@@ -52,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             label={label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
-            style={styles.tab}
+            style={[styles.tab, { maxWidth: MAX_CONTENT_WIDTH / state.routes.length }]}
           >
             <TabIcon name={name} color={color} />
             <AppText
@@ -77,6 +77,7 @@ const RAISED_ICON_SIZE = 56;
 const useStyles = createUseStyles(colors => ({
   bar: {
     flexDirection: 'row',
+    justifyContent: 'center',
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.card,

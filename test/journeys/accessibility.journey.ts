@@ -1,3 +1,4 @@
+import { AFTER_SURGERY, getCard, openExercise, searchSection } from '../support/exerciseSteps';
 import { expect, test } from '../support/journey';
 import { getRecipeCards } from '../support/nutritionSteps';
 
@@ -8,6 +9,25 @@ test('text follows the text size up to the limit of each element', async ({ app 
   await expect(app.getByText('0 of 3 today')).toHaveCSS('font-size', '36px');
   await expect(app.getByRole('heading', 'Good morning, Dunlin')).toHaveCSS('font-size', '23.4px');
   await expect(app.getByText(/^DU$/)).toHaveCSS('font-size', '16px');
+});
+
+test('a footer limits the text size', async ({ app }) => {
+  await app.signInAsNewUser();
+  await openExercise(app, 'Seated leg straightening');
+  await app.setPreviewControls({ fontScale: 2 });
+
+  await expect(app.getByText('Guide me')).toHaveCSS('font-size', '24px');
+});
+
+test('a dialog that opens from a footer has the full text size', async ({ app }) => {
+  await app.signInAsNewUser({ profile: AFTER_SURGERY });
+  await searchSection(app, 'Exercises', 'wall push-up');
+  await app.pressButton('Show anyway');
+  await getCard(app, 'Wall push-up').click();
+  await app.setPreviewControls({ fontScale: 2 });
+  await app.pressButton('Guide me');
+
+  await expect(app.getByText('Going by what you have told us')).toHaveCSS('font-size', '32px');
 });
 
 test('large text puts the recipes in one column', async ({ app }) => {

@@ -196,7 +196,10 @@ test('a workout says when everything in it hurt', async ({ app, server }) => {
   await app.checkScreen('workout-empty');
 });
 
-test('the clip and the counter fit a small phone and a phone on its side', async ({ app, page }) => {
+test('the clip, the counter and "It hurts" fit a small phone and a phone on its side', async ({
+  app,
+  page,
+}) => {
   await app.signInAsNewUser();
   await openExercise(app, 'Seated leg straightening');
   await app.pressButton('Guide me');
@@ -209,6 +212,7 @@ test('the clip and the counter fit a small phone and a phone on its side', async
     await app.checkScreen(`guided-${viewport.width}`);
     await expect.soft(page.locator('video[loop]')).toBeInViewport({ ratio: 0.95 });
     await expect.soft(app.getByRole('timer')).toBeInViewport({ ratio: 0.95 });
+    await expect.soft(app.getByRole('button', 'It hurts')).toBeInViewport({ ratio: 0.95 });
   }
 });
 

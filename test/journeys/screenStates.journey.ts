@@ -1,9 +1,12 @@
 import { API_ERRORS } from '@sorrel/domain';
 
-import { expect, test } from '../support/journey';
+import { buildAppointment } from '../support/appointmentFixtures';
+import { signInWithAppointments } from '../support/appointmentSteps';
+import { buildGoal } from '../support/goalFixtures';
+import { expect, START_TIME, test } from '../support/journey';
 import { openSettings } from '../support/settingsSteps';
 import { createUser } from '../support/testServer';
-import { openWallet } from '../support/walletSteps';
+import { openWallet, uploadLetter } from '../support/walletSteps';
 
 test.describe('after a failed first download', () => {
   test.beforeEach(async ({ app, page, server }) => {
@@ -55,7 +58,9 @@ test('a failed first sync offers a retry and sign-out', async ({ app, page, serv
 test('a refused write offers Retry and Discard', async ({ app, page }) => {
   await app.signInAsNewUser();
   const { status, message } = API_ERRORS.invalid_request;
-  await page.route('**/goals', route => route.fulfill({ status, json: { code: 'invalid_request', message } }));
+  await page.route('**/goals', route =>
+    route.fulfill({ status, json: { code: 'invalid_request', message } }),
+  );
   await app.getByRole('checkbox', 'Mind goal done').click();
   await expect(app.getByRole('button', 'Retry')).toBeVisible();
   await expect(app.getByRole('button', 'Discard')).toBeVisible();
@@ -77,4 +82,57 @@ test('the shared links say that they need a connection', async ({ app }) => {
   await app.pressButton(/^Shared links/);
   await expect(app.getByRole('heading', 'Connection needed')).toBeVisible();
   await app.checkScreen('share-links-offline');
+});
+
+test('a wallet search without matches says so', async ({ app, server }) => {
+  const user = await createUser(server);
+  await uploadLetter(user);
+  await app.signIn(user.email);
+  await openWallet(app);
+  await app.getByRole('searchbox').fill('xylophone');
+  await expect(app.getByText('No finding matches that')).toBeVisible();
+  await app.checkScreen('wallet-no-matches');
+});
+
+test('an open finding that another device deleted says so', async ({ app, server }) => {
+  const user = await createUser(server);
+  const { id } = await uploadLetter(user, { title: 'Pathology report' });
+  await app.signIn(user.email);
+  await openWallet(app);
+  await app.pressButton(/^Pathology report/);
+  await app.setOffline(true);
+  await user.sendRequest('DELETE', `/findings/${id}`);
+  await app.setOffline(false);
+  await expect(app.getByText('This finding has been deleted')).toBeVisible();
+  await app.checkScreen('wallet-finding-deleted');
+});
+
+test('an open appointment that another device deleted says so', async ({ app, server }) => {
+  const appointment = buildAppointment({ startsAt: '2027-01-14T10:00:00.000Z' });
+  const user = await signInWithAppointments(app, server, [appointment]);
+  await app.pressButton(/^Next appointment/);
+  await app.setOffline(true);
+  await user.sendRequest('DELETE', `/appointments/${appointment.id}`);
+  await app.setOffline(false);
+  await expect(app.getByText('This appointment was deleted')).toBeVisible();
+  await app.checkScreen('appointment-deleted');
+});
+
+test('a done goal with a retired recipe says so', async ({ app, server }) => {
+  const user = await createUser(server);
+  const goal = buildGoal({
+    date: '2027-01-11',
+    area: 'nutrition',
+    kind: 'recipe',
+    contentRef: 'retired-recipe',
+    done: true,
+    doneAt: START_TIME.toISOString(),
+    toggledAt: START_TIME.toISOString(),
+  });
+  await user.sendRequest('PUT', '/goals', goal);
+  await app.signIn(user.email);
+  await expect(app.getByRole('checkbox', 'Nutrition goal done')).toBeChecked();
+  await app.pressButton(/^Nutrition · /);
+  await expect(app.getByText('This is no longer in Sorrel')).toBeVisible();
+  await app.checkScreen('recipe-retired');
 });

@@ -107,6 +107,8 @@ test('leaving an edited profile step asks first', async ({ app }) => {
   await app.pressButton(/^Fitness\./);
   await app.getByRole('radio', /^Active/).click();
   await app.pressButton('Back');
+  await expect(app.getByRole('heading', 'Leave without saving?')).toBeVisible();
+  await app.checkScreen('unsaved-changes');
   await app.pressButton('Leave without saving');
 
   await expect(app.getByRole('button', 'Fitness. Gentle')).toBeVisible();

@@ -78,7 +78,7 @@ test.describe('the owner', () => {
     await app.pressButton('Revoke');
     await app.pressButton('Revoke link');
     await expect(app.getByText('No link is working now')).toBeVisible();
-  await app.checkScreen('share-links-empty');
+    await app.checkScreen('share-links-empty');
   });
 });
 

@@ -21,7 +21,7 @@ export function PlaybackErrorNotice({ playback }: { playback: Playback }): React
       icon={isOnline ? 'volume-off' : 'cloud-off-outline'}
       message={t(isOnline ? 'player.failed' : 'player.offline')}
     >
-      <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={retryLoading} />
+      <Button variant="outline" icon="refresh" label={t('common.retry')} onPress={retryLoading} />
     </Notice>
   );
 }

@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radius } from '../../constants/theme';
+import { lightColors, radius } from '../../constants/theme';
 import { createUseStyles } from '../../hooks/useTheme';
 import { Button } from '../Button';
 import { ContentImage } from '../ContentImage';
@@ -66,7 +66,8 @@ const useStyles = createUseStyles(colors => ({
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.leafSurface,
+    // Continues the poster's background, which is the same in both colour schemes.
+    backgroundColor: lightColors.leafSurface,
   },
   // Fits a 4:3 poster into the 16:9 frame without cropping.
   poster: { flex: 1, width: '75%' },

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { useSessionManager } from '../../context/appContexts';
@@ -35,7 +35,7 @@ export function PasswordFallback({ onCancel }: { onCancel: () => void }): ReactE
           title={t('appLock.fallback.title')}
           message={t('appLock.fallback.message')}
         />
-        {!isOnline && <Notice tone="caution" icon="wifi-off" message={t('appLock.fallback.offline')} />}
+        {!isOnline && <OfflineNotice message={t('appLock.fallback.offline')} />}
       </Stack>
     </Screen>
   );

@@ -66,4 +66,6 @@ export function NextAppointmentTile(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexDirection: 'row', alignItems: 'center', gap: space.sm } });
+const styles = StyleSheet.create({
+  tile: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.xs },
+});

@@ -45,7 +45,7 @@ export function ReminderNotice({ appointment, isDraft }: ReminderNoticeProps): R
     return (
       <Notice tone="caution" icon="bell-off-outline" message={t('reminders.turnedOff.message')}>
         <Button
-          variant="secondary"
+          variant="outline"
           label={t('reminders.turnedOff.turnOn')}
           onPress={() => setAppointmentReminders(true)}
         />

@@ -11,6 +11,7 @@ import { Stack } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { radius, space } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useAppNavigation } from '../../navigation/routes';
 import { FORMAT_ICONS, getArticleIcon, VERDICT_STYLES } from './articleIcons';
 import { formatArticleOverline } from './formatArticleOverline';
@@ -21,6 +22,7 @@ export function ArticleRow({ article }: { article: LibraryItem }): ReactElement 
   const navigation = useAppNavigation();
   const cardStyles = useCardStyles();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const { id, title, summary, format, verdict } = article;
   const overline = formatArticleOverline(article, t);
   const verdictLabel = verdict && t(`article.verdicts.${verdict}`);
@@ -35,7 +37,7 @@ export function ArticleRow({ article }: { article: LibraryItem }): ReactElement 
         <ContentImage
           imageUrl={article.imageUrl}
           placeholderIcon={getArticleIcon(article)}
-          style={styles.picture}
+          style={[styles.picture, isNarrow && styles.narrowPicture]}
         />
       )}
       <Stack fill gap="xxs">
@@ -65,4 +67,5 @@ export function ArticleRow({ article }: { article: LibraryItem }): ReactElement 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: space.sm },
   picture: { width: 84, height: 84, borderRadius: radius.button },
+  narrowPicture: { width: 60, height: 60, alignSelf: 'flex-start' },
 });

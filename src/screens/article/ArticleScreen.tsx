@@ -9,7 +9,7 @@ import { Badge } from '../../components/Badge';
 import { ContentImage } from '../../components/ContentImage';
 import { ContentItemLoader } from '../../components/ContentItemLoader';
 import { FavouriteButton } from '../../components/FavouriteButton';
-import { Icon } from '../../components/Icon';
+import { IconText } from '../../components/IconText';
 import { Notice } from '../../components/Notice';
 import { AudioOutput } from '../../components/player/AudioOutput';
 import { PlaybackControls } from '../../components/player/PlaybackControls';
@@ -21,7 +21,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionCard } from '../../components/SectionCard';
 import { SectionHeading } from '../../components/SectionHeading';
-import { Stack } from '../../components/Stack';
 import { SuggestionCard } from '../../components/SuggestionCard';
 import { radius, space } from '../../constants/theme';
 import type { AppScreenProps } from '../../navigation/routes';
@@ -47,10 +46,9 @@ function KeyPoints({ keyPoints }: { keyPoints: readonly string[] }): ReactElemen
   return (
     <SectionCard title={t('article.keyPoints')}>
       {keyPoints.map(keyPoint => (
-        <Stack key={keyPoint} row align="flex-start">
-          <Icon name="leaf" size={22} color="leaf" />
-          <AppText fill>{keyPoint}</AppText>
-        </Stack>
+        <IconText key={keyPoint} icon="leaf" iconColor="leaf">
+          {keyPoint}
+        </IconText>
       ))}
     </SectionCard>
   );

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View, type ViewProps } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
@@ -13,15 +13,16 @@ import { createUseStyles, useColors } from '../../hooks/useTheme';
 export const BAND_SLOPE_HEIGHT = 48;
 
 /** The diagonal green band with the mark. It is the first child of a `Screen` with `hasBrandBand`. */
-export function BrandBand({ children }: { children?: ReactNode }): ReactElement {
+export function BrandBand({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const { width } = useWindowDimensions();
   return (
-    <View style={styles.band}>
+    <View style={[styles.band, { width }, style]}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <Stack align="center" gap="xxs" style={styles.content}>
+      <Stack align="center" justify="center" gap="xxs" style={styles.content}>
         <Stack row>
           <Sprig size={52} leafColors={['onBrandLeaf', 'onBrand', 'onSummaryAccent']} stemColor="leaf" />
           <AppText variant="display" color="onBrand" allowFontScaling={false}>
@@ -45,8 +46,9 @@ export function BrandBand({ children }: { children?: ReactNode }): ReactElement 
 }
 
 const useStyles = createUseStyles(colors => ({
-  band: { zIndex: 1, marginHorizontal: -space.md },
+  band: { zIndex: 1, alignSelf: 'center' },
   content: {
+    flexGrow: 1,
     paddingTop: space.lg,
     paddingBottom: space.sm,
     paddingHorizontal: space.md,

@@ -1,16 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
 
-import welcomePicture from '../../assets/images/welcome.png';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Checkbox } from '../../components/Checkbox';
 import { Screen } from '../../components/Screen';
-import { space } from '../../constants/theme';
 import type { AuthScreenProps } from '../../navigation/routes';
-import { BAND_SLOPE_HEIGHT, BrandBand } from './BrandBand';
+import { BrandBand } from './BrandBand';
+import { WelcomePicture } from './WelcomePicture';
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
@@ -26,14 +24,12 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
 
   return (
     <Screen hasBrandBand>
-      <BrandBand>
+      <BrandBand style={{ flexGrow: 1 }}>
         <AppText color="onBrand" align="center">
           {t('auth.welcome.tagline')}
         </AppText>
       </BrandBand>
-      <View aria-hidden style={styles.pictureFrame}>
-        <Image source={welcomePicture} resizeMode="cover" style={styles.picture} />
-      </View>
+      <WelcomePicture />
       <Card gap="xs">
         <AppText role="heading" variant="bodyStrong">
           {t('auth.welcome.disclaimerTitle')}
@@ -50,14 +46,3 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): React
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pictureFrame: {
-    flexGrow: 1,
-    minHeight: 270,
-    marginTop: -BAND_SLOPE_HEIGHT - space.sm,
-    marginBottom: space.xs,
-    marginHorizontal: -space.md,
-  },
-  picture: { position: 'absolute', width: '100%', height: '100%' },
-});

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { ModalFrame } from '../../components/ModalFrame';
+import { radius, space } from '../../constants/theme';
 import { CheckInWarningCard } from './CheckInWarningCard';
 
 interface WarningDialogProps {
@@ -17,13 +19,16 @@ export function WarningDialog({ warning, onClose }: WarningDialogProps): ReactEl
   const { t } = useTranslation();
   return (
     <ModalFrame isVisible label={t('careTeam.title')} justify="center" onClose={onClose}>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.dialog}>
-        <CheckInWarningCard warning={warning}>
-          <Button variant="link" label={t('common.close')} onPress={onClose} />
-        </CheckInWarningCard>
-      </ScrollView>
+      <Card gap="xs" style={styles.dialog}>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <CheckInWarningCard warning={warning} />
+        </ScrollView>
+        <Button variant="link" label={t('common.close')} onPress={onClose} />
+      </Card>
     </ModalFrame>
   );
 }
 
-const styles = StyleSheet.create({ dialog: { flexGrow: 0, width: '92%', maxWidth: 420, maxHeight: '85%' } });
+const styles = StyleSheet.create({
+  dialog: { width: '92%', maxWidth: 420, maxHeight: '85%', padding: space.xs, borderRadius: radius.hero },
+});

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ContentItemLoader } from '../../components/ContentItemLoader';
 import { EmptyState } from '../../components/EmptyState';
+import { resolveIconName } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SummaryCard, SummaryMessage } from '../../components/SummaryCard';
 import type { AppScreenProps } from '../../navigation/routes';
 import { MessageList } from './MessageList';
 import { PostPreview } from './PostPreview';
@@ -28,7 +29,14 @@ export function CommunityGroupScreen({ navigation, route }: AppScreenProps<'Comm
           <MessageList
             query={posts}
             renderMessage={post => <PostPreview post={post} />}
-            header={<AppText color="textSecondary">{group.description}</AppText>}
+            header={
+              <SummaryCard>
+                <SummaryMessage
+                  icon={resolveIconName(group.icon, 'account-group-outline')}
+                  message={group.description}
+                />
+              </SummaryCard>
+            }
             emptyState={
               <EmptyState
                 icon="forum-outline"

@@ -5,17 +5,16 @@ import sumBy from 'lodash/sumBy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ContentPending } from '../../components/ContentPending';
-import { Icon, resolveIconName } from '../../components/Icon';
+import { resolveIconName } from '../../components/Icon';
 import { ListCard, ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Stack } from '../../components/Stack';
-import { SummaryCard, SummaryPill } from '../../components/SummaryCard';
+import { SummaryCard, SummaryMessage, SummaryPill } from '../../components/SummaryCard';
 import { useProfile } from '../../hooks/useAccount';
 import { useContent } from '../../hooks/useContent';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -60,18 +59,12 @@ export function CommunityScreen({ navigation }: AppScreenProps<'Community'>): Re
   return (
     <Screen header={<ScreenHeader title={t('community.title')} />}>
       <SummaryCard>
-        <Stack row gap="md">
-          {!isLargeText && <Icon name="account-group" size={44} color="onSummaryAccent" />}
-          <Stack fill gap="xxs">
-            <AppText variant="subheading" color="onSummary">
-              {t('community.headline')}
-            </AppText>
-            <AppText color="onSummarySecondary">
-              {t('community.postingAs', { nickname: profile.nickname })}
-            </AppText>
-          </Stack>
-        </Stack>
-        <Stack row wrap>
+        <SummaryMessage
+          icon="account-group"
+          title={t('community.headline')}
+          message={t('community.postingAs', { nickname: profile.nickname })}
+        />
+        <Stack row={!isLargeText} wrap={!isLargeText}>
           <SummaryPill
             label={
               newReplyCount > 0 ? t('community.newReplies', { count: newReplyCount }) : t('community.myPosts')
@@ -81,13 +74,7 @@ export function CommunityScreen({ navigation }: AppScreenProps<'Community'>): Re
           <SummaryPill label={t('community.rules.title')} onPress={() => setAreRulesVisible(true)} />
         </Stack>
       </SummaryCard>
-      {!isOnline && (
-        <Notice
-          icon="cloud-off-outline"
-          title={t('common.connectionNeeded')}
-          message={t('community.offline')}
-        />
-      )}
+      {!isOnline && <OfflineNotice title={t('common.connectionNeeded')} message={t('community.offline')} />}
       {!groups && <ContentPending />}
       <GroupSection title={t('community.ownGroups')} groups={ownGroups} />
       <GroupSection title={t('community.otherGroups')} groups={otherGroups} />

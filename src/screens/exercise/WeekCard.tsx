@@ -14,9 +14,10 @@ import { AppText } from '../../components/AppText';
 import { Meter } from '../../components/Meter';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
-import { SummaryCard, useSummaryStyles } from '../../components/SummaryCard';
+import { SummaryCard, SummaryHeader, useSummaryStyles } from '../../components/SummaryCard';
 import { useToday } from '../../hooks/useClock';
 import { useContent } from '../../hooks/useContent';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useRecords } from '../../hooks/useRecords';
 
 const METER_COLORS = { strength: 'leaf', stretching: 'tealBright', coordination: 'highlight' } as const;
@@ -30,49 +31,72 @@ function useWeekSummary(): ExerciseWeekSummary | undefined {
   return goals && activities && summarizeExerciseWeek(goals, activities, [...exercises, ...workouts]);
 }
 
+interface TargetMeterProps {
+  target: (typeof WEEKLY_TARGETS)[number];
+  count: number;
+}
+
+function TargetMeter({ target: { category, targetCount }, count }: TargetMeterProps): ReactElement {
+  const { t } = useTranslation();
+  const summaryStyles = useSummaryStyles();
+  const isNarrow = useIsNarrow();
+  const title = (
+    <AppText variant="captionStrong" color="onSummary">
+      {t(`exercise.categories.${category}`)}
+    </AppText>
+  );
+  const meter = <Meter fraction={count / targetCount} color={METER_COLORS[category]} trackColor="summary" />;
+  const countLabel = (
+    <AppText variant="caption" color="onSummary">
+      {count > targetCount
+        ? t('exercise.week.targetMet', { count })
+        : t('common.countOfTotal', { count, total: targetCount })}
+    </AppText>
+  );
+
+  if (isNarrow) {
+    return (
+      <Stack accessible gap="xxs">
+        <Stack row wrap gap="none" justify="space-between">
+          {title}
+          {countLabel}
+        </Stack>
+        {meter}
+      </Stack>
+    );
+  }
+  return (
+    <Stack accessible gap="xs" style={[summaryStyles.tile, styles.tile]}>
+      {title}
+      {meter}
+      {countLabel}
+    </Stack>
+  );
+}
+
 export function WeekCard({ action }: { action?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const summaryStyles = useSummaryStyles();
+  const isNarrow = useIsNarrow();
   const summary = useWeekSummary();
   if (!summary) {
     return <Skeleton count={1} height={150} />;
   }
   const { sessionCount, minutes, countsByCategory } = summary;
+  const caption =
+    sessionCount === 0
+      ? t('exercise.week.empty')
+      : `${t('exercise.sessionCount', { count: sessionCount })} · ${t('common.minutes', { count: minutes })}`;
   return (
-    <SummaryCard gap="xs">
-      <Stack row wrap justify="space-between">
-        <Stack gap="none" style={styles.title}>
-          <AppText role="heading" variant="subheading" color="onSummary">
-            {t('exercise.week.title')}
-          </AppText>
-          <AppText variant="caption" color="onSummarySecondary">
-            {sessionCount === 0
-              ? t('exercise.week.empty')
-              : `${t('exercise.sessionCount', { count: sessionCount })} · ${t('common.minutes', { count: minutes })}`}
-          </AppText>
-        </Stack>
-        {action}
-      </Stack>
-      <Stack row wrap gap="xs" align="stretch">
-        {WEEKLY_TARGETS.map(({ category, targetCount }) => {
-          const count = countsByCategory[category] ?? 0;
-          return (
-            <Stack key={category} accessible gap="xs" style={[summaryStyles.tile, styles.tile]}>
-              <AppText variant="captionStrong" color="onSummary">
-                {t(`exercise.categories.${category}`)}
-              </AppText>
-              <Meter fraction={count / targetCount} color={METER_COLORS[category]} trackColor="summary" />
-              <AppText variant="caption" color="onSummary">
-                {count > targetCount
-                  ? t('exercise.week.targetMet', { count })
-                  : t('common.countOfTotal', { count, total: targetCount })}
-              </AppText>
-            </Stack>
-          );
-        })}
+    <SummaryCard>
+      <SummaryHeader title={t('exercise.week.title')} caption={caption} action={action} />
+      <Stack row={!isNarrow} gap="xs" align="stretch" style={isNarrow && summaryStyles.tile}>
+        {WEEKLY_TARGETS.map(target => (
+          <TargetMeter key={target.category} target={target} count={countsByCategory[target.category] ?? 0} />
+        ))}
       </Stack>
     </SummaryCard>
   );
 }
 
-const styles = StyleSheet.create({ title: { flexShrink: 1 }, tile: { flexGrow: 1, minWidth: '29%' } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: '27%' } });

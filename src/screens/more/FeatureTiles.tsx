@@ -7,10 +7,12 @@ import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { ListCard, ListRow } from '../../components/ListRow';
 import { Stack } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
+import type { IconName } from '../../constants/icons';
 import { space } from '../../constants/theme';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useAppNavigation } from '../../navigation/routes';
 
 const FEATURES = [
@@ -22,18 +24,19 @@ const FEATURES = [
   { name: 'library', routeName: 'Library', icon: 'bookshelf' },
 ] as const;
 
-function FeatureTile({ name, routeName, icon }: (typeof FEATURES)[number]): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
+const COLUMN_COUNT = 2;
+
+interface FeatureTileProps {
+  icon: IconName;
+  title: string;
+  description: string;
+  onPress: () => void;
+}
+
+function FeatureTile({ icon, title, description, onPress }: FeatureTileProps): ReactElement {
   const cardStyles = useCardStyles();
-  const title = t(`${name}.title`);
-  const description = t(`${name}.description`);
   return (
-    <Touchable
-      label={`${title}. ${description}`}
-      onPress={() => navigation.navigate(routeName)}
-      style={[cardStyles.surface, styles.tile]}
-    >
+    <Touchable label={`${title}. ${description}`} onPress={onPress} style={[cardStyles.surface, styles.tile]}>
       <Stack row justify="space-between">
         <IconTile icon={icon} />
         <Icon name="chevron-right" color="textSecondary" />
@@ -49,13 +52,31 @@ function FeatureTile({ name, routeName, icon }: (typeof FEATURES)[number]): Reac
 }
 
 export function FeatureTiles(): ReactElement {
-  const columnCount = useIsLargeText() ? 1 : 2;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
+  const features = FEATURES.map(({ name, routeName, icon }) => ({
+    icon,
+    title: t(`${name}.title`),
+    description: t(`${name}.description`),
+    onPress: () => navigation.navigate(routeName),
+  }));
+
+  if (isNarrow) {
+    return (
+      <ListCard>
+        {features.map(feature => (
+          <ListRow key={feature.title} {...feature} />
+        ))}
+      </ListCard>
+    );
+  }
   return (
     <Stack>
-      {chunk(FEATURES, columnCount).map((features, rowIndex) => (
+      {chunk(features, COLUMN_COUNT).map((rowFeatures, rowIndex) => (
         <Stack key={rowIndex} row align="stretch">
-          {features.map(feature => (
-            <FeatureTile key={feature.name} {...feature} />
+          {rowFeatures.map(feature => (
+            <FeatureTile key={feature.title} {...feature} />
           ))}
         </Stack>
       ))}
@@ -63,4 +84,4 @@ export function FeatureTiles(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: space.xs, padding: 12, paddingRight: 4 } });
+const styles = StyleSheet.create({ tile: { flex: 1, gap: space.xs, padding: 12, paddingRight: space.sm } });

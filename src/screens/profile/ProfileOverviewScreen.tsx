@@ -3,10 +3,10 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { ListCard, ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SummaryCard, SummaryMessage } from '../../components/SummaryCard';
 import { useProfile } from '../../hooks/useAccount';
 import type { AppScreenProps, ProfileStepName } from '../../navigation/routes';
 import { PROFILE_STEP_NAMES, PROFILE_STEPS } from './profileSteps';
@@ -24,10 +24,17 @@ function listAnswers(profile: Profile, t: TFunction): Record<ProfileStepName, st
 
 export function ProfileOverviewScreen({ navigation }: AppScreenProps<'ProfileOverview'>): ReactElement {
   const { t } = useTranslation();
-  const answers = listAnswers(useProfile(), t);
+  const profile = useProfile();
+  const answers = listAnswers(profile, t);
   return (
     <Screen header={<ScreenHeader title={t('profile.title')} />}>
-      <AppText color="textSecondary">{t('profile.overview')}</AppText>
+      <SummaryCard>
+        <SummaryMessage
+          icon="account-heart-outline"
+          title={profile.nickname}
+          message={t('profile.overview')}
+        />
+      </SummaryCard>
       <ListCard>
         {PROFILE_STEP_NAMES.map(stepName => (
           <ListRow

@@ -23,13 +23,13 @@ function DeniedBanner(): ReactElement {
     >
       {needsSettings ? (
         <Button
-          variant="secondary"
+          variant="outline"
           label={t('reminders.openSettings')}
           onPress={() => void notifier.openNotificationSettings()}
         />
       ) : (
         <Button
-          variant="secondary"
+          variant="outline"
           label={t('reminders.denied.allow')}
           isBusy={permissionRequest.isPending}
           onPress={() => permissionRequest.mutate()}
@@ -50,7 +50,7 @@ export function NotificationBanner(): ReactElement | null {
     return (
       <Notice tone="caution" icon="bell-alert-outline" message={t('reminders.failed')}>
         <Button
-          variant="secondary"
+          variant="outline"
           label={t('common.retry')}
           onPress={() => void reminders.requestReconciliation()}
         />
@@ -69,7 +69,7 @@ export function NotificationBanner(): ReactElement | null {
         message={t('reminders.inexact.message')}
       >
         <Button
-          variant="secondary"
+          variant="outline"
           label={t('reminders.openSettings')}
           onPress={() => void notifier.openExactAlarmSettings()}
         />

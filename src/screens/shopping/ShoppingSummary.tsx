@@ -1,13 +1,9 @@
 import type { ShoppingList } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Meter } from '../../components/Meter';
-import { Stack } from '../../components/Stack';
-import { SummaryCard, SummaryPill } from '../../components/SummaryCard';
-import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { SummaryCard, SummaryHeader, SummaryPill } from '../../components/SummaryCard';
 import { useLocalWrite } from '../../hooks/useLocalWrite';
 import { clearCheckedEntries } from './shoppingActions';
 
@@ -19,19 +15,16 @@ export function ShoppingSummary({
   const { t } = useTranslation();
   const clearChecked = useLocalWrite((session, _input, now) => clearCheckedEntries(session, now));
   return (
-    <SummaryCard gap="xs">
-      <Stack row wrap gap="none" justify="space-between" style={styles.titleRow}>
-        <AppText variant="subheading" color="onSummary">
-          {t('shopping.remaining', { count: uncheckedCount })}
-        </AppText>
-        {uncheckedCount < totalCount && (
-          <SummaryPill label={t('shopping.clearChecked')} onPress={() => clearChecked()} />
-        )}
-      </Stack>
+    <SummaryCard>
+      <SummaryHeader
+        title={t('shopping.remaining', { count: uncheckedCount })}
+        action={
+          uncheckedCount < totalCount && (
+            <SummaryPill label={t('shopping.clearChecked')} onPress={() => clearChecked()} />
+          )
+        }
+      />
       <Meter fraction={1 - uncheckedCount / totalCount} trackColor="summaryBorder" />
     </SummaryCard>
   );
 }
-
-// Reserves the pill's height, so that the rows below do not move when the first one is checked.
-const styles = StyleSheet.create({ titleRow: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' } });

@@ -65,7 +65,7 @@ export function DaySummary({ goals, today, isReturning }: DaySummaryProps): Reac
         </Stack>
         {!isLargeText && progressPill}
       </Stack>
-      {isLargeText && <Stack row>{progressPill}</Stack>}
+      {isLargeText && progressPill}
       <NextAppointmentTile />
     </SummaryCard>
   );

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', overflow: 'hidden' },
   summary: { flex: 1, flexDirection: 'row', minHeight: 102 },
   reason: { lineHeight: 17 },
-  actions: { paddingTop: 4, paddingLeft: space.xxs, paddingRight: space.sm },
+  actions: { paddingTop: 4, paddingLeft: 5, paddingRight: 7 },
 });
 
 const regularStyles = StyleSheet.create({

@@ -23,11 +23,7 @@ export function LicenceEndNotice(): ReactElement | null {
       icon="key-variant"
       message={t('licence.endingSoon', { date: formatFullDate(new Date(licence.validUntil)) })}
     >
-      <Button
-        variant="secondary"
-        label={t('licence.newCode')}
-        onPress={() => navigation.navigate('Renewal')}
-      />
+      <Button variant="outline" label={t('licence.newCode')} onPress={() => navigation.navigate('Renewal')} />
     </Notice>
   );
 }

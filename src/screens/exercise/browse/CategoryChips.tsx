@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../../components/Chip';
+import { Divider } from '../../../components/Divider';
 import { useAppNavigation } from '../../../navigation/routes';
 
 const MOVEMENT_CATEGORIES = without(EXERCISE_CATEGORIES, 'side_effect');
@@ -45,16 +46,19 @@ export function CategoryChips({ filters, symptoms, onChange }: CategoryChipsProp
         />
       </ChipRow>
       {filters.symptom !== null && (
-        <ChipRow>
-          {symptoms.map(symptom => (
-            <Chip
-              key={symptom}
-              label={t(`vocabulary.sideEffects.${symptom}.title`)}
-              isSelected={filters.symptom === symptom}
-              onPress={() => onChange({ symptom })}
-            />
-          ))}
-        </ChipRow>
+        <>
+          <Divider />{' '}
+          <ChipRow>
+            {symptoms.map(symptom => (
+              <Chip
+                key={symptom}
+                label={t(`vocabulary.sideEffects.${symptom}.title`)}
+                isSelected={filters.symptom === symptom}
+                onPress={() => onChange({ symptom })}
+              />
+            ))}
+          </ChipRow>
+        </>
       )}
     </>
   );

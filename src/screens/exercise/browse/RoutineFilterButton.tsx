@@ -5,10 +5,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
+import { Chip, ChipGroup } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { ListCard, ListRow } from '../../../components/ListRow';
 import { Stack } from '../../../components/Stack';
@@ -36,21 +35,16 @@ function FilterGroup<Value extends string | number>({
   onToggle,
 }: FilterGroupProps<Value>): ReactElement {
   return (
-    <Stack gap="xs">
-      <AppText role="heading" variant="bodyStrong">
-        {title}
-      </AppText>
-      <Stack row wrap gap="xs">
-        {options.map(value => (
-          <Chip
-            key={value}
-            label={getLabel(value)}
-            isSelected={selectedValues.includes(value)}
-            onPress={() => onToggle(value)}
-          />
-        ))}
-      </Stack>
-    </Stack>
+    <ChipGroup title={title}>
+      {options.map(value => (
+        <Chip
+          key={value}
+          label={getLabel(value)}
+          isSelected={selectedValues.includes(value)}
+          onPress={() => onToggle(value)}
+        />
+      ))}
+    </ChipGroup>
   );
 }
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { CareTeamCallButton } from '../../../components/CareTeamCallButton';
 import { HelplineAdvice } from '../../../components/HelplineAdvice';
-import { Icon } from '../../../components/Icon';
+import { IconText } from '../../../components/IconText';
 import { SectionCard } from '../../../components/SectionCard';
 import { Stack } from '../../../components/Stack';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -27,10 +26,9 @@ export function StopSigns(): ReactElement {
     <SectionCard title={t('exercise.pain.signsTitle')}>
       <Stack role="list">
         {STOP_SIGNS.map(({ name, icon }) => (
-          <Stack key={name} row accessible role="listitem" align="flex-start">
-            <Icon name={icon} color="urgent" />
-            <AppText fill>{t(`exercise.pain.signs.${name}`)}</AppText>
-          </Stack>
+          <IconText key={name} accessible role="listitem" icon={icon} iconColor="urgent">
+            {t(`exercise.pain.signs.${name}`)}
+          </IconText>
         ))}
       </Stack>
       <CareTeamCallButton variant="urgent" />

@@ -1,5 +1,5 @@
 import type { DosedExercise, TimelineSegment } from '@sorrel/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Stack } from '../../../components/Stack';
@@ -13,10 +13,13 @@ interface GuidedItemProps {
   item: DosedExercise;
   segment: TimelineSegment;
   timer: GuidedTimer;
+  isCompact: boolean;
+  /** Shown below the counter. */
+  children: ReactNode;
 }
 
 /** The clip and the counter of the current exercise, side by side in landscape. */
-export function GuidedItem({ item, segment, timer }: GuidedItemProps): ReactElement {
+export function GuidedItem({ item, segment, timer, isCompact, children }: GuidedItemProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
   const clip = useMediaFile(item.exercise.videoUrl);
@@ -37,7 +40,9 @@ export function GuidedItem({ item, segment, timer }: GuidedItemProps): ReactElem
             segment={segment}
             elapsedSeconds={timer.progress.elapsedSeconds}
             isRunning={timer.isRunning}
+            isCompact={isCompact}
           />
+          {children}
         </Stack>
       </Stack>
       <ClipErrorNotice clip={clip} />

@@ -90,8 +90,9 @@ export function GuidedPlayer({ routine, timeline, timer, segment, item }: Guided
           </AppText>
         </Stack>
       )}
-      <GuidedItem item={item} segment={segment} timer={timer} />
-      {isCompact && progressRow}
+      <GuidedItem item={item} segment={segment} timer={timer} isCompact={isCompact}>
+        {isCompact && progressRow}
+      </GuidedItem>
       {nextItem && <NextItemCard item={nextItem} />}
       <Notice tone="caution" message={exercise.safetyNote} />
       <Stack row wrap gap="none" justify="space-around">

@@ -21,6 +21,8 @@ interface SegmentCounterProps {
   segment: TimelineSegment;
   elapsedSeconds: number;
   isRunning: boolean;
+  /** Reduces the height for a short window. */
+  isCompact: boolean;
 }
 
 /** Dark while the user moves and pale while they do not, so that the colour alone reads from a distance. */
@@ -29,6 +31,7 @@ export function SegmentCounter({
   segment,
   elapsedSeconds,
   isRunning,
+  isCompact,
 }: SegmentCounterProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -53,13 +56,28 @@ export function SegmentCounter({
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
   return (
-    <Stack accessible role="timer" gap="xs" style={[styles.counter, isMoving && styles.moving]}>
+    <Stack
+      accessible
+      role="timer"
+      gap="xs"
+      style={[styles.counter, isCompact && styles.compactCounter, isMoving && styles.moving]}
+    >
       <Stack gap="none" align="center">
-        <AppText variant="title" color={color} align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        <AppText
+          variant={isCompact ? 'heading' : 'title'}
+          color={color}
+          align="center"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {phaseText}
         </AppText>
         <Stack row align="baseline">
-          <AppText variant="display" color={color} allowFontScaling={false} style={styles.figure}>
+          <AppText
+            variant="display"
+            color={color}
+            allowFontScaling={false}
+            style={[styles.figure, isCompact && styles.compactFigure]}
+          >
             {repetition ?? formatCountdown(Math.ceil(segment.seconds - elapsedSeconds))}
           </AppText>
           {repetition !== null && (
@@ -74,7 +92,12 @@ export function SegmentCounter({
         color={isMoving ? 'onBrandLeaf' : 'teal'}
         trackColor={isMoving ? 'scrim' : 'card'}
       />
-      <AppText variant="subheading" color={color} align="center">
+      <AppText
+        variant="subheading"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
         {detailText}
       </AppText>
     </Stack>
@@ -90,4 +113,6 @@ const useStyles = createUseStyles(colors => ({
   },
   moving: { backgroundColor: colors.brand },
   figure: { fontSize: 88, lineHeight: 104, fontVariant: ['tabular-nums'] },
+  compactCounter: { paddingVertical: space.xs },
+  compactFigure: { fontSize: 64, lineHeight: 76 },
 }));

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Meter } from '../../../components/Meter';
 import { Stack } from '../../../components/Stack';
-import { MAX_HEADER_FONT_SCALE } from '../../../constants/theme';
+import { MAX_HEADER_FONT_SCALE, space } from '../../../constants/theme';
 
 interface SessionProgressProps {
   routine: Routine;
@@ -27,7 +27,7 @@ export function SessionProgress({ routine, timeline, progress }: SessionProgress
   return (
     <Stack gap="xs">
       <Meter fraction={1 - remainingSeconds / getRemainingSeconds(timeline, INITIAL_GUIDED_PROGRESS)} />
-      <Stack row wrap justify="space-between">
+      <Stack row wrap gap="none" style={{ columnGap: space.sm }} justify="space-between">
         {routine.kind === 'workout' && (
           <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {t('exercise.guided.itemPosition', { number: itemNumber, total: routine.items.length })}

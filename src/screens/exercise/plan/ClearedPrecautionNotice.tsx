@@ -26,7 +26,7 @@ export function ClearedPrecautionNotice({ precaution }: { precaution: Precaution
       message={t('exercise.clearance.precautionMessage', values)}
     >
       <ConfirmingButton
-        button={{ variant: 'secondary', label: t('exercise.clearance.lift') }}
+        button={{ variant: 'outline', label: t('exercise.clearance.lift') }}
         dialog={{
           icon: PRECAUTION_ICONS[precaution],
           title: t('exercise.clearance.liftTitle'),

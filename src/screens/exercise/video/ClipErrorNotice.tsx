@@ -17,7 +17,7 @@ export function ClipErrorNotice({ clip }: { clip: MediaFile }): ReactElement | n
       icon={isOnline ? 'video-off-outline' : 'cloud-off-outline'}
       message={t(isOnline ? 'exercise.video.failed' : 'exercise.video.offline')}
     >
-      <Button variant="secondary" icon="refresh" label={t('common.retry')} onPress={clip.retry} />
+      <Button variant="outline" icon="refresh" label={t('common.retry')} onPress={clip.retry} />
     </Notice>
   );
 }

@@ -1,7 +1,8 @@
 import type { BreathPhase } from '@sorrel/domain';
 import { millisecondsInSecond } from 'date-fns/constants';
+import clamp from 'lodash/clamp';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -16,8 +17,8 @@ import { Icon } from '../../../components/Icon';
 import { radius } from '../../../constants/theme';
 import { createUseStyles, useColors } from '../../../hooks/useTheme';
 
-const SIZE = 256;
-const CENTER_SIZE = 96;
+const MIN_SIZE = 200;
+const MAX_SIZE = 420;
 const EXHALED_SCALE = 0.55;
 const RESET_DURATION_SEC = 1;
 const RING_RADII = [49, 42, 35];
@@ -26,6 +27,8 @@ const RING_RADII = [49, 42, 35];
 export function BreathingCircle({ phase }: { phase: BreathPhase | null }): ReactElement {
   const colors = useColors();
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const size = clamp(Math.min(width * 0.75, height * 0.35), MIN_SIZE, MAX_SIZE);
   const isMotionReduced = useReducedMotion();
   const scale = useSharedValue(EXHALED_SCALE);
   const targetScale = isMotionReduced || phase?.direction === 'inhale' ? 1 : EXHALED_SCALE;
@@ -37,7 +40,7 @@ export function BreathingCircle({ phase }: { phase: BreathPhase | null }): React
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   return (
-    <View aria-hidden style={styles.outline}>
+    <View aria-hidden style={[styles.outline, { width: size, height: size }]}>
       <Animated.View style={[StyleSheet.absoluteFill, scaleStyle]}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           {RING_RADII.map(ringRadius => (
@@ -67,8 +70,6 @@ export function BreathingCircle({ phase }: { phase: BreathPhase | null }): React
 
 const useStyles = createUseStyles(colors => ({
   outline: {
-    width: SIZE,
-    height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
@@ -76,8 +77,8 @@ const useStyles = createUseStyles(colors => ({
     borderColor: colors.summaryBorder,
   },
   center: {
-    width: CENTER_SIZE,
-    height: CENTER_SIZE,
+    width: '38%',
+    height: '38%',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

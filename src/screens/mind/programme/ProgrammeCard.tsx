@@ -9,10 +9,10 @@ import { ContentImage } from '../../../components/ContentImage';
 import { Icon } from '../../../components/Icon';
 import { Meter } from '../../../components/Meter';
 import { Stack } from '../../../components/Stack';
-import { SummaryCard, SummaryPill, useSummaryStyles } from '../../../components/SummaryCard';
+import { SummaryCard, SummaryHeader, SummaryPill, useSummaryStyles } from '../../../components/SummaryCard';
 import { Touchable } from '../../../components/Touchable';
 import { AREA_ICONS } from '../../../constants/icons';
-import { space } from '../../../constants/theme';
+import { MAX_HEADER_FONT_SCALE, space } from '../../../constants/theme';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useAppNavigation } from '../../../navigation/routes';
 import { describeUnitPosition, describeUnitStatus } from './unitTexts';
@@ -62,17 +62,13 @@ export function ProgrammeCard(): ReactElement | null {
   const unitsByCourseNo = groupBy(units, unit => unit.session.courseNo);
   return (
     <SummaryCard>
-      <Stack row wrap gap="xxs" justify="space-between">
-        <Stack gap="none" style={styles.title}>
-          <AppText role="heading" variant="subheading" color="onSummary">
-            {t('mind.programme.cardTitle')}
-          </AppText>
-          <AppText variant="caption" color="onSummarySecondary">
-            {t('mind.programme.progress', { count: countCompletedUnits(units), total: units.length })}
-          </AppText>
-        </Stack>
-        <SummaryPill label={t('mind.programme.open')} onPress={() => navigation.navigate('Programme')} />
-      </Stack>
+      <SummaryHeader
+        title={t('mind.programme.cardTitle')}
+        caption={t('mind.programme.progress', { count: countCompletedUnits(units), total: units.length })}
+        action={
+          <SummaryPill label={t('mind.programme.open')} onPress={() => navigation.navigate('Programme')} />
+        }
+      />
       <Stack row aria-hidden gap="xs" align="flex-start">
         {Object.entries(unitsByCourseNo).map(([courseNo, courseUnits]) => (
           <Stack key={courseNo} fill gap="xxs">
@@ -81,7 +77,11 @@ export function ProgrammeCard(): ReactElement | null {
               color="onSummaryAccent"
               trackColor="summaryBorder"
             />
-            <AppText variant="caption" color="onSummarySecondary">
+            <AppText
+              variant="caption"
+              color="onSummarySecondary"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {t('mind.programme.course', { number: courseNo })}
             </AppText>
           </Stack>
@@ -97,7 +97,6 @@ export function ProgrammeCard(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  title: { flexShrink: 1 },
   tile: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   cover: { width: 60, height: 60, borderRadius: space.sm },
 });

@@ -44,9 +44,9 @@ export function ListeningView({ session, playback, spokenText }: ListeningViewPr
         </ContentImage>
         <Animated.View key={caption} entering={CAPTION_FADE} style={styles.captionArea}>
           {hasEnded && (
-            <Stack row gap="xs" justify="center">
-              <Icon name="check-circle" color="onSummaryAccent" />
-              <AppText role="heading" variant="heading" color="onSummary">
+            <Stack gap="xs" align="center">
+              <Icon name="check-circle" size={32} color="onSummaryAccent" />
+              <AppText role="heading" variant="heading" color="onSummary" align="center">
                 {t('mind.session.finishedTitle')}
               </AppText>
             </Stack>

@@ -15,7 +15,7 @@ import { Stack } from '../../../components/Stack';
 import { LeaveGuard } from '../../../components/LeaveGuard';
 import { MAX_HEADER_FONT_SCALE } from '../../../constants/theme';
 import { useShowToast } from '../../../context/appContexts';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useKeepScreenAwake } from '../../../hooks/useKeepScreenAwake';
 import { useAppNavigation, type AppScreenProps } from '../../../navigation/routes';
 import { CookingStep } from './CookingStep';
@@ -27,7 +27,7 @@ function CookingView({ recipe, servings }: { recipe: Recipe; servings: number })
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const [stepIndex, setStepIndex] = useState(0);
   const [areIngredientsVisible, setAreIngredientsVisible] = useState(false);
   const { timers, startTimer, addMinute, stopTimer } = useCookingTimers();
@@ -73,7 +73,7 @@ function CookingView({ recipe, servings }: { recipe: Recipe; servings: number })
     <>
       {timers.length > 0 && <TimerList timers={timers} onAddMinute={addMinute} onStop={stopTimer} />}
       <Stack row align="stretch">
-        {isLargeText ? (
+        {isNarrow ? (
           <IconButton {...previousButtonProps} />
         ) : (
           <Button variant="secondary" {...previousButtonProps} />

@@ -14,9 +14,8 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/Chip';
 import { ListCard, ListRow } from '../../../components/ListRow';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Stack } from '../../../components/Stack';
 import { FilterChips, type FilterSelectionProps } from './FilterChips';
 
 const SWITCHES = [
@@ -70,12 +69,9 @@ export function RecipeFilterSheet({
         ))}
       </ListCard>
       {CHIP_GROUPS.map(({ name, options }) => (
-        <Stack key={name}>
-          <SectionHeading title={t(`nutrition.filters.groups.${name}`)} />
-          <Stack row wrap gap="xs">
-            <FilterChips options={options} filters={filters} onChange={onChange} />
-          </Stack>
-        </Stack>
+        <ChipGroup key={name} title={t(`nutrition.filters.groups.${name}`)}>
+          <FilterChips options={options} filters={filters} onChange={onChange} />
+        </ChipGroup>
       ))}
       <Button
         variant="link"

@@ -3,10 +3,8 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
-import { Icon } from '../../../components/Icon';
+import { IconText } from '../../../components/IconText';
 import { SectionCard } from '../../../components/SectionCard';
-import { Stack } from '../../../components/Stack';
 import { useDayProfile } from '../../../hooks/useDayProfile';
 
 function describeBenefit(benefit: RecipeBenefit, t: TFunction): string {
@@ -36,10 +34,9 @@ export function BenefitsCard({ recipe }: { recipe: Recipe }): ReactElement | nul
   return (
     <SectionCard title={t('nutrition.benefits.title')}>
       {descriptions.map(description => (
-        <Stack key={description} row align="flex-start">
-          <Icon name="check" size={22} />
-          <AppText fill>{description}</AppText>
-        </Stack>
+        <IconText key={description} icon="check">
+          {description}
+        </IconText>
       ))}
     </SectionCard>
   );

@@ -14,6 +14,7 @@ import { SummaryCard, useSummaryStyles } from '../../../components/SummaryCard';
 import { plateColors } from '../../../constants/plateColors';
 import { radius, space } from '../../../constants/theme';
 import { useContent } from '../../../hooks/useContent';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import type { AppScreenProps } from '../../../navigation/routes';
 import { ArticleRow } from '../../article/ArticleRow';
 import { PLATE_PARTS, PlateIllustration } from './PlateIllustration';
@@ -21,12 +22,13 @@ import { PLATE_PARTS, PlateIllustration } from './PlateIllustration';
 function PlateLegend(): ReactElement {
   const { t } = useTranslation();
   const summaryStyles = useSummaryStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Stack gap="xs" style={summaryStyles.tile}>
       {PLATE_PARTS.map(part => (
         <Stack key={part} row accessible>
           <View style={[styles.swatch, { backgroundColor: plateColors[part] }]} />
-          <Stack row wrap fill gap="none" justify="space-between" style={styles.legendText}>
+          <Stack row={!isLargeText} fill gap="none" justify="space-between" style={styles.legendText}>
             <AppText variant="label" color="onSummary">
               {t(`nutrition.plate.parts.${part}.food`)}
             </AppText>

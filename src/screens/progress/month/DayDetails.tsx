@@ -11,6 +11,7 @@ import { SectionCard } from '../../../components/SectionCard';
 import { Stack } from '../../../components/Stack';
 import { AREA_ICONS } from '../../../constants/icons';
 import { space } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { APPOINTMENT_ICONS } from '../../appointments/appointmentIcons';
 import { describeGoal } from '../../today/describeGoal';
 import { IconLine } from '../IconLine';
@@ -26,9 +27,10 @@ interface EntryRowProps {
 function EntryRow({ area, overline, title, isDone }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const cardStyles = useCardStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Card row accessible style={[{ padding: space.sm }, isDone && cardStyles.selected]}>
-      <IconTile icon={AREA_ICONS[area]} />
+      {!isLargeText && <IconTile icon={AREA_ICONS[area]} />}
       <Stack fill gap="none">
         <AppText variant="captionStrong" color="teal">
           {overline}

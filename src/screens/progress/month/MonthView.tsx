@@ -84,8 +84,8 @@ export function MonthView({ today, signUpDate }: { today: LocalDate; signUpDate:
               outlineColor={sprigColor}
             />
           )}
+          {day && isInHistory && day.treatments.length > 0 && <TreatmentMarker style={styles.marker} />}
         </View>
-        {day && isInHistory && day.treatments.length > 0 && <TreatmentMarker style={styles.marker} />}
       </MonthGridDay>
     );
   }
@@ -113,5 +113,5 @@ export function MonthView({ today, signUpDate }: { today: LocalDate; signUpDate:
 const styles = StyleSheet.create({
   card: { padding: space.sm },
   sprig: { height: SPRIG_SIZE + space.xxs },
-  marker: { position: 'absolute', right: 3, bottom: 5 },
+  marker: { position: 'absolute', right: -4, bottom: 2 },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
+import { OfflineNotice } from '../../../components/OfflineNotice';
 import { RequestErrorNotice } from '../../../components/RequestErrorNotice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -49,7 +49,7 @@ export function DoctorSummaryScreen(): ReactElement {
         </>
       }
     >
-      {!isOnline && <Notice icon="cloud-off-outline" message={t('progress.summary.offline')} />}
+      {!isOnline && <OfflineNotice message={t('progress.summary.offline')} />}
       <SummaryIntroduction />
       <PeriodSegments weekCount={weekCount} onSelect={setWeekCount} />
       <SummaryContents period={getTrailingPeriod(today, weekCount)} />

@@ -72,8 +72,8 @@ export function MinutesStrip({ days, today }: { days: DayLog[]; today: LocalDate
             </AppText>
             <View style={styles.sprig}>
               {day.date <= today && <DaySprig doneAreas={day.doneAreas} size={SPRIG_SIZE} />}
+              {day.date <= today && day.treatments.length > 0 && <TreatmentMarker style={styles.marker} />}
             </View>
-            {day.date <= today && day.treatments.length > 0 && <TreatmentMarker style={styles.marker} />}
           </View>
         ))}
       </Stack>
@@ -96,5 +96,5 @@ const useStyles = createUseStyles(colors => ({
   bar: { width: 22, minHeight: MIN_BAR_HEIGHT, borderRadius: 7, backgroundColor: colors.border },
   filledBar: { backgroundColor: colors.tealBright },
   sprig: { height: SPRIG_SIZE },
-  marker: { position: 'absolute', right: 4, bottom: 7 },
+  marker: { position: 'absolute', right: -3, bottom: 0 },
 }));

@@ -9,6 +9,7 @@ import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ConfirmationDialog } from '../../../components/ConfirmationDialog';
 import { Notice } from '../../../components/Notice';
+import { OfflineNotice } from '../../../components/OfflineNotice';
 import { PageIntroduction } from '../../../components/PageIntroduction';
 import { RequestErrorNotice } from '../../../components/RequestErrorNotice';
 import { Screen } from '../../../components/Screen';
@@ -60,7 +61,7 @@ export function DeletionConfirmationScreen(): ReactElement {
 
   const footer = (
     <>
-      {!isOnline && <Notice tone="caution" icon="wifi-off" message={t('ownData.confirmation.offline')} />}
+      {!isOnline && <OfflineNotice message={t('ownData.confirmation.offline')} />}
       {isOnline && !isPasswordWrong && <DeletionErrorNotice error={deletion.error} />}
       <Button
         variant="urgent"

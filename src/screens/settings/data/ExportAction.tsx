@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
+import { OfflineNotice } from '../../../components/OfflineNotice';
 import { RequestErrorNotice } from '../../../components/RequestErrorNotice';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { RequestError } from '../../../services/requestError';
@@ -25,7 +26,7 @@ export function ExportAction(): ReactElement {
 
   return (
     <>
-      {!isOnline && <Notice tone="caution" icon="wifi-off" message={t('ownData.export.offline')} />}
+      {!isOnline && <OfflineNotice message={t('ownData.export.offline')} />}
       {isOnline && error && <ExportErrorNotice error={error} />}
       {isIncomplete && (
         <Notice tone="caution" icon="cloud-alert-outline" message={t('ownData.export.incomplete')} />

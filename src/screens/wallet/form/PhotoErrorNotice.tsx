@@ -24,7 +24,7 @@ export function PhotoErrorNotice({ error }: { error: Error }): ReactElement {
     >
       {code === 'cameraDenied' && (
         <Button
-          variant="secondary"
+          variant="outline"
           icon="cog-outline"
           label={t('wallet.photo.openSettings')}
           onPress={() => void photos.openCameraSettings()}

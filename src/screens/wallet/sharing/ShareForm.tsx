@@ -13,6 +13,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ControlledTextField } from '../../../components/ControlledTextField';
 import { Notice } from '../../../components/Notice';
+import { OfflineNotice } from '../../../components/OfflineNotice';
 import { RequestErrorNotice } from '../../../components/RequestErrorNotice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -71,12 +72,7 @@ export function ShareForm({
     <Screen header={<ScreenHeader title={t('wallet.share.title')} />} footer={createButton}>
       <Stack gap="md">
         {!isOnline && (
-          <Notice
-            tone="caution"
-            icon="cloud-off-outline"
-            title={t('common.connectionNeeded')}
-            message={t('wallet.share.offline')}
-          />
+          <OfflineNotice title={t('common.connectionNeeded')} message={t('wallet.share.offline')} />
         )}
         {isOnline && !isUploaded && (
           <Notice
