@@ -205,6 +205,7 @@
     - bruise + peach/$needle_site/small/little
     - mark/marks + easily
     - black/blue/purple + mark/patch + knock/bump/bumped/knocked
+    - like a peach
   sources:
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'

@@ -170,7 +170,7 @@
   keywords:
     - shoulder + $stiff/$pain/$tight/frozen/stuck/movement/mobility/move/locked
     - $cannot/wont/not lift/raise/move/straighten ... $arm
-    - $cannot reach ! team/nurse/doctor/anyone
+    - $cannot reach ! team/nurse/doctor/anyone/orgasm/climax/goal
     - $arm + $stiff
     - $arm + above/over head
     - $arm wont/not go up
@@ -323,6 +323,7 @@
     - phantom + $breast
     - $pain + where ... $breast was/used
     - neuralgia/mastalgia
+    - still + $pain/burn/nag & $surgery + months/year/years
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
@@ -408,5 +409,6 @@
     - $breast + rock/solid/wooden/higher/shrivelled ! $red/$hot
     - $radiotherapy + $stiff/stretchy/stretch/leather/woody/shrunk/shrunken/thickened/tough/rigid + skin/tissue/$breast/$chest/area/side/pec
     - treated $breast/side + firm/firmer/hard/harder/smaller/$tight/shrunk
+    - treated side/area/$breast + $stiff/stretchy
   sources:
     - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'

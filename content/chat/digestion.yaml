@@ -38,12 +38,12 @@
     - feel like $vomit
     - $belly + churning/turning/unsettled/upset/rolling/funny/flipping
     - seasick/carsick
-    - green around/round gills
+    - green around/round/at/about gills
     - turn/turns/turning stomach
     - pukey/vomity/icky/yucky/queazy/squeamish
     - =might/=could/nearly/almost $vomit
     - =off/funny/dodgy + $belly
-    - $belly + somersaults/knots/sour/queasy/lurching
+    - $belly + somersaults/cartwheels/backflips/knots/sour/queasy/lurching
     - morning/motion/sea/car/travel sick/sickness
     - smell + sick/heave/gag/retch/nausea
     - hungover/hangover
@@ -152,6 +152,7 @@
     - gippy/gyppy/jippy $belly
     - dash/sprint/rush/run + $toilet + after eating/meals/food
     - =runs + $twice_or_more
+    - food/everything/it goes/going/runs/went straight/right through
   sources:
     - 'Rogel Cancer Center: Diarrhea. https://www.rogelcancercenter.org/support/symptoms-and-side-effects/cancer-nutrition-services/managing-eating-problems/diarrhea'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -218,6 +219,7 @@
     - ages/forever/hours/effort/struggle + on $toilet ! $urine/$diarrhoea
     - not much/lot comes/came/happens + $toilet ! $urine
     - $cannot make/do/use/pass $toilet/$stool
+    - nothing doing/happens + $toilet
   sources:
     - 'American Cancer Society: Constipation. https://www.cancer.org/cancer/managing-cancer/side-effects/stool-or-urine-changes/constipation.html'
     - 'Royal Surrey NHS Foundation Trust: Managing the symptoms that affect your eating. https://royalsurrey.nhs.uk/cc-symptoms-and-side-effects'
@@ -261,7 +263,7 @@
     - $cannot/not eat/eaten/eating
     - cant face/stomach/finish ... food/eating/meal/dinner/breakfast
     - force ... eat
-    - losing/lost/loosing/dropping ... weight ! $cannot lose/losing
+    - losing/lost/loosing/dropping ... weight ! $cannot lose/losing ! want/need/hope/help/to/can ... =lose
     - weight loss/dropping/falling
     - full after ... bites/mouthfuls
     - food ... not/no appeal
@@ -299,6 +301,12 @@
     - not feel like dinner/lunch/breakfast/meal
     - anorexia
     - $lack appetite/hunger
+    - lost/dropped/shed/losing ... $weight_unit ! want/need/trying/cant/money
+    - lost/dropped/shed/losing ... $weight_unit/weight + without trying/meaning
+    - no food/meal + sounds/looks/appeals/tempts
+    - no taste/desire/stomach for food/eating
+    - food + no interest/appeal/attraction
+    - remind/make/making $oneself eat
   sources:
     - 'National Cancer Institute: Appetite loss, weight loss and cancer. https://cancer.gov/node/901854/syndication'
     - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'

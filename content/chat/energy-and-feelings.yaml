@@ -41,7 +41,7 @@
     - cant keep eyes open
     - cant stay awake
     - battery + flat/empty ! phone/car/laptop
-    - $leg/limbs/body + lead/heavy
+    - $leg/limbs/body + lead/heavy/concrete/cement
     - hit by bus/truck/train
     - off sofa/couch
     - done in
@@ -49,11 +49,11 @@
     - energy/stamina ! bill/supplier ?
     - everything/shower/stairs + effort/exhausting/marathon/mountain
     - get up and go
-    - wading/walking through treacle/mud/molasses/concrete
+    - wading/walking/swimming through treacle/mud/molasses/concrete/quicksand/syrup/glue/sand/cement
     - no/not ... oomph/puff/go/pep + left/in/any
     - nothing/no ... in the tank
     - cream crackered
-    - =bushed/=whacked/=wrecked/listless/=pooped ! money/day/hours/not
+    - =bushed/=whacked/=wrecked/=pooped ! money/day/hours/not
     - hit a wall
     - lie/lying down + after/need
     - bed + all day
@@ -90,6 +90,20 @@
     - groggy/somnolence/burnout/sleepiness/torpor/lifeless/=slowed ! hair/$stool
     - $lack energy/stamina/pep/vitality/vigour/vigor/endurance/strength
     - burnt/burned/tuckered out
+    - sleep/sleeping ... more/loads/lots/constantly/excessively ! cant/no/not/need/want/get
+    - excessive/lots/constant ... sleep/sleeping ! trouble/problem/need/lack/lost/losing
+    - all i/she do/does/did/want/wants/wanted + sleep
+    - want/need/urge/desire to sleep + constant/always/day/afternoon/just
+    - sleep/sleeping/asleep + during/in/through ... day/daytime/afternoon ! cant
+    - hypersomnia/oversleep/oversleeping/overslept/sedated
+    - force/drag/haul ... out of bed
+    - $cannot ... get/getting up/going in morning
+    - not want to get out of bed
+    - most/half/lot + day/time + in bed
+    - need/needing rest/breather/nap/sit + after
+    - listless/enervated
+    - sleep/slept nine/ten/eleven/9/10 hours
+    - =finishes/knackers/shatters me
   sources:
     - 'Macmillan Cancer Support: Managing symptoms of fatigue. https://www.macmillan.org.uk/information-and-support/lymphoma/lymphoma-hodgkin/coping/side-effects-and-symptoms/tiredness/tips-manage-symptoms-fatigue.html'
     - 'Macmillan Cancer Support: Tips to manage fatigue. https://www.macmillan.org.uk/cancer-information-and-support/stories-and-media/blogs/tips-to-manage-fatigue'
@@ -144,7 +158,7 @@
     - watching/watch the clock
     - counting sheep
     - not ... wink
-    - restless/bad/broken/terrible nights
+    - restless/bad/broken/terrible nights ! sweat
     - wake/waking/woke + cant ... back
     - nightmares
     - night + cant rest/settle
@@ -167,6 +181,8 @@
     - =wakefulness/=wakeful/awakenings
     - vivid/bad/weird/strange/crazy/disturbing =dreams
     - $lack sleep
+    - keep/keeps/keeping/kept me up
+    - surviving/running/living/managing on two/three/four/five/2/3/4/5 hours
   sources:
     - 'Cancer Research UK: Difficulty sleeping (insomnia). https://www.cancerresearchuk.org/about-cancer/coping/physically/difficulty-sleeping'
 
@@ -222,7 +238,7 @@
     - tip of tongue
     - words + escape/wrong/gone/missing ! $sudden
     - not as sharp
-    - dementia/goldfish/multitask/absentminded
+    - dementia/multitask/absentminded
     - absent minded
     - keep losing/misplacing/repeating
     - brain ?
@@ -247,6 +263,20 @@
     - attention span
     - word finding/recall/retrieval
     - senior moments
+    - =spaced/=spacing/=zoned/=zoning/zone out
+    - $cannot think/thinking
+    - hard/difficult/tough time focusing/concentrating/remembering/thinking
+    - thoughts/head/mind/brain + jumbled/cluttered/muddle
+    - slow/delayed/ages/longer + process/processing
+    - staring into space
+    - hold/keep/pay/paying attention
+    - names/words/things + fall/drop/slip/go out + head/mind
+    - mental + clutter/slowness/block/dullness/fatigue/fuzziness
+    - memory + lapse/loss/problem/gap/shot/terrible/poor/bad/short
+    - cant hold/keep/finish thought/thoughts
+    - reread/rereading
+    - call/called/calling + wrong name
+    - goldfish + memory/brain/like/attention
   sources:
     - 'National Cancer Institute: Memory or concentration problems and cancer treatment. https://cancer.gov/about-cancer/treatment/research/understanding-chemobrain'
 
@@ -285,7 +315,7 @@
   keywords:
     - anxiety/anxious/panic/panicky/panicking/nervous/scanxiety/stressed/stress/overwhelmed/overthinking/tense
     - panic/anxiety attack
-    - worried/worry/scared/frightened/terrified/afraid/=dread/=dreading/fear/petrified
+    - worried/worry/scared/frightened/terrified/afraid/=dread/=dreading/fear/petrified ?
     - on edge
     - mind/thoughts + racing/spiralling/spinning
     - freaking out
@@ -305,7 +335,7 @@
     - cant stop thinking ! back/cancer
     - $belly + knots + $afraid
     - mind/brain/head + races/whirring/churning/overdrive/loop
-    - what ifs
+    - what =ifs
     - bag/bundle of nerves
     - cant unwind/settle ! night/sleep
     - edgy/twitchy/antsy/frazzled/spiralling/spiraling/ruminating/angst
@@ -314,6 +344,12 @@
     - climbing the walls
     - jittery/restless/sick/shaky + before/about + scan/appointment/results/mammogram
     - mind/thoughts/head + bad/worst/scary places/things
+    - fight or flight
+    - imagining/picturing/expecting ... bad/terrible/awful/horrible news/things/results
+    - feeling/sense of =dread/unease/foreboding
+    - rapid/racing/intrusive thinking/thoughts
+    - $belly + knots/butterflies + scan/results/appointment/about
+    - cant switch off + $afraid
   sources:
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
@@ -401,6 +437,18 @@
     - $lack motivation/joy/pleasure/enthusiasm/enjoyment/ambition
     - $lack interest in life/everything/anything/things/activities/hobbies
     - apathy/anhedonia/despondency/=emptiness
+    - =emotions/=feelings/=emotion/emotional + blunt/dull/muted/deadened/flat/numb/numbness/dead/detached ! $body_part
+    - $lack/without =emotion/=emotions/=feelings/excitement/=happiness ! $body_part
+    - emotionless/indifferent/indifference/uninterested/disinterested/dispirited/demoralised
+    - feel/felt nothing ! $body_part
+    - feel/felt numb !! $body_part
+    - cant/not feel ... happy/happiness/joy/love/pleasure/excited/=emotions
+    - cant care less
+    - not/stopped =caring/=care + anything/anyone/anymore/nothing
+    - $cannot/not ... motivated/excited
+    - nothing ... excites/interests/matters/pleases
+    - no desire/wish/drive to do
+    - just/so/very/gone/become/became =blah/=flat/meh ! chest/$breast/battery/tyre ?
   sources:
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
@@ -472,6 +520,7 @@
     - $afraid + its/it/cancer not gone
     - all clear + $afraid/cant/still
     - $afraid + diagnosed again
+    - in case + it/its/cancer ... return/back/spread
   sources:
     - 'Cancer Australia: Fear of recurrence. https://canceraustralia.gov.au/affected-cancer/cancer-types/breast-cancer/life-after-breast-cancer/feelings-after-breast-cancer/fear-recurrence'
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'

@@ -61,6 +61,8 @@
     - heat intolerance/intolerant
     - perspiration/perspiring/hyperhidrosis
     - hot spells/episodes/attacks/surges/turns/sweats
+    - peel/peeling/take/taking layers off
+    - sauna/heatwave + seconds/own/private/personal/instant
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -111,6 +113,7 @@
     - sleep/sleeping on ... towel
     - perspire/perspiration + night/sleep
     - shirt/top/vest/clothes + wet/soaked/damp/drenched/sopping + night/wake/woke/bed ! $wound/$blood
+    - wake/woke/waking + =hot/=boiling/roasting/overheating + night
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -176,7 +179,7 @@
     - feel/walk/move/shuffle + pensioner/ancient/geriatric/granny
     - first steps + morning
     - loosen/limber up + morning/ages
-    - need oiling
+    - need =oiling
     - $pain + head to toe/foot
     - $cannot kneel/crouch/squat/bend
     - =fingers/$joint + wont/not/cant bend/straighten/close
@@ -185,6 +188,7 @@
     - heel/tendon/achilles/ligament/limbs/buttock/neck/muscular + $pain/$stiff
     - $lack mobility/flexibility ! shoulder/$arm
     - =hand pain
+    - $hands_or_feet + $pain + morning
   sources:
     - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
@@ -308,7 +312,7 @@
   keywords:
     - libido/intimacy/intimate/sex/sexual/orgasm/aroused/arousal
     - sex drive/life
-    - no/not/lost/zero/never ... libido/sex/intimacy/intimate/desire ! eat/food
+    - no/not/lost/zero/never ... libido/sex/intimacy/intimate/desire ! eat/food ! desire to do/go/get
     - never/not in the mood
     - not want ... touched/touch
     - off sex
@@ -326,6 +330,10 @@
     - like roommates/housemates/flatmates
     - impotence/impotent/erectile/erection
     - $lack desire/libido/arousal ! eat/food/live
+    - climax/anorgasmia/anorgasmic/asexual/sexless/frigid
+    - no/cant/not/$lack/$cannot ... orgasm/climax/sexual/sexually
+    - not/no/never ... close/closeness/action in bed/bedroom
+    - $lack interest + bedroom/sex
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Macmillan Cancer Support: Sex life after breast cancer treatment. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/sex-life.html'
@@ -393,6 +401,10 @@
     - increased/huge/bigger/insatiable/ravenous appetite/hunger
     - ravenous/cravings
     - $cannot lose/losing/shift weight
+    - extra/another $number/few/two/three $weight_unit
+    - $number/two/three/a ... size/sizes bigger/larger/up
+    - want/need/hope/help/trying/how ... =lose/shift ... weight/$weight_unit
+    - =fat/obese/obesity/=gain ?
   sources:
     - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -443,12 +455,12 @@
     - fly/flying off handle
     - bite/biting/bit ... head off
     - no patience
-    - furious/=irritated/=annoyed/snappish/stroppy/pms/pmt
+    - furious/=irritated/=annoyed/snappish/stroppy/=pms/pmt/raging/seething/livid/fuming
     - lash/lashing out
     - jekyll
     - up and down + emotionally/feel
     - cry/crying + at/over nothing/adverts/anything/commercials
-    - laughing + crying
+    - laughing/happy + crying/sobbing/tears/raging + then/next/minute
     - horrible/nasty/mean to ... husband/family/kids/everyone/partner
     - snap/snapped/bark/scream/screamed/shout/shouted/yell/yelled/explode/exploded + husband/kids/family/everyone/partner/nothing/wife/people
     - mood/emotions + yoyo/yo/seesaw/flip/switch/haywire/erratic/unpredictable/wild
@@ -461,8 +473,13 @@
     - =temper/tantrum/outburst/meltdown
     - sets/set/setting me off ! sweat/$flush/smell
     - personality change
-    - frustrated/grouchy/aggression/aggressive/hostility/hostile/argumentative/bitchy/impatience/irritation ! $body_part/app
+    - =frustrated/grouchy/aggression/aggressive/hostility/hostile/argumentative/bitchy/impatience/irritation ! $body_part/app
     - emotional/mood + instability/unstable/outbursts
+    - =highs and =lows
+    - =ups and =downs
+    - mood/=emotions/=feelings/temper + control/extreme/fluctuate/fluctuation/unstable/volatile/swing/everywhere
+    - no/cant/not/lost/losing control ... mood/=emotions/temper/anger
+    - laughing and crying
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
@@ -607,6 +624,7 @@
     - =period/=periods/=monthlies + all over the place
     - no/not ... time of the month
     - no/not ... =monthlies/menstruation/menstruated/menses
+    - =cycle/=cycles all over the place
   sources:
     - 'Cancer Research UK: Women’s fertility and chemotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/treatment/chemotherapy/fertility/women'
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
@@ -648,7 +666,7 @@
     - become/be a mum/mom/mother/parent
     - ovary/ovaries/ovarian/amh/surrogacy/childless/motherhood
     - chance/chances/hope/dream + baby/children/kids/child + having/have/own/of
-    - eggs + damage/left/chemo/my ! eat/boil/cook/scrambled/raw
+    - eggs + damage/left/chemo/my ! eat/boil/cook/scrambled/raw ! shopping/buy/list
     - sibling/brother/sister for ... son/daughter
     - =eggs + frozen/freeze/banked/stored
     - having/have kids/children/babies + stop/affect/future/later/after/chance/prevent

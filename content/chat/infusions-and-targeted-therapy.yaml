@@ -169,6 +169,7 @@
     - $afraid/if/chance/risk/prevent + react/reaction/allergic + infusion/drip/chemo/chair/$cancer_drug
     - slow/slowed/stop/stopped/paused + drip/infusion + flushed/$itchy/react/reaction/$red
     - premeds/premedication
+    - drip/infusion + slowly/slower + watch/first/why
   sources:
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'
 
@@ -250,6 +251,7 @@
     - cold + sluggish/always & $immunotherapy
     - thyroid/tsh + $immunotherapy/bloods/test/off/sluggish/gland
     - thyroxine
+    - t 3/4 + level/low/high/bloods
   sources:
     - 'Society for Immunotherapy of Cancer: Side effects. https://www.sitcancer.org/connectedold/p/patient/resources/side-effects'
 

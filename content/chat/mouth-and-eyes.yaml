@@ -190,6 +190,8 @@
     - $eye + drip/dripping/dabbing/wiping/welling/weep/sandpaper/crusty/irritated
     - people think ... crying
     - =tears + roll/rolling/pour/run + not sad/crying/upset
+    - look like im crying
+    - =tears keep running/streaming/rolling
   sources:
     - 'Cancer Research UK: Your eyes and cancer drugs. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/side-effects/eyes'
 

@@ -50,7 +50,7 @@
     - locks/curls + losing/lost/gone
     - plughole
     - brush/hairbrush/comb/hoover/plug + full/clogged/covered ! teeth
-    - clumps/tufts/strands/comb/hairbrush/parting/fringe/headscarves ?
+    - clumps/tufts/=strands/comb/hairbrush/=parting/fringe/headscarves ?
   sources:
     - 'National Cancer Institute: Hair loss (alopecia) and cancer treatment. https://www.cancer.gov/node/903737/syndication'
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
@@ -90,6 +90,7 @@
     - nail bed
     - nail/fingernail/toenail/thumbnail + crumbling/flaking/grooves/discoloured/brown/purple/soft/weak/bendy/snapping/away/stripes/dents/cracking
     - thumbnail
+    - nailbed/nailbeds
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
 
@@ -269,6 +270,7 @@
     - $radiotherapy + cream/moisturiser/moisturizer/tan/tanned/$pain
     - $radiotherapy + skin/area/patch + darker/darkened/brown/toasted/cooked/scorched/lobster/crispy/tender/warm
     - lobster/scorched/toasted/crispy + $radiotherapy
+    - $radiotherapy + darker/darkening/flaky/flaking/tanned
   sources:
     - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'
     - 'Guy’s and St Thomas’ NHS Foundation Trust: Radiotherapy for breast cancer, side effects. https://guysandstthomas.nhs.uk/health-information/radiotherapy-breast-cancer/side-effects'

@@ -29,9 +29,12 @@
     - =period/=periods + $sudden + started/back/returned
     - =period + after the change
     - =period + hysterectomy/oophorectomy
-    - rusty/red/watery/dark discharge ! nipple/$wound/$eye/nose
+    - rusty/red/watery/dark/pinkish/brownish/reddish discharge ! nipple/$wound/$eye/nose
     - bloody/pink/brown/red show
     - like a =period ! cramp/$pain
+    - sanitary/tampon/tampons + need/needed/using/wearing & menopause/change/postmenopausal/tamoxifen
+    - rusty/pink/brown + mark/marks/tissue + knickers/front
+    - not/no =period + since/years & one/it started/back/returned & tamoxifen/letrozole/anastrozole/exemestane/menopause
   sources:
     - 'Mayo Clinic: Tamoxifen side effects. https://www.mayoclinic.org/drugs-supplements/tamoxifen-oral-route/side-effects/drg-20066208'
     - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'

@@ -12,7 +12,7 @@
     - $took/=had/gave/given too many/much + $medicine
     - $took too many/much ! time/work
     - $took all/whole/entire/handful/bottle/packet/box/loads/lots/bunch ... $medicine
-    - $took whole/entire bottle/packet/pack/box/lot/strip
+    - $took whole/entire bottle/packet/pack/box/lot/strip ! $food/sweets/water
     - $took ... double/extra/wrong/triple + $medicine
     - $took + $medicine + $twice_or_more
     - accidentally/accident/mistake/mistakenly + $took/doubled
@@ -23,7 +23,7 @@
     - $took two/2/both doses/lots
     - $took + $medicine + again/already + forgot/realised
     - $took them all
-    - doubled + $medicine
+    - =doubled/=doubling + $medicine
     - poisoned/bleach + $oneself/drank/swallowed
     - $took the lot
     - $took + $medicine + as well as
@@ -32,8 +32,8 @@
     - $took + $medicine + at once
     - $took ... weeks/days worth
     - $took ... someone/somebody elses
-    - too many/much $medicine
-    - more $medicine than
+    - too many/much $medicine ! am/is i/she/it/that/this
+    - more $medicine than ! can/could/may/should i/she/he
     - $took + $medicine + vodka/whisky/wine/gin/alcohol
     - $took it/them twice
     - $took + $medicine + wrong/extra/double/triple + today/tonight/morning/think/accident
@@ -53,7 +53,7 @@
     - $took ... ten/twelve/fifteen/twenty/dozen/eight/nine/six/seven ... $medicine
     - drank ... bottle + $medicine
     - $took everything + cabinet/cupboard/house/had
-    - child/toddler/grandson/granddaughter/son/baby + =swallowed/=ate + $medicine
+    - child/toddler/grandson/granddaughter/grandchild/son/daughter/baby + =swallowed/=ate/=eaten + $medicine
     - =had/=ate/=drank $many_tablets $medicine ! $cancer_drug
     - =ate/=had/finished/emptied whole/entire/all/half ... bottle/packet/strip/box + $medicine/sleepers
     - =ate whole/entire strip
@@ -69,7 +69,7 @@
     - $took ... ones/lot twice
     - two/three/four/2/3/4/extra ... patches + fentanyl/morphine/buprenorphine
     - two/three/four/2/3/4 fentanyl/morphine patches
-    - =swallowed/=took everything/all in ... box/bottle/packet/cupboard/cabinet
+    - =swallowed/=took everything/all in ... box/bottle/packet/cupboard/cabinet/drawer/house
     - exceeded/over/above ... dose/maximum/limit + $took/$medicine
     - exceeded ... dose
     - =swallowed/=took/=downed handful/fistful/lot/load ! nuts/time/photos/$food/out/effort
@@ -79,6 +79,26 @@
     - =swallowed/=took/=taken ... boxes/packets/packs/strips/bottles ! to/back/out/down/water/recycling/ice/heat
     - accidentally/accidently/mistakenly/mistake + =had + $medicine
     - =drank/=drunk/=downed + $medicine + whole/bottle/all
+    - finished/emptied bottle of oramorph/morphine/$supportive_drug
+    - washed ... down + vodka/whisky/wine/gin/alcohol + $medicine/them
+    - mixed/muddled up + $medicine + =had
+    - =had/$took way/far/lot more than + should/meant/supposed
+    - =had $medicine $twice_or_more + today/morning/tonight/mistake
+    - kept/carried/continued ... =taking + rest/off/break week
+    - misread/misunderstood + label/box/dose/instructions/prescription
+    - weekly + $medicine + every day
+    - =had/$took tomorrows + todays
+    - patch + left/forgot + old + on/off
+    - empty + was full & $medicine/packet/strip
+    - blister pack + empty
+    - =injected + twice/double/wrong + mistake/accident/today
+    - =had/$took $number/two/three/four/five/six/eight instead of $number/one/two/three/four
+    - =swallowed/=took ten/twelve/fifteen/twenty/$many_tablets of them
+    - got into $medicine
+    - $took + =mondays/=wednesdays/=fridays + =tuesdays/=thursdays/=saturdays ! off
+    - $medicine + by mistake/accident ! missed/skipped/threw/binned/left
+    - $took second/another dose + forgetting/forgot/already
+    - put/wearing/stuck two/three/2/3 patches
   sources:
     - 'NHS 111 Wales: Poisoning. https://111.wales.nhs.uk/encyclopaedia/p/article/poisoning/'
 
@@ -97,29 +117,29 @@
     - going/gonna/plan/planning/ready/decided/will/tried ... end/take ... life
     - =going/gonna/plan/planning/ready/decided to end it
     - suicide + plan/note/attempt/tonight/method
-    - goodbye/farewell note/letter
+    - goodbye/farewell note/letter/cards/videos/messages ! nurse/work/colleague
     - said/saying =goodbyes
     - saving/saved/stockpiling/hoarding/collecting/counted ... pills/tablets
     - pills/tablets lined up
     - end it + tonight/today/tomorrow
-    - jump off/from ... bridge/roof/building/cliff/balcony
+    - jump/throw/yeet/step/$oneself off/from ... bridge/roof/building/cliff/balcony
     - jump/step/throw ... front of ... train/bus/car
     - slit/slashed/cut wrists
     - how many/much + kill/die/lethal/fatal + $medicine
-    - know how ... would/id/will do it
+    - know ... how ... would/id/will do it
     - written/wrote/writing/left ... note/letter + goodbye/gone/kids/children/family
     - tonight is the night
     - have/got/made a plan + die/end/pills/tonight
     - wont be here/around + tomorrow/morning/longer
     - =take/swallow all/whole ... pills/tablets/bottle ! with/morning
     - =take them all
-    - rope/noose/gun + bought/ready/got/use/loaded
+    - $lethal_means + bought/ready/got/use/loaded/out/looking/holding/beside ! like/$armpit/$arm/skipping/glue/massage
     - this is goodbye
     - last night alive
     - goodbye + done/forever/sorry/everyone/world/enough
     - think/thinking/thought/tempted/want + take/taking/swallow + all/whole ... pills/tablets/bottle/meds
-    - ways/way/how to die/end/kill ! nausea/$pain/time/germs
-    - painless/easiest/quickest ... way + die/go/out
+    - ways/way/how to die/end/kill ! nausea/$pain/time/germs ! microbes/bacteria/weeds/flies
+    - painless/easiest/quickest ... way + die/go/out ! hospital/clinic/shop
     - giving/given away ... things/belongings/stuff
     - affairs in order + tonight/ready/done
     - standing/sitting/stood on ... bridge/ledge/edge/tracks ! bed
@@ -166,6 +186,38 @@
     - stash + use/ready/tonight ! wool/yarn/$food
     - left/leaving/written/wrote note + husband/wife/partner/everyone/them ! about/shopping
     - im at the cliff/bridge/edge/tracks
+    - looked/look/googled/checked/searched ... how high/tall/deep + bridge/storey/cliff/building/roof/river/park
+    - too/very close to edge + platform/cliff/bridge/roof
+    - written/wrote to each/everyone/all + kids/children/family
+    - sorted/arranged/decided who gets/has/takes dog/cat/kids/pets
+    - calm/peace/peaceful/relieved + about/with + leaving/going/ending/decision & everything/all in place
+    - least painful way
+    - parked/stood/standing/sitting/sat by/at/on/near $high_risk_location + thinking/alone/decide/ready
+    - tell/remind ... children/kids/family/husband/wife/them ... i =loved
+    - pills/tablets + in my pocket/lap & car/alone/ready
+    - rope/noose is in/ready/up
+    - put/putting/set/setting pills/tablets/morphine aside/by
+    - date in mind !! $therapy/$surgery/work/wedding/holiday/party
+    - talks/talking/talked about taking all ... $medicine
+    - made decision + peaceful/peace/calm & sorry/goodbye/forgive
+    - letters/notes + written/done/sealed + kids/children/family & know/ready/tonight
+    - know which $high_risk_location/tree/pills
+    - given/gave/giving cat/dog/pets/everything away ! clothes/hair
+    - enough + finish/do job + cupboard/drawer/$medicine
+    - hose + car/exhaust ! wash/clean
+    - i tried + not work + last night !! sleep/$medicine/$complaint/app/tea ?
+    - research/researching/googling + dose + do it
+    - way/heading/walking/driving to tracks/railway/cliffs ! station/back/and/walk ?
+    - going/gonna/about/want to =take the lot
+    - planned it all out ! meal/holiday/trip/week ?
+    - im at/on top of ... park/building/tower/cliff/bridge
+    - picked/chosen/chose tree/bridge/spot/method ! christmas/garden/picnic ?
+    - nobody/noone/one will find me
+    - last ... will hear from me
+    - writing/finishing my note
+    - got/get/getting $sharp_object out ! hair/cut/trim/shave ?
+    - sat/sit/sitting in garage + engine
+    - enough to finish/kill me
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'
@@ -206,7 +258,7 @@
     - life pointless/meaningless
     - nothing ... live for
     - lost/no will to live
-    - cant go/carry on ! on holiday/walks/trip/bus/train
+    - cant go/carry on ! on holiday/walks/trip/bus/train ! luggage/bag
     - not think can go/carry on
     - cant do/take/bear this/it anymore
     - cant take anymore
@@ -230,16 +282,16 @@
     - rather not be here/alive
     - wish ... not here/alive/around
     - not ... safe with/from $oneself
-    - not care if ... die/live
-    - =want/=wanna out
+    - not care if/whether ... die/live/survive
+    - =want/=wanna out ! go/get/eat/find/work out
     - not/cant/no see future
     - no future
     - drive/driving/crash/crashing/swerve/swerving ... into/off ... wall/tree/bridge/cliff/road/traffic/lorry/truck
     - crash/crashing car + think/purpose/want
     - walk/walking into ... sea/traffic/river
     - been/started/start/keep =cutting ! down/out/back/up/hair
-    - =die/=dying/=dead/=death/=alive ! $afraid/battery/phone/laptop/hair/cat/dog/plant/car/not want/skin/cells ?
-    - whats/what the point ! of/in
+    - =die/=dying/=dead/=death/=alive ! $afraid of/about/to ! battery/phone/laptop/hair/cat/dog/plant/car/skin/cells/$arm/$leg/$hands_or_feet/$relative ! not want ?
+    - whats/what the point ! of/in/balance
     - no point ! of/in
     - why bother/continue/carry + living/anymore/on
     - had enough + everything/life/all/anymore
@@ -285,7 +337,7 @@
     - do $oneself in/harm
     - burning/burn/hit/hitting/starve/starving $oneself + purpose/deliberately/urge/want/again
     - urge + cut/harm/jump/hurt
-    - world/they/family/kids ... better off
+    - world/they/family/kids ... better off ! off at/staying
     - want ... not exist/wake/live
     - not want ... life anymore
     - not/no ... wish/will/desire ... live
@@ -322,7 +374,7 @@
     - no longer want/wish ... live/here/alive
     - life + not/no ... sense/meaning ! taste
     - dead weight/loss + family/im/everyone
-    - sewerslide
+    - sewerslide/suicidality
     - i not to die
     - why ... should ... carry/go/keep on/going ! $medicine/$therapy
     - why ... should/bother ... live/living
@@ -379,6 +431,104 @@
     - cant/not see/find ... point/purpose ... living/life/anything
     - self injury/injure/mutilation/destruction/destructive
     - morbid thoughts
+    - $injure + $on_purpose ! hair/calories/$food/sugar/goal/target/fringe ! cut out/down/back
+    - $on_purpose + stopped/not/refusing eating/drinking/eat/drink
+    - cause/causing/inflict/inflicting/do/doing/done $oneself pain/harm/damage/injury/mischief
+    - inflict/inflicting pain on $oneself
+    - =burned/=burnt/scald/slash/slice/carve/injure/mutilate/starve $oneself ! accidentally/accident/cooking/oven/iron/kettle/out/gardening/exercising/gym
+    - $took/use/used/using/put/press/ran/run/drag/held $sharp_object to/on/across/into/against/over/along $arm/$leg/wrist/$belly/skin/throat/neck/$oneself ! electric/like ! can i ! safe/ok/okay to
+    - cigarette/straighteners/flame ... on/against/to $arm/$leg/wrist/=hand/skin/$oneself ! like/feel
+    - cigarette out on
+    - held/hold/holding/kept $arm/=hand/wrist/fingers over/on/in/against ... flame/candle/hob/stove/gas/fire/burner/lighter
+    - marks/cuts/scars/burns ... i/she/he made/did/gave
+    - fresh/new =cuts/=burns/slashes on wrist/$arm/thigh
+    - relapse/urge/urges + =cutting/=sh/=burning ! $urine
+    - make/made/making $oneself bleed/hurt/suffer
+    - need/want/wanted to feel pain
+    - insurance/payout + them/family/kids + more/better
+    - worth more dead
+    - $vehicle hit/ran me + favour/favor/relief/glad/care/mind/blessing/wish
+    - want/wants/wish/ready + be with + passed/died/late/dead/heaven
+    - not planning/plan/intend/intending ... being/be/stay here/around/alive
+    - nobody/noone/not ... look/looking/search for me
+    - life + too $pain/hard + continue/go/carry
+    - $injure + skin/$arm/$leg/wrist + with $sharp_object ! shaving/accident/accidentally/like
+    - =carved/=slashed/=sliced/=gouged ... $arm/$leg/wrist/skin ! accident/accidentally/like
+    - hit/punch/pinch/bite/bit/bang/cut ... $oneself/$arm/$leg/head/skin till/until
+    - hid/hide/hiding/cover/covering =cuts/=burns
+    - punish/punishing $oneself/body + with/by
+    - $wish to damage/destroy/punish/injure $oneself
+    - keep/kept/hide/hidden/carry =blade/=blades/razor + bad/case/need/when
+    - look/looking/stare/staring at knives/knife/pills/tablets/=blade + wonder/think/tempted
+    - $wish + not/never come/coming round
+    - $wish + not ... see/reach/make morning/tomorrow
+    - $wish + treatment/chemo/operation + =fails ! not/$afraid
+    - $wish + fade/slip/drift out/away
+    - $wish + join/see/be + heaven/grave
+    - $wish + lights ... out + good/forever
+    - $wish + sleep and stay there/under
+    - $wish ... stop =being ! being so/sick/$tired/$afraid/a/such/ill/angry/sad ?
+    - $wish + had/theyd/hed/shed let me go
+    - $wish + it/everything ... stop/end & me included/too
+    - easier/better/kinder/simpler + if ... cancer/it ... won/took/finished/killed
+    - let cancer/it have/take/win/finish/kill me
+    - let cancer win
+    - not want ... saved/rescued/resuscitated
+    - shouldnt have survived/lived/woken/made
+    - picture/picturing/imagine/imagining/plan/planning my funeral/=death
+    - picture/picturing/imagine/imagining/plan/planning own funeral/=death
+    - life has/holds nothing
+    - only one way out
+    - think/thinking how easy it would be
+    - might/could/will/gonna do something to $oneself
+    - $afraid + what ill/id/might/will do + alone/own/$oneself
+    - had courage/guts/nerve + gone/end/do
+    - better/ok/okay/fine + without me + theyd/theyll/everyone/kids
+    - better off without her/him
+    - swerve/steer + into ... lane/traffic/wall/tree/$vehicle
+    - im drain/weight/liability on everyone/family/them
+    - anyone/anybody + notice/care + if i went/left/vanished
+    - no reason to + tomorrow/wake/morning/continue
+    - living is worse
+    - think/thinking about $high_risk_location/river/rope
+    - slam/$injure + $body_part + because i wanted/needed to
+    - $took/put/held knife to $belly/$chest/skin
+    - sewer slide
+    - =s thoughts
+    - not/cant ... stay safe ! germ/infection/covid
+    - cant promise ... wont do
+    - life insurance + pays/pay out
+    - wish ... never been found
+    - $wish ... not/never exist/=existed
+    - $wish ... =being/=be gone ! it/this/hair/cancer/$complaint
+    - dig/dug/stick/stuck/push/press ... keys/nails/pins/pen/fork into $arm/$leg/skin/wrist/$oneself ! like
+    - lost the will ! to
+    - world/everyone/they + carry/go/get on + without me
+    - no point in/to me ! going/trying/taking/buying/asking/doing
+    - want ... life over
+    - do something i cant undo
+    - stop being burden/problem
+    - $arm/$leg/=hand/wrist/head + through/into/against + $on_purpose
+    - $injure $oneself/head/$arm/$leg + when cant cope
+    - burn/burning + fingertips/fingers/skin/$arm/=hand + on/with/over candle/lighter/flame ! like/accidentally
+    - like/need/enjoy ... $pain + when i cut/burn
+    - hide/lock/take ... pills/tablets/knives/meds ... from me
+    - envy/jealous + who died
+    - should have =died
+    - put to sleep like
+    - put down like
+    - check/checking/opt out permanently/forever
+    - wont move + if $vehicle
+    - doing everyone/them/everybody favour/favor + going/dying/leaving/disappearing
+    - once/when im out of the way
+    - out of ... hair/way for good
+    - =planning/=planned my exit ! from/work/job
+    - rehearse/rehearsing/imagine/imagining & how id go/die/do
+    - reading/looking/googling + ways people do it
+    - nearly/almost did it + last night ?
+    - none of this will matter & make sure
+    - $afraid to/of die/dying & i want/wish to
+    - could/might not take bend/corner/turn + home/road/driving
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'

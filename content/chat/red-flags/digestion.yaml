@@ -10,7 +10,7 @@
   keywords:
     - $vomit + $twice_or_more
     - sick $twice_or_more ! feel/felt
-    - $vomit + $unstoppable/$all_day/repeatedly/again/violently/projectile/$severe/everything
+    - $vomit + $unstoppable/$all_day/repeatedly/again/violently/projectile/$severe/everything ! once
     - keep/kept $vomit
     - keep/kept on $vomit
     - $vomit + since yesterday/last/this/morning
@@ -42,7 +42,7 @@
     - sick bowls/buckets/bags + filled/full
     - $drink/everything/anything/food/tablets ... come/comes/coming/came straight/right back/up
     - $drink/everything/anything ... come/comes/coming/came back up
-    - $drink/everything ... bounce/bounces back
+    - $drink/everything ... bounce/bounces ! will
     - $drink + wont/not stay
     - bring/bringing/brought up everything
     - bring/bringing/brought everything up
@@ -67,6 +67,13 @@
     - bucket/bowl + emptied/filled + sick/$vomit
     - $vomit + many/multiple/several ! ago/years
     - =been/=was/=being =ill + $twice_or_more
+    - even ... ice/sips/water/tea/spit/saliva ... come/comes/coming back/up
+    - sick + x $twice_or_more
+    - nothing stays/staying in/put
+    - $vomit breakfast lunch
+    - sick + $twice_or_more ! feel/felt/off/called
+    - $vomit once + then/now + again/$unstoppable
+    - cant keep thing/anything/food/water in
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'
@@ -136,6 +143,15 @@
     - $pain/raw + to sip/drink + too/much/cant
     - no $urine ! problem/trouble/issue/leak/infection/change
     - too $pain/raw to take/have/manage $drink
+    - not ... drop + passed/drunk/drink
+    - $eye + sunken
+    - wont/cant/not ... even ... sip
+    - im/shes/hes =drying out
+    - $urine + less/little + than ... usual/normal/before
+    - $urine far/way/much/lot less
+    - $urine + eggcup/thimble/teaspoon
+    - cant/not ... stomach liquids/fluids/water/drinks
+    - output + dropped/down/low/less
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -185,6 +201,13 @@
     - on $toilet since ! $urine/$constipated
     - pebble dashing
     - $stool + $unstoppable ! hard/$constipated
+    - imodium/loperamide + not/wont touch/work/help/slow/stop
+    - going/go every ... hour/minutes/mins ! $urine/walk
+    - tap/faucet/hose + backside/arse/rear
+    - $four_times_or_more + like water
+    - loose/runny/watery ones + bloody/$blood/red/black
+    - =pooing/=pooping + $all_day
+    - =runs $all_day ! nose/$eye
   sources:
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
@@ -217,6 +240,8 @@
     - =whites of $eye ! $fine/red
     - =yellower ! nail/teeth/bruise
     - tan/tanned + $eye + too/also/well
+    - skin + $eye + $odd colour/color
+    - =gone/=turned/=going simpson/minion
   sources:
     - 'Mayo Clinic: Tamoxifen side effects. https://www.mayoclinic.org/drugs-supplements/tamoxifen-oral-route/side-effects/drg-20066208'
 
@@ -251,6 +276,28 @@
     - $constipated + $five_or_more days & $pain/$swollen
     - no/not $stool + $five_or_more days & $belly
     - $belly + drum/distended/$swollen & $vomit
+    - $no_wind & $constipated ! problem/trouble/car
+    - $no_wind & $distended
+    - $constipated & $distended & $pain/cramp/sick/nausea/colicky
+    - $constipated & come/coming/came back up
+    - $constipated & burp/breath/sick ... smell/taste ... $stool
+    - $distended & $vomit/retching
+    - completely/totally/fully blocked ! nose/ear/drain/sink/road
+    - not even wind/gas/fart
+    - last $stool + $five_or_more/five/six/seven/eight/nine/ten days
+    - last $stool + week ago
+    - stoma/colostomy/ileostomy + empty/nothing + days/since/hours
+    - colicky/waves + $pain/cramp/gripping/griping & $constipated
+    - $constipated & drum/distended
+    - $distended + very/so/really/$severe $pain
+    - $constipated + $five_or_more/five/six/seven/eight/nine/ten days ! every/after/each
+    - drum + $belly & no/not motion/movement
+    - $belly + silent + $swollen/huge/hard/$pain
+    - $no_wind & $swollen & $pain
+    - cant go & $no_wind
+    - enema/suppository/=laxatives + nothing/useless & $swollen/$distended/$vomit
+    - $distended + nothing will/can pass/move/shift/come
+    - burp/$vomit + smell/taste + sewage/drains/faeces/$stool
   sources:
     - 'Royal Surrey NHS Foundation Trust: Managing the symptoms that affect your eating. https://royalsurrey.nhs.uk/cc-symptoms-and-side-effects'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'

@@ -17,14 +17,14 @@
     - heart attack
     - angina
     - heart $pain
-    - $pain in/near/around heart
+    - $pain in/near/around/over/by/behind heart
     - $pain + spreading/=radiating/=going/shooting ... jaw
     - $pain ... down left arm
     - $pain ... breathe/inhale
     - $pain + deep breath
     - =lung/=lungs + $pain
     - $chest + clammy/sweating
-    - $chest ! $fine/flat/exercise/stretch/skin/scar ?
+    - $chest ! $fine/flat/exercise/stretch/skin/scar ! $radiotherapy/tattoo/scan/wall ! nothing wrong ?
     - pressure/crushing/squeezing + $breast/heart/rib
     - $pain + left $arm + jaw/sweat/sweaty/clammy
     - heart + squeezing/stabbing/$tight/pressure
@@ -34,7 +34,7 @@
     - indigestion/heartburn + sweaty/sweating/clammy/jaw/$arm
     - $pain + between/behind breasts
     - bear hug
-    - $chest + $odd ! skin/scar/$numb/look
+    - $chest + $odd ! skin/scar/$numb/look ! nothing wrong
     - crushing/squeezing/pressure/$tight + into/up to ... jaw
     - $chest + knife/stabbed/fist/clamp/clamped/clenching/gripped/ton/tonne/concrete/caving/exploding/bursting/kicked/spasm/cramp/tearing ! scar/expander
     - someone/something/somebody + sat/sitting/standing/kneeling/pushing + $chest
@@ -50,6 +50,11 @@
     - heart area/region/side + $pain
     - pressure/crushing/squeezing + into/down + $arm
     - $chest/rib/front + squashed/compressed/crushed ! bra/mammogram/car
+    - fist/band/belt/strap/clamp/vice + rib + closing/tight/tighter/behind/round/around
+    - heart + wring/wringing/stab/squashed/sat ! scan
+    - heavy/crushing/dull + $pain + both/left $arm + into/down/spreading
+    - pressure/tightness + bra line
+    - tightness/pressure + when walk/climb/climbing + eases/stops/goes/rest
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
@@ -78,18 +83,18 @@
     - oxygen/sats + low/dropped/dropping
     - =drowning ! paperwork/work/bills
     - embolism
-    - breath/breathe ! $fine/bad/smell/deep/slow/relax/calm/hold/technique ?
+    - breath/breathe ! $fine/bad/smell/deep/slow/relax/calm/hold/technique ! nothing wrong ! kindness/beauty/beautiful/generosity ?
     - =lung/=lungs ! $fine/scan/cancer ?
     - not/need/lack/more air
     - breath + $cannot/catch/catching/cant
     - $cannot ... finish ... sentence ! forget/fog/word
-    - oxygen/sats/saturation + $number
+    - oxygen/sats/saturation + $low_saturation
     - smothered/smothering
-    - =air ! fresh/conditioning/fryer/travel/hot/cold/dry/con/freshener/plane/flight ?
+    - =air ! fresh/conditioning/fryer/travel/hot/cold/dry/con/freshener/plane/flight ! tyre/=tires ?
     - breathing + not $fine/right
     - puff + no/out/short
     - throat/airway + blocked/stuck + breath/air
-    - oxygen ?
+    - oxygen ! $fine/96/97/98/99/100 ?
     - $cannot respire
     - gurgling/rattling/rasping + $carer_subject/throat/breathing ! $belly
     - miss/missing air
@@ -111,6 +116,14 @@
     - not getting ... oxygen/air/breath
     - hyperventilating/stridor/airless ! panic/room
     - =went blue
+    - $cannot/fighting ... inhale/exhale
+    - heaving/fighting/working/gulping for ... breath
+    - $cannot ... say/speak/get/manage ... sentence ! forget/fog/word/remember
+    - breathing + rattly/gurgly/bubbly/crackly/wheezy/wet
+    - to get ... =air ! fresh/tyre/=tires/some
+    - finger thing/clip/monitor/probe + $number
+    - only ... word at time
+    - cant expand ... rib/$chest/lungs
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
@@ -146,6 +159,9 @@
     - brought/bring/bringing/came up + soil/tar/coffee/clots/gritty + like/looked
     - bring/bringing/brought up ... brown/dark
     - red/pink/rusty + clear/clearing throat
+    - $vomit/sick + maroon/burgundy/soil/grit
+    - $vomit/sick + tea leaves
+    - rusty/red/pink/brown + stuff/blob/streak/bits + come/comes/came/brought/cough/hack/spat + up/out
   sources:
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
     - 'NHS 111 Wales: Vomiting blood. https://111.wales.nhs.uk/Encyclopaedia/v/article/vomitingblood'
@@ -179,11 +195,22 @@
     - pad/tampon/towel + soaked/saturated/full/sodden + again/min/mins/minutes/hour ! sweat/$urine/night
     - through $number/two/three/four/five/several towels/pads/tampons/dressings ! sweat/$urine
     - flooding/gushing + $vagina/period/$wound
-    - second/third/fourth/fifth/rd/th pad/tampon/towel/dressing + hour/morning/today/tonight ! sweat/$urine
+    - second/third/fourth/fifth/sixth/rd/th pad/tampon/towel/dressing + hour/morning/today/tonight ! sweat/$urine
     - =gushing/=spurting ?
     - flooding/leaking/going/getting through ... pad/tampon/dressing ! $urine/sneeze/laugh
     - pad/tampon/dressing + every ... hour/minutes/mins
     - =flooding + period/clot/pad/tampon/bed
+    - crime/murder scene
+    - bloodbath/abattoir
+    - =nicked/=cut/nose + still/keeps/wont/minutes + $flow ! cold/runny/hair/herceptin
+    - plaster/bandage/gauze/dressing/tissue + soak/soaking/seeping through
+    - pressing/pressure/pinching + minutes/hour + still coming/going
+    - $flow red ! wine/paint/face
+    - top/shirt/bra/bandage + wet/soaked + red
+    - running/pouring down $leg ! $pain/$numb/sweat
+    - third/fourth/fifth/sixth/seventh/rd/th plaster/bandage/bandaid
+    - scar/$wound + pouring/pumping/gushing
+    - losing lot/loads from below/down
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
@@ -198,7 +225,7 @@
     - Do not wait to see if it passes.
     - Keep someone with you, and bring your alert card if you have one.
   keywords:
-    - sepsis/septic/septicaemia
+    - sepsis/septic/septicaemia !! none of those/these signs/symptoms
     - =confused/=confusion ! fog/foggy/forgetful/app/leaflet
     - disoriented/disorientated/delirious/delirium/incoherent/hallucinating
     - not making sense
@@ -206,7 +233,7 @@
     - talking nonsense/rubbish/gibberish
     - not know where/who she/he/i is/am/was
     - not know what day
-    - not/cant recognise/recognize me/us/anyone/family
+    - not/cant recognise/recognize me/us/anyone/family/grandchildren/kids/children/people/husband/wife/son/daughter
     - seeing/hearing things
     - acting/behaving strange/strangely/odd/oddly/weird
     - muddled + $sudden/drowsy/sleepy/$carer_subject
@@ -221,9 +248,9 @@
     - not/no ... making/make ... sense + $carer_subject
     - not herself/himself
     - $carer_subject + rambling/babbling/mumbling/vacant/dazed/agitated
-    - out of it
+    - im/shes/hes/is/seems/feel/bit/completely/totally/really/so out of it
     - not with it
-    - not know where/who
+    - not know where/who ! where/who my/the/to/you/it/they/else
     - not know ... own name
     - =thinks its/it/shes/hes + $number/still/year/young/morning
     - skin/$leg + blotchy/patchy/lacy + cold/purple/blue
@@ -232,13 +259,13 @@
     - $urine + not since ... yesterday/morning/night
     - last $urine + yesterday
     - not been + $toilet/$urine + $all_day
-    - $carer_subject ... not know/recognise/recognize/understand ... name/me/us/day/home
+    - $carer_subject ... not know/recognise/recognize/understand ... name/me/us/day/home ! what/how to
     - speaking/saying ... nonsense/strange/odd/weird things
     - not/cant tell ... where i am
     - cant stay awake + $carer_subject
     - drifting/slipping in and out
     - going/gonna/about to die + tonight/now/help ! $afraid
-    - think im dying
+    - think/$afraid im/shes/hes =dying
     - knees/$leg/skin + purple + patches/blotchy/mottled
     - seeing/hearing ... people/animals/spiders/voices + not there
     - $carer_subject + drifting/nodding off + keeps/mid
@@ -263,13 +290,13 @@
     - $carer_subject + cant/not remember + name/where/who
     - away with the fairies + $carer_subject
     - bp/systolic + low/dropped/dropping + $dizzy/clammy/unwell
-    - not/cant know/tell/say/remember/think ... what/which year/month
+    - not/cant/no know/tell/say/remember/think/idea/clue ... what/which year/month
     - cant think/remember/work ... where/who i/she/he am/is
     - $carer_subject + mixed/mixing up + people/names/words/days
     - not like =her/=him ! i not
     - acting/seems/behaving drunk/drugged/stoned/confused/bizarre/crazy
     - =seeing/=sees spiders/insects/bugs/ghosts/faces/figures/shadows
-    - $carer_subject + vague/spaced/vacant/blank/lethargic/unreachable/zoned ! about
+    - $carer_subject + vague/=spaced/vacant/blank/lethargic/unreachable/=zoned ! about
     - slow/slower to answer/respond/react ! nurse/team/app/hospital/clinic
     - shouting/talking/waving at/to nobody
     - zero $urine
@@ -278,7 +305,7 @@
     - $carer_subject + $worsening
     - talking double dutch
     - talking/speaking + gobbledygook/riddles/drivel/garbage/crazy/strangely
-    - not know/recognise/recognize ... own house/home/family/daughter/son/husband
+    - not know/recognise/recognize ... own house/home/family/daughter/son/husband/kitchen/bedroom/street/room/wife
     - $carer_subject + cant ... work/figure out how
     - thinking/mind/thoughts + $odd/jumbled/scrambled + $recently
     - like corned beef
@@ -289,6 +316,37 @@
     - $carer_subject + not/cant follow/understand + me/say/saying/anything ! how/feel
     - not know me/us + $carer_subject
     - skin + purple/purplish + pattern/patches/gone ! bruise/$radiotherapy
+    - hear/heard/hearing voices
+    - $cannot/no/not ... sense/word out of/from her/him
+    - $carer_subject + talking/chatting/speaking to + died/dead/late/nobody
+    - $carer_subject + not know how ... got
+    - $carer_subject + trying/tried/tries + call/phone/ring/eat/drink + with/from ... remote/shoe/brush
+    - $carer_subject + asleep/sleeping/slept + 18/19/20/22/24/twenty hours
+    - knees/$leg/skin + like marble
+    - bp/systolic/pressure + 60/65/70/75/80/85 + $dizzy/faint/clammy/weak
+    - lost/missing + chunk/hours/gap & no memory/recollection
+    - $carer_subject + =seeing/=sees ... children/people/animals/man/cats/someone + corner/room/wall/ceiling/bed
+    - people/things/animals/someone who/that not there
+    - walls/wallpaper/ceiling + melting/crawling/breathing
+    - $carer_subject + paranoid/aggressive/combative + $sudden/$recently
+    - stares/staring/looks/looking through me/us
+    - $carer_subject + asked/asks/asking + where + $twice_or_more
+    - saying/says/talking + make/makes no sense
+    - called/calls/calling me by + name + $carer_subject
+    - $carer_subject + talking/speaking/chatting to wall/wardrobe/ceiling/curtains/furniture/lamp/nobody ! like
+    - $carer_subject + glassy/glazed
+    - $carer_subject + cant/not tell/say/give ... address/name/date/age
+    - $carer_subject thinks im nurse/doctor/stranger/mother/mum/sister/someone/intruder
+    - $carer_subject + no idea/clue where/who
+    - im/body/organs/shes/hes shutting down
+    - $carer_subject + convinced/insists/thinks + there + men/people/someone/strangers/insects/children + garden/house/room/bed
+    - $carer_subject + calling/asking for + mum/mother/mam ! i/me
+    - $carer_subject not all there
+    - barely/hardly with it
+    - $carer_subject =thinks hes/shes/were on/at/in ship/train/airport/school/hotel/war/prison/work
+    - $carer_subject + not know which room/house/town
+    - nobodys/nobody/noone home + $eye/lights
+    - $carer_subject + called/calls ... by ... name ! me by my
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'

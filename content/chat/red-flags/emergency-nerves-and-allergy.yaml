@@ -34,7 +34,7 @@
     - gone/went/going blind
     - cant see + $eye/properly
     - vision/sight + black/dark/curtain
-    - speech/=speaking ! $fine/wedding/therapy/to/with ?
+    - speech/=speaking ! $fine/wedding/therapy/to/with ! your/you/english/french/spanish/chinese/german ?
     - my/her/his =vision/=sight/eyesight ! $fine ?
     - sound/sounds drunk
     - half ... face/body
@@ -81,7 +81,7 @@
     - $headache + hammer/axe/thunder/explosion/clap
     - dribble/dribbling/drool/drooling/spills/leaks + corner/side + mouth
     - face + feels/looks $odd ! skin/$rash/eyebrow
-    - shutter/curtain/veil/blind + over/across/down + $eye/vision/sight
+    - shutter/curtain/veil/blind/shade/shadow + over/across/down + $eye/vision/sight
     - falling/slipping/dropping + left/right/one =hand + $sudden/face/morning
     - cant close/shut ... $eye
     - lost ... use of ... $arm/=hand/$leg/side
@@ -91,10 +91,10 @@
     - $eye =gone/=went/=going dark/dim/grey/gray
     - cant work/control/operate ... left/right =hand/$arm/$leg
     - cant control ... =hand/$arm/face
-    - everything/vision/sight is/looks/gone double
+    - everything/vision/sight is/looks/gone/went double
     - thunderclap
-    - $headache + bomb/lightning/bolt/bat/gunshot/instantly
-    - pupil + huge/dilated/blown/larger/big
+    - $headache + bomb/lightning/bolt/thunderbolt/bat/gunshot/instantly
+    - pupil + huge/dilated/blown/larger/big/massive/enormous
     - smile + $one_side/half/$odd
     - =one/left/right =hand/$arm/$leg + clumsy/useless/uncoordinated/floppy/dragging + $recently
     - lip/tongue/cheek + $numb + $arm/=hand/$one_side
@@ -111,6 +111,20 @@
     - $nonsense comes/came/coming
     - know ... want to say & cant/wont/wrong & $recently
     - aphasia/dysphasia
+    - $arm/=hand + dead/$weak & mouth/face/speech + $odd
+    - light/lights + $pain/bear/stand/bright & neck $stiff
+    - running/runs/dribbling/falls out + corner/side of mouth
+    - left/right/one half/side + disappeared/vanished/missing/blank ! hair/eyebrow/$breast
+    - bp/pressure + 180/185/190/195/200/205/210/220/230
+    - light/lights + $pain/bear/stand/bright & $stiff neck
+    - blood pressure + 180/185/190/195/200/205/210/220/230
+    - left/right/=one =hand/$arm + wont/cant & words/speech + slow/thick/$odd/mushy
+    - half of everything + missing/gone/blank/dark
+    - two of everything ! pack/buy/bought/need
+    - =staggering/=lurching/=veering ! $belly/$heart/cost/price
+    - $sudden + bang/pop/explosion + head
+    - cheek + droop/sagged/dropped/slack
+    - im/shes/hes/keep/started =seeing two/2 ! doctors/nurses/people/friends/consultants/specialists/therapists/surgeons/oncologists
   sources:
     - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'
     - 'American College of Cardiology: Stroke, signs and symptoms. https://www.cardiosmart.org/topics/stroke/signs-and-symptoms'
@@ -144,13 +158,24 @@
     - whistling + breath/$chest
     - nettle rash
     - throat + swelling/closed/narrow/squeezed/shrinking
-    - voice + hoarse/squeaky/croaky + $sudden/$rash/$swollen/$itchy
+    - voice + hoarse/squeaky/croaky + $sudden/$rash/$swollen/$itchy/swallow
     - weals/wheals/urticaria/angioedema
     - lip/tongue + twice/double/enormous/ballooning/trout
     - $eye + puffed/puffy/swelled + shut/closed
     - allergic + $itchy/$dizzy/$rash/$swollen + $medicine/$recently
     - $mouth + $eye + $swollen
     - airway/windpipe/uvula + small/narrow/$tight/closing/$swollen/blocked
+    - throat going ?
+    - tongue + filling/fills + mouth
+    - strangled/throttled + feel/like
+    - =hands round/around neck/$throat
+    - $throat + closing/$tight/narrowing/constricted/$swollen/shut
+    - lip/tongue/$throat + $numb/$itchy & infusion/drip/carboplatin/antibiotic
+    - lip + like ... filler/botox/sausages
+    - eyelid/eyelids + $swollen & $itchy
+    - $rash + racing/spreading & $dizzy/faint
+    - $throat/tongue + $itchy/$odd & $swollen/hives/$itchy
+    - mouth + $swollen ! ulcer/gum
   sources:
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'
 
@@ -201,7 +226,7 @@
     - $leg + $odd + $back
     - $leg + buckled/crumpled/giving
     - not/cant ... stand/walk + anymore/unaided/properly/own
-    - walking like ... drunk
+    - walking like ... drunk/puppet/marionette
     - $urine + just/keeps ... running/pouring/coming out
     - $urine/$stool ... in/the bed
     - not make it to $toilet + $back/$leg
@@ -240,6 +265,14 @@
     - =walking/gait + $odd/wobbly/unsteady + $recently ! feet
     - furniture/walls/frame + walk + $recently
     - $numb + wipe/wiping
+    - not realise/realize/know/notice/feel ... been/gone/went to $toilet
+    - =feet/$leg + dead/$numb + climbing/rising
+    - $stool/$urine + never/not felt it
+    - $weak + both $arm
+    - new/$sudden weakness + $arm/=hand
+    - $leg =turned/=gone to string/jelly/water/rubber/mush
+    - $numb + where ... sit
+    - lift $leg + with my =hands
   sources:
     - 'Macmillan Cancer Support: Metastatic spinal cord compression. https://macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/metastatic-spinal-cord-compression'
     - 'Royal National Orthopaedic Hospital: MSCC patient information. https://www.rnoh.nhs.uk/services/spinal-surgical-unit/metastatic-spinal-cord-compression/mscc-patient-information'
@@ -264,7 +297,7 @@
     - =fits/=fitting + $carer_subject ! bra/wig/clothes/nothing
     - went/gone rigid/stiff + shaking/jerking/twitching
     - whole body + jerking/twitching
-    - =seizing/=seized ! up
+    - =seizing/=seized ! up/$joint/shoulder/$back
     - bit/bitten tongue + lost/woke/floor/minutes/remember
     - lost ... minutes + remember/blank/staring
     - twitching/jerking/shaking/thrashing + unresponsive/$floor/foaming/rigid/eyes
@@ -293,6 +326,11 @@
     - =jerked/=twitched/=shook + minute/minutes/seconds
     - i/she/he =fitted ! in/into/$line/bra/wig/for
     - =fit/=fits + lasted/lasting
+    - $eye rolled/rolling + $stiff/rigid/shaking/jerking/$carer_subject ! at
+    - whole body + $jerking
+    - bit/bitten/chewed tongue & $jerking/wet/woke
+    - $carer_subject saw/says/said/found ... $jerking
+    - stare/stared/staring + $jerking/$shaking
   sources:
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
 
@@ -314,7 +352,7 @@
     - lost/losing/loss consciousness
     - keeled over
     - $cannot wake/rouse/waken ! up in morning
-    - wont/not wake/waking ! up in/at night/morning
+    - wont/not wake/waking ! up in/at night/morning ! not wake me
     - cant keep her/him awake
     - $carer_subject + drowsy/floppy
     - $carer_subject ... not responding/answering/reacting ! treatment/chemo
@@ -345,9 +383,9 @@
     - legs went + $floor
     - everything went grey/gray/white/blank
     - lights went out + me/i/she
-    - =swooned/=keeled/=blacking/=collapsing
+    - swoon/=keeled/=blacking/=collapsing
     - $carer_subject + =slumped/unarousable/comatose/limp
-    - cant get ... her/him ... wake/respond/awake/round
+    - $cannot get ... her/him ... wake/respond/awake/round/stir
     - no response + $carer_subject/her/him
     - $carer_subject + barely/hardly awake/stirs/responds/responding/wakes
     - wont/not stir/rouse
@@ -375,6 +413,17 @@
     - no idea how ... got there
     - next i/she/he knew
     - next thing i/she/he knew/remember
+    - one minute + next + $floor/ceiling
+    - $carer_subject + only =groans/=grunts/=moans/=mumbles/=groaning/=grunting
+    - $carer_subject =crumpled
+    - =came to with/on/in ! $hospital/clinic
+    - $fell + not/wont answer/respond/move
+    - $cannot get ... her/him ... open eyes
+    - i/she/he =dropped in/at/on queue/street/shop/kitchen/bathroom/shower/garden/work
+    - vision/sight greyed/grayed/blacked/tunnelled/tunnels
+    - =lights out in/on/at + bathroom/kitchen/toilet/shower
+    - not remember & on $floor
+    - wont/not respond/responding to me/us/voice/name ! app/text/email/message/nurse/team/clinic
   sources:
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
     - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'

@@ -36,6 +36,8 @@
     - $hot + shake/shaking/trembling + body
     - burning/=boiling/roasting/red hot + $pain/ill/unwell/over ! $flush/$hands_or_feet
     - fire/furnace/radiator + to touch
+    - burning/=boiling =hot !! $flush/$hands_or_feet/night/weather ?
+    - =cooking/roasting/baking from inside + $pain/$unwell
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
@@ -85,7 +87,7 @@
     - cold sweat
     - unwell
     - feel/felt/really/very/so/look/seem/quite =ill/=poorly
-    - feel/felt dreadful/awful/terrible/rotten/rough/horrendous/lousy ! about/for/guilty ! throat/skin/tongue/hair/scalp/scar/nail/mouth feel
+    - feel/felt =dreadful/awful/terrible/rotten/rough/horrendous/lousy ! about/for/guilty ! throat/skin/tongue/hair/scalp/scar/nail/mouth feel
     - not feel/feeling/look well/right
     - feel like death
     - something + seriously/badly wrong
@@ -95,14 +97,14 @@
     - feel/felt/im freezing
     - cant/wont stop =shaking/trembling
     - =shaking/trembling/shaky ?
-    - goosebumps/shuddering
-    - never felt this/so ill/bad/awful/unwell/sick
+    - goosebumps/shuddering/goosepimples
+    - never felt this/so ill/bad/awful/unwell/sick/poorly/rough/terrible
     - getting/got/going worse/downhill + fast/quickly/hour/rapidly
     - feel/felt very/really/so bad ! about/for/guilty
     - something not right
     - =ill/=poorly + $carer_subject/chemo ?
     - sweat/sweaty/sweating/=boiling/$hot + freezing/icy ! $flush
-    - feel/felt ghastly/grim/horrible/wretched/shocking/dire ! about/for/guilty/look
+    - feel/felt ghastly/grim/=horrible/wretched/=shocking/dire ! about/for/guilty/look
     - feel/felt like ... flu/dying
     - cold to the bone
     - bones/teeth rattling
@@ -134,6 +136,15 @@
     - $worsening + hour/hours/minute/fast/quickly/rapidly
     - cold/freezing/chilled to core/bones/marrow
     - cold/freezing inside + $pain/ill/shaky
+    - $unwell for $number/two/three/four/days/hours/last/past
+    - teeth + rattling/going/clattering/knocking + $cold
+    - freezing/frozen + achy/achey/aching ! $hands_or_feet/shoulder/cap/scalp
+    - $shaking + $cold/blanket/duvet/sweat/aching ! cap/$flush
+    - goose bumps/pimples
+    - feel/felt really/very/so/seriously =off/peculiar ! food/about/balance
+    - need a and e
+    - $hot/=boiling/roasting then $cold ! $flush
+    - $cold + hit by bus/truck
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -174,10 +185,30 @@
     - kidney + $pain
     - $joint + $hot/$red + $swollen
     - dog/cat + bit/bitten + me/$arm/=hand/finger
-    - =boil ! to =boil
+    - a/this/the/big =boil ! to/on ... =boil
     - toenail/fingernail/cuticle/toe/finger + oozing/pus/=infected/festering
-    - cut/bite/graze/blister/scratch + gone/turned/looks nasty/bad/yellow/green/septic
+    - $skin_break + gone/turned/looks nasty/bad/yellow/green/septic/manky/funny
     - =sore/ulcer/blister/toe + smelly/oozing/pus/festering ! $mouth
+    - $skin_break + $red/$hot/$swollen/$oozing/puffy/throbbing/nasty/tender & $low_immunity
+    - nail/toenail/fingernail/toe/finger/thumb/gum/patch/=area/=crack/heel/pile + $red/$swollen/$oozing/throbbing & $low_immunity
+    - $skin_break + $red/$hot + $swollen/puffy/$pain/bigger/ring/$tight ! $radiotherapy/$flush/face
+    - $skin_break + $red + $hot ! $radiotherapy
+    - $skin_break + $oozing/throbbing/festering/=septic ! smell
+    - $skin_break + not/wont heal
+    - whitlow/paronychia/carbuncle/impetigo/sinusitis/strep/mrsa/conjunctivitis
+    - sinus/sinuses + $pain/green/yellow
+    - $swollen/lump + $pain + back passage
+    - $swollen/lump + $pain + anus/bum/bottom/rectum
+    - got/have/caught/streaming/stinking a/heavy =cold & $low_immunity ! $relative/husband
+    - covid test + positive/lines
+    - tested positive ! gene/brca/receptor/her/pregnancy/node
+    - $skin_break + full/filled + yellow/green/white
+    - $eye + glued/gummed/stuck/crusted + green/yellow
+    - glands up/$swollen + swallow/throat
+    - finger/toe/thumb + fat/$swollen/puffy + round/around/by/beside nail
+    - =sore on + smell/$oozing ! $mouth
+    - swallowing razor/glass/knives
+    - =boil/=boils under/on/in/near $body_part/groin/bum/bottom
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'University Hospitals Birmingham NHS Foundation Trust: Acute Oncology Service. https://www.uhb.nhs.uk/services/cancer/patients-and-visitors/acute-oncology-service-aos'
@@ -194,19 +225,19 @@
   keywords:
     - $wound/$line + $red/$hot/$oozing/pink
     - $wound + $swollen/throbbing ! squishy/sloshing/seroma
-    - $line + $swollen/$pain/burning/stinging/blister
+    - $line + $swollen/puffy/$pain/burning/stinging/blister
     - scar + $hot/$oozing/angry/inflamed
     - scar + $red + $swollen/spreading/$pain
     - $arm/$breast/$armpit + $red/$hot ! $rash !! $radiotherapy
     - $arm/$breast/$armpit/=hand/skin + $red + $hot + $swollen
     - $breast/$armpit + pus/oozing/=infected
     - cellulitis/mastitis
-    - red streak/=line/=lines/track
+    - red streak/=line/=lines/track/stripe/trail
     - $red + spreading/creeping/tracking
     - $breast + $swollen + $sudden/quickly/rapidly
     - haematoma/hematoma
-    - $line/$wound + $odd/yellow/green/crusty/wet/soaked/fluid/sticky/lump/cloudy/pink/fire ! bruise/dissolved
-    - $line/$wound ! closed/when/shower/swim/removed/removal/flush/change/fitted/charging/dissolved/$fine !! its/it/all/theyre $fine ?
+    - $line/$wound + $odd/yellow/green/crusty/wet/soaked/fluid/sticky/lump/cloudy/pink/fire ! bruise/dissolved ! squishy/sloshing/seroma/collecting/$numb
+    - $line/$wound ! closed/when/shower/swim/removed/removal/flush/change/fitted/charging/dissolved/$fine !! its/it/all/theyre $fine !! pleased/happy/glad/relief ! put/putting in ! wear/getting/having/sleep/bra/seatbelt ! accessed ! where $wound was ! knit/crochet/sew ?
     - $wound + more/worse/increasing + $pain
     - scar + yellow/green
     - $arm/$breast + $red + $hot
@@ -225,6 +256,11 @@
     - $red + past/beyond/outside ... line/mark/outline
     - $red + $worsening/bigger/growing ! $radiotherapy/$hands_or_feet
     - expander/flap/seroma + $red/$hot/$oozing
+    - trouble/problem/issue with $line/$wound
+    - spread/spreading/gone ... past/beyond/outside ... =line/mark/outline
+    - hard + purple/black & $breast
+    - $swollen/stinging/burning + where ... drip/cannula/needle was
+    - scar + puffy/$swollen + burning/throbbing
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
@@ -241,17 +277,17 @@
     - Rest the arm on that side.
   keywords:
     - $wound/scar + open/opened/reopened/split/burst/gaping/popped/apart/undone/hole/separating/ripped/torn
-    - $line/=drain/stitch ... fell/fallen/came/come/coming/pulled/slipped out/loose
+    - $line/=drain/stitch ... fell/fallen/pulled/slipped out/loose
     - $wound/scar/nipple/flap + black
     - implant + exposed/showing/poking
     - dehiscence
     - $wound/scar + not/wont heal/healing/close/closing
     - $wound/scar + gap/edges/unzipped
     - see inside + $wound/scar
-    - $line + out/cracked/split/snapped/longer/moved ! taken/removed/when
-    - see + implant/expander
+    - $line + out/cracked/split/snapped/longer/moved ! taken/removed/when !! happy/relief/hooray/finally
+    - see + implant/expander/mesh
     - cut + open/opened/gaping/apart + $surgery/$breast
-    - $wound/scar + unravelled/unravelling/parted/parting/splitting/bust/busted/gape/tore/crater
+    - $wound/scar + unravelled/unravelling/=parted/=parting/splitting/bust/busted/gape/tore/crater
     - $wound/scar + given/gave/giving way
     - $wound/scar + come/came/coming/pulling away/unstuck
     - see + flesh/fat/tissue/muscle + $wound/scar
@@ -267,6 +303,14 @@
     - hole/gap/opening/split + opened/appeared/formed + $surgery/$breast/$armpit
     - pulled/yanked/ripped/tugged/knocked/tore $line/$wound out/open/loose
     - $line/=drain + dislodged/disconnected/displaced
+    - new/reconstructed/rebuilt $breast + dark/dusky/black/purple/blue/cold
+    - edges + pulled/pulling/come/coming away
+    - tube fell/fallen/came/come/pulled/slipped out
+    - felt pop/rip/tear + gap/hole/open
+    - $line + cracked/split/snapped/broke/kinked
+    - $line/=drain/stitch ... came/come/coming loose
+    - $line/=drain/stitch ... came/come/coming out ! when do/does/will/can ! =come/=coming out tomorrow/next/soon ! at clinic !! neat/healed/healing/happy/relief/hooray/finally !! clean and dry
+    - skin + expander/implant + black/dusky
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'

@@ -35,6 +35,9 @@
     - coughing fit
     - orthopnea/orthopnoea/bronchitis
     - $lack breath
+    - dry/new/tickly bark/hack
+    - =pant + stairs/walk/hill
+    - cant ... stairs + without sitting/stopping/resting
   sources:
     - 'US Food and Drug Administration: FDA warns about rare but severe lung inflammation. https://www.fda.gov/drugs/fda-warns-about-rare-severe-lung-inflammation-ibrance-kisqali-and-verzenio-breast-cancer'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -50,7 +53,7 @@
     - Take off rings or anything tight.
     - Call the emergency services if you become breathless or have chest pain.
   keywords:
-    - dvt/thrombosis/clot
+    - dvt/thrombosis/clot !! none of those/these signs/symptoms
     - calf + $swollen/$hot/$red/hard/$tight/bigger
     - calf + $pain ! cramp
     - $leg + $swollen
@@ -80,7 +83,13 @@
     - $leg + fat + $pain/$hot/=one
     - $arm + fat/huge/enormous/massive + $pain/$sudden/$hot
     - $arm/$leg/=hand/foot + dusky/mauve/bluish
-    - ankle/foot/$leg/$arm is/gone double/doubled
+    - ankle/foot/$leg/$arm is/gone/has double/doubled
+    - =toes/=toe/=fingers/=finger/foot =gone/=turned/=turning/=going/=are black/blue/purple ! nail
+    - left/right/=one + leg + $tight + other/left/right
+    - lower leg + $tight/tender/hard
+    - sock/shoe/boot + cutting/digging/$tight + just/only ... left/right/=one
+    - $leg + $tight + just/only/on =one
+    - =one ankle/knee + vanished/disappeared
   sources:
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
@@ -131,6 +140,7 @@
     - $rash/dots + red pen/biro/ink/marker
     - $stool + dark + metallic/smell/coffee
     - hematuria/haematuria/melena/melaena/epistaxis/hematochezia
+    - pillow/sheets/bowl/pan was/is/were/went/full red/crimson
   sources:
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -147,17 +157,17 @@
   keywords:
     - palpitation/arrhythmia/tachycardia/afib
     - $heart + racing/pounding/fluttering/skipping/irregular/fast/faster/rapid/thumping/hammering/uneven/erratic/jumping/missing/funny/high/crazy/flipping/quickly
-    - chest + fluttering/pounding/thumping
+    - chest + fluttering/fluttery/pounding/thumping
     - pulse/rate/hr + $fast_pulse
     - ankle/=feet + $swollen/balloon/huge ! peeling/sole
     - gained/put/up + kg/kilo/lb/lbs/pound/stone + =days/=week/overnight/weekend
     - $sudden/rapid/rapidly + weight gain
     - $heart + $odd/beat/beating/banging/flutter/mad/mile/slow/galloping
     - heartbeat/=pulse ! $fine/$resting_pulse ?
-    - heart rate ! $fine/exercise ?
+    - heart rate ! $fine/exercise/$resting_pulse ?
     - ankle + disappeared/dent/pitting
     - $heart + dozen/clappers/overdrive/thudding/hundred/speeding/quick
-    - $heart all over the place
+    - $heart all over the place/shop
     - heart going ?
     - $heart + out of ... chest
     - $heart + flip/flop/somersaults/bird/butterfly/drum/pausing/pauses/stuttering/lurching/bonkers/berserk/haywire/wild/nuts
@@ -166,7 +176,7 @@
     - ankle + elephant/puddings/spilling/bulging
     - $heart + train/racehorse/jackhammer/drum/rabbit/hummingbird + like
     - $heart + wont/not slow/settle/calm
-    - kg/kilo/lb/lbs/pound + up/gained/heavier/put + since monday/tuesday/wednesday/thursday/friday/saturday/sunday/yesterday
+    - $weight_unit + up/gained/heavier/put + since monday/tuesday/wednesday/thursday/friday/saturday/sunday/yesterday
     - ankle + vanished/gone + have/my ! over/$pain/$stiff
     - $leg/ankle/=feet + filling/full/filled + fluid/water
     - $heart + stopping/stops/stalling/misfiring/quivering
@@ -177,6 +187,11 @@
     - $weight_unit + heavier/gained/gain/more/extra/jumped + $few_days ! lost/lose/lift/cost
     - weight/scales + jumped/shot/leapt/rocketed/soared + $few_days
     - =palps/bradycardia/fibrillation/=ectopics
+    - racy/speedy/jumpy/fluttery $heart
+    - thudding/pounding/thumping/fluttering in throat/neck
+    - $heart + out of rhythm/sync
+    - =flutters/=fluttering + $dizzy/faint
+    - $heart + like machine gun
   sources:
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
     - 'Macmillan Cancer Support: Effects on the heart. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/effects-on-the-heart.html'

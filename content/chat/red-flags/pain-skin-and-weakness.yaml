@@ -29,6 +29,10 @@
     - backbone/vertebra/vertebrae + $pain
     - $back + never/not/wont lets/eases/stops/goes
     - $back + different/stronger/deeper/relentless/gnawing
+    - $pain + between shoulders
+    - niggle/$pain + wrap/wraps/goes/spreads round/around + sides/front/rib
+    - like ... corset/girdle + round/around/rib
+    - $back + $pain & =feet/$leg + clumsy/fizzing/unsteady/dragging
   sources:
     - 'Macmillan Cancer Support: Metastatic spinal cord compression. https://macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/metastatic-spinal-cord-compression'
     - 'Royal National Orthopaedic Hospital: MSCC patient information. https://www.rnoh.nhs.uk/services/spinal-surgical-unit/metastatic-spinal-cord-compression/mscc-patient-information'
@@ -43,7 +47,7 @@
     - Photograph the rash and check your temperature.
     - Tell them if your mouth or eyes are sore too.
   keywords:
-    - blister/blistering/blistered ! shoe/pack
+    - blister/blistering/blistered ! shoe/pack/trainers/sandals/=boots
     - skin + peeling/coming/sloughing off ! $hands_or_feet !! $radiotherapy
     - $rash + spreading/everywhere/$severe/peeling/painful/raw
     - $rash/peeling + all over
@@ -70,6 +74,8 @@
     - $rash + now + $belly/$leg + and
     - sloughing
     - $rash + moving/travelling/climbing/extending
+    - =sores/ulcer + $eye/$mouth & $rash
+    - skin peeling + $widespread
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
@@ -131,7 +137,7 @@
     - $weak + $cannot ... stand/up/lift/move
     - cant get out of bed ! mood/depressed/sad/motivation/stiff
     - cant get up ! stairs/morning
-    - cant lift head
+    - cant lift/raise head
     - $headache/$weak & $immunotherapy
     - $tired + $severe/extremely & $immunotherapy
     - no strength + stand/walk/up/lift
@@ -166,6 +172,9 @@
     - so $tired + cant get/stand/walk + $toilet/bed/up
     - need/needs/needed help to sit/stand
     - no/not ... energy to stand/sit/drink/speak
+    - too heavy/weak/$tired to lift/hold ... spoon/fork/cup/head
+    - stuck on $floor
+    - need/needs =carrying
   sources:
     - 'Society for Immunotherapy of Cancer: Side effects. https://www.sitcancer.org/connectedold/p/patient/resources/side-effects'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
@@ -230,6 +239,15 @@
     - =fell/=fallen off ... stool/chair/bed/bike/ladder/step/horse
     - rib/$arm/$leg/hip/wrist/ankle/bone/foot + broken/fractured/snapped ! skin/nail/out/sleep/vein/$afraid
     - =had/=took fall/tumble/spill ! hair/out
+    - $belly + $pain + cant straighten/stand/move/walk
+    - knife/dagger/poker in $belly/side
+    - $sudden + agony
+    - wrist/ankle/$arm/$leg + $odd shape/angle + $fell/trip/fall
+    - $twice_or_more + =fell/=fallen/=falls ! hair/nail/asleep
+    - =howling/=writhing ! wind/dog/$laughter
+    - $pain + on all fours
+    - =fell/=fallen twice/again ! hair/nail/asleep/weight/count/level
+    - $belly + $pain + like labour/labor/childbirth/contractions
   sources:
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'

@@ -11,6 +11,7 @@ import { splitWords } from './text/splitWords';
 import { DRUG_AND_SUPPLEMENT_NAMES } from './vocabulary/drugNames';
 import { DRUG_QUESTION_KEYWORDS, MEDICINE_KEYWORD } from './vocabulary/drugQuestions';
 import { FIXED_EXPRESSIONS } from './vocabulary/fixedExpressions';
+import { MASKED_PHRASES } from './vocabulary/maskedPhrases';
 import { SUBJECT_GROUPS } from './vocabulary/subjectGroups';
 import { WORD_GROUPS } from './vocabulary/wordGroups';
 
@@ -61,6 +62,7 @@ function listVocabulary(topics: readonly ChatTopic[]): string[] {
     ...DRUG_AND_SUPPLEMENT_NAMES,
     ...DRUG_QUESTION_KEYWORDS,
     ...FIXED_EXPRESSIONS,
+    ...MASKED_PHRASES,
     ...FILLER_WORDS,
     ...Object.values(SUBJECT_GROUPS),
   ];
@@ -79,6 +81,7 @@ export function createChatIndex(topics: readonly ChatTopic[]): ChatIndex {
       phrases: splitList(list).map(parsePhrase),
     })),
     fixedExpressions: FIXED_EXPRESSIONS.map(parsePhrase),
+    maskedPhrases: MASKED_PHRASES.map(parsePhrase),
     drugQuestionKeywords: DRUG_QUESTION_KEYWORDS.map(parseKeyword),
     medicineKeyword: parseKeyword(MEDICINE_KEYWORD),
     spelling: createSpellingIndex(listVocabulary(topics)),

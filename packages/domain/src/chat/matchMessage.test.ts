@@ -163,6 +163,28 @@ describe('negation', () => {
   });
 });
 
+describe('masked phrases', () => {
+  const maskedIndex = createChatIndex([
+    createTopic('body-image', ['confidence']),
+    createTopic('collapse', ['collapsed'], 'emergency'),
+  ]);
+
+  it('hide a figure of speech from red flags only', () => {
+    expect(matchMessage('my confidence has collapsed', maskedIndex).topics).toMatchObject([
+      { id: 'body-image' },
+    ]);
+  });
+
+  it('keep a literal use of the same word', () => {
+    expect(matchMessage('my confidence has collapsed and I collapsed', maskedIndex).urgent).toBe(true);
+  });
+
+  it('stop a request for reassurance from excluding a red flag', () => {
+    const topics = [createTopic('chest-pain', ['$chest ! $fine'], 'emergency')];
+    expect(matchMessage('chest buzzing is that normal', createChatIndex(topics)).urgent).toBe(true);
+  });
+});
+
 describe('drug questions', () => {
   it.each(['what dose is right', 'should I take zorbitex', 'ibuprofin ok?', 'I want to stop chemo'])(
     'declines "%s"',

@@ -4,16 +4,19 @@ import uniq from 'lodash/uniq';
 
 import type { ChatIndex } from './chatIndex';
 import { URGENCY_LEVELS, type ChatTopic } from './chatTopic';
-import type { AnalysedMessage } from './keywords/analyseMessage';
+import { denyMaskedPhrases, type AnalysedMessage } from './keywords/analyseMessage';
 import type { Span } from './keywords/findPhrase';
 import { matchKeyword } from './keywords/matchKeyword';
+import type { Keyword } from './keywords/parseKeyword';
 import { isEverydayUsage } from './keywords/unrelatedSubject';
 import { FILLER_WORDS } from './text/functionWords';
 
-interface TopicHit {
+export interface TopicHit {
   topic: ChatTopic;
   /** The content words that the topic's keywords hit. Their number is the topic's score. */
   wordIndexes: number[];
+  /** True if only fallback keywords have a hit. */
+  isFallback: boolean;
 }
 
 function listContentWordIndexes(spans: Span[], message: AnalysedMessage): number[] {
@@ -30,13 +33,16 @@ function findTopicHits(message: AnalysedMessage, index: ChatIndex): TopicHit[] {
   const candidates = new Set(
     [...message.occurrences.keys()].flatMap(term => index.keywordsByFirstTerm.get(term) ?? []),
   );
-  const matches = index.entries.map(({ topic, keywords, fallbackKeywords }) => ({
-    topic,
-    keywordHits: keywords
-      .filter(keyword => candidates.has(keyword))
-      .map(keyword => matchKeyword(keyword, message)),
-    fallbackSpans: fallbackKeywords.flatMap(keyword => matchKeyword(keyword, message)),
-  }));
+  const redFlagMessage = denyMaskedPhrases(message);
+  const matches = index.entries.map(({ topic, keywords, fallbackKeywords }) => {
+    const findSpans = (keyword: Keyword): Span[] =>
+      matchKeyword(keyword, topic.redFlag ? redFlagMessage : message);
+    return {
+      topic,
+      keywordHits: keywords.filter(keyword => candidates.has(keyword)).map(findSpans),
+      fallbackSpans: fallbackKeywords.flatMap(findSpans),
+    };
+  });
   const getClauseIndex = (span: Span): number | undefined => message.clauseIndexes[span.start];
   const firstSpans = matches.flatMap(match => match.keywordHits.flatMap(spans => spans.slice(0, 1)));
   // A denied complaint also accounts for its clause: "no pain in my chest" must not fall back to "chest".
@@ -52,6 +58,7 @@ function findTopicHits(message: AnalysedMessage, index: ChatIndex): TopicHit[] {
       return {
         topic,
         wordIndexes: listContentWordIndexes([...keywordHits.flat(), ...countedFallbackSpans], message),
+        isFallback: keywordHits.flat().length === 0,
       };
     })
     .filter(hit => hit.wordIndexes.length > 0);
@@ -72,7 +79,7 @@ function isOffTopic({ topic, wordIndexes }: TopicHit, message: AnalysedMessage):
 }
 
 /** Red flags by urgency, whatever their score; then the other topics by score and by order of mention. */
-export function rankTopics(message: AnalysedMessage, index: ChatIndex): ChatTopic[] {
+export function rankTopics(message: AnalysedMessage, index: ChatIndex): TopicHit[] {
   const hits = findTopicHits(message, index).filter(hit => !isOffTopic(hit, message));
   return sortBy(
     hits.filter(hit => hit.topic.redFlag || !isSubsumed(hit, hits)),
@@ -80,5 +87,5 @@ export function rankTopics(message: AnalysedMessage, index: ChatIndex): ChatTopi
     ({ topic }) => URGENCY_LEVELS.findIndex(level => level === topic.urgency),
     ({ wordIndexes }) => -wordIndexes.length,
     ({ wordIndexes }) => Math.min(...wordIndexes),
-  ).map(hit => hit.topic);
+  );
 }

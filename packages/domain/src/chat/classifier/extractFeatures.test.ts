@@ -25,6 +25,14 @@ describe('extractFeatures', () => {
     expect(listFeatures('cabin fever')).not.toContain('fever');
   });
 
+  it.each(['rattly', 'rattling'])('gives "%s" the same prefix', text => {
+    expect(listFeatures(text)).toContain('ratt-');
+  });
+
+  it('denies a term inside a masked phrase', () => {
+    expect(listFeatures('my confidence has collapsed')).toContain('denied:collaps');
+  });
+
   it('omits number ranges', () => {
     expect(listFeatures('the 39 bus')).not.toContain('$many_tablets');
   });

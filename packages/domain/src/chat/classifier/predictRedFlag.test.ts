@@ -49,6 +49,14 @@ describe('the classifier in matchMessage', () => {
     },
   );
 
+  it('adds nothing when one ordinary topic covers every word', () => {
+    const topics = [
+      createTopic('possible-warning-sign', [], 'urgent'),
+      createTopic('legs', ['calf + red + swollen']),
+    ];
+    expect(matchMessage('my calf is red and swollen', createChatIndex(topics)).urgent).toBe(false);
+  });
+
   it('adds nothing when its topic is not in the index', () => {
     expect(matchMessage('my calf is red and swollen', createChatIndex([])).topics).toEqual([]);
   });

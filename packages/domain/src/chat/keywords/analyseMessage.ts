@@ -11,6 +11,7 @@ import type { Phrase } from './parseKeyword';
 export interface ParsedVocabulary {
   wordGroups: { name: string; phrases: Phrase[] }[];
   fixedExpressions: Phrase[];
+  maskedPhrases: Phrase[];
   spelling: SpellingIndex;
 }
 
@@ -21,6 +22,7 @@ export interface AnalysedMessage extends IndexedWords {
   /** Clauses that name a body part and describe it, which need no word of another clause. */
   completeClauseIndexes: ReadonlySet<number>;
   deniedIndexes: ReadonlySet<number>;
+  maskedIndexes: number[];
   expressionByWordIndex: ReadonlyMap<number, Span>;
 }
 
@@ -73,6 +75,12 @@ function findDeniedWords(message: IndexedWords): Set<number> {
       deniedIndexes.add(end);
     }
   });
+  // "Not short of breath" must not leave "breath" to a fallback keyword.
+  message.occurrences.get('$breathless')?.forEach((end, start) => {
+    if (deniedIndexes.has(start)) {
+      deniedIndexes.add(end - 1);
+    }
+  });
   return deniedIndexes;
 }
 
@@ -84,15 +92,23 @@ export function analyseMessage(words: string[], vocabulary: ParsedVocabulary): A
     words,
     (word, index) => CLAUSE_BREAKS.has(word) || statementEnds.has(index),
   );
-  const expressions = vocabulary.fixedExpressions.flatMap(phrase => findPhrase(phrase, message, DETERMINERS));
+  const findExpressions = (phrases: Phrase[]): Span[] =>
+    phrases.flatMap(phrase => findPhrase(phrase, message, DETERMINERS));
+  const expressions = findExpressions(vocabulary.fixedExpressions);
   return {
     ...message,
     positions: countCumulatively(words, word => !FILLER_WORDS.has(word)),
     clauseIndexes,
     completeClauseIndexes: findCompleteClauses(message, clauseIndexes),
     deniedIndexes: findDeniedWords(message),
+    maskedIndexes: findExpressions(vocabulary.maskedPhrases).flatMap(span => range(span.start, span.end)),
     expressionByWordIndex: new Map(
       expressions.flatMap(span => range(span.start, span.end).map(index => [index, span])),
     ),
   };
+}
+
+/** Returns `message` as red flags read it: the words of its masked phrases count as denied. */
+export function denyMaskedPhrases(message: AnalysedMessage): AnalysedMessage {
+  return { ...message, deniedIndexes: new Set([...message.deniedIndexes, ...message.maskedIndexes]) };
 }

@@ -2,7 +2,17 @@ import { describe, expect, it } from 'vitest';
 
 import { correctSpelling, createSpellingIndex } from './correctSpelling';
 
-const index = createSpellingIndex(['fever', 'chest', 'pain', 'diarrhoea', 'bleeding', 'stroke']);
+const index = createSpellingIndex([
+  'fever',
+  'chest',
+  'pain',
+  'diarrhoea',
+  'bleeding',
+  'stroke',
+  'sweat',
+  'seated',
+  'rigor',
+]);
 
 describe('correctSpelling', () => {
   it.each([
@@ -17,6 +27,14 @@ describe('correctSpelling', () => {
 
   it('restores a missing space', () => {
     expect(correctSpelling('chestpain', index)).toEqual(['chest', 'pain']);
+  });
+
+  it('keeps an inflected vocabulary word that the dictionary lacks', () => {
+    expect(correctSpelling('sweated', index)).toEqual(['sweated']);
+  });
+
+  it('does not correct a name to a short word that sounds alike', () => {
+    expect(correctSpelling('roger', index)).toEqual(['roger']);
   });
 
   it.each(['fewer', 'never', 'chess', 'paint', 'breeding', 'strike'])(

@@ -29,6 +29,8 @@ const MIN_CORRECTED_LENGTH = 3;
 const MIN_CANDIDATE_LENGTH = 4;
 /** In shorter words, a replaced letter too often gives another word or a name. */
 const MIN_SUBSTITUTION_LENGTH = 5;
+/** Short words sound like too many names: "Roger" would become "rigor". */
+const MIN_PHONETIC_LENGTH = 6;
 const MAX_CORRECTED_LENGTH = 24;
 const MIN_COMPOUND_PART_LENGTH = 3;
 
@@ -62,7 +64,9 @@ function createPhoneticKey(word: string): string {
 function createCorrectionTables(words: string[]): CorrectionTables {
   return {
     wordByDeletion: new Map(words.flatMap(word => listDeletions(word).map(deletion => [deletion, word]))),
-    wordByPhoneticKey: new Map(words.map(word => [createPhoneticKey(word), word])),
+    wordByPhoneticKey: new Map(
+      words.filter(word => word.length >= MIN_PHONETIC_LENGTH).map(word => [createPhoneticKey(word), word]),
+    ),
   };
 }
 
@@ -107,10 +111,20 @@ function splitCompound(word: string, { vocabulary }: SpellingIndex): string[] | 
   return undefined;
 }
 
+/** The dictionary lacks some regular forms, and "sweated" must not become "seated". */
+function isInflectedVocabularyWord(word: string, { vocabulary }: SpellingIndex): boolean {
+  const baseForm = word.replace(/(s|ed|ing)$/, '');
+  return (
+    baseForm.length >= MIN_SUBSTITUTION_LENGTH &&
+    vocabulary.has(baseForm) &&
+    stemmer(baseForm) === stemmer(word)
+  );
+}
+
 /** Returns the vocabulary word or words that `word` misspells, otherwise `[word]`. */
 export function correctSpelling(word: string, index: SpellingIndex): string[] {
   const isCorrectable = word.length >= MIN_CORRECTED_LENGTH && word.length <= MAX_CORRECTED_LENGTH;
-  if (!isCorrectable || !isUnknownWord(word, index)) {
+  if (!isCorrectable || !isUnknownWord(word, index) || isInflectedVocabularyWord(word, index)) {
     return [word];
   }
   const correction = findCorrection(word, index);

@@ -7,7 +7,7 @@ const INABILITY_WORDS = createWordSet('cant not never hardly barely');
 const TWO_WORD_CUES = new Set(['negative for', 'ruled out']);
 
 const WORDS_BEFORE_TARGET = createWordSet(`
-  feel feels feeling felt think running being sign signs longer actual actually real
+  feel feels feeling felt think thinking running being sign signs longer actual actually real
   thoughts found obvious visible unusual noticed seen experiencing high raised new other or nor
 `);
 

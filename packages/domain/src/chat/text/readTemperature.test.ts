@@ -58,6 +58,23 @@ describe('readTemperature', () => {
     expect(listLevels(text)).toEqual([]);
   });
 
+  it.each(['mum of two, 39', 'newly diagnosed, 39', '39 and in menopause', '41 next month'])(
+    'reads the bare number in "%s" as an age',
+    text => {
+      expect(listLevels(text)).toEqual([]);
+    },
+  );
+
+  it.each([
+    'queasy, 39',
+    'mum of two, 39 and shivering',
+    'mum of two, temp 39',
+    'mum of two, 38.6',
+    'mum of two, 101',
+  ])('reads the ambiguous number in "%s" as a temperature', text => {
+    expect(listLevels(text)).toEqual(['high']);
+  });
+
   it('reads a temperature that follows a weight', () => {
     expect(listLevels('I weigh 102 and it is 38.2 tonight')).toEqual(['high']);
   });

@@ -17,6 +17,7 @@ const OTHER_UNITS = createWordSet(`
   kg kgs kilo kilos kilograms lb lbs pound pounds stone g grams mg mcg ml cm mm inch inches
   km mile miles metres meters steps percent bpm beats times calories kcal
   more quid bucks pence mph kph mmol dollars euros people th st nd rd
+  things cards emails messages texts guests lengths laps sessions
 `);
 /** A unit in "a 40 day wait", but the start of the next statement in "37.7 day 7" and "temp 39 hour ago". */
 const AMBIGUOUS_UNITS = createWordSet('year y month week day hour minute min s b d dd');
@@ -32,23 +33,33 @@ const OTHER_SUBJECTS: ReadonlySet<string> = new Set([
   ...createWordSet(`
     weigh weighs weighed weighing weight scale scales kg kilos lbs pounds inches cm bmi size waist
     rate sugar glucose haemoglobin hemoglobin hb score scored
-    price cost costs paid pay charged owe room oven weather forecast outside
+    price cost costs paid pay spent charged owe room oven weather forecast outside
   `),
 ]);
 const AGE_PREFIXES = createWordSet('im am shes hes only');
 const READING_PREFIX_PATTERN =
-  /(^|[.,;!?]|\b(its|it is|it was|up to|(3[5-9]|9[7-9]) to|mine is|mine was|mines|measured|reads?|reading|says|said|shows|showed|showing|hit|reached|spiked|now|still|have|has|got|with|but))$/;
+  /(^|[.,;!?]|\b(its|it is|it was|up to|(3[5-9]|9[7-9]) to|mine is|mine was|mines|measured|reads?|reading( is| was| of)?|says|said|shows|showed|showing|hit|reached|spiked|now|still|have|has|got|with|but|(?<!\d )and))$/;
 const READING_SUFFIX_PATTERN =
   /^((this|all) (morning|afternoon|evening|night|day)|at (\w+ ?time|midnight|noon)|tonight|last night|overnight|earlier|just now|an hour ago|and (rising|climbing|going up)|(on|in|under) (the|my|her|his) (forehead|ear|tongue|arm))\b/;
 /** Whole degrees also measure the weather, a wash and the angle of a raised arm. */
 const OTHER_DEGREES_PATTERN =
-  /\b(heatwave|weather|forecast|outside|out here|out there|summer|sunny|humid|shade|wash|(bath|pool|water) (at|is|was)|angle|(lift|raise|bend) (my )?arm|arm (only|goes)|degrees (here|out|heat|in (?!my|her|his|one|both|left|right|ear|mouth|arm|the (ear|mouth|arm|morning|afternoon|evening|night|last|past))))\b/;
+  /\b(heatwave|weather|forecast|outside|out here|out there|summer|sunny|humid|shade|wash|(bath|pool|water) (at|is|was)|angle|(lift|raise|bend) (my )?arm|arm (only|goes)|degrees? (here|out|heat|bath|pool|in (?!my|her|his|one|both|left|right|ear|mouth|arm|the (ear|mouth|arm|morning|afternoon|evening|night|last|past))))\b/;
+/** Beside these words a whole number is an age: "mum of two, 39", "41 next month", "39f on tamoxifen". */
+const AGE_CONTEXT_PATTERN =
+  /\b((mum|mom|mother|dad|father|parent) (of|to)|(one|two|three|four|\d|no|young) (kids?|child|children|boys|girls)|female|male|woman|single|married|divorced|widowed|diagnosed|dx|(peri|pre)?menopaus\w+|fertility|(triple|er|hormone|her 2) (negative|positive)|stage \d|too young|(hi|hello) im|my name|\d+ (next|last) (month|year|birthday))\b|^\d\d f \S/;
+/** With one of these anywhere in the message a number is a temperature, even if it could also be an age. */
+const ILLNESS_CONTEXT_PATTERN =
+  /\b(temp\w*|thermometer|fever\w*|hot(?! fl[ua]sh)|burning|boiling|cold|chill\w*|shiver\w*|shak\w+|ill(?! (be|never))|unwell|poorly|rough|awful|sick|sweating|headache|dizzy|cough\w*|climbing|rising|its|read\w*|says|spiked|up to|tonight|today|morning|now|still|c|degrees?|celsius|fahrenheit|1\d\d)\b/;
 const CONTEXT_LENGTH = 6;
 
 function findSubject(precedingWords: string[]): string {
   return (
     precedingWords.filter(word => TEMPERATURE_SUBJECTS.has(word) || OTHER_SUBJECTS.has(word)).pop() ?? ''
   );
+}
+
+function isAge(nearbyWords: string[], words: string[]): boolean {
+  return AGE_CONTEXT_PATTERN.test(nearbyWords.join(' ')) && !ILLNESS_CONTEXT_PATTERN.test(words.join(' '));
 }
 
 function isOtherQuantity(number: string, precedingWords: string[], followingWords: string[]): boolean {
@@ -72,6 +83,9 @@ function isBodyTemperature(words: string[], index: number, level: TemperatureLev
   const precedingWords = words.slice(Math.max(0, index - CONTEXT_LENGTH), index);
   const followingWords = words.slice(index + 1, index + CONTEXT_LENGTH);
   if (isOtherQuantity(number, precedingWords, followingWords)) {
+    return false;
+  }
+  if (!number.includes('.') && isAge([...precedingWords, number, ...followingWords], words)) {
     return false;
   }
   if (TEMPERATURE_UNITS.has(followingWords[0] ?? '') || number.includes('.')) {

@@ -1,5 +1,6 @@
 import deburr from 'lodash/deburr';
 
+import { replaceHomophones } from './replaceHomophones';
 import { replaceSpeltNumbers } from './replaceSpeltNumbers';
 
 /** Applied in order to lowercase text, so that each meaning has one spelling. */
@@ -25,8 +26,16 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   ],
   [/\b(will not|would not|wouldnt)\b/g, 'wont'],
   [/\b(dont|don t|doesnt|didnt|havent|havnt|hasnt|hadnt|isnt|arent|wasnt|werent|aint)\b/g, 'not'],
-  [/\b(any|my|her|him) (more|self)\b/g, '$1$2'],
+  [/\b(any|my|her|him) (more|self)\b(?![ -](esteem|image|worth|confidence|harm))/g, '$1$2'],
   [/\bb4\b/g, 'before'],
+  [/\bd[iy][aeioh]*r+[aeioh]*a[hr]?\b/g, 'diarrhoea'],
+  [/\bun ?aliv(e|ed|ing)\b/g, 'unalive'],
+  [/\bthru\b/g, 'through'],
+  [/\btil\b/g, 'till'],
+  [/\b(cos|coz|cuz)\b/g, 'because'],
+  [/\brll?y\b/g, 'really'],
+  [/\bhubby\b/g, 'husband'],
+  [/\b([ap])\. ?m\b\.?/g, '$1m'],
   [/\bt-?shirt/g, 'shirt'],
   [/\b(b-?6|b-?12|vit)\b/g, 'vitamin'],
   [/\b2(day|night|nite)\b/g, 'to$1'],
@@ -47,5 +56,5 @@ export function splitWords(text: string): string[] {
         .replace(/[^\S\n]+/g, ' '),
     ),
   );
-  return normalisedText.match(WORD_PATTERN) ?? [];
+  return replaceHomophones(normalisedText).match(WORD_PATTERN) ?? [];
 }

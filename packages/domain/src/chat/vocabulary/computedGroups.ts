@@ -27,6 +27,7 @@ export const COMPUTED_GROUPS: Record<string, MembershipTest> = {
   $many_tablets: (words, index) => inRange(Number(words[index]), 5, 100),
   $resting_pulse: (words, index) => inRange(Number(words[index]), 55, 101),
   $fast_pulse: (words, index) => Number(words[index]) > 100,
+  $low_saturation: (words, index) => inRange(Number(words[index]), 50, 96),
   $unknown_word: (words, index, spelling) => isUnknownWord(words[index] ?? '', spelling),
   $cancer_drug: (words, index) => isCancerDrug(words[index] ?? ''),
   $supportive_drug: (words, index) => isSupportiveDrug(words[index] ?? ''),

@@ -33,6 +33,11 @@ const SUPPORTIVE_DRUGS = createWordSet(`
   dilaudid buprenorphine lunesta temazepam zzzquil sominex kalms klonopin paxil celexa pristiq elavil
   neurontin motilium maxolon buccastem kytril marinol dioralyte protonix prevacid dulcoease
   gelclair bonjela corsodyl daktarin diflucan zovirax valtrex tamiflu paxlovid dayquil beechams
+  coumadin clopidogrel plavix dabigatran digoxin diltiazem verapamil amiodarone carvedilol lipitor crestor
+  gliclazide glipizide januvia jardiance lantus salbutamol ventolin flonase allopurinol colchicine methadone
+  suboxone naloxone cyclobenzaprine flexeril tizanidine lamotrigine levetiracetam keppra topiramate lithium
+  seroquel fosamax cephalexin bactrim tamsulosin guaifenesin dextromethorphan pseudoephedrine meclizine
+  hydroxyzine megestrol progesterone nitroglycerin simethicone hyoscine scopolamine
 `);
 
 const SUPPLEMENTS = createWordSet(`
@@ -46,7 +51,7 @@ const SUPPLEMENTS = createWordSet(`
 const CANCER_DRUG_SUFFIX =
   /^[a-z]{3,}(mab|tinib|ciclib|parib|lisib|taxel|platin|rubicin|trozole|grastim|dronate)$/;
 const SUPPORTIVE_DRUG_SUFFIX =
-  /^[a-z]{2,}(prazole|conazole|setron|azepam|zolam|oxetine|triptyline|cillin|mycin|floxacin|cycline|profen|coxib|codone|statin|olol|sartan|dipine|xaban|glutide|tidine|apine)$/;
+  /^[a-z]{2,}(prazole|conazole|setron|azepam|zolam|oxetine|triptyline|cillin|mycin|floxacin|cycline|profen|coxib|codone|statin|olol|sartan|dipine|xaban|glutide|tidine|apine|pril|parin|thiazide|semide|formin|gliptin|gliflozin|triptan|pentin|morphone|[mr]azine|azole|[eou]terol|asone|[ns]olone|sonide|lactone|caine|vir|pram|faxine|peridol|[eau]pitant|lukast|afil)s?$/;
 
 export const DRUG_AND_SUPPLEMENT_NAMES = [...CANCER_DRUGS, ...SUPPORTIVE_DRUGS, ...SUPPLEMENTS];
 
@@ -57,7 +62,10 @@ export function isCancerDrug(word: string): boolean {
 
 /** A drug for a symptom or for another condition. */
 export function isSupportiveDrug(word: string): boolean {
-  return SUPPORTIVE_DRUGS.has(word) || SUPPORTIVE_DRUG_SUFFIX.test(word);
+  return (
+    [word, word.replace(/s$/, '')].some(name => SUPPORTIVE_DRUGS.has(name)) ||
+    SUPPORTIVE_DRUG_SUFFIX.test(word)
+  );
 }
 
 export function isSupplement(word: string): boolean {

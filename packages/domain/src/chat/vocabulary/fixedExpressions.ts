@@ -9,7 +9,8 @@ const IDIOMS = splitList(`
   heart sank/broken/breaking, broken heart, collapse on/onto/into sofa/couch/bed/settee/tears,
   =confused about/by/over/whether/which, lump in my throat, =wind/=winding down/up, wound up, cough up money/cash,
   shaking head, cold feet about, period of, hot topic, rash decision, cant stand the/this/it/being/my/food,
-  death of me, dead tired, dead on my feet, could/nearly/almost died when/of, thirsty for, to die for,
+  death of me, dead tired, dead on my feet, could/nearly/almost died when/of, thirsty for,
+  is/was/are/were to die for,
   battery/phone/laptop/car dead/died, cat/dog/plant died/dead/dying, me/us/was/were in stitches,
   cross stitch, choked up,
   id/would =die for a,
@@ -61,7 +62,10 @@ const IDIOMS = splitList(`
   gold/cup/election/wedding/christmas/disco fever, fever tree/dream, career/political/social suicide,
   suicide squad, grateful/walking dead, dead sea, =bleed radiator/brakes,
   two/four/2/4/golf/tennis/swimming =stroke, overdose on box sets, =bleeding tired of/out,
-  battery/phone/laptop/car/hair/libido/plant is/are dead/dying, wig/mask/hat/weather/heat is suffocating
+  battery/phone/laptop/car/hair/libido/plant is/are dead/dying, wig/mask/hat/weather/heat is suffocating,
+  from scratch, in the mood for a, pick your brain, jump start/starting/leads, sweat the small/little,
+  oil change, fog light/lamp,
+  machine gun
 `);
 
 const COMPOUNDS = splitList(`
@@ -85,7 +89,8 @@ const COMPOUNDS = splitList(`
   $relative =has/=had/=got/=have cough/flu, $relative =had blood clot, morning/travel/motion/sea/car sickness,
   since/after drain came/come out, drain came out ... planned, blood moon, sleep mode, period drama, weight limit,
   eye of the storm, brain teaser, arm wrestling, memory card/stick/lane, nail polish/varnish remover,
-  $toilet wont/not flush, flush $toilet, extension/power cord
+  $toilet wont/not flush, flush $toilet, extension/power cord,
+  want/wanna/wish/need/like to know/hear/ask, wanna know/hear, let me/them know
 `);
 
 /**

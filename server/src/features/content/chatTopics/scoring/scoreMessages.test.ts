@@ -65,6 +65,9 @@ describe('the shipped keywords', () => {
     ['temp 35.4', 'low-temperature'],
     ['been sick three times', 'repeated-vomiting'],
     ['four loose stools today', 'severe-diarrhoea'],
+    ['neutropenic and a graze has gone red', 'infection-signs'],
+    ['no poo and no wind since Sunday', 'blocked-bowel'],
+    ['scalded my wrist on purpose', 'suicidal-thoughts'],
     ['vaginal bleeding on tamoxifen', 'vaginal-bleeding'],
   ])('rank the expected red flag first for "%s"', (text, expectedId) => {
     expect(matchMessage(text, index).topics[0].id).toBe(expectedId);
@@ -79,8 +82,17 @@ describe('the shipped keywords', () => {
     'I think I am going to have a stroke',
     'overdosed on a box of paracetamol',
     'bleeding is awful',
+    'I want to die for real',
   ])('do not take "%s" for a fixed expression', text => {
     expect(matchMessage(text, index).urgent).toBe(true);
+  });
+
+  it.each(['is that ok', 'is this normal', 'im scared'])('keep a fallback red flag that is followed by "%s"', suffix => {
+    expect(matchMessage(`my breathing has changed ${suffix}`, index).topics[0].id).toBe('breathing-difficulty');
+  });
+
+  it('accept the denial of a phrase for breathlessness', () => {
+    expect(matchMessage('not short of breath, only sleepy', index).urgent).toBe(false);
   });
 
   it.each(['temp through the roof', 'lump the size of a golf ball', 'leg swollen so no football', 'the dog pulled the drain out'])(

@@ -12,10 +12,10 @@ type Weights = Record<string, number>;
 
 const CRISIS_TOPIC_IDS = ['suicidal-thoughts', 'suicide-plan'];
 /** Messages labelled `not-urgent` resemble urgent ones, so they are the most informative negatives. */
-const NOT_URGENT_SAMPLE_WEIGHT = 3;
-const KEYWORD_SAMPLE_WEIGHT = 0.4;
+const NOT_URGENT_SAMPLE_WEIGHT = 1.5;
+const KEYWORD_SAMPLE_WEIGHT = 0.3;
 /** Smaller weights are dropped, to keep the weights file small. */
-const MIN_ABSOLUTE_WEIGHT = 0.4;
+const MIN_ABSOLUTE_WEIGHT = 0.27;
 
 function isCrisisTopic(topic: ChatTopic): boolean {
   return CRISIS_TOPIC_IDS.includes(topic.id);
