@@ -167,7 +167,7 @@ test('a movement that hurts during a workout is replaced in it', async ({ app })
   await app.pressButton('Pause this movement');
   await app.pressButton('Done');
   await expect(app.getByText(/^In place of: Wrist circle/)).toBeVisible();
-  await app.getByText(/^In place of/).scrollIntoViewIfNeeded();
+  await app.getByText(/^In place of: Wrist circle/).scrollIntoViewIfNeeded();
   await app.checkScreen('workout-adapted');
 });
 
