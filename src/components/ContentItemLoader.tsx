@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useContent } from '../hooks/useContent';
 import { ContentPending } from './ContentPending';
 import { EmptyState } from './EmptyState';
+import { GoBackButton } from './GoBackButton';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -36,7 +37,9 @@ export function ContentItemLoader<Type extends ContentType>({
           icon="archive-outline"
           title={t('common.retired.title')}
           message={t('common.retired.message')}
-        />
+        >
+          <GoBackButton />
+        </EmptyState>
       ) : (
         <ContentPending />
       )}

@@ -10,6 +10,8 @@ import { Chip } from './Chip';
 import { FieldError } from './FieldError';
 import { Stack } from './Stack';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface HelplineAdviceProps {
   urgency: UrgencyLevel;
   showsCrisisLine: boolean;
@@ -50,7 +52,7 @@ export function HelplineAdvice({ urgency, showsCrisisLine }: HelplineAdviceProps
           icon="phone-in-talk"
           label={t('careTeam.callCrisisLine', {
             name: helpline.crisisLineName,
-            phoneNumber: helpline.crisisNumber,
+            phoneNumber: helpline.crisisNumber.replaceAll(' ', NO_BREAK_SPACE),
           })}
           onPress={() => dialNumber(helpline.crisisNumber)}
         />

@@ -8,7 +8,7 @@ import { Stack } from './Stack';
 
 export function NumberedList({ items }: { items: readonly string[] }): ReactElement {
   const styles = useStyles();
-  const numberSize = textVariants.body.lineHeight * useWindowDimensions().fontScale;
+  const numberSize = textVariants.captionStrong.lineHeight * useWindowDimensions().fontScale + space.xs;
   return (
     <Stack role="list">
       {items.map((item, index) => (

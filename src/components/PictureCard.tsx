@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../constants/icons';
 import { radius, space } from '../constants/theme';
-import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -40,7 +39,6 @@ export function PictureCard({
   const { t } = useTranslation();
   const colors = useColors();
   const cardStyles = useCardStyles();
-  const isNarrow = useIsNarrow();
   const duration = t('common.minutes', { count: minutes });
   const shownCaption = isUnsuitable ? t('suitability.unsuitable') : caption;
   return (
@@ -57,7 +55,7 @@ export function PictureCard({
           </View>
         )}
       </ContentImage>
-      <Stack gap="xxs" style={[styles.text, isNarrow && styles.narrowText]}>
+      <Stack gap="xxs" style={styles.text}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color={isUnsuitable ? 'caution' : 'textSecondary'}>
           {shownCaption}
@@ -77,7 +75,6 @@ const styles = StyleSheet.create({
     padding: space.xs,
     borderRadius: radius.pill,
   },
-  text: { padding: space.sm },
   // At 320 dp, a wider padding breaks a word as long as "chemotherapy".
-  narrowText: { paddingRight: space.xxs },
+  text: { padding: space.sm, paddingRight: space.xxs },
 });

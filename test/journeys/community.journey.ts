@@ -136,6 +136,7 @@ test('a blocked member can be unblocked', async ({ app, server }) => {
 
   await app.getByRole('switch').click();
   await expect(app.getByText('You have not blocked anyone')).toBeVisible();
+  await app.checkScreen('community-blocked-empty');
 });
 
 test('a group says that it needs a connection', async ({ app }) => {

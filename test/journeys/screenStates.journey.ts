@@ -118,7 +118,7 @@ test('an open appointment that another device deleted says so', async ({ app, se
   await app.checkScreen('appointment-deleted');
 });
 
-test('a done goal with a retired recipe says so', async ({ app, server }) => {
+test('a done goal with a retired recipe leads back to Today', async ({ app, server }) => {
   const user = await createUser(server);
   const goal = buildGoal({
     date: '2027-01-11',
@@ -135,4 +135,7 @@ test('a done goal with a retired recipe says so', async ({ app, server }) => {
   await app.pressButton(/^Nutrition · /);
   await expect(app.getByText('This is no longer in Sorrel')).toBeVisible();
   await app.checkScreen('recipe-retired');
+
+  await app.pressButton('Go back');
+  await expect(app.getByRole('list', "Today's goals")).toBeVisible();
 });

@@ -2,13 +2,12 @@ import { appointmentCollection, type Appointment } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { GoBackButton } from '../../components/GoBackButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useRecords } from '../../hooks/useRecords';
-import { useAppNavigation } from '../../navigation/routes';
 
 interface AppointmentLoaderProps {
   id: string;
@@ -18,7 +17,6 @@ interface AppointmentLoaderProps {
 /** Renders the loading screen, the screen for a deleted appointment, or `children`. */
 export function AppointmentLoader({ id, children }: AppointmentLoaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const appointments = useRecords(appointmentCollection);
   const appointment = appointments?.find(candidate => candidate.id === id);
 
@@ -33,11 +31,7 @@ export function AppointmentLoader({ id, children }: AppointmentLoaderProps): Rea
           title={t('appointments.missing.title')}
           message={t('appointments.missing.message')}
         >
-          <Button
-            variant="secondary"
-            label={t('appointments.missing.goBack')}
-            onPress={() => navigation.goBack()}
-          />
+          <GoBackButton />
         </EmptyState>
       ) : (
         <Skeleton />

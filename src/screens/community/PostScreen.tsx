@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { GoBackButton } from '../../components/GoBackButton';
 import { RequestPending } from '../../components/RequestPending';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -77,7 +78,9 @@ export function PostScreen({ navigation, route }: AppScreenProps<'Post'>): React
           icon="comment-remove-outline"
           title={t('community.postGone.title')}
           message={t('community.postGone.message')}
-        />
+        >
+          <GoBackButton />
+        </EmptyState>
       </Screen>
     );
   }

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { GoBackButton } from '../../components/GoBackButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
-import { useAppNavigation } from '../../navigation/routes';
 import type { WalletFinding } from '../../storage/findingRepository';
 import { useFindings } from './useFindings';
 
@@ -18,7 +17,6 @@ interface FindingLoaderProps {
 /** Renders the loading screen, the screen for a deleted finding, or `children`. */
 export function FindingLoader({ id, children }: FindingLoaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const findings = useFindings();
   const finding = findings?.find(candidate => candidate.id === id);
 
@@ -33,11 +31,7 @@ export function FindingLoader({ id, children }: FindingLoaderProps): ReactElemen
           title={t('wallet.missing.title')}
           message={t('wallet.missing.message')}
         >
-          <Button
-            variant="secondary"
-            label={t('wallet.missing.goBack')}
-            onPress={() => navigation.goBack()}
-          />
+          <GoBackButton />
         </EmptyState>
       ) : (
         <Skeleton />
