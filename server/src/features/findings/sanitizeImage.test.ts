@@ -45,6 +45,13 @@ describe('sanitizeImage', () => {
     await expect(sanitizeBytes(declareDimensions(width, height))).rejects.toThrow('8000 pixels per side');
   });
 
+  it('accepts an image that only just fits at the lowest size and quality', async () => {
+    const { imageData } = await sanitizeBytes(
+      await createNoiseImage(1600, 1600, 42).jpeg({ quality: 40 }).toBuffer(),
+    );
+    expect(imageData.length).toBeGreaterThan(MAX_IMAGE_DATA_LENGTH * 0.9);
+  });
+
   it('accepts a baseline JPEG of 12 megapixels', async () => {
     const { imageData } = await sanitizeBytes(await createBlankImage(4000, 3000).jpeg().toBuffer());
     expect(await readImageMetadata(imageData)).toMatchObject({ width: 3000, height: 2250 });

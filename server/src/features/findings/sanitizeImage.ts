@@ -13,6 +13,11 @@ const MAX_SIDE_PX = 8000;
 const MAX_PIXEL_COUNT = 25_000_000;
 /** A progressive JPEG cannot be streamed: its decoder keeps up to 8 bytes a pixel. The app sends baseline JPEG. */
 const MAX_PROGRESSIVE_PIXEL_COUNT = 4_000_000;
+/**
+ * Optimised Huffman tables need the whole image in memory. They are used for the smallest legible size, where an
+ * upload that fitted the limit on the phone would otherwise grow past it.
+ */
+const MAX_OPTIMISED_PIXEL_COUNT = 1600 * 1600;
 
 // No image is processed twice, so libvips' cache would only keep decoded findings in memory.
 sharp.cache(false);
@@ -42,8 +47,7 @@ async function decodeJpeg(jpeg: Buffer): Promise<DecodedImage> {
     async encodeJpeg(size, quality) {
       const encoded = await sharp(jpeg, { autoOrient: true })
         .resize({ ...size, fit: 'fill' })
-        // Optimised Huffman tables would need the whole image in memory.
-        .jpeg({ quality, optimiseCoding: false })
+        .jpeg({ quality, optimiseCoding: size.width * size.height <= MAX_OPTIMISED_PIXEL_COUNT })
         .toBuffer()
         .catch(throwInvalidImage);
       return encoded.toString('base64');
