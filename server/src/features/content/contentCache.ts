@@ -5,13 +5,23 @@ import { gzip } from 'node:zlib';
 import type { ContentType } from '@sorrel/domain';
 import type { FastifyBaseLogger } from 'fastify';
 
-import { listContentItems } from './contentItems';
+import { iterateContentItems } from './contentItems';
 import type { ContentStore } from './contentStore';
 
 interface ContentResponse {
   etag: string;
   body: Buffer;
   gzippedBody: Buffer;
+}
+
+/** Equals `JSON.stringify({ items })`, but collects the text outside the heap. */
+async function serializeItems(items: AsyncIterable<unknown>): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  for await (const item of items) {
+    const separator = chunks.length > 0 ? ',' : '';
+    chunks.push(Buffer.from(separator + JSON.stringify(item)));
+  }
+  return Buffer.concat([Buffer.from('{"items":['), ...chunks, Buffer.from(']}')]);
 }
 
 /** Keeps each content type serialised and compressed until the content version in the database changes. */
@@ -37,7 +47,7 @@ export class ContentCache {
   }
 
   private async buildResponse(type: ContentType): Promise<ContentResponse> {
-    const body = Buffer.from(JSON.stringify({ items: await listContentItems(this.store, type, this.log) }));
+    const body = await serializeItems(iterateContentItems(this.store, type, this.log));
     const gzippedBody = await promisify(gzip)(body, { level: 9 });
     return { etag: `W/"${hash('sha256', body, 'base64url')}"`, body, gzippedBody };
   }

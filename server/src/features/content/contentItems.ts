@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import {
@@ -11,6 +12,7 @@ import {
   type Recipe,
 } from '@sorrel/domain';
 import type { FastifyBaseLogger } from 'fastify';
+import attempt from 'lodash/attempt';
 import type { Schema } from 'yup';
 
 import type { ContentRow, ContentStore, ContentTable } from './contentStore';
@@ -37,31 +39,39 @@ function validateRow<Item>(schema: Schema<Item>, row: ContentRow): Item {
 }
 
 /** Skips and logs a row that `convertRow` rejects, so that one malformed row never blanks a list. */
-async function convertRows<Item>(store: ContentStore, table: ContentTable, log: Logger, convertRow: (row: ContentRow) => Item): Promise<Item[]> {
-  const items: Item[] = [];
+async function* convertRows<Item>(store: ContentStore, table: ContentTable, log: Logger, convertRow: (row: ContentRow) => Item): AsyncGenerator<Item> {
   for (const row of await store.listRows(table)) {
-    try {
-      items.push(convertRow(row));
-    } catch (error) {
-      log.warn({ table, id: row.id, reason: (error as Error).message }, 'Skipped a malformed content row');
+    const item = attempt(() => convertRow(row));
+    if (item instanceof Error) {
+      log.warn({ table, id: row.id, reason: item.message }, 'Skipped a malformed content row');
+    } else {
+      yield item;
     }
     // Converting a large table in one go would block every other request.
     await yieldToEventLoop();
   }
-  return items;
+}
+
+function collectItems<Item>(items: AsyncIterable<Item>): Promise<Item[]> {
+  return Readable.from(items).toArray() as Promise<Item[]>;
 }
 
 /** Diets, allergens, traits and nutrients are derived here, so they follow every edit of a recipe or an ingredient. */
-async function listRecipes(store: ContentStore, log: Logger): Promise<Recipe[]> {
-  const ingredients = await convertRows(store, 'ingredients', log, row => validateRow(ingredientSchema, row));
+async function* iterateRecipes(store: ContentStore, log: Logger): AsyncGenerator<Recipe> {
+  const ingredients = await collectItems(convertRows(store, 'ingredients', log, row => validateRow(ingredientSchema, row)));
   const ingredientsById = indexIngredients(ingredients);
-  return convertRows(store, 'recipes', log, row => deriveRecipe(validateRow(recipeSourceSchema, row), ingredientsById));
+  yield* convertRows(store, 'recipes', log, row => deriveRecipe(validateRow(recipeSourceSchema, row), ingredientsById));
 }
 
-export function listContentItems<Type extends ContentType>(store: ContentStore, type: Type, log: Logger): Promise<ContentItem<Type>[]> {
+/** Yields one item at a time, so that a large catalogue is never on the heap as a whole. */
+export function iterateContentItems<Type extends ContentType>(store: ContentStore, type: Type, log: Logger): AsyncIterable<ContentItem<Type>> {
   if (type === 'recipes') {
-    return listRecipes(store, log);
+    return iterateRecipes(store, log);
   }
   const schema = CONTENT_SCHEMAS[type] as Schema<ContentItem<Type>>;
   return convertRows(store, TABLES_BY_TYPE[type], log, row => validateRow(schema, row));
+}
+
+export function listContentItems<Type extends ContentType>(store: ContentStore, type: Type, log: Logger): Promise<ContentItem<Type>[]> {
+  return collectItems(iterateContentItems(store, type, log));
 }

@@ -2,7 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 
 import type { Database } from '../../database/connection';
-import { listContentItems } from '../content/contentItems';
+import { iterateContentItems, listContentItems } from '../content/contentItems';
 import { createContentStore } from '../content/contentStore';
 import {
   listExercisePools,
@@ -24,7 +24,7 @@ export function assessContentPools(
     // Read before the rows, so that a change during the assessment leaves the result stale.
     const contentVersion = await store.getVersion();
     const pools = [
-      ...listRecipePools(await listContentItems(store, 'recipes', log)),
+      ...(await listRecipePools(iterateContentItems(store, 'recipes', log))),
       ...listExercisePools(await listContentItems(store, 'exercises', log)),
       ...listHabitPools(await listContentItems(store, 'habits', log)),
       ...listMindSessionPools(await listContentItems(store, 'mind-sessions', log)),

@@ -43,10 +43,17 @@ function createPool(
   return { tableName, pool, minCount, itemIds: items.map(item => item.id) };
 }
 
-export function listRecipePools(recipes: Recipe[]): ContentPool[] {
-  return COVERAGE_TARGETS.map(([label, minCount, predicate]) =>
-    createPool('recipes', label, recipes.filter(predicate), minCount),
-  );
+export async function listRecipePools(recipes: AsyncIterable<Recipe>): Promise<ContentPool[]> {
+  const targets = COVERAGE_TARGETS.map(([label, minCount, isMatch]) => ({
+    pool: createPool('recipes', label, [], minCount),
+    isMatch,
+  }));
+  for await (const recipe of recipes) {
+    for (const { pool } of targets.filter(({ isMatch }) => isMatch(recipe))) {
+      pool.itemIds.push(recipe.id);
+    }
+  }
+  return targets.map(({ pool }) => pool);
 }
 
 export function listExercisePools(exercises: Exercise[]): ContentPool[] {
