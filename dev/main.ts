@@ -6,12 +6,12 @@ import { loadContentTables } from '../server/src/features/content/contentSources
 import { seedContent } from '../server/src/features/content/seedContent';
 import { watchContentPools } from '../server/src/features/staff/watchContentPools';
 import type { Mailer } from '../server/src/mailer';
-import { loadShippedCatalogue } from '../test/support/shippedCatalogue';
 import { environment } from './environment';
 import { DEV_DATABASE_URL, ensureDevDatabase } from './server/databases';
 import { DEMO_LOGINS } from './server/demoLogins';
 import { startDevServer } from './server/devServer';
 import { seedDemoData } from './server/seedDemoData';
+import { loadShippedCatalogue } from './server/shippedCatalogue';
 import { issueCode, TEST_PASSWORD } from './server/testAccounts';
 import { startMetro } from './startMetro';
 

@@ -10,9 +10,9 @@ import {
 } from '@sorrel/domain';
 import { describe, expect, it } from 'vitest';
 
+import { loadShippedCatalogue } from '../dev/server/shippedCatalogue';
 import { loadLibraryItems } from '../server/src/features/content/library/loadLibraryItems';
 import { createHealthProfile } from './support/healthProfiles';
-import { loadShippedCatalogue } from './support/shippedCatalogue';
 
 const { recipes } = loadShippedCatalogue();
 const articles = loadLibraryItems();

@@ -3,10 +3,10 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { getAccount } from '../../server/src/features/accounts/accounts';
 import { loadCommunityGroups } from '../../server/src/features/content/communityGroups/loadCommunityGroups';
 import { startSession } from '../../server/src/features/sessions/sessions';
-import { loadShippedCatalogue } from '../../test/support/shippedCatalogue';
 import { createRequester, startPostgresServer } from '../../test/support/testServer';
 import { CHEMOTHERAPY_LOGIN, DEMO_LOGINS, EXPIRED_LOGIN, SURGERY_LOGIN } from './demoLogins';
 import { seedDemoData } from './seedDemoData';
+import { loadShippedCatalogue } from './shippedCatalogue';
 
 const server = await startPostgresServer({ community_groups: loadCommunityGroups() });
 await seedDemoData(server, loadShippedCatalogue);

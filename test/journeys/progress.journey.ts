@@ -3,10 +3,10 @@ import { readFile } from 'node:fs/promises';
 
 import { CHEMOTHERAPY_LOGIN } from '../../dev/server/demoLogins';
 import { createDemoAccount } from '../../dev/server/seedDemoData';
+import { loadShippedCatalogue } from '../../dev/server/shippedCatalogue';
 import type { AppDriver } from '../support/appDriver';
 import { expect, START_TIME, test } from '../support/journey';
 import { readPdfPages } from '../support/readPdfPages';
-import { loadShippedCatalogue } from '../support/shippedCatalogue';
 import { createUser } from '../support/testServer';
 
 async function openProgressWithHistory(app: AppDriver, server) {

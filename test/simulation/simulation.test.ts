@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { loadShippedCatalogue } from '../../dev/server/shippedCatalogue';
 import { buildGoal } from '../support/goalFixtures';
-import { loadShippedCatalogue } from '../support/shippedCatalogue';
 import { createSimulatedUser } from '../support/simulatedUser';
 import { auditGoal } from './goalOracle';
 import { MAX_FORCED_REPEAT_RATIO, runSimulation } from './runSimulation';

@@ -19,9 +19,9 @@ import {
   type SwapDirection,
 } from '@sorrel/domain';
 
+import { loadShippedCatalogue } from '../../dev/server/shippedCatalogue';
 import { buildCheckIn } from './checkInFixtures';
 import { createHealthProfile } from './healthProfiles';
-import { loadShippedCatalogue } from './shippedCatalogue';
 
 /** One user's records in memory, changed by the same domain functions that the app calls. */
 export class SimulatedUser {

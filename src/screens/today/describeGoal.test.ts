@@ -3,8 +3,8 @@ import { t } from 'i18next';
 import uniq from 'lodash/uniq';
 import { describe, expect, it } from 'vitest';
 
+import { loadShippedCatalogue } from '../../../dev/server/shippedCatalogue';
 import { buildGoal } from '../../../test/support/goalFixtures';
-import { loadShippedCatalogue } from '../../../test/support/shippedCatalogue';
 import { createSimulatedUser } from '../../../test/support/simulatedUser';
 import { goals as goalTexts } from '../../locales/en';
 import '../../locales/i18n';

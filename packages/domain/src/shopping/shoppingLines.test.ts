@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { loadShippedCatalogue } from '../../../../dev/server/shippedCatalogue';
 import { buildIngredient, buildRecipe } from '../../../../test/support/recipeFixtures';
-import { loadShippedCatalogue } from '../../../../test/support/shippedCatalogue';
 import {
   isRecipeListed,
   markIngredientChecked,

@@ -10,10 +10,10 @@ import { describe, expect, it } from 'vitest';
 
 import { buildDemoHistory } from '../../../../dev/server/demoHistory';
 import { CHEMOTHERAPY_LOGIN } from '../../../../dev/server/demoLogins';
+import { loadShippedCatalogue } from '../../../../dev/server/shippedCatalogue';
 import { buildCheckIn } from '../../../../test/support/checkInFixtures';
 import { buildDays } from '../../../../test/support/progressFixtures';
 import { readPdfPages } from '../../../../test/support/readPdfPages';
-import { loadShippedCatalogue } from '../../../../test/support/shippedCatalogue';
 import { renderSummary } from './renderSummary';
 
 const TODAY = '2027-01-11';
