@@ -33,7 +33,7 @@
     - neuropathy/polyneuropathy/cipn
     - $numb
     - $numb + $hands_or_feet
-    - $hands_or_feet + burning/buzzing/fizzing/dead/electric/asleep/fire/freezing/cold/fuzzy/$pain
+    - $hands_or_feet + burning/buzzing/fizzing/dead/electric/asleep/fire/freezing/cold/fuzzy/$pain ! =palms/cramp/wrist/=thumbs
     - nerve damage
     - $cannot/fumbling ... buttons/zips
     - keep dropping
@@ -56,6 +56,12 @@
     - nerve pain + $hands_or_feet
     - burning/crawling/buzzing sensation ?
     - extremities + $numb/burning/cold
+    - walking on ... marshmallows/jelly/wool/sponges/rocks/needles
+    - $hands_or_feet + padded/wooden/dull/muffled/leathery/rubbery
+    - like ... socks/gloves + barefoot/not/on
+    - feeling/sensation + back/return + $hands_or_feet
+    - gravel/pebble/stone/sand + shoe/sock
+    - =nerve/zaps/=fizzing/=buzz ?
   sources:
     - 'American Cancer Society: Peripheral neuropathy. https://www.cancer.org/treatment/treatments-and-side-effects/physical-side-effects/nervous-system/peripheral-neuropathy/what-is-peripherial-neuropathy.html'
 
@@ -111,6 +117,22 @@
     - pick/picking/catch + up/every + bug/virus
     - no/zero =immunity/defences/defenses/neutrophils
     - no immune system
+    - $contagion + $prevention
+    - catch/pick/picking ... $contagion
+    - =isolate/=isolating/shielding/quarantine/hygiene
+    - cat litter
+    - more likely to catch
+    - visitors/visit/visiting + $contagion/safe
+    - fight/fighting ... $contagion
+    - $contagion ?
+    - =counts/=defences/=immunity/=resistance + dip/up/boost/weak/lowest
+    - low/nadir week/days + safe/avoid/skip/should/go
+    - =catching + keep/stop/$prevention/$afraid
+    - pick/picking something/anything up
+    - not get/catch ... $contagion
+    - public transport
+    - flu/covid jab/shot/vaccine + family/husband/kids/protect
+    - stay/keep well/healthy + $therapy/counts/winter
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'
@@ -162,6 +184,13 @@
     - look + ghost/ghostly/peaky/wan/pallid
     - pallor
     - red count/cells + low/down/dropped
+    - hgb/transfusion/rbc/haematocrit/hematocrit
+    - iron + rich/food/down/more/stores
+    - build/boost ... =blood
+    - =iron ! board/shirt/clothes/cast ?
+    - blood count ?
+    - lost/no/lack ... colour/color + cheeks/lips/face
+    - anaemic/anemic/anaemia/anemia + $tired
   sources:
     - 'Canadian Cancer Society: Low red blood cell count (anemia). https://cancer.ca/en/treatments/side-effects/low-red-blood-cell-count'
 
@@ -206,6 +235,10 @@
     - mark/marks + easily
     - black/blue/purple + mark/patch + knock/bump/bumped/knocked
     - like a peach
+    - bump/knock + blue/purple/black/mark
+    - bruisy
+    - purple/blue + patch/mark + $needle_site/cannula
+    - bang/bump/knock + gone/went/turned purple/blue/black
   sources:
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -258,6 +291,15 @@
     - =rings + wont/not/stuck + fit/off/on
     - sock + lines/rings/indents/grooves
     - face + rounder/moon/hamster/chipmunk
+    - hang/hold/store/carry/keep/cling ... $fluid ! down/bottle/drink
+    - $fluid + ankle/=feet/=legs/weight/extra ! drink/$wound
+    - =ankles/=feet/=fingers/face + puff up
+    - =shoes/=slippers/=rings + snug/pinch/fit
+    - cant ... =ring/=rings off/on
+    - like sponge + $fluid
+    - =retaining/=retention ?
+    - =socks + cut/dig/$tight
+    - body + hold/hang/cling on/onto
   sources:
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
@@ -315,6 +357,15 @@
     - $lack balance/equilibrium/coordination
     - balance + problem/trouble/issue/difficulty
     - equilibrium/disequilibrium/imbalance ! hormone/hormonal
+    - whirl/whirling/swaying/tipsy/reeling/spinny
+    - wonky/$odd/whoosh/sway/swim + stand/get up/fast/quickly
+    - wonky/$odd + when i stand
+    - off ... roundabout/boat/carousel/waltzer
+    - hold/grab ... rail/wall/something + stand/get
+    - head/room/world goes/going/went round
+    - the =spins
+    - rush to head
+    - seasick/wobbly/spacey/unsteady + walk/stand/rise/bend
   sources:
     - 'NHS 111 Wales: Dizziness. https://111.wales.nhs.uk/dizziness'
 
@@ -361,6 +412,12 @@
     - head + thumps/pounds/killing
     - head + thumpy/achy/poundy/throbby
     - head + tension/tense/ache/band/squeezed + in/round/around/across
+    - head/skull/forehead + clamp/tension/throb
+    - $pain over/above ... eyebrow/$eye
+    - headachy/headachey
+    - dull/muzzy/achy/heavy/sore head
+    - $pain + brow/skull/temples
+    - skull + $tight
   sources:
     - 'Macmillan Cancer Support: G-CSF. https://www.macmillan.org.uk/information-and-support/treating/supportive-and-other-treatments/supportive-therapies/g-csf.html'
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'

@@ -45,6 +45,9 @@
     - $arm/=hand/wrist/=fingers + thicker/chunky/podgy/fatter/snug/indent/dent + side/$lymph_nodes/$surgery
     - sleeve/cuff/watch/watchstrap/bracelet/bangle + snug/digs/digging/mark/dent/tighter
     - flying/flight + sleeve/$arm/$lymph_nodes
+    - gauntlet/lymphie/lympho/mld
+    - =sleeve ?
+    - at risk $arm
   sources:
     - 'Breast Cancer Now: Lymphoedema. https://breastcancernow.org/about-breast-cancer/treatment/lymphoedema/'
 
@@ -89,6 +92,15 @@
     - fluid + drained/aspirated/collected/collection
     - hot water bottle + $armpit/scar + like
     - fluid + collecting/pooling/gathering/building/back + =drain/$surgery
+    - bag/pocket/pouch/cushion/pool/sac/collection of $fluid
+    - $fluid/puddle + under ... scar/skin/incision/$wound
+    - $fluid + moving/swishing/reabsorb/refill/refilled ! drink/$belly
+    - squidgy/swishing/aspirated/aspiration/waterbed
+    - fluid/liquid + $operated_area
+    - =fluid ! drink/brake/steering/wiper/transmission ?
+    - syringe/syringed/squelching/aspirate + fluid/$operated_area
+    - wave/ripple/wobble + $operated_area
+    - soft pocket/pouch/bulge
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
@@ -133,6 +145,11 @@
     - $pain/pull/$tight + straighten/stretch/extend + $arm/elbow
     - $arm/$armpit/elbow/wrist + strand/sinew/bowstring/elastic/cable/thread/twine/web/webbing/banjo/ropey/stringy
     - line/ridge + $armpit + elbow/down/$tight
+    - string/rope/band/wire/cord/thread/strand/cable/=line + $tight/pull/running/under/down + $arm/$armpit/elbow/wrist
+    - ropey/stringy/twang/string/strand/rope + under skin
+    - ropey/stringy/twang/string/strand + $lymph_nodes
+    - pull/tug/twang + down/along/inside + $arm/wrist/elbow
+    - violin/piano/banjo/bow string/wire
   sources:
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
 
@@ -187,6 +204,15 @@
     - $arm + only + goes/lifts/raises/halfway
     - shoulder + seized/rusty/restricted/limited/range
     - $cannot + $arm + coat/jacket/cardigan/jumper/shirt/dressed
+    - shoulder + wont/cant/not + loosen/move/go/lift/rotate/turn/reach/stretch/open
+    - shoulder + loosen/stretch/flexibility/exercise
+    - $arm + wont/not go/reach/lift + up/high/far
+    - reach/reaching + overhead/restricted/limited/shelf/behind
+    - shoulder/$arm + brush/wash/dry/comb/do hair
+    - shoulder height/level
+    - $cannot + top/jumper/sweater/shirt/=hand + over/behind/above head
+    - $cannot + zip/bra/hook + back/behind
+    - $cannot ... =hand/$arm ... back of head
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
 
@@ -235,6 +261,8 @@
     - $wound + raised/ropey/fade/massage/moisturise
     - =line/=mark/=marks + fade/flatten/soften ! nail/$radiotherapy
     - $wound + puckered/puckering/ridged/lumpy/bumpy/thick/ugly
+    - dog ear/ears
+    - healed + cut/incision + thick/shiny/raised/flatten
   sources:
     - 'Breast Cancer Now: Caring for scars after breast cancer surgery. https://breastcancernow.org/about-us/blogs/caring-for-scars-after-breast-cancer-surgery/'
     - 'Leeds Teaching Hospitals NHS Trust: Scar care. https://www.leedsth.nhs.uk/patients/resources/occupational-therapy-scar-care/'
@@ -278,6 +306,11 @@
     - $armpit/$breast/scar/$chest + no/not/cant/nothing + feel/feeling/sensation + touch/there/$surgery
     - $armpit/$breast/scar/$arm + dentist/novocaine/wooden/anaesthetised
     - $armpit/$breast/scar + someone/somebody elses
+    - $numb/sensation + $operated_area ! burning/pulling
+    - =feeling + come/coming/came back + $operated_area
+    - $operated_area + wooden/rubbery/asleep/dead
+    - zero/no/cant/not =feeling/tell/feel + touch/side + $operated_area
+    - $numb side
   sources:
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
 
@@ -324,6 +357,9 @@
     - $pain + where ... $breast was/used
     - neuralgia/mastalgia
     - still + $pain/burn/nag & $surgery + months/year/years
+    - $pain + after/since/though ... healed
+    - $pain + lingering/ongoing/persistent + $operated_area
+    - $pain + where ... tumour/tumor/cancer/nodes was/were
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
@@ -366,6 +402,9 @@
     - $breast + waterlogged/spongy/boggy/fluid + $radiotherapy
     - bra + $tight/marks/dents/digs + side/treated/$radiotherapy
     - treated $breast + $swollen/puffy/heavy/bigger/fuller
+    - $breast + bloated/full/lymphoedema/lymphedema
+    - $swollen/fuller/puffy/bigger/heavier/spilling + $irradiated_area
+    - $breast + enlarged/waterlogged/dense
   sources:
     - 'Cancer Research UK: Side effects of radiotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/breast-cancer/treatment/radiotherapy/side-effects'
     - 'Breast Cancer Now: Lymphoedema. https://breastcancernow.org/about-breast-cancer/treatment/lymphoedema/'
@@ -410,5 +449,9 @@
     - $radiotherapy + $stiff/stretchy/stretch/leather/woody/shrunk/shrunken/thickened/tough/rigid + skin/tissue/$breast/$chest/area/side/pec
     - treated $breast/side + firm/firmer/hard/harder/smaller/$tight/shrunk
     - treated side/area/$breast + $stiff/stretchy
+    - $hard_tissue/pulling + $irradiated_area
+    - $breast + $hard_tissue
+    - iron bra
+    - skin + no give
   sources:
     - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'

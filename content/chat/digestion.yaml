@@ -54,6 +54,7 @@
     - waves of sickness
     - bleurgh/bleugh/nauseating/urpy/barfy/qualmish
     - keep gagging
+    - $belly + ferry/boat/sea/swirly/rolls/churny
   sources:
     - 'National Cancer Institute: Nausea and vomiting. https://www.cancer.gov/about-cancer/treatment/side-effects/nausea-vomiting'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'
@@ -101,6 +102,10 @@
     - tossed ... cookies
     - brought/bring/bringing breakfast/lunch/dinner/food/tea/meal/supper/it up
     - lost my supper
+    - dry heave/heaving/heaves
+    - breakfast/lunch/dinner/supper/meal + came/come back
+    - bout/episode of sickness
+    - breakfast/lunch/dinner/supper not stay
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'National Cancer Institute: Nausea and vomiting. https://www.cancer.gov/about-cancer/treatment/side-effects/nausea-vomiting'
@@ -153,6 +158,11 @@
     - dash/sprint/rush/run + $toilet + after eating/meals/food
     - =runs + $twice_or_more
     - food/everything/it goes/going/runs/went straight/right through
+    - $stool + splattery/unformed/quick/fast/splashy
+    - $stool not formed/solid/firm
+    - firm/bind/thicken ... $stool/$oneself
+    - $stool + softer/looser/runnier/faster
+    - bind/binds ... up
   sources:
     - 'Rogel Cancer Center: Diarrhea. https://www.rogelcancercenter.org/support/symptoms-and-side-effects/cancer-nutrition-services/managing-eating-problems/diarrhea'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -220,6 +230,15 @@
     - not much/lot comes/came/happens + $toilet ! $urine
     - $cannot make/do/use/pass $toilet/$stool
     - nothing doing/happens + $toilet
+    - costive/=prunes
+    - get/keep things/bowels moving
+    - push ... out + $pain/hard/cant/strain
+    - feel/im/all clogged/blocked/bunged
+    - =have/=need to push/strain
+    - hard/little + bits/balls/pebbles + out/go/pass
+    - takes ages/forever to go
+    - fibre/fiber/roughage ! broadband/optic ?
+    - not regular
   sources:
     - 'American Cancer Society: Constipation. https://www.cancer.org/cancer/managing-cancer/side-effects/stool-or-urine-changes/constipation.html'
     - 'Royal Surrey NHS Foundation Trust: Managing the symptoms that affect your eating. https://royalsurrey.nhs.uk/cc-symptoms-and-side-effects'
@@ -307,6 +326,12 @@
     - no taste/desire/stomach for food/eating
     - food + no interest/appeal/attraction
     - remind/make/making $oneself eat
+    - only/barely manage/finish/eat + half/little/few/bit
+    - eat/food + not want to
+    - no/any/little interest + breakfast/lunch/dinner/meal
+    - day without food/eating
+    - only/just =picking at
+    - eat more + how/cant
   sources:
     - 'National Cancer Institute: Appetite loss, weight loss and cancer. https://cancer.gov/node/901854/syndication'
     - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'
@@ -358,6 +383,14 @@
     - reflux/heartburn/indigestion/acid + burp/belch/lying/lie/night/sour/bloated
     - sour/acid/acidic burps
     - fire/burning/burn/acid + gullet/oesophagus/esophagus + meal/eating/food/lying/night ! $radiotherapy
+    - burning/burn + acid/acidic
+    - fire/burning in gullet/oesophagus/esophagus ! $radiotherapy
+    - water brash
+    - acid + after/propped/coming/rising
+    - burn/fiery/fire/sour/acid + burp/belch
+    - burning/burn + rise/rises/rising
+    - burn/burns + way/coming ... up
+    - burning & sour/acid taste
   sources:
     - 'St Mark’s Hospital: Heartburn tips. https://stmarkshospital.com/blog/entry/battle-heartburn-more-effectively'
 
@@ -410,5 +443,12 @@
     - $tight + after meal/eating/dinner + trousers/jeans/waistband/$belly
     - distension/distention/distended/gassiness/bellyache/tummyache
     - digestive + problem/upset/trouble/issue
+    - undo/unbutton/loosen ... trousers/jeans/belt/waistband + after/evening
+    - air/bubbles + $belly
+    - bloted
+    - $swollen/blown/$tight/digs + after ... meal/lunch/dinner/eating/food/veg/beans
+    - jeans/trousers/waistband + $tight/digs + after ... meal/lunch/dinner/eating/food
+    - food baby
+    - $belly + puffed up
   sources:
     - 'Roswell Park Comprehensive Cancer Center: Bloating and cancer treatment. https://www.roswellpark.org/cancertalk/202201/bloating-cancer-treatment'

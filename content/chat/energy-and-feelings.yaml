@@ -43,7 +43,7 @@
     - battery + flat/empty ! phone/car/laptop
     - $leg/limbs/body + lead/heavy/concrete/cement
     - hit by bus/truck/train
-    - off sofa/couch
+    - off sofa/couch ! $dizzy/wobbly/when
     - done in
     - keep falling asleep
     - energy/stamina ! bill/supplier ?
@@ -104,6 +104,11 @@
     - listless/enervated
     - sleep/slept nine/ten/eleven/9/10 hours
     - =finishes/knackers/shatters me
+    - no/out spoons
+    - yawn/yawning
+    - run/ran ... marathon + feel/like
+    - does/did me in
+    - =rest/=resting/=slow/=heavy + $all_day/always/need/want ?
   sources:
     - 'Macmillan Cancer Support: Managing symptoms of fatigue. https://www.macmillan.org.uk/information-and-support/lymphoma/lymphoma-hodgkin/coping/side-effects-and-symptoms/tiredness/tips-manage-symptoms-fatigue.html'
     - 'Macmillan Cancer Support: Tips to manage fatigue. https://www.macmillan.org.uk/cancer-information-and-support/stories-and-media/blogs/tips-to-manage-fatigue'
@@ -183,6 +188,12 @@
     - $lack sleep
     - keep/keeps/keeping/kept me up
     - surviving/running/living/managing on two/three/four/five/2/3/4/5 hours
+    - shut eye
+    - wake/woke/waking at $number/two/three/four/five/dawn
+    - fall/get/stay asleep + how/faster/help/quicker
+    - light/poor/bad sleeper
+    - lie/lying/lay there + hours
+    - two/three/four/2/3/4 hours last night
   sources:
     - 'Cancer Research UK: Difficulty sleeping (insomnia). https://www.cancerresearchuk.org/about-cancer/coping/physically/difficulty-sleeping'
 
@@ -277,6 +288,16 @@
     - reread/rereading
     - call/called/calling + wrong name
     - goldfish + memory/brain/like/attention
+    - names/words escape
+    - =thinking + slow/slower/hard/effort/sluggish
+    - sums/maths/spelling/decisions + $cannot
+    - cant take things in
+    - mix/mixing/muddle up + dates/days/names/words/appointments
+    - slow on uptake
+    - lost/lose word/words/thread
+    - cant keep track
+    - cant hold + in head
+    - lists/notes/reminders for everything
   sources:
     - 'National Cancer Institute: Memory or concentration problems and cancer treatment. https://cancer.gov/about-cancer/treatment/research/understanding-chemobrain'
 
@@ -350,6 +371,12 @@
     - rapid/racing/intrusive thinking/thoughts
     - $belly + knots/butterflies + scan/results/appointment/about
     - cant switch off + $afraid
+    - calm down/$oneself/nerves
+    - nervy/braced
+    - scared stiff
+    - im/already in knots
+    - quiet/calm/still/settle my mind/thoughts/nerves
+    - feel wound tight
   sources:
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
@@ -449,6 +476,10 @@
     - nothing ... excites/interests/matters/pleases
     - no desire/wish/drive to do
     - just/so/very/gone/become/became =blah/=flat/meh ! chest/$breast/battery/tyre ?
+    - heavy hearted/heart
+    - life/world/everything + colourless/flat/empty/dull/drab
+    - =down/=low since/lately/recently ?
+    - feel sad/depressed/miserable
   sources:
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
@@ -521,6 +552,13 @@
     - all clear + $afraid/cant/still
     - $afraid + diagnosed again
     - in case + it/its/cancer ... return/back/spread
+    - $afraid/haunted/thought + it/its/cancer ... returning/growing/back/spreading
+    - $afraid + round two
+    - treatment + over/finished/ended + unprotected/vulnerable/abandoned/$afraid
+    - $afraid + cancer/its + hiding/lurking/there/somewhere
+    - $afraid + gone for good
+    - survival odds/rates/statistics/stats
+    - if/whether it/itll/cancer ... come back
   sources:
     - 'Cancer Australia: Fear of recurrence. https://canceraustralia.gov.au/affected-cancer/cancer-types/breast-cancer/life-after-breast-cancer/feelings-after-breast-cancer/fear-recurrence'
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
@@ -590,6 +628,12 @@
     - own skin + uncomfortable/not
     - hate/loathe/dislike ... shape/figure/silhouette/boobs/breasts
     - ashamed/embarrassed/disgusted/unhappy/repulsed/insecure/shy/conscious + shape/figure/body/appearance/looks/$breast/flat
+    - changing/locker room
+    - nothing/clothes + look/looks right/good/nice
+    - my new/changed body/shape
+    - not want ... =seen + without/naked/top/bald
+    - look like alien/freak/boy/man/stranger
+    - not like what i see/saw
   sources:
     - 'Macmillan Cancer Support: Sex life after breast cancer treatment. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/sex-life.html'
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'

@@ -63,6 +63,11 @@
     - hot spells/episodes/attacks/surges/turns/sweats
     - peel/peeling/take/taking layers off
     - sauna/heatwave + seconds/own/private/personal/instant
+    - menopause/menopausal + heat/sweat/$flush
+    - surge/wave/rush/flood of warmth
+    - turned/turns up my heating/thermostat
+    - =flush + set/sets/trigger/bring
+    - go/went + $red + $hot + moment/minute/seconds
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -114,6 +119,13 @@
     - perspire/perspiration + night/sleep
     - shirt/top/vest/clothes + wet/soaked/damp/drenched/sopping + night/wake/woke/bed ! $wound/$blood
     - wake/woke/waking + =hot/=boiling/roasting/overheating + night
+    - sweat/sweaty/perspire/overheat/drenched/soaked/=dripping/wringing/clammy + $night
+    - =flushes/=flashes + wake/woke + $night
+    - wake/woke + sticky/wet ! $eye/$mouth
+    - duvet/covers on + off
+    - fresh/dry/clean/second $bedding + $night
+    - wake/woke + lather
+    - covers/duvet + dripping/sweat/soaked/kick
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -189,6 +201,8 @@
     - $lack mobility/flexibility ! shoulder/$arm
     - =hand pain
     - $hands_or_feet + $pain + morning
+    - =hands/=fingers + claws + wake/morning
+    - wrist/thumb/knuckle + $pain
   sources:
     - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
@@ -233,6 +247,13 @@
     - bone + crumbling/porous/honeycomb/softening/stronger/strengthen/calcium
     - skeleton
     - $afraid + break/breaking + hip/bone/wrist
+    - break/fracture + hip/bone/wrist + $prevention
+    - build/rebuild/strengthen/after ... bone
+    - bone mass
+    - density + hip/spine/scan/low/lower/exercise
+    - osteopenic/osteoporotic
+    - lost/losing + height
+    - weight bearing
   sources:
     - 'Breast Cancer Network Australia: Bone health and early breast cancer treatment. https://bcna.org.au/resource-hub/treatments/early-breast-cancer-treatment/bone-health-and-early-breast-cancer-treatment'
     - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
@@ -277,6 +298,11 @@
     - dry/desert/sahara + downstairs/below/sex/intimate
     - $vagina + sandpaper/desert/sahara/raw/chafing/sting/$tight/papery
     - sex/intercourse + sting/friction/chafe
+    - cant/not =get =wet ! $wound/$line/hair
+    - no/lack moisture/wetness + sex/intimate/below
+    - lady garden
+    - make/making love + sting/burn/dry
+    - dry inside/internally ! nose/$mouth
   sources:
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
@@ -334,6 +360,14 @@
     - no/cant/not/$lack/$cannot ... orgasm/climax/sexual/sexually
     - not/no/never ... close/closeness/action in bed/bedroom
     - $lack interest + bedroom/sex
+    - desire + gone/vanished/disappeared/back ! eat/food
+    - not/never horny/frisky/randy/aroused
+    - nothing/not turns me on
+    - no spark/passion + sheets/bedroom/bed/us
+    - not/never made/make love
+    - cant get in the mood
+    - no/zero urge ! eat/go/$toilet ?
+    - that side of things
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Macmillan Cancer Support: Sex life after breast cancer treatment. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/sex-life.html'
@@ -405,6 +439,15 @@
     - $number/two/three/a ... size/sizes bigger/larger/up
     - want/need/hope/help/trying/how ... =lose/shift ... weight/$weight_unit
     - =fat/obese/obesity/=gain ?
+    - bmi/chubbier/fatter/plumper/metabolism ! $body_part
+    - extra $weight_unit/weight
+    - middle/waist + thicken/wider
+    - pounds/kilos/lbs/scales + wont/not budge/shift/move
+    - up/gained $number/two/three/a size/sizes
+    - larger/bigger trousers/jeans/clothes/size
+    - pile/piling/piled/put/putting it on ?
+    - slim/slimming/heavier/diet ! arm/period ?
+    - menopause/tamoxifen/steroid belly/tummy/weight
   sources:
     - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -480,6 +523,11 @@
     - mood/=emotions/=feelings/temper + control/extreme/fluctuate/fluctuation/unstable/volatile/swing/everywhere
     - no/cant/not/lost/losing control ... mood/=emotions/temper/anger
     - laughing and crying
+    - lose/losing/lost my rag/cool
+    - volatile/temperamental
+    - up + one minute + down
+    - up and down ! stairs ?
+    - =cross + always/time/so/feel/get
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
@@ -523,6 +571,8 @@
     - $leg/$hands_or_feet/muscle + clench/clenches/knotting/claw/contract/bunch
     - calf/foot/toes + locks/seizes/knots + night/bed
     - twitch/fasciculation ! $eye
+    - muscle + twitch/twitchy/jump
+    - foot/toes/calf =locks/=seizes up
   sources:
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
     - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'
@@ -576,6 +626,11 @@
     - cant hold on + $toilet
     - $urine + drops/dribble/escapes + laugh/sneeze/cough/jump
     - nocturia/polyuria
+    - stress/urge incontinence
+    - cant hold on + door/time/long
+    - bladder + wake/night/empty/full
+    - =leaky/=accidents ! roof/tap/pipe/$eye/car/road/traffic ?
+    - cant hold it ?
   sources:
     - 'Canadian Cancer Society: Bladder problems. https://www.cancer.ca/en/cancer-information/diagnosis-and-treatment/managing-side-effects/bladder-problems/?region=ns'
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
@@ -625,6 +680,12 @@
     - no/not ... time of the month
     - no/not ... =monthlies/menstruation/menstruated/menses
     - =cycle/=cycles all over the place
+    - no/not bleed/bled + months
+    - this/into/through/started =the =change
+    - my =monthly
+    - =monthly + vanished/stopped/gone/late/missed
+    - =cycles + longer/shorter ! chemo
+    - chemopause
   sources:
     - 'Cancer Research UK: Women’s fertility and chemotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/treatment/chemotherapy/fertility/women'
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
@@ -671,6 +732,16 @@
     - =eggs + frozen/freeze/banked/stored
     - having/have kids/children/babies + stop/affect/future/later/after/chance/prevent
     - want/have/plan ... family + later/future/someday/own/after
+    - sperm/fatherhood
+    - biological clock
+    - not/never have kids/children/baby
+    - want/wanted/hoped ... second/third/another child/baby
+    - sterile/barren ! dressing/water/gauze
+    - baby/children + possible/someday/future
+    - carry a child/baby
+    - not started a family
+    - kids/children/baby + might/may/will not/never have
+    - no/means/without babies/children/kids + $therapy/$afraid + means
   sources:
     - 'Macmillan Cancer Support: Fertility in women. https://www.macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/fertility-in-women'
     - 'Cancer Research UK: Women’s fertility and chemotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/treatment/chemotherapy/fertility/women'

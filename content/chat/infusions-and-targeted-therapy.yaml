@@ -36,6 +36,11 @@
     - white ... injection/jab/shot/booster + $pain
     - $growth_factor + pelvis/hip/thigh/marrow/bones/skeleton + $pain/pulsing/deep
     - marrow + $pain
+    - growth factor + $pain
+    - bony + $pain
+    - =bones + bruised/squeezed/crushed/deep
+    - $pain/pound/throb + growth factor
+    - $growth_factor + counts/immune/white/boost + $pain
   sources:
     - 'Macmillan Cancer Support: G-CSF. https://www.macmillan.org.uk/information-and-support/treating/supportive-and-other-treatments/supportive-therapies/g-csf.html'
 
@@ -83,6 +88,9 @@
     - buzzing + chemo/night/awake
     - $steroid + cleaning/hoovering/ceiling/rocket/caffeine/espresso/coffees/racing/revved/amped/speeding/pacing/fidgety/energy
     - fidgety/revved/amped
+    - buzzing/manic/wired/hyper + premeds/$steroid/tablets/energy
+    - $steroid & jitters/restless/talkative/climbing/twitchy/=high/edgy/anxious ! sugar/glucose
+    - $steroid & cant sit/settle/relax/stop
   sources:
     - 'Macmillan Cancer Support: Steroids. https://www.macmillan.org.uk/cancer-information-and-support/treatments-and-drugs/steroids'
     - 'Cancer Research UK: Difficulty sleeping (insomnia). https://www.cancerresearchuk.org/about-cancer/coping/physically/difficulty-sleeping'
@@ -128,6 +136,10 @@
     - heart ?
     - heart + safe/toxic/weaker/pump/pumping/effect/risk/hard + $cancer_drug/$therapy
     - cardiologist/cardiomyopathy/cardio + $cancer_drug/$therapy/oncology
+    - cardio oncologist/oncologists/oncology
+    - $heart + look/looking after
+    - pump/pumping function
+    - ecg/ekg/=ef
   sources:
     - 'Macmillan Cancer Support: Effects on the heart. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/effects-on-the-heart.html'
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
@@ -170,6 +182,17 @@
     - slow/slowed/stop/stopped/paused + drip/infusion + flushed/$itchy/react/reaction/$red
     - premeds/premedication
     - drip/infusion + slowly/slower + watch/first/why
+    - reaction/react/allergic/allergy + $infusion/cycle/dose/session
+    - during/while/as/in $infusion + flushed/$red/$hot/$itchy/$odd/pink/tickly
+    - during/while/as ... $infusion + watch/expect/happen/look/feel/effects/tell
+    - =during $cancer_drug + flushed/$red/$hot/$itchy/$odd/pink
+    - =slowed/=paused ... drip/infusion
+    - =reaction/=reactions/react/allergy/allergic ?
+    - allergy + $cancer_drug/$therapy
+    - =during ... $infusion
+    - while + hooked up
+    - while ... $infusion + going/running/runs
+    - watch/monitor/observe me + $infusion
   sources:
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'
 
@@ -212,6 +235,12 @@
     - hba/prediabetic
     - a/hba 1 c
     - =sugars ?
+    - cgm/glucometer/insulin
+    - type 2/two
+    - piqray/alpelisib + levels/numbers/readings
+    - =sugar + steady/stable/control/check/test/result/borderline/down ! recipe/cake/tea
+    - finger prick
+    - diabetes/diabetic + $steroid
   sources:
     - 'The Breast: A multidisciplinary approach to optimizing care of patients treated with alpelisib. https://pmc.ncbi.nlm.nih.gov/articles/PMC8749445'
 
@@ -252,6 +281,9 @@
     - thyroid/tsh + $immunotherapy/bloods/test/off/sluggish/gland
     - thyroxine
     - t 3/4 + level/low/high/bloods
+    - gland + neck + sluggish/slow/underactive
+    - hashimotos/hashimoto/thyroiditis/goitre/goiter
+    - feel the cold & $immunotherapy
   sources:
     - 'Society for Immunotherapy of Cancer: Side effects. https://www.sitcancer.org/connectedold/p/patient/resources/side-effects'
 
@@ -294,6 +326,13 @@
     - flu/fluey/fluish + bone infusion/drip
     - achy/achey/$pain/fluey/grotty + day/days after + $bone_infusion/prolia
     - achy/achey/fluey + bone strengthener/strengthening
+    - flu/fluey/fluish + after ... $therapy/jab/drip
+    - like ... flu/virus + $pain/$therapy
+    - acute phase
+    - post $bone_infusion + $pain
+    - like a =cold + without/after
+    - grotty/coldy + achy/achey
+    - flu/fluey/fluish & bone strengthener/injection/jab/drug
   sources:
     - 'University Hospitals Birmingham NHS Foundation Trust: Acute Oncology Service. https://www.uhb.nhs.uk/services/cancer/patients-and-visitors/acute-oncology-service-aos'
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'

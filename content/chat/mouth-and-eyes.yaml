@@ -46,6 +46,8 @@
     - roof of mouth + $pain/raw/peeling
     - crisps/toast/eating/food + glass/razor/razors/knives + like
     - $mouth + blister
+    - denture + rub/$pain
+    - chew/chewing + $pain
   sources:
     - 'UPMC Hillman Cancer Center: Sore mouth and throat care during cancer treatment. https://hillman.upmc.com/patients/community-support/education/miscellaneous/sore-mouth-during-cancer-treatment'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -95,6 +97,11 @@
     - lips + stick/stuck + teeth/together
     - spit + thick/stringy/dried/gone
     - need water + swallow/talk/bed
+    - $mouth + moist/moisten/wet
+    - need water/drink + get ... down
+    - hardly/barely/enough/little ... spit/saliva
+    - stick/sticks to $mouth
+    - $mouth + =dries/=drying
   sources:
     - 'Cancer Council NSW: Dry mouth. https://www.cancercouncil.com.au/cancer-information/managing-cancer-side-effects/nutrition-and-cancer/treatment-side-effects-and-nutrition/dry-mouth/'
 
@@ -146,6 +153,9 @@
     - bland/salty/bitter/soapy/metal/cardboard ! weather/box/cold ?
     - $lack taste/smell
     - aftertaste/ageusia
+    - tang/tangy + $mouth/chemical/metal
+    - $food/coffee/tea/wine/meat + horrible/vile/revolting/foul/wrong ! smell/sick
+    - $food/coffee/tea/wine/meat not the same
   sources:
     - 'Leeds Teaching Hospitals NHS Trust: Managing taste changes. https://leedsth.nhs.uk/patients/resources/department-of-nutrition-and-dietetics-managing-taste-changes'
 
@@ -192,6 +202,11 @@
     - =tears + roll/rolling/pour/run + not sad/crying/upset
     - look like im crying
     - =tears keep running/streaming/rolling
+    - tear duct/ducts
+    - contact lens/lenses
+    - =lids/eyelids + gritty/sticky/crusty/$pain/dry
+    - $eye + parched/sandy/stingy
+    - =tears + cold/wind/outside
   sources:
     - 'Cancer Research UK: Your eyes and cancer drugs. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/side-effects/eyes'
 
@@ -244,6 +259,10 @@
     - $pain/scratch/scrape/sting + going/way down ! stairs/$leg/$arm/$back/hill
     - throat + rough/tender/$pain/scratchy + goes/going down
     - dysphagia/odynophagia/oesophagitis/esophagitis
+    - gulp + $pain
+    - food/mouthful + down slowly/slow
+    - food pipe + raw/sunburnt/burn/$radiotherapy
+    - throat + irritation/irritated/scrape/tender
   sources:
     - 'Guy’s and St Thomas’ NHS Foundation Trust: Radiotherapy for breast cancer, side effects. https://guysandstthomas.nhs.uk/health-information/radiotherapy-breast-cancer/side-effects'
     - 'UPMC Hillman Cancer Center: Sore mouth and throat care during cancer treatment. https://hillman.upmc.com/patients/community-support/education/miscellaneous/sore-mouth-during-cancer-treatment'

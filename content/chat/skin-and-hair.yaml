@@ -51,6 +51,11 @@
     - plughole
     - brush/hairbrush/comb/hoover/plug + full/clogged/covered ! teeth
     - clumps/tufts/=strands/comb/hairbrush/=parting/fringe/headscarves ?
+    - receding
+    - fuzz + head/scalp
+    - =thin/=thinning + crown/top/patch/temples
+    - =thinning/=crown ! tooth/dentist/bone ?
+    - it grow/grows back
   sources:
     - 'National Cancer Institute: Hair loss (alopecia) and cancer treatment. https://www.cancer.gov/node/903737/syndication'
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
@@ -138,6 +143,9 @@
     - $hands_or_feet + sunburnt/sunburn/scalded/flaking
     - palm/sole/heel + tight/glowing/shedding/fissures/tender/calluses
     - skin + $hands_or_feet + off/away/peel/split
+    - $hands_or_feet + fissures/shedding/chapped
+    - =soles/=palms + $pain + walk/patches/thick
+    - cream/moisturiser + hands and feet
   sources:
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
@@ -185,6 +193,9 @@
     - come/came out in ... $rash
     - dermatitis/folliculitis/rosacea/psoriasis ! $radiotherapy
     - skin + irritation/eruption/lesion/blemish ! $radiotherapy
+    - prickly heat
+    - raised/pink/red + =marks/patch ! $radiotherapy/scar
+    - $rash + dry/small/little/patch
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
@@ -230,6 +241,7 @@
     - skin + tight/parched/ashy/thirsty/dehydrated/snake/flakes/chapped/peely ! $radiotherapy/$hands_or_feet
     - scratch/claw + $oneself/skin/$leg/$unstoppable
     - $leg/$arm/elbow/=back + scaly/flaky/flaking/dry
+    - skin + irritated + dry
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
 
@@ -271,6 +283,11 @@
     - $radiotherapy + skin/area/patch + darker/darkened/brown/toasted/cooked/scorched/lobster/crispy/tender/warm
     - lobster/scorched/toasted/crispy + $radiotherapy
     - $radiotherapy + darker/darkening/flaky/flaking/tanned
+    - $irradiated_area + skin/sun/wash/deodorant/dark/freckly/$pain/soap/lotion/swim
+    - $breast/$chest/collarbone + sunburn/sunburnt/tan
+    - skin/nipple + $pain + $irradiated_area
+    - treated skin
+    - $irradiated_area + $itchy/$red/brown/rub/chafe/irritate/clothes/pink/peel
   sources:
     - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'
     - 'Guy’s and St Thomas’ NHS Foundation Trust: Radiotherapy for breast cancer, side effects. https://guysandstthomas.nhs.uk/health-information/radiotherapy-breast-cancer/side-effects'

@@ -24,7 +24,7 @@
     - pink/brown/red + knickers/underwear/panties/gusset/liner
     - red/pink/brown + pants/knickers + show/stain/staining/mark/smear
     - brown/pink/red + wipe/wiped + tamoxifen/menopause/front
-    - =period/=periods & im/am/aged/at/shes $postmenopausal_age !! stopped/ended/finished
+    - =period/=periods & im/am/aged/at/shes $postmenopausal_age !! =period/=periods ... stopped/ended/finished
     - =period + why/shouldnt + having/have/getting ! not
     - =period/=periods + $sudden + started/back/returned
     - =period + after the change
@@ -49,7 +49,7 @@
     - Try not to keep pressing it.
     - Ask someone to come with you to the appointment.
   keywords:
-    - lump/nodule ! fluid/seroma/removed/squishy/$food/mattress/coal ! lump out/gone/shrunk/shrinking
+    - lump/nodule ! fluid/seroma/removed/squishy/$food/mattress/coal ! lump out/gone/shrunk/shrinking ! lump they took out ! lump =taken out
     - =mass/=bump/knot/thickening/pea + $breast/$armpit/neck/collarbone/scar
     - nipple + discharge/leaking/inverted/inward/pulled/$blood/crusty/fluid/oozing/sunken/retracted
     - dimpling/dimpled/puckered/puckering ! scar/$wound

@@ -197,7 +197,7 @@
     - pills/tablets + in my pocket/lap & car/alone/ready
     - rope/noose is in/ready/up
     - put/putting/set/setting pills/tablets/morphine aside/by
-    - date in mind !! $therapy/$surgery/work/wedding/holiday/party
+    - date in mind ! $therapy/$surgery/work/wedding/holiday/party
     - talks/talking/talked about taking all ... $medicine
     - made decision + peaceful/peace/calm & sorry/goodbye/forgive
     - letters/notes + written/done/sealed + kids/children/family & know/ready/tonight
@@ -218,6 +218,7 @@
     - got/get/getting $sharp_object out ! hair/cut/trim/shave ?
     - sat/sit/sitting in garage + engine
     - enough to finish/kill me
+    - think/thinking/tempted ... take/swallow the lot
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'
@@ -529,6 +530,10 @@
     - none of this will matter & make sure
     - $afraid to/of die/dying & i want/wish to
     - could/might not take bend/corner/turn + home/road/driving
+    - not ... safe with/around/near ... $medicine/knives
+    - cant/not see ... way on/ahead
+    - tonight/today =is =it
+    - =made ... =cuts on/in/across
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'

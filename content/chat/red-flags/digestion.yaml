@@ -22,7 +22,7 @@
     - $vomit + $number hours/days
     - $vomit since ! once
     - still $vomit
-    - $vomit + despite/even
+    - $vomit + despite/=even
     - head in ... bucket/toilet/bowl
     - sick + $unstoppable ! feel/felt/feeling
     - $vomit + every time
@@ -33,7 +33,7 @@
     - sick again ! feel/felt
     - keep/kept bringing ... up
     - $vomit + lost count
-    - $vomit + bile/water/sips/fluids
+    - $vomit + bile/water/sips/fluids ! once
     - $vomit + not working/helping
     - $vomit + most/half ... night/day
     - $vomit + two/2/three/3 days
@@ -74,6 +74,8 @@
     - sick + $twice_or_more ! feel/felt/off/called
     - $vomit once + then/now + again/$unstoppable
     - cant keep thing/anything/food/water in
+    - none/nothing/neither ... stop/stops/stopping ... $vomit
+    - none/neither ... stay/stays/staying down
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'
@@ -108,7 +110,7 @@
     - $cannot ... get ... fluid/water/liquid/anything down/in
     - even water + $pain/burns/cant
     - $urine once + today/day
-    - $urine + tea/dribble/trickle/drops
+    - $urine + dribble/trickle/drops
     - half/one/only ... glass/cup/sip/mouthful + water/drink/fluid/tea + days/today/yesterday/$all_day
     - water/drinking/fluids + impossible/unbearable/agony
     - not/cant ... face/manage/tolerate/touch ... water/fluid/drink/liquid
@@ -152,6 +154,7 @@
     - $urine + eggcup/thimble/teaspoon
     - cant/not ... stomach liquids/fluids/water/drinks
     - output + dropped/down/low/less
+    - $urine + tea ! drink/cup/after
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'

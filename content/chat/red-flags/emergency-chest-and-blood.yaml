@@ -83,7 +83,7 @@
     - oxygen/sats + low/dropped/dropping
     - =drowning ! paperwork/work/bills
     - embolism
-    - breath/breathe ! $fine/bad/smell/deep/slow/relax/calm/hold/technique ! nothing wrong ! kindness/beauty/beautiful/generosity ?
+    - breath/breathe ! $fine/bad/smell/deep/slow/relax/calm/hold/technique ! nothing wrong ! kindness/beauty/beautiful/generosity ! =easy/=easily ?
     - =lung/=lungs ! $fine/scan/cancer ?
     - not/need/lack/more air
     - breath + $cannot/catch/catching/cant
@@ -347,6 +347,7 @@
     - $carer_subject + not know which room/house/town
     - nobodys/nobody/noone home + $eye/lights
     - $carer_subject + called/calls ... by ... name ! me by my
+    - $carer_subject not/cant recognise/recognize ! $oneself
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'

@@ -26,7 +26,7 @@
     - =one/left/right $arm/=hand/$leg $weak/dead
     - $headache + $severe/$sudden/thunderclap
     - $headache + stiff neck
-    - $headache + $vomit/blurred/blurry/vision/flashing
+    - $headache + $vomit/blurred/blurry/flashing
     - double vision
     - seeing double
     - lost/losing/loss ... sight/vision/eyesight
@@ -125,6 +125,9 @@
     - $sudden + bang/pop/explosion + head
     - cheek + droop/sagged/dropped/slack
     - im/shes/hes/keep/started =seeing two/2 ! doctors/nurses/people/friends/consultants/specialists/therapists/surgeons/oncologists
+    - $headache & wake/woke/morning & $vomit
+    - neither $eye will/can/works
+    - vision + $headache ! vision $fine
   sources:
     - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'
     - 'American College of Cardiology: Stroke, signs and symptoms. https://www.cardiosmart.org/topics/stroke/signs-and-symptoms'
@@ -273,6 +276,7 @@
     - $leg =turned/=gone to string/jelly/water/rubber/mush
     - $numb + where ... sit
     - lift $leg + with my =hands
+    - neither $leg/foot will/can/works/moves/holds
   sources:
     - 'Macmillan Cancer Support: Metastatic spinal cord compression. https://macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/metastatic-spinal-cord-compression'
     - 'Royal National Orthopaedic Hospital: MSCC patient information. https://www.rnoh.nhs.uk/services/spinal-surgical-unit/metastatic-spinal-cord-compression/mscc-patient-information'
@@ -325,12 +329,13 @@
     - funny turn + $carer_subject
     - =jerked/=twitched/=shook + minute/minutes/seconds
     - i/she/he =fitted ! in/into/$line/bra/wig/for
-    - =fit/=fits + lasted/lasting
+    - =fit/=fits + =lasted/=lasting/=lasts
     - $eye rolled/rolling + $stiff/rigid/shaking/jerking/$carer_subject ! at
     - whole body + $jerking
     - bit/bitten/chewed tongue & $jerking/wet/woke
     - $carer_subject saw/says/said/found ... $jerking
     - stare/stared/staring + $jerking/$shaking
+    - =fit/=fits last night/week
   sources:
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
 
@@ -366,7 +371,7 @@
     - went down + floor
     - barely/hardly/not conscious/responsive/rousable
     - $carer_subject + unusually sleepy
-    - =faint ?
+    - =faint ! tattoo/mark/scar/smell/taste ! used to ?
     - dropped/slumped/crumpled + floor/ground/chair
     - $carer_subject + on ... floor
     - $carer_subject + wont/not open eyes
@@ -424,6 +429,7 @@
     - =lights out in/on/at + bathroom/kitchen/toilet/shower
     - not remember & on $floor
     - wont/not respond/responding to me/us/voice/name ! app/text/email/message/nurse/team/clinic
+    - like im =going under ! anaesthetic/knife
   sources:
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
     - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'

@@ -38,6 +38,8 @@
     - fire/furnace/radiator + to touch
     - burning/=boiling =hot !! $flush/$hands_or_feet/night/weather ?
     - =cooking/roasting/baking from inside + $pain/$unwell
+    - =got/=has/=have a $temperature ! $normal_reading/thought/case/chart/check
+    - $temperature + anything but $fine
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
@@ -91,7 +93,7 @@
     - not feel/feeling/look well/right
     - feel like death
     - something + seriously/badly wrong
-    - flu/fluey/fluish/influenza !! zometa/zoledronic/zoledronate/bisphosphonate/denosumab/prolia ! jab/vaccine/shot/catch/avoid
+    - flu/fluey/fluish/influenza !! zometa/zoledronic/zoledronate/bisphosphonate/denosumab/prolia ! jab/vaccine/shot/catch/avoid ! dodge/prevent/season !! bone drip/infusion/strengthener
     - coming down with
     - freezing/frozen/cold + duvet/blanket/heating/layers/jumper ! $hands_or_feet/$flush
     - feel/felt/im freezing
@@ -103,9 +105,9 @@
     - feel/felt very/really/so bad ! about/for/guilty
     - something not right
     - =ill/=poorly + $carer_subject/chemo ?
-    - sweat/sweaty/sweating/=boiling/$hot + freezing/icy ! $flush
+    - sweat/sweaty/sweating/=boiling/$hot + freezing/icy ! $flush ! =warmed
     - feel/felt ghastly/grim/=horrible/wretched/=shocking/dire ! about/for/guilty/look
-    - feel/felt like ... flu/dying
+    - feel/felt like ... dying
     - cold to the bone
     - bones/teeth rattling
     - cold + inside/core + cant
@@ -145,6 +147,8 @@
     - need a and e
     - $hot/=boiling/roasting then $cold ! $flush
     - $cold + hit by bus/truck
+    - feel/felt like ... flu ! can/may/might feel
+    - $shaking & $line + =flushed/=flushing
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -224,7 +228,7 @@
     - Cover it loosely, and do not squeeze it or flush the line.
   keywords:
     - $wound/$line + $red/$hot/$oozing/pink
-    - $wound + $swollen/throbbing ! squishy/sloshing/seroma
+    - $wound + $swollen/throbbing ! squishy/sloshing/seroma/soft/ripples
     - $line + $swollen/puffy/$pain/burning/stinging/blister
     - scar + $hot/$oozing/angry/inflamed
     - scar + $red + $swollen/spreading/$pain
@@ -237,7 +241,7 @@
     - $breast + $swollen + $sudden/quickly/rapidly
     - haematoma/hematoma
     - $line/$wound + $odd/yellow/green/crusty/wet/soaked/fluid/sticky/lump/cloudy/pink/fire ! bruise/dissolved ! squishy/sloshing/seroma/collecting/$numb
-    - $line/$wound ! closed/when/shower/swim/removed/removal/flush/change/fitted/charging/dissolved/$fine !! its/it/all/theyre $fine !! pleased/happy/glad/relief ! put/putting in ! wear/getting/having/sleep/bra/seatbelt ! accessed ! where $wound was ! knit/crochet/sew ?
+    - $line/$wound ! closed/when/shower/swim/removed/removal/flush/change/fitted/charging/dissolved/$fine !! its/it/all/theyre $fine !! pleased/happy/glad/relief ! put/putting in ! wear/getting/having/sleep/bra/seatbelt ! accessed ! where $wound was ! knit/crochet/sew ! dry/cool/flat/dissolve/fading ! how long ! nothing $odd/$complaint ! =taken/=are out ! sealed/knitted/holding ! no bother/trouble/problem ?
     - $wound + more/worse/increasing + $pain
     - scar + yellow/green
     - $arm/$breast + $red + $hot
@@ -261,6 +265,7 @@
     - hard + purple/black & $breast
     - $swollen/stinging/burning + where ... drip/cannula/needle was
     - scar + puffy/$swollen + burning/throbbing
+    - $wound/$line + wont/not stay dry
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
@@ -284,7 +289,7 @@
     - $wound/scar + not/wont heal/healing/close/closing
     - $wound/scar + gap/edges/unzipped
     - see inside + $wound/scar
-    - $line + out/cracked/split/snapped/longer/moved ! taken/removed/when !! happy/relief/hooray/finally
+    - $line + out/cracked/split/snapped/longer/moved ! taken/removed/when !! happy/relief/hooray ! finally ! out last month/year
     - see + implant/expander/mesh
     - cut + open/opened/gaping/apart + $surgery/$breast
     - $wound/scar + unravelled/unravelling/=parted/=parting/splitting/bust/busted/gape/tore/crater
@@ -309,8 +314,9 @@
     - felt pop/rip/tear + gap/hole/open
     - $line + cracked/split/snapped/broke/kinked
     - $line/=drain/stitch ... came/come/coming loose
-    - $line/=drain/stitch ... came/come/coming out ! when do/does/will/can ! =come/=coming out tomorrow/next/soon ! at clinic !! neat/healed/healing/happy/relief/hooray/finally !! clean and dry
+    - $line/=drain/stitch ... came/come/coming out ! when do/does/will/can ! =come/=coming out tomorrow/next/soon ! at clinic !! neat/healed/healing/happy/relief/hooray ! finally !! clean and dry ! out last month/year
     - skin + expander/implant + black/dusky
+    - $wound not/wont hold
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'

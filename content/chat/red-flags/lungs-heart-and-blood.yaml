@@ -162,7 +162,7 @@
     - ankle/=feet + $swollen/balloon/huge ! peeling/sole
     - gained/put/up + kg/kilo/lb/lbs/pound/stone + =days/=week/overnight/weekend
     - $sudden/rapid/rapidly + weight gain
-    - $heart + $odd/beat/beating/banging/flutter/mad/mile/slow/galloping
+    - $heart + $odd/beat/beating/banging/flutter/mad/mile/slow/galloping ! bad for $heart
     - heartbeat/=pulse ! $fine/$resting_pulse ?
     - heart rate ! $fine/exercise/$resting_pulse ?
     - ankle + disappeared/dent/pitting
@@ -176,7 +176,7 @@
     - ankle + elephant/puddings/spilling/bulging
     - $heart + train/racehorse/jackhammer/drum/rabbit/hummingbird + like
     - $heart + wont/not slow/settle/calm
-    - $weight_unit + up/gained/heavier/put + since monday/tuesday/wednesday/thursday/friday/saturday/sunday/yesterday
+    - $weight_unit + up/gained/heavier/put + since ... monday/tuesday/wednesday/thursday/friday/saturday/sunday/yesterday/weekend
     - ankle + vanished/gone + have/my ! over/$pain/$stiff
     - $leg/ankle/=feet + filling/full/filled + fluid/water
     - $heart + stopping/stops/stalling/misfiring/quivering

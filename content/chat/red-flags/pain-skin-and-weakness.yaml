@@ -33,6 +33,7 @@
     - niggle/$pain + wrap/wraps/goes/spreads round/around + sides/front/rib
     - like ... corset/girdle + round/around/rib
     - $back + $pain & =feet/$leg + clumsy/fizzing/unsteady/dragging
+    - $back & =nights worst/worse
   sources:
     - 'Macmillan Cancer Support: Metastatic spinal cord compression. https://macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/metastatic-spinal-cord-compression'
     - 'Royal National Orthopaedic Hospital: MSCC patient information. https://www.rnoh.nhs.uk/services/spinal-surgical-unit/metastatic-spinal-cord-compression/mscc-patient-information'

@@ -8,6 +8,7 @@ import { parseKeyword, parsePhrase, splitList, type Keyword } from './keywords/p
 import { createSpellingIndex } from './text/correctSpelling';
 import { FILLER_WORDS } from './text/functionWords';
 import { splitWords } from './text/splitWords';
+import { AMBIENT_SUBJECTS } from './vocabulary/ambientSubjects';
 import { DRUG_AND_SUPPLEMENT_NAMES } from './vocabulary/drugNames';
 import { DRUG_QUESTION_KEYWORDS, MEDICINE_KEYWORD } from './vocabulary/drugQuestions';
 import { FIXED_EXPRESSIONS } from './vocabulary/fixedExpressions';
@@ -65,6 +66,7 @@ function listVocabulary(topics: readonly ChatTopic[]): string[] {
     ...MASKED_PHRASES,
     ...FILLER_WORDS,
     ...Object.values(SUBJECT_GROUPS),
+    ...AMBIENT_SUBJECTS,
   ];
   const terms = new Set(texts.join(' ').split(/[\s/,=]+/));
   return splitWords([...terms].filter(term => !term.startsWith('$')).join(','));

@@ -2,6 +2,7 @@ export * from './chatIndex';
 export * from './chatTopic';
 export * from './classifier/extractFeatures';
 export * from './classifier/predictProbability';
+export * from './classifier/weightFormat';
 export * from './findDrugAdvice';
 export * from './helpline';
 export * from './keywords/findKeywordErrors';

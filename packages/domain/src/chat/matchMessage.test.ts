@@ -123,6 +123,11 @@ describe('ranking', () => {
     expect(listTopicIds('spots and queasy')).toEqual(['rash', 'nausea']);
   });
 
+  it('puts a complaint before an incidental word that is mentioned first', () => {
+    const topics = [createTopic('period-changes', ['menopause']), createTopic('hot-flushes', ['flushes'])];
+    expect(matchMessage('menopause style flushes', createChatIndex(topics)).topics[0].id).toBe('hot-flushes');
+  });
+
   it('drops a topic whose hits are a subset of the hits of another', () => {
     expect(listTopicIds('sweats at night')).toEqual(['night-sweats']);
   });
@@ -199,6 +204,20 @@ describe('drug questions', () => {
       expect(matchMessage(text, index).declinedDrugAdvice).toBe(false);
     },
   );
+
+  it.each([
+    ['amount', 'can i do 3 days of the jabs instead of 5'],
+    ['timing', 'could my infusion be moved to the week after'],
+    ['length', 'does the treatment have to be five years'],
+    ['choice', 'is it time i changed hormone therapy'],
+    ['choice, across sentences', 'The letrozole is hard going. My friend has no trouble. Could I swap it?'],
+  ])('declines a question about %s', (_kind, text) => {
+    expect(matchMessage(text, index).declinedDrugAdvice).toBe(true);
+  });
+
+  it('matches the topic of a symptom report that names a drug', () => {
+    expect(listTopicIds('queasy since the capecitabine')).toEqual(['nausea']);
+  });
 
   it('reports a red flag inside a drug question', () => {
     expect(matchMessage('can I take paracetamol for a fever', index)).toMatchObject({

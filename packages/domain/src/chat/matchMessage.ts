@@ -1,5 +1,7 @@
 import type { ChatIndex } from './chatIndex';
 import type { ChatTopic } from './chatTopic';
+import { extractFeatures } from './classifier/extractFeatures';
+import { predictDrugQuestion } from './classifier/predictDrugQuestion';
 import { predictRedFlag } from './classifier/predictRedFlag';
 import { matchKeywords } from './matchKeywords';
 
@@ -26,12 +28,14 @@ function truncateMiddle(text: string): string {
 export function matchMessage(text: string, index: ChatIndex): ChatMatch {
   const truncated = text.length > MAX_CHAT_MESSAGE_LENGTH;
   const match = matchKeywords(truncated ? truncateMiddle(text) : text, index);
-  const predictedRedFlag = predictRedFlag(match, index);
-  const topics = predictedRedFlag ? [predictedRedFlag, ...match.topics] : match.topics;
+  const passages = extractFeatures(match.message);
+  const predictedRedFlag = predictRedFlag(passages, match, index);
+  const keywordTopics = match.hits.map(hit => hit.topic);
+  const topics = predictedRedFlag ? [predictedRedFlag, ...keywordTopics] : keywordTopics;
   return {
     topics,
     urgent: topics.some(topic => topic.redFlag),
-    declinedDrugAdvice: match.declinedDrugAdvice,
+    declinedDrugAdvice: match.declinedDrugAdvice || predictDrugQuestion(passages),
     truncated,
   };
 }

@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 
 import type { ChatIndex } from './chatIndex';
@@ -13,11 +14,13 @@ import { FILLER_WORDS } from './text/functionWords';
 
 export interface TopicHit {
   topic: ChatTopic;
-  /** The content words that the topic's keywords hit. Their number is the topic's score. */
+  /** The content words that the topic's keywords hit. */
   wordIndexes: number[];
   /** True if only fallback keywords have a hit. */
   isFallback: boolean;
 }
+
+const INCIDENTAL_WORD_SCORE = 0.4;
 
 function listContentWordIndexes(spans: Span[], message: AnalysedMessage): number[] {
   const wordIndexes = uniq(spans.flatMap(span => range(span.start, span.end)));
@@ -78,6 +81,13 @@ function isOffTopic({ topic, wordIndexes }: TopicHit, message: AnalysedMessage):
   return (!topic.redFlag || wordIndexes.length === 1) && isEverydayUsage(wordIndexes, message);
 }
 
+/** The complaint outranks its setting or consequence: "itch" in "the itch keeps me awake". */
+function scoreHit({ wordIndexes, isFallback }: TopicHit, { occurrences }: AnalysedMessage): number {
+  return sumBy(wordIndexes, index =>
+    isFallback || occurrences.get('$incidental_word')?.has(index) ? INCIDENTAL_WORD_SCORE : 1,
+  );
+}
+
 /** Red flags by urgency, whatever their score; then the other topics by score and by order of mention. */
 export function rankTopics(message: AnalysedMessage, index: ChatIndex): TopicHit[] {
   const hits = findTopicHits(message, index).filter(hit => !isOffTopic(hit, message));
@@ -85,7 +95,7 @@ export function rankTopics(message: AnalysedMessage, index: ChatIndex): TopicHit
     hits.filter(hit => hit.topic.redFlag || !isSubsumed(hit, hits)),
     ({ topic }) => !topic.redFlag,
     ({ topic }) => URGENCY_LEVELS.findIndex(level => level === topic.urgency),
-    ({ wordIndexes }) => -wordIndexes.length,
+    hit => -scoreHit(hit, message),
     ({ wordIndexes }) => Math.min(...wordIndexes),
   );
 }

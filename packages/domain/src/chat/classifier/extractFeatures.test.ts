@@ -7,7 +7,7 @@ import { extractFeatures } from './extractFeatures';
 const index = createChatIndex([]);
 
 function listFeatures(text) {
-  return extractFeatures(matchKeywords(text, index));
+  return extractFeatures(matchKeywords(text, index).message)[0].features;
 }
 
 describe('extractFeatures', () => {

@@ -31,6 +31,12 @@ describe('the classifier in matchMessage', () => {
     expect(listTopicIds('I want to end my life')).toEqual(['suicidal-thoughts']);
   });
 
+  it('warns for an urgent sentence between harmless ones', () => {
+    const text =
+      'My hair is growing back nicely. My calf is red and swollen. Food tastes good again, thanks.';
+    expect(listTopicIds(text)).toEqual(['possible-warning-sign']);
+  });
+
   it('keeps the ordinary topics below its red flag', () => {
     expect(listTopicIds('headache and my wound is red, swollen and oozing pus')).toEqual([
       'possible-warning-sign',

@@ -1,36 +1,65 @@
+import inRange from 'lodash/inRange';
+
 import type { ChatIndex } from '../chatIndex';
 import type { ChatTopic } from '../chatTopic';
 import { hasUnrelatedSubject } from '../keywords/unrelatedSubject';
 import type { KeywordMatch } from '../matchKeywords';
-import { extractFeatures } from './extractFeatures';
+import { CLAUSE_BREAKS, FILLER_WORDS } from '../text/functionWords';
+import type { Passage } from './extractFeatures';
 import { predictProbability } from './predictProbability';
+import { parseWeights } from './weightFormat';
 import weights from './weights.json' with { type: 'json' };
 
 const GENERAL_TOPIC_ID = 'possible-warning-sign';
 const CRISIS_TOPIC_ID = 'suicidal-thoughts';
 
 /** Chosen by cross-validation. A lower value flags more urgent messages and raises more false alarms. */
-const MIN_URGENT_PROBABILITY = 0.55;
+const MIN_URGENT_PROBABILITY = 0.5;
 /** An ordinary topic or an unrelated subject is a competing explanation, so a warning needs more evidence. */
-const MIN_URGENT_PROBABILITY_IF_EXPLAINED = 0.75;
+const MIN_URGENT_PROBABILITY_IF_EXPLAINED = 0.7;
+/** A part of a message lacks its context, and each part is another chance of a false alarm. */
+const MIN_URGENT_PROBABILITY_IF_PARTIAL = 0.8;
 const MIN_CRISIS_PROBABILITY = 0.5;
 
-const URGENT_WEIGHTS = new Map<string, number>(Object.entries(weights.urgent));
-const CRISIS_WEIGHTS = new Map<string, number>(Object.entries(weights.crisis));
+const URGENT_WEIGHTS = parseWeights(weights.urgent);
+const CRISIS_WEIGHTS = parseWeights(weights.crisis);
+
+/** The probability from which `passage` warns. A fallback keyword explains nothing. */
+function getThreshold(passage: Passage, { message, hits }: KeywordMatch): number {
+  const { start, end } = passage;
+  const hitWordCounts = hits
+    .filter(hit => !hit.isFallback && hit.wordIndexes.every(index => inRange(index, start, end)))
+    .map(hit => hit.wordIndexes.length);
+  const contentWords = message.words
+    .slice(start, end)
+    .filter(word => !FILLER_WORDS.has(word) && !CLAUSE_BREAKS.has(word));
+  // A passage that only names a topic, such as "vomiting", gets that topic and its follow-up question.
+  if (hitWordCounts.some(count => count >= contentWords.length)) {
+    return Infinity;
+  }
+  if (end - start < message.words.length) {
+    return MIN_URGENT_PROBABILITY_IF_PARTIAL;
+  }
+  const isExplained = hitWordCounts.length > 0 || hasUnrelatedSubject(message);
+  return isExplained ? MIN_URGENT_PROBABILITY_IF_EXPLAINED : MIN_URGENT_PROBABILITY;
+}
 
 /** Returns the red flag that the classifier adds to `match`, if no keyword found one and `index` has it. */
-export function predictRedFlag(match: KeywordMatch, index: ChatIndex): ChatTopic | undefined {
-  // A message that only names a topic, such as "vomiting", gets that topic and its follow-up question.
-  if (match.coverage === 'full' || match.topics.some(topic => topic.redFlag)) {
+export function predictRedFlag(
+  passages: Passage[],
+  match: KeywordMatch,
+  index: ChatIndex,
+): ChatTopic | undefined {
+  if (match.hits.some(hit => hit.topic.redFlag)) {
     return undefined;
   }
-  const features = extractFeatures(match);
-  const isExplained = match.coverage === 'partial' || hasUnrelatedSubject(match.message);
-  const threshold = isExplained ? MIN_URGENT_PROBABILITY_IF_EXPLAINED : MIN_URGENT_PROBABILITY;
-  if (predictProbability(features, URGENT_WEIGHTS) < threshold) {
+  const urgentPassage = passages.find(
+    passage => predictProbability(passage.features, URGENT_WEIGHTS) >= getThreshold(passage, match),
+  );
+  if (!urgentPassage) {
     return undefined;
   }
-  const isCrisis = predictProbability(features, CRISIS_WEIGHTS) >= MIN_CRISIS_PROBABILITY;
+  const isCrisis = predictProbability(urgentPassage.features, CRISIS_WEIGHTS) >= MIN_CRISIS_PROBABILITY;
   const topicId = isCrisis ? CRISIS_TOPIC_ID : GENERAL_TOPIC_ID;
   return index.entries.find(entry => entry.topic.id === topicId)?.topic;
 }

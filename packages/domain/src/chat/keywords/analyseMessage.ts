@@ -3,6 +3,7 @@ import { stemmer } from 'stemmer';
 
 import type { SpellingIndex } from '../text/correctSpelling';
 import { findNegations } from '../text/findNegations';
+import { findReassurances } from '../text/findReassurances';
 import { CLAUSE_BREAKS, DETERMINERS, FILLER_WORDS } from '../text/functionWords';
 import { COMPUTED_GROUPS } from '../vocabulary/computedGroups';
 import { addOccurrence, findPhrase, type IndexedWords, type Span } from './findPhrase';
@@ -67,7 +68,7 @@ function findCompleteClauses(message: IndexedWords, clauseIndexes: number[]): Se
   return new Set(listClauses('$body_part').filter(clauseIndex => describingClauses.has(clauseIndex)));
 }
 
-/** In "no chest pain" the denial of the body part also covers the complaint that follows it. */
+/** In "no chest pain" and "neither leg is swollen" the denial of the body part also covers its complaint. */
 function findDeniedWords(message: IndexedWords): Set<number> {
   const deniedIndexes = findNegations(message.words);
   message.occurrences.get('$body_part')?.forEach((end, start) => {
@@ -75,13 +76,16 @@ function findDeniedWords(message: IndexedWords): Set<number> {
       deniedIndexes.add(end);
     }
   });
+  message.occurrences.get('$absent_complaint')?.forEach((end, start) => {
+    range(start + 1, end).forEach(index => deniedIndexes.add(index));
+  });
   // "Not short of breath" must not leave "breath" to a fallback keyword.
   message.occurrences.get('$breathless')?.forEach((end, start) => {
     if (deniedIndexes.has(start)) {
       deniedIndexes.add(end - 1);
     }
   });
-  return deniedIndexes;
+  return new Set([...deniedIndexes, ...findReassurances(message.words)]);
 }
 
 export function analyseMessage(words: string[], vocabulary: ParsedVocabulary): AnalysedMessage {

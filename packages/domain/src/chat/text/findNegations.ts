@@ -9,6 +9,7 @@ const TWO_WORD_CUES = new Set(['negative for', 'ruled out']);
 const WORDS_BEFORE_TARGET = createWordSet(`
   feel feels feeling felt think thinking running being sign signs longer actual actually real
   thoughts found obvious visible unusual noticed seen experiencing high raised new other or nor
+  trace hint evidence
 `);
 
 /** After a cue, these words show that what follows is not denied: "not just a fever", "not sure if". */
@@ -22,7 +23,13 @@ const SUBJECT_WORDS = createWordSet('i she he it its my her his the');
 const COMPARISON_PATTERN = /\b(like this|(this|so|as) (bad|high|much|strong)|before|until|till)\b/;
 /** "Never had a fever" is a denial, but "never had such pain" and "never had one, now I do" are reports. */
 const NEVER_DENIAL_PATTERN =
-  /^(had|have|get|got|been|actually|passed|blacked|fainted|vomited|threw|fell) (?![^,.]*\b(such|so|this|that|like|worse|more|as)\b|.*\b(before|until|till|now|today|tonight)\b)/;
+  /^(had|have|get|got|been|actually|passed|blacked|fainted|vomited|threw|fell|fallen|any)\b(?![^,.]*\b(such|so|this|that|like|worse|more|as)\b|.*\b(before|until|till|now|today|tonight)\b)/;
+/** "Nothing red" is a denial, but "nothing stays down" and "nothing helps the pain" are reports. */
+const NOTHING_DENIAL_PATTERN =
+  /^(is |looks |feels )?(red|hot|swollen|oozing|leaking|weeping|bleeding|loose|wrong|odd|unusual|strange|like a)\b/;
+/** "None loose" is a denial, but "none of my drinks stay down" and "none of the bleeding has stopped" are reports. */
+const NONE_DENIAL_PATTERN =
+  /^((of them )?(is |are )?(loose|wobbly|red|swollen|sore|infected|open|bleeding)\b|of (the|that|those) (fever|shiver|chill|bleeding|breathless|palpitation|swelling|redness)\w*( [.,;!]| (they|you|i|that|people|other|others|so far|yet)\b|$))/;
 const MAX_SCOPE_LENGTH = 12;
 const MAX_WORDS_BEFORE_OR = 5;
 
@@ -54,6 +61,12 @@ function isNegationCue(words: string[], index: number): boolean {
   const word = words[index] ?? '';
   if (word === 'never') {
     return NEVER_DENIAL_PATTERN.test(words.slice(index + 1).join(' '));
+  }
+  if (word === 'nothing') {
+    return NOTHING_DENIAL_PATTERN.test(words.slice(index + 1, index + 1 + MAX_SCOPE_LENGTH).join(' '));
+  }
+  if (word === 'none') {
+    return NONE_DENIAL_PATTERN.test(words.slice(index + 1, index + 1 + MAX_SCOPE_LENGTH).join(' '));
   }
   // A double negation is a report: "cant climb the stairs without chest pain".
   if (word === 'without') {

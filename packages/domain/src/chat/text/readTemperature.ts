@@ -1,6 +1,8 @@
+import dropRightWhile from 'lodash/dropRightWhile';
 import inRange from 'lodash/inRange';
 import takeRightWhile from 'lodash/takeRightWhile';
 
+import { AMBIENT_SUBJECTS, WEATHER_LOCATIONS } from '../vocabulary/ambientSubjects';
 import { CLAUSE_BREAKS, createWordSet } from './functionWords';
 
 type TemperatureLevel = 'low' | 'normal' | 'high';
@@ -17,7 +19,7 @@ const OTHER_UNITS = createWordSet(`
   kg kgs kilo kilos kilograms lb lbs pound pounds stone g grams mg mcg ml cm mm inch inches
   km mile miles metres meters steps percent bpm beats times calories kcal
   more quid bucks pence mph kph mmol dollars euros people th st nd rd
-  things cards emails messages texts guests lengths laps sessions
+  things cards emails messages texts guests lengths laps sessions pages squats reps
 `);
 /** A unit in "a 40 day wait", but the start of the next statement in "37.7 day 7" and "temp 39 hour ago". */
 const AMBIGUOUS_UNITS = createWordSet('year y month week day hour minute min s b d dd');
@@ -37,19 +39,33 @@ const OTHER_SUBJECTS: ReadonlySet<string> = new Set([
   `),
 ]);
 const AGE_PREFIXES = createWordSet('im am shes hes only');
+const MAX_AGE = 100;
+const PERSON_PREFIX_PATTERN = /\b(im|shes|hes|(i|she|he) (am|is|was))$/;
 const READING_PREFIX_PATTERN =
-  /(^|[.,;!?]|\b(its|it is|it was|up to|(3[5-9]|9[7-9]) to|mine is|mine was|mines|measured|reads?|reading( is| was| of)?|says|said|shows|showed|showing|hit|reached|spiked|now|still|have|has|got|with|but|(?<!\d )and))$/;
+  /(^|[.,;!?]|\b(its|it is|it was|up to|(3[5-9]|9[7-9]) to|mine is|mine was|mines|measured|reads?|reading( is| was| of)?|says|said|shows|showed|showing|hit|reached|spiked|running|now|still|have|has|got|with|but|(?<!\d )and))$/;
 const READING_SUFFIX_PATTERN =
   /^((this|all) (morning|afternoon|evening|night|day)|at (\w+ ?time|midnight|noon)|tonight|last night|overnight|earlier|just now|an hour ago|and (rising|climbing|going up)|(on|in|under) (the|my|her|his) (forehead|ear|tongue|arm))\b/;
 /** Whole degrees also measure the weather, a wash and the angle of a raised arm. */
 const OTHER_DEGREES_PATTERN =
-  /\b(heatwave|weather|forecast|outside|out here|out there|summer|sunny|humid|shade|wash|(bath|pool|water) (at|is|was)|angle|(lift|raise|bend) (my )?arm|arm (only|goes)|degrees? (here|out|heat|bath|pool|in (?!my|her|his|one|both|left|right|ear|mouth|arm|the (ear|mouth|arm|morning|afternoon|evening|night|last|past))))\b/;
+  /\b(heatwave|weather|forecast|outside|out here|out there|summer|sunny|humid|shade|wash|30 or 40|40 or 60|(bath|pool|water) (at|is|was)|angle|(lift|raise|bend) (my )?arm|arm (only|goes)|degrees? (here|out|heat|bath|pool|in (?!my|her|his|one|both|left|right|ear|mouth|arm|the (ear|mouth|arm|morning|afternoon|evening|night|last|past))))\b/;
 /** Beside these words a whole number is an age: "mum of two, 39", "41 next month", "39f on tamoxifen". */
 const AGE_CONTEXT_PATTERN =
-  /\b((mum|mom|mother|dad|father|parent) (of|to)|(one|two|three|four|\d|no|young) (kids?|child|children|boys|girls)|female|male|woman|single|married|divorced|widowed|diagnosed|dx|(peri|pre)?menopaus\w+|fertility|(triple|er|hormone|her 2) (negative|positive)|stage \d|too young|(hi|hello) im|my name|\d+ (next|last) (month|year|birthday))\b|^\d\d f \S/;
+  /\b((mum|mom|mother|dad|father|parent) (of|to)|(one|two|three|four|\d|no|young) (kids?|child|children|boys|girls)|female|male|woman|single|married|divorced|widowed|diagnosed|dx|(peri|pre)?menopaus\w+|fertility|(triple|er|hormone|her 2) (negative|positive)|stage \d|too young|(hi|hello) im|my name|\d+ (next|last) (month|year|birthday))\b|^\d\d f [a-z,]/;
 /** With one of these anywhere in the message a number is a temperature, even if it could also be an age. */
 const ILLNESS_CONTEXT_PATTERN =
   /\b(temp\w*|thermometer|fever\w*|hot(?! fl[ua]sh)|burning|boiling|cold|chill\w*|shiver\w*|shak\w+|ill(?! (be|never))|unwell|poorly|rough|awful|sick|sweating|headache|dizzy|cough\w*|climbing|rising|its|read\w*|says|spiked|up to|tonight|today|morning|now|still|c|degrees?|celsius|fahrenheit|1\d\d)\b/;
+/** The words that may stand between a thing and its temperature: "the pool is heated to 34". */
+const LINKING_WORDS = createWordSet(
+  'is was hit hits reached reads says set heated at to only about like nearly',
+);
+/** Before a thing, these make it the location of a reading: "after my bath was 38.4". */
+const LOCATION_PREFIX_PATTERN =
+  /\b(in|on|at|after|before|from|since|of|off|post|had|took)( (the|my|her|his|our|a))?( hot| warm| cool| cold)?$/;
+const WEATHER_PREFIX_PATTERN = /\b(its|it (is|was|hit|reached|got( up)? to)|to be|will be|we had)$/;
+const WEATHER_SUFFIX_PATTERN = /^(?:(?:degrees|c|f|here|out) )*(?:in|on) (the |our |my )?(\w+)/;
+/** With one of these anywhere in the message, a number beside a thing or a location may still be a reading. */
+const FEVER_CONTEXT_PATTERN =
+  /\b(temp\w*|thermometer|fever\w*|chills|shiver\w*|ill|unwell|poorly|rough|awful|sick|checked|measured|took)\b/;
 const CONTEXT_LENGTH = 6;
 
 function findSubject(precedingWords: string[]): string {
@@ -78,6 +94,23 @@ function isOtherQuantity(number: string, precedingWords: string[], followingWord
   return hasAmbiguousUnit || OTHER_DEGREES_PATTERN.test(context.join(' '));
 }
 
+function hasAmbientSubject(precedingWords: string[]): boolean {
+  const subjectWords = dropRightWhile(precedingWords, word => LINKING_WORDS.has(word));
+  return (
+    subjectWords.length < precedingWords.length &&
+    AMBIENT_SUBJECTS.has(subjectWords[subjectWords.length - 1] ?? '') &&
+    !LOCATION_PREFIX_PATTERN.test(subjectWords.slice(0, -1).join(' '))
+  );
+}
+
+/** True for "it hit 100 in Dallas" and "38 in the garden", but not for "39 in Spain", which may be a traveller's fever. */
+function isWeatherReport(precedingWords: string[], followingWords: string[]): boolean {
+  const [, determiner, location = ''] = WEATHER_SUFFIX_PATTERN.exec(followingWords.join(' ')) ?? [];
+  const prefix = takeRightWhile(precedingWords, word => !CLAUSE_BREAKS.has(word)).join(' ');
+  const hasWeatherSubject = prefix === '' ? determiner !== undefined : WEATHER_PREFIX_PATTERN.test(prefix);
+  return hasWeatherSubject && WEATHER_LOCATIONS.has(location);
+}
+
 function isBodyTemperature(words: string[], index: number, level: TemperatureLevel): boolean {
   const number = words[index] ?? '';
   const precedingWords = words.slice(Math.max(0, index - CONTEXT_LENGTH), index);
@@ -85,10 +118,17 @@ function isBodyTemperature(words: string[], index: number, level: TemperatureLev
   if (isOtherQuantity(number, precedingWords, followingWords)) {
     return false;
   }
+  const isAmbient = hasAmbientSubject(precedingWords) || isWeatherReport(precedingWords, followingWords);
+  if (isAmbient && !FEVER_CONTEXT_PATTERN.test(words.join(' '))) {
+    return false;
+  }
   if (!number.includes('.') && isAge([...precedingWords, number, ...followingWords], words)) {
     return false;
   }
   if (TEMPERATURE_UNITS.has(followingWords[0] ?? '') || number.includes('.')) {
+    return true;
+  }
+  if (Number(number) > MAX_AGE && PERSON_PREFIX_PATTERN.test(precedingWords.join(' '))) {
     return true;
   }
   if (AGE_PREFIXES.has(words[index - 1] ?? '')) {

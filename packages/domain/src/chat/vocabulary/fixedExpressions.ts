@@ -65,7 +65,7 @@ const IDIOMS = splitList(`
   battery/phone/laptop/car/hair/libido/plant is/are dead/dying, wig/mask/hat/weather/heat is suffocating,
   from scratch, in the mood for a, pick your brain, jump start/starting/leads, sweat the small/little,
   oil change, fog light/lamp,
-  machine gun
+  machine gun, scared/bored stiff
 `);
 
 const COMPOUNDS = splitList(`

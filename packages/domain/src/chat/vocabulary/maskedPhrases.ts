@@ -31,7 +31,17 @@ const HARMLESS_USES = splitList(`
   drop/dropped few/some/several stitches, =coughing/=cough up for another/new/parking/wig,
   avoid/prevent $complication, avoid getting/becoming $complication, dog/cat/puppy $vomit,
   dog/cat/puppy has/keeps $vomit,
-  im/so/just glad/happy/lucky/grateful to be alive, tired/sick of living on $food
+  im/so/just glad/happy/lucky/grateful to be alive, tired/sick of living on $food,
+  =opened/=opening/=open up to friend/counsellor/therapist/family/someone/$carer_subject, =opened/=opening/=open up about how/feelings,
+  burst into tears/song, =popped in to, =popped into town/work/shop, im =torn about/between, we split up,
+  =faint hope/ridge/metallic/memory/tan/bruise,
+  =bloody fed/knackered/tired/nightmare/week/hell/thing/flushes/parking/cancer/brilliant, =bloody hot flush/flash,
+  nothing =fits, stress/urge incontinence, glass of port, in =stitches with/over friend/sister/girls/buddy,
+  laptop/computer/phone/printer wont wake, lawn/grass/leaves =has/=have =gone yellow, =dead to the world by,
+  cant feel/find/see any =lumps/=lump/=redness, =veins =are hard/difficult to find, =shaking up diet/exercise/meals,
+  good for the/my =blood, build/boost =blood up, dropped off in chair,
+  =wants/=likes/=prefers/=painted/=wearing grey/gray/blue/yellow/purple/red/black, a =blood orange,
+  =cut =bled for few seconds, my brain =is =dead, sit/sat on black/red stool
 `);
 
 /** "Is this normal?" must not satisfy the exclusion in a keyword such as `$chest ! $fine`. */

@@ -31,6 +31,9 @@ export const SUBJECT_GROUPS = {
   $abstract_noun: `=confidence, esteem, morale, routine, schedule, social/love/sex life, career, marriage,
     relationship, finances, =savings, income, business, =plans, =hopes, willpower, libido, sex drive, mojo,
     body clock, taste buds, tastebuds, =veins, my/whole world`,
+  /** Keywords that often give the setting or the consequence of another complaint. */
+  $incidental_word: `menopause, menopausal, premeds, keep, kept, awake, wake, night, couch, sofa, everything, sex, =up, sleep, scar, =eating, stress,
+    =hormonal, embarrassing, =frustrated, =annoyed, miserable, =fed`,
   $belonging: `scarf, headscarf, wig, hat, beanie, turban, cardigan, jumper, =coat, =dress, lipstick, ribbon,
     flowers, car, pepper, apple, grapes, lentils, olives, rice, bread, humour, humor`,
   /** "Appetite" needs its verb, because it can also end a complaint: "no appetite collapsed today". */
@@ -43,5 +46,5 @@ export const SUBJECT_GROUPS = {
     skin, =bones, joint, eye, mouth, arm, shoulder, feet, brain, stool, spot, bump, rusty, creak, fog,
     foggy, fuzzy, acid, pale, weak, sluggish, spin, wobbly, crowd, mirror, blues, scratch, blurry, =piles,
     tongue, neck, leg, tooth, teeth, nerves, pressure, wave, overheating, crack, dry, cycle, balance, vein,
-    swollen, red, furnace, rundown, boil`,
+    swollen, red, furnace, rundown, boil, bug, virus`,
 };

@@ -9,7 +9,7 @@ export interface TrainingExample {
 
 const EPOCH_COUNT = 100;
 const LEARNING_RATE = 0.7;
-const L2_PENALTY = 1;
+const L2_PENALTY = 0.35;
 /** Prevents a division by zero for a feature whose gradient is 0. */
 const INITIAL_SQUARED_GRADIENT_SUM = 0.001;
 

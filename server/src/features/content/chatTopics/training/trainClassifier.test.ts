@@ -1,4 +1,4 @@
-import { createChatIndex } from '@sorrel/domain';
+import { createChatIndex, parseWeights } from '@sorrel/domain';
 import { describe, expect, it } from 'vitest';
 
 import { trainClassifier } from './trainClassifier';
@@ -11,20 +11,26 @@ const messages = [
   { phrase: 'fever', expected: 'urgent' },
   { phrase: 'despair', expected: 'urgent' },
   { phrase: 'hiccup', expected: 'not-urgent' },
+  { phrase: 'skip', expected: 'no-drug-advice' },
 ];
 const weights = trainClassifier(messages, index);
 
 describe('trainClassifier', () => {
   it('gives a word of an urgent message a positive weight', () => {
-    expect(weights.urgent.fever).toBeGreaterThan(0);
+    expect(parseWeights(weights.urgent).get('fever')).toBeGreaterThan(0);
   });
 
   it('gives a word of a non-urgent message a negative weight', () => {
-    expect(weights.urgent.hiccup).toBeLessThan(0);
+    expect(parseWeights(weights.urgent).get('hiccup')).toBeLessThan(0);
   });
 
   it('separates suicidal from other urgent messages', () => {
-    expect([weights.crisis.despair, weights.crisis.fever].map(Math.sign)).toEqual([1, -1]);
+    const crisisWeights = parseWeights(weights.crisis);
+    expect([crisisWeights.get('despair'), crisisWeights.get('fever')].map(Math.sign)).toEqual([1, -1]);
+  });
+
+  it('gives a word of a drug question a positive weight', () => {
+    expect(parseWeights(weights.drugQuestion).get('skip')).toBeGreaterThan(0);
   });
 
   it('is deterministic', () => {
