@@ -49,7 +49,7 @@
     - Tell them if your mouth or eyes are sore too.
   keywords:
     - blister/blistering/blistered ! shoe/pack/trainers/sandals/=boots
-    - skin + peeling/coming/sloughing off ! $hands_or_feet !! $radiotherapy
+    - skin + peeling/coming/sloughing off ! $hands_or_feet
     - $rash + spreading/everywhere/$severe/peeling/painful/raw
     - $rash/peeling + all over
     - $rash + whole/entire body

@@ -71,6 +71,9 @@ describe('readTemperature', () => {
     'mum of two, temp 39',
     'mum of two, 38.6',
     'mum of two, 101',
+    'hubby is at 103',
+    'my wife is 102',
+    'stuck at 39 all week',
   ])('reads the ambiguous number in "%s" as a temperature', text => {
     expect(listLevels(text)).toEqual(['high']);
   });
