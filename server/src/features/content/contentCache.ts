@@ -1,6 +1,8 @@
-import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 
 import type { ContentType } from '@sorrel/domain';
 import type { FastifyBaseLogger } from 'fastify';
@@ -10,18 +12,18 @@ import type { ContentStore } from './contentStore';
 
 interface ContentResponse {
   etag: string;
-  body: Buffer;
   gzippedBody: Buffer;
 }
 
-/** Equals `JSON.stringify({ items })`, but collects the text outside the heap. */
-async function serializeItems(items: AsyncIterable<unknown>): Promise<Buffer> {
-  const chunks: Buffer[] = [];
+/** The text of `JSON.stringify({ items })`, one item at a time. */
+async function* serializeItems(items: AsyncIterable<unknown>): AsyncGenerator<string> {
+  yield '{"items":[';
+  let separator = '';
   for await (const item of items) {
-    const separator = chunks.length > 0 ? ',' : '';
-    chunks.push(Buffer.from(separator + JSON.stringify(item)));
+    yield separator + JSON.stringify(item);
+    separator = ',';
   }
-  return Buffer.concat([Buffer.from('{"items":['), ...chunks, Buffer.from(']}')]);
+  yield ']}';
 }
 
 /** Keeps each content type serialised and compressed until the content version in the database changes. */
@@ -47,8 +49,11 @@ export class ContentCache {
   }
 
   private async buildResponse(type: ContentType): Promise<ContentResponse> {
-    const body = await serializeItems(iterateContentItems(this.store, type, this.log));
-    const gzippedBody = await promisify(gzip)(body, { level: 9 });
-    return { etag: `W/"${hash('sha256', body, 'base64url')}"`, body, gzippedBody };
+    const chunks = Readable.from(serializeItems(iterateContentItems(this.store, type, this.log)));
+    // Hashed before compression, whose output can differ between the Node versions of two servers.
+    const bodyHash = createHash('sha256');
+    chunks.on('data', (chunk: string) => bodyHash.update(chunk));
+    const gzippedBody = await pipeline(chunks, createGzip({ level: 9 }), buffer);
+    return { etag: `W/"${bodyHash.digest('base64url')}"`, gzippedBody };
   }
 }

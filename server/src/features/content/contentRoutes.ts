@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { createGunzip } from 'node:zlib';
 
 import staticFiles from '@fastify/static';
 import { CONTENT_TYPES, createEnumField } from '@sorrel/domain';
@@ -21,7 +22,7 @@ export function registerContentRoutes(api: Api, { stores }: Dependencies): void 
       schema: { summary: 'List all items of a content type; supports If-None-Match', params: contentParamsSchema },
     },
     async ({ params, headers }, reply) => {
-      const { etag, body, gzippedBody } = await cache.getResponse(params.type);
+      const { etag, gzippedBody } = await cache.getResponse(params.type);
       reply.headers({ etag, vary: 'accept-encoding' });
       if (headers['if-none-match'] === etag) {
         return reply.status(304).send();
@@ -30,7 +31,7 @@ export function registerContentRoutes(api: Api, { stores }: Dependencies): void 
       if (headers['accept-encoding']?.includes('gzip')) {
         return reply.header('content-encoding', 'gzip').send(gzippedBody);
       }
-      return reply.send(body);
+      return reply.send(createGunzip().end(gzippedBody));
     },
   );
 }
