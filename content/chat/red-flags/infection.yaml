@@ -232,7 +232,8 @@
     - $line + $swollen/puffy/$pain/burning/stinging/blister
     - scar + $hot/$oozing/angry/inflamed
     - scar + $red + $swollen/spreading/$pain
-    - $arm/$breast/$armpit + $red/$hot ! $rash !! $radiotherapy
+    - $arm + $red/$hot ! $rash
+    - $breast/$armpit + $red/$hot ! $rash !! $radiotherapy
     - $arm/$breast/$armpit/=hand/skin + $red + $hot + $swollen
     - $breast/$armpit + pus/oozing/=infected
     - cellulitis/mastitis
@@ -251,7 +252,8 @@
     - $arm + pink/scarlet/crimson + $hot/$swollen/$pain/bright
     - $arm + $red + $hot
     - $breast + $red + $hot + $sudden/hard/spreading
-    - $breast/$arm/$armpit + bright pink !! $radiotherapy
+    - $arm + bright pink
+    - $breast/$armpit + bright pink !! $radiotherapy
     - chemo/drip/infusion/drug + leak/leaked/leaking + skin/$arm/=hand/vein
     - extravasation
     - bit/bitten/bite/scratched/stung/cut/burnt + lymphoedema/lymphedema ! avoid/if/prevent
