@@ -40,7 +40,8 @@ const OTHER_SUBJECTS: ReadonlySet<string> = new Set([
 ]);
 const AGE_PREFIXES = createWordSet('im am shes hes only');
 const MAX_AGE = 100;
-const PERSON_PREFIX_PATTERN = /\b(im|shes|hes|(i|she|he|hubby|husband|wife|partner|mum|mom|mother|dad|sister|daughter) (am|is|was))$/;
+const PERSON_PREFIX_PATTERN =
+  /\b(im|shes|hes|(i|she|he|hubby|husband|wife|partner|mum|mom|mother|dad|sister|daughter) (am|is|was))$/;
 const READING_PREFIX_PATTERN =
   /(^|[.,;!?]|\b(its|it is|it was|(im|shes|hes|am|is|was|sitting|stuck|peaked|back|up) at|up to|(3[5-9]|9[7-9]) to|mine is|mine was|mines|measured|reads?|reading( is| was| of)?|says|said|shows|showed|showing|hit|reached|spiked|running|now|still|have|has|got|with|but|(?<!\d )and))$/;
 const READING_SUFFIX_PATTERN =
