@@ -42,7 +42,8 @@ export const test = baseTest.extend<{ app: AppDriver }, WorkerFixtures>({
   ],
 
   async app({ page, server, previewUrl }, provide) {
-    await deleteUserData(server);
+    // Retried, because it can deadlock with a write of the previous journey that is still running.
+    await expect(() => deleteUserData(server)).toPass();
     server.clock.setTime(START_TIME);
     server.failureSwitch.mode = 'none';
     const errors: string[] = [];
