@@ -5,7 +5,7 @@ import type { ErasureStore } from './erasureStore';
 
 /** Needs no key, because a user id has 122 random bits. */
 function hashUserId(userId: string): string {
-  return hash('sha256', userId.toLowerCase(), 'base64url');
+  return hash('sha256', userId, 'base64url');
 }
 
 /**
