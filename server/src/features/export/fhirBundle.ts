@@ -33,7 +33,7 @@ const URI_SYSTEM = 'urn:ietf:rfc:3986';
 type PatientReference = Fhir.Reference<Fhir.Patient>;
 
 function toUrn(uuid: string): string {
-  return `urn:uuid:${uuid}`;
+  return `urn:uuid:${uuid.toLowerCase()}`;
 }
 
 function toPatient({ id, email, profile }: Account): Fhir.Patient {
