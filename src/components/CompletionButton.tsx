@@ -33,7 +33,9 @@ export function CompletionButton({
   const today = useToday();
   const range = toDateKeyRange(today, today);
   const goal = useRecords(goalCollection, range)?.find(({ contentRef }) => contentRef === item.id);
-  const hasActivity = useRecords(activityCollection, range)?.some(({ contentId }) => contentId === item.id);
+  const hasActivity = useRecords(activityCollection, range)?.some(
+    ({ contentId, isWithdrawn }) => contentId === item.id && !isWithdrawn,
+  );
   const isDone = goal ? goal.done : hasActivity;
   const saveCompletion = useLocalWrite(completeContent);
 

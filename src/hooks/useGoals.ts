@@ -5,7 +5,6 @@ import {
   checkInCollection,
   exerciseFeedbackCollection,
   goalCollection,
-  setGoalDone,
   toDateKeyRange,
   type Goal,
   type LocalDate,
@@ -18,7 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useShowToast, useUserSession } from '../context/appContexts';
-import { ensureGoals, saveGoalSwap } from '../session/goalActions';
+import { ensureGoals, saveGoalSwap, saveGoalToggle } from '../session/goalActions';
 import { loadStreaks, type Streaks } from '../session/loadStreaks';
 import { useProfile } from './useAccount';
 import { useCheckIn } from './useCheckIn';
@@ -62,9 +61,7 @@ export function useGoals(date: LocalDate): Goal[] {
 }
 
 export function useToggleGoal(): (goal: Goal) => void {
-  return useLocalWrite(({ records }, goal: Goal, now) =>
-    records.saveRecord(goalCollection, setGoalDone(goal, !goal.done, now)),
-  );
+  return useLocalWrite(saveGoalToggle);
 }
 
 export function useSwapGoal(goal: Goal): (direction: SwapDirection) => void {

@@ -1,14 +1,15 @@
 import {
   appendFeedback,
-  completePlanSession,
+  countTickedWorkout,
   createFeedbackRecord,
   exerciseFeedbackCollection,
   getNextTimestamp,
-  getNextWorkoutId,
   INITIAL_PLAN_PROGRESS,
   planEnrolmentCollection,
   restoreExercise,
+  toLocalDate,
   type ExerciseFeedback,
+  type Plan,
   type PlanEnrolment,
 } from '@sorrel/domain';
 
@@ -37,7 +38,8 @@ export async function restoreHurtExercise(
   }
 }
 
-type EnrolmentChange = Pick<PlanEnrolment, 'planId'> & Partial<Omit<PlanEnrolment, 'updatedAt'>>;
+type EnrolmentChange = Pick<PlanEnrolment, 'planId'> &
+  Partial<Omit<PlanEnrolment, 'latestSessions' | 'updatedAt'>>;
 
 /** Creates an active enrolment at the start of the plan if none is stored, then applies `change`. */
 export async function updatePlanEnrolment(
@@ -46,20 +48,40 @@ export async function updatePlanEnrolment(
   now: Date,
 ): Promise<void> {
   const stored = await records.findRecord(planEnrolmentCollection, change.planId);
+  const enrolment = { ...(stored ?? { ...INITIAL_PLAN_PROGRESS, isActive: true }), ...change };
+  const hasSameProgress =
+    enrolment.stageIndex === stored?.stageIndex && enrolment.sessionCount === stored.sessionCount;
   await records.saveRecord(planEnrolmentCollection, {
-    ...(stored ?? { ...INITIAL_PLAN_PROGRESS, isActive: true }),
-    ...change,
+    ...enrolment,
+    // After a restart or a change of stage, the stored sessions are no longer part of the progress.
+    latestSessions: hasSameProgress ? stored.latestSessions : undefined,
     updatedAt: getNextTimestamp(now, stored?.updatedAt),
   });
 }
 
-/** Counts one session in each active plan whose next session is `workoutId`, wherever it was started from. */
-export async function advancePlans(session: UserSession, workoutId: string, now: Date): Promise<void> {
-  const plans = await session.content.listItems('plans');
-  for (const enrolment of await session.records.listRecords(planEnrolmentCollection)) {
-    const plan = plans?.find(({ id }) => id === enrolment.planId);
-    if (plan && enrolment.isActive && getNextWorkoutId(plan, enrolment) === workoutId) {
-      await updatePlanEnrolment(session, { planId: plan.id, ...completePlanSession(plan, enrolment) }, now);
+/** Applies `getUpdatedEnrolment` to each stored enrolment, and saves those for which it returns a new object. */
+export async function updateAllPlanEnrolments(
+  { content, records }: UserSession,
+  getUpdatedEnrolment: (plan: Plan, enrolment: PlanEnrolment) => PlanEnrolment,
+  now: Date,
+): Promise<void> {
+  const plans = await content.listItems('plans');
+  for (const stored of await records.listRecords(planEnrolmentCollection)) {
+    const plan = plans?.find(({ id }) => id === stored.planId);
+    const updated = plan ? getUpdatedEnrolment(plan, stored) : stored;
+    if (updated !== stored) {
+      const updatedAt = getNextTimestamp(now, stored.updatedAt);
+      await records.saveRecord(planEnrolmentCollection, { ...updated, updatedAt });
     }
   }
+}
+
+/** Counts a workout that was marked done at `now` in each active plan whose next workout it is. */
+export function advancePlans(session: UserSession, workoutId: string, now: Date): Promise<void> {
+  const workout = { date: toLocalDate(now), workoutId };
+  return updateAllPlanEnrolments(
+    session,
+    (plan, enrolment) => countTickedWorkout(plan, enrolment, workout),
+    now,
+  );
 }

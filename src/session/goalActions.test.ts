@@ -1,4 +1,11 @@
-import { AREAS, checkInCollection, goalCollection, setGoalDone, toLocalDate } from '@sorrel/domain';
+import {
+  activityCollection,
+  AREAS,
+  checkInCollection,
+  goalCollection,
+  listCompletions,
+  toLocalDate,
+} from '@sorrel/domain';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 
@@ -6,7 +13,7 @@ import { PROPERTY_OPTIONS } from '../../test/support/goalArbitraries';
 import { setUpStandInBackend } from '../../test/support/standInBackend';
 import { getShippedContent } from '../../test/support/testServer';
 import { saveCheckInAnswer } from './checkInActions';
-import { ensureGoals, saveGoalSwap } from './goalActions';
+import { completeContent, ensureGoals, saveGoalSwap, saveGoalToggle } from './goalActions';
 
 vi.stubEnv('TZ', 'Europe/Berlin');
 
@@ -18,8 +25,7 @@ const listGoals = phone => phone.session.records.listRecords(goalCollection);
 const findGoal = (phone, area) => phone.session.records.findRecord(goalCollection, `${getToday()}:${area}`);
 
 async function toggleGoal(phone, area) {
-  const goal = await findGoal(phone, area);
-  await phone.session.records.saveRecord(goalCollection, setGoalDone(goal, !goal.done, server.clock.now()));
+  await saveGoalToggle(phone.session, await findGoal(phone, area), server.clock.now());
 }
 
 async function swapGoal(phone, area, direction) {
@@ -155,5 +161,64 @@ describe('ensureGoals', () => {
     await openToday(phone);
 
     expect(await listGoals(phone)).toEqual(goals);
+  });
+});
+
+describe('an exercise that was finished and then unticked', () => {
+  function completeExercise(phone, contentId) {
+    return completeContent(phone.session, { area: 'exercise', contentId, minutes: 17 }, server.clock.now());
+  }
+
+  async function loadCompletions(phone) {
+    return listCompletions(
+      await listGoals(phone),
+      await phone.session.records.listRecords(activityCollection),
+    );
+  }
+
+  async function setUpUntickedExercise() {
+    const { phones } = await createOfflinePhones();
+    const [phone, otherPhone] = phones;
+    const { contentRef: contentId } = await findGoal(phone, 'exercise');
+    await completeExercise(phone, contentId);
+    await toggleGoal(phone, 'exercise');
+    return { phone, otherPhone, contentId };
+  }
+
+  it('does not count after its goal is swapped', async () => {
+    const { phone } = await setUpUntickedExercise();
+    await swapGoal(phone, 'exercise', 'different');
+
+    expect(await loadCompletions(phone)).toEqual([]);
+  });
+
+  it('does not count after a check-in warning replaces its goal', async () => {
+    const { phone } = await setUpUntickedExercise();
+    await answerCheckIn(phone, 'hasWarningSign', true);
+
+    expect(await loadCompletions(phone)).toEqual([]);
+  });
+
+  it('does not count after another phone swaps its goal', async () => {
+    const { phone, otherPhone } = await setUpUntickedExercise();
+    await swapGoal(otherPhone, 'exercise', 'different');
+    await syncBothPhones([phone, otherPhone]);
+
+    expect(await loadCompletions(otherPhone)).toEqual([]);
+  });
+
+  it('counts with its recorded minutes when it is ticked again', async () => {
+    const { phone, contentId } = await setUpUntickedExercise();
+    await toggleGoal(phone, 'exercise');
+
+    expect(await loadCompletions(phone)).toMatchObject([{ contentId, minutes: 17 }]);
+  });
+
+  it('counts when it is finished again after the swap', async () => {
+    const { phone, contentId } = await setUpUntickedExercise();
+    await swapGoal(phone, 'exercise', 'different');
+    await completeExercise(phone, contentId);
+
+    expect(await loadCompletions(phone)).toMatchObject([{ contentId }]);
   });
 });

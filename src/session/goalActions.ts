@@ -4,13 +4,16 @@ import {
   appointmentCollection,
   armClearanceCollection,
   checkInCollection,
+  countTickedWorkout,
   exerciseFeedbackCollection,
   favouriteCollection,
+  getActivityKey,
   getNextTimestamp,
   GOAL_HISTORY_DAYS,
   goalCollection,
   planGoals,
   progressCollection,
+  revertTickedWorkout,
   setGoalDone,
   swapGoal,
   toDateKeyRange,
@@ -24,6 +27,7 @@ import {
 } from '@sorrel/domain';
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { updateAllPlanEnrolments } from './exerciseActions';
 import type { UserSession } from './userSession';
 
 async function loadCatalogue({ content }: UserSession): Promise<GoalCatalogue | undefined> {
@@ -105,6 +109,29 @@ export async function saveGoalSwap(
   return replacement !== undefined;
 }
 
+/** Ticks or unticks `goal`, and updates its activity and the plans that count its workout. */
+export async function saveGoalToggle(session: UserSession, goal: Goal, now: Date): Promise<void> {
+  const { records } = session;
+  const { date, contentRef: contentId } = goal;
+  const isDone = !goal.done;
+  await records.saveRecord(goalCollection, setGoalDone(goal, isDone, now));
+  if (contentId === null) {
+    return;
+  }
+
+  const activity = await records.findRecord(activityCollection, getActivityKey({ date, contentId }));
+  if (activity) {
+    const updatedAt = getNextTimestamp(now, activity.updatedAt);
+    await records.saveRecord(activityCollection, { ...activity, isWithdrawn: !isDone, updatedAt });
+  }
+
+  if (goal.kind === 'workout') {
+    const workout = { date, workoutId: contentId };
+    const applyToggle = isDone ? countTickedWorkout : revertTickedWorkout;
+    await updateAllPlanEnrolments(session, (plan, enrolment) => applyToggle(plan, enrolment, workout), now);
+  }
+}
+
 /** Records that the user finished a recipe, exercise or session, and ticks the goal of `date` that links to it. */
 export async function completeContent(
   { records }: UserSession,
@@ -120,7 +147,13 @@ export async function completeContent(
     positionSec: 0,
     updatedAt: getNextTimestamp(now, progress?.updatedAt),
   });
-  await records.saveRecord(activityCollection, { ...completed, date });
+  const activity = await records.findRecord(activityCollection, getActivityKey({ date, contentId }));
+  await records.saveRecord(activityCollection, {
+    ...completed,
+    date,
+    isWithdrawn: false,
+    updatedAt: getNextTimestamp(now, activity?.updatedAt),
+  });
 
   const goals = await records.listRecords(goalCollection, toDateKeyRange(date, date));
   const linkedGoal = goals.find(goal => goal.contentRef === contentId && !goal.done);
@@ -129,14 +162,22 @@ export async function completeContent(
   }
 }
 
-/** Records a session that ran until `now`. One that began before midnight counts for that day if it was its goal. */
+/** The date of a session that ran until `now`. One that began before midnight counts for that day if it was its goal. */
+export async function loadCompletionDate(
+  { records }: UserSession,
+  completed: Omit<Activity, 'date'>,
+  now: Date,
+): Promise<LocalDate> {
+  const startDate = toLocalDate(subMinutes(now, completed.minutes));
+  const goals = await records.listRecords(goalCollection, toDateKeyRange(startDate, startDate));
+  return goals.some(goal => goal.contentRef === completed.contentId) ? startDate : toLocalDate(now);
+}
+
+/** Records a session that ran until `now`. */
 export async function completeTimedContent(
   session: UserSession,
   completed: Omit<Activity, 'date'>,
   now: Date,
 ): Promise<void> {
-  const startDate = toLocalDate(subMinutes(now, completed.minutes));
-  const goals = await session.records.listRecords(goalCollection, toDateKeyRange(startDate, startDate));
-  const isStartDateGoal = goals.some(goal => goal.contentRef === completed.contentId);
-  await completeContent(session, completed, now, isStartDateGoal ? startDate : toLocalDate(now));
+  await completeContent(session, completed, now, await loadCompletionDate(session, completed, now));
 }

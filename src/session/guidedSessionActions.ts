@@ -1,8 +1,8 @@
-import type { GuidedProgress, Routine } from '@sorrel/domain';
+import { countGuidedWorkout, type GuidedProgress, type Routine } from '@sorrel/domain';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
-import { advancePlans } from './exerciseActions';
-import { completeTimedContent } from './goalActions';
+import { updateAllPlanEnrolments } from './exerciseActions';
+import { completeContent, loadCompletionDate } from './goalActions';
 import type { UserSession } from './userSession';
 
 export const GUIDED_CHECKPOINT_QUERY_KEY = ['guidedCheckpoint'];
@@ -72,10 +72,17 @@ export async function completeGuidedSession(
   { source, minutes }: { source: GuidedSource; minutes: number },
   now: Date,
 ): Promise<void> {
-  await completeTimedContent(session, { area: 'exercise', contentId: source.completionId, minutes }, now);
+  const completed = { area: 'exercise', contentId: source.completionId, minutes } as const;
+  const date = await loadCompletionDate(session, completed, now);
+  await completeContent(session, completed, now, date);
   await deleteCheckpoint(session);
   // Last, because it is the only step that a retry must not repeat.
   if (source.kind === 'workout') {
-    await advancePlans(session, source.id, now);
+    const workout = { date, workoutId: source.id };
+    await updateAllPlanEnrolments(
+      session,
+      (plan, enrolment) => countGuidedWorkout(plan, enrolment, workout),
+      now,
+    );
   }
 }

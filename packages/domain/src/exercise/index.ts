@@ -9,6 +9,7 @@ export * from './personalCatalogue';
 export * from './plan';
 export * from './planEnrolment';
 export * from './planProgress';
+export * from './planSessions';
 export * from './planState';
 export * from './routine';
 export * from './routineFilters';
