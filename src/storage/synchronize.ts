@@ -1,4 +1,4 @@
-import type { SyncPage } from '@sorrel/domain';
+import { COLLECTIONS, type RecordChange, type SyncPage } from '@sorrel/domain';
 
 import { patchProfile } from '../services/accountApi';
 import type { ApiClient } from '../services/apiClient';
@@ -20,13 +20,20 @@ export interface SyncDependencies {
   findings: FindingRepository;
 }
 
+/** Takes the key from `storedValue`, because the server lower-cases an upper-case UUID in `change`. */
+function toConfirmedChange(change: RecordChange, storedValue: unknown): RecordChange {
+  const collection = COLLECTIONS.find(({ name }) => name === change.collection);
+  const key = collection && storedValue !== null ? collection.getKey(storedValue) : change.key;
+  return { ...change, key, value: storedValue };
+}
+
 async function sendEntry(dependencies: SyncDependencies, entry: OutboxEntry): Promise<void> {
   const { api, outbox, account } = dependencies;
   const { write } = entry;
   switch (write.kind) {
     case 'record': {
-      const value = await sendRecordChange(api, write.change);
-      return outbox.removeEntry(entry, [createRecordCacheWrite({ ...write.change, value })]);
+      const confirmedChange = toConfirmedChange(write.change, await sendRecordChange(api, write.change));
+      return outbox.removeEntry(entry, [createRecordCacheWrite(confirmedChange)]);
     }
     case 'profile':
       await account.cacheEditedProfile(await patchProfile(api, write.changes));
