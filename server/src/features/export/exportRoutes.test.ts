@@ -83,6 +83,11 @@ describeApi(
         expect(readAllJson()).not.toMatch(/hash|argon2/i);
       });
 
+      it('omits the user id, which authorises POST /auth/deletion-status', async () => {
+        const texts = [...Object.keys(archive.files).map(archive.readText), await readPdfText(archive)];
+        expect(texts.filter(text => text.includes(fixture.user.id))).toEqual([]);
+      });
+
       it("holds neither another member's id, address nor post", () => {
         const { member, memberPost } = fixture;
         expect(readAllJson()).not.toMatch(new RegExp([member.id, member.email, memberPost.body].join('|')));

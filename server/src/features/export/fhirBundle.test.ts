@@ -24,6 +24,11 @@ const bundle = archive.readJson('fhir.json');
 const resources = bundle.entry.map(({ resource }) => resource);
 const listResources = (type: string) => resources.filter(({ resourceType }) => resourceType === type);
 
+async function downloadPatientId(user) {
+  const { entry } = (await downloadExport(user)).readJson('fhir.json');
+  return entry.find(({ resource }) => resource.resourceType === 'Patient').resource.id;
+}
+
 describe('fhir.json', () => {
   it('has a resource for each kind of health record', () => {
     expect(new Set(resources.map(({ resourceType }) => resourceType))).toEqual(
@@ -87,6 +92,15 @@ describe('fhir.json', () => {
   it("refers only to the bundle's patient", () => {
     const references = archive.readText('fhir.json').match(/(?<="reference": ")[^"]+/g);
     expect(new Set(references)).toEqual(new Set([`Patient/${listResources('Patient')[0].id}`]));
+  });
+
+  it('has the same patient id in each export of a user', async () => {
+    const user = await createUser(server);
+    expect(await downloadPatientId(user)).toBe(await downloadPatientId(user));
+  });
+
+  it('has a different patient id for another user', async () => {
+    expect(await downloadPatientId(await createUser(server))).not.toBe(listResources('Patient')[0].id);
   });
 
   it('links a finding to its image in the archive', () => {

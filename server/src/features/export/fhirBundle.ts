@@ -5,7 +5,6 @@ import {
   APPOINTMENT_DURATION_MINUTES,
   appointmentCollection,
   checkInCollection,
-  type Account,
   type Activity,
   type Appointment,
   type CheckIn,
@@ -21,7 +20,7 @@ import {
   listProfileAnswers,
   type GetContentTitle,
 } from './labels';
-import { getRecords, type ExportedFinding, type UserData } from './userData';
+import { getRecords, type ExportedAccount, type ExportedFinding, type UserData } from './userData';
 
 // Sorrel's questions and scales are its own and are not mapped to LOINC or SNOMED CT, so they are text.
 // FHIR forbids empty strings and arrays, so an empty value is omitted.
@@ -33,21 +32,21 @@ const URI_SYSTEM = 'urn:ietf:rfc:3986';
 type PatientReference = Fhir.Reference<Fhir.Patient>;
 
 function toUrn(uuid: string): string {
-  return `urn:uuid:${uuid.toLowerCase()}`;
+  return `urn:uuid:${uuid}`;
 }
 
-function toPatient({ id, email, profile }: Account): Fhir.Patient {
+function toPatient({ pseudonymousId, email, profile }: ExportedAccount, publicUrl: string): Fhir.Patient {
   return {
     resourceType: 'Patient',
-    id,
-    identifier: [{ system: URI_SYSTEM, value: toUrn(id) }],
+    id: pseudonymousId,
+    identifier: [{ system: new URL('/fhir/Patient', publicUrl).href, value: pseudonymousId }],
     name: profile ? [{ use: 'nickname', text: profile.nickname }] : undefined,
     telecom: [{ system: 'email', value: email }],
   };
 }
 
 /** Not a `Condition`, because the profile is self-reported and holds no diagnosis. */
-function toProfileResponse(account: Account, patient: PatientReference): Fhir.QuestionnaireResponse {
+function toProfileResponse(account: ExportedAccount, patient: PatientReference): Fhir.QuestionnaireResponse {
   return {
     resourceType: 'QuestionnaireResponse',
     status: 'completed',
@@ -142,12 +141,12 @@ export function createFhirBundle(
   publicUrl: string,
 ): Fhir.Bundle {
   const { account, findings } = userData;
-  const patient = { reference: `Patient/${account.id}` };
+  const patient = { reference: `Patient/${account.pseudonymousId}` };
   const days = listDiaryDays(userData);
   const exercises = days.flatMap(day => day.completions).filter(({ area }) => area === 'exercise');
   const doneGoals = days.flatMap(day => day.doneGoals);
   const resources = [
-    toPatient(account),
+    toPatient(account, publicUrl),
     ...(account.profile ? [toProfileResponse(account, patient)] : []),
     ...getRecords(userData, checkInCollection).flatMap(checkIn => toCheckInObservations(checkIn, patient)),
     ...exercises.map(activity => toActivityObservation(activity, getTitle(activity.contentId), patient)),

@@ -41,7 +41,7 @@ export function getAppointmentTypeLabel({ type }: Appointment): string {
 }
 
 /** Omits the fields without a value. */
-export function listProfileAnswers({ profile }: Account): LabelledAnswer[] {
+export function listProfileAnswers({ profile }: Pick<Account, 'profile'>): LabelledAnswer[] {
   if (!profile) {
     return [];
   }

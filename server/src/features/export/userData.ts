@@ -1,6 +1,9 @@
+import { hash } from 'node:crypto';
+
 import { COLLECTIONS, type Account, type Collection, type Finding, type Share } from '@sorrel/domain';
 import deburr from 'lodash/deburr';
 import kebabCase from 'lodash/kebabCase';
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import sortBy from 'lodash/sortBy';
 
@@ -20,9 +23,16 @@ const MAX_SLUG_LENGTH = 50;
 /** `imagePath` is relative to the root of the archive. */
 export type ExportedFinding = Omit<Finding, 'thumbnailData'> & { imagePath: string };
 
-/** Everything stored about one user, except the images, the hashes of secrets and other users' ids. */
+/** Omits `id`, because users pass exports on and the id alone authorises `POST /auth/deletion-status`. */
+export interface ExportedAccount
+  extends Omit<Account, 'id'>, Pick<User, 'consentedAt' | 'profileTimestamps'> {
+  /** A one-way hash of the user id, by which a recipient can match the exports of one user. */
+  pseudonymousId: string;
+}
+
+/** Everything stored about one user, except the images, the hashes of secrets and user ids. */
 export interface UserData {
-  account: Account & Pick<User, 'consentedAt' | 'profileTimestamps'>;
+  account: ExportedAccount;
   /** By collection name. */
   records: Record<string, unknown[]>;
   findings: ExportedFinding[];
@@ -65,7 +75,9 @@ export async function readUserData(dependencies: Dependencies, userId: string): 
 
   return {
     account: {
-      ...(await getAccount(dependencies, userId)),
+      // The prefix makes this hash differ from the one that `erasures` keeps after a deletion.
+      pseudonymousId: hash('sha256', `export:${userId}`),
+      ...omit(await getAccount(dependencies, userId), 'id'),
       ...pick(user, 'consentedAt', 'profileTimestamps'),
     },
     records: recordsByCollection,
