@@ -46,6 +46,23 @@ function assertLicence({ validUntil }: Caller, access: Access, now: Date): void 
   }
 }
 
+/**
+ * An account deletion after the access check makes a handler fail in many ways, such as a foreign key violation
+ * or `not_found`. Throws `unauthenticated` if the caller's session no longer exists, and otherwise `error`.
+ */
+async function rethrowWithAccessCheck(
+  error: unknown,
+  request: FastifyRequest,
+  { stores }: Dependencies,
+): Promise<never> {
+  // Undefined on a public route and after a failed authentication.
+  const caller = request.caller as Caller | undefined;
+  if (caller && !(await stores.sessions.findCaller(caller.sessionId))) {
+    throw new ApiError('unauthenticated');
+  }
+  throw error;
+}
+
 /** Checks access before the body is read. A route that declares no `config.access` gets the strictest. */
 export function registerAccessControl(api: Api, dependencies: Dependencies): void {
   const verifier = new AccessTokenVerifier(dependencies.settings.secretKey);
@@ -59,4 +76,6 @@ export function registerAccessControl(api: Api, dependencies: Dependencies): voi
       assertLicence(request.caller, access, dependencies.clock.now());
     }
   });
+  // Fastify passes what this handler throws to the root error handler.
+  api.setErrorHandler((error, request) => rethrowWithAccessCheck(error, request, dependencies));
 }

@@ -103,7 +103,10 @@ function toFirstProfile({ previous, editedAt, ...fields }: ProfileEdit): Profile
 export function saveProfile({ stores }: Dependencies, userId: string, edit: ProfileEdit): Promise<Profile> {
   return stores.runTransaction(`user:${userId}`, async ({ users }) => {
     const user = await users.findById(userId);
-    const merged = applyProfileEdit(user?.profile ?? toFirstProfile(edit), edit, user?.profileTimestamps);
+    if (!user) {
+      throw new ApiError('unauthenticated');
+    }
+    const merged = applyProfileEdit(user.profile ?? toFirstProfile(edit), edit, user.profileTimestamps);
     const profile = { ...merged.profile, nickname: normalizeNickname(merged.profile.nickname) };
     const nicknameKey = profile.nickname.toLowerCase();
     if (

@@ -6,12 +6,11 @@ import {
   findingWithImageSchema,
   MAX_IMAGE_DATA_LENGTH,
 } from '@sorrel/domain';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError } from 'fastify';
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
 import { ApiError } from '../../http/apiError';
-import { handleError } from '../../http/errorHandler';
 import { cursorQuerySchema, uuidParamsSchema } from '../../http/routeSchemas';
 import { renderQueue } from '../../load/jobQueues';
 import { limitImageTransfers } from '../../load/transferHooks';
@@ -22,9 +21,8 @@ import { createFinding, deleteFinding, editFinding } from './writeFindings';
 const MAX_DETAILS_BYTES = 64 * 1024;
 
 /** Only the image can make an upload exceed the body limit. */
-function handleUploadError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const isTooLarge = error.code === 'FST_ERR_CTP_BODY_TOO_LARGE';
-  handleError(isTooLarge ? new ApiError('image_too_large') : error, request, reply);
+function rethrowUploadError(error: FastifyError): never {
+  throw error.code === 'FST_ERR_CTP_BODY_TOO_LARGE' ? new ApiError('image_too_large') : error;
 }
 
 export function registerFindingRoutes(api: Api, dependencies: Dependencies): void {
@@ -70,7 +68,7 @@ export function registerFindingRoutes(api: Api, dependencies: Dependencies): voi
     {
       config: { ...config, rateLimit: ADDRESS_RATE_LIMIT },
       bodyLimit: MAX_IMAGE_DATA_LENGTH + MAX_DETAILS_BYTES,
-      errorHandler: handleUploadError,
+      errorHandler: rethrowUploadError,
       preParsing: limitImageTransfers,
       schema: {
         summary: 'Store a finding under a client-made id',

@@ -2,9 +2,10 @@ import { resetConfirmationSchema, resetRequestSchema, tokenPairSchema } from '@s
 
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
+import { ApiError } from '../../http/apiError';
 import { passwordQueue } from '../../load/jobQueues';
 import { ADDRESS_RATE_LIMIT } from '../rateLimits/rateLimits';
-import { startSession } from '../sessions/sessions';
+import { startVerifiedSession } from '../sessions/sessions';
 import { confirmPasswordReset, createPasswordReset } from './passwordResets';
 
 export function registerPasswordResetRoutes(api: Api, dependencies: Dependencies): void {
@@ -36,8 +37,12 @@ export function registerPasswordResetRoutes(api: Api, dependencies: Dependencies
       },
     },
     async request => {
-      const userId = await passwordQueue.runTask(() => confirmPasswordReset(dependencies, request.body));
-      return startSession(dependencies, userId);
+      const user = await passwordQueue.runTask(() => confirmPasswordReset(dependencies, request.body));
+      const tokens = await startVerifiedSession(dependencies, user);
+      if (!tokens) {
+        throw new ApiError('reset_code_invalid');
+      }
+      return tokens;
     },
   );
 }

@@ -14,6 +14,7 @@ import { ApiError } from '../../http/apiError';
 import { computeKeyedHash } from '../../keys';
 import type { Mail } from '../../mailer';
 import { hashPassword, PASSWORD_RATE_LIMIT } from '../accounts/passwords';
+import type { User } from '../accounts/userStore';
 import { clearAttempts, consumeAttempt, type RateLimit } from '../rateLimits/rateLimits';
 
 const RESET_RATE_LIMIT: RateLimit = { name: 'reset', maxAttempts: 5, windowMin: 60 };
@@ -47,20 +48,26 @@ export async function createPasswordReset(
     return undefined;
   }
   const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
-  await stores.passwordResets.upsert({
-    userId: user.id,
-    codeHash: hashResetCode(settings.secretKey, code),
-    failureCount: 0,
-    expiresAt: addMinutes(clock.now(), RESET_CODE_LIFETIME_MIN),
+  // An account deletion takes the same lock, so it cannot remove the user between the check and the upsert.
+  return stores.runTransaction(`user:${user.id}`, async ({ passwordResets, users }) => {
+    if (!(await users.findById(user.id))) {
+      return undefined;
+    }
+    await passwordResets.upsert({
+      userId: user.id,
+      codeHash: hashResetCode(settings.secretKey, code),
+      failureCount: 0,
+      expiresAt: addMinutes(clock.now(), RESET_CODE_LIFETIME_MIN),
+    });
+    return composeResetMail(email, code);
   });
-  return composeResetMail(email, code);
 }
 
-/** Sets the new password, ends every session of the user, and returns the user's id. */
+/** Sets the new password, ends every session of the user, and returns the user's id and new password hash. */
 export async function confirmPasswordReset(
   dependencies: Dependencies,
   confirmation: ResetConfirmation,
-): Promise<string> {
+): Promise<Pick<User, 'id' | 'passwordHash'>> {
   const { stores, clock, settings } = dependencies;
   // Hashing first makes the response time the same for known and unknown addresses.
   const passwordHash = await hashPassword(confirmation.password);
@@ -90,5 +97,5 @@ export async function confirmPasswordReset(
     throw new ApiError('reset_code_invalid');
   }
   await clearAttempts(dependencies, PASSWORD_RATE_LIMIT, user.email);
-  return user.id;
+  return { id: user.id, passwordHash };
 }

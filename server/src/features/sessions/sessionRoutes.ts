@@ -6,7 +6,7 @@ import { ApiError } from '../../http/apiError';
 import { passwordQueue } from '../../load/jobQueues';
 import { findUserByCredentials, registerUser } from '../accounts/accounts';
 import { ADDRESS_RATE_LIMIT } from '../rateLimits/rateLimits';
-import { endSession, refreshSession, startSession } from './sessions';
+import { endSession, refreshSession, startSession, startVerifiedSession } from './sessions';
 
 export function registerSessionRoutes(api: Api, dependencies: Dependencies): void {
   const config = { access: 'public', rateLimit: ADDRESS_RATE_LIMIT } as const;
@@ -28,10 +28,11 @@ export function registerSessionRoutes(api: Api, dependencies: Dependencies): voi
     { config, schema: { summary: 'Sign in', body: loginSchema, response: { 200: tokenPairSchema } } },
     async request => {
       const user = await passwordQueue.runTask(() => findUserByCredentials(dependencies, request.body));
-      if (!user) {
+      const tokens = user && (await startVerifiedSession(dependencies, user));
+      if (!tokens) {
         throw new ApiError('wrong_credentials');
       }
-      return startSession(dependencies, user.id);
+      return tokens;
     },
   );
 

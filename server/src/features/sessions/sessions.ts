@@ -6,6 +6,8 @@ import { addDays } from 'date-fns/addDays';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import { computeKeyedHash } from '../../keys';
+import type { FeatureStores } from '../../stores';
+import type { User } from '../accounts/userStore';
 import { isUserErased } from '../deletion/eraseUser';
 import { signAccessToken } from './accessTokens';
 
@@ -23,7 +25,7 @@ function hashRefreshToken(secretKey: string, refreshToken: string): string {
 }
 
 export async function startSession(
-  { stores, clock, settings }: Dependencies,
+  { stores, clock, settings }: Pick<Dependencies, 'clock' | 'settings'> & { stores: FeatureStores },
   userId: string,
 ): Promise<TokenPair> {
   const id = randomUUID();
@@ -36,6 +38,17 @@ export async function startSession(
     expiresAt: addDays(clock.now(), SESSION_IDLE_LIFETIME_DAYS),
   });
   return { accessToken: await signAccessToken(id, settings.secretKey, clock.now()), refreshToken, userId };
+}
+
+/** Undefined if the account was deleted, or its password replaced, after `passwordHash` was verified. */
+export function startVerifiedSession(
+  dependencies: Dependencies,
+  { id, passwordHash }: Pick<User, 'id' | 'passwordHash'>,
+): Promise<TokenPair | undefined> {
+  return dependencies.stores.runTransaction(`user:${id}`, async stores => {
+    const user = await stores.users.findById(id);
+    return user?.passwordHash === passwordHash ? startSession({ ...dependencies, stores }, id) : undefined;
+  });
 }
 
 /**

@@ -20,6 +20,7 @@ import {
 import uniq from 'lodash/uniq';
 
 import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/apiError';
 
 export interface Summary {
   createdAt: Date;
@@ -49,12 +50,15 @@ export async function loadSummary(
     listRecords(appointmentCollection),
     listRecords(questionCollection),
   ]);
+  if (!user) {
+    throw new ApiError('unauthenticated');
+  }
 
   return {
     createdAt: clock.now(),
     patientName,
     period,
-    therapies: user?.profile ? uniq([user.profile.therapyPhase, ...user.profile.otherTherapies]) : [],
+    therapies: user.profile ? uniq([user.profile.therapyPhase, ...user.profile.otherTherapies]) : [],
     days: buildDayLogs({ goals, activities, checkIns, appointments }, period, ({ startsAt }) =>
       toLocalDate(new TZDate(startsAt, timeZone)),
     ),
