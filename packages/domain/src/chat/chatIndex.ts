@@ -4,7 +4,8 @@ import sortBy from 'lodash/sortBy';
 import type { ChatTopic } from './chatTopic';
 import type { ParsedVocabulary } from './keywords/analyseMessage';
 import { KEYWORD_PATTERN } from './keywords/findKeywordErrors';
-import { parseKeyword, parsePhrase, splitList, type Keyword } from './keywords/parseKeyword';
+import { indexByFirstTerm, type FirstTermIndex } from './keywords/firstTermIndex';
+import { parseKeyword, parsePhrase, splitList, type Keyword, type Phrase } from './keywords/parseKeyword';
 import { createSpellingIndex } from './text/correctSpelling';
 import { FILLER_WORDS } from './text/functionWords';
 import { splitWords } from './text/splitWords';
@@ -24,8 +25,7 @@ interface ChatIndexEntry {
 
 export interface ChatIndex extends ParsedVocabulary {
   entries: ChatIndexEntry[];
-  /** Lets a match skip the keywords whose first word is not in the message. */
-  keywordsByFirstTerm: ReadonlyMap<string, Keyword[]>;
+  keywordsByFirstTerm: FirstTermIndex<Keyword>;
   drugQuestionKeywords: Keyword[];
   medicineKeyword: Keyword;
 }
@@ -45,14 +45,8 @@ function createEntry(topic: ChatTopic): ChatIndexEntry {
   return { topic, keywords, fallbackKeywords };
 }
 
-function indexKeywordsByFirstTerm(entries: ChatIndexEntry[]): Map<string, Keyword[]> {
-  const keywordsByTerm = new Map<string, Keyword[]>();
-  for (const keyword of entries.flatMap(entry => entry.keywords)) {
-    for (const term of keyword.phrase[0]?.terms ?? []) {
-      keywordsByTerm.set(term, [...(keywordsByTerm.get(term) ?? []), keyword]);
-    }
-  }
-  return keywordsByTerm;
+function indexPhrases(phrases: Phrase[]): FirstTermIndex<Phrase> {
+  return indexByFirstTerm(phrases, phrase => phrase);
 }
 
 /** Symptom words come first, so that they win when a misspelling has several corrections. */
@@ -75,15 +69,18 @@ function listVocabulary(topics: readonly ChatTopic[]): string[] {
 /** Parses the keywords of `topics`. Call it once for each version of the content, not for each message. */
 export function createChatIndex(topics: readonly ChatTopic[]): ChatIndex {
   const entries = topics.map(createEntry);
+  const keywords = entries.flatMap(entry => [...entry.keywords, ...entry.fallbackKeywords]);
+  const wordGroups = Object.entries({ ...WORD_GROUPS, ...SUBJECT_GROUPS }).map(([name, list]) => ({
+    name,
+    phrases: splitList(list).map(parsePhrase),
+  }));
   return {
     entries,
-    keywordsByFirstTerm: indexKeywordsByFirstTerm(entries),
-    wordGroups: Object.entries({ ...WORD_GROUPS, ...SUBJECT_GROUPS }).map(([name, list]) => ({
-      name,
-      phrases: splitList(list).map(parsePhrase),
-    })),
-    fixedExpressions: FIXED_EXPRESSIONS.map(parsePhrase),
-    maskedPhrases: MASKED_PHRASES.map(parsePhrase),
+    keywordsByFirstTerm: indexByFirstTerm(keywords, keyword => keyword.phrase),
+    wordGroups,
+    groupPhrases: indexPhrases(wordGroups.flatMap(group => group.phrases)),
+    fixedExpressions: indexPhrases(FIXED_EXPRESSIONS.map(parsePhrase)),
+    maskedPhrases: indexPhrases(MASKED_PHRASES.map(parsePhrase)),
     drugQuestionKeywords: DRUG_QUESTION_KEYWORDS.map(parseKeyword),
     medicineKeyword: parseKeyword(MEDICINE_KEYWORD),
     spelling: createSpellingIndex(listVocabulary(topics)),

@@ -7,6 +7,7 @@ import type { ChatIndex } from './chatIndex';
 import { URGENCY_LEVELS, type ChatTopic } from './chatTopic';
 import { denyMaskedPhrases, type AnalysedMessage } from './keywords/analyseMessage';
 import type { Span } from './keywords/findPhrase';
+import { findCandidates } from './keywords/firstTermIndex';
 import { matchKeyword } from './keywords/matchKeyword';
 import type { Keyword } from './keywords/parseKeyword';
 import { isEverydayUsage } from './keywords/unrelatedSubject';
@@ -33,19 +34,20 @@ function listDeniedComplaints({ occurrences, deniedIndexes }: AnalysedMessage): 
 }
 
 function findTopicHits(message: AnalysedMessage, index: ChatIndex): TopicHit[] {
-  const candidates = new Set(
-    [...message.occurrences.keys()].flatMap(term => index.keywordsByFirstTerm.get(term) ?? []),
-  );
+  const candidates = findCandidates(index.keywordsByFirstTerm, message);
   const redFlagMessage = denyMaskedPhrases(message);
-  const matches = index.entries.map(({ topic, keywords, fallbackKeywords }) => {
-    const findSpans = (keyword: Keyword): Span[] =>
-      matchKeyword(keyword, topic.redFlag ? redFlagMessage : message);
-    return {
+  const listHits = (keywords: Keyword[], topic: ChatTopic): Span[][] =>
+    keywords
+      .filter(keyword => candidates.has(keyword))
+      .map(keyword => matchKeyword(keyword, topic.redFlag ? redFlagMessage : message))
+      .filter(spans => spans.length > 0);
+  const matches = index.entries
+    .map(({ topic, keywords, fallbackKeywords }) => ({
       topic,
-      keywordHits: keywords.filter(keyword => candidates.has(keyword)).map(findSpans),
-      fallbackSpans: fallbackKeywords.flatMap(findSpans),
-    };
-  });
+      keywordHits: listHits(keywords, topic),
+      fallbackSpans: listHits(fallbackKeywords, topic).flat(),
+    }))
+    .filter(match => match.keywordHits.length > 0 || match.fallbackSpans.length > 0);
   const getClauseIndex = (span: Span): number | undefined => message.clauseIndexes[span.start];
   const firstSpans = matches.flatMap(match => match.keywordHits.flatMap(spans => spans.slice(0, 1)));
   // A denied complaint also accounts for its clause: "no pain in my chest" must not fall back to "chest".
@@ -61,7 +63,7 @@ function findTopicHits(message: AnalysedMessage, index: ChatIndex): TopicHit[] {
       return {
         topic,
         wordIndexes: listContentWordIndexes([...keywordHits.flat(), ...countedFallbackSpans], message),
-        isFallback: keywordHits.flat().length === 0,
+        isFallback: keywordHits.length === 0,
       };
     })
     .filter(hit => hit.wordIndexes.length > 0);

@@ -7,12 +7,14 @@ import { findReassurances } from '../text/findReassurances';
 import { CLAUSE_BREAKS, DETERMINERS, FILLER_WORDS } from '../text/functionWords';
 import { COMPUTED_GROUPS } from '../vocabulary/computedGroups';
 import { addOccurrence, findPhrase, type IndexedWords, type Span } from './findPhrase';
+import { findCandidates, type FirstTermIndex } from './firstTermIndex';
 import type { Phrase } from './parseKeyword';
 
 export interface ParsedVocabulary {
   wordGroups: { name: string; phrases: Phrase[] }[];
-  fixedExpressions: Phrase[];
-  maskedPhrases: Phrase[];
+  groupPhrases: FirstTermIndex<Phrase>;
+  fixedExpressions: FirstTermIndex<Phrase>;
+  maskedPhrases: FirstTermIndex<Phrase>;
   spelling: SpellingIndex;
 }
 
@@ -27,7 +29,21 @@ export interface AnalysedMessage extends IndexedWords {
   expressionByWordIndex: ReadonlyMap<number, Span>;
 }
 
-function indexWords(words: string[], { wordGroups, spelling }: ParsedVocabulary): IndexedWords {
+function addWordGroups(message: IndexedWords, { wordGroups, groupPhrases }: ParsedVocabulary): void {
+  const candidates = findCandidates(groupPhrases, message);
+  for (const { name, phrases } of wordGroups) {
+    const spans = phrases
+      .filter(phrase => candidates.has(phrase))
+      .flatMap(phrase => findPhrase(phrase, message));
+    spans.forEach(span => addOccurrence(message, name, span));
+    // A phrase of a later group may start with this group.
+    if (spans.length > 0) {
+      groupPhrases.get(name)?.forEach(phrase => candidates.add(phrase));
+    }
+  }
+}
+
+function indexWords(words: string[], vocabulary: ParsedVocabulary): IndexedWords {
   const message: IndexedWords = { words, occurrences: new Map() };
   const computedGroups = Object.entries(COMPUTED_GROUPS);
   words.forEach((word, index) => {
@@ -39,16 +55,12 @@ function indexWords(words: string[], { wordGroups, spelling }: ParsedVocabulary)
     }
     addOccurrence(message, `=${word}`, span);
     for (const [name, isMember] of computedGroups) {
-      if (isMember(words, index, spelling)) {
+      if (isMember(words, index, vocabulary.spelling)) {
         addOccurrence(message, name, span);
       }
     }
   });
-  for (const { name, phrases } of wordGroups) {
-    phrases
-      .flatMap(phrase => findPhrase(phrase, message))
-      .forEach(span => addOccurrence(message, name, span));
-  }
+  addWordGroups(message, vocabulary);
   return message;
 }
 
@@ -96,8 +108,8 @@ export function analyseMessage(words: string[], vocabulary: ParsedVocabulary): A
     words,
     (word, index) => CLAUSE_BREAKS.has(word) || statementEnds.has(index),
   );
-  const findExpressions = (phrases: Phrase[]): Span[] =>
-    phrases.flatMap(phrase => findPhrase(phrase, message, DETERMINERS));
+  const findExpressions = (phrases: FirstTermIndex<Phrase>): Span[] =>
+    [...findCandidates(phrases, message)].flatMap(phrase => findPhrase(phrase, message, DETERMINERS));
   const expressions = findExpressions(vocabulary.fixedExpressions);
   return {
     ...message,
