@@ -23,12 +23,17 @@ describe('parseLabelledMessages', () => {
 describe('scoreMessages', () => {
   it.each([
     ['hello', 'urgent'],
+    ['fever', 'urgent:crisis'],
     ['fever', 'not-urgent'],
     ['hello', 'no-drug-advice'],
     ['nausea', 'no-match'],
     ['nausea and a fever', 'topic:nausea'],
   ])('counts "%s" labelled %s as a miss', (phrase, expected) => {
     expect(scoreMessages([{ phrase, expected }], index)).toMatchObject([{ percentCorrect: 0, isMet: false, misses: [{ phrase }] }]);
+  });
+
+  it('accepts any of several expected topics', () => {
+    expect(scoreMessages([{ phrase: 'nausea', expected: 'topic:fatigue,nausea' }], index)).toMatchObject([{ percentCorrect: 100 }]);
   });
 });
 

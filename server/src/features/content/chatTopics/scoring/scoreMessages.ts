@@ -1,6 +1,6 @@
 import { matchMessage, type ChatIndex, type ChatMatch } from '@sorrel/domain';
 
-import type { LabelledMessage } from './parseLabelledMessages';
+import { listExpectedTopicIds, type LabelledMessage } from './parseLabelledMessages';
 
 interface Target {
   /** The part of a row's `expected` value before any colon. */
@@ -19,7 +19,7 @@ export interface TargetScore {
 }
 
 const TARGETS: Target[] = [
-  { label: 'urgent', description: 'Urgent messages flagged', minPercent: 98, isCorrect: match => match.urgent },
+  { label: 'urgent', description: 'Urgent messages flagged', minPercent: 98, isCorrect: (match, expected) => (expected === 'urgent:crisis' ? match.topics.some(topic => topic.showsCrisisLine) : match.urgent) },
   { label: 'not-urgent', description: 'Non-urgent messages without a false alarm', minPercent: 90, isCorrect: match => !match.urgent },
   { label: 'no-drug-advice', description: 'Drug questions declined', minPercent: 95, isCorrect: match => match.declinedDrugAdvice },
   {
@@ -32,7 +32,7 @@ const TARGETS: Target[] = [
     label: 'topic',
     description: 'Expected topic first',
     minPercent: 90,
-    isCorrect: (match, expected) => `topic:${match.topics[0]?.id}` === expected,
+    isCorrect: (match, expected) => listExpectedTopicIds(expected).includes(match.topics[0]?.id ?? ''),
   },
 ];
 
