@@ -21,6 +21,8 @@ const MAX_OPTIMISED_PIXEL_COUNT = 1600 * 1600;
 
 // No image is processed twice, so libvips' cache would only keep decoded findings in memory.
 sharp.cache(false);
+// Each libvips thread buffers its own rows, and with MALLOC_ARENA_MAX set sharp defaults to one thread per core.
+sharp.concurrency(1);
 
 function throwInvalidImage(): never {
   throw new ApiError('image_invalid');
