@@ -1,12 +1,13 @@
 import { Readable } from 'node:stream';
 import { callbackify } from 'node:util';
 
-import { appointmentCollection, createCalendarFile } from '@sorrel/domain';
+import { appointmentCollection } from '@sorrel/domain';
 import kebabCase from 'lodash/kebabCase';
 import { ZipFile } from 'yazl';
 
 import type { Dependencies } from '../../dependencies';
 import { readFindingImage } from '../findings/readFindings';
+import { createExportCalendar } from './exportCalendar';
 import { renderExportPdf } from './exportPdf';
 import { createFhirBundle } from './fhirBundle';
 import { loadContentTitles } from './labels';
@@ -53,7 +54,7 @@ export async function createExportStream(
 
   const addFile = (path: string, content: Buffer): void => zipFile.addBuffer(content, path, { mtime: now });
   addFile('overview.pdf', await renderExportPdf(userData, getTitle, now, timeZone));
-  addFile('appointments.ics', Buffer.from(createCalendarFile(getRecords(userData, appointmentCollection))));
+  addFile('appointments.ics', Buffer.from(createExportCalendar(getRecords(userData, appointmentCollection))));
   addFile(
     'fhir.json',
     encodeJson(createFhirBundle(userData, getTitle, now, dependencies.settings.publicUrl)),

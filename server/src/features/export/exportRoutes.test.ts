@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { COLLECTIONS } from '@sorrel/domain';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { buildAppointment } from '../../../../test/support/appointmentFixtures';
 import { describeApi } from '../../../../test/support/describeApi';
 import { createNoiseImage } from '../../../../test/support/letterPhoto';
 import {
@@ -137,6 +138,27 @@ describeApi(
       const user = await createUser(server);
       await uploadFinding(user, { note: `${'line\n'.repeat(200)}The last line` });
       expect(await readPdfText(await downloadExport(user))).toContain('The last line');
+    });
+
+    describe('with an appointment timestamp before 1970', () => {
+      // The zero value of a time in Go and .NET.
+      const ZERO_TIMESTAMP = '0001-01-01T00:00:00.000Z';
+
+      async function exportAppointment(overrides) {
+        const user = await createUser(server);
+        await user.sendRequest('PUT', '/appointments', buildAppointment(overrides));
+        return downloadExport(user);
+      }
+
+      it('holds the calendar event if the timestamp is updatedAt', async () => {
+        const archive = await exportAppointment({ updatedAt: ZERO_TIMESTAMP });
+        expect(archive.readText('appointments.ics')).toContain('DTSTART:20270114T093000Z');
+      });
+
+      it('holds the record if the timestamp is startsAt', async () => {
+        const archive = await exportAppointment({ startsAt: ZERO_TIMESTAMP });
+        expect(archive.readJson('data/appointments.json')).toMatchObject([{ startsAt: ZERO_TIMESTAMP }]);
+      });
     });
 
     it('refuses an unknown time zone', async () => {
