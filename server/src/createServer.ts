@@ -8,6 +8,7 @@ import { registerAccessControl } from './http/accessControl';
 import type { Api, YupTypeProvider } from './http/api';
 import { ApiError } from './http/apiError';
 import { handleError } from './http/errorHandler';
+import { registerJsonParser } from './http/jsonParser';
 import { openApiOptions } from './http/openApi';
 import { BatchedLogStream, RequestLogController } from './http/requestLog';
 import { registerSecurityHeaders } from './http/securityHeaders';
@@ -34,6 +35,7 @@ export function createServer(dependencies: Dependencies): Api {
   }).withTypeProvider<YupTypeProvider>();
 
   server.removeContentTypeParser('text/plain');
+  registerJsonParser(server);
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(() => data => JSON.stringify(data));
   server.setErrorHandler(handleError);

@@ -12,7 +12,7 @@ const CODES_BY_STATUS: Record<number, ApiErrorCode> = {
 
 /** The messages of Fastify and its plugins can quote the request, so they are replaced. */
 function describeFrameworkError(error: FastifyError, status: number): ApiErrorBody {
-  if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY' || error.code === 'FST_ERR_CTP_EMPTY_JSON_BODY') {
+  if (error.code === 'FST_ERR_CTP_INVALID_JSON_BODY') {
     return { code: 'invalid_request', message: 'The request body is not valid JSON' };
   }
   const code = CODES_BY_STATUS[status] ?? 'invalid_request';

@@ -25,6 +25,10 @@ function copyDescribedFields(value: unknown, description: SchemaFieldDescription
     return null;
   }
   assertType(value, description.type, path);
+  // JSON.parse reads 1e999 as Infinity, which JSON.stringify would store as null.
+  if (typeof value === 'number' && !Number.isFinite(value)) {
+    throw new ApiError('invalid_request', `${path} must be a finite number`);
+  }
   if (typeof value === 'string' && UNSTORABLE_CHARACTER_PATTERN.test(value)) {
     throw new ApiError('invalid_request', `${path} contains a NUL character or an unpaired surrogate`);
   }

@@ -5,6 +5,7 @@ import { expect, it } from 'vitest';
 import { buildAppointment } from '../../../../test/support/appointmentFixtures';
 import { describeApi } from '../../../../test/support/describeApi';
 import { buildGoal } from '../../../../test/support/goalFixtures';
+import { SAMPLE_RECORDS } from '../../../../test/support/ownDataFixtures';
 import { createUser } from '../../../../test/support/testServer';
 import { writeRecord } from './writeRecord';
 
@@ -25,6 +26,20 @@ describeApi('records', server => {
     const user = await createUserWithGoals(5);
     const { body } = await user.sendRequest('GET', '/goals?from=2027-01-02&before=2027-01-04');
     expect(body.items.map(goal => goal.date)).toEqual(['2027-01-02', '2027-01-03']);
+  });
+
+  it('refuses an empty upper bound instead of listing nothing', async () => {
+    const user = await createUser(server);
+    expect((await user.sendRequest('GET', '/goals?before=')).body.message).toBe('before must not be empty');
+  });
+
+  it('refuses a number that overflows to Infinity instead of storing null', async () => {
+    const user = await createUser(server);
+    const json = JSON.stringify(SAMPLE_RECORDS['shopping-recipes']).replace('"qty":200', '"qty":1e999');
+    const { body } = await user.sendRequest('PUT', '/shopping-recipes', json, {
+      'content-type': 'application/json',
+    });
+    expect(body.message).toBe('body.ingredients[0].qty must be a finite number');
   });
 
   it('deletes a record by its id in upper case', async () => {

@@ -7,7 +7,10 @@ import { uuidParamsSchema } from '../../http/routeSchemas';
 import { applyUnlockRule } from './applyUnlockRule';
 import { writeRecord } from './writeRecord';
 
-const keyRangeSchema = object({ from: string().max(200), before: string().max(200) });
+const keyRangeSchema = object({
+  from: string().max(200),
+  before: string().min(1, 'before must not be empty').max(200),
+});
 
 function registerCollectionRoutes(
   api: Api,
