@@ -30,7 +30,7 @@
       - label: I can hardly drink
         redFlagTopicId: dehydration
   keywords:
-    - nausea/nauseous/nauseated/nautious/queasy/queasiness/bilious/retching/heaving/gagging
+    - nausea/nauseous/nauseated/nautious/queasy/queasiness/bilious/retching/heaving/gagging/gaggy/cinv
     - sick/sickly/sicky/sickness ! $vomit
     - feel/felt sick/sickly
     - sick to stomach
@@ -42,7 +42,7 @@
     - turn/turns/turning stomach
     - pukey/vomity/icky/yucky/queazy/squeamish
     - =might/=could/nearly/almost $vomit
-    - =off/funny/dodgy + $belly
+    - =off/funny/dodgy + $belly !! on and off
     - $belly + somersaults/cartwheels/backflips/knots/sour/queasy/lurching
     - morning/motion/sea/car/travel sick/sickness
     - smell + sick/heave/gag/retch/nausea
@@ -55,6 +55,14 @@
     - bleurgh/bleugh/nauseating/urpy/barfy/qualmish
     - keep gagging
     - $belly + ferry/boat/sea/swirly/rolls/churny
+    - nausea/nauseous/nauseated/queasy + severe/extreme/constant/overwhelming/terrible/horrible/mild/slight/bad/waves/worse
+    - feel/felt nauseous/nauseated/queasy/pukey
+    - feeling/sensation/urge of/to $vomit
+    - felt like $vomit
+    - shaky/nervous/sensitive/irritated $belly
+    - bother/bothers/irritate/upsets my $belly
+    - saltines ?
+    - ginger ale/tea/chews/candy/biscuits ?
   sources:
     - 'National Cancer Institute: Nausea and vomiting. https://www.cancer.gov/about-cancer/treatment/side-effects/nausea-vomiting'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'
@@ -100,12 +108,19 @@
     - lost my breakfast/lunch/dinner
     - breakfast/lunch/dinner/tea/supper + reappeared/reappearance
     - tossed ... cookies
-    - brought/bring/bringing breakfast/lunch/dinner/food/tea/meal/supper/it up
+    - brought/bring/bringing breakfast/lunch/dinner/food/tea/meal/supper up
     - lost my supper
     - dry heave/heaving/heaves
     - breakfast/lunch/dinner/supper/meal + came/come back
     - bout/episode of sickness
     - breakfast/lunch/dinner/supper not stay
+    - it/everything/shake/drink/coffee came/comes back up
+    - brought/spit/spat up + little/bit/small/once ! $blood
+    - ralphed/yakked/upchucked
+    - $vomit + one time
+    - throw/threw/puke your guts
+    - not $vomit again
+    - =brought it up ! doctor/oncologist/onc/nurse/with
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'National Cancer Institute: Nausea and vomiting. https://www.cancer.gov/about-cancer/treatment/side-effects/nausea-vomiting'
@@ -163,6 +178,15 @@
     - firm/bind/thicken ... $stool/$oneself
     - $stool + softer/looser/runnier/faster
     - bind/binds ... up
+    - loose/watery/runny/soft/liquid/mushy movement/movements/bms
+    - $stool + pudding/sloppier/mushier/explosive/urgency/liquidy
+    - $stool + firm ... up
+    - not ... formed/solid $stool
+    - =shits/=shitting/=sharted/=ibs ?
+    - the big d
+    - $toilet + little/no/without warning ! $urine/bladder
+    - $diarrhoea + mild/bad/terrible/horrible/occasional/some/bout/daily/eating
+    - gi/gastrointestinal/gastro/intestinal problem/issue/upset/trouble/distress/symptom ?
   sources:
     - 'Rogel Cancer Center: Diarrhea. https://www.rogelcancercenter.org/support/symptoms-and-side-effects/cancer-nutrition-services/managing-eating-problems/diarrhea'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -206,18 +230,18 @@
     - cant go + days/$toilet
     - days since ... $stool
     - $stool ?
-    - nothing moved/moving/happening/happened + days/$stool/$toilet
+    - nothing moved/moving/happening/happened + days/$stool/$toilet ! like
     - passing/pushing ... brick/rocks/stones/pebbles/concrete/glass ! $urine
-    - =straining/=impacted
+    - =straining/=impaction/obstipation
     - not/no regular + $stool/$toilet
     - $cannot go/going + $toilet
     - not been/gone since
-    - not ... $stool + days/week/since
+    - not ... $stool + days/week/since ! formed/solid
     - =piles/haemorrhoids/hemorrhoids
     - pellets/=droppings
     - last $stool + days/ago
     - $stool + marbles/bullets/nuggets/pebbles/bricks/concrete/dry/slow/strike/standstill
-    - bound/stopped/corked up + im/feel/all
+    - =bound/=stopped/corked up
     - bunged
     - rabbit/sheep + $stool
     - sit/sitting/sat + $toilet + nothing/ages
@@ -239,6 +263,20 @@
     - takes ages/forever to go
     - fibre/fiber/roughage ! broadband/optic ?
     - not regular
+    - =impacted + $stool/im/feel
+    - stops/binds/blocks/backs/plugs/clogs me/you/her up
+    - keep/stay/get/be ... regular ! period/exercise/appointment/check/gas ?
+    - im/am/still/been irregular ! period/$heart/cycle
+    - =irregularity ! period/$heart/cycle/menstrual ?
+    - prune juice
+    - =having/=had to strain
+    - bowl movement/movements
+    - hard/dry/infrequent/incomplete/difficult motion/movement/bms
+    - urge + nothing ... comes/happens ! $urine/$vomit
+    - full of $stool
+    - slowed/slow/sluggish/asleep/sleep + intestines/colon/=bowels
+    - slowed/slow + $toilet
+    - constipated/constipation + severe/terrible/horrible/bad/chronic/mild/make/worse
   sources:
     - 'American Cancer Society: Constipation. https://www.cancer.org/cancer/managing-cancer/side-effects/stool-or-urine-changes/constipation.html'
     - 'Royal Surrey NHS Foundation Trust: Managing the symptoms that affect your eating. https://royalsurrey.nhs.uk/cc-symptoms-and-side-effects'
@@ -282,21 +320,21 @@
     - $cannot/not eat/eaten/eating
     - cant face/stomach/finish ... food/eating/meal/dinner/breakfast
     - force ... eat
-    - losing/lost/loosing/dropping ... weight ! $cannot lose/losing ! want/need/hope/help/to/can ... =lose
-    - weight loss/dropping/falling
-    - full after ... bites/mouthfuls
+    - =losing/=lost/=loosing/=dropping/=dropped ... weight ! $cannot/try/want/need/hope/anyone/tips !! diet/gain/healthy/exercise
+    - weight loss/dropping/falling ! $cannot/program/programme/plan/tips/goal !! diet/gain/healthy/exercise
+    - full after/off ... bites/=mouthfuls/=mouthful/cracker/half
     - food ... not/no appeal
     - nothing appeals
     - picking at food
-    - =eating/hunger ?
+    - =eating ! fine/normally/bones/calories/healthy/clean/out ?
     - food + not interest/tempt/bothered/enjoy
-    - bites/mouthfuls/spoonfuls + full/manage/only
+    - bites/=mouthfuls/=mouthful/=spoonfuls/=spoonful + full/manage/only/force
     - not fancy anything
     - full + quickly/fast/easily/soon
     - skipping/missing meals
     - forget to eat
-    - eating + chore/less/bird/nothing/little/effort/struggle
-    - food + chore/repulsive/puts/nothing
+    - eating + chore/less/bird/nothing/little/effort/struggle !! gain/size ! up ... $weight_unit
+    - food + chore/repulsive/puts/nothing/unappealing/unappetizing/unappetising ! taste
     - not ... eating/eaten/eat much/enough/anything
     - wasting away
     - clothes + loose/hanging/baggy
@@ -311,7 +349,7 @@
     - living on + toast/crackers/soup
     - gone off + eating/meals/everything
     - peckish + not/never
-    - two/three/few/couple/one/2/3 bites/mouthfuls/spoonfuls/forkfuls
+    - two/three/few/couple/one/2/3 bites/=mouthfuls/=mouthful/=spoonfuls/=spoonful/=forkfuls
     - done with food/eating
     - not/no ... want/fancy/face/interest/interested/finish/enjoy ... meal/dinner/lunch/breakfast/supper
     - =meals/mealtimes/portions ! plan/recipe/ideas/book/deliver ?
@@ -320,7 +358,7 @@
     - not feel like dinner/lunch/breakfast/meal
     - anorexia
     - $lack appetite/hunger
-    - lost/dropped/shed/losing ... $weight_unit ! want/need/trying/cant/money
+    - =lost/=dropped/=losing ... $weight_unit ! want/need/trying/$cannot/money !! gain/diet/watchers/exercise
     - lost/dropped/shed/losing ... $weight_unit/weight + without trying/meaning
     - no food/meal + sounds/looks/appeals/tempts
     - no taste/desire/stomach for food/eating
@@ -332,6 +370,32 @@
     - day without food/eating
     - only/just =picking at
     - eat more + how/cant
+    - losing/lost/loosing/dropping ... weight + unintentionally/unintentional/unexplained/rapidly/appetite/worried ! $cannot/try/want/need
+    - keep/kept/stop =losing/=loosing/=dropping weight
+    - losing/lost ... weight + cant/not/barely/hardly eat
+    - $cannot keep/put ... weight on
+    - $cannot/need/trying gain/regain weight
+    - not/never/without/barely/hardly ... appetite ! big/huge/bigger/increased/problem/lost
+    - appetite + gone/vanished/disappeared/suppressed/killed/down/small/nonexistent/back/decreased/poor
+    - kill/suppress/curb/ruin/took ... hunger/appetite
+    - inappetence/inappetent/anorexic/cachexia/=undereating/malnourished/underweight
+    - less/barely/hardly/rarely hungry
+    - not/never ... hunger
+    - not/barely/hardly/never =ate ?
+    - wont/never/stopped eat/eating ! meat/sugar/dairy/soy
+    - never want/feel ... eat/food
+    - forget/forgot/remember/remind ... eat
+    - desire/ability/urge to eat ! constant/strong/sugar
+    - no desire + eat/food
+    - aversion/aversions + food/meat/eggs/eating
+    - nothing sounds good/appealing/tasty
+    - off my/her/his dinner/dinners/meals
+    - nag/beg/push/coax ... to eat
+    - able/willing to eat ?
+    - high calorie
+    - enough/more calories ! burn
+    - only/just nibble
+    - hunger ?
   sources:
     - 'National Cancer Institute: Appetite loss, weight loss and cancer. https://cancer.gov/node/901854/syndication'
     - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'
@@ -391,6 +455,14 @@
     - burning/burn + rise/rises/rising
     - burn/burns + way/coming ... up
     - burning & sour/acid taste
+    - agita/gastritis/pyrosis/hyperacidity
+    - re flux
+    - hiatal/hiatus hernia
+    - stomach/battery acid
+    - acid reflux/indigestion
+    - heartburn/reflux/indigestion + awful/terrible/horrible/severe/bad/constant/worse/dinner/lunch/eating/meal
+    - lava/fire/acid + coming/comes/brings ... up
+    - hard/trouble/difficulty digest ?
   sources:
     - 'St Mark’s Hospital: Heartburn tips. https://stmarkshospital.com/blog/entry/battle-heartburn-more-effectively'
 
@@ -425,12 +497,12 @@
       - label: I am in severe pain
         redFlagTopicId: severe-pain
   keywords:
-    - bloat/bloated/bloating/gassy/flatulence/fart/burp/belch
-    - gas ! bill/station/cooker/price
-    - =wind/=windy ! weather/outside/rain
+    - bloat/bloated/bloating/gassy/flatulence/flatulent/fart/burp/belch ! face/brain
+    - gas ! bill/station/cooker/price !! car/gallon/tank/fuel/mileage/vehicle/miles/stove
+    - =wind/=windy ! weather/outside/rain/emotions/sails/took/down/speed
     - $belly + $swollen/distended/puffy/balloon/$tight/full/gurgling/drum/$pain/cramp
     - stomachache
-    - $belly ?
+    - $belly ! =gutted ?
     - look/looking ... pregnant + $belly/months
     - $belly + blown/inflated/rumbling/noisy/huge
     - trumping/tooting
@@ -450,5 +522,7 @@
     - jeans/trousers/waistband + $tight/digs + after ... meal/lunch/dinner/eating/food
     - food baby
     - $belly + puffed up
+    - bloat/bloated/bloating/gassy + $belly/feel/cramp/constant/severe/terrible
+    - gas + $pain/cramp/swell/trapped/excess/excessive/smelly/terrible/horrible ! bill/station/cooker/price
   sources:
     - 'Roswell Park Comprehensive Cancer Center: Bloating and cancer treatment. https://www.roswellpark.org/cancertalk/202201/bloating-cancer-treatment'

@@ -31,10 +31,10 @@
       - label: I also feel shivery or ill
         redFlagTopicId: chills
   keywords:
-    - $tired
+    - $tired ! emotionally/wired
     - no/zero/low/lack/little/not/lost ... energy/stamina/strength
     - energy + gone/low/level/none/sapped/floor
-    - sleepy/drowsy/=weak/=weakness/zombie/nap/napping
+    - sleepy/drowsy/zombie/zombified/nap/napping
     - sleep all day/time
     - running on empty/fumes
     - run down
@@ -43,19 +43,18 @@
     - battery + flat/empty ! phone/car/laptop
     - $leg/limbs/body + lead/heavy/concrete/cement
     - hit by bus/truck/train
-    - off sofa/couch ! $dizzy/wobbly/when
-    - done in
+    - off sofa/couch ! $dizzy/wobbly/when/$pain/$stiff
     - keep falling asleep
     - energy/stamina ! bill/supplier ?
     - everything/shower/stairs + effort/exhausting/marathon/mountain
     - get up and go
     - wading/walking/swimming through treacle/mud/molasses/concrete/quicksand/syrup/glue/sand/cement
-    - no/not ... oomph/puff/go/pep + left/in/any
+    - no/not ... oomph/puff/pep + left/in/any
     - nothing/no ... in the tank
     - cream crackered
-    - =bushed/=whacked/=wrecked/=pooped ! money/day/hours/not
+    - =bushed/=whacked/=wrecked/=pooped ! money/day/hours/not/sleep/digestive/$body_part
     - hit a wall
-    - lie/lying down + after/need
+    - lie/lying down + after/need ! heartburn/reflux/acid/burning/$dizzy
     - bed + all day
     - plug + pulled
     - bone/dog/dead tired
@@ -73,7 +72,7 @@
     - out of steam/juice/gas/spoons
     - tank + empty
     - drag/dragging $oneself
-    - flagging/flaked/drooping/dozing/snoozing ! face/$mouth/$eye
+    - =flagging/=flaked/drooping/=dozing/snoozing ! face/$mouth/$eye
     - sofa/couch/settee + $all_day/live/glued
     - no get up
     - floors/flattens/flattened/floored me
@@ -94,7 +93,7 @@
     - excessive/lots/constant ... sleep/sleeping ! trouble/problem/need/lack/lost/losing
     - all i/she do/does/did/want/wants/wanted + sleep
     - want/need/urge/desire to sleep + constant/always/day/afternoon/just
-    - sleep/sleeping/asleep + during/in/through ... day/daytime/afternoon ! cant
+    - sleep/sleeping/asleep + during/in/through ... =day/daytime/afternoon ! cant
     - hypersomnia/oversleep/oversleeping/overslept/sedated
     - force/drag/haul ... out of bed
     - $cannot ... get/getting up/going in morning
@@ -109,6 +108,32 @@
     - run/ran ... marathon + feel/like
     - does/did me in
     - =rest/=resting/=slow/=heavy + $all_day/always/need/want ?
+    - =weak/=weakness ! heart/bladder/bone/nail
+    - worn/wearing/wears/wore down ! emotionally/$tooth ?
+    - =i/she/he =tire/=tires out
+    - =tire/=tires/$tired + easily/quickly/quicker/faster
+    - extreme/severe/chronic/constant/overwhelming/crushing/debilitating/total/profound/horrible/terrible fatigue/=tiredness/exhaustion
+    - leave/leaves/leaving/left/being/totally/completely =spent/=beat/=wiped
+    - crash/collapse/flop/flake on/onto/into sofa/couch/bed/recliner/settee
+    - in bed by 6/7/8/six/seven/eight
+    - fall/fell asleep + at work/desk/wheel/table/dinner ! $cannot
+    - fall/fell asleep + whenever/anywhere/sitting/sit/driving/daytime ! $cannot
+    - nod/doze off + work/desk/whenever/anywhere/sitting/afternoon/daytime ! $cannot
+    - sleep/slept ... day/days/weekend away
+    - $cannot stay awake
+    - $cannot ... out of bed + morning ! $pain/$stiff
+    - takes all/everything/effort + out of bed
+    - im/am done/finished for the day
+    - wading/walking/slogging/moving through wet/thick/deep cement/concrete/sand/mud
+    - heavy eyelids
+    - $cannot ... energy/stamina
+    - energy/stamina + regain/boost/rebuild/back/drain/zapped/crash/drop/plummet/nonexistent
+    - not/less/never energetic/energised/energized/rested/refreshed/peppy
+    - asthenia/fatigability/overtired/draggy/hibernating/=lazy/laziness/=dragging ?
+    - feel/felt 80/90/100 ! percent/degrees !! $stiff/sitting ?
+    - feel/felt ... years older ?
+    - no =go left/in
+    - =tires me out
   sources:
     - 'Macmillan Cancer Support: Managing symptoms of fatigue. https://www.macmillan.org.uk/information-and-support/lymphoma/lymphoma-hodgkin/coping/side-effects-and-symptoms/tiredness/tips-manage-symptoms-fatigue.html'
     - 'Macmillan Cancer Support: Tips to manage fatigue. https://www.macmillan.org.uk/cancer-information-and-support/stories-and-media/blogs/tips-to-manage-fatigue'
@@ -165,12 +190,12 @@
     - not ... wink
     - restless/bad/broken/terrible nights ! sweat
     - wake/waking/woke + cant ... back
-    - nightmares
+    - =nightmares
     - night + cant rest/settle
     - sleep + hours + only/barely/two/three/2/3/4
     - shuteye/kip + no/cant/not/any
     - eyes ping/pop/pinged open
-    - up/awake + till/until + dawn/morning/2/3/4/5
+    - up/awake till/until/til ... dawn/morning/sunrise/1/2/3/4/5/6/two/three/four/five
     - cant get/go back off/over
     - night + long/endless/drag + awake/lie/lying
     - wide eyed + night
@@ -194,6 +219,30 @@
     - light/poor/bad sleeper
     - lie/lying/lay there + hours
     - two/three/four/2/3/4 hours last night
+    - insomnia/insomniac + severe/terrible/awful/horrible/chronic/bad/worse/help/extreme
+    - insomniac/cbti/somnia
+    - all nighter/nighters
+    - allnighter/allnighters
+    - night owl
+    - im/become/became/turned nocturnal
+    - stay/staying/stayed up ! date/late ?
+    - stay/staying/stayed up + night/tonight/late/hours/days
+    - =been/=was/=im/=ive up for ... hours/days/nights
+    - =has/=had/=got =me up ?
+    - keep/kept =you/=her/=him up
+    - without sleep/sleeping
+    - sleep deprived/deprivation/hygiene/disturbance/disorder/issue/problem/trouble/pattern/schedule/cycle/quality
+    - sleep wrecked/ruined/terrible/awful/horrible/poor/elusive/impossible/nonexistent/disrupted/messed/lighter
+    - fall/stay asleep ! $body_part ?
+    - try/trying/wish/afraid/scared/terrified ... fall asleep
+    - not/no sleepy + night/bed/bedtime/even/all
+    - $tired + wired + night/bed/bedtime
+    - cant doze/nap
+    - wake/woke every ... hour/hours/minutes
+    - hrs/hr a/per night
+    - good/great/sound/heavy/terrible/restless sleeper
+    - lie/lying/lay there/bed + until/till/hours + cant/night/1/2/3/4
+    - sleeper ?
   sources:
     - 'Cancer Research UK: Difficulty sleeping (insomnia). https://www.cancerresearchuk.org/about-cancer/coping/physically/difficulty-sleeping'
 
@@ -232,10 +281,10 @@
     - chemo brain/fog/head
     - chemobrain/brainfog/forgetful/forgetfulness/scatterbrained/scatty/muddled
     - fog/foggy/fuzzy/woolly/hazy ! weather/outside/road
-    - memory ! phone/card/laptop/foam
+    - =memory ! phone/card/laptop/foam
     - concentrate/concentration/focus
-    - =forget/=forgetting ! password
-    - $cannot/not remember/concentrate/focus ! password/login
+    - =forget/=forgetting ! password/people/everyone/try/never/eat
+    - $cannot/not remember/concentrate/focus ! password/login/last
     - cant think
     - think/thinking straight/clearly
     - find/finding/lose/losing/forget/mixing ... words/names/keys
@@ -244,7 +293,7 @@
     - brain not/wont work
     - =forgot + why/what/name/word/again
     - cant/$cannot follow ... conversation/plot/book/recipe/tv/programme
-    - feel + stupid/thick/dumb/dim/dopey/spaced/spacey
+    - feel/make ... stupid/stupider/dumb/dumber/dim/dopey/spaced/spacey
     - read/reading ... same page/line/sentence/paragraph
     - tip of tongue
     - words + escape/wrong/gone/missing ! $sudden
@@ -298,6 +347,31 @@
     - cant keep track
     - cant hold + in head
     - lists/notes/reminders for everything
+    - feel thick ! $body_part/calluses
+    - remember/recall/concentrate/focus + $cannot/struggle ! password/login/last
+    - remember/recall + names/words/things/appointments
+    - prevent/stop/keep ... from focusing/concentrating/thinking/remembering
+    - =focusing/=focussing/unfocused/unfocussed/inattentive/inattention/=attentive/lucidity/=iq ! $urine/$eye/camera
+    - mental/mentally + cloudy/foggy/fog/sharp/sharpness/acuity/clarity/decline/slower
+    - blank/blanked/blanking on
+    - draw/drawing/drew a blank/blanks
+    - grope/search/fumble/struggle/reach/hunt for ... word/words
+    - $cannot ... come/think ... word/words/name/names
+    - write/writing everything down
+    - write/writing down everything
+    - misplace/misplacing/misplaced + things/keys/glasses/everything/phone/more
+    - ask/tell/say/repeat ... same question/thing/story + twice/again/times/over
+    - repeat/repeating $oneself
+    - follow/following/keep ... plot/conversation/storyline + $cannot/effort
+    - processing speed
+    - executive function/functioning/dysfunction
+    - short term memory
+    - brain fart/farts/freeze/cells/dead
+    - tamoxifen/letrozole/arimidex/femara/anastrozole/menopause/meno brain/fog
+    - space/spaces me out
+    - double/triple check + everything/simple/work
+    - learn/learning + harder/slower
+    - dopey/loopy/dumber/=stupid ! question/bot/you/app ?
   sources:
     - 'National Cancer Institute: Memory or concentration problems and cancer treatment. https://cancer.gov/about-cancer/treatment/research/understanding-chemobrain'
 
@@ -334,21 +408,21 @@
       - label: Thoughts of harming myself
         redFlagTopicId: suicidal-thoughts
   keywords:
-    - anxiety/anxious/panic/panicky/panicking/nervous/scanxiety/stressed/stress/overwhelmed/overthinking/tense
+    - anxiety/anxious/panic/panicky/panicking/nervous/scanxiety/stressed/stress/=overwhelmed/=overwhelm/overthinking/tense
     - panic/anxiety attack
-    - worried/worry/scared/frightened/terrified/afraid/=dread/=dreading/fear/petrified ?
-    - on edge
+    - worried/worry/=scared/=scares/=scaring/frightened/terrified/afraid/=dread/=dreading/fear/petrified ?
+    - on edge ! bed/seat/chair
     - mind/thoughts + racing/spiralling/spinning
-    - freaking out
+    - freak/freaking/freaked out
     - cant relax/calm
     - worried sick
     - scared/worried/frightened to death
     - $afraid + scan/results/mammogram
-    - =nerves ! $pain/damage
+    - =nerves ! $pain/damage ! on my =nerves
     - knot in stomach
     - butterflies
     - mind/brain/thoughts/head wont/not stop/switch/settle/shut/quiet
-    - wound/worked/keyed up
+    - wound/=worked/keyed up
     - jumpy/uneasy/fretting/fearful/apprehensive/catastrophising/doom/jitters
     - waiting + results
     - nervous wreck
@@ -371,12 +445,35 @@
     - rapid/racing/intrusive thinking/thoughts
     - $belly + knots/butterflies + scan/results/appointment/about
     - cant switch off + $afraid
-    - calm down/$oneself/nerves
-    - nervy/braced
+    - =calm/=calming down/$oneself/yourself/nerves
+    - nervy/=braced
     - scared stiff
     - im/already in knots
     - quiet/calm/still/settle my mind/thoughts/nerves
     - feel wound tight
+    - overthink/=catastrophize/=catastrophizing/=catastrophise/frantic/ptsd/hypervigilant/hypochondriac/hypochondria/worrier/worrywart/phobia/panicked
+    - scary/=concerned/paranoid/paranoia/terror/=overwhelming/daunting/unnerving/unsettling/obsessing/traumatized/traumatised/=freaked ?
+    - nerve wracking/racking
+    - basket case
+    - second guessing
+    - sick with nerves/worry/fear/anxiety/=dread
+    - cant stop googling/worrying/obsessing
+    - keep/kept/stop/been googling ?
+    - =scared/terrified/frightened/worried/worry/afraid all the time
+    - constant/constantly/always worry/fear/=scared/afraid/terrified/frightened
+    - =scared/terrified/frightened/worried out of my mind/wits
+    - =scared shitless/silly/witless
+    - assume/think/jump ... the worst
+    - thoughts/mind + round and round
+    - jump/startle easily
+    - need ... reassurance
+    - feel/stay/keep calm ?
+    - ease/peace ... mind ?
+    - cant stop/quiet/shut my mind/thoughts/brain
+    - $afraid/terror + die/dying/death ! not !! recurrence
+    - not want to die ?
+    - anxiety + severe/terrible/horrible/high/constant/worse/extreme/health/crippling
+    - brace/bracing for ... news/worst
   sources:
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
@@ -412,12 +509,12 @@
       - label: Yes, and I have a plan
         redFlagTopicId: suicide-plan
   keywords:
-    - depressed/depression/sad/sadness/miserable/unhappy/hopeless/lonely/loneliness/tearful/worthless/despair/grief/=isolated/gloomy
+    - =depress/=depressed/=depression/=depressing/=depresses/=depressive/sad/sadness/miserable/unhappy/hopeless/lonely/loneliness/=tearful/=tearfulness
     - crying/cry/cried/sobbing/weepy
-    - in tears
-    - feel/felt/so/really/very/bit/im low/down/blue/flat/empty/alone/useless
+    - in =tears
+    - feel/felt/so/really/very/bit/im/pretty/too low/down/=blue/flat/=empty/alone/useless ! size/$weight_unit/energy/count/dose
     - low mood/spirits
-    - mood
+    - mood ?
     - fed up
     - no/lost/not ... motivation/joy/pleasure/hope
     - not enjoy anything/things/life
@@ -430,8 +527,8 @@
     - cant/not cope/coping
     - black/dark cloud/dog
     - everything/life + grey/gray/bleak/dark/pointless/heavy
-    - feel + low/blue/glum/numb + and/rubbish/mood ! $hands_or_feet/$body_part/iron
-    - =tears/teary ! $eye
+    - feel glum/numb + and/rubbish/mood ! $hands_or_feet/$body_part
+    - =tears/teary ! $eye/drip/artificial/optometrist/meniscus/tendon/rotator
     - not want ... see/leave/do ... anyone/anything/house/people/friends
     - not care about anything
     - nobody/noone/one understands
@@ -457,7 +554,7 @@
     - in a funk/slump/rut
     - get/getting/gets me down
     - feel blah/meh
-    - feel/felt hollow/broken/defeated/lost/bleak/heavy + inside/so/just/im/i ! $body_part
+    - feel/felt hollow/broken/defeated/lost/bleak/heavy + inside/so/just/im/i ! $body_part/$stool/$number
     - feel hollow/defeated/bleak
     - lost my spark/sparkle/zest/smile ! sex/bedroom
     - want to hide/cry/curl
@@ -478,8 +575,97 @@
     - just/so/very/gone/become/became =blah/=flat/meh ! chest/$breast/battery/tyre ?
     - heavy hearted/heart
     - life/world/everything + colourless/flat/empty/dull/drab
-    - =down/=low since/lately/recently ?
+    - =been/=im/=still/=get =down/=low/=blue ! $number/count/size/$weight_unit ?
     - feel sad/depressed/miserable
+    - worthless/despair/grief/grieve/mourn/=isolated/gloomy/gloom/sadder/saddest/saddened/sorrow/sorrowful/lonelier/loneliest/lonesome
+    - discouraged/disheartened/demoralized/forlorn/desolate/bereft/heartsick/heartache/heartbreak/inconsolable/dysthymia/=gutted/=bummed/mope/=wept
+    - unloved/unlovable/unappreciated/unneeded/unworthy/friendless/pessimistic/downcast/despairing/=downer/misery
+    - helpless/unwanted/invisible/inadequate/insignificant/misunderstood/pathetic/dreary/adrift/=abandoned/=rejected/=crushed/=outsider/loser ?
+    - guilt/guilty/ashamed/resentful/=emotionally/=happiness/=joy/=hug/widowed/bereaved/breakup/=disappointment/hermit/=funk ?
+    - =alone ! leave/left/let/stand/home ?
+    - =down/=low lately/recently ?
+    - feel/felt this/that/more/as/oddly/horribly low/down/=blue/=empty/alone/lost/blah
+    - feel/felt ... helpless/unwanted/invisible/inadequate/insignificant/misunderstood/pathetic/=abandoned/=rejected/disconnected/unseen/overlooked
+    - feel/felt =crushed/=beaten/forgotten/guilty/ashamed/discarded/disposable/ignored/excluded/neglected/emptier/lost/crummy ! $body_part
+    - feel/felt ... left out/behind
+    - feel/felt ... cut/let off/down ! $body_part
+    - feel/felt ... taken for granted
+    - feel/felt/im/am ... failure/loser/fraud/nuisance/disappointment/=outsider/outcast/screwup/afterthought ! heart/kidney/liver/ovarian
+    - feel/felt like garbage/trash/dirt/crap/shit ?
+    - feel/felt ... about $oneself
+    - sorry for $oneself
+    - pity party
+    - self pity/loathing/hatred/hate/worth/doubt/blame
+    - low self esteem
+    - hate/blame/loathe/despise/dislike $oneself ?
+    - not like/love $oneself ! look
+    - =beating/=beat $oneself up
+    - disgusted/disappointed with/in $oneself
+    - lost/losing/lose ... hope/faith/heart/purpose/humour/humor
+    - not/never/cant happy/cheerful/glad/content/optimistic ! with/about
+    - want/wanna/wish/miss/hard/meant/how/ever/forgotten/used ... happy/cheerful/glad/loved ! birthday/hour
+    - happy/=happiness/=joy/smile/laugh/enjoy + again/anymore/gone/stole/stolen/sucked/robbed/lost ! birthday
+    - last time/felt + happy/laughed/smiled/=joy
+    - stay/remain/keep/be/think positive/optimistic/cheerful/upbeat/=hopeful ! test/node/receptor/er/brca/hormone
+    - cheer/cheers/cheering ... up
+    - nobody/noone ... care/love/understand/listen/like/want/notice/call/visit/invite/text/check/ask ?
+    - no one/body ... care/love/understand/listen/like/want/notice/call/visit/invite/text/check/ask ?
+    - nobody/noone ... talk/turn ?
+    - no one ... talk/turn/there ?
+    - =have/=got/=had no one ?
+    - =have/=got/=had nobody/noone ?
+    - no/not ... =friends ?
+    - not/anyone/people/friends/family ... understand/understands/=cares/=care ... me/feel ?
+    - people/friends/family/anyone not care/understand ?
+    - give/gives/gave a crap/damn/shit/fuck about me ?
+    - wish/want/need ... someone/somebody/friend + talk/hug/hold/love/care/listen/sit ?
+    - need/use ... encouragement/comfort/hope/cheering ?
+    - friends + disappeared/ghosted/drifted/vanished/abandoned/dropped
+    - not fit/belong ... anywhere
+    - not/never good enough
+    - cant do anything right
+    - bad/fail/failing/useless at everything/life
+    - not good at anything
+    - mess/screw/fuck up everything ?
+    - let/letting everyone/everybody/family/people down
+    - =miss/=missing ... old/former life/self/me
+    - miss/want ... who/person/woman i was/used
+    - want ... life/self/smile/motivation back
+    - =i miss ... mom/mum/mother/dad/husband/wife/sister/friend/her/him/people ! dose/appointment/call ?
+    - shell/shadow of ... $oneself/self/who/person/woman
+    - not feel like me
+    - life + unfair/ruined/sucks/joke/meaningless/miserable/hate ?
+    - heart broken/breaking/sank ?
+    - break/breaks/broke/breaking my heart ?
+    - no heart for/to
+    - spirit/spirits/morale + zero/floor/shot/crushed/gone/sinking/broken
+    - in the dumps/doldrums
+    - out of ... funk/slump/rut
+    - gray/grey cloud
+    - =beaten down
+    - =emotionally + $tired/empty/hurting/rough/worn/hard/low/down/spent
+    - drag/bring/weigh/pull/put me down
+    - =down/=low =days/period/patch/spell/point/feeling ! $number/few/two/three/up
+    - how low/down ive/i
+    - having a bad/rough/hard/tough day/week/time ?
+    - fall/falling/fell apart/pieces ?
+    - im/am ... mess/broken ?
+    - light at ... end ... tunnel
+    - fake/faking/force/forcing a smile
+    - pretend/pretending ... fine/ok/okay/happy
+    - mental health ?
+    - stopped/cant enjoy/enjoying ! food/eating/sex/meal
+    - cant care about
+    - nothing ... smile/laugh/enjoyable
+    - nothing ... good/same anymore
+    - mood + low/down/dark/flat/sank/dropped/lift/depressed/plummeted
+    - =down/=low since ! goes/going/travel/bound ?
+    - =low/=blue + feel + rubbish/aimless/sad/lonely/mood ! $body_part/energy/iron
+    - a =down/=low =day
+    - extremely =down
+    - tear/tearing/teared up ! $eye ?
+    - feel/felt trapped/stuck/burden ! $body_part ?
+    - feel like a nobody
   sources:
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
@@ -517,10 +703,10 @@
       - label: A new cough or breathlessness
         redFlagTopicId: cough-or-breathlessness
   keywords:
-    - recurrence/relapse/recur/reoccur/reoccurrence
+    - =recurrence/=recurrences/relapse/=recur/=recurs/=reoccur/=reoccurrence/=reoccurance/=recurrance/=recurred/=reoccurred
     - cancer/it/its come/coming/came/comes back + $afraid/think/will/chance
-    - cancer ... back/return/returning/spread
-    - $afraid + recurrence/relapse/spread/return/mets/metastasis/secondaries
+    - cancer ... back/return/returning/spread ! keep/prevent
+    - $afraid + recurrence/relapse/spread/return/mets/metastasis/metastatic/metastasize/secondaries !! taste/smell/hair/period
     - $afraid + its/it back
     - $afraid + come/coming back
     - every $pain/niggle + cancer/think/$afraid
@@ -530,7 +716,6 @@
     - waiting for ... other shoe
     - every + $headache/$pain + mets/spread/back/tumour/tumor
     - cancer + still there/inside
-    - $afraid + die/dying/death ! not
     - cancer/it + hanging over
     - $afraid + get/getting it/cancer again
     - $afraid + cancer/it + returned/returning/spreading/lurking
@@ -559,6 +744,38 @@
     - $afraid + gone for good
     - survival odds/rates/statistics/stats
     - if/whether it/itll/cancer ... come back
+    - cancer/it/bc ... =recurring/=reoccurring
+    - not/no/without =recurrence/=reoccurrence + hope/pray/want/$afraid
+    - =recurrence/=reoccurrence + thoughts/think/obsess/chance/odds/risk/rate
+    - $afraid + stage 4/four/iv + become/becoming/go/turn/end/be
+    - $afraid/think/obsess + in other breast/side
+    - $afraid + next/another/second/new cancer/tumor/tumour/primary
+    - $afraid + second/third/next time !! chemo/infusion/sex
+    - $afraid + show/turn/pop/crop up + again/bones/liver/lungs/somewhere/elsewhere
+    - $afraid + chemo/treatment/this ... over again
+    - $afraid + left behind + margins/cells/some
+    - $afraid/believe/trust/jinx + =ned/remission
+    - $afraid/believe/trust/jinx + cancer free
+    - $afraid/believe/trust + scan/scans/mammogram clear/clean
+    - $afraid + miss/missed it/something
+    - $afraid/wonder/think/could + in my bones/liver/lungs/brain + cancer/it/its ! $pain
+    - cancer/bc/ca ... again ! $therapy
+    - it could/can/might/will/may return/recur
+    - its/it returned/spread/spreading + sure/obsess/mind/think/know ! $rash/$red/$pain
+    - if/whether its/cancers back
+    - stray/rogue/dormant/leftover/sleeper/lurking ... cell/cells
+    - sure/think/know im next
+    - safety net
+    - feel/felt unprotected
+    - only/just a matter of time ?
+    - gone for good ?
+    - cancer/it/hers/mine came/come back + after ... years
+    - back of my/your mind ?
+    - not trust my body
+    - look/looking over my shoulder + cancer/always
+    - dodge/dodged a bullet
+    - cancer + came/come/comes back ! hair/period/taste/energy
+    - $afraid + cancer + done/finished with me
   sources:
     - 'Cancer Australia: Fear of recurrence. https://canceraustralia.gov.au/affected-cancer/cancer-types/breast-cancer/life-after-breast-cancer/feelings-after-breast-cancer/fear-recurrence'
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
@@ -595,20 +812,20 @@
     - hate/ashamed/disgusted/embarrassed/dislike ... body/look/scar/reflection/chest/appearance
     - mirror
     - cant/not ... look/looking at $oneself/scar/body/chest
-    - ugly/unattractive/disfigured/mutilated/deformed/lopsided/unfeminine/hideous/freak
+    - ugly/unattractive/disfigured/mutilated/deformed/lopsided/unfeminine/hideous/=freak ! bruise/$rash/$joint/finger/nail/out
     - self conscious/esteem
     - not/less/no ... woman/feminine/attractive/womanly/sexy
     - not/cant recognise/recognize $oneself/body
     - not like ... body/look
-    - =confidence
+    - =confidence ?
     - no/lost =confidence
     - body + not ... mine/own
-    - prosthesis
+    - prosthesis/prosthetic/knockers ! rub
     - naked/undressed
-    - my body ?
+    - my body + feel/new/changed/different/accept/love ?
     - not want ... see/seeing ... scar/body/me/chest/naked
     - miss/grieve/mourn ... body/breast/boob/figure
-    - hide/hiding/cover + scar/body/chest
+    - hide/hiding + scar/body/chest/baggy
     - not look like $oneself/me
     - uneven/wonky/asymmetric + $breast/$chest
     - half a woman
@@ -623,7 +840,7 @@
     - undress/change/dress/shower in the dark
     - cant bear/stand + look/looking/see/sight + $oneself/body/scar/chest
     - stranger + body/looking
-    - femininity/womanhood/masculinity
+    - =femininity/womanhood/=masculinity/defeminized
     - let ... husband/partner/wife/him/anyone see
     - own skin + uncomfortable/not
     - hate/loathe/dislike ... shape/figure/silhouette/boobs/breasts
@@ -634,6 +851,29 @@
     - not want ... =seen + without/naked/top/bald
     - look like alien/freak/boy/man/stranger
     - not like what i see/saw
+    - =confidence + body/=looks/appearance/hair/$surgery/$breast/scar
+    - breast form/forms
+    - accept/love/like/embrace/peace ... new/changed/this body/shape/chest
+    - my appearance/=looks
+    - how/way i/they =look + hate/avoid/feel/loathe/embarrassed/ashamed/unhappy/because
+    - miss/grieve/mourn ... nipples/cleavage/curves
+    - no =nipples
+    - feel/felt sexy/attractive/=feminine/beautiful/womanly/whole + again/ever/never/want
+    - husband/partner/wife/boyfriend/him/anyone wont/not/cant see me
+    - shower/undress/dress/change + lights off/out
+    - everyone/everybody/people/strangers ... staring/looking at me/my
+    - implants/reconstruction/foobs + foreign/fake/hate/alien/unnatural/disappointed
+    - not feel like part of me
+    - hate/avoid/dread + picture/pictures/photo/photograph
+    - old pictures/photos of me/$oneself
+    - swimsuit/bikini/lingerie/cleavage/concave/uniboob ?
+    - bathing suit ?
+    - going/went/living/staying flat ! tyre/tire/battery/fluid ?
+    - look/looks/looking ... older/haggard
+    - aged me/=looks/face
+    - called/mistaken ... sir/man
+    - feel/felt =feminine/womanly
+    - body ... not/never ... same
   sources:
     - 'Macmillan Cancer Support: Sex life after breast cancer treatment. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/sex-life.html'
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'

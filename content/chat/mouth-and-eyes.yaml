@@ -35,7 +35,7 @@
     - $mouth + ulcer/thrush
     - $mouth + white patches/coating/=spots
     - $pain to eat/chew
-    - $mouth ?
+    - $mouth ! =mouthful/=mouthfuls ?
     - sting/$pain/burn + brush/toothpaste
     - $mouth + scalded/burnt/coated/furry/=sores/split/inflamed
     - =sores + cheek
@@ -48,6 +48,12 @@
     - $mouth + blister
     - denture + rub/$pain
     - chew/chewing + $pain
+    - cold/canker/mouth sore/sores
+    - magic/miracle mouthwash
+    - mouthwash/cheilitis/glossitis/gingivitis/aphthous ?
+    - mouth wash/rinse ?
+    - salt water/soda rinse
+    - $mouth + irritated/irritation/sensitive/lesion/peeling
   sources:
     - 'UPMC Hillman Cancer Center: Sore mouth and throat care during cancer treatment. https://hillman.upmc.com/patients/community-support/education/miscellaneous/sore-mouth-during-cancer-treatment'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -102,6 +108,12 @@
     - hardly/barely/enough/little ... spit/saliva
     - stick/sticks to $mouth
     - $mouth + =dries/=drying
+    - $mouth/throat + dryer/drier/driest
+    - cotton mouth/balls + mouth/cheeks/tongue
+    - biotene/xylimelts
+    - spit/saliva + glue/sticky/foamy/ropey/ropy/thick
+    - too dry + chew/swallow/talk/speak/lick
+    - food sticks + teeth/cheeks/roof
   sources:
     - 'Cancer Council NSW: Dry mouth. https://www.cancercouncil.com.au/cancer-information/managing-cancer-side-effects/nutrition-and-cancer/treatment-side-effects-and-nutrition/dry-mouth/'
 
@@ -148,14 +160,20 @@
     - food/everything/tea/coffee/water/chocolate + foil/copper/rust/rusty/iron/soap/ash/paper/plastic/wallpaper/rubber/tinny/nails + like/of
     - $mouth + copper/foil/rust/bitter/salty/soapy
     - palate + changed/off
-    - smell + $odd/off/changed/awful/disgusting/everything/things ! $wound/$urine/scar/$line/sick/$belly
+    - smell + $odd/off/changed/awful/disgusting/everything/things ! $wound/$urine/scar/$line/sick/$belly/sweat
     - smell/scent/odour/odor/perfume ?
-    - bland/salty/bitter/soapy/metal/cardboard ! weather/box/cold ?
+    - bland/salty/bitter/soapy/metal/cardboard/sawdust ! weather/box/cold ?
     - $lack taste/smell
     - aftertaste/ageusia
     - tang/tangy + $mouth/chemical/metal
     - $food/coffee/tea/wine/meat + horrible/vile/revolting/foul/wrong ! smell/sick
     - $food/coffee/tea/wine/meat not the same
+    - sense/ability of/to taste/smell
+    - taste + smell
+    - taste + back/return/changed/altered/distorted/gone/dull/muted/horrible/terrible/bad/nasty/gross/sour
+    - anosmia/parosmia/hypogeusia/phantosmia
+    - nothing ... flavour/flavor
+    - metal mouth
   sources:
     - 'Leeds Teaching Hospitals NHS Trust: Managing taste changes. https://leedsth.nhs.uk/patients/resources/department-of-nutrition-and-dietetics-managing-taste-changes'
 
@@ -207,6 +225,16 @@
     - =lids/eyelids + gritty/sticky/crusty/$pain/dry
     - $eye + parched/sandy/stingy
     - =tears + cold/wind/outside
+    - =tearing ! $pain/skin/nail/hair/apart/paper/up/$vagina
+    - epiphora/taxotears/blepharitis
+    - artificial =tears
+    - eye drops
+    - =contacts + wear/dry/$pain
+    - =tears + drip/dripping/make/produce ! sad/cry/upset
+    - $eye + rub/dusty/dried/drier/dryness/irritation/gravel/goopy/bloodshot
+    - blink/blinking + dry/dryness/constantly/time/scratchy
+    - chopping/cutting/peeling onions + like
+    - something/lash/eyelash in my $eye
   sources:
     - 'Cancer Research UK: Your eyes and cancer drugs. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/side-effects/eyes'
 
@@ -263,6 +291,14 @@
     - food/mouthful + down slowly/slow
     - food pipe + raw/sunburnt/burn/$radiotherapy
     - throat + irritation/irritated/scrape/tender
+    - throat/gullet/esophagus/oesophagus/swallow + irritated/sunburned/sunburnt/lumpy/lump/stuck/burn & $radiotherapy
+    - throat/gullet/esophagus/oesophagus/swallow + $radiotherapy
+    - pill/tablet/something/food + stuck/stick/lodged/catch + throat
+    - something in my throat
+    - razor/glass/burn + going/way down ! stairs/$leg/$arm/$back/hill
+    - food/bite/bread goes/going/travel down + feel/raw/slowly/$pain
+    - $pain + when/to swallow
+    - gullet/esophagus/oesophagus + irritated/inflamed
   sources:
     - 'Guy’s and St Thomas’ NHS Foundation Trust: Radiotherapy for breast cancer, side effects. https://guysandstthomas.nhs.uk/health-information/radiotherapy-breast-cancer/side-effects'
     - 'UPMC Hillman Cancer Center: Sore mouth and throat care during cancer treatment. https://hillman.upmc.com/patients/community-support/education/miscellaneous/sore-mouth-during-cancer-treatment'

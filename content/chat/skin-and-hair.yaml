@@ -27,11 +27,11 @@
       - label: Hot, red or oozing
         redFlagTopicId: infection-signs
   keywords:
-    - hair + fall/fell/fallen/loss/lose/losing/loosing/lost/thin/thinner/shed/clump/handful/grow/regrow/pillow/gone/out/patchy/plughole
+    - hair + fall/fell/fallen/loss/lose/losing/loosing/lost/thin/thinner/shed/clump/chunk/=handful/=handfuls/grow/regrow/pillow/gone/out/patchy/plughole
     - bald/alopecia/wig/headscarf/regrowth
     - bald patch/spot
     - eyebrow/eyelash/=brows/=lashes
-    - no hair
+    - no hair ! loss
     - cold cap
     - scalp + $pain/cooling/tingle/see
     - shave head
@@ -42,20 +42,33 @@
     - turban/headwear/stubble/ponytail
     - hair + curly/wispy/brush/drain/shower/back/coming
     - chemo curls
-    - clumps/handfuls/tufts/strands/chunks + pillow/brush/shower/plughole/drain/comb/out/falling
+    - clumps/=handful/=handfuls/tufts/strands/=chunks + pillow/brush/shower/plughole/drain/comb/out/falling
     - scalp/head + showing/patchy/shiny/fuzz/bare
     - scarf/scarves/hat/beanie/bandana + head/cover/wear
-    - buzz/clippers/shave + hair/off
+    - buzz/clippers/shave + hair/head/off ! $steroid
     - hairline/hairless/baldness/balding
     - locks/curls + losing/lost/gone
     - plughole
     - brush/hairbrush/comb/hoover/plug + full/clogged/covered ! teeth
     - clumps/tufts/=strands/comb/hairbrush/=parting/fringe/headscarves ?
-    - receding
+    - receding ! nail/fingernail/gum
     - fuzz + head/scalp
     - =thin/=thinning + crown/top/patch/temples
     - =thinning/=crown ! tooth/dentist/bone ?
     - it grow/grows back
+    - hair + growth/breakage/breaking/brittle/sparse/finer/texture/straw/thinned ! facial/chin
+    - rogaine/=regaine/minoxidil/nioxin/toppik/dignicap/paxman/hairpiece/microblading
+    - peach fuzz
+    - cold capping
+    - penguin cap/caps
+    - widening/wider =part
+    - =part is/getting wider/widening
+    - big/massive/major/heavy =shed
+    - =i =shed ! $weight_unit/weight/=tears/tear
+    - shave it ?
+    - new growth + color/colour/dye
+    - temple/temples/crown + falling/bare/sparse
+    - dry hair ! blow
   sources:
     - 'National Cancer Institute: Hair loss (alopecia) and cancer treatment. https://www.cancer.gov/node/903737/syndication'
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
@@ -88,7 +101,7 @@
       - label: Red, swollen or oozing
         redFlagTopicId: infection-signs
   keywords:
-    - nail/fingernail/toenail/cuticle ! salon/hammer
+    - nail/fingernail/toenail/cuticle ! salon/hammer/biting
     - nail/fingernail/toenail + brittle/ridge/lifting/black/dark/split/falling/$pain/yellow/breaking/peeling/lines/loose/off
     - finger/toe nail + $pain/peeling
     - lost/losing ... nail/toenail/fingernail
@@ -96,6 +109,9 @@
     - nail/fingernail/toenail/thumbnail + crumbling/flaking/grooves/discoloured/brown/purple/soft/weak/bendy/snapping/away/stripes/dents/cracking
     - thumbnail
     - nailbed/nailbeds
+    - onycholysis/paronychia/onychomadesis/melanonychia
+    - beau/beaus lines
+    - nail/fingernail/toenail + bruise/protect/icing/thin/tear/break/broke/receding/band/streak/fungus/discolored/ridged
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
 
@@ -132,7 +148,7 @@
   keywords:
     - hand foot
     - hand and foot syndrome
-    - palmar/plantar
+    - palmar/plantar/palmoplantar/erythrodysesthesia ! fasciitis/fascitis/fascia/wart
     - palm/sole + $pain/burning/$swollen/$hot/dry/fire
     - $hands_or_feet + $red/peeling/cracked/cracking/raw/splitting/shiny
     - $hands_or_feet + $red/peeling/cracked/raw + $pain/burning
@@ -143,9 +159,20 @@
     - $hands_or_feet + sunburnt/sunburn/scalded/flaking
     - palm/sole/heel + tight/glowing/shedding/fissures/tender/calluses
     - skin + $hands_or_feet + off/away/peel/split
-    - $hands_or_feet + fissures/shedding/chapped
+    - $hands_or_feet + fissures/shedding
     - =soles/=palms + $pain + walk/patches/thick
     - cream/moisturiser + hands and feet
+    - =hfs !! $flush/sweat/night/every
+    - =ppe + $hands_or_feet
+    - =hand =foot + syndrome/$pain/worse/reaction/problem/help
+    - =hand and =foot ! $pain/$numb/neuropathy/cramp/$stiff
+    - $hands_or_feet + capecitabine/xeloda/doxil/caelyx ! $numb
+    - $hands_or_feet + skin/dry/cracked/$red/peeling/tight & capecitabine/xeloda/doxil/caelyx
+    - =palms/=soles + dark/darker/darkened/brown/leathery/sting/flare/pink/rosy/irritated/=spots
+    - $hands_or_feet + pink/rosy/calluses/shiny + $pain/$red/tight
+    - bottom/bottoms of feet + $red/dark/dry/peeling/cracked/irritate/raw
+    - finger prints
+    - udder/udderly/urea cream/smooth/balm
   sources:
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
@@ -184,7 +211,7 @@
   keywords:
     - $rash
     - $rash + $itchy/$red/face/skin
-    - breaking/broken/broke out
+    - breaking/broken/broke out ! sweat
     - breakout/eczema
     - skin + bumpy/erupted/flared/$red
     - zits/pustules/whiteheads
@@ -196,6 +223,12 @@
     - prickly heat
     - raised/pink/red + =marks/patch ! $radiotherapy/scar
     - $rash + dry/small/little/patch
+    - $rash + $body_part/torso/trunk/body
+    - $rash + faint/mild/raised/new/recurring/reoccurring/weird
+    - welts/papules/blackheads/ringworm/keratosis/acneiform/maculopapular ?
+    - poison ivy/oak
+    - patch/patches + skin + reddish/circular/round/scaly/discolored/discoloured
+    - on my skin ?
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
@@ -233,15 +266,22 @@
   keywords:
     - $itchy
     - $itchy + skin/everywhere/over/night
-    - skin + dry/flaky/flaking/scaly/rough/crawling/papery/sensitive
+    - skin + dry/drier/dryer/dried/dryness/flaky/flaking/scaly/rough/crawling/papery/crepey/sensitive/dull
     - pruritus
     - skin ?
     - crawling/ants + skin
     - skin + lizard/crocodile/sandpaper/parchment/cracking
     - skin + tight/parched/ashy/thirsty/dehydrated/snake/flakes/chapped/peely ! $radiotherapy/$hands_or_feet
     - scratch/claw + $oneself/skin/$leg/$unstoppable
-    - $leg/$arm/elbow/=back + scaly/flaky/flaking/dry
+    - $leg/$arm/elbow/knee/=back/face/forehead + scaly/flaky/flaking/dry/sandpaper/peely ! blow
     - skin + irritated + dry
+    - $itchy + $leg/$arm/=back/neck/scalp/face/body/$belly ! $rash/$radiotherapy
+    - severe/terrible/intense/constant/unbearable $itchy !! $rash/$radiotherapy/$vagina/$eye/$wound/scar
+    - chapped + =hands/knuckles/face ! split/cracked
+    - =hands/feet/heels + dry ?
+    - xerosis/pruritis
+    - lotion/=moisturizer/=moisturiser/emollient ?
+    - skin + thin/thinner/aged/wrinkled/wrinkles ?
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
 
@@ -283,11 +323,20 @@
     - $radiotherapy + skin/area/patch + darker/darkened/brown/toasted/cooked/scorched/lobster/crispy/tender/warm
     - lobster/scorched/toasted/crispy + $radiotherapy
     - $radiotherapy + darker/darkening/flaky/flaking/tanned
-    - $irradiated_area + skin/sun/wash/deodorant/dark/freckly/$pain/soap/lotion/swim
+    - $irradiated_area + skin/sun/wash/deodorant/dark/freckly/$pain/soap/lotion/swim ! throat/swallow/gullet/table/mammogram
     - $breast/$chest/collarbone + sunburn/sunburnt/tan
     - skin/nipple + $pain + $irradiated_area
     - treated skin
-    - $irradiated_area + $itchy/$red/brown/rub/chafe/irritate/clothes/pink/peel
+    - $irradiated_area + $itchy/$red/brown/black/rub/chafe/irritate/clothes/fabric/pink/peel/sting/scratch/fried ! throat/swallow/gullet/esophagus
+    - treated breast/boob + darker/dark/tan/pink/$red/$itchy/peel
+    - burn/burns/aloe/aquaphor/calendula/miaderm/mepitel/cornstarch & $radiotherapy
+    - skin + burn/pink/$red/$itchy/darker/fried & proton/protons/=boost/=boosts/=sessions/=session/bolus
+    - armpit/collarbone/$breast + peel/$itchy/darker/pink + =boost/=boosts
+    - bolus + skin
+    - $breast/$chest/$armpit + toasted/fried/crispy/cooked/scorched ! chicken/turkey
+    - burning/burnt/fried skin ?
+    - radiodermatitis/desquamation
+    - where ... treated + dark/darker/freckles/pink/$itchy/peel
   sources:
     - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'
     - 'Guy’s and St Thomas’ NHS Foundation Trust: Radiotherapy for breast cancer, side effects. https://guysandstthomas.nhs.uk/health-information/radiotherapy-breast-cancer/side-effects'
