@@ -31,37 +31,46 @@
         redFlagTopicId: stroke-signs
   keywords:
     - neuropathy/polyneuropathy/cipn
-    - $numb
+    - $numb ! emotionally/happy/glad/joy/love
     - $numb + $hands_or_feet
-    - $hands_or_feet + burning/buzzing/fizzing/dead/electric/asleep/fire/freezing/cold/fuzzy/$pain ! =palms/cramp/wrist/=thumbs
+    - $hands_or_feet + burning/buzzing/fizzing/dead/electric/asleep/fire/freezing/cold/fuzzy ! =palms/cramp/wrist/=thumbs
     - nerve damage
     - $cannot/fumbling ... buttons/zips
-    - keep dropping
+    - keep dropping ! $low_immunity/count/platelet/weight/pressure/level/off
     - dropping things
     - walking on ... cotton/pebbles/glass/sand/sponge/gravel/marbles
-    - =feet/=toes/=fingers/fingertip ?
-    - $hands_or_feet + wool/cardboard/wood/sponge/ice/needles/ants/crawling/clumsy/socks/wrapped/zaps/shocks/shooting/$odd
+    - =feet/=toes/=fingers/fingertip ! $number/hair/meter/metre/inch ?
+    - $hands_or_feet + wool/cardboard/wood/sponge/=ice/needles/ants/crawling/clumsy/wrapped/zaps/shocks/shooting
     - clumsy
-    - $cannot ... hold/grip/pick/fasten/write + pen/cup/things/coins/needle/jar
+    - $cannot ... hold/grip/pick/fasten/write + pen/cup/=things/coins/needle/jar
     - cant feel ... floor/ground/pedals
     - $numb + hands and feet
-    - $hands_or_feet + fizz/fizzy/static/vibrating/humming/novocaine/gloves/blocks/sparks/zinging/pins
+    - $hands_or_feet + fizz/fizzy/static/vibrating/humming/novocaine/blocks/sparks/zinging/pins
     - like ... sock/socks + bunched/rolled/wrinkled/wearing
     - walking on ... foam/clouds/pillows/lego/stones/bubble/cushions/pins
     - fumble/fumbling/butterfingers
     - things slip/slipping + $hands_or_feet
-    - $cannot + earrings/laces/jewellery/clasp/typing
+    - $cannot + =earrings/laces/jewellery/clasp/=typing
     - $hands_or_feet =gone/=go/=going to sleep
     - $hands_or_feet + fall/falling asleep
     - nerve pain + $hands_or_feet
     - burning/crawling/buzzing sensation ?
     - extremities + $numb/burning/cold
     - walking on ... marshmallows/jelly/wool/sponges/rocks/needles
-    - $hands_or_feet + padded/wooden/dull/muffled/leathery/rubbery
-    - like ... socks/gloves + barefoot/not/on
+    - $hands_or_feet + =padded/wooden/dull/muffled/leathery/rubbery ! =palms/$pain
+    - like ... socks/gloves + barefoot/not/on/$hands_or_feet
     - feeling/sensation + back/return + $hands_or_feet
     - gravel/pebble/stone/sand + shoe/sock
-    - =nerve/zaps/=fizzing/=buzz ?
+    - =nerve/zaps/=fizzing/=buzz ! wracking/racking ?
+    - $hands_or_feet + odd/funny/weird/strange/peculiar !! $rash/$itchy/nail
+    - $hands_or_feet + $pain & $numb/neuropathy/nerve/burning/chemo/chemotherapy/taxol/paclitaxel/taxotere/docetaxel/abraxane !! joint/nail/palm/$red/peeling
+    - fingertip + $pain
+    - neuropathy/neuropathic + $hands_or_feet/peripheral/$pain/worse
+    - like wearing ... gloves/mittens
+    - $leg/limbs fall/falls/falling asleep
+    - electric/electrical shock/zap ?
+    - pinsandneedles
+    - $numb & carpal tunnel
   sources:
     - 'American Cancer Society: Peripheral neuropathy. https://www.cancer.org/treatment/treatments-and-side-effects/physical-side-effects/nervous-system/peripheral-neuropathy/what-is-peripherial-neuropathy.html'
 
@@ -102,14 +111,14 @@
     - white blood/cell/count
     - white blood cell/count
     - catch/catching cold/something/everything
-    - crowds
+    - =crowds/=crowded !! anxious/anxiety/panic/lonely/alone/$oneself
     - has/have a cold
     - safe + crowd/people/grandchildren/visitors/bus/pool/restaurant
     - mask/masks + wear
-    - counts + low/down/dropped
+    - =count/=counts + low/down/dropped ! platelet/red
     - grandson/granddaughter/kids/child/son/daughter/husband + cold/bug/sniffles/virus
     - avoid/away/safe/ok/okay/risk + sick/ill/poorly/snotty people/kids/children/grandkids/friend
-    - neuts/neutrophils/anc/leukocytes
+    - neuts/neutrophils/anc/leukocytes/leukopenia/leucopenia/lymphocytes/nadir/immunosuppressed/germaphobe/germophobe
     - defences/defenses/resistance + low/down/weak
     - hand washing/sanitiser/sanitizer/gel
     - germs
@@ -119,12 +128,12 @@
     - no immune system
     - $contagion + $prevention
     - catch/pick/picking ... $contagion
-    - =isolate/=isolating/shielding/quarantine/hygiene
-    - cat litter
+    - =isolate/shielding/quarantine/hygiene ! sleep
+    - cat/kitty litter
     - more likely to catch
     - visitors/visit/visiting + $contagion/safe
     - fight/fighting ... $contagion
-    - $contagion ?
+    - $contagion ! bite/sore ?
     - =counts/=defences/=immunity/=resistance + dip/up/boost/weak/lowest
     - low/nadir week/days + safe/avoid/skip/should/go
     - =catching + keep/stop/$prevention/$afraid
@@ -133,6 +142,15 @@
     - public transport
     - flu/covid jab/shot/vaccine + family/husband/kids/protect
     - stay/keep well/healthy + $therapy/counts/winter
+    - self/im/been/keep =isolating
+    - wbc/anc/neutrophils/neuts/=whites + low/lower/drop/down/tanked ! $eye
+    - litter box/tray
+    - food safety/hygiene
+    - wash/washing fruit/vegetables/veg/produce/salad
+    - mask + prevent/protect/enough/need/should
+    - sushi/unpasteurised/unpasteurized/buffet/gardening/houseplants/pets/manicure/pedicure/tub/pool + safe/ok/okay/risky/dangerous/avoid & chemo/chemotherapy/cycle
+    - precautions + take/around/chemo
+    - visitors + wash/mask/limit/allowed
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'
@@ -177,7 +195,7 @@
     - pale/paler/pasty + $tired/look
     - white as sheet/ghost
     - low + blood count
-    - low blood ! pressure/sugar
+    - low blood ! pressure/sugar/platelet
     - blood + low + iron/red
     - no colour/color + face/cheeks
     - washed out + look/pale
@@ -190,7 +208,11 @@
     - =iron ! board/shirt/clothes/cast ?
     - blood count ?
     - lost/no/lack ... colour/color + cheeks/lips/face
-    - anaemic/anemic/anaemia/anemia + $tired
+    - anaemic/anemic/anaemia/anemia/haemoglobin/hemoglobin/hgb/hb + $tired
+    - haemoglobin/hemoglobin/hgb/hb/ferritin/rbc/hematocrit/haematocrit/hct/=reds + low/drop/down/fell/$number
+    - h and h
+    - crave/chew/chewing ice ! cream
+    - complexion + chalk/white/grey/gray/sallow
   sources:
     - 'Canadian Cancer Society: Low red blood cell count (anemia). https://cancer.ca/en/treatments/side-effects/low-red-blood-cell-count'
 
@@ -225,7 +247,7 @@
         redFlagTopicId: heavy-bleeding
   keywords:
     - bruise/bruising
-    - bruise + easily/$arm/$leg
+    - bruise + easily/easy/$arm/$leg/=hand/purple/black/yellow/iv/biopsy
     - platelet/thrombocytopenia
     - black and blue
     - bleed + easily
@@ -239,6 +261,9 @@
     - bruisy
     - purple/blue + patch/mark + $needle_site/cannula
     - bang/bump/knock + gone/went/turned purple/blue/black
+    - platelet + low/count/drop/down
+    - bang/bump/knock/=hit + mark/colorful/colourful + $body_part
+    - haematoma/hematoma/contusion
   sources:
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -277,29 +302,33 @@
     - fluid/water retention
     - retaining/holding ... water/fluid
     - oedema/edema/waterlogged/cankles
-    - puffy/puffiness
+    - puffy/puffiness !! crying/cried
     - puffy/puffiness + face/ankle/=feet/=legs/=hands/=fingers
     - =fingers/=hands + $swollen
     - moon face
     - face + $swollen/round & $steroid
     - shoes/=rings + $tight
     - socks + marks/dents
-    - $swollen
+    - $swollen ! $belly/gas/wind/head
     - =fingers + sausages
     - feel + puffed up
     - holding/retaining + fluid/water + $cancer_drug/puffy
-    - =rings + wont/not/stuck + fit/off/on
+    - =rings/=shoes + wont/not/stuck + fit/off/on
     - sock + lines/rings/indents/grooves
-    - face + rounder/moon/hamster/chipmunk
+    - face/cheeks + rounder/moon/hamster/chipmunk/bloated
     - hang/hold/store/carry/keep/cling ... $fluid ! down/bottle/drink
     - $fluid + ankle/=feet/=legs/weight/extra ! drink/$wound
-    - =ankles/=feet/=fingers/face + puff up
+    - =ankles/=feet/=fingers/=hands/face/i + puff up
     - =shoes/=slippers/=rings + snug/pinch/fit
     - cant ... =ring/=rings off/on
     - like sponge + $fluid
     - =retaining/=retention ?
     - =socks + cut/dig/$tight
     - body + hold/hang/cling on/onto
+    - =rings/=shoes not/wont fit
+    - face/cheeks + bloat/puffy/chipmunk/moon/fat & $steroid/decadron
+    - =fluid + puffy/puffiness/$swollen/pudgy/=fingers/body/taxotere/docetaxel/$steroid ! drink !! $operated_area/$arm/$lymph_nodes
+    - michelin/doughboy
   sources:
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
@@ -337,11 +366,11 @@
         redFlagTopicId: stroke-signs
   keywords:
     - $dizzy
-    - $dizzy + stand/standing
+    - $dizzy + stand/standing/stood/spell/moment/bend/bout/episode
     - unsteady/wobbly/swimmy
     - off/losing/poor balance
     - balance off/bad
-    - head + swim/swimming/floaty/light
+    - head + swim/swimming/floaty/=light/swirling/helium
     - like ... boat/ship/drunk + stand/walk/floor
     - seeing stars
     - =spinning ! class
@@ -358,14 +387,19 @@
     - balance + problem/trouble/issue/difficulty
     - equilibrium/disequilibrium/imbalance ! hormone/hormonal
     - whirl/whirling/swaying/tipsy/reeling/spinny
-    - wonky/$odd/whoosh/sway/swim + stand/get up/fast/quickly
-    - wonky/$odd + when i stand
+    - wonky/odd/funny/weird/strange/whoosh/sway/swim + stand/get up/fast/quickly
+    - wonky/odd/funny/weird/strange + when i stand
     - off ... roundabout/boat/carousel/waltzer
     - hold/grab ... rail/wall/something + stand/get
     - head/room/world goes/going/went round
-    - the =spins
+    - =spins ! class/wheel/machine
     - rush to head
     - seasick/wobbly/spacey/unsteady + walk/stand/rise/bend
+    - $dizzy + get/sit/got up
+    - make/makes/made me $dizzy
+    - feel floaty
+    - rocking/swaying + boat/ship/sensation
+    - orthostatic/bppv/vestibular/dizzing
   sources:
     - 'NHS 111 Wales: Dizziness. https://111.wales.nhs.uk/dizziness'
 
@@ -418,6 +452,9 @@
     - dull/muzzy/achy/heavy/sore head
     - $pain + brow/skull/temples
     - skull + $tight
+    - give/gives/gave/bring/brings/trigger/cause/leave ... $headache
+    - mild/dull/daily/recurring/frequent/tension/sinus/cluster/morning/slight/nagging/type headache/migraine
+    - head/skull + hammering/congestion
   sources:
     - 'Macmillan Cancer Support: G-CSF. https://www.macmillan.org.uk/information-and-support/treating/supportive-and-other-treatments/supportive-therapies/g-csf.html'
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'

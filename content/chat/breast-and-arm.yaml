@@ -33,21 +33,29 @@
     - lymphoedema/lymphedema
     - $arm/=hand + heavy/heaviness/heavier/puffy/fuller/bigger/fat
     - $arm/=hand/wrist + $swollen
-    - $arm/$hands_or_feet + $swollen/puffy/$tight & $lymph_nodes/$surgery
+    - $arm/$hands_or_feet + $swollen/puffy/$tight & $lymph_nodes/$surgery !! string/cord/band/rope
     - compression sleeve/garment/glove
-    - sleeve/watch/bracelet/=ring + $tight
+    - sleeve/watch/bracelet/=ring + $tight ! both
     - =rings + $tight + side/$surgery/$lymph_nodes
     - lymph/lymphatic drainage/fluid
-    - $arm/$lymph_nodes ?
+    - $arm/$lymph_nodes ! positive/negative/$rash/skin ?
     - =one =hand/$arm + puffy/heavy/$tight/fuller
     - =fingers + sausages + side/$surgery/$lymph_nodes
     - $arm + fluid/full/$tight ! string/cord/band/rope
     - $arm/=hand/wrist/=fingers + thicker/chunky/podgy/fatter/snug/indent/dent + side/$lymph_nodes/$surgery
     - sleeve/cuff/watch/watchstrap/bracelet/bangle + snug/digs/digging/mark/dent/tighter
     - flying/flight + sleeve/$arm/$lymph_nodes
-    - gauntlet/lymphie/lympho/mld
+    - gauntlet/lymphie/lympho/mld/flexitouch/lymphedivas/bioimpedance/sozo/decongestive
     - =sleeve ?
     - at risk $arm
+    - lymphoedema/lymphedema + $swollen/help/worse/flare/risk/prevent/$arm/therapist/problem ! $breast
+    - my/have/mild/with/for/of =le
+    - =le + $arm/flare/therapist/risk/sleeve
+    - l dex
+    - =compression/=wrapping/=bandaging + wear/night/pump/massage/$arm !! $breast/bra/sock/stocking/gift/present
+    - nodes removed/out/taken + safe/avoid/sauna/tub/fly/lift/limits/precautions
+    - blood pressure/draw + side/$arm + $lymph_nodes/$surgery
+    - needle/injection/cuff/cannula + side/$arm + $lymph_nodes
   sources:
     - 'Breast Cancer Now: Lymphoedema. https://breastcancernow.org/about-breast-cancer/treatment/lymphoedema/'
 
@@ -94,13 +102,16 @@
     - fluid + collecting/pooling/gathering/building/back + =drain/$surgery
     - bag/pocket/pouch/cushion/pool/sac/collection of $fluid
     - $fluid/puddle + under ... scar/skin/incision/$wound
-    - $fluid + moving/swishing/reabsorb/refill/refilled ! drink/$belly
+    - $fluid + moving/swishing/reabsorb/refill/refilled ! drink/$belly/retaining/retention/massage
     - squidgy/swishing/aspirated/aspiration/waterbed
     - fluid/liquid + $operated_area
     - =fluid ! drink/brake/steering/wiper/transmission ?
     - syringe/syringed/squelching/aspirate + fluid/$operated_area
     - wave/ripple/wobble + $operated_area
     - soft pocket/pouch/bulge
+    - seroma + recurrent/back/drain/refill/again/$pain/$operated_area
+    - gurgle/gurgling/splash/splashing + $operated_area/cavity
+    - drew/drained/pulled/took/removed $number cc/ccs/ml/mls
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
@@ -138,7 +149,7 @@
   keywords:
     - cording/=cord/=cords
     - axillary web
-    - string/rope/band/wire/cord/tendon + $arm/$armpit/elbow
+    - string/rope/band/wire/cord/tendon + $arm/$armpit/elbow/=pit ! barbed
     - $tight/guitar string/rope/band/cord
     - pulling + $armpit/$arm/elbow
     - $armpit + $tight/ridge/pulls
@@ -150,6 +161,10 @@
     - ropey/stringy/twang/string/strand + $lymph_nodes
     - pull/tug/twang + down/along/inside + $arm/wrist/elbow
     - violin/piano/banjo/bow string/wire
+    - =cording/=cords + $pain/$tight/stretch/straighten/snap/pop/massage/$surgery/$lymph_nodes
+    - =cording/=cords + $pain/$tight + $surgery/$lymph_nodes
+    - =aws & $arm/$armpit/$surgery/$radiotherapy/stretch
+    - fishing line/wire + $arm/$armpit/skin
   sources:
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
 
@@ -185,15 +200,15 @@
       - label: The arm suddenly went weak
         redFlagTopicId: stroke-signs
   keywords:
-    - shoulder + $stiff/$pain/$tight/frozen/stuck/movement/mobility/move/locked
+    - shoulder + $stiff/stiffen/$pain/$tight/frozen/stuck/movement/mobility/move/locked
     - $cannot/wont/not lift/raise/move/straighten ... $arm
     - $cannot reach ! team/nurse/doctor/anyone/orgasm/climax/goal
     - $arm + $stiff
     - $arm + above/over head
     - $arm wont/not go up
     - range of motion/movement
-    - $cannot ... bra/shelf
-    - shoulder ?
+    - $cannot ... bra/shelf ! tell/feel/find/wear
+    - shoulder !! looking over ?
     - $cannot ... brush/wash/comb hair
     - $cannot ... coat/jumper/top on/off
     - $arm + behind back
@@ -202,7 +217,7 @@
     - $cannot + hang/peg ... washing
     - $cannot + cupboard/cupboards/seatbelt/overhead
     - $arm + only + goes/lifts/raises/halfway
-    - shoulder + seized/rusty/restricted/limited/range
+    - shoulder + seized/rusty/restricted/limited/range/rigid/impingement
     - $cannot + $arm + coat/jacket/cardigan/jumper/shirt/dressed
     - shoulder + wont/cant/not + loosen/move/go/lift/rotate/turn/reach/stretch/open
     - shoulder + loosen/stretch/flexibility/exercise
@@ -213,6 +228,15 @@
     - $cannot + top/jumper/sweater/shirt/=hand + over/behind/above head
     - $cannot + zip/bra/hook + back/behind
     - $cannot ... =hand/$arm ... back of head
+    - =capsulitis
+    - rotator/rotor cuff
+    - =rom + full/back/limited/lost/$arm/shoulder/$surgery
+    - wall climb/crawl/walk
+    - =my =reach
+    - $arm overhead/sideways
+    - $cannot lift/raise elbow
+    - rex arms
+    - $stiff/frozen shoulder + $pain
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
 
@@ -250,7 +274,7 @@
         redFlagTopicId: new-lump
   keywords:
     - scar/scarring/keloid
-    - scar + $itchy/$tight/raised/thick/lumpy/massage/red/hard/fade/heal/tissue/care/bumpy/ugly/cream
+    - scar + $itchy/$tight/raised/thick/lumpy/massage/red/hard/fade/heal/tissue/care/bumpy/ugly/cream/ridge/irritated/rub/sun/remove/$stiff
     - $wound + $itchy/healing/$tight
     - =scar + pulling/puckered/ropey/dark
     - healed/mastectomy/surgery/incision/operation/op line/mark/seam + thick/raised/ridge/ropey/lumpy/bumpy/$itchy/fade/dark/$tight/hard
@@ -263,6 +287,7 @@
     - $wound + puckered/puckering/ridged/lumpy/bumpy/thick/ugly
     - dog ear/ears
     - healed + cut/incision + thick/shiny/raised/flatten
+    - scar tissue + $tight/firm/hard/soften/massage/ridge
   sources:
     - 'Breast Cancer Now: Caring for scars after breast cancer surgery. https://breastcancernow.org/about-us/blogs/caring-for-scars-after-breast-cancer-surgery/'
     - 'Leeds Teaching Hospitals NHS Trust: Scar care. https://www.leedsth.nhs.uk/patients/resources/occupational-therapy-scar-care/'
@@ -298,8 +323,8 @@
       - label: In my legs or between them
         redFlagTopicId: spinal-cord-signs
   keywords:
-    - $numb/dead + $armpit/$breast/$chest/scar/$wound/$arm
-    - $numb + $surgery
+    - $numb/dead + $armpit/$breast/$chest/scar/$wound/$arm/tricep/flap/expander/foob/=pit
+    - $numb + $surgery/alnd/slnb/snb/dmx/bmx/=mx/dissection !! carpal
     - $numb + upper/inner/back of/arm
     - $armpit/$breast/scar + $odd/rubber/cardboard/anaesthetic + feel/touch
     - deodorant/shave + cant feel
@@ -307,10 +332,17 @@
     - $armpit/$breast/scar/$arm + dentist/novocaine/wooden/anaesthetised
     - $armpit/$breast/scar + someone/somebody elses
     - $numb/sensation + $operated_area ! burning/pulling
-    - =feeling + come/coming/came back + $operated_area
+    - =feeling/sensation + back/return/regain + $operated_area/flap/foob ! $pain/$tight/normal
     - $operated_area + wooden/rubbery/asleep/dead
     - zero/no/cant/not =feeling/tell/feel + touch/side + $operated_area
     - $numb side
+    - =numb area/zone/patch/spot ! $hands_or_feet
+    - =numb + back of ... $arm
+    - nerve graft/grafting
+    - resensation/reinnervation
+    - novocaine/novocain + $surgery
+    - $numb + $armpit/scar/$breast + still/permanent/months/years
+    - get/got/regain =feeling/sensation back ! $hands_or_feet ?
   sources:
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
 
@@ -345,10 +377,10 @@
       - label: Severe, and nothing helps
         redFlagTopicId: severe-pain
   keywords:
-    - $breast/scar/$armpit/$wound + $pain/shooting/zaps/burning/zingers
-    - $pain/shooting/zaps + $surgery
+    - $breast/scar/$armpit/$wound/expander + $pain/shooting/zaps/=burning/=burns/zingers/sting/hypersensitive/electrocuted
+    - $pain/shooting/zaps/zingers/sting/hypersensitive + $surgery/surgical/alnd/slnb/dmx/bmx/=mx/dissection ! pill/meds/medication
     - $pain + still/months/year + $surgery
-    - nerve/phantom/shooting/chronic pain
+    - nerve/phantom/shooting/chronic pain ! $joint/kneecap/swallow/$leg
     - chest wall + $pain
     - pmps
     - $breast/scar/$armpit + electric/shocks/stabs/jabs/jolts/lightning/twinges/zings
@@ -360,6 +392,10 @@
     - $pain + after/since/though ... healed
     - $pain + lingering/ongoing/persistent + $operated_area
     - $pain + where ... tumour/tumor/cancer/nodes was/were
+    - $pain + tumour/tumor bed
+    - zingers/allodynia/intercostobrachial
+    - barbed wire + $operated_area
+    - $armpit/scar/incision + sensitive/oversensitive + still/touch/months/years
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
@@ -395,16 +431,21 @@
       - label: There is a lump or dimpling
         redFlagTopicId: new-lump
   keywords:
-    - $breast + $swollen/puffy/heavy/heavier/bigger/larger/fuller/oedema/edema
+    - $breast/flap/foob + $swollen/puffy/heavy/heavier/bigger/larger/fuller/oedema/edema
     - $breast + $swollen/puffy/heavy/bigger + $radiotherapy/$surgery/$pain
     - $chest + $swollen/puffy
     - $breast + cup/size + up/bigger
-    - $breast + waterlogged/spongy/boggy/fluid + $radiotherapy
+    - $breast + waterlogged/spongy/boggy/fluid + $radiotherapy/=treated
     - bra + $tight/marks/dents/digs + side/treated/$radiotherapy
     - treated $breast + $swollen/puffy/heavy/bigger/fuller
     - $breast + bloated/full/lymphoedema/lymphedema
     - $swollen/fuller/puffy/bigger/heavier/spilling + $irradiated_area
-    - $breast + enlarged/waterlogged/dense
+    - $breast + enlarged/waterlogged/boggy
+    - $breast oedema/edema
+    - $swollen/puffy + lumpectomy/mastectomy/reconstruction/surgery/surgeon/bra !! $arm/$armpit/$hands_or_feet/$leg/ankle/face/$belly/fluid
+    - compression bra/vest/camisole
+    - $breast + hold/holding/retain/retaining fluid
+    - swell spot/pad
   sources:
     - 'Cancer Research UK: Side effects of radiotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/breast-cancer/treatment/radiotherapy/side-effects'
     - 'Breast Cancer Now: Lymphoedema. https://breastcancernow.org/about-breast-cancer/treatment/lymphoedema/'
@@ -440,8 +481,8 @@
       - label: Tightness or pressure inside my chest
         redFlagTopicId: chest-pain
   keywords:
-    - fibrosis/contracture
-    - $breast/tissue + hard/harder/firm/firmer/hardened/shrunk/shrinking/smaller/$tight/woody
+    - fibrosis/fibrotic/contracture
+    - $breast/tissue + hard/harder/firm/firmer/hardened/shrunk/shrinking/smaller/$tight/woody ! scar
     - $breast/tissue/skin/$chest/area/muscle + hard/harder/firm/firmer/hardened/shrunk/smaller/$tight/leathery/thick & $radiotherapy
     - $tight/firm/hardened + $radiotherapy
     - chest wall + $tight
@@ -453,5 +494,9 @@
     - $breast + $hard_tissue
     - iron bra
     - skin + no give
+    - fibrosis/fibrotic/=scarring/shrinkage/shortened/adhesions + $radiotherapy
+    - $breast/flap/pec/pectoral + smaller/$stiff/dense/rubbery/shortened/$hard_tissue & $radiotherapy
+    - no/less/lost give/elasticity/stretch + $irradiated_area
+    - soften/loosen + $irradiated_area
   sources:
     - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'

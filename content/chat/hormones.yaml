@@ -34,7 +34,7 @@
     - =flush/=flushed ! toilet/$line
     - wave/surge/rush of heat
     - $sudden + $hot
-    - overheating/sweating/sweaty/sweat/=boiling/roasting/furnace
+    - overheating/sweating/sweaty/sweat/=boiling/roasting
     - keep/feel/get/go/so/always hot
     - power surge
     - tropical moment
@@ -54,8 +54,8 @@
     - personal/private summer
     - window/freezer/fridge + stick/head/stand/fling + $hot/cool
     - =glowing/=sweats/flushy + day/meeting/work
-    - volcano/inferno/sauna/radiator + im/feel/inside/me
-    - go/turn/going + beetroot/scarlet/tomato
+    - volcano/inferno/sauna/=radiator + im/feel/inside/me
+    - go/turn/going + beetroot/scarlet/=tomato
     - fanning $oneself
     - flames/ablaze/ignite/combustion/overheat/simmering + im/me/i/day/times/feel
     - heat intolerance/intolerant
@@ -68,6 +68,19 @@
     - turned/turns up my heating/thermostat
     - =flush + set/sets/trigger/bring
     - go/went + $red + $hot + moment/minute/seconds
+    - furnace + im/feel/inside/me/like/body/human/into/i
+    - =flash/=flashing/=flashed ! light/lights/$eye/vision/camera/drive/card/flood/sale/news/back/$pain/screen/anger
+    - =hf/vasomotor/hotflash/hotflush
+    - warm spells/episodes/surges/waves
+    - =flash/=flashes/=flushes + trigger/worse/worsen/sets/brings/frequent/intense/hourly/constant
+    - break/broke/breaking out/into ... sweat
+    - =cool =off/=down + cant/need/trying/outside
+    - cant tolerate/take/bear/handle heat
+    - im on fire
+    - head in freezer/fridge
+    - desk/neck/handheld/portable/bedside fan
+    - go/went scarlet/crimson/beetroot
+    - =radiate/=radiating/=radiates heat ! $body_part
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -126,6 +139,12 @@
     - fresh/dry/clean/second $bedding + $night
     - wake/woke + lather
     - covers/duvet + dripping/sweat/soaked/kick
+    - soaking/drenching/nocturnal sweat
+    - wake/woke + perspire
+    - wringing/sopping/dripping/soaking wet + morning/$night/midnight
+    - sweat/sweaty/=dripping/drenched + comforter/quilt/blanket/midnight/asleep
+    - warm/warmness/=hot at/in/during ... night ! $body_part
+    - night sweat + drenched/soaked/soaking/worst/worse/terrible/bad/woke
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -162,30 +181,30 @@
       - label: One limb is swollen, warm or painful
         redFlagTopicId: swollen-limb
   keywords:
-    - $joint/muscle/body/=legs/$back + $pain/$stiff
+    - $joint/muscle/body/=legs/$back/kneecap/skeleton + $pain/$stiff
     - $hands_or_feet + $stiff
-    - =hands/=fingers/thumb + ache/achy/achey
-    - arthralgia/arthritis/myalgia/backache
+    - =hand/=hands/finger/thumb/foot/feet/toe + $pain ! cramp/nerve/nail/shooting !! $numb/neuropathy/burning/xeloda/capecitabine/$red/pink/peeling/callus
+    - arthralgia/arthritis/osteoarthritis/rheumatoid/rheumatologist/myalgia/backache/musculoskeletal/tenosynovitis/quervain/quervains
     - =back pain/ache/hurt
-    - =joints
+    - =joints ! fine/ok/okay
     - achy/achey/=aches/=aching
-    - $stiff
+    - $stiff/stiffen ! shoulder
     - $stiff + morning
     - $pain all over
     - everything $pain
     - trigger finger/thumb
-    - feel ... 80/90/ninety/eighty
-    - $joint/muscle ?
-    - $pain ?
+    - feel/felt 80/85/90/95/100/ninety/eighty/hundred ! percent/degrees/times/$weight_unit
+    - $joint/muscle ! account/$rash ?
+    - pain/painful/ache/sore/tender/agony/throbbing/discomfort/uncomfortable/twinge/ouch/achier/sorer/niggle/stabbing ! emotionally/emotional/mental ?
     - like ... old woman/lady/man/person/granny
     - like ... year old
     - hobble/hobbling/creak/creaking/creaky
     - tin man
-    - thumb/finger/$joint + click/clicking/lock/grinding
-    - $joint + $pain/$stiff + $cancer_drug
+    - thumb/finger/$joint + click/clicking/lock/grinding/=catching/=catches/=triggering/=bent
+    - $joint/muscle + $pain/$stiff + tamoxifen/anastrozole/arimidex/letrozole/femara/exemestane/aromasin/=ai/=ais/taxol/paclitaxel/taxotere/docetaxel
     - cant open jars
     - $cannot ... make/making fist
-    - aged ... years
+    - aged ... years !! skin/face/=looks
     - thumb/=fingers + $pain + click/lock/morning/bend
     - $joint/=fingers + seize/rusted/grind/crunch/crunchy/gnarly/protest/complain
     - feel/walk/move/shuffle + pensioner/ancient/geriatric/granny
@@ -199,10 +218,30 @@
     - carpal tunnel
     - heel/tendon/achilles/ligament/limbs/buttock/neck/muscular + $pain/$stiff
     - $lack mobility/flexibility ! shoulder/$arm
-    - =hand pain
     - $hands_or_feet + $pain + morning
     - =hands/=fingers + claws + wake/morning
     - wrist/thumb/knuckle + $pain
+    - hurt ! $oneself/emotionally/=feelings !! people/friend/nobody/everybody/lonely/alone/comment/ghosted/ignored/sad ?
+    - bone + $pain & $joint/muscle/arthritis/$stiff/$hands_or_feet/$flush !! $growth_factor
+    - bone + $pain & tamoxifen/anastrozole/arimidex/letrozole/femara/exemestane/aromasin/=ai/=ais/aromatase/hormone/pill/tablet !! $growth_factor
+    - bone and/or joint/muscle
+    - joint/muscle and/or bone/joint/muscle
+    - joint + $pain/$stiff + $hands_or_feet/shoulder/$leg/knee/hip
+    - joint + $swollen/inflammation/inflamed/deformed/problem/issue/shooting/burning
+    - knee/hip/elbow/wrist/ankle/neck/=hands/feet + =shoulders + $pain/$stiff
+    - arthritis/arthritic/osteoarthritis + $hands_or_feet/$joint/rheumatoid/flare/worse
+    - plantar fasciitis
+    - tennis/golfers elbow
+    - heel/bone spur
+    - $joint/neck + crack/pop/crackle/grind/crunch ! skin/dry
+    - knee/wrist/thumb/ankle brace/splint/support
+    - weak =knees/=ankles/=wrists
+    - $cannot/forever/ages + stand/get up + sit/sat/chair/seated !! $dizzy/$tired
+    - $cannot + open/close/closing =hands/=fingers
+    - $stiff/$pain + after/from sitting/resting
+    - bone + $pain & lupron/zoladex/goserelin/prostap/faslodex/fulvestrant
+    - feel/felt about/around/nearly/over 80/85/90/95/100 ! percent/degrees/times/$weight_unit
+    - $hands_or_feet + $pain/$stiff + tamoxifen/anastrozole/arimidex/letrozole/femara/exemestane/aromasin/=ai/=ais !! $numb
   sources:
     - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
@@ -239,21 +278,26 @@
       - label: Yes, after a fall
         redFlagTopicId: severe-pain
   keywords:
-    - osteoporosis/osteopenia/dexa/dxa
-    - bone + thin/thinner/density/loss/weak/weaker/weaken/brittle/strong/strength/health/fragile/protect/losing/breaking
+    - osteoporosis/osteopenia/dexa/dxa/dexascan/=bmd/=frax/densitometry
+    - bone + thin/thinner/density/loss/lost/weak/weaker/weaken/brittle/strong/strength/health/fragile/protect/losing/breaking/deteriorate/damage
     - fracture + risk/$afraid
     - =bones ?
     - t score
-    - bone + crumbling/porous/honeycomb/softening/stronger/strengthen/calcium
-    - skeleton
+    - bone + crumbling/porous/honeycomb/softening/stronger/strengthen/calcium/mineral/leach !! $pain
+    - skeleton ! $pain
     - $afraid + break/breaking + hip/bone/wrist
     - break/fracture + hip/bone/wrist + $prevention
-    - build/rebuild/strengthen/after ... bone
+    - build/rebuild/strengthen ... bone
     - bone mass
     - density + hip/spine/scan/low/lower/exercise
     - osteopenic/osteoporotic
     - lost/losing + height
     - weight bearing
+    - look/looking after bones
+    - femoral neck
+    - z score
+    - doing/does/effect/affect/=eating ... =bones ! $pain
+    - no/not ... bone density
   sources:
     - 'Breast Cancer Network Australia: Bone health and early breast cancer treatment. https://bcna.org.au/resource-hub/treatments/early-breast-cancer-treatment/bone-health-and-early-breast-cancer-treatment'
     - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
@@ -290,11 +334,11 @@
   keywords:
     - $vagina
     - $vagina + dry/dryness/$itchy/$pain/burning/=irritated
-    - sex/intercourse/penetration/intimacy + $pain/dry/sandpaper/burn
+    - sex/intercourse/penetration/intimacy + $pain/dry/sandpaper/burn/unbearable/excruciating ! drive
     - lubricant/lube/atrophy/lubrication
     - $pain + make/making love
     - $pain + smear/tampon
-    - sex + razor/glass/tear/impossible
+    - sex/intercourse/penetration + razor/glass/knives/tear/impossible
     - dry/desert/sahara + downstairs/below/sex/intimate
     - $vagina + sandpaper/desert/sahara/raw/chafing/sting/$tight/papery
     - sex/intercourse + sting/friction/chafe
@@ -303,6 +347,14 @@
     - lady garden
     - make/making love + sting/burn/dry
     - dry inside/internally ! nose/$mouth
+    - dyspareunia/vaginismus/vaginitis/vulvodynia/vulvar/vulval/vulvovaginal/genitourinary/=gsm/=dilator/=dilators/replens/revaree/hyalo
+    - feminine/intimate/personal dryness
+    - private/genital/feminine area/region + dry/$itchy/$pain/burning
+    - pelvic/internal/gyn/gyno/pap exam/examination/test + $pain/dry
+    - speculum
+    - dry & love/sex life
+    - =dryness !! $body_part/blink ?
+    - $vagina + moisturiser/moisturizer/lubricant/atrophy/atrophic
   sources:
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
@@ -344,11 +396,11 @@
     - off sex
     - no/not/lost ... interest/interested + sex/bedroom/husband/partner
     - mojo
-    - love life
+    - my/our/no love life
     - make/making love
     - not fancy ... husband/partner/wife
     - bedroom + spark/dead/nothing
-    - desire/urge/drive/spark/passion + gone/vanished/disappeared/lost/zero + husband/partner/wife/bed/bedroom/my ! eat/food
+    - desire/urge/drive/spark/passion + gone/vanished/disappeared/lost/zero + husband/partner/wife/bed/bedroom/us ! eat/food
     - frisky/horny/randy/amorous/nookie
     - turned on + not/never/cant
     - rather + sleep/read/tea + than + sex
@@ -360,7 +412,7 @@
     - no/cant/not/$lack/$cannot ... orgasm/climax/sexual/sexually
     - not/no/never ... close/closeness/action in bed/bedroom
     - $lack interest + bedroom/sex
-    - desire + gone/vanished/disappeared/back ! eat/food
+    - desire/=drive + gone/vanished/disappeared/fading/faded/dwindled/waned/nonexistent/tanked ! eat/food/car/hard
     - not/never horny/frisky/randy/aroused
     - nothing/not turns me on
     - no spark/passion + sheets/bedroom/bed/us
@@ -368,6 +420,14 @@
     - cant get in the mood
     - no/zero urge ! eat/go/$toilet ?
     - that side of things
+    - desire + back ! eat/food
+    - libido dead/died/dying
+    - without sex
+    - no/not/lost ... interest/interested + touched/physical/intimacy/romance
+    - turn/turning/push/pushing husband/partner/wife/boyfriend down/away
+    - feel/felt sexy ?
+    - sexual desire/dysfunction/interest/appetite/function/problem
+    - love life + fizzled/gone/suffered/dead/nonexistent/over/ruined/affected
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Macmillan Cancer Support: Sex life after breast cancer treatment. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/sex-life.html'
@@ -411,13 +471,13 @@
     - clothes/jeans/trousers/pants + $tight
     - clothes/jeans/trousers/pants/nothing ... fit
     - keep gaining
-    - =weight ?
+    - =weight !! not to lose ?
     - stone/pounds/kg/kilos/lbs heavier
     - up ... size/sizes + dress/clothes/jeans
     - up ... dress/clothes size
     - muffin top
     - spare tyre/tire
-    - waist/middle/waistline + thicker/bigger/expanding/spread/gone
+    - waist/middle/waistline/midsection/midriff + thick/thicker/bigger/expanding/spread/gone/disappeared/=rolls/fat/inches
     - heaviest
     - cant stop eating
     - always/constantly hungry
@@ -426,28 +486,48 @@
     - pounds/kilos/lbs/kgs/weight/stone + creep/crept/pile/piling/piled/packing/going + on/up
     - waistband/skirt/belt/jeans/trousers/clothes + snug/digging/button/zip/fasten
     - wont/cant/not do/zip/button up + jeans/trousers/skirt/dress
-    - podgy/pudgy/tubby/plump/flabby/porky/chunky
-    - bigger clothes/size/jeans/trousers
+    - podgy/pudgy/tubby/plump/flabby/flab/porky/chunky/pudge/menopot
     - =scales + more/higher/hate/rising
     - weight + middle/tummy/belly
     - $number kg/kilos/lbs/pounds/stone up/more
     - =ballooning/=ballooned/expanding + $cancer_drug/$steroid/weight/size ! $body_part
     - increased/huge/bigger/insatiable/ravenous appetite/hunger
-    - ravenous/cravings
-    - $cannot lose/losing/shift weight
+    - ravenous/=cravings
+    - $cannot/fail ... lose/losing/loose/loosing/shift/shed/drop ... weight/$weight_unit/ounce ! stop/afford/eat/swallow
     - extra/another $number/few/two/three $weight_unit
     - $number/two/three/a ... size/sizes bigger/larger/up
-    - want/need/hope/help/trying/how ... =lose/shift ... weight/$weight_unit
-    - =fat/obese/obesity/=gain ?
+    - want/wanna/need/hope/help/trying/how/able/manage/tips/way ... =lose/=loose/shift/shed/=drop ... weight/$weight_unit ! not/much !! appetite/nausea
+    - =fat/=fatness/obese/obesity/=gain/=gaining/=gained ! graft/necrosis/transfer ?
     - bmi/chubbier/fatter/plumper/metabolism ! $body_part
     - extra $weight_unit/weight
     - middle/waist + thicken/wider
-    - pounds/kilos/lbs/scales + wont/not budge/shift/move
-    - up/gained $number/two/three/a size/sizes
-    - larger/bigger trousers/jeans/clothes/size
-    - pile/piling/piled/put/putting it on ?
+    - pounds/kilos/lbs/scales + wont/not budge/shift/move/come
+    - up/gained $number/two/three/four/a ... size/sizes
+    - larger/bigger trousers/jeans/pants/clothes/size/uniform/scrubs
+    - pile/piling/piled/=putting it on ?
     - slim/slimming/heavier/diet ! arm/period ?
     - menopause/tamoxifen/steroid belly/tummy/weight
+    - lose/losing/loose/loosing ... weight + hard/harder/difficult/impossible/battle/diet/exercise/healthily !! appetite/nausea/without/eat/swallow
+    - not lost/lose/dropped/shed ... ounce/=pound
+    - no weight loss + diet/exercise/trying/despite
+    - gain/gained/gaining + weight/$weight_unit + lose/lost/losing/diet/exercise
+    - =up $number/a/two/three/five/ten/twenty $weight_unit
+    - add/added ... $weight_unit/weight ! list/recipe/cart/$food
+    - put ... back on + weight/$weight_unit
+    - weigh more/most ! $arm/$breast
+    - weigh more/most + than/ever ! $arm/$breast
+    - outgrown/outgrew + clothes/dress/jeans/pants/trousers/wardrobe
+    - cant/not/wont ... fit in/into + clothes/dress/jeans/pants/trousers/wardrobe/anything
+    - elastic/elasticated/stretchy waist/waistband/pants/trousers ?
+    - weight watchers/management/control
+    - slimming world/club
+    - love handles
+    - intermittent fasting
+    - count/counting/cut/cutting calories
+    - menopause/tamoxifen/steroid/chemo =pounds/kilos
+    - $number $weight_unit + $cancer_drug !! lost/lose/losing/loss/down/dropped/lift/carry ?
+    - calories + maintain/deficit/burn/restrict & $cancer_drug/=ai/weight
+    - anyone ... =lose/=loose/shed ... weight/$weight_unit !! appetite/nausea/chemo/chemotherapy
   sources:
     - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -484,7 +564,7 @@
         redFlagTopicId: suicide-plan
   keywords:
     - mood swing
-    - moody/irritable/snappy/snapping/ratty/grumpy/cranky/rage/=angry/anger/hormonal/tetchy/irritability
+    - moody/=irritable/snappy/=snapping/ratty/grumpy/cranky/rage/=angry/anger/tetchy/=irritability/=testy/ragey ! bladder/bowel/song/playlist
     - short fuse/tempered/temper
     - lose/losing/lost temper
     - mood/emotion + all over the place
@@ -498,7 +578,7 @@
     - fly/flying off handle
     - bite/biting/bit ... head off
     - no patience
-    - furious/=irritated/=annoyed/snappish/stroppy/=pms/pmt/raging/seething/livid/fuming
+    - furious/=annoyed/snappish/stroppy/=pms/pmt/seething/livid/fuming/=resentful
     - lash/lashing out
     - jekyll
     - up and down + emotionally/feel
@@ -508,7 +588,7 @@
     - snap/snapped/bark/scream/screamed/shout/shouted/yell/yelled/explode/exploded + husband/kids/family/everyone/partner/nothing/wife/people
     - mood/emotions + yoyo/yo/seesaw/flip/switch/haywire/erratic/unpredictable/wild
     - zero/0 to 60/100
-    - hair trigger
+    - hair =trigger
     - see/seeing red + temper/over/things
     - touchy/prickly/crabby/narky/snippy/volatile/impatient + im/so/everyone/me ! $body_part
     - everything/everyone annoys/irritates
@@ -516,7 +596,7 @@
     - =temper/tantrum/outburst/meltdown
     - sets/set/setting me off ! sweat/$flush/smell
     - personality change
-    - =frustrated/grouchy/aggression/aggressive/hostility/hostile/argumentative/bitchy/impatience/irritation ! $body_part/app
+    - =frustrated/grouchy/=aggression/hostility/hostile/argumentative/bitchy/impatience ! $body_part/app
     - emotional/mood + instability/unstable/outbursts
     - =highs and =lows
     - =ups and =downs
@@ -528,6 +608,28 @@
     - up + one minute + down
     - up and down ! stairs ?
     - =cross + always/time/so/feel/get
+    - =irritated/=irritation !! $body_part/gullet/swallow/bladder/$rash
+    - easily/quickly irritated/annoyed/agitated/upset/angered
+    - irritated/annoyed/agitated/upset easily
+    - im/feel/me/more/become =aggressive !! cancer/tumour/tumor/grade
+    - =hormonal ! therapy/treatment/drug/pill/tablet/medication/blocker/cancer/contraception
+    - i/she snap/snapped
+    - snap/snapped at
+    - mood swing + $severe/bad/wild/major/tearful/teary/weepy/crying
+    - bad/foul/sour/filthy/rotten/crazy/vile mood
+    - fuse + short/shorter
+    - on my ... =nerves/=nerve + everything/everyone/everybody/people/husband/kids
+    - cry/crying/weepy/tears/tearful + drop of hat
+    - cry/crying/weepy/tears/tearful + $sudden
+    - weepy/tearful/teary/crying + snappy/=irritable/=angry/moody/cranky
+    - wild/emotional/hormonal swings
+    - overly/over sensitive + im/feel/me/everything ! $body_part
+    - im/being/be/into/such bitch/witch/monster
+    - =being =mean/nasty/horrible
+    - short with people/everyone/husband/kids/family/partner
+    - hate/hating everyone/everybody/world ?
+    - =emotions ?
+    - scream/screamed at + son/daughter/teenager/toddler/children/boyfriend
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
@@ -568,11 +670,15 @@
     - $leg/muscle + seize/seizing/twitching
     - toes/foot/calf + curl/lock/locking/knots/seize
     - restless legs
-    - $leg/$hands_or_feet/muscle + clench/clenches/knotting/claw/contract/bunch
+    - $leg/$hands_or_feet/muscle + clench/clenches/knotting/=claw/=clawing/contract/bunch
     - calf/foot/toes + locks/seizes/knots + night/bed
     - twitch/fasciculation ! $eye
     - muscle + twitch/twitchy/jump
     - foot/toes/calf =locks/=seizes up
+    - $leg/foot/feet/toes + seize/seizing + $night/minute/seconds/swim !! $joint/morning
+    - calf/calves + grab/grip/=knots/=balls
+    - cramp/spasm + $leg + $hands_or_feet
+    - $leg/limbs + =jumping/jumpy/=jerks
   sources:
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
     - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'
@@ -619,7 +725,7 @@
     - waterworks
     - pads + leak
     - dribbling/leaks ! roof/tap/pipe/$wound/$line ?
-    - weak/leaky/overactive/sensitive bladder
+    - weak/leaky/overactive/sensitive/irritable/irritated bladder
     - always/keep/constantly + need/needing + $toilet ! $stool/$diarrhoea
     - tena/incontinence pads
     - key in the door
@@ -631,6 +737,10 @@
     - bladder + wake/night/empty/full
     - =leaky/=accidents ! roof/tap/pipe/$eye/car/road/traffic ?
     - cant hold it ?
+    - kegel/kegels/urologist/urogynecologist/=oab/urethra
+    - =urgency ! $stool/$diarrhoea/$treatment/$surgery ?
+    - have/need/urge to $urine
+    - have/need to =go + lot/often/constantly/frequently !! $stool/$diarrhoea/hospital/clinic/work ?
   sources:
     - 'Canadian Cancer Society: Bladder problems. https://www.cancer.ca/en/cancer-information/diagnosis-and-treatment/managing-side-effects/bladder-problems/?region=ns'
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
@@ -666,7 +776,7 @@
       - label: Yes, soaking a pad every hour
         redFlagTopicId: heavy-bleeding
   keywords:
-    - =period/=periods/menstrual/menstruation/menses/amenorrhoea/=monthlies
+    - =period/=periods/menstrual/menstruation/menses/amenorrhoea/amenorrhea/=monthlies ! wait/grace/notice/low/rough/recovery/trial/extended
     - no/not ... =period/=periods
     - =period/=periods + stopped/irregular/missed/late/lighter/back/gone
     - cycle + irregular/stopped/monthly
@@ -686,6 +796,11 @@
     - =monthly + vanished/stopped/gone/late/missed
     - =cycles + longer/shorter ! chemo
     - chemopause
+    - no/not =cycle + since/months/year
+    - lighter/scanty/scantier/=light flow ! traffic
+    - =flow/=cycles + lighter/scanty/scantier/irregular
+    - no/not ... aunt flo
+    - perimenopause/perimenopausal ?
   sources:
     - 'Cancer Research UK: Women’s fertility and chemotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/treatment/chemotherapy/fertility/women'
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
@@ -718,14 +833,14 @@
       - label: I feel life is not worth living
         redFlagTopicId: suicidal-thoughts
   keywords:
-    - fertility/infertile/infertility/fertile/pregnant/pregnancy/=conceive/=conceiving/ivf/embryo
+    - fertility/infertile/infertility/fertile/=conceive/=conceiving/ivf/embryo/oncofertility/childbearing/ovulate/oocyte/=iui/reproductive
     - can/could/able/want/still/never/cant ... have/having baby/babies/children/kids/child
     - want/try/trying/another ... baby
     - want children/kids
     - egg + freeze/freezing/frozen/harvest
     - start a family
-    - become/be a mum/mom/mother/parent
-    - ovary/ovaries/ovarian/amh/surrogacy/childless/motherhood
+    - become/be a mum/mom/mother/parent ! bad/terrible/awful/horrible
+    - amh/surrogacy/surrogate/childless/motherhood
     - chance/chances/hope/dream + baby/children/kids/child + having/have/own/of
     - eggs + damage/left/chemo/my ! eat/boil/cook/scrambled/raw ! shopping/buy/list
     - sibling/brother/sister for ... son/daughter
@@ -742,6 +857,18 @@
     - not started a family
     - kids/children/baby + might/may/will not/never have
     - no/means/without babies/children/kids + $therapy/$afraid + means
+    - pregnant/pregnancy ! weigh/look/like/than
+    - ovary/ovaries/ovarian ?
+    - ovary/ovaries/ovarian + reserve/protect/damage/function/failure/recover/preserve/freeze/tissue/work/wake
+    - not pregnant + still/yet/trying
+    - egg/eggs + retrieval/collection/donor/donation/preservation
+    - follicles !! hair/scalp/skin
+    - had/have/having baby/babies/children/kids/child after
+    - baby/babies after $therapy/cancer/$cancer_drug
+    - able/likelihood/odds ... have/having baby/babies/children/kids/child
+    - not be able to have baby/babies/children/kids/child
+    - =trying for ... child/baby
+    - having babies/kids & never/cant
   sources:
     - 'Macmillan Cancer Support: Fertility in women. https://www.macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/fertility-in-women'
     - 'Cancer Research UK: Women’s fertility and chemotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/treatment/chemotherapy/fertility/women'

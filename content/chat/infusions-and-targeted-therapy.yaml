@@ -29,10 +29,10 @@
       - label: It is in my back and getting worse
         redFlagTopicId: back-pain
   keywords:
-    - bone + $pain
-    - bone/hip/pelvis/$leg/$back + $pain & $growth_factor
-    - $pain & filgrastim/pegfilgrastim/neulasta/neupogen/zarzio/gcsf
-    - $pain + after/from/since ... $growth_factor
+    - bone + $pain ! infusion/drip/drug/strengthener/health/density !! joint/muscle
+    - bone/hip/pelvis/femur/$leg/$back + $pain & $growth_factor
+    - $pain & neulasta/filgrastim/pegfilgrastim/neupogen/zarzio/onpro/gcsf/csf
+    - $pain + after/from/since ... $growth_factor !! vaccine/flu/covid/cortisone/prolia/xgeva/denosumab/phesgo/herceptin/lupron/zoladex
     - white ... injection/jab/shot/booster + $pain
     - $growth_factor + pelvis/hip/thigh/marrow/bones/skeleton + $pain/pulsing/deep
     - marrow + $pain
@@ -41,6 +41,11 @@
     - =bones + bruised/squeezed/crushed/deep
     - $pain/pound/throb + growth factor
     - $growth_factor + counts/immune/white/boost + $pain
+    - $pain & udenyca/fulphila/granix/zarxio/ziextenzo/nyvepria/nivestym/rolvedon/stimufend/fylnetra/releuko/accofil/lonquex/pelgraz/injector
+    - bone/hip/pelvis/femur/marrow/$leg & neulasta/filgrastim/pegfilgrastim/neupogen/zarzio/onpro/gcsf/csf
+    - bone/hip/femur/$leg & udenyca/fulphila/granix/zarxio/ziextenzo/nyvepria/nivestym/rolvedon/stimufend/fylnetra/releuko/accofil/lonquex/pelgraz/injector
+    - =bones/=hips/pelvis/marrow + $growth_factor !! cortisone/$steroid/prolia/xgeva/denosumab/osteoporosis/lupron/zoladex
+    - marrow + pulsing/working/throb/feel
   sources:
     - 'Macmillan Cancer Support: G-CSF. https://www.macmillan.org.uk/information-and-support/treating/supportive-and-other-treatments/supportive-therapies/g-csf.html'
 
@@ -77,13 +82,13 @@
       - label: I have thoughts of harming myself
         redFlagTopicId: suicidal-thoughts
   keywords:
-    - $steroid
+    - $steroid/decadron/medrol/methylprednisolone/corticosteroid
     - =wired/jittery/hyper/restless/restlessness/agitated
     - $steroid & awake/buzzing/insomnia/manic/jumpy/crash/bouncing/rage/irritable/night
     - $steroid & cant/not/no sleep
     - $steroid & keep/kept/wide ... awake/up
     - $steroid & up all night
-    - cant sit/keep still
+    - cant/wont sit/keep/stay still !! nerves/anxiety/worry
     - bouncing off ... walls
     - buzzing + chemo/night/awake
     - $steroid + cleaning/hoovering/ceiling/rocket/caffeine/espresso/coffees/racing/revved/amped/speeding/pacing/fidgety/energy
@@ -91,6 +96,15 @@
     - buzzing/manic/wired/hyper + premeds/$steroid/tablets/energy
     - $steroid & jitters/restless/talkative/climbing/twitchy/=high/edgy/anxious ! sugar/glucose
     - $steroid & cant sit/settle/relax/stop
+    - decadron & awake/buzz/insomnia/sleep/sleepless/manic/jumpy/crash/antsy/wired/night/energy
+    - $steroid & antsy/sleepless/=flying/comedown/rollercoaster/ravenous/hungry/weepy/moody/=angry
+    - $steroid & roller coaster
+    - $steroid & crawl/jump out of skin
+    - $steroid & brain/mind ... shut/switch/turn off/down
+    - come/coming down ... $steroid/decadron
+    - burst/surge/rush of energy + $therapy/$steroid
+    - talk/talking mile a minute
+    - $steroid/decadron & awake/up till/until
   sources:
     - 'Macmillan Cancer Support: Steroids. https://www.macmillan.org.uk/cancer-information-and-support/treatments-and-drugs/steroids'
     - 'Cancer Research UK: Difficulty sleeping (insomnia). https://www.cancerresearchuk.org/about-cancer/coping/physically/difficulty-sleeping'
@@ -128,18 +142,19 @@
       - label: Chest pain or pressure
         redFlagTopicId: chest-pain
   keywords:
-    - heart + damage/scan/function/check/affect/health/strain/protect/problem/weaken/muscle/monitor/failure/harm/test/bad
+    - heart + damage/scan/function/check/affect/health/strain/protect/problem/weak/weaken/muscle/monitor/failure/harm/test/bad/valve/disease/issue
     - heart + $afraid
-    - heart & $cancer_drug/$therapy
+    - heart & $cancer_drug/$therapy ! fine/break/broke
     - echo/echocardiogram/muga/cardiotoxicity/cardiac/lvef
     - ejection fraction
-    - heart ?
+    - heart ! break/broke/broken/heavy/emotionally/take/knocked ?
     - heart + safe/toxic/weaker/pump/pumping/effect/risk/hard + $cancer_drug/$therapy
     - cardiologist/cardiomyopathy/cardio + $cancer_drug/$therapy/oncology
     - cardio oncologist/oncologists/oncology
     - $heart + look/looking after
     - pump/pumping function
-    - ecg/ekg/=ef
+    - ecg/ekg/=ef/troponin/=bnp/=qt/=qtc/aortic/ventricle/cardiotoxic/cardiovascular
+    - might/could/will/can hurt heart
   sources:
     - 'Macmillan Cancer Support: Effects on the heart. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/effects-on-the-heart.html'
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
@@ -176,8 +191,8 @@
         redFlagTopicId: severe-allergy
   keywords:
     - reaction/react/allergic + infusion/drip/chemo/$cancer_drug
-    - flushed/flushing/$itchy/$hot/funny + during ... infusion/drip/chemo
-    - hypersensitivity
+    - flushed/flushing/$itchy/$hot/funny + during ... infusion/drip/chemo/carbo ! tub
+    - =hypersensitivity/=desensitization/=desensitisation
     - $afraid/if/chance/risk/prevent + react/reaction/allergic + infusion/drip/chemo/chair/$cancer_drug
     - slow/slowed/stop/stopped/paused + drip/infusion + flushed/$itchy/react/reaction/$red
     - premeds/premedication
@@ -193,6 +208,13 @@
     - while + hooked up
     - while ... $infusion + going/running/runs
     - watch/monitor/observe me + $infusion
+    - flushed/flushing/$itchy/react/reaction & they/nurse/nurses =stopped/=paused/=slowed
+    - flushed/flushing/$itchy/$red/$hot + minutes into
+    - flushed/pink/$itchy/$red/$hot + while $cancer_drug/chemo running/going
+    - =reacted/=reaction + round/first/second/last
+    - no/not reaction/react + $infusion/$cancer_drug/chemo
+    - observation/=vitals/=observed + $infusion/$cancer_drug/chemo
+    - first/never ... infusion & expect/prepare
   sources:
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'
 
@@ -235,12 +257,15 @@
     - hba/prediabetic
     - a/hba 1 c
     - =sugars ?
-    - cgm/glucometer/insulin
+    - cgm/glucometer/insulin/dexcom/=libre
     - type 2/two
     - piqray/alpelisib + levels/numbers/readings
     - =sugar + steady/stable/control/check/test/result/borderline/down ! recipe/cake/tea
-    - finger prick
-    - diabetes/diabetic + $steroid
+    - finger + prick/fingerstick ! thorn/garden
+    - diabetes/diabetic/glucose/hyperglycaemia/hyperglycemia/=sugars & $steroid/decadron
+    - fasting sugar/glucose/number/level/reading
+    - sugar/glucose $number ! cup/spoon/teaspoon/tablespoon/gram
+    - glucose + high/level/raised/elevated/up/spike/reading/labs
   sources:
     - 'The Breast: A multidisciplinary approach to optimizing care of patients treated with alpelisib. https://pmc.ncbi.nlm.nih.gov/articles/PMC8749445'
 
@@ -276,9 +301,9 @@
         redFlagTopicId: severe-weakness
   keywords:
     - thyroid/hypothyroid/hyperthyroid/hypothyroidism/hyperthyroidism/tsh/underactive/overactive ! bladder
-    - thyroid + $tired/cold/low/level/slow
+    - thyroid/hypothyroid/hypothyroidism + $tired/cold/low/level/slow/underactive/overactive/problem/issue/damage ! normal/fine
     - cold + sluggish/always & $immunotherapy
-    - thyroid/tsh + $immunotherapy/bloods/test/off/sluggish/gland
+    - thyroid/tsh + $immunotherapy/bloods/test/off/sluggish/gland/high/elevated ! normal/fine
     - thyroxine
     - t 3/4 + level/low/high/bloods
     - gland + neck + sluggish/slow/underactive
@@ -333,6 +358,14 @@
     - like a =cold + without/after
     - grotty/coldy + achy/achey
     - flu/fluey/fluish & bone strengthener/injection/jab/drug
+    - ache/achy/achey/achier/sore & zometa/zoledronic/zoledronate/reclast/aclasta/pamidronate/aredia/bisphosphonate/denosumab/xgeva/prolia ! $mouth/$throat/$tooth/jaw
+    - ache/achy/achey/achier/soreness + herceptin/trastuzumab/phesgo/perjeta/pertuzumab/kanjinti/ogivri/trazimera/herzuma/ontruzant/antibody
+    - muscle/body/=bones + $pain & zometa/zoledronic/zoledronate/reclast/aclasta/pamidronate/aredia/bisphosphonate/denosumab/xgeva/prolia
+    - muscle/body + $pain + herceptin/trastuzumab/phesgo/perjeta/pertuzumab/kanjinti/ogivri/trazimera/herzuma/ontruzant/antibody
+    - $pain/$stiff + after ... zometa/zoledronic/zoledronate/reclast/aclasta/pamidronate/aredia/bisphosphonate/denosumab/xgeva/prolia
+    - $pain & bone infusion/drip/iv/drug/strengthener
+    - after ... bone strengthening/strengthener/infusion/drip
+    - infusion leave/leaves/left/make/makes/made ... achy/achey/ache/sore
   sources:
     - 'University Hospitals Birmingham NHS Foundation Trust: Acute Oncology Service. https://www.uhb.nhs.uk/services/cancer/patients-and-visitors/acute-oncology-service-aos'
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'
