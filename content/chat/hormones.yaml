@@ -465,7 +465,7 @@
     - gain/gained/gaining + weight/kg/kilo/lb/lbs/pound/stone/weigh
     - put/putting/piling/piled/packing on + weight/kg/kilo/lb/lbs/pound/stone
     - weight/scales + up/creeping/climbing/increase/ballooned
-    - cant/not lose/shift ... weight/pounds
+    - cant/not lose/shift ... weight/pounds !! not to lose
     - getting/got/feel/so/belly fat/fatter/heavier/chubby
     - overweight
     - clothes/jeans/trousers/pants + $tight
