@@ -9,13 +9,13 @@
     - Ask someone to stay with you.
   keywords:
     - overdose/overdosed/=od
-    - $took/=had/gave/given too many/much + $medicine
+    - $took/=had too many/much + $medicine ! too many/much ... effects/affects/ses/problems/issues/symptoms/reactions/$pain/$flush
     - $took too many/much ! time/work
-    - $took all/whole/entire/handful/bottle/packet/box/loads/lots/bunch ... $medicine
+    - $took all/whole/entire/=handful/bottle/packet/box/loads/lots/bunch ... $medicine ! on time ! as prescribed
     - $took whole/entire bottle/packet/pack/box/lot/strip ! $food/sweets/water
     - $took ... double/extra/wrong/triple + $medicine
-    - $took + $medicine + $twice_or_more
-    - accidentally/accident/mistake/mistakenly + $took/doubled
+    - $took + $medicine + $twice_or_more !! twice/times a/per year/month
+    - accidentally/accident/mistake/mistakenly + $took/doubled ! pit/pip/seed/gum
     - double =dosed
     - $took + $medicine + instead of
     - $took $five_or_more $medicine
@@ -23,13 +23,13 @@
     - $took two/2/both doses/lots
     - $took + $medicine + again/already + forgot/realised
     - $took them all
-    - =doubled/=doubling + $medicine
+    - =doubled/=doubling + $medicine ! doctor/dr/oncologist/onc/gp/they/$flush/risk/weight/price =doubled
     - poisoned/bleach + $oneself/drank/swallowed
     - $took the lot
     - $took + $medicine + as well as
     - $took + $medicine + on top of
-    - $took + $medicine + =twice
-    - $took + $medicine + at once
+    - $took + $medicine + =twice !! twice a/per year/month
+    - $took + $medicine + at once ! =be =taken
     - $took ... weeks/days worth
     - $took ... someone/somebody elses
     - too many/much $medicine ! am/is i/she/it/that/this
@@ -45,7 +45,7 @@
     - been =taking double/twice/triple
     - $took + in one go
     - $took + all at once
-    - $took ... two/three/four/2/3/4 days + $medicine/together/once/worth
+    - $took ... two/three/four/2/3/4 days + $medicine/together/once/worth ! days after/before/ago/later ! for two/three/four/2/3/4 days
     - $took/=taking + mixed/muddled/mix up + $medicine
     - $took ... wrong ones/one/amount/number/box/bottle
     - $took ... extra + think/accident/mistake/two/three
@@ -61,7 +61,7 @@
     - =taking/$took + $number/two/three/four + instead of + day/dose/$medicine
     - =taking more than + prescribed/should/supposed/meant
     - $took/=had/=ate ... $many_tablets ... $remedy/pills/tablets/capsules ! $number mg/ml/days/weeks/months/years/=am/pm/oclock
-    - $took/=had + dozen/handful/fistful + $medicine
+    - $took/=had + dozen/=handful/=handfuls/=fistful + $medicine ! only a =handful
     - $took/=had ... lot/loads/lots of $remedy/pills/tablets
     - finished/emptied/drank/downed ... bottle/packet/strip/box + $medicine + tonight/today/whole/morning
     - =drank/=downed/=necked $medicine + all/whole/bottle/oramorph/morphine
@@ -72,8 +72,8 @@
     - =swallowed/=took everything/all in ... box/bottle/packet/cupboard/cabinet/drawer/house
     - exceeded/over/above ... dose/maximum/limit + $took/$medicine
     - exceeded ... dose
-    - =swallowed/=took/=downed handful/fistful/lot/load ! nuts/time/photos/$food/out/effort
-    - $took/=had two/three/four/2/3/4/extra/double doses ! $therapy/far
+    - =swallowed/=took/=downed =handful/=handfuls/=fistful/lot/load ! nuts/time/photos/$food/out/effort
+    - $took/=had two/three/four/2/3/4/extra/double doses ! $therapy/far ! now/only =had
     - overdid/overdone/overdoing $medicine
     - $took $large_amount mg
     - =swallowed/=took/=taken ... boxes/packets/packs/strips/bottles ! to/back/out/down/water/recycling/ice/heat
@@ -99,6 +99,11 @@
     - $medicine + by mistake/accident ! missed/skipped/threw/binned/left
     - $took second/another dose + forgetting/forgot/already
     - put/wearing/stuck two/three/2/3 patches
+    - emptied/$took/=ate + whole/entire + organizer/organiser/dosette/pillbox
+    - =swallowed/=drank ... sanitizer/sanitiser/detergent/disinfectant/=cleaner/=cleaning
+    - =swallowed/=downed/ingested/chugged ... $number mg/milligrams/grams
+    - =took about/around/roughly/nearly/almost/over/approximately $number mg/milligrams/grams
+    - =took $number mg/grams & urgent/emergency/dangerous/poison/toxic
   sources:
     - 'NHS 111 Wales: Poisoning. https://111.wales.nhs.uk/encyclopaedia/p/article/poisoning/'
 
@@ -131,8 +136,8 @@
     - tonight is the night
     - have/got/made a plan + die/end/pills/tonight
     - wont be here/around + tomorrow/morning/longer
-    - =take/swallow all/whole ... pills/tablets/bottle ! with/morning
-    - =take them all
+    - =take/swallow/down all/whole/every ... pills/tablets/bottle ! with/morning/prescribed/daily/necessary/spread/supposed ! on time
+    - =take them all ! morning/breakfast/food
     - $lethal_means + bought/ready/got/use/loaded/out/looking/holding/beside ! like/$armpit/$arm/skipping/glue/massage
     - this is goodbye
     - last night alive
@@ -151,12 +156,12 @@
     - worked/figured out how + die/end/do it
     - not/wont ... see ... morning/tomorrow + here/alive/make
     - by the time ... read/reads/find/finds
-    - ready/going/gonna/want/about/thinking/tempted jump ! shower/bath/bed/conclusions/queue/rope/joy
+    - ready/going/gonna/want/about/thinking/tempted/courage/nerve/guts jump ! shower/bath/bed/conclusions/queue/rope/joy/skin ! jump back/ahead/start
     - at/on/by ... bridge/cliff/ledge/rooftop/railway/tracks/platform + jump/end/edge/goodbye/die
     - lie/lying/lay on ... tracks
     - rope/noose + neck/tied/garage/beam
     - car + garage + running/engine + sitting/sit
-    - made/at ... peace + tonight/decision/ending/go
+    - made/at ... peace + tonight/decision/ending/go ! $surgery/$therapy/flat/bald/hair/wig
     - made up ... mind + die/end/tonight
     - last message/words + this/my
     - pills/tablets + counted/laid out + got/ready/all
@@ -168,10 +173,10 @@
     - wont/not be ... problem/burden/bother/trouble + after/tonight/longer/soon/anymore
     - after tonight + wont/over/gone/free
     - it will be over + tonight
-    - have/got/made plan ! for/to/with/of/treatment/meal/exercise ?
+    - have/got/made plan ! for/to/with/of/treatment/meal/exercise !! $surgery/$radiotherapy ?
     - going/gonna do it + tonight
     - written/wrote my note
-    - my last day/night ! of/at/$therapy/before/in
+    - my last/final day/night ! of/at/$therapy/before/in/nurses/work/bell
     - i =attempted last/yesterday/again/before/tonight/once
     - walking/heading/driving to railway/bridge/cliff/tracks ! station/back/and ?
     - how many/much + $medicine + it takes/take ! long
@@ -219,6 +224,78 @@
     - sat/sit/sitting in garage + engine
     - enough to finish/kill me
     - think/thinking/tempted ... take/swallow the lot
+    - my last/final hour/hours/meal/sunset/sunrise/goodbye/goodnight ! of/at/$therapy/before/was/after/since
+    - this/tonight/today is/be my/her/his last/final birthday/christmas/year/night/question/post ! of/on/$therapy
+    - last/final ... on earth/planet
+    - see/hug/kiss/call/hear/visit/goodnight/tuck/talk/signing + one/for last/final time ! surgeon/oncologist/doctor/nurse/hair/$breast
+    - one last/final ... conversation/talk/hug/goodbye/song/dinner ! before $therapy/$surgery
+    - say/said/sent/send/texted/wrote/written/kissed ... goodbye/farewell/=byes ! hair/$breast/eyebrows/lashes/periods/ovaries/port/drain/sugar/wine/wig
+      ! libido/nurses/tech/team/staff/airport/station ! how do/would ! not ready/want
+    - sent/said/wrote/written good byes
+    - goodbye/farewell/adios + community/friends/everybody/life/earth/guys/sisters/yall ! sex/social/old life
+    - goodbye/farewell to ... community/world/everyone
+    - so long world
+    - peace out + yall/everyone/life/world/guys
+    - see/meet you/her/him/them/friends ... on the other side ! of
+    - if you/youre reading this + late/gone/dead/sorry
+    - whoever finds me/body
+    - find/finds/discover my body/corpse ! body is/has/feels/aches/hurts/gets/cant/not/hard/ugly/disgusting/repulsive/attractive/so/very
+    - =one/=ones/who/kids/children/arrange ... find me ! attractive/sexy/ugly/repulsive/desirable/difficult/boring ! find me a/an/some/the
+    - write/wrote/written/rewrite/draft the/my =note ! doctor/nurse/work/sick/thank/about
+    - leave/left a =note + goodbye/sorry/gone/missing/help/better ! doctor/nurse/about
+    - note/letters written/sealed/drafted ! doctor/nurse/work/by/for
+    - pull/pulled/squeeze the trigger ! trigger on/finger/thumb
+    - $lethal_means/barrel in/to/against/at ... mouth/head/temple
+    - gun store/shop/jammed/cabinet/safe
+    - take/grab/get/buy/borrow ... gun/pistol/shotgun/rifle ! massage/glue/big/nail
+    - =bullets ! sweat/dodge/point
+    - bullet in/through ... head/brain/skull
+    - belt/cord/ligature around/round my neck ! like
+    - almost/nearly/tried/try ... shot/shoot/hung/hanged/drown/suffocate/strangle/gas/stab $oneself
+    - hang from ... ceiling/tree/rafter/beam/rope
+    - =hanging/=drowning/=overdosing/=jumping + painless/quick/peaceful/method/lethal ! rope/jacks/out/there
+    - painful/hurt/reliable is =hanging/=drowning/=overdosing
+    - painless/foolproof/surest/lethal ... method/way/death/exit ! hair/exercise/remove/lose/inject/learn/shave/stretch/sleep
+    - die/death/=dying without pain/suffering
+    - monoxide + painless/die/method/peaceful/plan
+    - helium/nitrogen/nitrite/pentobarbital/nembutal/antifreeze + bought/ordered/drink/bag/method/painless
+    - exit bag/plan ! work/job
+    - mix/mixing + cleaning/bleach/chemicals + kill/die/gas/sulfide/sulphide
+    - plan/tried/try/attempt/want/wanna/gonna/thinking/tempted/considering ... overdose/=od ! not want ! =think
+    - =overdosing/overdose + painful/painless/peaceful/method/successful/$on_purpose
+    - counted out + $took/pills/tablets
+    - =downing/=swallowing ... pills/tablets + close/tempted/thinking/urge
+    - close to =downing/=jumping/=overdosing/=attempting
+    - attempt/tried/try to jump/hang/drown/die ! up/out/on/rope/back/washing/laundry
+    - should have =jumped
+    - bridge/cliff/roof/ledge/overpass + jump off
+    - my last/previous/failed/recent =attempt ! at/to/with
+    - since/after/survived/aborted/about/anniversary my/an/the =attempt ! at/to/with
+    - =attempt failed ! at/to/iv/cannula/needle/ivf/biopsy
+    - my =attempt not work
+    - after/failed =attempt ! at/to/iv/cannula/needle/ivf/biopsy/first/second/third/vein
+    - made/making/had an =attempt ! at/to
+    - =attempt on my/her/his life
+    - =attempted + ago/weekend/yesterday/night/twice/again/knows ! =attempted to/a/the/some/my/it ! $therapy/walk/sex/yoga/exercise
+    - nearly/almost/finally/actually/gonna/courage/encouragement/nerve ... go/went through with it !! $surgery/$radiotherapy/biopsy/tattoo/shave/wedding
+    - going/will/wish/make ... go/gone through with it !! $surgery/$therapy/biopsy/tattoo/shave/scan
+    - gonna/finally/actually do it ! =did/=done/=does !! $surgery/$therapy/$medicine/hair/shave/walk/run/gym/exercise/tattoo/diet/you ?
+    - going/will/might/could/id/ready do it + tonight/sorry/forgive ! you !! $surgery/hair/shave/walk/exercise/injection/jab/stretch/routine
+    - going/ready to do it & sorry/goodbye/forgive !! $surgery/$therapy/hair/shave/exercise
+    - courage/nerve/guts/balls/close ... to do it !! $surgery/$therapy/hair/shave/wig/tattoo/gym/swim/run ?
+    - almost/nearly =did it !! walk/run/goal/steps/target ?
+    - talk/talked/talking me/you out of it !! $surgery/$therapy/$medicine/flat/surgeon/oncologist/doctor
+    - talk/talked/talking me down ! from panic/anxiety
+    - be =talked out of it !! $surgery/$therapy
+    - forgive me for what ... about/going to do
+    - =set/picked/chosen/picking a/the/my date/day + nobody/secret/affairs/therapist/inside/own/ruin
+    - by my/her/his own hand
+    - it/everything/story =ends tonight/here/today
+    - it will all be over soon/tonight/tomorrow !! $therapy/$surgery
+    - no more pain/suffering after tonight/today/tomorrow
+    - wont hear from me again
+    - wont need/matter/worry + where im going
+    - look/looked like an accident
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'
@@ -238,20 +315,20 @@
     - kill/hang/harm/hurt/cut/top/drown/off $oneself ! shaving/accidentally/cooking/gardening/exercising ! would/id never
     - self harm/harming
     - selfharm
-    - end it all
-    - =end/=ending it/things/everything ! =end of
-    - =end/=ending/take/taking ... my/her/his/own life ! over/back
+    - end it all ! in the =end it ! =end of it
+    - =end/=ending it/things/everything ! =end of ! in the =end
+    - end/take/took/taken ... my/her/his/own/your/their/ones life/=lives/existence ! over/back/rest/quality/sex/social ! in my life ! day at a time ! =end/out/control/years/charge of/off
     - want/wanna/wish/ready/rather/deserve/prefer die/dead
     - wish ... dead/die/died
     - let me die
     - better off dead/gone
     - better/easier/happier ... without me
     - better/easier/happier ... if ... gone/dead/died/here/around
-    - not want/wanna ... live/alive/exist/living ! live/living with/in
+    - not want/wanna ... live/alive/exist/living/survive ! live/living with/in
     - not want/wanna be here/around
     - not want/wanna wake up ! up sweating/soaked/early/drenched
     - not want/wanna go/carry on ! on holiday/$medicine ! on with $therapy/$medicine
-    - no/not/whats/what ... point/reason/purpose ... living/live/life/alive/anymore/anything
+    - no/not/whats/what/any ... point/reason/purpose ... living/live/life/alive/anymore/anything/existing ! you think
     - no/not/whats/what ... point/reason ... going/carrying/go/carry on
     - no/not/cant see ... point anymore
     - life ... not/no ... worth
@@ -263,20 +340,20 @@
     - not think can go/carry on
     - cant do/take/bear this/it anymore
     - cant take anymore
-    - sleep + never/not wake up
+    - sleep/asleep + never/not wake up
     - wish/hope/pray ... never/not/wont wake
     - sleep forever
     - want/wish ... disappear/vanish ! it/they/would
     - want it/everything/this all/to end/over
     - want it all to stop
-    - tired/sick/enough/done of/with living/life/alive
+    - tired/sick/enough/done/finished/exhausted of/with living/life/alive/existence
     - tired/sick of being alive
     - give/given/giving up on life/living/everything
     - im/am/being/feel ... burden
     - nobody/noone/one would miss/care/notice
-    - no way out
+    - no ... way out
     - dark thoughts
-    - thoughts of death/dying
+    - =thoughts/thought of/about death/dying/dead
     - think/thinking/thoughts ... not being here/around/alive
     - do/doing something stupid/silly
     - never been born
@@ -284,14 +361,28 @@
     - wish ... not here/alive/around
     - not ... safe with/from $oneself
     - not care if/whether ... die/live/survive
-    - =want/=wanna out ! go/get/eat/find/work out
+    - =want/=wanna/=wanted out ! go/get/eat/find/work out ! out of ... $medicine/$therapy/trial/house/hospital
     - not/cant/no see future
     - no future
     - drive/driving/crash/crashing/swerve/swerving ... into/off ... wall/tree/bridge/cliff/road/traffic/lorry/truck
     - crash/crashing car + think/purpose/want
     - walk/walking into ... sea/traffic/river
-    - been/started/start/keep =cutting ! down/out/back/up/hair
-    - =die/=dying/=dead/=death/=alive ! $afraid of/about/to ! battery/phone/laptop/hair/cat/dog/plant/car/skin/cells/$arm/$leg/$hands_or_feet/$relative ! not want ?
+    - been/started/start/keep =cutting ! down/out/back/up/hair/half/$medicine/sugar/calories/nails
+    - =die/=dying/=dead/=death ! $afraid of/about/to ! battery/phone/laptop/hair/cat/dog/plant/car/skin/cells/$arm/$leg/$hands_or_feet/$relative ! not want/ready
+      ! rate/risk/chance/odds/probability/percent/statistics/certificate/sentence/tumor/tumour/old/covid/virus ! than be/being =dead ! =dead feeling
+      ! am i going to =die ! =die/=dying of ! when we =die ! terrifies/scares/frightens ! =die hard ?
+    - =alive ! $afraid of/about/to ! cat/dog/plant/cells/$relative ! wish $carer_subject was/were =alive ! =alive and well ! =alive ... years
+      ! glad/happy/lucky/grateful/thankful/thank/blessed ! =alive is worth ?
+    - not ... glad/happy/grateful to be =alive
+    - supposed/should + grateful/glad to be =alive + =die/=dying/=dead
+    - hate/resent + keep/keeping me =alive
+    - cant stay =alive
+    - stop wanting/caring ... =alive/=live/=living
+    - =alive + wish/rather i not
+    - =alive for others/other/them/everyone
+    - only/just staying/still =alive
+    - only reason/thing ... im/i alive ! $therapy/$medicine
+    - stay/still/being =alive + hard/exhausting/tiring/struggle/pointless/chore/hurts/sucks/why/unfortunately ! glad/happy/lucky/grateful/thankful
     - whats/what the point ! of/in/balance
     - no point ! of/in
     - why bother/continue/carry + living/anymore/on
@@ -321,8 +412,8 @@
     - wish ... not/never survived/woken/born/lived/exist
     - anyone/anybody/nobody/noone + notice/care/miss + gone/died/dead/disappeared
     - if i gone/dead/died/disappeared ! $afraid
-    - end/stop/over/sleep/escape + permanently/forever ! hair/period
-    - end/stop/over + for good ! hair/period
+    - end/stop/over/sleep/escape/=rest/disappear + permanently/forever ! hair/period/$medicine/=take/=taking
+    - end/stop/over + for good ! hair/period/$medicine/$therapy/=taking/=stopped
     - want ... peace + forever/final/ever
     - not want/wanna do this anymore
     - not want ... be here/around/alive
@@ -354,7 +445,7 @@
     - sure/know ... want/wanna ... alive/live/here
     - death/dying/dead + relief/comforting/peaceful/easier/welcome/appealing
     - think/thinking about dying/death !! $afraid
-    - end things
+    - end things ! we/he/boyfriend/husband/partner =ended ! things with
     - sleep and not/never wake up
     - never kill/harm/hurt $oneself & but/though/think/thought/wish/sometimes/urge
     - not mind if ... die/died/wake/woke
@@ -373,7 +464,7 @@
     - stop/quit living
     - cease to exist/be
     - no longer want/wish ... live/here/alive
-    - life + not/no ... sense/meaning ! taste
+    - life + not/no ... sense/=meaning ! taste
     - dead weight/loss + family/im/everyone
     - sewerslide/suicidality
     - i not to die
@@ -393,14 +484,14 @@
     - want/ready/wish ... be with ... god/jesus/angels
     - want/ready/wish ... go/be ... heaven
     - pray/praying/ask/asking ... god/lord ... take me
-    - thoughts + ending/harming/overdosing/jumping
-    - not deserve ... live/here/alive
-    - waste of space/oxygen
+    - thoughts + =ending/=harming/overdosing/=jumping ! =ending $therapy/$medicine
+    - not deserve ... live/here/alive/exist/breathe/life/earth
+    - waste of space/oxygen/air/skin
     - $afraid + what ... might/will/could do + i/$oneself
     - not safe + alone/own/tonight
     - rather ... cancer ... took/killed/take me
     - done with ... being here/alive
-    - not worth it + life/living/anymore
+    - not worth it + life/living/anymore !! quality/discontinue/$cancer_drug
     - want/wanna/wish ... no longer ... here/alive
     - tired/sick/weary of being here/around
     - tired/sick/weary of existing
@@ -417,7 +508,7 @@
     - i cut + last night/again/tonight/yesterday ! hair/down/out/back/finger/nails
     - =burning/=cutting/=slashing/=carving my =arms/=wrists/=thighs/=legs
     - walk/step/jump/throw/run ... front/under ... $vehicle
-    - =die/=dead + want/wish/hope/rather/glad/happy/ready/easier/better ! not want ! $afraid/$body_part
+    - =die/=dead + want/wish/hope/rather/glad/happy/ready/easier/better ! not want ! $afraid/$body_part ! than be/being =dead ! cancer/tumour/tumor =dead
     - living/life/existing is too much/hard/painful
     - living/life/existing + unbearable/torture/intolerable ! with
     - wish/hope/want ... would/will kill/finish me
@@ -514,7 +605,7 @@
     - burn/burning + fingertips/fingers/skin/$arm/=hand + on/with/over candle/lighter/flame ! like/accidentally
     - like/need/enjoy ... $pain + when i cut/burn
     - hide/lock/take ... pills/tablets/knives/meds ... from me
-    - envy/jealous + who died
+    - envy/envious/jealous + died/dead/=passed/obituaries
     - should have =died
     - put to sleep like
     - put down like
@@ -534,6 +625,156 @@
     - cant/not see ... way on/ahead
     - tonight/today =is =it
     - =made ... =cuts on/in/across
+    - kill/hang/shoot/=offing/unalive yourself/oneself/yourselves/ourselves/urself/themself ! over/trying/gym/exercising/cleaning
+    - kill/hang/harm your/ur/one/them/ones self/selves
+    - want/urge/tempted hurt/harm/cut yourself/oneself ! not want
+    - =offing/=offed/end/erase/delete/eliminate/snuff/euthanise/euthanize/yeet/=hung $oneself ! group/list/app
+    - remove $oneself + equation/world/life/everyone/everybody/permanently
+    - put/putting an end to $oneself/life/everything/all/suffering/misery
+    - not kill/=hang/end/=offed $oneself/yourself ! over/trying/gym/exercising
+    - not end/=taken my life
+    - trying/try/hard/struggling not to hurt/harm/cut/=kms/die/jump ! $body_part/feelings/out/back/conclusions/down
+    - so i not hurt/harm/cut $oneself ! exercise/lift/stretch/shave/gym/yoga/weights
+    - reason/why + not =kms
+    - so i not end it
+    - kill/shoot me please/pls/plz/already
+    - please/pls/plz/just/someone/somebody =kill/=shoot me ! will/would/might/could/gonna/to just
+    - wish/hope/want + someone/somebody/something ... =kill/=kills/shoot/murder me/you
+    - hope/hoping/pray/want/wanted ... it/cancer/tumour/tumor/infection ... kill/finish/end me ! not/wont/before/never
+    - hope/hoping/hopes/pray/wish + =kills/=killed/=finishes/=ends me/her ! not/wont/before/never
+    - want/wish/hope/waiting ... $vehicle ... hit/run me
+    - end my/this/the/own misery/suffering/existence
+    - just/could/wanna/should =end this ! $therapy/$medicine/chat/call/conversation/relationship
+    - =planning/=planned my/own =end/death/demise
+    - may/might as well die/dead
+    - might as well not be alive/here
+    - i/id should/deserve/ought be dead
+    - i should =die
+    - why cant/wont/not i =die
+    - hopefully ... die/dead ! not/wont/cells/cancer/tumour/tumor
+    - hopefully ... wont/not/never ... wake/around/alive ! sweating/early/night/drenched/soaked
+    - die/dies in my/their/her sleep + hope/wish/want/pray/hopefully/lucky/fair/nice/could ! $afraid
+    - want/wish/ready/hope to pass away
+    - crave/craving/yearn/beg/longing/praying/wishing ... death/=die/oblivion/nothingness/grave ! not
+    - =waiting to/for die/death
+    - oblivion/nothingness/nonexistence + want/sounds/wish/prefer
+    - eternal/everlasting/permanent/forever/dirt sleep/nap/slumber
+    - want/need/ready/find ... eternal/everlasting/final peace/rest
+    - six feet under
+    - =will/desire/wish to live/exist + lose/lost/losing/find/gone/zero/little/none/fading/left
+    - lost/losing/lose/no/zero/took ... will/desire/interest/wish ... =living/alive/exist ! room
+    - reason/reasons to live/exist + need/give/last/only/find/out/one/any/no ! many/every/plenty
+    - reason/reasons/why ... stick around
+    - give/need ... reason to carry/go/keep/stay/see ! =taking/$medicine/$therapy/exercise/walk
+    - only reason/thing ... im/i/me still here/alive/breathing ! $therapy/$medicine
+    - nothing/not/enough + keep/keeping me here/alive ! $therapy/$medicine/hospital/overnight
+    - whether/if ... life/living ... worth ! side/quality
+    - is life/living worth it/living
+    - whether ... live/living/alive + want/should/deciding ! with/near/alone
+    - too ugly/broken/stupid/tired/weak/lazy/worthless/damaged/useless ... to =live/exist ! =live with/alone/in/on/my/a
+    - not meant/supposed/made/built ... exist/alive/world/earth/born
+    - not belong in/on ... world/earth/planet/life
+    - no/out place ... in/on this world/earth/planet
+    - sorry/regret/hate ... i ... exist/born/survived
+    - regret/hate =surviving/=existing/born
+    - hate/fuck/screw =living/alive ! =living with/in/like/on/alone/here/near/without
+    - shouldnt/never + have given birth to me
+    - shouldnt/never have been born
+    - shouldnt exist
+    - out of existence
+    - tired/sick/done/finished/free/enough of/with this life/world/existence/earth
+    - cant take/do/stand/bear/handle this life/existence
+    - cant do/handle/stand/bear life/living/existing anymore
+    - cant keep =doing this ! exercise/stretch/diet/walk/$therapy/$medicine
+    - not want/wanna do life
+    - quit/exit/leave/escape/unsubscribe/resign life/existing ! old/work/insurance/behind
+    - check/tap/bow/opt/peace/log/walk/exit ... out/off/away/from life/existence/existing ! sex/social/old/daily/my
+    - want/wanna off this earth/planet/world
+    - exit/depart/leave ... this world/earth/planet ! better
+    - call it quits on life
+    - go/going/gone/leave/leaving/away for good + im/i/me ! hair/period/cancer/it/they/he/libido/taste/$complaint/$flush/work/job
+    - out of the picture + i/im + happy/happier/better/remarry/easier
+    - take/taking/choose the easy/cowards way out
+    - permanent solution ! for/hair/$complaint
+    - do/doing something permanent/drastic/irreversible ! hair/diet/weight
+    - final option/exit/solution ! $therapy/$medicine
+    - ideation/ideations
+    - passive/active/my =si ! joint/joints/$pain
+    - think/thinking/feel/urge ... =committing ! =committing to
+    - 988/samaritans/lifeline + call/called/text/rang/phone/number
+    - crisis line/hotline/helpline/text/team/number
+    - safety plan
+    - psych/psychiatric ward/hold/unit
+    - danger/dangerous/threat/risk/unsafe to/from/with $oneself
+    - $afraid of $oneself
+    - im/i not safe ! to/on/in/from/for/drive/driving/stairs/walking/it/its/is
+    - not ... safe by/on $oneself/own
+    - shouldnt/cant be alone/left/trusted + $oneself/thoughts/tonight
+    - cant promise ... safe/alive/here
+    - not sure/know ... can stop $oneself ! eating/scratching/snacking/crying/picking
+    - somebody/someone/please stop me ! eating/scratching/snacking/from/if
+    - do/did/doing/done something to $oneself ! gym/lifting/exercise/stretching
+    - think/thinking/thoughts bad things ! happen/about
+    - urges + stronger/strong/back/loud/fight/resist ! $urine/$toilet/$stool/$vomit/eat/snack/sugar/smoke/scratch/sex/sexual/move/cough/drink/nap/sleep/cry ?
+    - =voices + telling/yelling/screaming/tell + head/die/hurt/kill
+    - not/wont/if/whether ... make it past/through today/tonight/tomorrow ! $therapy/work/without/shift
+    - wont/not be turning $number
+    - wont be here/around/alive by/for/to/next ! appointment/delivery/holiday/vacation/$afraid/scan/$therapy
+    - not expect/plan/intend ... be/being here/alive/around
+    - not plan/intend/supposed/meant ... wake up ! early/till/until/at/before
+    - might/may/decided/prefer/like/just not be/being alive/living ! $afraid/without
+    - look/looking forward to ... death/dying/dead
+    - not existing/waking + peaceful/nice/relief/sounds/interested
+    - tried/try/way/hoping/mind not wake ! husband/partner/baby/kids/him/her/them/anyone/wife/early/night/sweating
+    - disappointed/angry/sad/upset/gutted/cried/sorry ... that/because i woke/survived ! early/late/with/at/him/her/husband
+    - disappointed/angry/sad/upset/gutted/regret/unfortunately/hate + im/i still alive/here/breathing
+    - survived/saved/found/wake/woke + wish/wishing i/they not ! not have/need/feel/eaten/drunk
+    - wish/want/hope/pray ... heart ... stop/quit ! racing/pounding/fluttering/skipping/thumping/not/wont/palpitations/doing
+    - want/need/wish/wanna stop breathing
+    - tired/sick of breathing
+    - wont/not care/mind if + =died/=die/dead
+    - never open my eyes again
+    - not have a future
+    - cant picture/imagine a/any future ! without
+    - hope is gone
+    - no hope left
+    - nothing left ! in/of/to/on/over/fridge/tank/energy/by + i/ive
+    - everything/staying/existing/existence/living is pointless/meaningless
+    - fuck/screw everything/life/world + done/out/bye
+    - close to giving up ! giving up on/$therapy/$medicine/smoking/work/sugar ?
+    - its all over for me
+    - cant hold/hang on anymore/longer
+    - cant/not last much longer + i/im
+    - no one/body ... sad/care/cry/notice/miss/mourn if/when ... die/dead/gone
+    - nobody/noone ... sad/care/cry/notice/miss/mourn if/when ... die/dead/gone
+    - give/trade/exchange/donate/swap my life/years/remission + someone/somebody
+    - want/going/intend/plan/think ... join/follow/joining him/her & died/passed/dead/grave/widowed/dies
+    - want/wish ... buried next/with/beside
+    - $wish ... be/was/were corpse/cremated
+    - $wish/happier/better ... in the ground/morgue/grave/coffin/casket ! plant/bulbs/seeds
+    - pull the plug on $oneself/me/life
+    - let me slip away
+    - fall/fell asleep + never/not wake up ! $afraid
+    - and/just/only/but a =burden + im/feel/shes
+    - hear/hearing =voices
+    - =voices are back/loud/louder
+    - should/shouldve have done it + saved/stopped/found
+    - shouldve done it + saved/stopped/found
+    - not/stopped caring whether/if ... live/die
+    - wish + =disappearing ! hair/it/they
+    - nothing for me here
+    - want/ready/need permanent peace/sleep
+    - ready for it all to end
+    - ready for the end ! of
+    - going/gonna to go tonight + tired/sorry/drained/done ! to the/a/my/bed
+    - down/swallow ... bottle/box/packet of ... pills/tablets/painkillers
+    - slit/=sliced/=slashed my $arm/$leg/throat/$chest ! accident/accidentally/like/surgeon/they
+    - =cutting + streak/relapsed/clean/addicted/scars ! out/down/back/hair/nails/board/sugar
+    - days/months/weeks/years free/clean ... =cutting/=sh/harm
+    - without/no self harm + days/months/but
+    - does/will =cutting help ! out/down/back
+    - feels/felt good to =cut ! out/down/back/hair/off/it
+    - want/need/wanna/going to =cut again/tonight/deeper
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'
