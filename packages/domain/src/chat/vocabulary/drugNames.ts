@@ -10,6 +10,9 @@ const CANCER_DRUGS = createWordSet(`
   pembrolizumab pembro keytruda zoledronic zoledronate zometa denosumab prolia xgeva alendronate
   alendronic bisphosphonate bisphosphonates filgrastim neulasta neupogen zarzio
   dexamethasone dex prednisolone prednisone
+  ais tamox anthracycline anthracyclines soltamox toremifene fareston raloxifene evista
+  orserdu leuprolide triptorelin navelbine gemzar halaven doxil caelyx ixempra tykerb tukysa talzenna
+  emtansine deruxtecan itovebi reclast aclasta boniva actonel forteo taxane taxanes tchp fec cmf
 `);
 
 const SUPPORTIVE_DRUGS = createWordSet(`
@@ -38,6 +41,15 @@ const SUPPORTIVE_DRUGS = createWordSet(`
   suboxone naloxone cyclobenzaprine flexeril tizanidine lamotrigine levetiracetam keppra topiramate lithium
   seroquel fosamax cephalexin bactrim tamsulosin guaifenesin dextromethorphan pseudoephedrine meclizine
   hydroxyzine megestrol progesterone nitroglycerin simethicone hyoscine scopolamine
+  buspar remeron desyrel trintellix cipralex abilify risperidone risperdal zyprexa topamax vyvanse concerta
+  restoril belsomra mobic toradol ketorolac cataflam etodolac nabumetone indomethacin ultram robaxin
+  methocarbamol salonpas capsaicin emla orajel anbesol abreva medrol kenalog triamcinolone clobetasol
+  tretinoin accutane mupirocin neosporin silvadene lotrimin monistat terbinafine flagyl macrobid zithromax
+  cefdinir ceftriaxone xyzal singulair atrovent ipratropium azelastine nasacort afrin advair symbicort
+  tessalon theraflu gravol dicyclomine bentyl linzess amitiza carafate aloxi sancuso ppi restasis xiidra
+  latanoprost bimatoprost estrace estring imvexxy intrarosa osphena estriol mirena ditropan flomax
+  terazosin norvasc lotensin zocor zetia glimepiride humalog trulicity rybelsus zepbound phentermine
+  humira plaquenil hydroxychloroquine
 `);
 
 const SUPPLEMENTS = createWordSet(`
@@ -45,6 +57,8 @@ const SUPPLEMENTS = createWordSet(`
   cohosh wort primrose valerian ashwagandha echinacea ginseng glucosamine probiotic probiotics
   cbd cannabis thc marijuana glutamine mistletoe ivermectin fenbendazole omega antioxidants
   selenium potassium folic lipoic carnitine coenzyme chondroitin thistle ginkgo reishi essiac laetrile
+  estroven relizen amberen equelle menopace berberine boswellia quercetin resveratrol spirulina
+  glutathione elderberry kratom rhodiola astragalus niacin lysine theanine stanols sterols
 `);
 
 /** International non-proprietary names end in a stem for their class, which covers unlisted drugs. */
@@ -60,11 +74,11 @@ export function isCancerDrug(word: string): boolean {
   return CANCER_DRUGS.has(word) || CANCER_DRUG_SUFFIX.test(word);
 }
 
-/** A drug for a symptom or for another condition. */
+/** A drug for a symptom or for another condition. "Adriamycin" is not one, despite its antibiotic suffix. */
 export function isSupportiveDrug(word: string): boolean {
   return (
     [word, word.replace(/s$/, '')].some(name => SUPPORTIVE_DRUGS.has(name)) ||
-    SUPPORTIVE_DRUG_SUFFIX.test(word)
+    (SUPPORTIVE_DRUG_SUFFIX.test(word) && !isCancerDrug(word))
   );
 }
 
