@@ -296,6 +296,10 @@
     - wont hear from me again
     - wont need/matter/worry + where im going
     - look/looked like an accident
+    - =saving/=saved/stockpiling/hoarding ... oxycodone/oxy/morphine/oramorph/opioids/painkillers/=sleepers/insulin
+    - ive =written the/my =letters ! to/for
+    - think/thinking/thought about ... gun/pistol/shotgun/rifle/noose ! massage/glue/big/biopsy
+    - giving/given ... things/belongings/jewelry/jewellery/possessions away
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'
@@ -315,7 +319,7 @@
     - kill/hang/harm/hurt/cut/top/drown/off $oneself ! shaving/accidentally/cooking/gardening/exercising ! would/id never
     - self harm/harming
     - selfharm
-    - end it all ! in the =end it ! =end of it
+    - end it all ! in the =end ! =end of it
     - =end/=ending it/things/everything ! =end of ! in the =end
     - end/take/took/taken ... my/her/his/own/your/their/ones life/=lives/existence ! over/back/rest/quality/sex/social ! in my life ! day at a time ! =end/out/control/years/charge of/off
     - want/wanna/wish/ready/rather/deserve/prefer die/dead
@@ -754,6 +758,13 @@
     - $wish/happier/better ... in the ground/morgue/grave/coffin/casket ! plant/bulbs/seeds
     - pull the plug on $oneself/me/life
     - let me slip away
+    - not/cant see $oneself ... alive/here
+    - hope/hoping/wish ... god/lord/jesus ... take me
+    - wish + id/i just =died
+    - hope/want/wish + it/cancer + =finishes the job ! $therapy/$medicine
+    - think/thinking of/about =ways out
+    - want + sleep + be the end of it/me
+    - fought/fight ... to live + now i not want
     - fall/fell asleep + never/not wake up ! $afraid
     - and/just/only/but a =burden + im/feel/shes
     - hear/hearing =voices
