@@ -22,8 +22,8 @@
   crisisLineName: 988 Suicide & Crisis Lifeline
   crisisNumber: '988'
   sources:
-    - 'Hillsborough County: National crisis help line. https://hcfl.gov/residents/parks-and-leisure/mindful-mondays/national-crisis-help-line'
-    - 'Harvard Health Publishing: What to do in a mental health crisis. https://www.health.harvard.edu/mindscape/for-young-people/getting-help/what-to-do-in-a-mental-health-crisis'
+    - 'Wyoming Department of Health: 988 Suicide & Crisis Lifeline. https://health.wyo.gov/publichealth/prevention/wivpp/suicide-prevention/988-suicide-crisis-lifeline'
+    - '988 Suicide & Crisis Lifeline: The Lifeline and 988. https://988lifeline.org/current-events/the-lifeline-and-988/'
 
 - id: CA
   countryName: Canada
@@ -31,8 +31,8 @@
   crisisLineName: 9-8-8 Suicide Crisis Helpline
   crisisNumber: '988'
   sources:
-    - 'Canadian Mental Health Association, Saskatoon: 9-8-8. https://cmhasaskatoon.ca/9-8-8/'
-    - 'Government of Canada: Government of Canada launches three-digit suicide crisis helpline. https://www.newswire.ca/news-releases/government-of-canada-launches-three-digit-suicide-crisis-helpline-896472116.html'
+    - 'York Regional Police: When to call 9-1-1. https://www.yrp.ca/en/crime-prevention/When-to-Call-9-1-1.asp'
+    - 'Canadian Radio-television and Telecommunications Commission: Telecom Regulatory Policy 2022-234, introduction of 9-8-8. https://crtc.gc.ca/eng/archive/2022/2022-234.htm'
 
 - id: AU
   countryName: Australia
@@ -58,7 +58,7 @@
   crisisNumber: '0800 111 0 111'
   sources:
     - 'evangelisch.de: Bei Anruf Seelsorge. https://www.evangelisch.de/inhalte/136401/18-07-2016/deutsche-telefonseelsorge-besteht-seit-60-jahren'
-    - 'Evangelische Kirche in Mitteldeutschland: Notrufe. https://www.ekmd.de/glaube/radio-andachten/gedanken-zur-nacht-mdr-thueringen/notrufe.html'
+    - 'Bundesministerium für Gesundheit: Nummern für den Notfall. https://gesund.bund.de/notfallnummern'
 
 - id: AT
   countryName: Austria
