@@ -35,6 +35,11 @@
     - sanitary/tampon/tampons + need/needed/using/wearing & menopause/change/postmenopausal/tamoxifen
     - rusty/pink/brown + mark/marks/tissue + knickers/front
     - not/no =period + since/years & one/it started/back/returned & tamoxifen/letrozole/anastrozole/exemestane/menopause
+    - metrorrhagia/menorrhagia/pmb
+    - menstruating + $postmenopausal_age/menopause/again
+    - =staining + tamoxifen/menopause/underwear ! $tooth/nail/sweat
+    - to/i =spot + tamoxifen/letrozole/anastrozole/exemestane/aromasin/arimidex/femara/period
+    - not/no ... =period + years & needed/need pad/tampon
   sources:
     - 'Mayo Clinic: Tamoxifen side effects. https://www.mayoclinic.org/drugs-supplements/tamoxifen-oral-route/side-effects/drg-20066208'
     - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'
@@ -79,6 +84,27 @@
     - stuff/something/liquid/milk/gunk + from/out + nipple
     - node/gland + neck/$armpit/groin + big/bigger/large/hard/popped
     - something/thing + growing + scar/$breast/$armpit/neck/$chest
+    - peau dorange
+    - lymphadenopathy/galactorrhea/galactorrhoea
+    - palpable/firm/hard/round/new/found/felt/feel/noticed ... =mass ! muscle/bone/body
+    - nipple/areola + flaking/flaky/crust/crusting/scab/scabs/ulcer/eroding/eczema/=bumps/caving/disappeared/dragged/slit ! $radiotherapy
+    - areola + $oozing/$rash/raw/changed ! $radiotherapy
+    - $breast/duct + discharge/leakage
+    - drops/fluid/liquid/wet + from/over ... nipple/duct
+    - =sore/=sores/ulcer on/into $breast ! $radiotherapy/$surgery
+    - $breast + sucked/caved/pulled/pulling in/inward/upward
+    - $breast feels/looks different ! $radiotherapy/$surgery
+    - noticed/new/see changes in $breast ! $radiotherapy/$surgery
+    - divot/crease + $breast + new/formed/shows/noticed
+    - ball/knot in/inside/below/behind/under $breast/$armpit/ear/jaw/collarbone
+    - new ... hard/firm spot/area/patch/swelling
+    - hard/firm ... =bumps/=beads/swelling + $wound/scar/$breast/neck/$chest
+    - =bumps + hard/firm + along
+    - growth on/in $chest
+    - node/gland + collarbone/clavicle/rubbery/growing ! $radiotherapy
+    - rubbery + swelling/moves
+    - lumpy + new + hard
+    - =sore + scar + growing
   sources:
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
 
@@ -97,7 +123,7 @@
     - toothache
     - bone + gum/exposed/socket
     - socket/gum/extraction + not/wont heal/healing
-    - osteonecrosis/onj
+    - osteonecrosis/onj/mronj
     - jaw/jawbone ! $fine ?
     - $tooth + moving/moves/wiggly/wiggles/wobbles/rocking/crumbling/broke/broken/abscess
     - gum + hard/sharp/white + poking/sticking
@@ -106,5 +132,8 @@
     - bone + showing/poking/sticking/visible/see/piece + $mouth
     - chin + $numb
     - $tooth + shifting/shifted/drifting/loosening/lifting
+    - mandible/maxilla + $pain/$swollen/exposed
+    - jaw + destroyed/deteriorating/crumbling/rotting
+    - gum wont/not close
   sources:
     - 'Cancer Research UK: Jaw problems (osteonecrosis) and cancer treatment. https://www.cancerresearchuk.org/about-cancer/treatment/bisphosphonates/side-effects/jaw-problems'

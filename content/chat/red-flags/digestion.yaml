@@ -33,7 +33,7 @@
     - sick again ! feel/felt
     - keep/kept bringing ... up
     - $vomit + lost count
-    - $vomit + bile/water/sips/fluids ! once
+    - $vomit + bile/water/sips/fluids ! once/single ! one time
     - $vomit + not working/helping
     - $vomit + most/half ... night/day
     - $vomit + two/2/three/3 days
@@ -76,6 +76,19 @@
     - cant keep thing/anything/food/water in
     - none/nothing/neither ... stop/stops/stopping ... $vomit
     - none/neither ... stay/stays/staying down
+    - persistent/intractable/repeated/chronic/daily/recurrent/excessive/profuse/cyclic $vomit
+    - hyperemesis
+    - $vomit + for ... weeks/month/months/days ! once/nausea/nauseous
+    - day/days/weeks ... of $vomit
+    - $vomit + through the night
+    - $vomit + every/each ... day/night
+    - $vomit everywhere/whatever/brains
+    - cant + without $vomit
+    - all comes/coming straight/back up
+    - bile + $unstoppable
+    - filled/fills bucket/basin + $twice_or_more/again
+    - keep/keeps coming back up ! acid/reflux
+    - second/third/fourth bowl/bucket of $vomit/sick
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'
@@ -110,7 +123,7 @@
     - $cannot ... get ... fluid/water/liquid/anything down/in
     - even water + $pain/burns/cant
     - $urine once + today/day
-    - $urine + dribble/trickle/drops
+    - $urine + dribble/trickle/drops + only/just/barely/hardly/few
     - half/one/only ... glass/cup/sip/mouthful + water/drink/fluid/tea + days/today/yesterday/$all_day
     - water/drinking/fluids + impossible/unbearable/agony
     - not/cant ... face/manage/tolerate/touch ... water/fluid/drink/liquid
@@ -155,6 +168,13 @@
     - cant/not ... stomach liquids/fluids/water/drinks
     - output + dropped/down/low/less
     - $urine + tea ! drink/cup/after
+    - oliguria/anuria/hypovolemia/hypovolaemia
+    - kidney/renal failure/failing
+    - no fluids/liquids/water + $few_days/since/$all_day
+    - given/gave up ... to drink
+    - too ... to take/manage ... sip
+    - $urine so/very little
+    - spoonfuls/teaspoons/mouthfuls of $drink + hours/day
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -211,6 +231,13 @@
     - loose/runny/watery ones + bloody/$blood/red/black
     - =pooing/=pooping + $all_day
     - =runs $all_day ! nose/$eye
+    - profuse/intractable/persistent $diarrhoea
+    - dysentery/enterocolitis
+    - =shitting + $unstoppable/$all_day/$four_times_or_more
+    - =going $four_times_or_more a day ! $urine/walk
+    - =going $four_times_or_more + imodium/loperamide/lomotil/$cancer_drug ! $urine/walk/week
+    - imodium/loperamide/lomotil + still + water/liquid/going
+    - ostomy + water/liquid/pouring
   sources:
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
@@ -245,6 +272,10 @@
     - tan/tanned + $eye + too/also/well
     - skin + $eye + $odd colour/color
     - =gone/=turned/=going simpson/minion
+    - icterus/icteric/=hepatitis ! vaccine/shot/jab/test
+    - liver/hepatic failure/failing
+    - turning/turned orange + $carer_subject/skin/$itchy ! $urine
+    - skin/$eye + highlighter
   sources:
     - 'Mayo Clinic: Tamoxifen side effects. https://www.mayoclinic.org/drugs-supplements/tamoxifen-oral-route/side-effects/drg-20066208'
 
@@ -301,6 +332,13 @@
     - enema/suppository/=laxatives + nothing/useless & $swollen/$distended/$vomit
     - $distended + nothing will/can pass/move/shift/come
     - burp/$vomit + smell/taste + sewage/drains/faeces/$stool
+    - ileus/volvulus/obstipation
+    - fecal/faecal/bowel/stool =impaction
+    - intestine/intestinal/colon/gut + obstruction/obstructed/blockage/blocked/twisted/perforated
+    - =impacted + $vomit/$stool
+    - hernia + stuck/strangulated/purple
+    - weeks + no/without $stool
+    - ascites
   sources:
     - 'Royal Surrey NHS Foundation Trust: Managing the symptoms that affect your eating. https://royalsurrey.nhs.uk/cc-symptoms-and-side-effects'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'

@@ -23,8 +23,8 @@
     - $pain ... breathe/inhale
     - $pain + deep breath
     - =lung/=lungs + $pain
-    - $chest + clammy/sweating
-    - $chest ! $fine/flat/exercise/stretch/skin/scar ! $radiotherapy/tattoo/scan/wall ! nothing wrong ?
+    - $chest + clammy/sweating ! $night/$flush/pool/trickle
+    - $chest ! $fine/flat/exercise/stretch/skin/scar/binder/acne/area ! $radiotherapy/tattoo/wall/$cancer_finding ! nothing wrong ?
     - pressure/crushing/squeezing + $breast/heart/rib
     - $pain + left $arm + jaw/sweat/sweaty/clammy
     - heart + squeezing/stabbing/$tight/pressure
@@ -46,7 +46,8 @@
     - $pain/pressure + behind/under/beneath left $breast + spreading/heavy/dull/crushing/$arm/$sudden
     - rib + caving/crushed/vice/vise/clamp
     - cardiac arrest/pain/event
-    - pleurisy/pleuritic/pericarditis/coronary
+    - pleurisy/pleuritic/pericarditis/tamponade
+    - a/acute coronary
     - heart area/region/side + $pain
     - pressure/crushing/squeezing + into/down + $arm
     - $chest/rib/front + squashed/compressed/crushed ! bra/mammogram/car
@@ -55,6 +56,19 @@
     - heavy/crushing/dull + $pain + both/left $arm + into/down/spreading
     - pressure/tightness + bra line
     - tightness/pressure + when walk/climb/climbing + eases/stops/goes/rest
+    - heart + spasm/cramp/pinch/clench/jab/strained/needle/twinge/seize
+    - =sore/=aching/=painful heart
+    - substernal/retrosternal/precordial/myocardial/myocarditis/stemi/nstemi
+    - $chest + =seized/=locked/=seizing
+    - troponin + high/elevated/raised/positive
+    - nitro/nitroglycerin/gtn + $pain
+    - $pain + =radiating/=radiates/=spreading + $arm/shoulder/jaw ! $lymph_nodes/$armpit
+    - pressure/squeezing/tightness + spreading/=radiating + neck/shoulder/jaw/$arm
+    - around/near heart + not feel
+    - heart + sharp/burning/$pain + feel/felt ! $standalone_symptom/miss/grief/sad
+    - $chest + congestion/constriction/compression/oppression/pinching
+    - $pain/pressure/squeezing/heavy + exertion + $chest/heart
+    - heart + sweating/clammy + sick/nausea/nauseous
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
@@ -81,10 +95,10 @@
     - breathless/breath + resting/sitting/talking/sentence
     - $mouth/face + blue/bluish
     - oxygen/sats + low/dropped/dropping
-    - =drowning ! paperwork/work/bills
+    - =drowning ! paperwork/work/bills/debt/tears
     - embolism
-    - breath/breathe ! $fine/bad/smell/deep/slow/relax/calm/hold/technique ! nothing wrong ! kindness/beauty/beautiful/generosity ! =easy/=easily ?
-    - =lung/=lungs ! $fine/scan/cancer ?
+    - breath/breathe ! $fine/bad/smell/deep/slow/relax/calm/hold/technique ! nothing wrong ! kindness/beauty/beautiful/generosity ! =easy/=easily/easier/finally ?
+    - =lung/=lungs ! $fine/liver/bone/function !! $cancer_finding ?
     - not/need/lack/more air
     - breath + $cannot/catch/catching/cant
     - $cannot ... finish ... sentence ! forget/fog/word
@@ -92,7 +106,7 @@
     - smothered/smothering
     - =air ! fresh/conditioning/fryer/travel/hot/cold/dry/con/freshener/plane/flight ! tyre/=tires ?
     - breathing + not $fine/right
-    - puff + no/out/short
+    - =puff/=puffed + no/out/short
     - throat/airway + blocked/stuck + breath/air
     - oxygen ! $fine/96/97/98/99/100 ?
     - $cannot respire
@@ -124,6 +138,21 @@
     - finger thing/clip/monitor/probe + $number
     - only ... word at time
     - cant expand ... rib/$chest/lungs
+    - respiratory distress/failure/arrest/depression
+    - hypoxia/hypoxic/hypoxemia/hypoxaemia/cyanosis/cyanotic/tachypnea/tachypnoea/pneumothorax/bronchospasm/asphyxia/embolus/emboli
+    - pulmonary oedema/edema
+    - collapsed/punctured lung
+    - pulse ox + $low_saturation/low/dropping
+    - =lung/=lungs + weak/heavier/stiff/struggling/failing
+    - =lung/=lungs + wont/not/cant expand/work/inflate
+    - windpipe/airway + stuck/restricted/obstructed/shrinking
+    - nebuliser/nebulizer/albuterol/ventolin + not/wont work/help
+    - forget/forgot ... to breathe
+    - asthma + $cannot/wheeze
+    - air hunger
+    - $cannot ... full/deep/good breath
+    - breathing + restricted/heavy/strained/=painful/=stops ! exercise/technique
+    - =choked/=choking + woke/wake/food/pill
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
@@ -162,6 +191,8 @@
     - $vomit/sick + maroon/burgundy/soil/grit
     - $vomit/sick + tea leaves
     - rusty/red/pink/brown + stuff/blob/streak/bits + come/comes/came/brought/cough/hack/spat + up/out
+    - hematemesis
+    - phlegm/sputum + rust
   sources:
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
     - 'NHS 111 Wales: Vomiting blood. https://111.wales.nhs.uk/Encyclopaedia/v/article/vomitingblood'
@@ -211,6 +242,8 @@
     - third/fourth/fifth/sixth/seventh/rd/th plaster/bandage/bandaid
     - scar/$wound + pouring/pumping/gushing
     - losing lot/loads from below/down
+    - heavy flow/period + $unstoppable/$dizzy/weeks
+    - =nicked/=cut + hours + still running/going
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
@@ -226,7 +259,7 @@
     - Keep someone with you, and bring your alert card if you have one.
   keywords:
     - sepsis/septic/septicaemia !! none of those/these signs/symptoms
-    - =confused/=confusion ! fog/foggy/forgetful/app/leaflet
+    - =confused/=confusion ! fog/foggy/forgetful/app/leaflet/interpret/statistics/decision/options/advice/information
     - disoriented/disorientated/delirious/delirium/incoherent/hallucinating
     - not making sense
     - =making no sense
@@ -234,7 +267,8 @@
     - not know where/who she/he/i is/am/was
     - not know what day
     - not/cant recognise/recognize me/us/anyone/family/grandchildren/kids/children/people/husband/wife/son/daughter
-    - seeing/hearing things
+    - =seeing/=hearing/=sees/=hears/hallucinate things/stuff/shit
+    - i see/hear things
     - acting/behaving strange/strangely/odd/oddly/weird
     - muddled + $sudden/drowsy/sleepy/$carer_subject
     - mottled/=marbled/ashen
@@ -271,7 +305,7 @@
     - $carer_subject + drifting/nodding off + keeps/mid
     - $carer_subject + not/cant focus/answer/respond
     - $carer_subject + muddled/bewildered/disorientated/glazed/unfocused/loopy/gibberish/nonsense
-    - $carer_subject + thinks/calling/calls + im/me + her/wrong/someone
+    - $carer_subject =thinks/calling/calls im/me ... her/wrong/someone
     - talking to people/someone + not there
     - $carer_subject + grey/gray/waxy/clammy ! hair
     - gone/look/turned grey/gray/waxy ! hair/everything/life/sky/nail/back
@@ -302,7 +336,7 @@
     - zero $urine
     - no/zero/nil/low/little ... output
     - $carer_subject odd/strange/weird/different/worse + $recently
-    - $carer_subject + $worsening
+    - $carer_subject ... $worsening
     - talking double dutch
     - talking/speaking + gobbledygook/riddles/drivel/garbage/crazy/strangely
     - not know/recognise/recognize ... own house/home/family/daughter/son/husband/kitchen/bedroom/street/room/wife
@@ -312,7 +346,7 @@
     - purple/blue/purplish + lacy/lace/net/web/marbling
     - nappy/diaper/pad/catheter + dry/empty + since/$all_day
     - last ... $urine + yesterday/hours
-    - $carer_subject + far/miles away + seems/looks
+    - $carer_subject seems/looks far/miles away
     - $carer_subject + not/cant follow/understand + me/say/saying/anything ! how/feel
     - not know me/us + $carer_subject
     - skin + purple/purplish + pattern/patches/gone ! bruise/$radiotherapy
@@ -348,6 +382,33 @@
     - nobodys/nobody/noone home + $eye/lights
     - $carer_subject + called/calls ... by ... name ! me by my
     - $carer_subject not/cant recognise/recognize ! $oneself
+    - psychosis/psychotic/delusion/delusional/encephalopathy/urosepsis/septicemia/bacteremia/bacteraemia
+    - altered mental/consciousness
+    - lost/losing touch with reality
+    - cant tell whats/what real
+    - personality change + $recently
+    - imaginary/shadow people/figures/animals
+    - =voices + talking/telling/commenting/whispering/head
+    - a voice commenting/whispering
+    - =visions + awake/real/having/strangers
+    - see/saw/hear/heard + spiders/insects/bugs/snakes/worms/people/strangers/children/music/radio + nobody/noone/husband/others ... cant/else
+    - =seeing/=sees snakes/worms/rats/strangers/demons/monsters
+    - $carer_subject + insists/pointing/=sees/=seeing & nobody/noone is there
+    - $carer_subject + believes/=thinks/convinced + spying/poisoning/plotting
+    - $carer_subject + $sudden cant follow/say/work/understand/remember
+    - $carer_subject + not/cant recognise/recognize + relatives/anybody/faces
+    - not know my name
+    - got lost + own street/house/home/neighbourhood/neighborhood
+    - barely/hardly answering/responding
+    - $low_pressure_reading over
+    - $low_pressure_reading & bp/pressure/cuff/$dizzy/faint
+    - $low_pressure_reading & blood pressure
+    - bp/pressure + bottomed/crashed/plummeted
+    - hypotensive/hypotension + clammy/faint/pale/$severe
+    - babbling nonsense
+    - see/=seeing/saw insects/bugs/spiders/strangers/shadows + skin/wall/ceiling/$medicine
+    - keep =seeing cats/children/animals/figures/faces
+    - hear/=hearing + not there/real
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'

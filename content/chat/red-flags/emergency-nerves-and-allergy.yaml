@@ -9,11 +9,12 @@
     - Sit or lie somewhere safe, and do not drive.
   keywords:
     - =stroke/tia
-    - face/$mouth/smile/$eye + droop/droopy/dropped/lopsided/wonky/crooked/sagging/twisted/uneven/fallen
+    - face/facial/$mouth/smile/$eye + droop/droopy/=dropped/=dropping/lopsided/wonky/crooked/sagging/twisted/uneven/fallen
+    - face/facial/mouth/smile/lip/eyelid =drop/=drops
     - slur/slurred/slurring/garbled
     - speech + funny/strange/weird/jumbled/muddled/odd/gone/wrong/slow/trouble
     - words ... jumbled/wrong/muddled ! fog/sometimes
-    - $cannot speak/talk ! about/anyone/english/husband/family/nurse/doctor/friends
+    - $cannot speak/talk ! about/anyone/english/husband/family/nurse/doctor/friends/concentrate/people
     - cant get words out
     - words wont/not come/coming out
     - $one_side + $weak/droop/dead
@@ -23,10 +24,12 @@
     - $sudden + $weak/$numb
     - $sudden + cant lift/move/grip/raise/use
     - $arm/=hand =gone/=went $weak/dead
+    - $arm/=hand/$leg + $sudden + =gone/=went dead
     - =one/left/right $arm/=hand/$leg $weak/dead
     - $headache + $severe/$sudden/thunderclap
-    - $headache + stiff neck
-    - $headache + $vomit/blurred/blurry/flashing
+    - $headache & $stiff neck
+    - $headache & neck $stiff
+    - $headache + $vomit/blurred/blurry/=flashing
     - double vision
     - seeing double
     - lost/losing/loss ... sight/vision/eyesight
@@ -42,7 +45,7 @@
     - $cannot ... form/say/understand words
     - talking $odd
     - $sudden + unsteady/clumsy/staggering/dizzy
-    - keep falling/toppling/veering ! asleep/out/off/hair
+    - keep/kept falling/toppling/veering ! asleep/out/off/hair
     - cant move ... $arm/=hand/face ! $surgery/shoulder/$stiff
     - $arm/=hand wont/not move/work/respond ! $surgery/shoulder
     - head + explode/burst
@@ -115,9 +118,9 @@
     - light/lights + $pain/bear/stand/bright & neck $stiff
     - running/runs/dribbling/falls out + corner/side of mouth
     - left/right/one half/side + disappeared/vanished/missing/blank ! hair/eyebrow/$breast
-    - bp/pressure + 180/185/190/195/200/205/210/220/230
+    - bp/pressure/systolic/cuff + $high_systolic
     - light/lights + $pain/bear/stand/bright & $stiff neck
-    - blood pressure + 180/185/190/195/200/205/210/220/230
+    - blood pressure + $high_systolic
     - left/right/=one =hand/$arm + wont/cant & words/speech + slow/thick/$odd/mushy
     - half of everything + missing/gone/blank/dark
     - two of everything ! pack/buy/bought/need
@@ -128,6 +131,61 @@
     - $headache & wake/woke/morning & $vomit
     - neither $eye will/can/works
     - vision + $headache ! vision $fine
+    - hemiparesis/hemiplegia/diplopia/dysarthria/ataxia/cva/aneurysm/hemianopia/amaurosis/papilledema/papilloedema/ministroke
+    - transient ischemic/ischaemic
+    - facial $numb/$weak/palsy/paralysis
+    - brain bleed/swelling
+    - =blindness
+    - vision/sight/eyesight + loss/vanished/disappeared/dimming/faded/failing/dropped/split/darkness
+    - vision/sight cutting/cuts out
+    - no vision/sight/eyesight ! problem/change/issue/trouble
+    - impaired/diminished/reduced/blurred/blurry/poor vision/sight + =one/left/right $eye
+    - field of view/vision + shrunk/narrow/missing
+    - visual field/loss
+    - =blind =spot/=spots + new/vision/$eye/temporary
+    - blank/dark/black patch/veil/curtain + vision/see/look/=flashes
+    - im/shes/hes =blind
+    - retina/retinal + detached/detachment/tear/torn/=flashes/floaters
+    - $eye =flashes
+    - =flashes + floaters/lightning/light/corner ! hot
+    - half/part + what/room/faces/page/screen + missing/disappears/vanished
+    - cant see + $one_side/=hand/fingers/screen
+    - unequal/uneven pupils
+    - lost/loss/no ... balance/coordination + $recently/completely/$dizzy
+    - falling to $one_side
+    - lose/lost/losing feeling + whole/=one/left/right side ! $surgery/scar/$armpit
+    - whole side + wont/not work/move
+    - $arm/=hand stopped working
+    - $arm/=hand/$leg + flaccid
+    - cant read/write or speak/talk
+    - words wont/not come + $weak/$arm/face
+    - =arm + =leg + heavy/$weak/$numb + $recently/left/right
+    - cant grip with left/right/=one
+    - $headache + for/past/last ... $few_days/weeks/days + nothing/not/wont/never/=constant
+    - $headache + nothing helps/touches/works
+    - $headache + never ... away
+    - explosive/splitting/intense/great/sharp $pain + head/skull/temple
+    - pressure in head/skull + waking/unsteady/$vomit/$worsening
+    - $high_pressure_reading ! $weight_unit/mg/dose/weight
+    - hypertensive/hypertension + crisis/emergency/urgency/malignant
+    - blood pressure + dangerously/critically/=severely/extremely/sky/very/super high/elevated/low
+    - bp + dangerously/critically/=severely/extremely/sky/very/super high/elevated/low
+    - blood pressure + through the roof
+    - bp/pressure + through the roof
+    - blood pressure + high + blurred/blurry
+    - diastolic/bottom + 120/125/130/135/140 + number/stuck/pressure/bp
+    - slurry speech/words
+    - stutter/stammer + $sudden/new
+    - $one_side + paralysis/tingling + body
+    - bells palsy
+    - brain/cerebral haemorrhage/hemorrhage/oedema/edema
+    - =weak =arm ! $surgery/exercise/$lymph_nodes
+    - $eye stopped seeing/working
+    - only see/make ... light/shapes/shadows ! of
+    - $eye + halos/cobwebs
+    - intense/$severe + $pain behind ... $eye
+    - =worsening $headache
+    - gaze + stuck/fixed/deviated
   sources:
     - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'
     - 'American College of Cardiology: Stroke, signs and symptoms. https://www.cardiosmart.org/topics/stroke/signs-and-symptoms'
@@ -143,7 +201,7 @@
     - If a drip is running, call the nurse at once.
   keywords:
     - anaphylaxis/anaphylactic/epipen
-    - allergic reaction ! prevent/if/risk/about
+    - allergic reaction ! $prevention/if/about/reduce/petrified/terrified
     - lip/tongue/throat + $swollen/puffy/puffing/huge
     - face + $swollen ! $steroid
     - throat + closing/$tight/narrowing/constricted/blocked
@@ -155,7 +213,7 @@
     - $eye + $swollen + shut
     - face + blown/ballooned/puffed
     - $mouth + swelling up
-    - reaction + now/think/bad/just ! skin/$radiotherapy/$afraid
+    - reaction + now/think/bad/just ! skin/$radiotherapy/$afraid !! people/everyone/=reactions
     - face/lip/tongue + blew/blowing/doubled/massive
     - tongue/throat/lip + $itchy/$numb + after ... infusion/drip/injection/antibiotic/eating
     - whistling + breath/$chest
@@ -179,6 +237,14 @@
     - $rash + racing/spreading & $dizzy/faint
     - $throat/tongue + $itchy/$odd & $swollen/hives/$itchy
     - mouth + $swollen ! ulcer/gum
+    - facial + $swollen ! $steroid
+    - allergy + attack/$severe
+    - =having hypersensitivity/infusion reaction ! $afraid
+    - hypersensitivity reaction ! $prevention/if/about/what
+    - $eye + slits
+    - $swollen + moving/spreading + neck/$throat
+    - anaphylactoid/laryngospasm
+    - $throat + swelled/constriction/spasm/locking
   sources:
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'
 
@@ -192,13 +258,14 @@
     - Say that you have had breast cancer and are worried about your spinal cord.
     - Do not wait until morning.
   keywords:
-    - cord compression
+    - cord compression/compressed
+    - spinal cord + compression/compressed/pressing/pressure/squeezed
     - mscc/cauda
-    - $leg + $weak/buckling/jelly/dragging
+    - $leg/limbs + $weak/buckling/jelly/dragging
     - $leg/knees ... give/gave/giving way/out
     - $leg wont/not ... work/move/hold/support/carry
-    - cant/hardly/barely walk/stand ! far/long/smell/smells/heat/taste
-    - trouble/difficulty/struggling walking/standing
+    - cant/hardly/barely walk/stand ! far/long/smell/smells/heat/taste/$food/coffee/=sitting ! stand how/seeing/watching/looking/wearing/people/anyone ! stand =to
+    - trouble/difficulty/struggling walking/standing ! =sitting/kneeling
     - cant move/feel ... $leg
     - both/my/her/his =legs $numb/dead
     - lost/losing/loss/no/cant ... control + bladder/$stool/$urine
@@ -217,7 +284,9 @@
     - $leg + gone/went from under
     - $leg + not ... mine/belong
     - dragging ... foot
-    - foot + drop/dragging/slapping
+    - foot + dragging/slapping
+    - foot ... drop
+    - drop foot
     - accident + bowel/bladder/$urine/$stool
     - not/cant feel/tell/know/realise/notice + $urine/$stool/wipe
     - $urine/$stool + without ... knowing/warning/realising/noticing/feeling
@@ -267,7 +336,7 @@
     - $leg stopped/quit working/moving
     - =walking/gait + $odd/wobbly/unsteady + $recently ! feet
     - furniture/walls/frame + walk + $recently
-    - $numb + wipe/wiping
+    - $numb + =wipe/=wiping
     - not realise/realize/know/notice/feel ... been/gone/went to $toilet
     - =feet/$leg + dead/$numb + climbing/rising
     - $stool/$urine + never/not felt it
@@ -277,6 +346,13 @@
     - $numb + where ... sit
     - lift $leg + with my =hands
     - neither $leg/foot will/can/works/moves/holds
+    - paraplegia/paraparesis/myelopathy/quadriplegia
+    - lost/losing/no/loss bladder/bowel control
+    - loss of bladder or/and bowel
+    - $numb + rear end
+    - toes wont/not/cant lift
+    - cant start ... stream
+    - saddle anesthesia/anaesthesia
   sources:
     - 'Macmillan Cancer Support: Metastatic spinal cord compression. https://macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/metastatic-spinal-cord-compression'
     - 'Royal National Orthopaedic Hospital: MSCC patient information. https://www.rnoh.nhs.uk/services/spinal-surgical-unit/metastatic-spinal-cord-compression/mscc-patient-information'
@@ -304,10 +380,12 @@
     - =seizing/=seized ! up/$joint/shoulder/$back
     - bit/bitten tongue + lost/woke/floor/minutes/remember
     - lost ... minutes + remember/blank/staring
-    - twitching/jerking/shaking/thrashing + unresponsive/$floor/foaming/rigid/eyes
+    - twitching/jerking/shaking/thrashing + unresponsive/$floor/foaming/rigid
+    - =twitched/jerking/shaking/thrashing + =eyes
     - staring + blank/blankly/space + $carer_subject
     - kind/sort of =fit
-    - convulse/convulsed/spasming + body/$carer_subject
+    - convulse/convulsed/=spasming + body/$carer_subject
+    - whole/entire/full body spasm
     - thrashing/flailing/jerking + $arm/$leg/limbs/$carer_subject ! night/sleep
     - shook/shaking all over + minutes/$carer_subject
     - rigid/stiff as a board + $carer_subject
@@ -336,6 +414,12 @@
     - $carer_subject saw/says/said/found ... $jerking
     - stare/stared/staring + $jerking/$shaking
     - =fit/=fits last night/week
+    - status epilepticus
+    - =fitting + $floor
+    - back to back =fits
+    - $arm/$leg + $jerking + $unstoppable
+    - losing/lost awareness
+    - tonic/focal/absence/myoclonic =fit/episode/attack
   sources:
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
 
@@ -400,6 +484,7 @@
     - =slumped over/forward
     - everything/it/vision =went fuzzy/dim/swimmy/sparkly + dropped/down/=fell
     - i/she/he =dropped like
+    - =dropped like stone/rock/sack ! count/level/weight/marker/mood/energy
     - =went out like a light ! sleep/slept/bed/pillow/night
     - =came to/round/around + people/paramedics/crowd/strangers
     - $carer_subject + =flopped/=crumpled/=dropped + white/pale/grey/limp/down
@@ -430,6 +515,23 @@
     - not remember & on $floor
     - wont/not respond/responding to me/us/voice/name ! app/text/email/message/nurse/team/clinic
     - like im =going under ! anaesthetic/knife
+    - comatose/coma/stupor/obtunded/semiconscious/presyncope/syncopal ! food/tv/netflix
+    - semi conscious
+    - no consciousness/=pulse/heartbeat
+    - doing/giving/needed/started/performing cpr ! class/course/training
+    - $cannot arouse/woken ! up in morning ! sex/libido/=aroused
+    - =went/=gone limp ! hair
+    - wont/not come round/around ! visit/friend/family/idea
+    - $dizzy + fall/fell/ended ... down/over/$floor
+    - lethargic/drowsy + not responding
+    - everythings black
+    - losing/lost chunks of time
+    - vasovagal
+    - =faintness
+    - =blacking/=blackouts
+    - near faint/=fainting/syncope
+    - very/extremely drowsy + $cannot ! sleep/work/drive/concentrate
+    - $carer_subject + eyes open + not tracking/speaking/responding
   sources:
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
     - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'

@@ -10,5 +10,16 @@
     - Tell your team what has changed, when it started and when you last had treatment.
   keywords:
     - something =seriously/=badly/=terribly wrong
+    - =poisoning ! feel/like/chemo/body/myself/me
+    - =poisoned + been/by/think/accidentally ! feel/like/chemo
+    - swallowed/drank/drunk/ingested/ingestion/ate/gulp/sipped/consumed/chewed/inhaled + $poison
+    - carbon monoxide
+    - smoke inhalation
+    - chlorine/toxic gas/fumes
+    - hypercalcemia/hypercalcaemia/hyponatremia/hyponatraemia
+    - adrenal crisis
+    - serotonin/lysis syndrome
+    - glue/superglue + $eye ! lash/eyelash/=glued
+    - $poison in mouth
   sources:
     - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'

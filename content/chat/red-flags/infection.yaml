@@ -19,7 +19,7 @@
     - =boiling/roasting + shiver/ill/unwell/chemo
     - thermometer + high/red
     - thermometer !! $normal_reading ! $fine/buy/which/best ?
-    - $carer_subject + burning/=boiling/roasting ! $flush/$urine/$hands_or_feet/mouth
+    - $carer_subject + burning/=boiling/roasting ! $flush/$urine/$hands_or_feet/mouth/$belly/sensation
     - body + $hot/burning + ache/cold/weak/trembling
     - $hot + shaky/clammy/achy + chemo
     - on fire + forehead/head/skin/body + ache/shiver/ill/chemo
@@ -40,6 +40,8 @@
     - =cooking/roasting/baking from inside + $pain/$unwell
     - =got/=has/=have a $temperature ! $normal_reading/thought/case/chart/check
     - $temperature + anything but $fine
+    - spike to/at 38/39/40/100/101/102/103/104/105 ! sugar/pulse/marker/rate
+    - hyperthermia/pyrexial/hyperpyrexia
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
@@ -82,7 +84,7 @@
     - the =shakes
     - =shaking/shaky/trembling + cold/freezing/hot/sweating/blanket/duvet
     - =shaking all over
-    - hot and/then cold
+    - hot and/then cold !! cold =flashes/=flushes
     - cold and/then hot
     - cant get/stay warm
     - cant warm up
@@ -149,6 +151,11 @@
     - $cold + hit by bus/truck
     - feel/felt like ... flu ! can/may/might feel
     - $shaking & $line + =flushed/=flushing
+    - =shaking so hard/much/badly
+    - deathly/violently/gravely/critically =ill/sick
+    - sicker + hour/minute/day
+    - =chilled + $weak/achy/$low_immunity
+    - have/got/having/bad =shakes ! protein/milk/meal/nutrition/breakfast/lunch
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -170,7 +177,7 @@
     - sore throat ! $radiotherapy
     - throat $pain ! $radiotherapy/swallow
     - $urine + burn/sting/$pain/cloudy/smelly/razor
-    - uti/cystitis/abscess/tonsillitis/pneumonia/shingles/chickenpox
+    - uti/cystitis/abscess/=tonsillitis/pneumonia/shingles/chickenpox ! years ago
     - pus
     - positive + covid
     - got/have/caught covid
@@ -181,7 +188,7 @@
     - throat + white/razor
     - earache
     - ear + $pain
-    - tonsil
+    - tonsil ! removed/stone/cancer/out/canker
     - got/have/caught a cold + i/ive/im + chemo
     - $urine + knives/needles/acid/scalding/murky/foul/fishy ! pins
     - green/yellow + snot/catarrh/gunk ! $eye
@@ -199,13 +206,13 @@
     - $skin_break + $red + $hot ! $radiotherapy
     - $skin_break + $oozing/throbbing/festering/=septic ! smell
     - $skin_break + not/wont heal
-    - whitlow/paronychia/carbuncle/impetigo/sinusitis/strep/mrsa/conjunctivitis
+    - whitlow/paronychia/carbuncle/impetigo/=sinusitis/strep/mrsa/=conjunctivitis/pyelonephritis/meningitis/osteomyelitis/erysipelas/staph/dysuria
     - sinus/sinuses + $pain/green/yellow
     - $swollen/lump + $pain + back passage
     - $swollen/lump + $pain + anus/bum/bottom/rectum
     - got/have/caught/streaming/stinking a/heavy =cold & $low_immunity ! $relative/husband
     - covid test + positive/lines
-    - tested positive ! gene/brca/receptor/her/pregnancy/node
+    - tested positive ! gene/brca/receptor/her/pregnancy/node !! recovered/antibodies/negative/mutation
     - $skin_break + full/filled + yellow/green/white
     - $eye + glued/gummed/stuck/crusted + green/yellow
     - glands up/$swollen + swallow/throat
@@ -213,6 +220,21 @@
     - =sore on + smell/$oozing ! $mouth
     - swallowing razor/glass/knives
     - =boil/=boils under/on/in/near $body_part/groin/bum/bottom
+    - got/have/caught coronavirus/corona/rsv/norovirus
+    - pink eye
+    - c diff
+    - dipstick + positive/nitrites
+    - pustules + $red/$swollen
+    - toenail/fingernail/heel + smelly/seeping/oozing
+    - stepped/stood/trod on nail/glass/needle
+    - stepped/stood/trod on rusty
+    - $skin_break + not ... better + antibiotic/weeks
+    - ulcer/=sore/scab + =draining
+    - =sore not/wont heal
+    - injection site + $hot + hard/$oozing
+    - $vagina + $swollen + $red + $pain
+    - $pain in throat ! $radiotherapy/swallow
+    - $swollen + $pain + finger + cant move/bend
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'University Hospitals Birmingham NHS Foundation Trust: Acute Oncology Service. https://www.uhb.nhs.uk/services/cancer/patients-and-visitors/acute-oncology-service-aos'
@@ -236,7 +258,7 @@
     - $breast/$armpit + $red/$hot ! $rash !! $radiotherapy
     - $arm/$breast/$armpit/=hand/skin + $red + $hot + $swollen
     - $breast/$armpit + pus/oozing/=infected
-    - cellulitis/mastitis
+    - cellulitis/mastitis/lymphangitis
     - red streak/=line/=lines/track/stripe/trail
     - $red + spreading/creeping/tracking
     - $breast + $swollen + $sudden/quickly/rapidly
@@ -256,7 +278,7 @@
     - $breast/$armpit + bright pink !! $radiotherapy
     - chemo/drip/infusion/drug + leak/leaked/leaking + skin/$arm/=hand/vein
     - extravasation
-    - bit/bitten/bite/scratched/stung/cut/burnt + lymphoedema/lymphedema ! avoid/if/prevent
+    - bit/bitten/bite/scratched/stung/cut/burnt + lymphoedema/lymphedema ! avoid/if/prevent ! a/wee/little bit
     - mastectomy/lumpectomy/operated/surgery side + $red/$hot/=boiling/$oozing
     - $wound/$line/scar/$breast + =boiling/roasting/scalding/=radiating
     - $red + past/beyond/outside ... line/mark/outline
@@ -268,6 +290,16 @@
     - $swollen/stinging/burning + where ... drip/cannula/needle was
     - scar + puffy/$swollen + burning/throbbing
     - $wound/$line + wont/not stay dry
+    - wound/incision/port/picc/=line/site infection ! $prevention/about
+    - foul/smelly/purulent drainage
+    - graft/navel/flap + rotten/$oozing
+    - belly button + $oozing
+    - $radiotherapy + odor/odour/pus + weeping/crust/yellow
+    - $red + crept
+    - $breast + $sudden + huge/pale/cool/cold
+    - $breast + doubled in size
+    - $skin_break + infection/swelling up
+    - $skin_break + $swollen + $pain/$red
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
@@ -319,6 +351,16 @@
     - $line/=drain/stitch ... came/come/coming out ! when do/does/will/can ! =come/=coming out tomorrow/next/soon ! at clinic !! neat/healed/healing/happy/relief/hooray ! finally !! clean and dry ! out last month/year
     - skin + expander/implant + black/dusky
     - $wound not/wont hold
+    - necrotic/necrosis/gangrene/dehisced ! fat/jaw/tumor/tumour/comedo
+    - skin + =dying
+    - expander + exposed/showing/poking
+    - hole/opening/tunnel + deeper/deep/junction/scab/scabby ! carpal/dark/black/depression/sad/breath
+    - hole in $breast/$arm/$leg
+    - $wound wont/not stay closed/shut
+    - skin + wont/not close
+    - stitch + =drain + broke/snapped
+    - open =sore/ulcer/=cut/gash ! $mouth
+    - $skin_break + reopened/gaping
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'

@@ -9,7 +9,8 @@
     - Call the emergency services if you are breathless at rest or have chest pain.
   keywords:
     - cough/coughing ! leak/leaking/sneeze
-    - breathless/breathlessness/dyspnoea/dyspnea/=winded/=sob
+    - breathless/breathlessness/dyspnoea/dyspnea/=winded
+    - =sob !! cry/tears/sad !! and/to/i/just =sob
     - short/shortness/out/shorter breath
     - breath short
     - =puffed ! up/face/$eye
@@ -38,6 +39,10 @@
     - dry/new/tickly bark/hack
     - =pant + stairs/walk/hill
     - cant ... stairs + without sitting/stopping/resting
+    - pleural effusion ! resolved/gone
+    - interstitial lung
+    - chest cold/congestion/congested
+    - crackling/crackles/rattling + exhale/inhale/breathe
   sources:
     - 'US Food and Drug Administration: FDA warns about rare but severe lung inflammation. https://www.fda.gov/drugs/fda-warns-about-rare-severe-lung-inflammation-ibrance-kisqali-and-verzenio-breast-cancer'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -53,11 +58,11 @@
     - Take off rings or anything tight.
     - Call the emergency services if you become breathless or have chest pain.
   keywords:
-    - dvt/thrombosis/clot !! none of those/these signs/symptoms
+    - dvt/thrombosis/thrombus/thrombophlebitis/phlebitis/thromboembolism/vte/clot !! none of those/these signs/symptoms
     - calf + $swollen/$hot/$red/hard/$tight/bigger
     - calf + $pain ! cramp
     - $leg + $swollen
-    - =leg/thigh/shin + $hot/$red/bigger/puffy ! $rash/dots/specks
+    - =leg/thigh/shin + $hot/$red/bigger/puffy ! $rash/dots/specks/dry
     - =one/left/right =leg/=thigh + $pain ! cramp
     - behind/back ... knee + $pain
     - =one/left/right =ankle/=foot + $swollen/bigger/puffy
@@ -66,7 +71,7 @@
     - $arm/$leg + blue/purple/discoloured ! bruise
     - neck + $swollen + $line/$arm/vein
     - calf ! $fine/stretch/exercise/raise ?
-    - =one/left/right =leg ! $fine/stand/exercise ?
+    - =one/left/right =leg ! $fine/stand/exercise/cramp ?
     - =one $arm/=hand + $swollen/bigger/$hot ! $lymph_nodes
     - vein + hard/$red/$swollen/bulging
     - $leg + bigger/larger/fatter/thicker/huge
@@ -90,6 +95,13 @@
     - sock/shoe/boot + cutting/digging/$tight + just/only ... left/right/=one
     - $leg + $tight + just/only/on =one
     - =one ankle/knee + vanished/disappeared
+    - lower =leg + $pain ! muscle/joint/knee
+    - =foot/=leg/=arm + $cold + pale/white/blue
+    - =foot $swollen
+    - whole/entire =hand + $swollen/$red ! $lymph_nodes
+    - $leg/$arm + warm to touch
+    - svc/svco ! $line/tip
+    - vena cava + obstruction/syndrome
   sources:
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
@@ -104,7 +116,7 @@
     - Tell them about every medicine you are on.
     - Call the emergency services if it is heavy or you feel faint.
   keywords:
-    - $blood ! easily/donate/period/brush/iron/$vagina ! low =blood ! =blood $fine
+    - $blood ! easily/donate/period/brush/iron/$vagina ! low =blood ! =blood $fine ! =blood vessel/lab/marker/circulation/supply/iron/oestrogen/estrogen/cancer
     - =bleeding/=bled ! easily/brush/$vagina
     - nosebleed
     - bloody $stool/$urine/nose/$diarrhoea/discharge
@@ -127,7 +139,8 @@
     - freckles/dots + red/purple
     - $urine + red wine
     - $urine + brown/rusty/clots
-    - $stool + coffee/ink/coal/charcoal
+    - $stool + ink/coal/charcoal
+    - $stool + like coffee
     - gums + oozing/pouring
     - $stool + dark red
     - $urine + ribena/rust/crimson/coke
@@ -141,6 +154,15 @@
     - $stool + dark + metallic/smell/coffee
     - hematuria/haematuria/melena/melaena/epistaxis/hematochezia
     - pillow/sheets/bowl/pan was/is/were/went/full red/crimson
+    - non blanching
+    - bruise larger/bigger/growing/expanding ! $surgery
+    - purple/blue patch/marks + appeared/appearing ! $surgery/$needle_site
+    - bruise + no idea/clue
+    - gums + seeping
+    - $toilet + black + sticky/tarry
+    - rectal/gi/gastrointestinal/internal bleed
+    - thrombocytopenia/platelets + =spots/dots
+    - bruise + easily + $sudden
   sources:
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -192,6 +214,19 @@
     - $heart + out of rhythm/sync
     - =flutters/=fluttering + $dizzy/faint
     - $heart + like machine gun
+    - svt/pvcs/tachy/tachycardic/bradycardic/dysrhythmia ! $prevention/about
+    - atrial flutter
+    - a fib
+    - heart failure ! $prevention/about/$afraid
+    - chf ! $prevention/about
+    - cardiomyopathy ! $prevention/about/common
+    - defibrillator + shocked/fired
+    - $heart + slamming/wonky/=acting/speed/sped
+    - $heart + shot/jumped/stuck + $fast_pulse
+    - $heart + =races/=raced/palpitating/elevated/increased/accelerated/abnormal/irregularity ! exercise/$prevention
+    - long/prolonged qt
+    - qt prolongation
+    - ankle/=feet/$leg + oedema/edema ! mild
   sources:
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
     - 'Macmillan Cancer Support: Effects on the heart. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/effects-on-the-heart.html'

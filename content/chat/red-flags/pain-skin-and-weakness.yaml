@@ -14,7 +14,7 @@
     - spine + $pain
     - band/belt + around/round + rib/middle/body/waist/trunk/$belly
     - $pain + wrap/wrapping + rib/=back/front
-    - $back + $pain/backache + weeks/lying/lie/cough/sneeze/rib/chest/$leg/mets
+    - $back + $pain/backache + weeks/lying/lie/cough/sneeze/rib/chest/$leg/mets ! joint/muscle
     - $back + killing me
     - $pain + between shoulder blades
     - neck $pain + $severe/worse/new/night/$numb
@@ -34,6 +34,14 @@
     - like ... corset/girdle + round/around/rib
     - $back + $pain & =feet/$leg + clumsy/fizzing/unsteady/dragging
     - $back & =nights worst/worse
+    - $back + $pain + debilitating/increasing/persistent/consistent/chronic/stabbing/shooting/sharp/spread/ramping/crying ! joint/muscle
+    - lower/upper/mid/middle ... =back + $pain !! joint/muscle/$stiff/$growth_factor/$cancer_drug/$flush/mild/better/gardening/sitting/exercise/usual/bone
+    - lumbar/thoracic/sacral/tailbone + $pain ! puncture
+    - $back + spasm + major/$severe
+    - crack/pop/snap + vertebra/spine
+    - compression/vertebral fracture
+    - =back pain/ache + debilitating/increasing/persistent/consistent/stabbing/shooting/sharp/$vomit ! joint/muscle
+    - bad =back pain ! joint/muscle
   sources:
     - 'Macmillan Cancer Support: Metastatic spinal cord compression. https://macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/metastatic-spinal-cord-compression'
     - 'Royal National Orthopaedic Hospital: MSCC patient information. https://www.rnoh.nhs.uk/services/spinal-surgical-unit/metastatic-spinal-cord-compression/mscc-patient-information'
@@ -50,14 +58,14 @@
   keywords:
     - blister/blistering/blistered ! shoe/pack/trainers/sandals/=boots
     - skin + peeling/coming/sloughing off ! $hands_or_feet
-    - $rash + spreading/everywhere/$severe/peeling/painful/raw
-    - $rash/peeling + all over
+    - $rash + spreading/everywhere/$severe/peeling/painful/raw ! acne/pimple/=extremely
+    - $rash/peeling + all over ! acne/pimple
     - $rash + whole/entire body
     - $rash & $immunotherapy
     - stevens johnson
     - $rash + $mouth + ulcer/=sores
     - skin + raw/broken/weeping/open ! $hands_or_feet
-    - $rash + covering/covered/worse
+    - $rash + covering/covered/worse ! acne/pimple
     - head to toe + $rash
     - skin + bubbling/bubbles/bubbled
     - skin + coming/come/sliding/falling/lifting away/off ! $hands_or_feet
@@ -66,7 +74,7 @@
     - $rash + fast/quickly/rapidly
     - $rash + water/liquid + in/filled/full ! shower/bath/pool
     - $rash + joined/merged/joining/merging
-    - $rash + $widespread/$worsening
+    - $rash + $widespread/$worsening ! acne/pimple
     - $rash + angry/furious/livid/burning/purple ! $radiotherapy
     - $rash + $arm + $leg + face/$chest/$belly/=back/neck/trunk
     - whole/entire body + $red
@@ -77,6 +85,14 @@
     - $rash + moving/travelling/climbing/extending
     - =sores/ulcer + $eye/$mouth & $rash
     - skin peeling + $widespread
+    - sjs/vesicular/erythroderma/pemphigoid
+    - toxic epidermal
+    - moist desquamation
+    - $rash + racing
+    - $red/$rash + from neck/head to
+    - $rash & skin =painful/=hurts !! $radiotherapy
+    - $rash =going up $arm/$leg
+    - skin =came/hanging off
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
@@ -120,6 +136,11 @@
     - blood sugar/glucose + $high_glucose ! days/years
     - blood sugar/glucose + very/really/extremely/sky/dangerously high
     - cant put ... water/bottle/glass down
+    - polydipsia/dka
+    - hyperglycemia/hyperglycaemia/hypoglycemia/hypoglycaemia + $severe/uncontrolled
+    - dexcom/libre/glucometer/cgm + $high_glucose ! years/days
+    - finger stick/prick + $high_glucose
+    - sugar/glucose + over/above $high_glucose
   sources:
     - 'The Breast: A multidisciplinary approach to optimizing care of patients treated with alpelisib. https://pmc.ncbi.nlm.nih.gov/articles/PMC8749445'
 
@@ -137,12 +158,12 @@
     - $severe weakness
     - $weak + $cannot ... stand/up/lift/move
     - cant get out of bed ! mood/depressed/sad/motivation/stiff
-    - cant get up ! stairs/morning
+    - cant get up ! stairs/morning/=sitting/nerve
     - cant lift/raise head
     - $headache/$weak & $immunotherapy
     - $tired + $severe/extremely & $immunotherapy
     - no strength + stand/walk/up/lift
-    - cant/barely/hardly move ! $arm/shoulder/$stiff/$joint/appointment
+    - cant/barely/hardly move ! $arm/shoulder/$stiff/$joint/appointment/=sitting/stationary
     - not ... out of bed + days/since
     - weak as kitten
     - $cannot lift head
@@ -176,6 +197,15 @@
     - too heavy/weak/$tired to lift/hold ... spoon/fork/cup/head
     - stuck on $floor
     - need/needs =carrying
+    - profound/such/overwhelming/total weakness
+    - muscles =failing
+    - not ... strength to get/stand/sit
+    - cant hold/raise ... spoon/fork/=arms + stand/feed
+    - cant get off couch/sofa/$toilet + $pain/$weak
+    - has/have/had to carry me/her/him
+    - haemoglobin/hemoglobin/hgb + cant cross/walk/stand
+    - myasthenia/prostration/rhabdomyolysis
+    - not ate/eaten in/for $number/three/four/five =days
   sources:
     - 'Society for Immunotherapy of Cancer: Side effects. https://www.sitcancer.org/connectedold/p/patient/resources/side-effects'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
@@ -190,7 +220,9 @@
     - Tell them where it hurts, when it began and what you have had for it.
     - Call the emergency services if you hit your head or cannot get up.
   keywords:
-    - $pain + =severe/excruciating/unbearable/agonising/agonizing/extreme/worst/screaming/uncontrolled
+    - $pain + excruciating/excruciatingly/unbearable/intolerable/agonising/agonizing/screaming/uncontrolled/unimaginable/indescribable
+    - =severe/extreme/worst + $pain ! joint/muscle/arthritis/=fingers/thumb/=hands/=wrists/=knees/=feet/heel/=sores/$tired/nausea/$itchy/sex/less
+    - $pain + =severe/extreme/worst + $sudden/$recently/new/$swollen
     - in agony
     - doubled/doubling over/up + $pain
     - $belly + $severe/$sudden/sharp + $pain/cramp
@@ -201,23 +233,25 @@
     - =fell/fallen/slipped + $pain/stairs/floor/shower/hip ! hair/nail
     - broken/broke/fractured ... $arm/$leg/hip/wrist/rib/bone/ankle
     - need/call ambulance
-    - this/its/is/medical emergency
+    - this/its/is/medical =emergency
     - $pain + 8/9/10/eight/nine/ten out of 10/ten
     - $pain + 8/9/10 10
     - $pain + nothing helps/helping/touches/touching/works
     - $pain + not touching/controlled
     - crying/screaming/writhing with/in $pain
-    - cant bear/stand/take ... $pain
+    - cant bear/stand/take ... $pain ! take $medicine
     - so much $pain
     - 999/911/ambulance/=emergency ! number/contact/if ?
     - cant/not put/bear weight on
     - slipped/tripped/=fell + ice/kerb/curb/bath/pavement/landed
     - heard ... crack/snap
     - $pain + cant move/stand/walk + $sudden/hip
-    - $pain + =terrible/horrendous/horrific + $belly/side/rib/hip/bone
+    - $pain + =terrible/horrendous/horrific + $belly/side/rib/=hip
+    - $pain is horrendous/horrific ! joint/muscle
     - =tumbled/=toppled ! dryer
     - a tumble ! dryer
-    - $pain + cant bear/cope/breathe/think/speak
+    - $pain + cant bear/cope/breathe/speak
+    - $pain ... cant think
     - $pain + off the scale/charts
     - $pain + through the roof
     - curled/rolling/writhing/howling/sobbing + $pain
@@ -234,8 +268,8 @@
     - agony in
     - $arm/$leg/wrist/ankle + bent/deformed/angle + wrong/funny/odd/tripped/=fell
     - $carer_subject =fell/=fallen ! asleep/pregnant/behind
-    - ive/i =fell/=fallen ! asleep/pregnant/behind/for/into/love
-    - scalded/burnt/burned/injured + badly/$severe ! $radiotherapy/$mouth/$food
+    - ive/i =fell/=fallen ! asleep/pregnant/behind/for/into/love/apart/pieces
+    - scalded/burnt/=burn/=burns/=burned/injured/injury + badly/$severe/deep/serious ! $radiotherapy/$mouth/$food
     - $pain + has/had/brought me on/to knees/floor
     - =fell/=fallen off ... stool/chair/bed/bike/ladder/step/horse
     - rib/$arm/$leg/hip/wrist/ankle/bone/foot + broken/fractured/snapped ! skin/nail/out/sleep/vein/$afraid
@@ -249,6 +283,84 @@
     - $pain + on all fours
     - =fell/=fallen twice/again ! hair/nail/asleep/weight/count/level
     - $belly + $pain + like labour/labor/childbirth/contractions
+    - concussion/concussed/whiplash/laceration/gash/dislocated/dislocation/impaled/=severed/mauled/electrocuted/frostbite ! like/feel
+    - appendicitis/=pancreatitis/=peritonitis/cholecystitis/=diverticulitis
+    - appendix/gallbladder/spleen/bowel + burst/ruptured/attack/perforated
+    - acute abdomen/abdominal
+    - head/brain/$eye/neck/crush injury/trauma
+    - whacked/smacked/bashed/conked/struck/smashed/cracked/split/hit/banged/bumped/busted ... skull/forehead/temple/chin
+    - whacked/smacked/bashed/conked/smashed/slammed head
+    - blow/knock/bang/bump to/on head/temple/skull ! $itchy/scalp/=bumps
+    - head knock/=bump/bounced/=hit
+    - came down on head/skull
+    - split scalp/head/chin/lip open
+    - skull/pelvis/collarbone/clavicle/femur/fibula/tibia/humerus/kneecap/elbow/shoulder/nose/jaw + broke/broken/fractured/shattered ! skin/out/sleep/$afraid
+    - broke/broken/fractured finger/thumb/toe/=hand/foot/=back/neck ! nail/skin
+    - have/got/think/its a/its/is fracture ! $prevention/$afraid/old/healed
+    - its/is =fractured
+    - =cracked rib/bone/pelvis/hip
+    - chipped bone
+    - bone + sticking/poking out/through
+    - bone/tendon + visible/=cracked/=snapped
+    - see bone/tendon ! specialist/doctor/scan/density/loss
+    - popped/came out of socket
+    - $arm/$leg/wrist/ankle + deformed
+    - $arm/$leg/wrist/ankle/finger/nose bent sideways/backwards
+    - second/third/nd/rd degree burn
+    - chemical/electrical/steam/grease/oil/water =burn/=burned/burnt ! mouth/tongue/throat/$urine/like
+    - =scalded/=charred ! $mouth/$food/like/feel/meat/$radiotherapy/look
+    - scalding injury
+    - =burned/burnt face/=hand/palm/$arm/$leg/foot/hole ! $radiotherapy/sun/like/feel
+    - =burn + covers/open/bubbling/size ! $radiotherapy
+    - spilled/spilt/splashed/tipped + =boiling/kettle/acid/fat + $body_part/lap
+    - caught fire
+    - caught on fire
+    - electric shock + got/socket/wire/plug ! like/feeling/sensation/$pain
+    - live wire + touched
+    - bleach/acid/cleaner/lye/chemical/metal/glass/rock + in/into/on $eye ! hyaluronic/=glasses
+    - poked/stabbed/hit in $eye
+    - sliced/slashed/=crushed/=smashed/=slammed/=punctured/=stabbed ... finger/fingertip/thumb/=hand/palm/foot/$leg ! like/feel
+    - =cut/=cuts + deep/=stitches ! hair/$surgery/words/comment
+    - =cut/laid ... finger/thumb/=hand/palm/foot/$leg/head open
+    - tip of ... finger/thumb + off
+    - stab/gunshot/puncture wound
+    - glass/hook/nail/needle + embedded/lodged/through + foot/finger/thumb/=hand/shoe ! like/feel/pins
+    - snake/animal/dog/raccoon/bat/rat =bite/=bit
+    - bitten by snake/animal/dog/cat/raccoon/bat/rat
+    - car/motorcycle/motorbike/bike/road/traffic accident/crash/collision/wreck ! like/years
+    - hit/struck/run/knocked ... by car/van/motorcycle/bike ! like/feel/felt
+    - hurt/injured in accident/crash
+    - =fell/=fallen/thrown from/off ladder/horse/roof/treadmill/scooter/height
+    - =fell + headfirst/ladder/$dizzy
+    - bad/nasty/hard/second/third/another =fall ! hair
+    - after a =fall
+    - face planted
+    - landed on face/head/hip/=back
+    - down flight of stairs + =went/$fell
+    - fall over/down + no reason
+    - $pain + so bad + tears/cry/scream/touch/$vomit
+    - $pain + immobile/immobilised/immobilized/immobilizes/incapacitated
+    - barely/hardly touch/touches ... $pain
+    - pain meds/pills/medication/medicine/killers/relief + not/wont/stopped work/help/touch
+    - painkillers/morphine/oxycodone/hydrocodone/vicodin/percocet + not/wont/stopped work/help/touch
+    - pain meds/pills/medication/medicine/killers do/does nothing
+    - no/not relief + pain meds/pills/medication/medicine/killers
+    - how much longer/more + take/stand/bear this $pain
+    - pelvic/pelvis/intestinal/anal/rectal/flank/groin + $severe/$sudden + $pain/cramp
+    - sharp/stabbing + $pain + rib/flank ! $surgery/scar/nerve
+    - screams/yells + touch/move + $carer_subject
+    - $pain + debilitating/crippling/paralyzing/paralysing/horrific + $sudden/$belly/$recently
+    - kidney stone/stones + $pain/passing
+    - tore/torn/ruptured ... ligament/tendon/acl/achilles/meniscus
+    - bone/shoulder/kneecap/hip + out of place
+    - =severe/extreme muscle $pain/weakness ! joint
+    - $pain + beyond belief/words/anything/wildest
+    - stabbing $pain in/on ... side ! $operated_area/nerve
+    - wont bear weight
+    - bone/knee/ankle/hip + loud/gave crack/pop/snap
+    - $fell/twisted/injured + wrist/ankle/elbow/knee + $swollen/enormous/purple
+    - acid/lye + got/splashed/spilled/spilt on face/skin/=hand/wrist
+    - saw stars + hit/bang/into
   sources:
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'

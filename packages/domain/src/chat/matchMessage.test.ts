@@ -97,6 +97,18 @@ describe('matching', () => {
     expect(listTopicIds('sore mouth and a rash on my chest')).toEqual(['sore-mouth', 'rash']);
   });
 
+  it('does not pair a standalone symptom with the next item of a list', () => {
+    expect(hasHit('$rash + $pain', 'rash, joint pain')).toBe(false);
+  });
+
+  it('pairs a standalone symptom with a description in the next clause', () => {
+    expect(hasHit('$rash + $pain', 'rash, quite painful')).toBe(true);
+  });
+
+  it('pairs a body part beside a standalone symptom with the complaint of the next clause', () => {
+    expect(hasHit('$chest + $pain', 'fatigue chest and arm pain')).toBe(true);
+  });
+
   it('shares a complaint between body parts', () => {
     expect(listTopicIds('pain in my mouth and chest')).toEqual(['chest-pain', 'sore-mouth']);
   });
@@ -141,6 +153,8 @@ describe('negation', () => {
     'no pain in my chest',
     'never had a fever',
     'negative for fever',
+    'no major problems with fever',
+    "I haven't had any trouble with chills or fever",
     "my chest doesn't hurt",
   ])('accepts the denial "%s"', text => {
     expect(matchMessage(text, index).urgent).toBe(false);
@@ -150,6 +164,8 @@ describe('negation', () => {
     'no appetite, fever',
     'no appetite fever',
     'no cough but chills',
+    'no problems with food, fever since noon',
+    'no problems with fever until tonight',
     'not just a fever',
     'not sure if it is a fever or a flush',
     'no I have a fever',
@@ -161,6 +177,14 @@ describe('negation', () => {
     "I haven't had chest pain like this",
   ])('warns for "%s"', text => {
     expect(matchMessage(text, index).urgent).toBe(true);
+  });
+
+  it('does not deny the subject of a problem that has since begun', () => {
+    expect(hasHit('$line + $red', 'no issues with my port, now it is red')).toBe(true);
+  });
+
+  it('denies both words of a complication', () => {
+    expect(hasHit('clot', 'no blood clot')).toBe(false);
   });
 
   it('matches a keyword that contains a negation cue', () => {

@@ -22,7 +22,7 @@ export interface AnalysedMessage extends IndexedWords {
   /** For each word, the number of content words up to and including it. Distances use this scale. */
   positions: number[];
   clauseIndexes: number[];
-  /** Clauses that name a body part and describe it, which need no word of another clause. */
+  /** Clauses that describe a body part or name a standalone symptom, which need no word of another clause. */
   completeClauseIndexes: ReadonlySet<number>;
   deniedIndexes: ReadonlySet<number>;
   maskedIndexes: number[];
@@ -77,7 +77,12 @@ function findCompleteClauses(message: IndexedWords, clauseIndexes: number[]): Se
   const listClauses = (groupName: string): number[] =>
     listStartIndexes(groupName, message).map(start => clauseIndexes[start] ?? 0);
   const describingClauses = new Set([...listClauses('$complaint'), ...listClauses('$fine')]);
-  return new Set(listClauses('$body_part').filter(clauseIndex => describingClauses.has(clauseIndex)));
+  const bodyPartClauses = listClauses('$body_part');
+  return new Set([
+    ...bodyPartClauses.filter(clauseIndex => describingClauses.has(clauseIndex)),
+    // In "fatigue chest and arm pain" the body part still needs the complaint of the next clause.
+    ...listClauses('$standalone_symptom').filter(clauseIndex => !bodyPartClauses.includes(clauseIndex)),
+  ]);
 }
 
 /** In "no chest pain" and "neither leg is swollen" the denial of the body part also covers its complaint. */
@@ -91,12 +96,14 @@ function findDeniedWords(message: IndexedWords): Set<number> {
   message.occurrences.get('$absent_complaint')?.forEach((end, start) => {
     range(start + 1, end).forEach(index => deniedIndexes.add(index));
   });
-  // "Not short of breath" must not leave "breath" to a fallback keyword.
-  message.occurrences.get('$breathless')?.forEach((end, start) => {
-    if (deniedIndexes.has(start)) {
-      deniedIndexes.add(end - 1);
-    }
-  });
+  // "Not short of breath" and "no blood clot" must not leave their last word to another keyword.
+  for (const groupName of ['$breathless', '$complication']) {
+    message.occurrences.get(groupName)?.forEach((end, start) => {
+      if (deniedIndexes.has(start)) {
+        deniedIndexes.add(end - 1);
+      }
+    });
+  }
   return new Set([...deniedIndexes, ...findReassurances(message.words)]);
 }
 

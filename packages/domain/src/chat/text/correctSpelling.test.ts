@@ -12,6 +12,9 @@ const index = createSpellingIndex([
   'sweat',
   'seated',
   'rigor',
+  'palpitations',
+  'tia',
+  'seizure',
 ]);
 
 describe('correctSpelling', () => {
@@ -21,8 +24,14 @@ describe('correctSpelling', () => {
     ['an insertion', 'feaver', 'fever'],
     ['a substitution', 'chedt', 'chest'],
     ['a phonetic spelling', 'direa', 'diarrhoea'],
+    ['a phonetic spelling of a plural', 'seazures', 'seizure'],
+    ['two typos in a long word', 'paplitatoins', 'palpitations'],
   ])('corrects %s', (_kind, word, expectedWord) => {
     expect(correctSpelling(word, index)).toEqual([expectedWord]);
+  });
+
+  it('does not correct two typos in a short word', () => {
+    expect(correctSpelling('srtoek', index)).toEqual(['srtoek']);
   });
 
   it('restores a missing space', () => {
@@ -37,7 +46,7 @@ describe('correctSpelling', () => {
     expect(correctSpelling('roger', index)).toEqual(['roger']);
   });
 
-  it.each(['fewer', 'never', 'chess', 'paint', 'breeding', 'strike'])(
+  it.each(['fewer', 'never', 'chess', 'paint', 'breeding', 'strike', 'tai'])(
     'keeps the dictionary word "%s"',
     word => {
       expect(correctSpelling(word, index)).toEqual([word]);

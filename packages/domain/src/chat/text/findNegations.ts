@@ -9,7 +9,7 @@ const TWO_WORD_CUES = new Set(['negative for', 'ruled out']);
 const WORDS_BEFORE_TARGET = createWordSet(`
   feel feels feeling felt think thinking running being sign signs longer actual actually real
   thoughts found obvious visible unusual noticed seen experiencing high raised new other or nor
-  trace hint evidence
+  trace hint evidence major significant noticeable
 `);
 
 /** After a cue, these words show that what follows is not denied: "not just a fever", "not sure if". */
@@ -30,6 +30,11 @@ const NOTHING_DENIAL_PATTERN =
 /** "None loose" is a denial, but "none of my drinks stay down" and "none of the bleeding has stopped" are reports. */
 const NONE_DENIAL_PATTERN =
   /^((of them )?(is |are )?(loose|wobbly|red|swollen|sore|infected|open|bleeding)\b|of (the|that|those) (fever|shiver|chill|bleeding|breathless|palpitation|swelling|redness)\w*( [.,;!]| (they|you|i|that|people|other|others|so far|yet)\b|$))/;
+/** In "no major problems with nausea" the target follows "with", which otherwise ends the scope. */
+const PROBLEM_PREFIX_PATTERN =
+  /^((had|have|having|got|a|any|much|really|real|major|big|serious|significant|other) )*(problems?|issues?|troubles?|difficulty|difficulties|bother) with\b/;
+/** After one of these, the absence of problems may have ended: "no problems with my port, now its red". */
+const CONTRAST_WORDS = createWordSet('but except until till now today tonight');
 const MAX_SCOPE_LENGTH = 12;
 const MAX_WORDS_BEFORE_OR = 5;
 
@@ -55,6 +60,11 @@ function measureScope(words: string[]): number {
   );
   const orIndex = listWords.indexOf('or');
   return orIndex === -1 ? length : length + orIndex + measureScope(scope.slice(length + orIndex));
+}
+
+function measureProblemPrefix(words: string[]): number {
+  const prefix = PROBLEM_PREFIX_PATTERN.exec(words.slice(0, MAX_SCOPE_LENGTH).join(' '))?.[0];
+  return prefix === undefined || words.some(word => CONTRAST_WORDS.has(word)) ? 0 : prefix.split(' ').length;
 }
 
 function isNegationCue(words: string[], index: number): boolean {
@@ -94,7 +104,8 @@ export function findNegations(words: string[]): Set<number> {
     if (isAnswer || COMPARISON_PATTERN.test(clause.join(' '))) {
       return;
     }
-    const scopeLength = measureScope(followingWords);
+    const prefixLength = measureProblemPrefix(words.slice(cueIndex + 1));
+    const scopeLength = prefixLength + measureScope(followingWords.slice(prefixLength));
     for (let offset = 1; offset <= scopeLength; offset++) {
       deniedIndexes.add(cueIndex + offset);
     }

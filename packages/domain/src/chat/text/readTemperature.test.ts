@@ -58,15 +58,20 @@ describe('readTemperature', () => {
     expect(listLevels(text)).toEqual([]);
   });
 
-  it.each(['mum of two, 39', 'newly diagnosed, 39', '39 and in menopause', '41 next month'])(
-    'reads the bare number in "%s" as an age',
-    text => {
-      expect(listLevels(text)).toEqual([]);
-    },
-  );
+  it.each([
+    'mum of two, 39',
+    'newly diagnosed, 39',
+    '39 and in menopause',
+    '41 next month',
+    '43F, aching joints on letrozole',
+  ])('reads the bare number in "%s" as an age', text => {
+    expect(listLevels(text)).toEqual([]);
+  });
 
   it.each([
     'queasy, 39',
+    '39F',
+    'temp is 39F and it keeps rising',
     'mum of two, 39 and shivering',
     'mum of two, temp 39',
     'mum of two, 38.6',

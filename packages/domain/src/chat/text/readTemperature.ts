@@ -67,6 +67,8 @@ const WEATHER_SUFFIX_PATTERN = /^(?:(?:degrees|c|f|here|out) )*(?:in|on) (the |o
 /** With one of these anywhere in the message, a number beside a thing or a location may still be a reading. */
 const FEVER_CONTEXT_PATTERN =
   /\b(temp\w*|thermometer|fever\w*|chills|shiver\w*|ill|unwell|poorly|rough|awful|sick|checked|measured|took)\b/;
+/** Four more words must follow, because a bare "39F" may be a reading with the wrong unit. */
+const AGE_AND_SEX_PATTERN = /^[34]\d [fm]( \S+){4}/;
 const CONTEXT_LENGTH = 6;
 
 function findSubject(precedingWords: string[]): string {
@@ -77,6 +79,14 @@ function findSubject(precedingWords: string[]): string {
 
 function isAge(nearbyWords: string[], words: string[]): boolean {
   return AGE_CONTEXT_PATTERN.test(nearbyWords.join(' ')) && !ILLNESS_CONTEXT_PATTERN.test(words.join(' '));
+}
+
+/** Forum users open with their age and sex, as in "43F, on letrozole". No body temperature is 43 °F. */
+function isAgeAndSex(words: string[], index: number): boolean {
+  return (
+    AGE_AND_SEX_PATTERN.test(words.slice(index, index + CONTEXT_LENGTH).join(' ')) &&
+    !FEVER_CONTEXT_PATTERN.test(words.join(' '))
+  );
 }
 
 function isOtherQuantity(number: string, precedingWords: string[], followingWords: string[]): boolean {
@@ -116,7 +126,7 @@ function isBodyTemperature(words: string[], index: number, level: TemperatureLev
   const number = words[index] ?? '';
   const precedingWords = words.slice(Math.max(0, index - CONTEXT_LENGTH), index);
   const followingWords = words.slice(index + 1, index + CONTEXT_LENGTH);
-  if (isOtherQuantity(number, precedingWords, followingWords)) {
+  if (isOtherQuantity(number, precedingWords, followingWords) || isAgeAndSex(words, index)) {
     return false;
   }
   const isAmbient = hasAmbientSubject(precedingWords) || isWeatherReport(precedingWords, followingWords);

@@ -1,6 +1,7 @@
 import inRange from 'lodash/inRange';
 
 import { isUnknownWord, type SpellingIndex } from '../text/correctSpelling';
+import { isHighSystolic, readBloodPressure } from '../text/readBloodPressure';
 import { readEpisodeCount } from '../text/readEpisodeCount';
 import { readTemperature } from '../text/readTemperature';
 import { isCancerDrug, isSupplement, isSupportiveDrug } from './drugNames';
@@ -17,6 +18,9 @@ export const COMPUTED_GROUPS: Record<string, MembershipTest> = {
   $high_reading: (words, index) => readTemperature(words, index) === 'high',
   $normal_reading: (words, index) => readTemperature(words, index) === 'normal',
   $low_reading: (words, index) => readTemperature(words, index) === 'low',
+  $high_pressure_reading: (words, index) => readBloodPressure(words, index) === 'high',
+  $low_pressure_reading: (words, index) => readBloodPressure(words, index) === 'low',
+  $high_systolic: (words, index) => isHighSystolic(Number(words[index])),
   $twice_or_more: (words, index) => readEpisodeCount(words, index) >= 2,
   $four_times_or_more: (words, index) => readEpisodeCount(words, index) >= 4,
   $number: (words, index) => /^\d/.test(words[index] ?? ''),

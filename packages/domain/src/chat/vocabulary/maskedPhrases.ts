@@ -41,7 +41,13 @@ const HARMLESS_USES = splitList(`
   cant feel/find/see any =lumps/=lump/=redness, =veins =are hard/difficult to find, =shaking up diet/exercise/meals,
   good for the/my =blood, build/boost =blood up, dropped off in chair,
   =wants/=likes/=prefers/=painted/=wearing grey/gray/blue/yellow/purple/red/black, a =blood orange,
-  =cut =bled for few seconds, my brain =is =dead, sit/sat on black/red stool
+  =cut =bled for few seconds, my brain =is =dead, sit/sat on black/red stool,
+  cough syrup/medicine/mixture/suppressant/pearls/lozenge, =confused/=confusion as to/too, =confused on how/what/which,
+  =confusion about/over/regarding, overwhelmed and =confused, =confused and overwhelmed/wondering/wondered,
+  risk/risks/chance/chances/tendency of/for $complication/=stroke/=strokes, donate/donating =blood,
+  =in the/my/your =blood, =blood and iron, yeast =infection, age/sun/liver =spots, $severe insomnia/acne/dryness/anxiety,
+  $severe hair loss/thinning, $severe mood swings, in a heartbeat, =faint of heart, come/comes/coming =back =is,
+  cant speak highly/for, give/giving/gave a speech, hot tub
 `);
 
 /** "Is this normal?" must not satisfy the exclusion in a keyword such as `$chest ! $fine`. */

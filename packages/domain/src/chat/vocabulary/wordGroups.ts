@@ -101,7 +101,7 @@ const COMPLAINTS = {
     $belly ... $swollen/huge/massive/enormous/hard/bigger/solid, $swollen/huge/massive/enormous/hard $belly,
     as a drum, $belly like beach/basketball`,
   $urine: `urine, urinate, urinating, wee, weeing, =weed, pee, peeing, peed, piss, pass water, widdle, tinkle,
-    passing water, spend/spent a penny, =wees, urination, waterworks`,
+    passing water, spend/spent a penny, =wees, urination, micturition, waterworks`,
   $bedding:
     'sheet, bedding, bedclothes, pyjamas, pajamas, pjs, jammies, nightie, nightgown, nightdress, nightshirt, mattress, pillow, pillowcase',
   $temperature: 'temperature, temp, temps',
@@ -119,6 +119,10 @@ const COMPLAINTS = {
     goosepimples, goose bumps/pimples, gooseflesh`,
   $jerking: 'jerk, jerky, twitch, thrash, =bucking, flail, convulse',
   $fell: '=fell, =fallen, =slipped, =tripped, =slid, crumple, =slumped, keel, topple, =tumbled, =stumbled',
+  /** Complaints that need no body part, so that each is a complete item in a list of side effects. */
+  $standalone_symptom: `$headache, $diarrhoea, $flush, rash, acne, fatigue, =tiredness, =exhaustion, insomnia,
+    =constipation, anxiety, =depression, neuropathy, weight gain/loss, mood swings, brain fog,
+    memory loss, night =sweats`,
   $complaint: `$pain, $swollen, $red, $hot, $oozing, $numb, $weak, $itchy, $stiff, $tight, $rash, $blood, dry,
     cramp, ulcer, watery, brittle, puffy, peeling, yellow, heavy, falling, trouble, difficulty, problem`,
 };
@@ -176,6 +180,10 @@ const QUALIFIERS = {
   $high_risk_location: `bridge, cliff, ledge, rooftop, railway, =tracks, viaduct, multi storey, overpass,
     quarry, reservoir`,
   $lethal_means: 'gun, shotgun, rifle, pistol, revolver, noose, rope, ligature',
+  $poison: `bleach, antifreeze, kerosene, paraffin, petrol, gasoline, pesticide, insecticide, detergent, disinfectant,
+    peroxide, ammonia, turpentine, weedkiller, weed/ant killer, rat poison, paint thinner, rubbing alcohol,
+    floor/oven/drain/toilet cleaner, cleaning fluid/product, laundry pod, button/aid battery,
+    toxic/poisonous/wild berries/mushrooms/plant`,
   $odd: 'odd, funny, weird, strange, wrong, different, not right, nasty, bad, worse, peculiar, bizarre',
   $relative:
     'friend, neighbour, neighbor, colleague, coworker, son, grandson, granddaughter, grandchild, grandkids, toddler, kid, nephew, niece',
@@ -208,6 +216,8 @@ const TREATMENTS = {
     where ... nodes/tumour/tumor/cut`,
   $irradiated_area: '$radiotherapy, treated side/skin/patch, treatment field, boost area, =fractions',
   $infusion: 'infusion, =drip, =iv, chemo/the chair, drug/it/chemo/$cancer_drug =going/=went/=goes in',
+  $cancer_finding: `cancer, tumour, tumor, carcinoma, adenocarcinoma, =mets, metastasis, metastases, metastatic,
+    metastasised, metastasized, lesion, nodule, node, scan, ct, biopsy`,
   $lymph_nodes: 'lymphoedema, lymphedema, lymph, node, clearance, compression sleeve/garment',
   $immunotherapy: `immunotherapy, immuno, pembrolizumab, pembro, keytruda, atezolizumab, tecentriq, nivolumab,
     checkpoint inhibitor, immune therapy`,
