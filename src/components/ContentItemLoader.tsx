@@ -4,10 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useContent } from '../hooks/useContent';
 import { ContentPending } from './ContentPending';
-import { EmptyState } from './EmptyState';
-import { GoBackButton } from './GoBackButton';
-import { Screen } from './Screen';
-import { ScreenHeader } from './ScreenHeader';
+import { ItemLoader } from './ItemLoader';
 
 interface ContentItemLoaderProps<Type extends ContentType> {
   type: Type;
@@ -26,23 +23,19 @@ export function ContentItemLoader<Type extends ContentType>({
 }: ContentItemLoaderProps<Type>): ReactElement {
   const { t } = useTranslation();
   const items = useContent(type);
-  const item = items?.find(candidate => candidate.id === id);
-  if (item) {
-    return children(item);
-  }
   return (
-    <Screen header={<ScreenHeader title={fallbackTitle} />}>
-      {items ? (
-        <EmptyState
-          icon="archive-outline"
-          title={t('common.retired.title')}
-          message={t('common.retired.message')}
-        >
-          <GoBackButton />
-        </EmptyState>
-      ) : (
-        <ContentPending />
-      )}
-    </Screen>
+    <ItemLoader
+      items={items}
+      id={id}
+      fallbackTitle={fallbackTitle}
+      missingState={{
+        icon: 'archive-outline',
+        title: t('common.retired.title'),
+        message: t('common.retired.message'),
+      }}
+      loadingElement={<ContentPending />}
+    >
+      {children}
+    </ItemLoader>
   );
 }

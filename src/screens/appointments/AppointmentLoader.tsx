@@ -2,11 +2,7 @@ import { appointmentCollection, type Appointment } from '@sorrel/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/EmptyState';
-import { GoBackButton } from '../../components/GoBackButton';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { Skeleton } from '../../components/Skeleton';
+import { ItemLoader } from '../../components/ItemLoader';
 import { useRecords } from '../../hooks/useRecords';
 
 interface AppointmentLoaderProps {
@@ -18,24 +14,18 @@ interface AppointmentLoaderProps {
 export function AppointmentLoader({ id, children }: AppointmentLoaderProps): ReactElement {
   const { t } = useTranslation();
   const appointments = useRecords(appointmentCollection);
-  const appointment = appointments?.find(candidate => candidate.id === id);
-
-  if (appointments && appointment) {
-    return children(appointment, appointments);
-  }
   return (
-    <Screen header={<ScreenHeader title={t('appointments.detail.title')} />}>
-      {appointments ? (
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('appointments.missing.title')}
-          message={t('appointments.missing.message')}
-        >
-          <GoBackButton />
-        </EmptyState>
-      ) : (
-        <Skeleton />
-      )}
-    </Screen>
+    <ItemLoader
+      items={appointments}
+      id={id}
+      fallbackTitle={t('appointments.detail.title')}
+      missingState={{
+        icon: 'calendar-remove-outline',
+        title: t('appointments.missing.title'),
+        message: t('appointments.missing.message'),
+      }}
+    >
+      {children}
+    </ItemLoader>
   );
 }
