@@ -1,5 +1,3 @@
-import '../locales/i18n';
-
 import { beforeEach, describe, expect, it } from '@jest/globals';
 import { useRealm } from '@realm/react';
 import { renderAsync, screen, userEvent } from '@testing-library/react-native';

@@ -1,3 +1,6 @@
+// Metro loads modules on first use, so `App` has not initialised i18next when this screen renders.
+import '../../locales/i18n';
+
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,6 +8,7 @@ import { Button } from '../../components/Button';
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
 
 interface StorageErrorScreenProps {
   onRetry: () => void;
@@ -24,11 +28,13 @@ export function StorageErrorScreen({ onRetry, onReset }: StorageErrorScreenProps
         </>
       }
     >
-      <EmptyState
-        icon="cellphone-key"
-        title={t('startup.storageError.title')}
-        message={t('startup.storageError.message')}
-      />
+      <Stack justify="center" style={{ flexGrow: 1 }}>
+        <EmptyState
+          icon="cellphone-key"
+          title={t('startup.storageError.title')}
+          message={t('startup.storageError.message')}
+        />
+      </Stack>
       <ConfirmationDialog
         isDestructive
         isVisible={isDialogVisible}
