@@ -87,7 +87,7 @@ export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 680;
 /** Headers and the tab bar do not scroll, so unlimited scaling would leave no room for the content. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
-/** Footers do not scroll either, and segments share one row. */
+/** Dialog buttons do not scroll either, and segments share one row. `Footer` raises it in a large window. */
 export const MAX_CONTROL_FONT_SCALE = 1.5;
 /** A field that shares its row with buttons would cut off its placeholder at a larger scale. */
 export const MAX_INLINE_FIELD_FONT_SCALE = 1.5;

@@ -11,12 +11,19 @@ test('text follows the text size up to the limit of each element', async ({ app 
   await expect(app.getByText(/^DU$/)).toHaveCSS('font-size', '16px');
 });
 
-test('a footer limits the text size', async ({ app }) => {
+test('a footer follows the text size to 200 % at 390 × 844', async ({ app }) => {
   await app.signInAsNewUser();
   await openExercise(app, 'Seated leg straightening');
   await app.setPreviewControls({ fontScale: 2 });
 
-  await expect(app.getByText('Guide me')).toHaveCSS('font-size', '24px');
+  await expect(app.getByText('Guide me')).toHaveCSS('font-size', '32px');
+});
+
+test('Welcome shows Continue without scrolling at 320 × 640', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.launch();
+
+  await expect(app.getByRole('button', 'Continue')).toBeInViewport({ ratio: 1 });
 });
 
 test('a dialog that opens from a footer has the full text size', async ({ app }) => {

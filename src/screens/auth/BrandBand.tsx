@@ -51,7 +51,7 @@ const useStyles = createUseStyles(colors => ({
     flexGrow: 1,
     paddingTop: space.lg,
     paddingBottom: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.xs,
     backgroundColor: colors.brand,
   },
   // The overlap hides a hairline seam at fractional pixel densities.

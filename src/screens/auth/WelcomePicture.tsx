@@ -7,10 +7,15 @@ import { BAND_SLOPE_HEIGHT } from './BrandBand';
 
 const IMAGE_ASPECT_RATIO = 1170 / 1000;
 const IMAGE_FLOOR_HEIGHT = '26.5%';
+/** In a lower window, the picture would push the Continue button off the screen. */
+const MIN_WINDOW_HEIGHT = 600;
 
 /** Shows the whole image, and continues its wall and floor colours to the edges of the window. */
-export function WelcomePicture(): ReactElement {
-  const { width } = useWindowDimensions();
+export function WelcomePicture(): ReactElement | null {
+  const { width, height } = useWindowDimensions();
+  if (height < MIN_WINDOW_HEIGHT) {
+    return null;
+  }
   return (
     <View aria-hidden style={[styles.wall, { width }]}>
       <View style={[styles.scene, { maxHeight: width / IMAGE_ASPECT_RATIO }]}>
@@ -30,7 +35,7 @@ const styles = StyleSheet.create({
     marginBottom: space.xs,
     backgroundColor: lightColors.background,
   },
-  scene: { flexGrow: 1, minHeight: 210 },
+  scene: { flexGrow: 1, minHeight: 160 },
   floor: {
     position: 'absolute',
     bottom: 0,
