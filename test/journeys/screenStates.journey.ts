@@ -38,13 +38,15 @@ test.describe('after a failed first download', () => {
   });
 });
 
-test('Today shows a skeleton during the first download', async ({ app, page, server }) => {
+test('each content tab shows a skeleton during the first download', async ({ app, page, server }) => {
   // A route that is never answered keeps the download pending.
   await page.route('**/content/*', () => undefined);
   await app.signIn((await createUser(server)).email);
-  await expect(app.getByRole('tab', 'Today')).toBeVisible();
-  await expect(app.getByRole('progressbar', 'Loading')).toBeVisible();
-  await app.checkScreen('today-loading');
+  for (const tabName of ['Today', 'Nutrition', 'Exercise', 'Mind']) {
+    await app.openTab(tabName);
+    await expect(app.getByRole('progressbar', 'Loading')).toHaveCount(1);
+    await app.checkScreen(`${tabName.toLowerCase()}-loading`);
+  }
 });
 
 test('a failed first sync offers a retry and sign-out', async ({ app, page, server }) => {
@@ -92,6 +94,21 @@ test('a wallet search without matches says so', async ({ app, server }) => {
   await app.getByRole('searchbox').fill('xylophone');
   await expect(app.getByText('No finding matches that')).toBeVisible();
   await app.checkScreen('wallet-no-matches');
+});
+
+test('a photo that is not on the phone loads once the connection returns', async ({ app, server }) => {
+  const user = await createUser(server);
+  await uploadLetter(user, { title: 'Pathology report' });
+  await app.signIn(user.email);
+  await openWallet(app);
+  await expect(app.getByRole('button', /^Pathology report/)).toBeVisible();
+  await app.setOffline(true);
+  await app.pressButton(/^Pathology report/);
+  await expect(app.getByText('The full photo is not on this phone yet.')).toBeVisible();
+  await app.checkScreen('wallet-photo-offline');
+
+  await app.setOffline(false);
+  await expect(app.getByRole('button', 'Enlarge the photo')).toBeVisible();
 });
 
 test('an open finding that another device deleted says so', async ({ app, server }) => {

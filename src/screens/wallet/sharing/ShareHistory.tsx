@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { RequestPending } from '../../../components/RequestPending';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAppNavigation } from '../../../navigation/routes';
 import { ShareCard } from './ShareCard';
 import { useShares } from './useShares';
@@ -12,6 +13,7 @@ import { useShares } from './useShares';
 export function ShareHistory({ findingId }: { findingId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
   const query = useShares();
   const shares = query.isSuccess
     ? query.data.filter(share => listShareFindingIds(share).includes(findingId))
@@ -19,7 +21,8 @@ export function ShareHistory({ findingId }: { findingId: string }): ReactElement
   return (
     <>
       <SectionHeading title={t('wallet.links.title')} />
-      {!shares && <RequestPending query={query} offlineMessage={t('wallet.links.offline')} />}
+      {!shares && !isOnline && <AppText color="textSecondary">{t('wallet.links.offline')}</AppText>}
+      {!shares && isOnline && <RequestPending query={query} offlineMessage={t('wallet.links.offline')} />}
       {shares?.length === 0 && <AppText color="textSecondary">{t('wallet.links.notShared')}</AppText>}
       {shares?.map(share => (
         <ShareCard
