@@ -5,7 +5,7 @@ import type { Plan } from './plan';
 import { MAX_LATEST_SESSION_COUNT, type PlanEnrolment, type PlanSession } from './planEnrolment';
 import { completePlanSession, getNextWorkoutId } from './planProgress';
 
-export type DatedWorkout = Pick<PlanSession, 'date' | 'workoutId'>;
+type DatedWorkout = Pick<PlanSession, 'date' | 'workoutId'>;
 
 function findSession({ latestSessions }: PlanEnrolment, workout: DatedWorkout): PlanSession | undefined {
   return latestSessions?.find(session => isMatch(session, workout));
