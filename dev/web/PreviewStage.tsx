@@ -88,6 +88,14 @@ export function PreviewStage(): ReactElement {
           />{' '}
           Camera denied
         </label>
+        <label>
+          <input
+            type="checkbox"
+            checked={controls.isWebPageFailing}
+            onChange={event => void updateControls({ isWebPageFailing: event.target.checked })}
+          />{' '}
+          Web pages fail
+        </label>
       </aside>
     </main>
   );

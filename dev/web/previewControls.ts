@@ -8,6 +8,7 @@ interface PreviewControls extends ControlState {
   fontScale: number;
   isCameraDenied: boolean;
   isOffline: boolean;
+  isWebPageFailing: boolean;
   notificationMode: NotificationMode;
 }
 
@@ -18,6 +19,7 @@ const DEFAULT_CONTROLS: PreviewControls = {
   fontScale: 1,
   isCameraDenied: false,
   isOffline: false,
+  isWebPageFailing: false,
   notificationMode: 'allowed',
 };
 

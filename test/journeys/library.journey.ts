@@ -85,3 +85,15 @@ test('More reading asks for a connection and opens the page once online', async 
   await expect(app.getByText(/^https:\/\/www\.macmillan\.org\.uk\//)).toBeVisible();
   await app.checkScreen('library-page');
 });
+
+test('a web page that fails to load opens on a retry', async ({ app }) => {
+  await app.setPreviewControls({ isWebPageFailing: true });
+  await app.pressButton(/^Articles from other websites/);
+  await app.getByRole('link', /^More about DCIS/).click();
+  await expect(app.getByRole('heading', 'This page could not be opened')).toBeVisible();
+  await app.checkScreen('library-page-failed');
+
+  await app.setPreviewControls({ isWebPageFailing: false });
+  await app.pressButton('Try again');
+  await expect(app.getByText(/^https:\/\/www\.macmillan\.org\.uk\//)).toBeVisible();
+});

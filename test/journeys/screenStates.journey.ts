@@ -156,3 +156,14 @@ test('a done goal with a retired recipe leads back to Today', async ({ app, serv
   await app.pressButton('Go back');
   await expect(app.getByRole('list', "Today's goals")).toBeVisible();
 });
+
+test('a store that cannot be opened shows the storage error screen', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new DOMException('IndexedDB is unavailable', 'UnknownError');
+    };
+  });
+  await app.launch();
+  await expect(app.getByRole('heading', 'Sorrel could not open')).toBeVisible();
+  await app.checkScreen('storage-error');
+});

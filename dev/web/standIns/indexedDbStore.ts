@@ -1,7 +1,8 @@
-import { openDB, type DBSchema } from 'idb';
+import { deleteDB, openDB, type DBSchema } from 'idb';
 
 import type { LocalEntry, LocalStore } from '../../../src/device/localStore';
 
+const DATABASE_NAME = 'localStore';
 const LAST_STRING = '\uffff';
 
 interface StoreSchema extends DBSchema {
@@ -9,7 +10,7 @@ interface StoreSchema extends DBSchema {
 }
 
 export async function openIndexedDbStore(): Promise<LocalStore> {
-  const database = await openDB<StoreSchema>('localStore', 1, {
+  const database = await openDB<StoreSchema>(DATABASE_NAME, 1, {
     upgrade: newDatabase => void newDatabase.createObjectStore('entries', { keyPath: ['table', 'key'] }),
   });
   return {
@@ -26,4 +27,8 @@ export async function openIndexedDbStore(): Promise<LocalStore> {
     deleteTables: prefix =>
       database.delete('entries', IDBKeyRange.bound([prefix, ''], [prefix + LAST_STRING, ''])),
   };
+}
+
+export function deleteIndexedDbStore(): Promise<void> {
+  return deleteDB(DATABASE_NAME);
 }
