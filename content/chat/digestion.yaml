@@ -416,7 +416,7 @@
   behaviour:
     - Finish eating three hours before bed.
     - Wear something loose around your waist.
-    - Stay upright after meals, or go for a slow stroll.
+    - Stay upright after meals.
   callTeamIf:
     - It happens most days or disturbs your sleep.
     - Food sticks, or it hurts to swallow.
@@ -464,6 +464,7 @@
     - lava/fire/acid + coming/comes/brings ... up
     - hard/trouble/difficulty digest ?
   sources:
+    - 'Cancer Council NSW: Heartburn (indigestion). https://www.cancercouncil.com.au/cancer-information/living-well/nutrition-and-cancer/treatment-side-effects-and-nutrition/heartburn-indigestion/'
     - 'St Mark’s Hospital: Heartburn tips. https://stmarkshospital.com/blog/entry/battle-heartburn-more-effectively'
 
 - id: bloating

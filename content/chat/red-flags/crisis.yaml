@@ -302,7 +302,7 @@
     - giving/given ... things/belongings/jewelry/jewellery/possessions away
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
-    - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'
+    - 'Mental Health Foundation: Suicidal thoughts. https://www.mentalhealth.org.uk/explore-mental-health/a-z-topics/suicidal-thoughts'
 
 - id: suicidal-thoughts
   sideEffect: Thoughts of suicide or self-harm
@@ -788,4 +788,4 @@
     - want/need/wanna/going to =cut again/tonight/deeper
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
-    - 'Hertfordshire Partnership University NHS Foundation Trust: Don’t struggle alone. https://www.hpft.nhs.uk/news/don-t-struggle-alone-change-the-narrative-on-suicide/'
+    - 'Mental Health Foundation: Suicidal thoughts. https://www.mentalhealth.org.uk/explore-mental-health/a-z-topics/suicidal-thoughts'
