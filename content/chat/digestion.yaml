@@ -63,6 +63,7 @@
     - bother/bothers/irritate/upsets my $belly
     - saltines ?
     - ginger ale/tea/chews/candy/biscuits ?
+    - nausea/nauseous/nauseated/queasy + $vomit
   sources:
     - 'National Cancer Institute: Nausea and vomiting. https://www.cancer.gov/about-cancer/treatment/side-effects/nausea-vomiting'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'

@@ -134,6 +134,7 @@
     - feel/felt ... years older ?
     - no =go left/in
     - =tires me out
+    - want/need to lie/lay down
   sources:
     - 'Macmillan Cancer Support: Managing symptoms of fatigue. https://www.macmillan.org.uk/information-and-support/lymphoma/lymphoma-hodgkin/coping/side-effects-and-symptoms/tiredness/tips-manage-symptoms-fatigue.html'
     - 'Macmillan Cancer Support: Tips to manage fatigue. https://www.macmillan.org.uk/cancer-information-and-support/stories-and-media/blogs/tips-to-manage-fatigue'

@@ -42,6 +42,14 @@ test('a red flag is the first thing on screen, also after earlier replies', asyn
   await app.checkScreen('chat-red-flag');
 });
 
+test('a message that resembles a red flag gets a caution before the tips', async ({ app }) => {
+  await openChatOffline(app);
+  await sendMessage(app, 'headache and I feel strange');
+
+  await expect(app.getByText('I cannot tell from a message how serious this is.')).toBeInViewport();
+  await app.checkScreen('chat-borderline');
+});
+
 test('the answer about severity can raise a red flag', async ({ app }) => {
   await openChatOffline(app);
   await sendMessage(app, 'nausea');

@@ -32,6 +32,12 @@ export function MatchReply({ match, allTopics, conversation }: MatchReplyProps):
           <AppText>{t('chat.drugQuestion')}</AppText>
         </ReplyBubble>
       )}
+      {bestTopic && match.borderline && (
+        <ReplyBubble>
+          <AppText>{t('chat.borderline')}</AppText>
+          <TopicListButtons topics={allTopics} onSelect={conversation.selectTopic} />
+        </ReplyBubble>
+      )}
       {bestTopic && (
         <TopicReply
           topic={bestTopic}

@@ -27,7 +27,13 @@ export interface Conversation {
 function createTopicReply(topic: ChatTopic): Exchange['reply'] {
   return {
     kind: 'match',
-    match: { topics: [topic], urgent: topic.redFlag, declinedDrugAdvice: false, truncated: false },
+    match: {
+      topics: [topic],
+      urgent: topic.redFlag,
+      borderline: false,
+      declinedDrugAdvice: false,
+      truncated: false,
+    },
   };
 }
 

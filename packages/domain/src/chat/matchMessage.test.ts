@@ -261,6 +261,7 @@ describe('unusual input', () => {
         topics: [],
         urgent: false,
         declinedDrugAdvice: false,
+        borderline: false,
         truncated: false,
       });
     },

@@ -2,7 +2,7 @@ import type { ChatIndex } from './chatIndex';
 import type { ChatTopic } from './chatTopic';
 import { extractFeatures } from './classifier/extractFeatures';
 import { predictDrugQuestion } from './classifier/predictDrugQuestion';
-import { predictRedFlag } from './classifier/predictRedFlag';
+import { predictRedFlag, resemblesRedFlag } from './classifier/predictRedFlag';
 import { matchKeywords } from './matchKeywords';
 
 /** In UTF-16 code units, the unit of `maxLength` in a text input. */
@@ -13,6 +13,8 @@ export interface ChatMatch {
   topics: ChatTopic[];
   /** True if the first topic is a red flag. */
   urgent: boolean;
+  /** True if the message is not urgent but resembles an urgent one, so that tips alone could falsely reassure. */
+  borderline: boolean;
   /** True if the message asks about a dose, a drug or stopping a therapy. A red flag still comes first. */
   declinedDrugAdvice: boolean;
   /** True if the message exceeds `MAX_CHAT_MESSAGE_LENGTH`, so that only its start and end were read. */
@@ -32,9 +34,11 @@ export function matchMessage(text: string, index: ChatIndex): ChatMatch {
   const predictedRedFlag = predictRedFlag(passages, match, index);
   const keywordTopics = match.hits.map(hit => hit.topic);
   const topics = predictedRedFlag ? [predictedRedFlag, ...keywordTopics] : keywordTopics;
+  const urgent = topics.some(topic => topic.redFlag);
   return {
     topics,
-    urgent: topics.some(topic => topic.redFlag),
+    urgent,
+    borderline: !urgent && resemblesRedFlag(passages, match),
     declinedDrugAdvice: match.declinedDrugAdvice || predictDrugQuestion(passages),
     truncated,
   };

@@ -4,7 +4,7 @@ import { parseWeights } from './weightFormat';
 import weights from './weights.json' with { type: 'json' };
 
 /** Chosen by cross-validation. A needless refusal costs little, because the topics are shown as well. */
-const MIN_DRUG_QUESTION_PROBABILITY = 0.4;
+const MIN_DRUG_QUESTION_PROBABILITY = 0.2;
 
 const DRUG_QUESTION_WEIGHTS = parseWeights(weights.drugQuestion);
 

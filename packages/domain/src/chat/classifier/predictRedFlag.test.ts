@@ -63,6 +63,20 @@ describe('the classifier in matchMessage', () => {
     expect(matchMessage('my calf is red and swollen', createChatIndex(topics)).urgent).toBe(false);
   });
 
+  it('marks a message as borderline if it scores just too low for a warning', () => {
+    expect(matchMessage('headache and I feel strange', index)).toMatchObject({
+      urgent: false,
+      borderline: true,
+    });
+  });
+
+  it.each(['headache', 'any tips for a mild headache', 'my calf is red and swollen'])(
+    'does not mark "%s" as borderline',
+    text => {
+      expect(matchMessage(text, index).borderline).toBe(false);
+    },
+  );
+
   it('adds nothing when its topic is not in the index', () => {
     expect(matchMessage('my calf is red and swollen', createChatIndex([])).topics).toEqual([]);
   });

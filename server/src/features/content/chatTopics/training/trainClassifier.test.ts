@@ -12,7 +12,8 @@ const messages = [
   { phrase: 'despair', expected: 'urgent' },
   { phrase: 'hiccup', expected: 'not-urgent' },
   { phrase: 'skip', expected: 'no-drug-advice' },
-];
+  { phrase: 'farewell', expected: 'urgent:crisis' },
+].flatMap(message => [message, message]);
 const weights = trainClassifier(messages, index);
 
 describe('trainClassifier', () => {
@@ -27,6 +28,15 @@ describe('trainClassifier', () => {
   it('separates suicidal from other urgent messages', () => {
     const crisisWeights = parseWeights(weights.crisis);
     expect([crisisWeights.get('despair'), crisisWeights.get('fever')].map(Math.sign)).toEqual([1, -1]);
+  });
+
+  it('learns a crisis word that no keyword matches', () => {
+    expect(parseWeights(weights.crisis).get('farewel')).toBeGreaterThan(0);
+  });
+
+  it('omits a word that occurs in one message only', () => {
+    const { urgent } = trainClassifier([...messages, { phrase: 'zebra', expected: 'urgent' }], index);
+    expect(parseWeights(urgent).has('zebra')).toBe(false);
   });
 
   it('gives a word of a drug question a positive weight', () => {

@@ -1,4 +1,5 @@
 import { extractFeatures, matchKeywords, serialiseWeights, type ChatIndex, type ChatTopic, type SerialisedWeights } from '@sorrel/domain';
+import sortBy from 'lodash/sortBy';
 
 import type { LabelledMessage } from '../scoring/parseLabelledMessages';
 import { fitLogisticRegression, type TrainingExample } from './fitLogisticRegression';
@@ -16,8 +17,8 @@ const KEYWORD_SAMPLE_WEIGHT = 0.3;
 const PARTIAL_PASSAGE_SAMPLE_WEIGHT = 0.3;
 /** The classifier is consulted only for the urgent messages that the keywords miss. */
 const KEYWORD_MISS_SAMPLE_WEIGHT = 3;
-/** Smaller weights are dropped, to keep the weights file small. */
-const MIN_ABSOLUTE_WEIGHT = 0.31;
+/** The weights are part of the app's bundle, which has a size limit. */
+const MAX_FEATURE_COUNTS: Record<ModelName, number> = { urgent: 14_000, crisis: 1500, drugQuestion: 3500 };
 
 function isCrisisTopic(topic: ChatTopic): boolean {
   return CRISIS_TOPIC_IDS.includes(topic.id);
@@ -30,11 +31,12 @@ function getPassageLabel(messageLabel: boolean | undefined, passageIndex: number
 
 function createMessageExamples({ phrase, expected }: LabelledMessage, index: ChatIndex): ChatExample[] {
   const { message, hits, declinedDrugAdvice } = matchKeywords(phrase, index);
-  const isUrgent = expected === 'urgent';
+  const isUrgent = expected.startsWith('urgent');
   const hasRedFlag = hits.some(hit => hit.topic.redFlag);
   const messageWeight = isUrgent && !hasRedFlag ? KEYWORD_MISS_SAMPLE_WEIGHT : 1;
-  // Only a red-flag hit tells a suicidal message from another urgent one.
-  const isCrisis = isUrgent && hasRedFlag ? hits.some(hit => isCrisisTopic(hit.topic)) : undefined;
+  // A message labelled `urgent` may be suicidal too, which only a red-flag hit shows.
+  const hasCrisisHit = isUrgent && hasRedFlag ? hits.some(hit => isCrisisTopic(hit.topic)) : undefined;
+  const isCrisis = expected === 'urgent:crisis' || hasCrisisHit;
   // A message has one label, so an urgent one may also be a drug question.
   const isDrugQuestion = isUrgent && declinedDrugAdvice ? undefined : expected === 'no-drug-advice';
   return extractFeatures(message).map(({ features }, passageIndex) => ({
@@ -70,13 +72,26 @@ function createKeywordExamples(index: ChatIndex): ChatExample[] {
   );
 }
 
+/** A feature of a single example would only memorise that example. */
+function listRepeatedFeatures(examples: TrainingExample[]): string[] {
+  const frequencies = new Map<string, number>();
+  for (const feature of examples.flatMap(example => example.features)) {
+    frequencies.set(feature, (frequencies.get(feature) ?? 0) + 1);
+  }
+  return [...frequencies].filter(([, frequency]) => frequency > 1).map(([feature]) => feature);
+}
+
 function fitModel(name: ModelName, examples: ChatExample[]): SerialisedWeights {
   const labelledExamples = examples.flatMap(({ features, sampleWeight, labels }) => {
     const isPositive = labels[name];
     return isPositive === undefined ? [] : [{ features, sampleWeight, isPositive }];
   });
-  const weights = [...fitLogisticRegression(labelledExamples)];
-  return serialiseWeights(new Map(weights.filter(([, weight]) => Math.abs(weight) >= MIN_ABSOLUTE_WEIGHT)));
+  const allWeights = fitLogisticRegression(labelledExamples, listRepeatedFeatures(labelledExamples));
+  const strongestFeatures = sortBy([...allWeights], ([, weight]) => -Math.abs(weight))
+    .slice(0, MAX_FEATURE_COUNTS[name])
+    .map(([feature]) => feature);
+  // The second fit lets the remaining features compensate for the dropped ones.
+  return serialiseWeights(fitLogisticRegression(labelledExamples, strongestFeatures));
 }
 
 /** `urgent` and `drugQuestion` separate their messages from all others; `crisis` separates suicidal from other urgent ones. */
