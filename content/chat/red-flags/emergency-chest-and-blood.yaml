@@ -24,7 +24,7 @@
     - $pain + deep breath
     - =lung/=lungs + $pain
     - $chest + clammy/sweating ! $night/$flush/pool/trickle
-    - $chest ! $fine/flat/exercise/stretch/skin/scar/binder/acne/area ! $radiotherapy/tattoo/wall/$cancer_finding ! nothing wrong ?
+    - $chest ! $fine/flat/exercise/stretch/skin/scar/binder/acne/area/port/tube/xray/ray ! off my chest ! $radiotherapy/tattoo/wall/$cancer_finding ! nothing wrong ?
     - pressure/crushing/squeezing + $breast/heart/rib
     - $pain + left $arm + jaw/sweat/sweaty/clammy
     - heart + squeezing/stabbing/$tight/pressure
@@ -69,6 +69,14 @@
     - $chest + congestion/constriction/compression/oppression/pinching
     - $pain/pressure/squeezing/heavy + exertion + $chest/heart
     - heart + sweating/clammy + sick/nausea/nauseous
+    - $pain/$tight/pressure + left pec/pecs/pectoral ! $surgery/expander/stretch
+    - $pain/$tight/pressure on/with/during/upon ... =inspiration/inhalation/inhaling
+    - $tight/pressure + when/while/if/on/with breathe/inhale
+    - $pain + when/while/whenever/if ... breathe/inhale
+    - $pain + under/below/beneath/behind ... left rib
+    - rib + $pain + $severe/=constant/$sudden
+    - heart problem/trouble/issue + =experiencing/=having/$sudden/$recently ! $prevention/$afraid/cause/history
+    - think/might/could its/be =my heart
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
@@ -97,9 +105,9 @@
     - oxygen/sats + low/dropped/dropping
     - =drowning ! paperwork/work/bills/debt/tears
     - embolism
-    - breath/breathe ! $fine/bad/smell/deep/slow/relax/calm/hold/technique ! nothing wrong ! kindness/beauty/beautiful/generosity ! =easy/=easily/easier/finally ?
-    - =lung/=lungs ! $fine/liver/bone/function !! $cancer_finding ?
-    - not/need/lack/more air
+    - breath/breathe ! $fine/bad/smell/deep/slow/relax/calm/hold/technique/test/yoga/stretch/kindness/beauty/beautiful/generosity/=easy/=easily/easier/finally ! nothing wrong ?
+    - =lung/=lungs ! $fine/function/$surgery/lobe !! $cancer_finding/liver/bone/brain/spread/stage/xray/diagnosed ?
+    - not/need/lack/more air ! plane/conditioning/fryer
     - breath + $cannot/catch/catching/cant
     - $cannot ... finish ... sentence ! forget/fog/word
     - oxygen/sats/saturation + $low_saturation
@@ -153,6 +161,12 @@
     - $cannot ... full/deep/good breath
     - breathing + restricted/heavy/strained/=painful/=stops ! exercise/technique
     - =choked/=choking + woke/wake/food/pill
+    - respiratory problem/issue/trouble/difficulty/symptoms
+    - oxygen/sats/saturation/spo/oximeter + drop/dip/fell/falling/below/under
+    - only/barely/hardly + half/quarter/partial/shallow/tiny breath
+    - =aspirated/=aspirating + food/drink/$vomit/pill/water/lung
+    - something/food/pill/tablet/bone + stuck/lodged in $throat ! feel/felt/like/sensation/keep
+    - sleep/slept + recliner/chair/upright + breathe
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
@@ -209,7 +223,7 @@
   keywords:
     - $blood/nosebleed + $unstoppable
     - $blood/nosebleed + heavy/heavily/pouring/gushing/soaking/flooding/spurting/everywhere/badly/profusely
-    - lot/loads/full/pool ... $blood
+    - lot/loads/full/pool ... $blood ! test/check/panel
     - $blood a lot
     - $blood through
     - haemorrhage/hemorrhage/haemorrhaging
@@ -218,7 +232,7 @@
     - =drain + filling/filled + $blood/$red/fast/quickly
     - $blood + hour/hours
     - cut/nose/$wound + still going/dripping/running/flowing ! cold/runny
-    - cut/nick/graze + $unstoppable
+    - =cut/nick/graze + $unstoppable
     - $blood + towel/towels/sheets/puddle/pumping/streaming/running/dripping/saturated/drenched
     - pad/tampon + every/an/per hour
     - $wound + soaked/saturated + $red
@@ -244,6 +258,11 @@
     - losing lot/loads from below/down
     - heavy flow/period + $unstoppable/$dizzy/weeks
     - =nicked/=cut + hours + still running/going
+    - period/menstruation/menses/menstrual + extremely/very/really/so/super/unusually/incredibly/abnormally/uncontrollably heavy
+    - heaviest/uncontrollable/nonstop/endless/=continuous period/menstruation
+    - period/menstruation wont/not stop/end ! chemo/tamoxifen/yet/zoladex
+    - non stop period
+    - menorrhagia
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
@@ -259,7 +278,7 @@
     - Keep someone with you, and bring your alert card if you have one.
   keywords:
     - sepsis/septic/septicaemia !! none of those/these signs/symptoms
-    - =confused/=confusion ! fog/foggy/forgetful/app/leaflet/interpret/statistics/decision/options/advice/information
+    - =confused/=confusion ! fog/foggy/forgetful/app/leaflet/interpret/statistics/decision/options/advice/information/results/staging ! =confused on/as why
     - disoriented/disorientated/delirious/delirium/incoherent/hallucinating
     - not making sense
     - =making no sense
@@ -284,7 +303,7 @@
     - $carer_subject + rambling/babbling/mumbling/vacant/dazed/agitated
     - im/shes/hes/is/seems/feel/bit/completely/totally/really/so out of it
     - not with it
-    - not know where/who ! where/who my/the/to/you/it/they/else
+    - not know where/who ! where/who my/the/to/you/it/they/else/left/put
     - not know ... own name
     - =thinks its/it/shes/hes + $number/still/year/young/morning
     - skin/$leg + blotchy/patchy/lacy + cold/purple/blue
@@ -307,7 +326,7 @@
     - $carer_subject + muddled/bewildered/disorientated/glazed/unfocused/loopy/gibberish/nonsense
     - $carer_subject =thinks/calling/calls im/me ... her/wrong/someone
     - talking to people/someone + not there
-    - $carer_subject + grey/gray/waxy/clammy ! hair
+    - $carer_subject + grey/gray/waxy/clammy ! hair/zone/area
     - gone/look/turned grey/gray/waxy ! hair/everything/life/sky/nail/back
     - $urine + nothing/none + since/$all_day/today
     - dry nappy/pad + $all_day
@@ -330,7 +349,7 @@
     - not like =her/=him ! i not
     - acting/seems/behaving drunk/drugged/stoned/confused/bizarre/crazy
     - =seeing/=sees spiders/insects/bugs/ghosts/faces/figures/shadows
-    - $carer_subject + vague/=spaced/vacant/blank/lethargic/unreachable/=zoned ! about
+    - $carer_subject + vague/=spaced/vacant/blank/lethargic/unreachable/=zoned ! about/history
     - slow/slower to answer/respond/react ! nurse/team/app/hospital/clinic
     - shouting/talking/waving at/to nobody
     - zero $urine
@@ -371,7 +390,7 @@
     - $carer_subject + glassy/glazed
     - $carer_subject + cant/not tell/say/give ... address/name/date/age
     - $carer_subject thinks im nurse/doctor/stranger/mother/mum/sister/someone/intruder
-    - $carer_subject + no idea/clue where/who
+    - $carer_subject + no idea/clue where/who ! where/who =to
     - im/body/organs/shes/hes shutting down
     - $carer_subject + convinced/insists/thinks + there + men/people/someone/strangers/insects/children + garden/house/room/bed
     - $carer_subject + calling/asking for + mum/mother/mam ! i/me
@@ -382,7 +401,7 @@
     - nobodys/nobody/noone home + $eye/lights
     - $carer_subject + called/calls ... by ... name ! me by my
     - $carer_subject not/cant recognise/recognize ! $oneself
-    - psychosis/psychotic/delusion/delusional/encephalopathy/urosepsis/septicemia/bacteremia/bacteraemia
+    - psychosis/psychotic/delusion/delusional/encephalopathy/urosepsis/septicemia/bacteremia/bacteraemia ! anti psychotic
     - altered mental/consciousness
     - lost/losing touch with reality
     - cant tell whats/what real
@@ -409,6 +428,22 @@
     - see/=seeing/saw insects/bugs/spiders/strangers/shadows + skin/wall/ceiling/$medicine
     - keep =seeing cats/children/animals/figures/faces
     - hear/=hearing + not there/real
+    - not/barely/hardly/less/rarely coherent/lucid/alert/oriented/orientated/responsive ! treatment/chemo/hormone
+    - no longer coherent/lucid/alert/responsive
+    - mental status/state + change/altered/decline
+    - consciousness/alertness/responsiveness + lower/lowered/reduced/decreased/altered/fading
+    - forgot/forgotten/forget/unsure where/who i/she/he/we am/is/was/are ! going/up
+    - =confused/=confusion + where/who i/she/he am/is/was
+    - =amnesia ! chemo/like/fog
+    - $sudden + memory loss/gone/blank
+    - cant/not remember/recall anything + $recently/hour/woke/happened
+    - $carer_subject + talking/muttering/mumbling to herself/himself
+    - $carer_subject + screaming/shouting/yelling at wall/nothing/nobody
+    - $carer_subject + talk + things/stuff ... not/never happened/real
+    - $carer_subject + downhill/declining/declined/deteriorated/fading + fast/quickly/rapidly/massively/$recently
+    - $carer_subject + down hill + fast/quickly/rapidly/$recently
+    - low bp + sweating/clammy/faint/$weak/pale/$dizzy
+    - low blood pressure + sweating/clammy/faint/$weak/pale/$dizzy
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'

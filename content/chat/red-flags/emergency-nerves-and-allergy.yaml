@@ -8,13 +8,16 @@
     - Do not eat or drink.
     - Sit or lie somewhere safe, and do not drive.
   keywords:
-    - =stroke/tia
+    - =stroke ! stroke risk/prevention ! risk/chance/prevent stroke
+    - a/another/possible/suspected/mini tia
+    - tia + symptoms/signs/attack/$recently
+    - tia !! any/anyone/info/advice/tips/thanks/xxx ?
     - face/facial/$mouth/smile/$eye + droop/droopy/=dropped/=dropping/lopsided/wonky/crooked/sagging/twisted/uneven/fallen
     - face/facial/mouth/smile/lip/eyelid =drop/=drops
     - slur/slurred/slurring/garbled
     - speech + funny/strange/weird/jumbled/muddled/odd/gone/wrong/slow/trouble
     - words ... jumbled/wrong/muddled ! fog/sometimes
-    - $cannot speak/talk ! about/anyone/english/husband/family/nurse/doctor/friends/concentrate/people
+    - $cannot speak/talk ! about/anyone/english/husband/family/nurse/doctor/friends/concentrate/people/language
     - cant get words out
     - words wont/not come/coming out
     - $one_side + $weak/droop/dead
@@ -56,12 +59,12 @@
     - $cannot/cant see + $sudden/anything/half
     - neck $stiff + light
     - see/seeing two of
-    - hit/kicked/struck ... head
+    - hit/kicked/struck ... head ! nail
     - hit/kicked/struck ... back of head
     - $arm/=hand/$leg wont/not do/obey/listen/cooperate
     - $arm/=hand/$leg + useless/lifeless/hanging
     - $one_side + not/wont/cant move/work/feel
-    - $one_side + face
+    - $one_side + face ! acne/pimple
     - mouth + pulling/drooling/dribbling + side
     - $sudden + cant/$cannot ... read/write/speak/talk/words/understand
     - words + nonsense/gibberish/mush
@@ -141,7 +144,7 @@
     - no vision/sight/eyesight ! problem/change/issue/trouble
     - impaired/diminished/reduced/blurred/blurry/poor vision/sight + =one/left/right $eye
     - field of view/vision + shrunk/narrow/missing
-    - visual field/loss
+    - visual field/loss ! test
     - =blind =spot/=spots + new/vision/$eye/temporary
     - blank/dark/black patch/veil/curtain + vision/see/look/=flashes
     - im/shes/hes =blind
@@ -186,6 +189,42 @@
     - intense/$severe + $pain behind ... $eye
     - =worsening $headache
     - gaze + stuck/fixed/deviated
+    - =one/left/right =eye + blur/blurry/blurred/blurriness/fuzzy/cloudy/hazy/foggy/dim/dilated/=vision/=sight
+    - blurry/blurred vision/sight/eyesight !! dry/watery/watering/gritty/tearing/sugar
+    - vision/sight/eyesight blurry/blurred !! dry/watery/watering/gritty/tearing/sugar
+    - vision/visual problem/trouble/disturbance !! dry/watery/watering/gritty/tearing
+    - balance problem/issue/trouble + new/=having/$recently/$worsening/memory/$headache !! neuropathy/account/card/bank
+    - loss/lack/lost/losing coordination !! neuropathy/team/doctor
+    - vision/sight/eyesight =went/=gone/=became/=turned ... blurry/blurred/fuzzy/cloudy/hazy
+    - episode/spell/attack of blurred/blurry vision
+    - vision/sight/eyesight + blurry/blurred + $recently/minutes/$dizzy/$severe
+    - vision/eyesight/peripheral + =spot/=spots/blob/patch/hole/shadow/wavy/zigzag/shimmering/flashy/snowy/jumpy/flickering/sparkles/floaters ! neuropathy
+    - wavy/zigzag/jagged/shimmering lines/lights + see/$eye
+    - peripheral vision
+    - floaters + new/lots/loads/shower/$sudden
+    - $eye + $pain + $severe
+    - $eye + stabbing/excruciating
+    - =eye + $red + $pain + light
+    - depth perception
+    - see/=saw/seeing + only ... half
+    - chin/cheek/forehead/temple + numb/numbness ! dentist/cap/ice
+    - left $arm + numb/numbness/numbing ! $surgery/$armpit/$lymph_nodes/scar/upper/back/inner !! $lymph_nodes
+    - $arm/=hand + weak/weaker/weakness + =one/left/right ! $surgery/$lymph_nodes/both/exercise
+    - =weakness in/of ... =arm ! $surgery/$lymph_nodes
+    - lost/loss/losing/no strength/power/mobility/movement/function/control + =one/left/right $arm/=hand/$leg/side ! $surgery/shoulder
+    - cant use/feel =one/left/right =arm/=hand ! $surgery/$lymph_nodes
+    - no/zero balance ! work/life/account/card/bank
+    - imbalance/unbalanced + walking/standing
+    - balance + coordination/ordination + bad/worse/lost/loss/off/poor
+    - several/multiple/repeated/frequent/two/three/four/many/few =falls
+    - $cannot understand her/him/me + speech/talks/speaks/words
+    - $cannot get/getting words out
+    - lost/loss/losing ability/power speak/speech/talk/see
+    - words + come/came/coming out + blurry/funny/weird/strange/mixed/slow/backwards
+    - crushing/splitting/debilitating/explosive/violent/unrelenting/relentless $headache
+    - $headache is/was crushing/debilitating/unrelenting/relentless
+    - head pressure + $severe/$worsening/debilitating/painful
+    - $one_side feels/felt/=went $odd ! $operated_area/$chest
   sources:
     - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'
     - 'American College of Cardiology: Stroke, signs and symptoms. https://www.cardiosmart.org/topics/stroke/signs-and-symptoms'
@@ -245,6 +284,11 @@
     - $swollen + moving/spreading + neck/$throat
     - anaphylactoid/laryngospasm
     - $throat + swelled/constriction/spasm/locking
+    - broke/broken/break/breaking out in hive
+    - =hive + spread/body/$itchy/$arm/face/skin
+    - impossible/unable/cant swallow ! pill/tablet/capsule
+    - $swollen all over body
+    - whole/entire body + $swollen
   sources:
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'
 
@@ -279,7 +323,7 @@
     - cant/wont $urine
     - cant pass/empty urine/bladder
     - $back + $numb/unsteady/$weak
-    - paralysed/paralyzed/paralysis
+    - =paralysed/=paralyzed/paralysis ! mentally/emotionally/decision ! sleep paralysis ! with/by fear/anxiety/worry
     - $leg + collapse/useless/rubber/rubbery
     - $leg + gone/went from under
     - $leg + not ... mine/belong
@@ -353,6 +397,23 @@
     - toes wont/not/cant lift
     - cant start ... stream
     - saddle anesthesia/anaesthesia
+    - $leg cant ... support/hold/carry
+    - cant use =legs/=leg
+    - lost/loss/losing $leg strength/power/function
+    - lost/loss/losing/no ... strength/power/function + $leg
+    - =walking is/=getting/=becoming difficult/impossible ! $joint/$pain/$tired/=feet
+    - difficulty/trouble/problem in/with walking/standing ! $joint
+    - difficult/hard/impossible/struggle to walk + $weak/$numb/$recently/$worsening
+    - lost/loss/losing ability walk/stand
+    - cant/not bear/take any/my weight
+    - cant/not stand/sit/get ... without help/assistance/support
+    - not control + bladder/bowel
+    - lose/lost/losing =my/=her/=his bladder/bowels
+    - trouble/difficulty/struggling/unable urinating/peeing/weeing/voiding
+    - trouble/difficulty/struggling pass/passing/empty/emptying urine/water/bladder
+    - $numb + private/personal/pelvic/pubic/perineal/genital area/region/parts
+    - $numb + perineum/pelvis/rectum/butt
+    - =legs + heavy + numb/numbness
   sources:
     - 'Macmillan Cancer Support: Metastatic spinal cord compression. https://macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/metastatic-spinal-cord-compression'
     - 'Royal National Orthopaedic Hospital: MSCC patient information. https://www.rnoh.nhs.uk/services/spinal-surgical-unit/metastatic-spinal-cord-compression/mscc-patient-information'
@@ -367,7 +428,7 @@
     - Do not hold the person down or put anything in their mouth.
     - Time it, and roll them on their side when the jerking stops.
   keywords:
-    - seizure/convulsion/convulsing/epileptic
+    - seizure/convulsion/convulsing
     - had/having/has fit
     - had/having/has another/small/short fit
     - =is/=was/shes/hes/started =fitting ! bra/wig/prosthesis
@@ -386,7 +447,7 @@
     - kind/sort of =fit
     - convulse/convulsed/=spasming + body/$carer_subject
     - whole/entire/full body spasm
-    - thrashing/flailing/jerking + $arm/$leg/limbs/$carer_subject ! night/sleep
+    - thrashing/flailing/jerking + $arm/$leg/limbs/$carer_subject ! night/sleep ! a =jerk
     - shook/shaking all over + minutes/$carer_subject
     - rigid/stiff as a board + $carer_subject
     - grand/petit mal
@@ -395,7 +456,9 @@
     - another/second/third/first/big/bad/proper/major/mini =fit ! wig/bra/size
     - =having/=had/keeps =fits
     - =fitted + $carer_subject/minutes ! bra/wig/prosthesis/sleeve/$line
-    - epilepsy/seizured/postictal
+    - seizured/postictal
+    - epilepsy/epileptic + attack/episode/=fit/=fits/worse/back/$recently
+    - epilepsy/epileptic ?
     - =went/=gone/=goes rigid ! $joint/shoulder/$breast
     - $carer_subject + bit/bitten tongue
     - blank stare
@@ -437,7 +500,7 @@
     - pass/passed/black/blacked out
     - blackout
     - collapse/collapsed
-    - unconscious/unresponsive
+    - unconscious/unresponsive ! unresponsive to ... $treatment
     - lost/losing/loss consciousness
     - keeled over
     - $cannot wake/rouse/waken ! up in morning
@@ -532,6 +595,13 @@
     - near faint/=fainting/syncope
     - very/extremely drowsy + $cannot ! sleep/work/drive/concentrate
     - $carer_subject + eyes open + not tracking/speaking/responding
+    - not/never/yet regain consciousness
+    - in and out of consciousness
+    - nobody/noone can/could wake/rouse
+    - no one can/could wake/rouse
+    - woke/came/found ... in =floor
+    - no explanation/idea/memory/recollection + on $floor
+    - i/she/he =faint/=faints ! needle/sight/if
   sources:
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
     - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'

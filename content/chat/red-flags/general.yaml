@@ -9,10 +9,10 @@
     - If you are thinking of harming yourself, tell someone now and ask them to stay with you.
     - Tell your team what has changed, when it started and when you last had treatment.
   keywords:
-    - something =seriously/=badly/=terribly wrong
+    - something =seriously/=badly/=terribly wrong ! doing/did/done
     - =poisoning ! feel/like/chemo/body/myself/me
     - =poisoned + been/by/think/accidentally ! feel/like/chemo
-    - swallowed/drank/drunk/ingested/ingestion/ate/gulp/sipped/consumed/chewed/inhaled + $poison
+    - swallowed/drank/drunk/ingested/ingestion/=ate/gulp/sipped/consumed/chewed/inhaled + $poison
     - carbon monoxide
     - smoke inhalation
     - chlorine/toxic gas/fumes
@@ -21,5 +21,12 @@
     - serotonin/lysis syndrome
     - glue/superglue + $eye ! lash/eyelash/=glued
     - $poison in mouth
+    - need/needs urgent/emergency/immediate help/care/attention/advice
+    - need/needs ... someone/doctor/nurse/help urgently
+    - symptoms/condition + worsened/deteriorated/deteriorating ! menopause/menopausal/if
+    - sicker/iller + each/every/by day/hour/minute
+    - more $unwell + each/every/by day/hour/minute
+    - car/auto/bike/motorcycle/road/traffic accident/crash/wreck + $pain/$swollen/injured ! like
+    - second/third/nd/rd degree ... burn
   sources:
     - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'

@@ -73,7 +73,7 @@
     - calf ! $fine/stretch/exercise/raise ?
     - =one/left/right =leg ! $fine/stand/exercise/cramp ?
     - =one $arm/=hand + $swollen/bigger/$hot ! $lymph_nodes
-    - vein + hard/$red/$swollen/bulging
+    - vein + hard/$red/$swollen/bulging ! find/access
     - $leg + bigger/larger/fatter/thicker/huge
     - groin + $pain + $leg
     - =one $leg/ankle/foot + $odd/$tight/heavy/$hot/$red
@@ -102,6 +102,16 @@
     - $leg/$arm + warm to touch
     - svc/svco ! $line/tip
     - vena cava + obstruction/syndrome
+    - $pain in left/right/=one =arm !! $surgery/$lymph_nodes/$joint/$needle_site/cording
+    - left/right =hand + $swollen ! $lymph_nodes/$joint/ring !! $lymph_nodes/$surgery
+    - =foot/=hand + purple/blue + dark/turned/turning/$swollen/$pain/$cold ! nail/bruise/vein
+    - =foot/=hand is/was/looks purple/blue
+    - =leg is/feels/be/=went/=gone $cold
+    - =leg + heaviness/heavy + $pain
+    - $leg/knee/ankle + $swollen/$pain & flight/flew !! stairs/steps
+    - neck $swollen/enlarged
+    - $swollen neck
+    - $swollen in/on ... neck
   sources:
     - 'Cancer Research UK: Cancer and the risk of blood clots. https://about-cancer.cancerresearchuk.org/about-cancer/coping/physically/cancer-and-the-risk-of-blood-clots'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
@@ -116,7 +126,7 @@
     - Tell them about every medicine you are on.
     - Call the emergency services if it is heavy or you feel faint.
   keywords:
-    - $blood ! easily/donate/period/brush/iron/$vagina ! low =blood ! =blood $fine ! =blood vessel/lab/marker/circulation/supply/iron/oestrogen/estrogen/cancer
+    - $blood ! easily/donate/vial/period/brush/iron/$vagina ! low =blood ! =blood $fine ! =blood vessel/lab/marker/circulation/supply/iron/oestrogen/estrogen/cancer/ct/check/=numbers/disorder/ferritin
     - =bleeding/=bled ! easily/brush/$vagina
     - nosebleed
     - bloody $stool/$urine/nose/$diarrhoea/discharge
@@ -163,6 +173,11 @@
     - rectal/gi/gastrointestinal/internal bleed
     - thrombocytopenia/platelets + =spots/dots
     - bruise + easily + $sudden
+    - unusual/unknown/unexplainable/inexplicable/abnormal/excessive/extensive/mysterious bruise
+    - bruise + showing/popping/turning/cropping up
+    - black and blue + $widespread
+    - inr + high/elevated/$five_or_more
+    - $stool very/really/so/extremely dark
   sources:
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -226,7 +241,16 @@
     - $heart + =races/=raced/palpitating/elevated/increased/accelerated/abnormal/irregularity ! exercise/$prevention
     - long/prolonged qt
     - qt prolongation
-    - ankle/=feet/$leg + oedema/edema ! mild
+    - ankle/=feet/$leg + oedema/edema/adema ! mild
+    - $heart + fluttery/runaway/thrashing
+    - $heart + pumping + hard/harder/throat/loud/forcefully ! exercise
+    - $heart runs/running away/wild
+    - =flutters/=fluttering + again/minutes/seconds/episode/keeps/=constant ! $eye/$belly/ear/muscle/baby
+    - =hr/bpm/=pulse + drop/dip/plummet/low
+    - $fast_pulse bpm ! exercise/workout/music/song
+    - =hr/=pulse/bpm + 30/32/34/35/36/37/38/39/40/42/44/45 ! minutes/mins/week
+    - ef/lvef/ejection + dropped/fell/fallen/plummeted + $recently/$tired/$dizzy
+    - abnormal/irregular ekg/ecg
   sources:
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
     - 'Macmillan Cancer Support: Effects on the heart. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/effects-on-the-heart.html'
