@@ -14,10 +14,12 @@
     - $blood + between periods
     - period + came/come/started back/again + tamoxifen/years/letrozole/anastrozole/menopause
     - period + after ... years
-    - brown/pink/bloody discharge ! nipple/$wound
+    - brown/pink/bloody/rusty/pinkish/brownish/reddish ... discharge ! nipple/$wound/$eye/nose
+    - aunt flo + years/menopause
+    - not =bled + years & =period/$blood
     - $blood + womb/uterus/pad/liner
     - period + years + again/back/started
-    - $vagina + pink/brown/staining
+    - $vagina + pink/brown/pinkish/brownish/reddish/staining
     - $blood + gusset/panties/undies/intercourse
     - period + postmenopausal
     - period + after/past/through menopause
@@ -28,8 +30,10 @@
     - =period + why/shouldnt + having/have/getting ! not
     - =period/=periods + $sudden + started/back/returned
     - =period + after the change
+    - =having =periods again
+    - no/not =period/=periods + years & pink/brown/flooding/$blood ! =blood test/work/pressure
     - =period + hysterectomy/oophorectomy
-    - rusty/red/watery/dark/pinkish/brownish/reddish discharge ! nipple/$wound/$eye/nose
+    - red/watery/dark discharge ! nipple/$wound/$eye/nose
     - bloody/pink/brown/red show
     - like a =period ! cramp/$pain
     - sanitary/tampon/tampons + need/needed/using/wearing & menopause/change/postmenopausal/tamoxifen
@@ -40,6 +44,10 @@
     - =staining + tamoxifen/menopause/underwear ! $tooth/nail/sweat
     - to/i =spot + tamoxifen/letrozole/anastrozole/exemestane/aromasin/arimidex/femara/period
     - not/no ... =period + years & needed/need pad/tampon
+    - =period/=periods/menses/menstrual + heaviest/flooding/nonstop/uncontrollable ! $flush
+    - =period $unstoppable
+    - =period/=periods/menses/menstrual + very/extremely/so/really/super/unusually/abnormally/as heavy
+    - breakthrough/irregular/abnormal/unexpected/uterine/intermenstrual =bleeding/=bleed
   sources:
     - 'Mayo Clinic: Tamoxifen side effects. https://www.mayoclinic.org/drugs-supplements/tamoxifen-oral-route/side-effects/drg-20066208'
     - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'
@@ -54,7 +62,7 @@
     - Try not to keep pressing it.
     - Ask someone to come with you to the appointment.
   keywords:
-    - lump/nodule ! fluid/seroma/removed/squishy/$food/mattress/coal ! lump out/gone/shrunk/shrinking ! lump they took out ! lump =taken out
+    - lump/nodule ! fluid/seroma/removed/squishy/$food/mattress/coal ! lump out/gone/shrunk/shrinking ! lump they took out ! lump =taken out ! lump node ! shrink ... lump/nodule
     - =mass/=bump/knot/thickening/pea + $breast/$armpit/neck/collarbone/scar
     - nipple + discharge/leaking/inverted/inward/pulled/$blood/crusty/fluid/oozing/sunken/retracted
     - dimpling/dimpled/puckered/puckering ! scar/$wound
@@ -62,7 +70,7 @@
     - gland/node $swollen/enlarged/hard ! $arm
     - $swollen/enlarged/hard ... gland/node ! $arm/=hand/removed/since/after
     - felt/feel/found/noticed something + $breast/$armpit/scar/neck/collarbone
-    - hard ... spot/area/bit/patch/thing/ball/marble + $breast/$armpit/neck/collarbone
+    - hard/firm/thickened ... spot/area/bit/patch/thing/ball/marble + $breast/$armpit/neck/collarbone/scar
     - nipple + $odd/changed/retracting
     - nipple + =turned/=turning/=gone/=going in
     - dent/dip/indent + $breast
@@ -94,7 +102,6 @@
     - =sore/=sores/ulcer on/into $breast ! $radiotherapy/$surgery
     - $breast + sucked/caved/pulled/pulling in/inward/upward
     - $breast feels/looks different ! $radiotherapy/$surgery
-    - noticed/new/see changes in $breast ! $radiotherapy/$surgery
     - divot/crease + $breast + new/formed/shows/noticed
     - ball/knot in/inside/below/behind/under $breast/$armpit/ear/jaw/collarbone
     - new ... hard/firm spot/area/patch/swelling
@@ -105,6 +112,31 @@
     - rubbery + swelling/moves
     - lumpy + new + hard
     - =sore + scar + growing
+    - =mass ! muscle/bone/body/church/sunday/index/general/media ?
+    - =bump/knot/bulge + growing/grown/grew/bigger/larger
+    - =growth on/in/under + growing/grown/grew/bigger/larger ! hair/nail
+    - =bump/knot/ball/rock/pea/marble + under/beneath skin ! $line
+    - =bump/knot + hard/firm/immovable/painless ! $belly/hair/muscle
+    - =bumps/bulge/rock/stone + in/on/inside ... $breast/$armpit !! $radiotherapy/$itchy/$red/rash/expander
+    - new bulge/=growth ! hair/nail/scalp/lash/brow
+    - hard/firm/solid + not/wont move + $breast/$armpit/skin/cyst/rock/neck
+    - =size of ... pea/marble/grape/walnut/almond/egg/golf ?
+    - pea/marble/grape/walnut/almond/egg =sized ?
+    - $swollen lymph ! $arm/=hand/removed/since/after
+    - lymph ... $swollen/enlarged ! $arm/=hand/removed/removal/since/after/drainage
+    - lymph/node + neck/groin/jaw + $swollen/feel/found/noticed/there ! removed/removal
+    - =swelling/=swollen/enlarged + neck ! $radiotherapy
+    - $breast bigger/larger than + other/left/right + recently/$sudden/noticed/gotten/become/developed
+    - $breast + thicker/denser/lumpier/discoloration/discolouration !! $radiotherapy
+    - $breast + leak/lactating ! implant/expander/$wound
+    - droplet/drop/drip/milk/clear + from ... nipple/duct
+    - dent/indentation + lump/cancer
+    - noticed/new/see/noticeable change/difference in/to ... $breast ! $radiotherapy/$surgery
+    - mole + changed/changing/growing/bigger/darker/$blood
+    - =change in $breast ! $radiotherapy/$surgery/cancer
+    - hard/firm ... bead/button/ball/bb/=growth + scar/$breast/$armpit/skin/scalp/rib
+    - $breast + cellulite
+    - dent/divot + raise/lift $arm
   sources:
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
 
@@ -122,11 +154,14 @@
     - $tooth + loose/wobbly/wobbling/fell/falling
     - toothache
     - bone + gum/exposed/socket
-    - socket/gum/extraction + not/wont heal/healing
+    - socket/gum/extraction + not/wont heal/close
     - osteonecrosis/onj/mronj
     - jaw/jawbone ! $fine ?
-    - $tooth + moving/moves/wiggly/wiggles/wobbles/rocking/crumbling/broke/broken/abscess
-    - gum + hard/sharp/white + poking/sticking
+    - $tooth + moving/moves/wiggly/wiggles/wobbles/rocking/crumbling/broke/broken/=breaking/=cracked/abscess
+    - lost/losing $tooth
+    - dental $pain
+    - cheek/face + $swollen + $tooth
+    - gum + hard/sharp/white + poking/sticking/showing
     - gum + hole/crater/pus
     - $tooth + $pain ! brush/clean
     - bone + showing/poking/sticking/visible/see/piece + $mouth
@@ -134,6 +169,5 @@
     - $tooth + shifting/shifted/drifting/loosening/lifting
     - mandible/maxilla + $pain/$swollen/exposed
     - jaw + destroyed/deteriorating/crumbling/rotting
-    - gum wont/not close
   sources:
     - 'Cancer Research UK: Jaw problems (osteonecrosis) and cancer treatment. https://www.cancerresearchuk.org/about-cancer/treatment/bisphosphonates/side-effects/jaw-problems'

@@ -14,7 +14,7 @@
     - keep/kept $vomit
     - keep/kept on $vomit
     - $vomit + since yesterday/last/this/morning
-    - $vomit a lot
+    - $vomit lot/bunch/ton
     - $cannot/not keep/kept/hold ... down ! weight
     - nothing/not/wont ... stay/staying down
     - everything/water/drink ... comes/coming ... up
@@ -44,8 +44,8 @@
     - $drink/everything/anything ... come/comes/coming/came back up
     - $drink/everything ... bounce/bounces ! will
     - $drink + wont/not stay
-    - bring/bringing/brought up everything
-    - bring/bringing/brought everything up
+    - bring/brought up everything/every/whatever
+    - bring/brought/throw/threw/thrown everything up
     - hugging/over ... toilet/bowl/bucket/loo + $all_day
     - heaving/retching + $all_day/$unstoppable
     - sick + lost count
@@ -60,6 +60,7 @@
     - $vomit number
     - $vomit + morning noon
     - $vomit + every/each meal/time/sip/drink
+    - $vomit + when/whenever/after ... eat/drink ! once/want/like/feel
     - tablets/pills/meds + come/came/coming back up
     - brought/threw/thrown up + breakfast + lunch/dinner
     - brought/threw/thrown up + lunch + dinner/tea
@@ -83,8 +84,14 @@
     - $vomit + through the night
     - $vomit + every/each ... day/night
     - $vomit everywhere/whatever/brains
+    - puke/throw/threw/heave/spew/vomit =guts
+    - vomit/puke and vomit/puke
+    - cant/wont/not quit $vomit
+    - $vomit + every/each pill/tablet/dose
+    - n v + $unstoppable/$severe/$all_day
     - cant + without $vomit
     - all comes/coming straight/back up
+    - come/came straight/right back + eat/drink/sip/ice/food ! $pain/nausea/taste/weight
     - bile + $unstoppable
     - filled/fills bucket/basin + $twice_or_more/again
     - keep/keeps coming back up ! acid/reflux
@@ -105,12 +112,16 @@
     - Call the emergency services if you have passed no urine all day or feel confused.
   keywords:
     - dehydrated/dehydration
+    - de hydrated/hydration
     - $cannot drink ! alcohol/wine/coffee/tea/milk
     - $cannot/not/stopped/wont eat/eaten/eating or/and/nor drink/drunk/drinking
-    - not/stopped/wont =drinking/=drunk/=drank ! alcohol/wine/coffee
+    - not/stopped/wont =drinking/=drunk/=drank ! alcohol/wine/coffee/beer/soda/caffeine ! want/trying/need/should stop
     - wont/refusing/nothing drink
     - $cannot ... swallow/manage/sip/take ... water/fluid/liquid/saliva/anything/drink/sip
-    - cant swallow ! tablet/pill
+    - cant/impossible swallow ! tablet/pill
+    - $cannot with liquids/fluids
+    - cant/not able ... drink ! alcohol/wine/coffee/tea/milk
+    - cant eat and/or swallow
     - too $pain/sick/much to ... drink/swallow
     - hardly/barely/less ... $urine
     - not ... $urine much
@@ -172,10 +183,16 @@
     - oliguria/anuria/hypovolemia/hypovolaemia
     - kidney/renal failure/failing
     - no fluids/liquids/water + $few_days/since/$all_day
-    - given/gave up ... to drink
+    - given/gave up ... to/on drink
+    - quit =drinking + $mouth/throat/nausea ! alcohol/wine/coffee
     - too ... to take/manage ... sip
     - $urine so/very little
     - spoonfuls/teaspoons/mouthfuls of $drink + hours/day
+    - decreased/reduced/diminished/minimal/scant $urine
+    - $cannot =urinating/=urinate/=peeing/=weeing
+    - $cannot/not/without keep ... down + $drink/pill/meds
+    - $cannot ... spit/saliva down
+    - only/maybe/barely ... $number ounces/oz + $drink ! =drain
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -196,15 +213,18 @@
     - $diarrhoea + $unstoppable/$all_day/$severe/$blood/$dizzy/explosive/pouring
     - $diarrhoea & $immunotherapy
     - cant get off $toilet
-    - colitis
+    - colitis ! history/years/lymphocytic/microscopic
     - $diarrhoea + since yesterday/last/monday/tuesday/wednesday/thursday/friday/saturday/sunday
     - $diarrhoea + despite/worse
     - $diarrhoea + not working/helping
     - on/to $toilet + $all_day ! $urine
     - living on $toilet
     - $diarrhoea + lost count
+    - $diarrhoea/$stool + too many to count
+    - $diarrhoea + $five_or_more a/per =day
     - $stool + every ... hour/minutes/mins
     - $diarrhoea + three/3/four/4/five/5 days
+    - $diarrhoea for ... =days/=week/=weeks ! mild/occasional/first/after
     - $diarrhoea + woke/waking/accident
     - $diarrhoea + mucus/slime
     - $four_times_or_more + liquid/watery/runny/loose
@@ -225,7 +245,7 @@
     - on $toilet since ! $urine/$constipated
     - pebble dashing
     - $stool + $unstoppable ! hard/$constipated
-    - imodium/loperamide + not/wont touch/work/help/slow/stop
+    - imodium/loperamide/lomotil + not/wont touch/work/help/slow/stop
     - going/go every ... hour/minutes/mins ! $urine/walk
     - tap/faucet/hose + backside/arse/rear
     - $four_times_or_more + like water
@@ -258,8 +278,11 @@
     - yellow/yellowish/yellowy/yellowing + skin/$eye/face/complexion ! bruise/nail ! can/cant face
     - look/gone/turned/turning/going yellow/yellowish ! bruise/nail/toenail/fingernail/teeth/leaves
     - pale/clay/white/chalky $stool
+    - pale/light/clay/putty colored/coloured $stool
+    - bilirubin + high/raised/elevated/rising
     - $stool pale/white
     - =whites + $eye + $odd/colour/color/tinge/golden/orange
+    - $eye + colour/color + change ! hair/lash/brow
     - skin/$eye + orange/golden/sallow/mustard ! peel
     - im/shes/hes/she/he yellow/yellowish
     - yellow tinge/tint ! nail/toenail/fingernail/bruise/$tooth
@@ -273,7 +296,7 @@
     - tan/tanned + $eye + too/also/well
     - skin + $eye + $odd colour/color
     - =gone/=turned/=going simpson/minion
-    - icterus/icteric/=hepatitis ! vaccine/shot/jab/test
+    - icterus/icteric/=hepatitis ! vaccine/shot/jab/test ! =hepatitis a/b/c
     - liver/hepatic failure/failing
     - turning/turned orange + $carer_subject/skin/$itchy ! $urine
     - skin/$eye + highlighter
@@ -340,6 +363,7 @@
     - hernia + stuck/strangulated/purple
     - weeks + no/without $stool
     - ascites
+    - hugely/massively/severely/extremely $swollen/distended $belly
   sources:
     - 'Royal Surrey NHS Foundation Trust: Managing the symptoms that affect your eating. https://royalsurrey.nhs.uk/cc-symptoms-and-side-effects'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'

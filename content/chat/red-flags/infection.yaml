@@ -9,8 +9,10 @@
     - Have the reading and the date of your last treatment ready.
   keywords:
     - $high_reading
-    - fever/feverish/febrile/pyrexia/fieber/fiebre
-    - $temperature !! $normal_reading/$low_reading ! $temperature fine/normal/ok/okay/good/low ! $temperature and fine/normal/ok/okay ! normal/low $temperature
+    - fever/feverish/febrile/pyrexia
+    # The exclusion makes "fibro" (fibromyalgia) a known word, so it is not corrected to "fiebre".
+    - fieber/fiebre ! fibro
+    - $temperature !! $normal_reading/$low_reading ! $temperature fine/normal/ok/okay/good/low/regulation ! $temperature and fine/normal/ok/okay ! normal/low/room/regulate $temperature
     - high/raised/running/spiked/spiking/elevated $temperature
     - $temperature high/up/raised/rising/climbing/spiked/elevated
     - burning up ! $flush
@@ -41,7 +43,9 @@
     - =got/=has/=have a $temperature ! $normal_reading/thought/case/chart/check
     - $temperature + anything but $fine
     - spike to/at 38/39/40/100/101/102/103/104/105 ! sugar/pulse/marker/rate
+    - up/=back to 38/39/101/102/103/104 & tylenol/paracetamol/acetaminophen/ibuprofen/advil
     - hyperthermia/pyrexial/hyperpyrexia
+    - body + =boiling/roasting ! $flush/night
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
@@ -81,7 +85,7 @@
     - a =chill
     - shiver/shivery/shivering
     - teeth + chatter
-    - the =shakes
+    - the/body =shakes
     - =shaking/shaky/trembling + cold/freezing/hot/sweating/blanket/duvet
     - =shaking all over
     - hot and/then cold !! cold =flashes/=flushes
@@ -115,7 +119,6 @@
     - cold + inside/core + cant
     - aching/achy/$pain + cold + $hot
     - =shaking/=shakes + $sudden/$unstoppable/bed/leaf
-    - gone/going downhill
     - under the weather
     - off colour/color
     - roasting/=boiling/burning/$hot + frozen/freezing/shiver ! $flush/shoulder
@@ -137,6 +140,7 @@
     - sick as a dog
     - not right/well at all
     - =went/going/gone downhill
+    - =went/=going/=gone down hill ! walk/knee/bike
     - $worsening + hour/hours/minute/fast/quickly/rapidly
     - cold/freezing/chilled to core/bones/marrow
     - cold/freezing inside + $pain/ill/shaky
@@ -154,8 +158,13 @@
     - =shaking so hard/much/badly
     - deathly/violently/gravely/critically =ill/sick
     - sicker + hour/minute/day
+    - more =ill/=poorly
+    - antibiotic + $worsening/spreading ! $diarrhoea/nausea/thrush
+    - health/condition/$carer_subject + declined/declining/deteriorating + fast/quickly/rapidly/massively/$sudden
     - =chilled + $weak/achy/$low_immunity
     - have/got/having/bad =shakes ! protein/milk/meal/nutrition/breakfast/lunch
+    - feel/felt =off/funny/strange/weird/bad/crap & $low_immunity
+    - feel/felt crap/shit/hell/garbage + achy/aching/$cold/$hot ! $flush
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -171,21 +180,27 @@
     - Say when you last had treatment.
     - Do not treat it yourself with medicines you have at home.
   keywords:
-    - =infection/=infected ! risk/avoid/prevent/catch/protect/prone/about
+    - =infection/=infected ! risk/avoid/prevent/catch/protect/prone/about/history/antibodies ! post =infection ! years ago
+    - =became/=become/=got/=getting/=looks/=is/=be =infected ! avoid/prevent/risk/if
     - think have ... =infection
     - signs/symptoms of =infection
     - sore throat ! $radiotherapy
     - throat $pain ! $radiotherapy/swallow
     - $urine + burn/sting/$pain/cloudy/smelly/razor
-    - uti/cystitis/abscess/=tonsillitis/pneumonia/shingles/chickenpox ! years ago
-    - pus
+    - burning/stinging/=burns/=stings + when/after ... $toilet
+    - bladder $pain/burning
+    - $pain/burning in bladder
+    - uti/cystitis/abscess/=tonsillitis/pneumonia/shingles/chickenpox/=bronchitis ! years ago ! prevent/history ! interstitial cystitis
+    - pus/=puss/purulent
     - positive + covid
-    - got/have/caught covid
+    - got/have/has/caught covid ! $relative has
+    - covid/coronavirus =symptoms
+    - =had covid since
     - cut/bite/graze/scratch/nail + $oozing/$swollen/angry
     - phlegm/sputum/mucus + green/yellow/brown
     - =infection ?
     - $urine + smell/stink/fire/glass
-    - throat + white/razor
+    - throat + white/razor/red/angry ! $radiotherapy
     - earache
     - ear + $pain
     - tonsil ! removed/stone/cancer/out/canker
@@ -193,6 +208,12 @@
     - $urine + knives/needles/acid/scalding/murky/foul/fishy ! pins
     - green/yellow + snot/catarrh/gunk ! $eye
     - finger/toe + throbbing + $red/$hot/$swollen
+    - $red + $swollen/puffy/bulging + $pain/$hot !! $radiotherapy/=hands/=feet/palm/sole/$mouth/$flush
+    - $red + $hot/hard + $pain !! $radiotherapy/=hands/=feet/palm/sole/$mouth/$flush
+    - $red and $swollen/inflamed/bulging ?
+    - =area/=site + $hot/$swollen + $pain/$red !! $radiotherapy/$flush
+    - green/yellow ... stuff/substance/discharge/goo/fluid + smelly/foul/coming/leaking/oozing
+    - $eye + $red + $pain + light/vision/one/left/right
     - kidney + $pain
     - $joint + $hot/$red + $swollen
     - dog/cat + bit/bitten + me/$arm/=hand/finger
@@ -212,7 +233,7 @@
     - $swollen/lump + $pain + anus/bum/bottom/rectum
     - got/have/caught/streaming/stinking a/heavy =cold & $low_immunity ! $relative/husband
     - covid test + positive/lines
-    - tested positive ! gene/brca/receptor/her/pregnancy/node !! recovered/antibodies/negative/mutation
+    - tested positive ! gene/brca/receptor/her/pregnancy/node/ana/hla/drug/lynch/chek/palb/estrogen/oestrogen !! recovered/antibodies/negative/mutation
     - $skin_break + full/filled + yellow/green/white
     - $eye + glued/gummed/stuck/crusted + green/yellow
     - glands up/$swollen + swallow/throat
@@ -220,6 +241,7 @@
     - =sore on + smell/$oozing ! $mouth
     - swallowing razor/glass/knives
     - =boil/=boils under/on/in/near $body_part/groin/bum/bottom
+    - =boils + $body_part/groin/bum/bottom
     - got/have/caught coronavirus/corona/rsv/norovirus
     - pink eye
     - c diff
@@ -233,7 +255,8 @@
     - =sore not/wont heal
     - injection site + $hot + hard/$oozing
     - $vagina + $swollen + $red + $pain
-    - $pain in throat ! $radiotherapy/swallow
+    - $pain in/on ... throat ! $radiotherapy/swallow
+    - $pain throat ! $radiotherapy/swallow
     - $swollen + $pain + finger + cant move/bend
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
@@ -258,6 +281,7 @@
     - $breast/$armpit + $red/$hot ! $rash !! $radiotherapy
     - $arm/$breast/$armpit/=hand/skin + $red + $hot + $swollen
     - $breast/$armpit + pus/oozing/=infected
+    - $breast + $hot + $swollen ! $flush
     - cellulitis/mastitis/lymphangitis
     - red streak/=line/=lines/track/stripe/trail
     - $red + spreading/creeping/tracking
@@ -270,7 +294,8 @@
     - $arm/$breast + $red + $hot
     - $wound/$line/scar + stuff/liquid/something coming/leaking
     - $wound/$line + $pain + touch/worse/new/more
-    - $breast + twice/double size
+    - $breast/$operated_area + twice/double size
+    - $breast + $swollen + dark/purple/black/football/melon
     - $arm + pink/scarlet/crimson + $hot/$swollen/$pain/bright
     - $arm + $red + $hot
     - $breast + $red + $hot + $sudden/hard/spreading
@@ -291,11 +316,12 @@
     - scar + puffy/$swollen + burning/throbbing
     - $wound/$line + wont/not stay dry
     - wound/incision/port/picc/=line/site infection ! $prevention/about
-    - foul/smelly/purulent drainage
+    - foul/smelly/purulent/green/yellow/cloudy drainage
+    - =redness + =heat/=warmth/=doubled !! $radiotherapy/$flush/$hands_or_feet/face
     - graft/navel/flap + rotten/$oozing
     - belly button + $oozing
     - $radiotherapy + odor/odour/pus + weeping/crust/yellow
-    - $red + crept
+    - $red + crept/=reached
     - $breast + $sudden + huge/pale/cool/cold
     - $breast + doubled in size
     - $skin_break + infection/swelling up

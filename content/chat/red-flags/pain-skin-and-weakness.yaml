@@ -36,12 +36,22 @@
     - $back & =nights worst/worse
     - $back + $pain + debilitating/increasing/persistent/consistent/chronic/stabbing/shooting/sharp/spread/ramping/crying ! joint/muscle
     - lower/upper/mid/middle ... =back + $pain !! joint/muscle/$stiff/$growth_factor/$cancer_drug/$flush/mild/better/gardening/sitting/exercise/usual/bone
-    - lumbar/thoracic/sacral/tailbone + $pain ! puncture
+    - lumbar/thoracic/sacral/sacrum/coccyx/tailbone + $pain ! puncture
+    - =back spasm + major/$severe
     - $back + spasm + major/$severe
+    - threw/thrown my/her =back out
     - crack/pop/snap + vertebra/spine
+    - felt/heard crack/pop/snap in $back/hip/groin/rib/$leg
     - compression/vertebral fracture
     - =back pain/ache + debilitating/increasing/persistent/consistent/stabbing/shooting/sharp/$vomit ! joint/muscle
     - bad =back pain ! joint/muscle
+    - backache/backaches + lot/lately/recently/started/since/days/week/month/never/more/bad ! joint/muscle/bone !! $growth_factor
+    - =back pain/ache + lot/lately/recently/started/since/days/month/$unstoppable/never/$numb/$weak ! joint/muscle/bone !! $growth_factor
+    - $back + more/worse every/each day/week/night
+    - never ... =back trouble/problem/pain & now
+    - $pain in/across/down/up/around ... $back !! $joint/muscle/bone/$stiff/$growth_factor/mild/better/gardening/sitting/exercise/usual ! =back of
+    - low =back + $pain !! $joint/muscle/bone/$stiff/$growth_factor/$cancer_drug/mild/better/gardening/sitting/exercise/usual
+    - slipped/herniated/ruptured/prolapsed/bulging disc/disk + $pain/nerve/$numb/think
   sources:
     - 'Macmillan Cancer Support: Metastatic spinal cord compression. https://macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/metastatic-spinal-cord-compression'
     - 'Royal National Orthopaedic Hospital: MSCC patient information. https://www.rnoh.nhs.uk/services/spinal-surgical-unit/metastatic-spinal-cord-compression/mscc-patient-information'
@@ -60,7 +70,7 @@
     - skin + peeling/coming/sloughing off ! $hands_or_feet
     - $rash + spreading/everywhere/$severe/peeling/painful/raw ! acne/pimple/=extremely
     - $rash/peeling + all over ! acne/pimple
-    - $rash + whole/entire body
+    - $rash + whole/entire/full body
     - $rash & $immunotherapy
     - stevens johnson
     - $rash + $mouth + ulcer/=sores
@@ -93,6 +103,8 @@
     - $rash & skin =painful/=hurts !! $radiotherapy
     - $rash =going up $arm/$leg
     - skin =came/hanging off
+    - hive/welt/urticaria + $widespread
+    - skin lesion/=sores + painful/$mouth/$widespread/weeping
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
@@ -109,7 +121,10 @@
   keywords:
     - thirst/thirsty + $severe/extremely/very/so/really/always/$all_day/incredibly/unquenchable/raging/excessive/crazy/desperately/insanely/terribly/super
     - thirst/thirsty + $urine/blurry/blurred/piqray/alpelisib/capivasertib
+    - increased/increasing/unusual/abnormal/persistent/endless =thirst
+    - unusually/abnormally/excessively/permanently thirsty
     - thirsty all the time
+    - =dying of thirst
     - cant stop drinking
     - cant quench
     - sugar/glucose + very/really/extremely/sky/dangerously high
@@ -154,10 +169,10 @@
     - Check your temperature.
     - Ask someone to stay with you and help you move about.
   keywords:
-    - too/so/extremely/very/incredibly weak
+    - too/so/soo/sooo/extremely/very/incredibly/terribly/awfully/dreadfully/severely/profoundly/super weak
     - $severe weakness
     - $weak + $cannot ... stand/up/lift/move
-    - cant get out of bed ! mood/depressed/sad/motivation/stiff
+    - cant/barely/hardly get out of bed ! mood/depressed/sad/motivation/stiff
     - cant get up ! stairs/morning/=sitting/nerve
     - cant lift/raise head
     - $headache/$weak & $immunotherapy
@@ -176,7 +191,10 @@
     - was/were fine/ok/okay yesterday/earlier + now/today/$carer_subject ! $fine now/today
     - crawl/crawling/crawled to ... $toilet/bed
     - carry/carried/lift her/him/me + $toilet/bed/stairs
-    - bedbound/bedridden
+    - bedbound/bedridden/bedfast
+    - bed bound/ridden
+    - confined to bed
+    - =been/stuck in bed for/all =days/week
     - weaker + hour/fast/quickly/rapidly
     - weaker + every/each day
     - muscle + stopped/wont/not work
@@ -192,7 +210,10 @@
     - muscles/body + given/gave up/out
     - body wont/not move/work/respond
     - so $tired + cant get/stand/walk + $toilet/bed/up
-    - need/needs/needed help to sit/stand
+    - need/needs/needed help to sit/stand/walk/$toilet
+    - cant ... stand/sit/walk/up + without help/assistance/support
+    - $weak + $cannot ... walk + $toilet/bed/room
+    - $leg cant/wont/not support/hold/carry me/her/him
     - no/not ... energy to stand/sit/drink/speak
     - too heavy/weak/$tired to lift/hold ... spoon/fork/cup/head
     - stuck on $floor
@@ -220,13 +241,21 @@
     - Tell them where it hurts, when it began and what you have had for it.
     - Call the emergency services if you hit your head or cannot get up.
   keywords:
-    - $pain + excruciating/excruciatingly/unbearable/intolerable/agonising/agonizing/screaming/uncontrolled/unimaginable/indescribable
+    - $pain/cramp/spasm + excruciating/excruciatingly/unbearable/intolerable/untolerable/unendurable/agonising/agonizing ! $leg cramp
+    - $pain + screaming/uncontrolled/unimaginable/indescribable/unmanageable/unreal/unrelenting/intractable/unrelieved/insufferable
     - =severe/extreme/worst + $pain ! joint/muscle/arthritis/=fingers/thumb/=hands/=wrists/=knees/=feet/heel/=sores/$tired/nausea/$itchy/sex/less
     - $pain + =severe/extreme/worst + $sudden/$recently/new/$swollen
     - in agony
-    - doubled/doubling over/up + $pain
-    - $belly + $severe/$sudden/sharp + $pain/cramp
-    - $belly + agony/excruciating
+    - sheer/pure/absolute/total/utter/physical/its agony
+    - excruciating/agony ?
+    - double/buckle/bent/hunched/keeled over/up + $pain/cramp
+    - =doubled/=doubles/=doubling/buckle over
+    - $belly + $severe/$sudden/sharp/acute + $pain/cramp
+    - $belly + lot/lots/loads/stabbing/constant =pain
+    - rlq/ruq/llq/luq/quadrant + $pain ! $breast
+    - $belly + agony/excruciating/ripping/tearing
+    - $belly killing me
+    - =severe/=sever ... abdominal ! bloating/gas/distension
     - hit/banged/bumped/knocked/cracked head
     - =fell/fallen down/over
     - had a fall
@@ -234,15 +263,46 @@
     - broken/broke/fractured ... $arm/$leg/hip/wrist/rib/bone/ankle
     - need/call ambulance
     - this/its/is/medical =emergency
-    - $pain + 8/9/10/eight/nine/ten out of 10/ten
-    - $pain + 8/9/10 10
-    - $pain + nothing helps/helping/touches/touching/works
+    - $pain + 7/8/9/10/seven/eight/nine/ten out of 10/ten
+    - $pain + 7/8/9/10 10
+    - =pain at/level/intensity/score/scale/=a 7/8/9/10 ! 7/8/9/10 =am/pm/day/week/month/year/oclock
+    - =pain + from $number to 7/8/9/10 ! 7/8/9/10 =am/pm/day/week/month/year/oclock
+    - =pain + scale + 7/8/9
+    - $pain + nothing help/touch/work
+    - nothing stop/ease/relieve/dull/shift/control/take ... $pain
     - $pain + not touching/controlled
-    - crying/screaming/writhing with/in $pain
-    - cant bear/stand/take ... $pain ! take $medicine
+    - =pain + not/no ... =controlled/=managed
+    - =pain crisis
+    - violent/fierce/ferocious/ungodly/blinding + =pain/=pains/cramp ! $joint/muscle/$leg
+    - =pain + no medicine/tablet/pill/meds help/work
+    - =pain + more than ... bear/bare/take/stand/handle
+    - cry/scream/writhe/yell/shout/sob/moan/groan/weep/wail/=tears/rock ... with/in/from/cause/cos/due $pain
+    - cry/scream/=tears/sob & because of $pain
+    - cant bear/stand/take/handle/tolerate/endure/deal/cope ... $pain ! take/tolerate $medicine
+    - $cannot relieve/ease/control/stop/dull/alleviate/shift =pain
+    - $cannot on top of $pain
+    - so/too/this much ... =pain
     - so much $pain
-    - 999/911/ambulance/=emergency ! number/contact/if ?
-    - cant/not put/bear weight on
+    - hurt this much/bad
+    - in lot/lots/loads/ton/tons/such/$severe/tremendous/immense/serious/major/massive/acute =pain
+    - in $severe/tremendous/immense/huge/great/incredible amount/deal of =pain
+    - $severe/tremendous/immense =pain/=pains ! $joint/muscle/bone/$hands_or_feet/sex/$mouth/$vagina/neuropathy/nerve/$flush ! =pain tolerance/threshold
+    - intense/horrendous/horrific/insane ... =pain/=pains/cramp/spasm ! $joint/muscle/bone/$hands_or_feet/sex/$leg/$mouth/$vagina/neuropathy/nerve/$flush
+    - =pain/=pains/spasm $severe/tremendous/immense ! $joint/muscle/bone/$hands_or_feet/sex/$mouth/$vagina/neuropathy/nerve/$flush
+    - hurt so bad/badly ! $joint/muscle/bone/$hands_or_feet/sex
+    - most/more =pain + ever/life ! $joint
+    - never ... hurt/$pain + in my life
+    - $pain + $severe/so/sent/took/ended + to/in/at $hospital ! appointment
+    - =pain $worsening/increasing/intensifying ! $joint/muscle/bone/$hands_or_feet/sex/$vagina/neuropathy/nerve
+    - =pain + progressively/steadily/rapidly worse ! $joint
+    - =pain $unstoppable ! $joint/muscle/bone/$hands_or_feet/sex
+    - $unstoppable =pain ! $joint/muscle/bone/$hands_or_feet/sex
+    - =pain + will not/never stop
+    - $sudden onset ... $pain
+    - $pain + constant + stabbing/sharp ! $joint/muscle/bone/$hands_or_feet/sex
+    - 999/911/ambulance/=emergency ! number/contact/if ! family/work =emergency ! =emergency fund/hysterectomy/section/caesarean/contraception ?
+    - cant/not put weight on
+    - cant/wont/not bear weight
     - slipped/tripped/=fell + ice/kerb/curb/bath/pavement/landed
     - heard ... crack/snap
     - $pain + cant move/stand/walk + $sudden/hip
@@ -255,8 +315,12 @@
     - $pain + off the scale/charts
     - $pain + through the roof
     - curled/rolling/writhing/howling/sobbing + $pain
+    - curled/clutching + $belly + ball/cry/cramp
     - came/come off ... bike/ladder
-    - =fell/=fallen + wrist/ankle/head/garden/kitchen/bathroom/steps/badly/hard ! hair/nail/asleep
+    - =fell/=fallen + wrist/ankle/head/garden/yard/garage/kitchen/bathroom/tub/bathtub/steps/badly/hard ! hair/nail/asleep
+    - =fell/=fallen and hit/hurt/banged/landed
+    - =fell/=fallen out of bed
+    - $number/two/three/four/five =falls
     - $pain + worse than + childbirth/labour/labor/anything
     - never ... $pain like
     - never ... such/this $pain
@@ -272,22 +336,29 @@
     - scalded/burnt/=burn/=burns/=burned/injured/injury + badly/$severe/deep/serious ! $radiotherapy/$mouth/$food
     - $pain + has/had/brought me on/to knees/floor
     - =fell/=fallen off ... stool/chair/bed/bike/ladder/step/horse
-    - rib/$arm/$leg/hip/wrist/ankle/bone/foot + broken/fractured/snapped ! skin/nail/out/sleep/vein/$afraid
+    - rib/$arm/$leg/hip/wrist/ankle/bone/foot + broken/fractured/snapped ! skin/nail/out/sleep/vein/$afraid/density/risk
     - =had/=took fall/tumble/spill ! hair/out
     - $belly + $pain + cant straighten/stand/move/walk
     - knife/dagger/poker in $belly/side
     - $sudden + agony
-    - wrist/ankle/$arm/$leg + $odd shape/angle + $fell/trip/fall
+    - wrist/ankle/$arm/$leg + $odd shape/angle
     - $twice_or_more + =fell/=fallen/=falls ! hair/nail/asleep
     - =howling/=writhing ! wind/dog/$laughter
-    - $pain + on all fours
+    - $pain/cramp + on all fours
+    - $pain + climbing the walls
+    - breakthrough =pain ! for breakthrough
+    - =tripped/=slipped/=stumbled and =fell
+    - dog + pulled/knocked me/her over
+    - hip/$leg/ankle/knee/foot wont/cant/not take/hold/bear weight
     - =fell/=fallen twice/again ! hair/nail/asleep/weight/count/level
     - $belly + $pain + like labour/labor/childbirth/contractions
     - concussion/concussed/whiplash/laceration/gash/dislocated/dislocation/impaled/=severed/mauled/electrocuted/frostbite ! like/feel
-    - appendicitis/=pancreatitis/=peritonitis/cholecystitis/=diverticulitis
+    # The exclusion makes "diverticulosis" a known word, so it is not corrected to "diverticulitis".
+    - appendicitis/=pancreatitis/=peritonitis/cholecystitis/=diverticulitis ! =diverticulosis/history ! years ago
     - appendix/gallbladder/spleen/bowel + burst/ruptured/attack/perforated
+    - perforated ulcer
     - acute abdomen/abdominal
-    - head/brain/$eye/neck/crush injury/trauma
+    - head/brain/$eye/neck/=back/spine/spinal/crush injury/trauma ! old/years/history/previous
     - whacked/smacked/bashed/conked/struck/smashed/cracked/split/hit/banged/bumped/busted ... skull/forehead/temple/chin
     - whacked/smacked/bashed/conked/smashed/slammed head
     - blow/knock/bang/bump to/on head/temple/skull ! $itchy/scalp/=bumps
@@ -327,26 +398,34 @@
     - glass/hook/nail/needle + embedded/lodged/through + foot/finger/thumb/=hand/shoe ! like/feel/pins
     - snake/animal/dog/raccoon/bat/rat =bite/=bit
     - bitten by snake/animal/dog/cat/raccoon/bat/rat
-    - car/motorcycle/motorbike/bike/road/traffic accident/crash/collision/wreck ! like/years
+    - car/auto/vehicle/motorcycle/motorbike/bike/bicycle/cycling/skiing/road/traffic/saw/bad/serious accident/crash/collision/wreck ! like/years/ago
     - hit/struck/run/knocked ... by car/van/motorcycle/bike ! like/feel/felt
     - hurt/injured in accident/crash
     - =fell/=fallen/thrown from/off ladder/horse/roof/treadmill/scooter/height
     - =fell + headfirst/ladder/$dizzy
-    - bad/nasty/hard/second/third/another =fall ! hair
+    - bad/nasty/hard/second/third/another/several/few/multiple/frequent/recent/my/her =fall/=falls ! hair
     - after a =fall
     - face planted
-    - landed on face/head/hip/=back
+    - =landed on ... face/head/hip/=back/side/shoulder/$joint/$arm/rib/bum/butt/bottom
+    - =landed badly/awkwardly/hard/heavily/wrong
+    - over handlebars
+    - twisted/sprained/wrenched ankle/knee/wrist + $swollen/ice/cant
     - down flight of stairs + =went/$fell
     - fall over/down + no reason
-    - $pain + so bad + tears/cry/scream/touch/$vomit
+    - $pain + so bad + tears/cry/scream/touch/$vomit/faint
     - $pain + immobile/immobilised/immobilized/immobilizes/incapacitated
     - barely/hardly touch/touches ... $pain
-    - pain meds/pills/medication/medicine/killers/relief + not/wont/stopped work/help/touch
-    - painkillers/morphine/oxycodone/hydrocodone/vicodin/percocet + not/wont/stopped work/help/touch
-    - pain meds/pills/medication/medicine/killers do/does nothing
+    - pain meds/pills/tablets/medication/medicine/killers/relief + not/wont/cant/stopped/barely/hardly work/help/touch/ease/relieve/alleviate/cut
+    - painkiller/morphine/oramorph/oxycodone/oxy/hydrocodone/vicodin/percocet/norco/tramadol/codeine/fentanyl/dilaudid + not/wont/stopped work/help/touch/ease
+    - painkiller/morphine/oramorph/oxycodone/oxy/hydrocodone/vicodin/percocet/norco/tramadol/codeine/fentanyl/dilaudid + no/little relief
+    - painkiller/morphine/oramorph/oxycodone/oxy/hydrocodone/vicodin/percocet/norco/tramadol/codeine/fentanyl/dilaudid + do/does/did nothing
+    - pain meds/pills/tablets/medication/medicine/killers do/does/did/done nothing
+    - pain meds/pills/tablets/medication/medicine/killers/relief only work/last/help
+    - $remedy + not/wont/barely/hardly touch it/this/$pain
+    - $remedy + not/wont/barely/hardly take edge off
     - no/not relief + pain meds/pills/medication/medicine/killers
     - how much longer/more + take/stand/bear this $pain
-    - pelvic/pelvis/intestinal/anal/rectal/flank/groin + $severe/$sudden + $pain/cramp
+    - pelvic/pelvis/intestinal/anal/rectal/flank/groin/bladder/ovary/liver/rib/$eye + $severe/$sudden/acute/stabbing + $pain/cramp
     - sharp/stabbing + $pain + rib/flank ! $surgery/scar/nerve
     - screams/yells + touch/move + $carer_subject
     - $pain + debilitating/crippling/paralyzing/paralysing/horrific + $sudden/$belly/$recently
@@ -356,7 +435,6 @@
     - =severe/extreme muscle $pain/weakness ! joint
     - $pain + beyond belief/words/anything/wildest
     - stabbing $pain in/on ... side ! $operated_area/nerve
-    - wont bear weight
     - bone/knee/ankle/hip + loud/gave crack/pop/snap
     - $fell/twisted/injured + wrist/ankle/elbow/knee + $swollen/enormous/purple
     - acid/lye + got/splashed/spilled/spilt on face/skin/=hand/wrist
