@@ -31,14 +31,14 @@
         redFlagTopicId: stroke-signs
   keywords:
     - neuropathy/polyneuropathy/cipn
-    - $numb ! emotionally/happy/glad/joy/love
+    - $numb ! emotionally/happy/glad/joy/love/good/inside/emotion/think/anymore !! cry/bawling/depressed/lonely/isolated/empty/sad
     - $numb + $hands_or_feet
     - $hands_or_feet + burning/buzzing/fizzing/dead/electric/asleep/fire/freezing/cold/fuzzy ! =palms/cramp/wrist/=thumbs
     - nerve damage
     - $cannot/fumbling ... buttons/zips
     - keep dropping ! $low_immunity/count/platelet/weight/pressure/level/off
     - dropping things
-    - walking on ... cotton/pebbles/glass/sand/sponge/gravel/marbles
+    - walking on ... cotton/pebbles/glass/sand/sponge/gravel/marbles !! cracked/peeling/knee
     - =feet/=toes/=fingers/fingertip ! $number/hair/meter/metre/inch ?
     - $hands_or_feet + wool/cardboard/wood/sponge/=ice/needles/ants/crawling/clumsy/wrapped/zaps/shocks/shooting
     - clumsy
@@ -61,7 +61,7 @@
     - like ... socks/gloves + barefoot/not/on/$hands_or_feet
     - feeling/sensation + back/return + $hands_or_feet
     - gravel/pebble/stone/sand + shoe/sock
-    - =nerve/zaps/=fizzing/=buzz ! wracking/racking ?
+    - =nerve/=zap/=zaps/=shocks/=fizzing/=buzz ! wracking/racking ?
     - $hands_or_feet + odd/funny/weird/strange/peculiar !! $rash/$itchy/nail
     - $hands_or_feet + $pain & $numb/neuropathy/nerve/burning/chemo/chemotherapy/taxol/paclitaxel/taxotere/docetaxel/abraxane !! joint/nail/palm/$red/peeling
     - fingertip + $pain
@@ -71,6 +71,18 @@
     - electric/electrical shock/zap ?
     - pinsandneedles
     - $numb & carpal tunnel
+    - tingle/tingly/=numbness/paresthesia/paraesthesia ! emotional/emotionally
+    - $numb + =arms + =legs/$hands_or_feet
+    - tingle/tingly/prickly/burning/buzzing + =legs/=shins/limbs
+    - nerve pain + $numb/body/=legs/chemo/taxol/paclitaxel
+    - =toes/fingertip + stabbing/stinging/jabs/electric + $pain
+    - peripheral/sensory + nerve/damage/$numb
+    - ice/icing/frozen/cryotherapy + gloves/mitts/mittens/booties/socks/slippers
+    - neuritis/dysesthesia/dysaesthesia
+    - $cannot ... thread/fasten needle/necklace/bracelet
+    - walking on ... socks
+    - =pn + $hands_or_feet/chemo/taxol
+    - numbish
   sources:
     - 'American Cancer Society: Peripheral neuropathy. https://www.cancer.org/treatment/treatments-and-side-effects/physical-side-effects/nervous-system/peripheral-neuropathy/what-is-peripherial-neuropathy.html'
 
@@ -105,7 +117,7 @@
         redFlagTopicId: chills
   keywords:
     - infection/germ/bug/=colds/flu/covid + risk/avoid/prevent/catch/protect/prone/$afraid/picking
-    - =infections
+    - =infections ! yeast
     - neutropenia/neutropenic/neutrophil/immunocompromised/=immunity/wbc
     - immune system
     - white blood/cell/count
@@ -128,7 +140,7 @@
     - no immune system
     - $contagion + $prevention
     - catch/pick/picking ... $contagion
-    - =isolate/shielding/quarantine/hygiene ! sleep
+    - shielding/quarantine/hygiene ! sleep
     - cat/kitty litter
     - more likely to catch
     - visitors/visit/visiting + $contagion/safe
@@ -137,9 +149,9 @@
     - =counts/=defences/=immunity/=resistance + dip/up/boost/weak/lowest
     - low/nadir week/days + safe/avoid/skip/should/go
     - =catching + keep/stop/$prevention/$afraid
-    - pick/picking something/anything up
+    - pick/picking something/anything up !! bend/bent/floor/drop/heavy
     - not get/catch ... $contagion
-    - public transport
+    - public transport !! anxious/anxiety/panic
     - flu/covid jab/shot/vaccine + family/husband/kids/protect
     - stay/keep well/healthy + $therapy/counts/winter
     - self/im/been/keep =isolating
@@ -151,6 +163,19 @@
     - sushi/unpasteurised/unpasteurized/buffet/gardening/houseplants/pets/manicure/pedicure/tub/pool + safe/ok/okay/risky/dangerous/avoid & chemo/chemotherapy/cycle
     - precautions + take/around/chemo
     - visitors + wash/mask/limit/allowed
+    - =isolate + should/need/must/chemo/counts/self
+    - immune compromised/suppressed/problem/deficiency/deficient/support/function
+    - avoid/prevent/keep/risk ... =getting sick/=ill !! nausea/$vomit/car/eat
+    - around/near/with/from/avoid sick/=ill/poorly people/person/kids/children/relatives/coworkers
+    - disinfect/sanitise/sanitize/contagious/contamination/=distancing/facemask/=masks/lockdown ?
+    - without/no/use/using mask ! sleep/eye/radiotherapy
+    - =exposed/=exposure/contact + $contagion
+    - covid/coronavirus + careful/cautious/vulnerable/safe/concerned
+    - can/safe/ok/okay/avoid + eat + sushi/unpasteurised/unpasteurized/oysters/shellfish/brie/deli
+    - around/near/see/hug ... grandkids/grandchildren/grandbaby/toddlers/kids/people/pets + safe/dangerous/risky/careful
+    - mask/=masking + plane/flight/church/store/public/crowd/outside
+    - salad bar
+    - not ... catch anything/everything/something
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'
@@ -187,7 +212,7 @@
         redFlagTopicId: breathing-difficulty
   keywords:
     - anaemia/anemia/anaemic/anemic/haemoglobin/hemoglobin/hb/ferritin
-    - iron + low/deficiency/level
+    - iron + low/deficiency/deficient/level/panel/saturation/results/infusion/test
     - red blood cell/count
     - red cell/count
     - blood transfusion
@@ -247,14 +272,14 @@
         redFlagTopicId: heavy-bleeding
   keywords:
     - bruise/bruising
-    - bruise + easily/easy/$arm/$leg/=hand/purple/black/yellow/iv/biopsy
-    - platelet/thrombocytopenia
+    - bruise + easily/easy/$arm/$leg/=hand/purple/black/yellow/iv/biopsy/heal/fade
+    - platelet/thrombocytopenia/=plt/=plts
     - black and blue
     - bleed + easily
     - purple/blue marks
     - marks + knock/bump/slightest
     - bruise + peach/$needle_site/small/little
-    - mark/marks + easily
+    - mark/marks easily
     - black/blue/purple + mark/patch + knock/bump/bumped/knocked
     - like a peach
     - bump/knock + blue/purple/black/mark
@@ -262,7 +287,7 @@
     - purple/blue + patch/mark + $needle_site/cannula
     - bang/bump/knock + gone/went/turned purple/blue/black
     - platelet + low/count/drop/down
-    - bang/bump/knock/=hit + mark/colorful/colourful + $body_part
+    - bang/=bump/=bumped/knock/=hit + mark/=colorful/=colourful + $body_part
     - haematoma/hematoma/contusion
   sources:
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
@@ -309,7 +334,7 @@
     - face + $swollen/round & $steroid
     - shoes/=rings + $tight
     - socks + marks/dents
-    - $swollen ! $belly/gas/wind/head
+    - $swollen ! $belly/gas/wind/head/$stiff/photo/battery/anxiety/fatter
     - =fingers + sausages
     - feel + puffed up
     - holding/retaining + fluid/water + $cancer_drug/puffy
@@ -317,7 +342,7 @@
     - sock + lines/rings/indents/grooves
     - face/cheeks + rounder/moon/hamster/chipmunk/bloated
     - hang/hold/store/carry/keep/cling ... $fluid ! down/bottle/drink
-    - $fluid + ankle/=feet/=legs/weight/extra ! drink/$wound
+    - $fluid + ankle/=feet/=legs/weight/extra ! drink/$wound/cool/cold/warm/soak
     - =ankles/=feet/=fingers/=hands/face/i + puff up
     - =shoes/=slippers/=rings + snug/pinch/fit
     - cant ... =ring/=rings off/on
@@ -376,7 +401,7 @@
     - =spinning ! class
     - funny turn
     - head + whoosh/whooshy/spinny/spin/reeling
-    - room/floor + moves/moving/sway/tilt/round
+    - room/floor/ground + moves/moving/sway/tilt/round
     - stars/spots/sparkles + stand/standing/stood
     - off kilter
     - steady $oneself
@@ -384,7 +409,7 @@
     - like im on ... boat/ship/roundabout/carousel ! $belly/sick
     - head + $odd/fuzzy/light + stand/standing/stood/bend
     - $lack balance/equilibrium/coordination
-    - balance + problem/trouble/issue/difficulty
+    - balance + problem/trouble/issue/difficulty/terrible/awful/worse/gone/poor/shot ! account/bank/card/hormone/diet/work/life/out
     - equilibrium/disequilibrium/imbalance ! hormone/hormonal
     - whirl/whirling/swaying/tipsy/reeling/spinny
     - wonky/odd/funny/weird/strange/whoosh/sway/swim + stand/get up/fast/quickly
@@ -400,6 +425,13 @@
     - feel floaty
     - rocking/swaying + boat/ship/sensation
     - orthostatic/bppv/vestibular/dizzing
+    - world/walls/everything =moving/sway/tilt/rocking ! on/fast/forward/quickly
+    - =unbalanced/disoriented/unsteadiness ! diet/hormone/$breast ?
+    - feel/felt drunk
+    - light head
+    - feel/sensation like/of ... =falling/tipping ! apart/asleep/behind/love/hair/into/out/pieces ?
+    - low blood pressure ?
+    - $dizzy + spacey/foggy/unsteady/wobbly/constant/turn/lying/walk
   sources:
     - 'NHS 111 Wales: Dizziness. https://111.wales.nhs.uk/dizziness'
 
@@ -455,6 +487,15 @@
     - give/gives/gave/bring/brings/trigger/cause/leave ... $headache
     - mild/dull/daily/recurring/frequent/tension/sinus/cluster/morning/slight/nagging/type headache/migraine
     - head/skull + hammering/congestion
+    - $pain/pressure ... back/top/side/front/base of head/skull
+    - $pain + back/top/side/front/base of head/skull !! hair/scalp
+    - back/top/side/front/base of head/skull ! hair/thought/voice/mind ?
+    - head/=temples/skull + squeezed/squished/crushed/pulsing/pulsating/bursting
+    - sinus pressure/pain
+    - =temples ?
+    - get/got/relieve/rebound/chronic/constant/monthly/bad/ocular/hormonal headache/migraine
+    - pressure behind $eye
+    - $tight band + head/forehead/skull
   sources:
     - 'Macmillan Cancer Support: G-CSF. https://www.macmillan.org.uk/information-and-support/treating/supportive-and-other-treatments/supportive-therapies/g-csf.html'
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'

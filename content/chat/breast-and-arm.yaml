@@ -34,28 +34,29 @@
     - $arm/=hand + heavy/heaviness/heavier/puffy/fuller/bigger/fat
     - $arm/=hand/wrist + $swollen
     - $arm/$hands_or_feet + $swollen/puffy/$tight & $lymph_nodes/$surgery !! string/cord/band/rope
-    - compression sleeve/garment/glove
+    - compression sleeve/garment/glove/wrap/pump/bandage
     - sleeve/watch/bracelet/=ring + $tight ! both
     - =rings + $tight + side/$surgery/$lymph_nodes
-    - lymph/lymphatic drainage/fluid
-    - $arm/$lymph_nodes ! positive/negative/$rash/skin ?
+    - lymph/lymphatic drainage/fluid/massage/oedema/edema/therapist/therapy/pump/swelling
+    - =arm/$lymph_nodes ! positive/negative/$rash/skin/cancer/spread ?
     - =one =hand/$arm + puffy/heavy/$tight/fuller
     - =fingers + sausages + side/$surgery/$lymph_nodes
     - $arm + fluid/full/$tight ! string/cord/band/rope
     - $arm/=hand/wrist/=fingers + thicker/chunky/podgy/fatter/snug/indent/dent + side/$lymph_nodes/$surgery
     - sleeve/cuff/watch/watchstrap/bracelet/bangle + snug/digs/digging/mark/dent/tighter
     - flying/flight + sleeve/$arm/$lymph_nodes
-    - gauntlet/lymphie/lympho/mld/flexitouch/lymphedivas/bioimpedance/sozo/decongestive
+    - gauntlet/lymphie/lympho/mld/flexitouch/lymphedivas/bioimpedance/sozo/=decongestive
     - =sleeve ?
     - at risk $arm
     - lymphoedema/lymphedema + $swollen/help/worse/flare/risk/prevent/$arm/therapist/problem ! $breast
     - my/have/mild/with/for/of =le
-    - =le + $arm/flare/therapist/risk/sleeve
+    - =le + $arm/=hand/=fingers/flare/therapist/risk/sleeve
     - l dex
     - =compression/=wrapping/=bandaging + wear/night/pump/massage/$arm !! $breast/bra/sock/stocking/gift/present
     - nodes removed/out/taken + safe/avoid/sauna/tub/fly/lift/limits/precautions
     - blood pressure/draw + side/$arm + $lymph_nodes/$surgery
     - needle/injection/cuff/cannula + side/$arm + $lymph_nodes
+    - manual drainage
   sources:
     - 'Breast Cancer Now: Lymphoedema. https://breastcancernow.org/about-breast-cancer/treatment/lymphoedema/'
 
@@ -111,7 +112,9 @@
     - soft pocket/pouch/bulge
     - seroma + recurrent/back/drain/refill/again/$pain/$operated_area
     - gurgle/gurgling/splash/splashing + $operated_area/cavity
-    - drew/drained/pulled/took/removed $number cc/ccs/ml/mls
+    - drew/drained/pulled/took/removed ... $number cc/ccs/ml/mls ! $medicine/blood
+    - need/had/get it =drained/=draining/aspirating + again/twice/needle/nurse/surgeon
+    - =drained/drawn/drew/aspirated + fill/refill + again/back/keeps
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
@@ -148,12 +151,12 @@
         redFlagTopicId: wound-or-line-infection
   keywords:
     - cording/=cord/=cords
-    - axillary web
+    - axillary web/webbing
     - string/rope/band/wire/cord/tendon + $arm/$armpit/elbow/=pit ! barbed
     - $tight/guitar string/rope/band/cord
     - pulling + $armpit/$arm/elbow
     - $armpit + $tight/ridge/pulls
-    - $pain/pull/$tight + straighten/stretch/extend + $arm/elbow
+    - $pain/pull/$tight + straighten/stretch/extend + $arm/elbow !! knee/hip
     - $arm/$armpit/elbow/wrist + strand/sinew/bowstring/elastic/cable/thread/twine/web/webbing/banjo/ropey/stringy
     - line/ridge + $armpit + elbow/down/$tight
     - string/rope/band/wire/cord/thread/strand/cable/=line + $tight/pull/running/under/down + $arm/$armpit/elbow/wrist
@@ -165,6 +168,7 @@
     - =cording/=cords + $pain/$tight + $surgery/$lymph_nodes
     - =aws & $arm/$armpit/$surgery/$radiotherapy/stretch
     - fishing line/wire + $arm/$armpit/skin
+    - web syndrome
   sources:
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
 
@@ -210,12 +214,12 @@
     - $cannot ... bra/shelf ! tell/feel/find/wear
     - shoulder !! looking over ?
     - $cannot ... brush/wash/comb hair
-    - $cannot ... coat/jumper/top on/off
+    - $cannot ... coat/jumper/sweater/jacket/shirt/top on/off ! on top
     - $arm + behind back
     - $arm + reach/mobility/movement
     - $cannot ... get $arm up
     - $cannot + hang/peg ... washing
-    - $cannot + cupboard/cupboards/seatbelt/overhead
+    - $cannot + cupboard/cupboards/seatbelt/overhead ! remember
     - $arm + only + goes/lifts/raises/halfway
     - shoulder + seized/rusty/restricted/limited/range/rigid/impingement
     - $cannot + $arm + coat/jacket/cardigan/jumper/shirt/dressed
@@ -230,13 +234,21 @@
     - $cannot ... =hand/$arm ... back of head
     - =capsulitis
     - rotator/rotor cuff
-    - =rom + full/back/limited/lost/$arm/shoulder/$surgery
+    - =rom + full/back/limited/lost/poor/$arm/shoulder/$surgery
     - wall climb/crawl/walk
-    - =my =reach
+    - =my =reach ! within/beyond/out
     - $arm overhead/sideways
     - $cannot lift/raise elbow
     - rex arms
     - $stiff/frozen shoulder + $pain
+    - $cannot put/putting/take/taking/get/getting on/off coat/jumper/sweater/jacket/shirt/top/bra
+    - $pain + lift/raise/raising ... $arm
+    - only lift/raise + $arm/halfway/waist/shoulder/high/far
+    - frozen $arm
+    - $arm exercises/stretches
+    - $cannot/never/wont get $arm high/back/overhead/over/above/into/behind
+    - $pain/$tight + =reach/=reaching + up/top/high/behind/back/cupboard/shelf !! string/cord/band/rope/pull
+    - limited/restricted/reduced abduction/flexion/rotation/reach
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
 
@@ -288,6 +300,9 @@
     - dog ear/ears
     - healed + cut/incision + thick/shiny/raised/flatten
     - scar tissue + $tight/firm/hard/soften/massage/ridge
+    - =adhesions ?
+    - keloid/hypertrophic scar
+    - rid/reduce/minimise/minimize/lighten/flatten/tattoo/cover + =scar/=scars/=scarring
   sources:
     - 'Breast Cancer Now: Caring for scars after breast cancer surgery. https://breastcancernow.org/about-us/blogs/caring-for-scars-after-breast-cancer-surgery/'
     - 'Leeds Teaching Hospitals NHS Trust: Scar care. https://www.leedsth.nhs.uk/patients/resources/occupational-therapy-scar-care/'
@@ -323,26 +338,29 @@
       - label: In my legs or between them
         redFlagTopicId: spinal-cord-signs
   keywords:
-    - $numb/dead + $armpit/$breast/$chest/scar/$wound/$arm/tricep/flap/expander/foob/=pit
+    - $numb/dead + $armpit/$breast/$chest/scar/$wound/=arm/tricep/flap/expander/foob/=pit/abdomen/tummy/belly
     - $numb + $surgery/alnd/slnb/snb/dmx/bmx/=mx/dissection !! carpal
     - $numb + upper/inner/back of/arm
-    - $armpit/$breast/scar + $odd/rubber/cardboard/anaesthetic + feel/touch
+    - $armpit/$breast/scar + odd/funny/weird/strange/different/peculiar/foreign/alien/rubber/cardboard/anaesthetic + feel/touch
     - deodorant/shave + cant feel
     - $armpit/$breast/scar/$chest + no/not/cant/nothing + feel/feeling/sensation + touch/there/$surgery
     - $armpit/$breast/scar/$arm + dentist/novocaine/wooden/anaesthetised
     - $armpit/$breast/scar + someone/somebody elses
-    - $numb/sensation + $operated_area ! burning/pulling
+    - $numb/=sensation + $operated_area ! burning/pulling
     - =feeling/sensation + back/return/regain + $operated_area/flap/foob ! $pain/$tight/normal
     - $operated_area + wooden/rubbery/asleep/dead
     - zero/no/cant/not =feeling/tell/feel + touch/side + $operated_area
     - $numb side
     - =numb area/zone/patch/spot ! $hands_or_feet
     - =numb + back of ... $arm
-    - nerve graft/grafting
+    - nerve graft/grafting/reconnection/repair/regeneration/regrowth
     - resensation/reinnervation
     - novocaine/novocain + $surgery
     - $numb + $armpit/scar/$breast + still/permanent/months/years
     - get/got/regain =feeling/sensation back ! $hands_or_feet ?
+    - $numb & post/after/since $surgery !! $hands_or_feet/carpal/emotionally
+    - without =sensation/=feeling + $operated_area
+    - =numb part/=there ! $hands_or_feet
   sources:
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
 
@@ -377,10 +395,10 @@
       - label: Severe, and nothing helps
         redFlagTopicId: severe-pain
   keywords:
-    - $breast/scar/$armpit/$wound/expander + $pain/shooting/zaps/=burning/=burns/zingers/sting/hypersensitive/electrocuted
-    - $pain/shooting/zaps/zingers/sting/hypersensitive + $surgery/surgical/alnd/slnb/dmx/bmx/=mx/dissection ! pill/meds/medication
-    - $pain + still/months/year + $surgery
-    - nerve/phantom/shooting/chronic pain ! $joint/kneecap/swallow/$leg
+    - $breast/scar/$armpit/$wound/expander + $pain/shooting/zaps/=burning/=burns/zingers/sting/hypersensitive/electrocuted !! cording
+    - $pain/shooting/zaps/zingers/sting/hypersensitive + $surgery/surgical/alnd/slnb/dmx/bmx/=mx/dissection ! pill/meds/medication/$joint/cording
+    - $pain + still/months/year + $surgery ! $joint
+    - nerve/phantom/shooting pain ! $joint/kneecap/swallow/$leg
     - chest wall + $pain
     - pmps
     - $breast/scar/$armpit + electric/shocks/stabs/jabs/jolts/lightning/twinges/zings
@@ -390,12 +408,18 @@
     - neuralgia/mastalgia
     - still + $pain/burn/nag & $surgery + months/year/years
     - $pain + after/since/though ... healed
-    - $pain + lingering/ongoing/persistent + $operated_area
+    - $pain + lingering/ongoing/persistent/chronic/=lasting + $operated_area/$radiotherapy
     - $pain + where ... tumour/tumor/cancer/nodes was/were
     - $pain + tumour/tumor bed
     - zingers/allodynia/intercostobrachial
     - barbed wire + $operated_area
     - $armpit/scar/incision + sensitive/oversensitive + still/touch/months/years
+    - still ... pain + months/year/healing/healed !! $joint/$back/$belly/$leg/$hands_or_feet/$mouth/head/muscle/bone/sex/shoulder
+    - =rib/=ribs + $pain + $radiotherapy/$surgery
+    - $armpit/scar/$surgery + rubbed raw !! $radiotherapy
+    - scar/$surgery + like sunburn !! $radiotherapy
+    - nerve + firing/misfiring/waking/regenerating + $operated_area
+    - chronic pain !! $joint/muscle/arthritis/fibromyalgia/$back
   sources:
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'
     - 'Breast Cancer Aotearoa Coalition: Surgery side-effects. https://www.breastcancer.org.nz/aboutBC/Treatment/Surgery/Side-effects'
@@ -436,7 +460,7 @@
     - $chest + $swollen/puffy
     - $breast + cup/size + up/bigger
     - $breast + waterlogged/spongy/boggy/fluid + $radiotherapy/=treated
-    - bra + $tight/marks/dents/digs + side/treated/$radiotherapy
+    - bra + $tight/snug/marks/dents/digs/grooves + side/treated/$radiotherapy
     - treated $breast + $swollen/puffy/heavy/bigger/fuller
     - $breast + bloated/full/lymphoedema/lymphedema
     - $swollen/fuller/puffy/bigger/heavier/spilling + $irradiated_area
@@ -446,6 +470,9 @@
     - compression bra/vest/camisole
     - $breast + hold/holding/retain/retaining fluid
     - swell spot/pad
+    - truncal/trunk/$chest lymphoedema/lymphedema/oedema/edema
+    - cup size bigger/larger + $swollen/$surgery/side/$radiotherapy
+    - post op/surgery/surgical $swollen/puffiness !! $arm/$armpit/$hands_or_feet/$leg/ankle/face/$belly
   sources:
     - 'Cancer Research UK: Side effects of radiotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/breast-cancer/treatment/radiotherapy/side-effects'
     - 'Breast Cancer Now: Lymphoedema. https://breastcancernow.org/about-breast-cancer/treatment/lymphoedema/'
@@ -482,13 +509,13 @@
         redFlagTopicId: chest-pain
   keywords:
     - fibrosis/fibrotic/contracture
-    - $breast/tissue + hard/harder/firm/firmer/hardened/shrunk/shrinking/smaller/$tight/woody ! scar
+    - $breast/tissue + hard/harder/firm/firmer/hardened/shrunk/shrank/shrinking/smaller/$tight/woody ! scar
     - $breast/tissue/skin/$chest/area/muscle + hard/harder/firm/firmer/hardened/shrunk/smaller/$tight/leathery/thick & $radiotherapy
     - $tight/firm/hardened + $radiotherapy
     - chest wall + $tight
     - $breast + rock/solid/wooden/higher/shrivelled ! $red/$hot
     - $radiotherapy + $stiff/stretchy/stretch/leather/woody/shrunk/shrunken/thickened/tough/rigid + skin/tissue/$breast/$chest/area/side/pec
-    - treated $breast/side + firm/firmer/hard/harder/smaller/$tight/shrunk
+    - treated $breast/side + firm/firmer/hard/harder/smaller/$tight/shrunk/shrinkage/higher
     - treated side/area/$breast + $stiff/stretchy
     - $hard_tissue/pulling + $irradiated_area
     - $breast + $hard_tissue
@@ -498,5 +525,7 @@
     - $breast/flap/pec/pectoral + smaller/$stiff/dense/rubbery/shortened/$hard_tissue & $radiotherapy
     - no/less/lost give/elasticity/stretch + $irradiated_area
     - soften/loosen + $irradiated_area
+    - pec/pecs/pectoral + $tight/$stiff
+    - glued/tethered/bound/stuck + =ribs/=down/wall & $radiotherapy
   sources:
     - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'

@@ -31,34 +31,34 @@
         redFlagTopicId: chills
   keywords:
     - $flush
-    - =flush/=flushed ! toilet/$line
+    - =flush/=flushed ! toilet/$line/$wound
     - wave/surge/rush of heat
     - $sudden + $hot
     - overheating/sweating/sweaty/sweat/=boiling/roasting
-    - keep/feel/get/go/so/always hot
+    - keep/feel/get/go/so/always hot ! $vagina
     - power surge
     - tropical moment
     - heat + rising/face/neck/attack/waves
     - menopausal/menopause symptom
     - =hot ! weather/outside/today/oven ?
     - on fire + inside/within/face/minute/body
-    - internal/inner + heat/furnace/thermostat/fire
+    - internal/inner + heat/furnace/thermostat/fire/inferno/combustion
     - thermostat + my/body
-    - face + $red/burning/beetroot/$hot ! $rash
+    - face + $red/burning/beetroot/$hot ! $rash/scar
     - strip/stripping/rip/ripping/throwing ... layers/clothes/cardigan
     - =melting/combust/sweltering
     - burning up + $flush
-    - fan + need/everywhere/carry
+    - fan + need/everywhere/anywhere/carry/without/spare/melt/cool
     - $flush + awake/sleep/wake/night
-    - heat + creeps/washes/whoosh/rush/surge/rises/floods/blast
+    - heat + creeps/washes/whoosh/rush/surge/rises/floods/blast/=hits/=comes
     - personal/private summer
     - window/freezer/fridge + stick/head/stand/fling + $hot/cool
     - =glowing/=sweats/flushy + day/meeting/work
     - volcano/inferno/sauna/=radiator + im/feel/inside/me
-    - go/turn/going + beetroot/scarlet/=tomato
+    - go/went/turn/going ... beetroot/beet/scarlet/crimson/=tomato
     - fanning $oneself
     - flames/ablaze/ignite/combustion/overheat/simmering + im/me/i/day/times/feel
-    - heat intolerance/intolerant
+    - heat intolerance/intolerant/sensitivity/sensitive
     - perspiration/perspiring/hyperhidrosis
     - hot spells/episodes/attacks/surges/turns/sweats
     - peel/peeling/take/taking layers off
@@ -78,9 +78,19 @@
     - cant tolerate/take/bear/handle heat
     - im on fire
     - head in freezer/fridge
-    - desk/neck/handheld/portable/bedside fan
-    - go/went scarlet/crimson/beetroot
+    - desk/neck/handheld/portable/bedside/personal/ceiling/battery/mini/folding fan
     - =radiate/=radiating/=radiates heat ! $body_part
+    - sensitive/intolerant/intolerance to heat
+    - im/i/feel/get/always/being/uncomfortably/unbearably =warm ! $body_part/weather/outside/water/drink/bath/up/cant/blanket ?
+    - =warm/=hot all the time ! $body_part
+    - =fan/=fans + blowing/blast/window/winter/pointed/aimed/constantly
+    - =cooling towel/scarf/pillow/spray/mist/vest/pad/mat/sheets/wipes
+    - =wicking/chillow
+    - heat/cold/warm/power =flash/=flashes/=flush/=flushes
+    - cardigan/sweater/jumper/layers on + cardigan/sweater/jumper/layers off
+    - =cooked/=cooking/=baking/blowtorch/microwaved + from inside/within
+    - $lack heat tolerance
+    - cant get/stay/keep =cool
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -122,8 +132,8 @@
     - wake/woke up ... drenched/soaked/soaking/dripping/wet/sweat/sweaty
     - sheet/pyjamas/pajamas/nightie + wet/damp/change
     - sweat + through + sheet/bed/pyjamas/pajamas
-    - bed/mattress/pillow + soaked/drenched/wet/soaking
-    - pool/puddle of sweat
+    - bed/mattress/pillow + soaked/drenched/=wet/soaking
+    - pool/puddle of sweat & $night/bed/wake/woke/sleep/morning/lying
     - covers/duvet + on and off
     - night sweat + awake/sleep/wake
     - $bedding + soaked/drenched/wet/damp/sodden/sopping/wringing/soggy/dripping/sweat/soaking/saturated ! $blood/$urine/tears
@@ -145,6 +155,13 @@
     - sweat/sweaty/=dripping/drenched + comforter/quilt/blanket/midnight/asleep
     - warm/warmness/=hot at/in/during ... night ! $body_part
     - night sweat + drenched/soaked/soaking/worst/worse/terrible/bad/woke
+    - evening/nite/nighttime/nightly/bedtime/sleep sweat
+    - night/nighttime/nightly/nocturnal =flushes/=flashes/sweat
+    - too =hot/=warm/sweaty to sleep
+    - wake/woke up + sweat/sweaty/clammy/drenched/soaked/sopping ! $hands_or_feet/$blood/$urine
+    - night sweat + wake/woke/times/every/menopause
+    - damp/puddle/swamp/sodden/saturated + $night/wake/woke ! $blood/$urine/$wound/$eye/rain/pad
+    - cooling/=wicking/bamboo $bedding
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -181,10 +198,10 @@
       - label: One limb is swollen, warm or painful
         redFlagTopicId: swollen-limb
   keywords:
-    - $joint/muscle/body/=legs/$back/kneecap/skeleton + $pain/$stiff
+    - $joint/muscle/body/=legs/$back/kneecap/skeleton/cartilage/hamstring/glutes/=quads + $pain/$stiff
     - $hands_or_feet + $stiff
-    - =hand/=hands/finger/thumb/foot/feet/toe + $pain ! cramp/nerve/nail/shooting !! $numb/neuropathy/burning/xeloda/capecitabine/$red/pink/peeling/callus
-    - arthralgia/arthritis/osteoarthritis/rheumatoid/rheumatologist/myalgia/backache/musculoskeletal/tenosynovitis/quervain/quervains
+    - =hand/=hands/finger/thumb/foot/feet/toe + $pain ! cramp/nerve/nail/shooting/skin/palm !! $numb/neuropathy/burning/xeloda/capecitabine/$red/pink/peeling/callus
+    - arthralgia/arthritis/osteoarthritis/rheumatoid/myalgia/backache/musculoskeletal/tenosynovitis/quervain/quervains ! tylenol
     - =back pain/ache/hurt
     - =joints ! fine/ok/okay
     - achy/achey/=aches/=aching
@@ -193,18 +210,18 @@
     - $pain all over
     - everything $pain
     - trigger finger/thumb
-    - feel/felt 80/85/90/95/100/ninety/eighty/hundred ! percent/degrees/times/$weight_unit
+    - feel/felt 75/80/85/90/95/99/100/ninety/eighty/hundred ! percent/degrees/times/$weight_unit
     - $joint/muscle ! account/$rash ?
     - pain/painful/ache/sore/tender/agony/throbbing/discomfort/uncomfortable/twinge/ouch/achier/sorer/niggle/stabbing ! emotionally/emotional/mental ?
-    - like ... old woman/lady/man/person/granny
+    - like ... old woman/lady/man/person/granny !! =look/=looks/skin/face/hair/$tired
     - like ... year old
-    - hobble/hobbling/creak/creaking/creaky
-    - tin man
+    - hobble/hobbling/creak/creaking/creaky/unstiffen
+    - tin man ! taste/$mouth
     - thumb/finger/$joint + click/clicking/lock/grinding/=catching/=catches/=triggering/=bent
     - $joint/muscle + $pain/$stiff + tamoxifen/anastrozole/arimidex/letrozole/femara/exemestane/aromasin/=ai/=ais/taxol/paclitaxel/taxotere/docetaxel
     - cant open jars
     - $cannot ... make/making fist
-    - aged ... years !! skin/face/=looks
+    - aged ... years !! skin/face/=looks/=look
     - thumb/=fingers + $pain + click/lock/morning/bend
     - $joint/=fingers + seize/rusted/grind/crunch/crunchy/gnarly/protest/complain
     - feel/walk/move/shuffle + pensioner/ancient/geriatric/granny
@@ -214,7 +231,7 @@
     - $pain + head to toe/foot
     - $cannot kneel/crouch/squat/bend
     - =fingers/$joint + wont/not/cant bend/straighten/close
-    - arthritic/tendonitis/tendinitis/bursitis/fibromyalgia/rheumatism/rheumatic/sciatica/fasciitis
+    - arthritic/=tendonitis/tendinitis/bursitis/rheumatism/rheumatic/sciatica/fasciitis/=aimss/crick
     - carpal tunnel
     - heel/tendon/achilles/ligament/limbs/buttock/neck/muscular + $pain/$stiff
     - $lack mobility/flexibility ! shoulder/$arm
@@ -229,7 +246,7 @@
     - joint + $pain/$stiff + $hands_or_feet/shoulder/$leg/knee/hip
     - joint + $swollen/inflammation/inflamed/deformed/problem/issue/shooting/burning
     - knee/hip/elbow/wrist/ankle/neck/=hands/feet + =shoulders + $pain/$stiff
-    - arthritis/arthritic/osteoarthritis + $hands_or_feet/$joint/rheumatoid/flare/worse
+    - arthritis/arthritic/osteoarthritis/fibromyalgia/gout + $hands_or_feet/$joint/$pain/$stiff/$back/neck/rheumatoid/flare/worse
     - plantar fasciitis
     - tennis/golfers elbow
     - heel/bone spur
@@ -242,6 +259,31 @@
     - bone + $pain & lupron/zoladex/goserelin/prostap/faslodex/fulvestrant
     - feel/felt about/around/nearly/over 80/85/90/95/100 ! percent/degrees/times/$weight_unit
     - $hands_or_feet + $pain/$stiff + tamoxifen/anastrozole/arimidex/letrozole/femara/exemestane/aromasin/=ai/=ais !! $numb
+    - gout/synovitis/tendinopathy/tendinosis/epicondylitis/polymyalgia/polyarthralgia/spondylosis/spondylitis/sacroiliac/lumbago
+    - fibromyalgia/fibro/rheumatologist/rheumatology/rheumy/orthopaedic/orthopedic/cartilage/meniscus/tendon/ligament ?
+    - chronic/constant/widespread/daily $pain + $joint/muscle/body/$back/arthritis/fibromyalgia
+    - joint/muscle/knee/hip pain/ache/$stiff + $severe/bad/worse/constant/chronic/debilitating/every
+    - $joint + $pain/$stiff + knee/hip + elbow/wrist/ankle/thumb/finger/neck
+    - =knees/=hips/=elbows/=wrists/=thumbs + =shoulders/=hands/=fingers/=feet/=arms/neck !! $rash/$itchy/$numb/$swollen/skin/bruise/cramp/bite
+    - =arms + ache/achy/hurt !! $operated_area/$lymph_nodes/$line/$swollen/lift/raise
+    - knuckle/=knees + $swollen/inflamed/inflammation/knobbly
+    - =knee/=knees/=hip/=hips/=thumbs + =bad/problem/trouble/issue/bother/shot/grief/dodgy ! $rash/$itchy/$growth_factor
+    - $lack/weak/weaker/$cannot ... =grip/=gripping ! reality/life/get/getting/pen/cup
+    - =grip strength
+    - thumb/finger + trigger/catch/sticks ! cold/door/prick
+    - $cannot/forever/ages ... get/rise ... chair/seat/car/bath !! $dizzy/$tired/$weak
+    - $cannot/slow/while/ages ... get =moving/=going + morning/first/sit/stand !! $tired/energy/motivation
+    - walk/stand/move after sitting/resting !! $dizzy
+    - shuffle/waddle/=limping + walk/morning/around/steps
+    - body/everything ... seize/stiffen up
+    - $pain + when/to + walk/kneel/bend/stairs/squat/stand !! $body_part/$headache/$surgery/$numb/$urine
+    - muscle + $tight/tension/=tense/strain !! $chest/$radiotherapy/$surgery/anxiety/anxious/knot/cramp/spasm
+    - move/walk/shuffle/going ... 80/85/90/95/100/ninety/eighty + morning/sitting/chair/first
+    - achilles/hamstring/tendon/hip + $tight/inflamed ! $arm/$armpit/jeans/pants
+    - snap/crackle + pop + stand/move/walk/everything
+    - $cannot + doorknob/jars/lids/=opener !! $numb
+    - =thumbs/=knuckles/=kneeling ! up ?
+    - letrozole/femara/anastrozole/arimidex/exemestane/aromasin/=ai/=ais + =hands/thumb/=knees/=feet/=hips !! $numb/$swollen/$rash/$itchy/nail/cramp/neuropathy ?
   sources:
     - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
@@ -279,11 +321,11 @@
         redFlagTopicId: severe-pain
   keywords:
     - osteoporosis/osteopenia/dexa/dxa/dexascan/=bmd/=frax/densitometry
-    - bone + thin/thinner/density/loss/lost/weak/weaker/weaken/brittle/strong/strength/health/fragile/protect/losing/breaking/deteriorate/damage
+    - bone + thin/thinner/density/loss/lost/weak/weaker/weaken/brittle/strong/strength/health/fragile/protect/losing/breaking/deteriorate/damage ! $pain
     - fracture + risk/$afraid
     - =bones ?
     - t score
-    - bone + crumbling/porous/honeycomb/softening/stronger/strengthen/calcium/mineral/leach !! $pain
+    - bone + crumbling/porous/honeycomb/softening/stronger/strengthen/calcium/mineral/leach/chalk !! $pain
     - skeleton ! $pain
     - $afraid + break/breaking + hip/bone/wrist
     - break/fracture + hip/bone/wrist + $prevention
@@ -298,6 +340,16 @@
     - z score
     - doing/does/effect/affect/=eating ... =bones ! $pain
     - no/not ... bone density
+    - bone + degeneration/degenerate/builder/=building/depleted/depletion/demineralisation/demineralization/=healthy/turnover/resorption/=soft !! $pain/marrow
+    - bone issue/problem/quality/protection/support/test
+    - stress/compression/fragility/vertebral/hairline/insufficiency fracture
+    - =fracture/=fractures/osteo/prolia/fosamax/alendronate/risedronate/actonel/boniva/=evenity/forteo/tymlos ?
+    - osteoporosis/osteopenia + worse/diagnosed/risk/develop/prevent/reverse/severe/spine/hip/exercise/cause/prescribed/$afraid
+    - shorter/shrunk/shrank/shrinking + inch/height/im ! $breast/hair/tumour/tumor/lump/breath/=period/=periods/cycle/temper/fuse ?
+    - bone loss/density/thinning/health/strength
+    - thin/weak/brittle/fragile bone
+    - =thin/=thinning + spine/femur/hip/vertebrae
+    - $afraid about/for =bones !! $pain/spread/=mets
   sources:
     - 'Breast Cancer Network Australia: Bone health and early breast cancer treatment. https://bcna.org.au/resource-hub/treatments/early-breast-cancer-treatment/bone-health-and-early-breast-cancer-treatment'
     - 'Gland Surgery: Osteoporosis and musculoskeletal complications related to therapy of breast cancer. https://gs.amegroups.org/article/view/20675/html'
@@ -332,7 +384,7 @@
       - label: Burning when I pass urine
         redFlagTopicId: infection-signs
   keywords:
-    - $vagina
+    - $vagina ! $number/weight/bmi
     - $vagina + dry/dryness/$itchy/$pain/burning/=irritated
     - sex/intercourse/penetration/intimacy + $pain/dry/sandpaper/burn/unbearable/excruciating ! drive
     - lubricant/lube/atrophy/lubrication
@@ -341,8 +393,8 @@
     - sex/intercourse/penetration + razor/glass/knives/tear/impossible
     - dry/desert/sahara + downstairs/below/sex/intimate
     - $vagina + sandpaper/desert/sahara/raw/chafing/sting/$tight/papery
-    - sex/intercourse + sting/friction/chafe
-    - cant/not =get =wet ! $wound/$line/hair
+    - sex/intercourse/penetration/=relations + sting/stung/friction/chafe/uncomfortable/=comfortably/raw
+    - cant/not/never/trouble/hard =get/=getting/stay =wet ! $wound/$line/hair
     - no/lack moisture/wetness + sex/intimate/below
     - lady garden
     - make/making love + sting/burn/dry
@@ -355,6 +407,15 @@
     - dry & love/sex life
     - =dryness !! $body_part/blink ?
     - $vagina + moisturiser/moisturizer/lubricant/atrophy/atrophic
+    - vagina/vaginal/vulva/genitals/genitalia/clitoris/clitoral/clit/vajayjay/vjj/perineum/introitus
+    - crotch/genital/clitoris/perineum + dry/$itchy/$pain/burning/=irritated/raw
+    - no/not/cant/$lack/$cannot ... lubrication/lubricate
+    - =ky/astroglide/sliquid/uberlube/vagisil/sylk/luvena ?
+    - =ky/lube/lubricant/moisturiser/moisturizer/oil + sex/intercourse
+    - dry as ... bone/desert/sahara !! $mouth/$eye/$throat/skin/hair ?
+    - $vagina + $hot/thin/shrink/tear/irritation/discharge/odour/odor/problem ! $number
+    - mona lisa + laser/touch/treatment
+    - dry + underwear/wiping/penetration/=sit/=sitting !! $mouth/$eye/skin/$blood/$stool/cough
   sources:
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
@@ -390,8 +451,8 @@
   keywords:
     - libido/intimacy/intimate/sex/sexual/orgasm/aroused/arousal
     - sex drive/life
-    - no/not/lost/zero/never ... libido/sex/intimacy/intimate/desire ! eat/food ! desire to do/go/get
-    - never/not in the mood
+    - no/not/lost/zero/never ... libido/sex/intimacy/intimate/desire ! eat/food/anything ! desire to do/go/get
+    - never/not/rarely/seldom/hardly in the mood
     - not want ... touched/touch
     - off sex
     - no/not/lost ... interest/interested + sex/bedroom/husband/partner
@@ -401,26 +462,26 @@
     - not fancy ... husband/partner/wife
     - bedroom + spark/dead/nothing
     - desire/urge/drive/spark/passion + gone/vanished/disappeared/lost/zero + husband/partner/wife/bed/bedroom/us ! eat/food
-    - frisky/horny/randy/amorous/nookie
+    - frisky/horny/randy/amorous/masturbate/masturbation/ejaculate/ejaculation/foreplay/lovemaking
     - turned on + not/never/cant
     - rather + sleep/read/tea + than + sex
     - sleep/sleeping/slept with ... husband/partner/wife + want/interest/desire
     - like roommates/housemates/flatmates
-    - impotence/impotent/erectile/erection
-    - $lack desire/libido/arousal ! eat/food/live
+    - =impotence/erectile/erection
+    - $lack desire/libido/arousal ! eat/food/live/anything ! desire to do/go/get
     - climax/anorgasmia/anorgasmic/asexual/sexless/frigid
     - no/cant/not/$lack/$cannot ... orgasm/climax/sexual/sexually
     - not/no/never ... close/closeness/action in bed/bedroom
     - $lack interest + bedroom/sex
-    - desire/=drive + gone/vanished/disappeared/fading/faded/dwindled/waned/nonexistent/tanked ! eat/food/car/hard
+    - desire/=drive + gone/vanished/disappeared/fading/faded/dwindled/waned/nonexistent/tanked/absent/flatlined ! eat/food/car/hard
     - not/never horny/frisky/randy/aroused
     - nothing/not turns me on
-    - no spark/passion + sheets/bedroom/bed/us
+    - no spark/passion + sheets/bedroom/bed/us ! goal/motivation/motivate
     - not/never made/make love
     - cant get in the mood
     - no/zero urge ! eat/go/$toilet ?
     - that side of things
-    - desire + back ! eat/food
+    - desire + back/low/died/dead/return ! eat/food
     - libido dead/died/dying
     - without sex
     - no/not/lost ... interest/interested + touched/physical/intimacy/romance
@@ -428,6 +489,16 @@
     - feel/felt sexy ?
     - sexual desire/dysfunction/interest/appetite/function/problem
     - love life + fizzled/gone/suffered/dead/nonexistent/over/ruined/affected
+    - intercourse/=impotent/=vibrator/celibate/celibacy ?
+    - not/no/lost/never ... =attracted/=attraction to husband/partner/wife/boyfriend/girlfriend/him/anyone/men
+    - not/no/never physically/romantically/sexually interested/attracted
+    - cant have/enjoy sex/intercourse !! $pain/dry
+    - lost/no/zero/low my =drive ! car/work/hard ?
+    - no/lost mojo
+    - were/basically/just/become =roommates
+    - feel nothing + sex/bedroom/intimate/aroused
+    - miss =wanting
+    - =initiates/=initiate/=initiating + he/husband/partner/boyfriend/wife ! conversation/treatment
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Macmillan Cancer Support: Sex life after breast cancer treatment. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/sex-life.html'
@@ -504,14 +575,14 @@
     - pounds/kilos/lbs/scales + wont/not budge/shift/move/come
     - up/gained $number/two/three/four/a ... size/sizes
     - larger/bigger trousers/jeans/pants/clothes/size/uniform/scrubs
-    - pile/piling/piled/=putting it on ?
+    - pile/piling/piled/=putting/=packed/=packing it on ?
     - slim/slimming/heavier/diet ! arm/period ?
-    - menopause/tamoxifen/steroid belly/tummy/weight
+    - menopause/meno/tamoxifen/letrozole/anastrozole/=ai/steroid/pot/jelly belly/tummy/weight/middle
     - lose/losing/loose/loosing ... weight + hard/harder/difficult/impossible/battle/diet/exercise/healthily !! appetite/nausea/without/eat/swallow
     - not lost/lose/dropped/shed ... ounce/=pound
     - no weight loss + diet/exercise/trying/despite
     - gain/gained/gaining + weight/$weight_unit + lose/lost/losing/diet/exercise
-    - =up $number/a/two/three/five/ten/twenty $weight_unit
+    - =up $number/a/few/couple/several/two/three/five/ten/twenty $weight_unit
     - add/added ... $weight_unit/weight ! list/recipe/cart/$food
     - put ... back on + weight/$weight_unit
     - weigh more/most ! $arm/$breast
@@ -528,6 +599,38 @@
     - $number $weight_unit + $cancer_drug !! lost/lose/losing/loss/down/dropped/lift/carry ?
     - calories + maintain/deficit/burn/restrict & $cancer_drug/=ai/weight
     - anyone ... =lose/=loose/shed ... weight/$weight_unit !! appetite/nausea/chemo/chemotherapy
+    - =overeat/=overeating/=bingeing/=binging/munchies ! netflix/show/series/watch/drink
+    - binge/comfort/stress/emotional/compulsive/over/constantly/always =eating/=eat
+    - =eat/=eating too much
+    - =eat/=eating/hungry/starving/snacking all the time
+    - appetite/hunger + increased/insatiable/uncontrollable/enormous/curb/suppress ! $lack/how/help/ways/need
+    - stop/curb/control/suppress/resist/fight ... urge/=wanting/desire to eat
+    - =over weight
+    - $number/few/more $weight_unit to =lose/=loose/shift/shed/go
+    - must/gotta/should/like/goal/plan/want/need/trying/have ... =lose/=loose/shed/shift ... $weight_unit/weight ! not/afford !! appetite/nausea
+    - get/take/keep ... weight/$weight_unit off ! mind/feet/shoulders
+    - keep it off + weight/$weight_unit/lose/lost
+    - weight loss + goal/plan/program/programme/journey/tips/advice/suggest/diet/success/plateau/exercise/realistic/group !! appetite/nausea/unexplained/unintentional
+    - lose/losing/loose/loosing ... weight + luck/success/possible/struggle/trouble/plateau/goal/tips/tried/matter !! appetite/nausea/without/eat/swallow/stop
+    - put/putting/packed on lot/alot/loads/few/tons/$number ! cream/layers/makeup/lotion/mg/days/weeks/months/different
+    - gained/gaining $number
+    - $number $weight_unit increase/gain
+    - im/weigh ... $number $weight_unit !! lost/lose/losing/loss/down/dropped/only/appetite ?
+    - like/size/beached ... whale/blimp/hippo/sumo
+    - roly poly
+    - i/im getting/gotten/got/keep ... =bigger/=heavy/wider/rounder ! $body_part/$headache/=period/=periods/$blood/lump ?
+    - waist/waistline/midsection + increased/grown/growing/larger/wider/ballooned
+    - belly/tummy/stomach/abdominal/visceral/body/back =fat
+    - none/nothing/not/cant/wont/barely ... =fit/=fits/zip/button + clothes/jeans/pants/trousers/wardrobe/closet/skirts/dresses !! $numb/$hands_or_feet
+    - step/stood/stand/get/got on =scale/=scales ?
+    - keto/noom/myfitnesspal/=dieting ?
+    - gain/gained/gaining + weight/$weight_unit + $number/fast/rapid/massive/huge/lot/steadily/hate/worse ! need/help/cant/trying
+    - i/ive/im =ballooned/=ballooning
+    - plus size ?
+    - =stubborn/unwanted/excess $weight_unit/weight/fat
+    - big as ... house/barn/whale
+    - grown/grew/getting/developed a belly/gut/paunch ! $pain/bug/upset/cramp ?
+    - $number/few/couple =lbs/=pounds/=kilos + since/year/month !! lost/lose/losing/loss/down/dropped/lift/carry/$money/pay ?
   sources:
     - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'
     - 'Breast Cancer Network Australia: Reduce menopause symptoms from treatment. https://bcna.org.au/resource-hub/side-effects/a-to-z-of-side-effects/menopausal-side-effects/reduce-menopause-symptoms-from-treatment'
@@ -564,39 +667,39 @@
         redFlagTopicId: suicide-plan
   keywords:
     - mood swing
-    - moody/=irritable/snappy/=snapping/ratty/grumpy/cranky/rage/=angry/anger/tetchy/=irritability/=testy/ragey ! bladder/bowel/song/playlist
-    - short fuse/tempered/temper
+    - moody/=irritable/snappy/=snapping/ratty/grumpy/cranky/=rage/=rages/=angry/anger/tetchy/=irritability/=testy/ragey ! bladder/bowel/song/playlist/=red/$joint/skin
+    - short/quick/bad/hot/no fuse/tempered/temper
     - lose/losing/lost temper
-    - mood/emotion + all over the place
+    - mood/emotion + all over
     - mood/emotion + up and down
     - mood + change
     - rollercoaster
     - roller coaster
-    - =emotional
-    - one minute + next + crying/tears/furious/happy/laughing
+    - =emotional ! support/health/challenge/pain/eating/toll/abuse/numb/flat
+    - one minute + next + crying/tears/sobbing/furious/happy/laughing
     - shouting/yelling at
     - fly/flying off handle
     - bite/biting/bit ... head off
-    - no patience
-    - furious/=annoyed/snappish/stroppy/=pms/pmt/seething/livid/fuming/=resentful
+    - $lack/little/out patience
+    - furious/=annoyed/snappish/stroppy/=pms/pmt/seething/livid/=fuming/=resentful/crabby/snippy/narky
     - lash/lashing out
     - jekyll
-    - up and down + emotionally/feel
+    - up and down + emotionally/feel ! $body_part/stairs
     - cry/crying + at/over nothing/adverts/anything/commercials
-    - laughing/happy + crying/sobbing/tears/raging + then/next/minute
+    - laughing/happy/fine + crying/sobbing/tears/raging/weepy/teary + then/next/minute/hour
     - horrible/nasty/mean to ... husband/family/kids/everyone/partner
-    - snap/snapped/bark/scream/screamed/shout/shouted/yell/yelled/explode/exploded + husband/kids/family/everyone/partner/nothing/wife/people
-    - mood/emotions + yoyo/yo/seesaw/flip/switch/haywire/erratic/unpredictable/wild
+    - snap/bark/scream/shout/yell/explode at/with/over ... husband/kids/family/everyone/anyone/partner/nothing/wife/people/son/daughter/children/boyfriend
+    - mood/emotions + yoyo/yo/seesaw/flip/switch/haywire/erratic/unpredictable/wild/crazy/shift/whack/nuts
     - zero/0 to 60/100
     - hair =trigger
     - see/seeing red + temper/over/things
-    - touchy/prickly/crabby/narky/snippy/volatile/impatient + im/so/everyone/me ! $body_part
+    - touchy/prickly/impatient + im/so/everyone/me/lately ! $body_part
     - everything/everyone annoys/irritates
     - blow/blew/blowing up at/over
     - =temper/tantrum/outburst/meltdown
-    - sets/set/setting me off ! sweat/$flush/smell
-    - personality change
-    - =frustrated/grouchy/=aggression/hostility/hostile/argumentative/bitchy/impatience ! $body_part/app
+    - sets/set/setting me off !! sweat/$flush/smell/nausea
+    - personality change/swing/shift
+    - grouchy/=aggression/=aggressiveness/hostility/hostile/argumentative/bitchy/impatience/enraged/irate/snarky/=combative/labile ! $body_part/app/pressure
     - emotional/mood + instability/unstable/outbursts
     - =highs and =lows
     - =ups and =downs
@@ -606,30 +709,51 @@
     - lose/losing/lost my rag/cool
     - volatile/temperamental
     - up + one minute + down
-    - up and down ! stairs ?
+    - up and down ! stairs/$body_part/run/walk ?
     - =cross + always/time/so/feel/get
-    - =irritated/=irritation !! $body_part/gullet/swallow/bladder/$rash
-    - easily/quickly irritated/annoyed/agitated/upset/angered
-    - irritated/annoyed/agitated/upset easily
-    - im/feel/me/more/become =aggressive !! cancer/tumour/tumor/grade
+    - =irritated/=irritation !! $body_part/gullet/swallow/bladder/$rash/$itchy/shave/sex/cream/infection
+    - easily/quickly irritated/annoyed/agitated/upset/angered/frustrated/aggravated/provoked/offended
+    - irritated/annoyed/agitated/upset/=mad/frustrated/aggravated/=angry easily/quickly
+    - im/feel/me/more/become =aggressive !! cancer/tumour/tumor/grade/symptom/$therapy/$surgery/approach
     - =hormonal ! therapy/treatment/drug/pill/tablet/medication/blocker/cancer/contraception
     - i/she snap/snapped
     - snap/snapped at
     - mood swing + $severe/bad/wild/major/tearful/teary/weepy/crying
     - bad/foul/sour/filthy/rotten/crazy/vile mood
-    - fuse + short/shorter
+    - =my fuse
     - on my ... =nerves/=nerve + everything/everyone/everybody/people/husband/kids
     - cry/crying/weepy/tears/tearful + drop of hat
     - cry/crying/weepy/tears/tearful + $sudden
     - weepy/tearful/teary/crying + snappy/=irritable/=angry/moody/cranky
     - wild/emotional/hormonal swings
     - overly/over sensitive + im/feel/me/everything ! $body_part
-    - im/being/be/into/such bitch/witch/monster
+    - im/being/be/into/such/total/complete/raging bitch/witch/monster
     - =being =mean/nasty/horrible
     - short with people/everyone/husband/kids/family/partner
     - hate/hating everyone/everybody/world ?
     - =emotions ?
-    - scream/screamed at + son/daughter/teenager/toddler/children/boyfriend
+    - =raging/=frustrated/=mad/=hateful/bipolar/=irrational/=ranting/asshole ! $body_part/app/drive/drove/like ?
+    - emotional wreck/mess/rollercoaster/basket
+    - agitated/=mad/=angry/irritated/annoyed/upset/snap/freak/flip/overreact/furious + little/small/smallest/littlest/tiniest/slightest/stupid/silly/dumb/trivial thing
+    - =pissed/ticked off
+    - get/being/so/always =mad ! driving/going
+    - lose/losing/lost my shit
+    - fight/argue/argument/arguing with everyone/everybody/people
+    - pick/picking =fights/=arguments
+    - go/went/going off on someone/people/everyone/husband/kids
+    - no/zero/low/less tolerance for people/anyone/anything/nonsense/noise/kids
+    - mood issues/problems/disturbance
+    - im/feel all over the place ?
+    - =one minute/moment/second + next + fine/happy/strong/ok/okay/calm/laughing !! $hot/$cold/$pain/$dizzy/=boiling/sweat
+    - scream/screamed at
+    - fuse + short/shorter
+    - im/i/been =raging
+    - =lost/=lose it on/at/with husband/wife/partner/kids/family/everyone/someone/people
+    - could/want ... strangle/throttle husband/everyone/everybody/someone/people
+    - make/makes me want to scream ?
+    - blood =boil/=boils
+    - cry/sob/bawl/tears/weep + commercials/adverts/=ad/=ads
+    - random/randomly + cry/weepy/tearful/sobbing
   sources:
     - 'Irish Cancer Society: Dealing with menopausal symptoms. https://www.cancer.ie/cancer-information/breast-cancer/living-with/menopausal-symptoms'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
@@ -664,8 +788,8 @@
       - label: No, or one leg is swollen or warm
         redFlagTopicId: swollen-limb
   keywords:
-    - cramp/cramping/spasm
-    - cramp/spasm/knot + $leg/$hands_or_feet/muscle/night
+    - cramp/cramping/crampy/spasm/=rls
+    - cramp/crampy/spasm/knot + $leg/$hands_or_feet/muscle/night
     - charley/charlie horse
     - $leg/muscle + seize/seizing/twitching
     - toes/foot/calf + curl/lock/locking/knots/seize
@@ -679,6 +803,10 @@
     - calf/calves + grab/grip/=knots/=balls
     - cramp/spasm + $leg + $hands_or_feet
     - $leg/limbs + =jumping/jumpy/=jerks
+    - muscle jerk/contraction/knot
+    - $hands_or_feet/calf =draw/=draws/=drawing/curl up
+    - cramp/spasm + $leg/$hands_or_feet/muscle + $severe/=painful/bad/$night/wake/woke/seize
+    - arch/arches/hamstring + seize/cramp/spasm/knot
   sources:
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
     - 'IBIS trials: Tamoxifen. https://www.ibis-trials.org/thetrials/trialtreatments/tamoxifen'
@@ -715,19 +843,19 @@
       - label: I have lost control, or cannot go
         redFlagTopicId: spinal-cord-signs
   keywords:
-    - bladder/incontinence/urinary
-    - $urine
+    - bladder/incontinence/urinary ! gall/cancer
+    - $urine ! test/sample
     - $urine + often/frequent/leak/urgency/lot/night/keep/need/more
     - leak/leaking/wet/dribble + sneeze/laugh/cough/jump
     - pelvic floor
-    - $toilet + night/often
+    - $toilet + night/nighttime/often/frequently/lots/hourly/urge/=trips !! $stool/$diarrhoea/$constipated
     - $toilet + urgency/bursting/desperate
     - waterworks
     - pads + leak
     - dribbling/leaks ! roof/tap/pipe/$wound/$line ?
     - weak/leaky/overactive/sensitive/irritable/irritated bladder
     - always/keep/constantly + need/needing + $toilet ! $stool/$diarrhoea
-    - tena/incontinence pads
+    - tena/poise/incontinence/bladder pads/liners/underwear/pants
     - key in the door
     - cant hold on + $toilet
     - $urine + drops/dribble/escapes + laugh/sneeze/cough/jump
@@ -741,6 +869,11 @@
     - =urgency ! $stool/$diarrhoea/$treatment/$surgery ?
     - have/need/urge to $urine
     - have/need to =go + lot/often/constantly/frequently !! $stool/$diarrhoea/hospital/clinic/work ?
+    - $toilet every ... hour/minutes !! $stool/$diarrhoea/$constipated/$vomit
+    - bedwetting/enuresis/tenesmus ! $stool/rectal
+    - empty/emptying ... bladder + feel/cant/not/fully/need
+    - i =leak/=leaked !! $wound/$line/$breast/$blood/$stool
+    - cross/crossing legs + sneeze/laugh/cough
   sources:
     - 'Canadian Cancer Society: Bladder problems. https://www.cancer.ca/en/cancer-information/diagnosis-and-treatment/managing-side-effects/bladder-problems/?region=ns'
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
@@ -776,10 +909,10 @@
       - label: Yes, soaking a pad every hour
         redFlagTopicId: heavy-bleeding
   keywords:
-    - =period/=periods/menstrual/menstruation/menses/amenorrhoea/amenorrhea/=monthlies ! wait/grace/notice/low/rough/recovery/trial/extended
-    - no/not ... =period/=periods
-    - =period/=periods + stopped/irregular/missed/late/lighter/back/gone
-    - cycle + irregular/stopped/monthly
+    - =period/=periods ! wait/grace/notice/low/rough/recovery/trial/extended/long/short/brief/adjustment/prolonged ! =period/=periods =of/=where
+    - no/not/without/never ... =period/=periods
+    - =period/=periods + stopped/irregular/missed/late/lighter/back/gone/skip/early/regular/return/weird/erratic/shorter/delayed/absent ! =period/=periods =of
+    - cycle + irregular/stopped/monthly/regular/=late/whack/messed ! chemo/$cancer_drug/sleep/$headache/vicious/treatment
     - menopause
     - time of the month
     - =cycle/=cycles + not ... back/returned
@@ -789,18 +922,29 @@
     - =period/=periods/=monthlies + all over the place
     - no/not ... time of the month
     - no/not ... =monthlies/menstruation/menstruated/menses
-    - =cycle/=cycles all over the place
+    - =cycle/=cycles all over
     - no/not bleed/bled + months
     - this/into/through/started =the =change
-    - my =monthly
+    - my =monthly ! $headache/$treatment/bill/payment/budget/appointment/blood/check/labs/visit
     - =monthly + vanished/stopped/gone/late/missed
-    - =cycles + longer/shorter ! chemo
+    - cycle + longer/shorter/length/awol ! chemo/sleep/treatment/each/every/last/this
     - chemopause
     - no/not =cycle + since/months/year
     - lighter/scanty/scantier/=light flow ! traffic
     - =flow/=cycles + lighter/scanty/scantier/irregular
     - no/not ... aunt flo
     - perimenopause/perimenopausal ?
+    - menstrual/menstruation/menses/amenorrhoea/amenorrhea/oligomenorrhea/dysmenorrhea/dysmenorrhoea/=monthlies
+    - =my/=her/=last/=first/=next =period/=periods
+    - menstrual/=period/=monthly cycle/flow/cramp/pain/change
+    - =my =cycle/=cycles !! chemo/chemotherapy/infusion/treatment/sleep/bike/ibrance/kisqali/xeloda ?
+    - $number/few/couple/two/three/ten/a day/week/month =late !! bill/payment/rent/delivery/package/order/appointment/dose/injection/results
+    - no/not/without ... =spotting + months/year
+    - early/premature/induced/forced/medical/chemical/surgical/instant/sudden/into/permanent menopause
+    - is/am this/it/i ... menopause
+    - meno/peri/postmenopause ?
+    - not/no bought/needed/used/need ... tampon
+    - =skip/=skipping/=skipped ... =months !! $medicine/payment/rent
   sources:
     - 'Cancer Research UK: Women’s fertility and chemotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/treatment/chemotherapy/fertility/women'
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
@@ -833,7 +977,7 @@
       - label: I feel life is not worth living
         redFlagTopicId: suicidal-thoughts
   keywords:
-    - fertility/infertile/infertility/fertile/=conceive/=conceiving/ivf/embryo/oncofertility/childbearing/ovulate/oocyte/=iui/reproductive
+    - fertility/infertile/infertility/fertile/=conceive/=conceiving/ivf/embryo/oncofertility/childbearing/ovulate/oocyte/=iui/=icsi/=ttc/reproductive
     - can/could/able/want/still/never/cant ... have/having baby/babies/children/kids/child
     - want/try/trying/another ... baby
     - want children/kids
@@ -842,7 +986,7 @@
     - become/be a mum/mom/mother/parent ! bad/terrible/awful/horrible
     - amh/surrogacy/surrogate/childless/motherhood
     - chance/chances/hope/dream + baby/children/kids/child + having/have/own/of
-    - eggs + damage/left/chemo/my ! eat/boil/cook/scrambled/raw ! shopping/buy/list
+    - =eggs + damage/left/chemo/my ! eat/boil/cook/scrambled/raw ! shopping/buy/list
     - sibling/brother/sister for ... son/daughter
     - =eggs + frozen/freeze/banked/stored
     - having/have kids/children/babies + stop/affect/future/later/after/chance/prevent
@@ -857,18 +1001,28 @@
     - not started a family
     - kids/children/baby + might/may/will not/never have
     - no/means/without babies/children/kids + $therapy/$afraid + means
-    - pregnant/pregnancy ! weigh/look/like/than
+    - pregnant/pregnancy ! weigh/look/like/than/symptoms
     - ovary/ovaries/ovarian ?
     - ovary/ovaries/ovarian + reserve/protect/damage/function/failure/recover/preserve/freeze/tissue/work/wake
     - not pregnant + still/yet/trying
-    - egg/eggs + retrieval/collection/donor/donation/preservation
+    - egg/eggs + retrieval/collection/donor/donation/preservation/quality/count/reserve
     - follicles !! hair/scalp/skin
     - had/have/having baby/babies/children/kids/child after
     - baby/babies after $therapy/cancer/$cancer_drug
     - able/likelihood/odds ... have/having baby/babies/children/kids/child
     - not be able to have baby/babies/children/kids/child
-    - =trying for ... child/baby
     - having babies/kids & never/cant
+    - get/getting/fall/become/becoming pregnant
+    - cant/trouble/difficulty/chance/trying/want/plan/hope/safe/able ... pregnant/conceive
+    - fertility specialist/clinic/doctor/preservation/treatment/options/issues/problems/test
+    - try/trying for ... baby/child/kid
+    - plan/think/hope/consider/dream ... =having/=have ... baby/babies/children/kids/child ! tell/told/home/over/round/visit
+    - want/give/have ... sibling & son/daughter/child/toddler
+    - family planning
+    - chance at/of/for ... baby/child/children/kids/motherhood
+    - too old/late for baby/babies/children/kids
+    - baby shower/announcement ?
+    - not freeze/bank/save eggs/embryos
   sources:
     - 'Macmillan Cancer Support: Fertility in women. https://www.macmillan.org.uk/cancer-information-and-support/impacts-of-cancer/fertility-in-women'
     - 'Cancer Research UK: Women’s fertility and chemotherapy. https://about-cancer.cancerresearchuk.org/about-cancer/treatment/chemotherapy/fertility/women'

@@ -82,17 +82,17 @@
       - label: I have thoughts of harming myself
         redFlagTopicId: suicidal-thoughts
   keywords:
-    - $steroid/decadron/medrol/methylprednisolone/corticosteroid
-    - =wired/jittery/hyper/restless/restlessness/agitated
+    - $steroid/decadron/medrol/methylprednisolone/corticosteroid ! cream/ointment/inhaler/drops/topical !! $rash/$itchy/nausea/neuropathy/osteoporosis
+    - =wired/jittery/hyper/restless/restlessness/agitated !! anxious/anxiety/panic/depression/thyroid/acid/$dizzy
     - $steroid & awake/buzzing/insomnia/manic/jumpy/crash/bouncing/rage/irritable/night
     - $steroid & cant/not/no sleep
     - $steroid & keep/kept/wide ... awake/up
     - $steroid & up all night
-    - cant/wont sit/keep/stay still !! nerves/anxiety/worry
-    - bouncing off ... walls
+    - cant/wont sit/keep/stay still !! nerves/anxiety/anxious/panic/worry
+    - bouncing off ... walls !! anxiety/anxious/panic
     - buzzing + chemo/night/awake
     - $steroid + cleaning/hoovering/ceiling/rocket/caffeine/espresso/coffees/racing/revved/amped/speeding/pacing/fidgety/energy
-    - fidgety/revved/amped
+    - fidgety/revved/=amped
     - buzzing/manic/wired/hyper + premeds/$steroid/tablets/energy
     - $steroid & jitters/restless/talkative/climbing/twitchy/=high/edgy/anxious ! sugar/glucose
     - $steroid & cant sit/settle/relax/stop
@@ -142,12 +142,12 @@
       - label: Chest pain or pressure
         redFlagTopicId: chest-pain
   keywords:
-    - heart + damage/scan/function/check/affect/health/strain/protect/problem/weak/weaken/muscle/monitor/failure/harm/test/bad/valve/disease/issue
+    - heart + damage/scan/function/check/affect/health/strain/protect/problem/weak/weaken/muscle/monitor/failure/harm/test/bad/valve/disease/issue ! anxiety/fine
     - heart + $afraid
     - heart & $cancer_drug/$therapy ! fine/break/broke
     - echo/echocardiogram/muga/cardiotoxicity/cardiac/lvef
     - ejection fraction
-    - heart ! break/broke/broken/heavy/emotionally/take/knocked ?
+    - heart ! break/broke/broken/heavy/emotionally/take/knocked/hole/love/soul/bottom/bless ?
     - heart + safe/toxic/weaker/pump/pumping/effect/risk/hard + $cancer_drug/$therapy
     - cardiologist/cardiomyopathy/cardio + $cancer_drug/$therapy/oncology
     - cardio oncologist/oncologists/oncology
@@ -155,6 +155,9 @@
     - pump/pumping function
     - ecg/ekg/=ef/troponin/=bnp/=qt/=qtc/aortic/ventricle/cardiotoxic/cardiovascular
     - might/could/will/can hurt heart
+    - mitral/tricuspid/ventricular/myocardial/pericardial/coronary/cardiomyopathy
+    - cardiologist/cardiology/cholesterol/triglycerides/hypertension ?
+    - heart healthy
   sources:
     - 'Macmillan Cancer Support: Effects on the heart. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/effects-on-the-heart.html'
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
@@ -197,7 +200,7 @@
     - slow/slowed/stop/stopped/paused + drip/infusion + flushed/$itchy/react/reaction/$red
     - premeds/premedication
     - drip/infusion + slowly/slower + watch/first/why
-    - reaction/react/allergic/allergy + $infusion/cycle/dose/session
+    - reaction/react/allergic/allergy + $infusion/cycle/session
     - during/while/as/in $infusion + flushed/$red/$hot/$itchy/$odd/pink/tickly
     - during/while/as ... $infusion + watch/expect/happen/look/feel/effects/tell
     - =during $cancer_drug + flushed/$red/$hot/$itchy/$odd/pink
@@ -215,6 +218,9 @@
     - no/not reaction/react + $infusion/$cancer_drug/chemo
     - observation/=vitals/=observed + $infusion/$cancer_drug/chemo
     - first/never ... infusion & expect/prepare
+    - reaction/react/allergic + first/loading/next/second dose
+    - flushed/flushing/$itchy/pink/sensitive + mid/first/each/every/last/next infusion/drip
+    - prepare/prep/ready + for ... infusion
   sources:
     - 'American Cancer Society: Infusion or immune reactions. https://www.cancer.org/cancer/managing-cancer/side-effects/infusion-immune-reactions/what-are-infusion-immune-reactions.html'
 
@@ -250,15 +256,15 @@
         redFlagTopicId: sepsis-signs
   keywords:
     - blood sugar/glucose
-    - glucose/diabetes/diabetic/hyperglycaemia/hyperglycemia/prediabetes
+    - glucose/diabetes/diabetic/hyperglycaemia/hyperglycemia/prediabetes ! neuropathy
     - sugar + high/level/raised/up/spike/reading
-    - =sugars + high/up/raised/creeping/running/higher
+    - =sugars + high/up/raised/creeping/running/higher/control/down/spike/elevated/stable
     - sugar/glucose + $steroid/piqray/alpelisib + up/high/raised/higher/spike
     - hba/prediabetic
     - a/hba 1 c
     - =sugars ?
     - cgm/glucometer/insulin/dexcom/=libre
-    - type 2/two
+    - type 2/two ! bipolar/herpes ?
     - piqray/alpelisib + levels/numbers/readings
     - =sugar + steady/stable/control/check/test/result/borderline/down ! recipe/cake/tea
     - finger + prick/fingerstick ! thorn/garden
@@ -266,6 +272,8 @@
     - fasting sugar/glucose/number/level/reading
     - sugar/glucose $number ! cup/spoon/teaspoon/tablespoon/gram
     - glucose + high/level/raised/elevated/up/spike/reading/labs
+    - type 2/two diabetes/diabetic
+    - morning =readings !! pressure/$temperature
   sources:
     - 'The Breast: A multidisciplinary approach to optimizing care of patients treated with alpelisib. https://pmc.ncbi.nlm.nih.gov/articles/PMC8749445'
 
@@ -300,7 +308,7 @@
       - label: Severe weakness or a lasting headache
         redFlagTopicId: severe-weakness
   keywords:
-    - thyroid/hypothyroid/hyperthyroid/hypothyroidism/hyperthyroidism/tsh/underactive/overactive ! bladder
+    - thyroid/hypothyroid/hyperthyroid/hypothyroidism/hyperthyroidism/tsh/underactive/overactive ! bladder/brain/mind/imagination/cancer
     - thyroid/hypothyroid/hypothyroidism + $tired/cold/low/level/slow/underactive/overactive/problem/issue/damage ! normal/fine
     - cold + sluggish/always & $immunotherapy
     - thyroid/tsh + $immunotherapy/bloods/test/off/sluggish/gland/high/elevated ! normal/fine
@@ -309,6 +317,10 @@
     - gland + neck + sluggish/slow/underactive
     - hashimotos/hashimoto/thyroiditis/goitre/goiter
     - feel the cold & $immunotherapy
+    - =graves disease
+    - cold intolerance/intolerant
+    - sensitive/intolerant to =cold ! $tooth/$hands_or_feet/$mouth ?
+    - =hypo !! sugar/glucose/diabetes/diabetic/insulin
   sources:
     - 'Society for Immunotherapy of Cancer: Side effects. https://www.sitcancer.org/connectedold/p/patient/resources/side-effects'
 
