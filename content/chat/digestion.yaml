@@ -31,7 +31,7 @@
         redFlagTopicId: dehydration
   keywords:
     - nausea/nauseous/nauseated/nautious/queasy/queasiness/bilious/retching/heaving/gagging/gaggy/cinv
-    - sick/sickly/sicky/sickness ! $vomit
+    - =sick/sickly/sicky/=sickness/sicker ! $vomit/worry/worrying
     - feel/felt sick/sickly
     - sick to stomach
     - want/wanna/going/about/might/could/need/urge/gonna $vomit
@@ -42,7 +42,9 @@
     - turn/turns/turning stomach
     - pukey/vomity/icky/yucky/queazy/squeamish
     - =might/=could/nearly/almost $vomit
-    - =off/funny/dodgy + $belly !! on and off
+    - funny/dodgy/uneasy + $belly
+    - $belly =off ! off and on
+    - =off in $belly
     - $belly + somersaults/cartwheels/backflips/knots/sour/queasy/lurching
     - morning/motion/sea/car/travel sick/sickness
     - smell + sick/heave/gag/retch/nausea
@@ -56,6 +58,7 @@
     - keep gagging
     - $belly + ferry/boat/sea/swirly/rolls/churny
     - nausea/nauseous/nauseated/queasy + severe/extreme/constant/overwhelming/terrible/horrible/mild/slight/bad/waves/worse
+    - nausea/nauseous/nauseated/queasy + persistent/chronic/intense/awful/daily/morning/woke/wake/control/ease/manage/bout/make/made/cause ! nausea $medicine/patch
     - feel/felt nauseous/nauseated/queasy/pukey
     - feeling/sensation/urge of/to $vomit
     - felt like $vomit
@@ -64,6 +67,8 @@
     - saltines ?
     - ginger ale/tea/chews/candy/biscuits ?
     - nausea/nauseous/nauseated/queasy + $vomit
+    - food/meal/lunch/dinner/it not agree/sit with/well ! doctor/oncologist/decision ?
+    - nauseousness
   sources:
     - 'National Cancer Institute: Nausea and vomiting. https://www.cancer.gov/about-cancer/treatment/side-effects/nausea-vomiting'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'
@@ -162,7 +167,9 @@
     - upset/dodgy/runny tummy/bowel/gut
     - running/rushing/dashing to $toilet ! $urine
     - $stool + soft/sloppy/mushy/urgent
-    - $stool + keep/frequent/often/more/lot/squirting
+    - $stool + frequent/frequently/often/squirting ! less/not !! constipated/constipation
+    - $stool more/lot/loads !! constipated/constipation
+    - keep/more/lots ... $stool ! moving/regular/soft/hard !! constipated/constipation
     - delhi belly
     - =loose + $belly/$toilet
     - cant ... far from $toilet
@@ -180,13 +187,13 @@
     - $stool + softer/looser/runnier/faster
     - bind/binds ... up
     - loose/watery/runny/soft/liquid/mushy movement/movements/bms
-    - $stool + pudding/sloppier/mushier/explosive/urgency/liquidy
+    - $stool + pudding/sloppier/mushier/explosive/urgency/liquidy/sudden
     - $stool + firm ... up
     - not ... formed/solid $stool
     - =shits/=shitting/=sharted/=ibs ?
     - the big d
     - $toilet + little/no/without warning ! $urine/bladder
-    - $diarrhoea + mild/bad/terrible/horrible/occasional/some/bout/daily/eating
+    - $diarrhoea + mild/bad/terrible/horrible/occasional/some/bout/daily/eating/cause/give/gave/battle/manage/control/awful/episode
     - gi/gastrointestinal/gastro/intestinal problem/issue/upset/trouble/distress/symptom ?
   sources:
     - 'Rogel Cancer Center: Diarrhea. https://www.rogelcancercenter.org/support/symptoms-and-side-effects/cancer-nutrition-services/managing-eating-problems/diarrhea'
@@ -257,14 +264,15 @@
     - nothing doing/happens + $toilet
     - costive/=prunes
     - get/keep things/bowels moving
-    - push ... out + $pain/hard/cant/strain
+    - push ... out + $pain/hard/cant/strain ! hair/$breast/implant
     - feel/im/all clogged/blocked/bunged
     - =have/=need to push/strain
-    - hard/little + bits/balls/pebbles + out/go/pass
+    - hard/little + =bits/=balls/pebbles + out/go/pass
     - takes ages/forever to go
     - fibre/fiber/roughage ! broadband/optic ?
-    - not regular
-    - =impacted + $stool/im/feel
+    - not regular ! period/cycle/$heart
+    - =impacted + $stool
+    - im/feel =impacted ! by
     - stops/binds/blocks/backs/plugs/clogs me/you/her up
     - keep/stay/get/be ... regular ! period/exercise/appointment/check/gas ?
     - im/am/still/been irregular ! period/$heart/cycle
@@ -277,7 +285,13 @@
     - full of $stool
     - slowed/slow/sluggish/asleep/sleep + intestines/colon/=bowels
     - slowed/slow + $toilet
-    - constipated/constipation + severe/terrible/horrible/bad/chronic/mild/make/worse
+    - constipated/constipation + severe/terrible/horrible/bad/chronic/mild/make/worse/trouble/cause/suffer/relieve/awful/feel/problem/help
+    - nothing comes/came out + $toilet/push ! $urine
+    - $cannot/not ... empty/evacuate ... =bowels/=bowel
+    - yet/waiting/need to have $stool movement
+    - $stool + less frequent/often
+    - miralax/senna/senokot/dulcolax/colace/movicol/laxido/metamucil/fybogel/lactulose ?
+    - =motion is hard/dry
   sources:
     - 'American Cancer Society: Constipation. https://www.cancer.org/cancer/managing-cancer/side-effects/stool-or-urine-changes/constipation.html'
     - 'Royal Surrey NHS Foundation Trust: Managing the symptoms that affect your eating. https://royalsurrey.nhs.uk/cc-symptoms-and-side-effects'
@@ -314,24 +328,25 @@
   keywords:
     - appetite ! huge/bigger/increased
     - no/lost/losing/loss/poor/zero appetite
-    - not/never ... hungry
+    - not/never/wont/wouldnt ... hungry
+    - no hungry/eat/eating ?
     - off food
     - not feel like eating/food
     - not/no ... want/fancy/interest/interested/desire ... eat/food
     - $cannot/not eat/eaten/eating
     - cant face/stomach/finish ... food/eating/meal/dinner/breakfast
-    - force ... eat
-    - =losing/=lost/=loosing/=dropping/=dropped ... weight ! $cannot/try/want/need/hope/anyone/tips !! diet/gain/healthy/exercise
-    - weight loss/dropping/falling ! $cannot/program/programme/plan/tips/goal !! diet/gain/healthy/exercise
+    - force ... eat ! bed
+    - =losing/=lost/=loosing/=dropping/=dropped ... weight ! $cannot/try/want/need/hope/anyone/tips/should ! no luck/success !! diet/gain/healthy/exercise/overweight
+    - weight loss/dropping/falling ! $cannot/program/programme/plan/tips/toward/suggest/best !! diet/gain/healthy/exercise/overweight/goal
     - full after/off ... bites/=mouthfuls/=mouthful/cracker/half
     - food ... not/no appeal
     - nothing appeals
-    - picking at food
+    - picking at food/plate/meals
     - =eating ! fine/normally/bones/calories/healthy/clean/out ?
     - food + not interest/tempt/bothered/enjoy
     - bites/=mouthfuls/=mouthful/=spoonfuls/=spoonful + full/manage/only/force
     - not fancy anything
-    - full + quickly/fast/easily/soon
+    - full + quickly/fast/easily/soon ! ear/bladder/$breast/drain/time/head
     - skipping/missing meals
     - forget to eat
     - eating + chore/less/bird/nothing/little/effort/struggle !! gain/size ! up ... $weight_unit
@@ -347,7 +362,7 @@
     - nothing tempts/appetising/appetizing
     - nothing sounds/looks good + eat/food
     - barely/hardly touch/touched/eat/eating
-    - living on + toast/crackers/soup
+    - living/existing/surviving on + toast/crackers/soup/broth/=shakes/jello/ensure
     - gone off + eating/meals/everything
     - peckish + not/never
     - two/three/few/couple/one/2/3 bites/=mouthfuls/=mouthful/=spoonfuls/=spoonful/=forkfuls
@@ -358,8 +373,9 @@
     - leave/leaving/left most/half ... dinner/meal/food/plate/lunch
     - not feel like dinner/lunch/breakfast/meal
     - anorexia
-    - $lack appetite/hunger
-    - =lost/=dropped/=losing ... $weight_unit ! want/need/trying/$cannot/money !! gain/diet/watchers/exercise
+    - $lack/little/small/smaller/minimal appetite/hunger
+    - noappetite
+    - =lost/=dropped/=losing ... $weight_unit ! want/need/trying/$cannot/money !! gain/diet/watchers/exercise/overweight/fasting/counting/keto/goal
     - lost/dropped/shed/losing ... $weight_unit/weight + without trying/meaning
     - no food/meal + sounds/looks/appeals/tempts
     - no taste/desire/stomach for food/eating
@@ -375,6 +391,15 @@
     - keep/kept/stop =losing/=loosing/=dropping weight
     - losing/lost ... weight + cant/not/barely/hardly eat
     - $cannot keep/put ... weight on
+    - $cannot ... maintain/retain/hold ... weight ! down/loss/healthy
+    - try/trying/how/want/need/hope/way/careful not to lose/loose/drop ... weight
+    - not want/need/mean/trying to lose/loose/drop ... weight
+    - cant afford to lose/loose ... weight
+    - avoid/prevent/stop ... losing/loosing weight
+    - how ... avoid/prevent/stop ... losing/loosing weight
+    - avoid/prevent/stop ... weight loss
+    - keep/keeping weight up
+    - to keep weight on
     - $cannot/need/trying gain/regain weight
     - not/never/without/barely/hardly ... appetite ! big/huge/bigger/increased/problem/lost
     - appetite + gone/vanished/disappeared/suppressed/killed/down/small/nonexistent/back/decreased/poor
@@ -386,7 +411,7 @@
     - wont/never/stopped eat/eating ! meat/sugar/dairy/soy
     - never want/feel ... eat/food
     - forget/forgot/remember/remind ... eat
-    - desire/ability/urge to eat ! constant/strong/sugar
+    - desire/ability/urge to eat ! constant/strong/sugar/stop/control/resist/fight
     - no desire + eat/food
     - aversion/aversions + food/meat/eggs/eating
     - nothing sounds good/appealing/tasty
@@ -397,6 +422,10 @@
     - enough/more calories ! burn
     - only/just nibble
     - hunger ?
+    - not able to eat
+    - lack/adequate/enough/poor ... nutrition/nourishment/nutrients
+    - refuse/refusing/turn/turning ... food/meals + down/most/all/any ?
+    - early satiety
   sources:
     - 'National Cancer Institute: Appetite loss, weight loss and cancer. https://cancer.gov/node/901854/syndication'
     - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'
@@ -434,7 +463,7 @@
   keywords:
     - heartburn/reflux/indigestion/gerd/gord/dyspepsia
     - heart burn
-    - acid/acidic ! zoledronic/folic/alendronic
+    - acid/acidic ! zoledronic/folic/alendronic/andronic/ibandronic/hyaluronic/uric/amino/fatty/lipoic/salicylic/glycolic/lactic/boric/$stool
     - burning + after eating/meal/food/dinner
     - burning + gullet/oesophagus/esophagus/$belly/throat
     - food + repeating
@@ -460,10 +489,12 @@
     - re flux
     - hiatal/hiatus hernia
     - stomach/battery acid
-    - acid reflux/indigestion
-    - heartburn/reflux/indigestion + awful/terrible/horrible/severe/bad/constant/worse/dinner/lunch/eating/meal
+    - acid reflux/reflex/indigestion/stomach
+    - heartburn/reflux/indigestion + awful/terrible/horrible/severe/bad/constant/worse/dinner/lunch/eating/meal/raging/chronic/cause/give/gave/suffer/control
     - lava/fire/acid + coming/comes/brings ... up
     - hard/trouble/difficulty digest ?
+    - hyper acidity
+    - prilosec/omeprazole/nexium/pepcid/gaviscon/lansoprazole/pantoprazole/antacid/rennies/zantac ?
   sources:
     - 'Cancer Council NSW: Heartburn (indigestion). https://www.cancercouncil.com.au/cancer-information/living-well/nutrition-and-cancer/treatment-side-effects-and-nutrition/heartburn-indigestion/'
     - 'St Mark’s Hospital: Heartburn tips. https://stmarkshospital.com/blog/entry/battle-heartburn-more-effectively'
@@ -500,9 +531,13 @@
         redFlagTopicId: severe-pain
   keywords:
     - bloat/bloated/bloating/gassy/flatulence/flatulent/fart/burp/belch ! face/brain
-    - gas ! bill/station/cooker/price !! car/gallon/tank/fuel/mileage/vehicle/miles/stove
+    - =gas ! bill/station/cooker/price !! car/gallon/tank/fuel/mileage/vehicle/miles/stove
     - =wind/=windy ! weather/outside/rain/emotions/sails/took/down/speed
-    - $belly + $swollen/distended/puffy/balloon/$tight/full/gurgling/drum/$pain/cramp
+    - $belly + $swollen/distended/puffy/balloon/$tight/full/gurgling/drum
+    - $belly $pain/cramp/spasm !! $standalone_symptom/$constipated/$tired/$vomit/nausea/nauseous/nauseated/heartburn/reflux/appetite
+    - $pain/cramp $belly !! $standalone_symptom/$constipated/$tired/$vomit/nausea/nauseous/nauseated/heartburn/reflux/appetite
+    - $pain/cramp in ... $belly !! $standalone_symptom/$constipated/$tired/$vomit/nausea/nauseous/nauseated/heartburn/reflux/appetite
+    - $belly + $pain/cramp ! muscle ?
     - stomachache
     - $belly ! =gutted ?
     - look/looking ... pregnant + $belly/months
@@ -525,6 +560,6 @@
     - food baby
     - $belly + puffed up
     - bloat/bloated/bloating/gassy + $belly/feel/cramp/constant/severe/terrible
-    - gas + $pain/cramp/swell/trapped/excess/excessive/smelly/terrible/horrible ! bill/station/cooker/price
+    - =gas + $pain/cramp/swell/trapped/excess/excessive/smelly/terrible/horrible ! bill/station/cooker/price
   sources:
     - 'Roswell Park Comprehensive Cancer Center: Bloating and cancer treatment. https://www.roswellpark.org/cancertalk/202201/bloating-cancer-treatment'

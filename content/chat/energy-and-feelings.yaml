@@ -31,19 +31,19 @@
       - label: I also feel shivery or ill
         redFlagTopicId: chills
   keywords:
-    - $tired ! emotionally/wired
-    - no/zero/low/lack/little/not/lost ... energy/stamina/strength
-    - energy + gone/low/level/none/sapped/floor
+    - $tired ! emotionally/wired ! wish/trying =tired
+    - no/zero/low/lack/little/not/never/lost/without ... energy/stamina/strength ! $hands_or_feet/grip/sign
+    - energy/stamina + gone/low/level/none/sapped/floor/zero/nil/rob/steal/suck/tanked/depleted
     - sleepy/drowsy/zombie/zombified/nap/napping
     - sleep all day/time
     - running on empty/fumes
     - run down
-    - cant keep eyes open
+    - $cannot keep eyes open
     - cant stay awake
     - battery + flat/empty ! phone/car/laptop
-    - $leg/limbs/body + lead/heavy/concrete/cement
+    - $leg/limbs/body + =lead/leaden/heavy/concrete/cement/bricks/sandbags ! $numb
     - hit by bus/truck/train
-    - off sofa/couch ! $dizzy/wobbly/when/$pain/$stiff
+    - $cannot/not/never/drag/peel/force/effort ... off sofa/couch/settee ! $dizzy/wobbly/when/$pain/$stiff/$fell/$weak
     - keep falling asleep
     - energy/stamina ! bill/supplier ?
     - everything/shower/stairs + effort/exhausting/marathon/mountain
@@ -52,7 +52,7 @@
     - no/not ... oomph/puff/pep + left/in/any
     - nothing/no ... in the tank
     - cream crackered
-    - =bushed/=whacked/=wrecked/=pooped ! money/day/hours/not/sleep/digestive/$body_part
+    - =bushed/=whacked/=wrecked/=pooped ! money/day/hours/not/sleep/digestive/$body_part/memory
     - hit a wall
     - lie/lying down + after/need ! heartburn/reflux/acid/burning/$dizzy
     - bed + all day
@@ -64,12 +64,14 @@
     - sleep/sleeping + 11/12/13/14/15/16/twelve hours
     - only/just want to sleep
     - $tired all the time
-    - wet rag/dishcloth
+    - wet/limp rag/dishcloth/noodle
+    - dishrag/=wiped/crf ?
     - im/feel =spent/=beat
     - $tired + after/by + shower/lunch/lunchtime/noon/walk/stairs/shopping
     - wipes/wears/takes/knocks ... me out
     - takes ... out of me
     - out of steam/juice/gas/spoons
+    - low on steam/juice/spoons
     - tank + empty
     - drag/dragging $oneself
     - =flagging/=flaked/drooping/=dozing/snoozing ! face/$mouth/$eye
@@ -80,7 +82,7 @@
     - wake/woke/waking + $tired/unrefreshed + up/still/feeling
     - sleep/slept + nine/ten/9/10 hours + $tired/still
     - unrefreshed/unrested
-    - sleep/rest + not help/fix/touch/refresh
+    - sleep/rest/nap not/never/wont help/fix/touch/refresh ! lack
     - could sleep standing/anywhere/for
     - nothing left by/after
     - cant get/make/last through the day
@@ -89,12 +91,12 @@
     - groggy/somnolence/burnout/sleepiness/torpor/lifeless/=slowed ! hair/$stool
     - $lack energy/stamina/pep/vitality/vigour/vigor/endurance/strength
     - burnt/burned/tuckered out
-    - sleep/sleeping ... more/loads/lots/constantly/excessively ! cant/no/not/need/want/get
-    - excessive/lots/constant ... sleep/sleeping ! trouble/problem/need/lack/lost/losing
+    - sleep/sleeping ... more/loads/lots/constantly/excessively ! cant/no/not/need/want/get/issue/problem/trouble
+    - excessive/lots/constant ... sleep/sleeping ! trouble/problem/need/lack/lost/losing/anxiety/issue/not/cant
     - all i/she do/does/did/want/wants/wanted + sleep
     - want/need/urge/desire to sleep + constant/always/day/afternoon/just
     - sleep/sleeping/asleep + during/in/through ... =day/daytime/afternoon ! cant
-    - hypersomnia/oversleep/oversleeping/overslept/sedated
+    - hypersomnia/oversleep/oversleeping/overslept/=sedated/=sedating/soporific/narcoleptic ! $afraid
     - force/drag/haul ... out of bed
     - $cannot ... get/getting up/going in morning
     - not want to get out of bed
@@ -110,6 +112,7 @@
     - =rest/=resting/=slow/=heavy + $all_day/always/need/want ?
     - =weak/=weakness ! heart/bladder/bone/nail
     - worn/wearing/wears/wore down ! emotionally/$tooth ?
+    - =worn ... out
     - =i/she/he =tire/=tires out
     - =tire/=tires/$tired + easily/quickly/quicker/faster
     - extreme/severe/chronic/constant/overwhelming/crushing/debilitating/total/profound/horrible/terrible fatigue/=tiredness/exhaustion
@@ -135,6 +138,25 @@
     - no =go left/in
     - =tires me out
     - want/need to lie/lay down
+    - $tired + no matter ... sleep/slept/rest
+    - $tired/sleepy/drowsy + constant/daily/daytime/everyday/lately/beyond/permanently/physically ! emotionally/wired/less
+    - feel/felt $tired/sleepy/drowsy ! emotionally/wired
+    - $cannot/rarely/effort/chore/battle ... out ... bed ?
+    - all i can do + out of bed ?
+    - want/stay/spend/spent/stuck ... in bed ?
+    - only/just want ... bed ?
+    - go/went to bed at/by/before 6/7/8/six/seven/eight ! cant/awake ?
+    - knock/knocks/knocked ... stuffing/sideways
+    - knock/knocks/knocked me for six
+    - $cannot/effort ... anything/much done ?
+    - cant/barely/hardly function ?
+    - cant keep up ?
+    - begin/start/starting to =tire
+    - never/not/ever ... wake/woke/feel ... refreshed/rested
+    - =tried all the time
+    - fight/fighting/battle ... stay/keep awake
+    - fitness/endurance + declined/gone/dropped/lost/poor
+    - $cannot/not ... finish/manage ... dishes/housework/chores/laundry/hoovering/vacuuming ?
   sources:
     - 'Macmillan Cancer Support: Managing symptoms of fatigue. https://www.macmillan.org.uk/information-and-support/lymphoma/lymphoma-hodgkin/coping/side-effects-and-symptoms/tiredness/tips-manage-symptoms-fatigue.html'
     - 'Macmillan Cancer Support: Tips to manage fatigue. https://www.macmillan.org.uk/cancer-information-and-support/stories-and-media/blogs/tips-to-manage-fatigue'
@@ -178,7 +200,7 @@
     - wide/lie/lying/lay/still/keep/kept ... awake
     - awake
     - keep/kept waking
-    - wake/woke + night/early/=am/hour
+    - wake/woke + night/early/=am/hour ! nap/sweat/drenched/soaked/clammy/nauseous/nausea/crying/$itchy/unrefreshed
     - tossing/toss and turning/turn
     - up all/half night
     - cant drop/nod/drift/switch off
@@ -205,9 +227,10 @@
     - mind/brain/thoughts/head + wont/not stop/switch/settle/shut/quiet + night/bed/bedtime
     - every hour + clock/night ! $urine/$toilet
     - bedtime/=nights ?
-    - nod/drop/drift/doze/get off + hours/ages/forever/long/takes/struggle ! $toilet/bus/sofa
+    - nod/drop/drift/doze off + hours/ages/forever/long/takes/struggle ! bus/sofa
+    - hours/ages/forever/struggle to get off ! $toilet/bus/sofa/couch/$medicine
     - takes/took ... fall/get asleep/sleep
-    - wake/waking/woke + frequently/often/repeatedly/constantly/times
+    - wake/waking/woke + frequently/often/repeatedly/constantly/=times ! sweat/sweaty/drenched/soaked/clammy
     - restless/disturbed/interrupted/disrupted/fitful/light/erratic/broken sleep
     - =wakefulness/=wakeful/awakenings
     - vivid/bad/weird/strange/crazy/disturbing =dreams
@@ -221,7 +244,7 @@
     - lie/lying/lay there + hours
     - two/three/four/2/3/4 hours last night
     - insomnia/insomniac + severe/terrible/awful/horrible/chronic/bad/worse/help/extreme
-    - insomniac/cbti/somnia
+    - insomniac/cbti/somnia/nosleep/cantsleep/teamnosleep
     - all nighter/nighters
     - allnighter/allnighters
     - night owl
@@ -243,7 +266,19 @@
     - hrs/hr a/per night
     - good/great/sound/heavy/terrible/restless sleeper
     - lie/lying/lay there/bed + until/till/hours + cant/night/1/2/3/4
-    - sleeper ?
+    - sleeper/nocturnal/melatonin/ambien/zopiclone ?
+    - wish/trying =tired ! of
+    - cant get =tired/sleepy
+    - not/no even =tired/sleepy
+    - not =tired + night/bed/bedtime
+    - =been/=im/=was up since/from $number/two/three/four/five/dawn/midnight
+    - up since 1/2/3/4/5 =am ! $vomit/$temperature/$blood
+    - still =up + 1/2/3/4/5 =am ! $vomit/$temperature/$blood
+    - up every ... hour/hours/hrs ! $vomit/$urine/$toilet
+    - help/helps ... sleep ! not/never/wont help/fix
+    - sleep/sleeping tips/advice/better/normally/soundly/aid/remedy
+    - tips/advice ... sleep/sleeping
+    - asleep + only/maybe/barely + hours/hrs
   sources:
     - 'Cancer Research UK: Difficulty sleeping (insomnia). https://www.cancerresearchuk.org/about-cancer/coping/physically/difficulty-sleeping'
 
@@ -281,12 +316,13 @@
     - brain fog
     - chemo brain/fog/head
     - chemobrain/brainfog/forgetful/forgetfulness/scatterbrained/scatty/muddled
-    - fog/foggy/fuzzy/woolly/hazy ! weather/outside/road
+    - fog/foggy/fuzzy/woolly/hazy ! weather/outside/road/tongue/hair/socks
     - =memory ! phone/card/laptop/foam
     - concentrate/concentration/focus
-    - =forget/=forgetting ! password/people/everyone/try/never/eat
-    - $cannot/not remember/concentrate/focus ! password/login/last
-    - cant think
+    - =forget/=forgetting ! password/people/everyone/try/never/eat/cancer
+    - $cannot/not concentrate/focus ! try/trying
+    - $cannot/not remember ! password/login/last/if/whether/such/ever/feeling/exactly/long
+    - cant think ! anything else
     - think/thinking straight/clearly
     - find/finding/lose/losing/forget/mixing ... words/names/keys
     - train of thought
@@ -296,7 +332,7 @@
     - cant/$cannot follow ... conversation/plot/book/recipe/tv/programme
     - feel/make ... stupid/stupider/dumb/dumber/dim/dopey/spaced/spacey
     - read/reading ... same page/line/sentence/paragraph
-    - tip of tongue
+    - tip of tongue ! $pain/$numb/burning/ulcer/$red/raw
     - words + escape/wrong/gone/missing ! $sudden
     - not as sharp
     - dementia/multitask/absentminded
@@ -316,9 +352,10 @@
     - mentally slow/dull/sluggish
     - cant retain
     - put/found + milk/butter/cheese + cupboard/dishwasher/oven
-    - $cannot ... sums/maths/math/spell/decide/decisions/plan/process/recall/learn
+    - $cannot ... sums/maths/math/spell/decide/decisions/recall/learn/comprehension/comprehend ! feeling/ever/if
+    - $cannot plan/process/organise/organize ! diagnosis/news/cancer/this
     - forgot/forgotten ! password/$medicine/login/birthday ?
-    - cognitive/cognition/haze/daze/spacey/spacy/amnesia/distracted
+    - cognitive/cognition/haze/daze/spacey/spacy/amnesia/=distracted/distractible ! behavior/behaviour/behavioral/behavioural/keep/stay
     - cloudy/slow/fuzzy/foggy/unclear/muddy thinking/thoughts/mind/head/brain
     - $lack ... clarity/concentration/focus/attention/memory/recall/alertness/sharpness
     - attention span
@@ -339,7 +376,7 @@
     - call/called/calling + wrong name
     - goldfish + memory/brain/like/attention
     - names/words escape
-    - =thinking + slow/slower/hard/effort/sluggish
+    - =thinking + slow/slower/hard/effort/sluggish ! stop
     - sums/maths/spelling/decisions + $cannot
     - cant take things in
     - mix/mixing/muddle up + dates/days/names/words/appointments
@@ -349,7 +386,7 @@
     - cant hold + in head
     - lists/notes/reminders for everything
     - feel thick ! $body_part/calluses
-    - remember/recall/concentrate/focus + $cannot/struggle ! password/login/last
+    - remember/recall/concentrate/focus + $cannot/struggle ! password/login/last/if/whether/such/ever/feeling/exactly/long
     - remember/recall + names/words/things/appointments
     - prevent/stop/keep ... from focusing/concentrating/thinking/remembering
     - =focusing/=focussing/unfocused/unfocussed/inattentive/inattention/=attentive/lucidity/=iq ! $urine/$eye/camera
@@ -373,6 +410,17 @@
     - double/triple check + everything/simple/work
     - learn/learning + harder/slower
     - dopey/loopy/dumber/=stupid ! question/bot/you/app ?
+    - alzheimer/alzheimers/senile/=scattered/thingy/autopilot/=focused/comprehension ?
+    - dreamlike/dream/trance state ?
+    - ability/capacity to ... think/remember/concentrate/focus/recall/spell
+    - mind/head/thinking not clear/sharp
+    - make/making/made ... mistakes/errors + work/job/silly/simple/careless/stupid
+    - loss for word/words + often/always/constantly/keep
+    - memory/attention/concentration + wreck/ruin/kill/destroy/gone/worse/awful/horrible/affect/issue/trouble/suffer
+    - mind/attention wander/drift
+    - cant read/finish ... book/page/chapter ! $eye/blurry/see ?
+    - trouble/problem/struggle/bad with names/nouns/words/numbers ! $sudden
+    - whatchamacallit/thingamajig/nouns ?
   sources:
     - 'National Cancer Institute: Memory or concentration problems and cancer treatment. https://cancer.gov/about-cancer/treatment/research/understanding-chemobrain'
 
@@ -415,6 +463,7 @@
     - on edge ! bed/seat/chair
     - mind/thoughts + racing/spiralling/spinning
     - freak/freaking/freaked out
+    - freak/freaking/freaked/stress/psych $oneself out
     - cant relax/calm
     - worried sick
     - scared/worried/frightened to death
@@ -425,7 +474,7 @@
     - mind/brain/thoughts/head wont/not stop/switch/settle/shut/quiet
     - wound/=worked/keyed up
     - jumpy/uneasy/fretting/fearful/apprehensive/catastrophising/doom/jitters
-    - waiting + results
+    - waiting/await/wait + results ! =see results
     - nervous wreck
     - worst case
     - cant stop thinking ! back/cancer
@@ -440,7 +489,8 @@
     - climbing the walls
     - jittery/restless/sick/shaky + before/about + scan/appointment/results/mammogram
     - mind/thoughts/head + bad/worst/scary places/things
-    - fight or flight
+    - fight/flight or flight/fight
+    - fight/flight/survival/panic mode
     - imagining/picturing/expecting ... bad/terrible/awful/horrible news/things/results
     - feeling/sense of =dread/unease/foreboding
     - rapid/racing/intrusive thinking/thoughts
@@ -464,7 +514,7 @@
     - constant/constantly/always worry/fear/=scared/afraid/terrified/frightened
     - =scared/terrified/frightened/worried out of my mind/wits
     - =scared shitless/silly/witless
-    - assume/think/jump ... the worst
+    - assume/think/jump/visualize/visualise/picture ... =worst ! =worst thing/part/side/symptom/pain/of
     - thoughts/mind + round and round
     - jump/startle easily
     - need ... reassurance
@@ -473,8 +523,33 @@
     - cant stop/quiet/shut my mind/thoughts/brain
     - $afraid/terror + die/dying/death ! not !! recurrence
     - not want to die ?
-    - anxiety + severe/terrible/horrible/high/constant/worse/extreme/health/crippling
+    - anxiety + severe/terrible/horrible/high/constant/worse/worst/extreme/health/crippling/bad/disorder/struggle/suffer/cope/manage/control/social/level
+    - feel/felt/make/made anxious/nervous/panicky/stressed/=scared/terrified/frightened/petrified ! about/of/that
     - brace/bracing for ... news/worst
+    - try/trying/hard/difficult/struggling/need/how/impossible not ... worry/panic/stress/freak/overthink/obsess/spiral/=scared/dwell/catastrophize
+    - try/trying/hard/difficult not ... think/assume/fear/imagine =worst
+    - try/trying not to google ?
+    - worry/worrying/stress/stressing/scare/scaring $oneself sick/silly
+    - sick + with worry/fear/anxiety/=nerves/=dread/stress
+    - =waiting/=wait/uncertainty/limbo + =worst/hardest/hard/torture/awful/unbearable/horrible/agonizing/agonising/hell/nuts/crazy/stressful ?
+    - =waiting/=wait/uncertainty/suspense ... killing me
+    - not =knowing + =worst/hardest/hard/torture/awful/killing/scary/hate/crazy
+    - waiting game
+    - hypochondriac/hypochondria/worrier/worrywart/anxiously/nervousness/hypervigilant/agoraphobia/destress
+    - spooked/horrified/scariest/=scare/preoccupied/uncertainty/unnerved/rattled/reassurance/obsess/obsessively/limbo/=concerns/phobia ?
+    - convince/convinced $oneself + cancer/have/dying/wrong/bad ?
+    - convinced/sure/certain + bad news ?
+    - dr/doctor google ?
+    - google/googled/googling + symptoms/constantly/everything ?
+    - im/am/been/emotional/total/complete =wreck ?
+    - nothing ... calm/calms/relaxes me
+    - mind/thoughts/imagination ... running away/wild/riot
+    - =gad ?
+    - going/go round/around in my head/mind
+    - in/state =shock ?
+    - what if + wrong/worse/bad/cancer/fails ?
+    - =scared/terrified/petrified/frightened + worried/anxious/nervous/panic/=upset/frustrated
+    - how/help/ways/tips/need ... relax/unwind/calm ! muscle/$body_part ?
   sources:
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
@@ -513,7 +588,7 @@
     - =depress/=depressed/=depression/=depressing/=depresses/=depressive/sad/sadness/miserable/unhappy/hopeless/lonely/loneliness/=tearful/=tearfulness
     - crying/cry/cried/sobbing/weepy
     - in =tears
-    - feel/felt/so/really/very/bit/im/pretty/too low/down/=blue/flat/=empty/alone/useless ! size/$weight_unit/energy/count/dose
+    - feel/felt/so/really/very/bit/im/pretty/too low/down/=blue/flat/=empty/alone/useless ! size/$weight_unit/energy/count/dose/iron/sugar/bladder/risk/vitamin
     - low mood/spirits
     - mood ?
     - fed up
@@ -526,6 +601,7 @@
     - numb/empty/dead inside
     - emotionally numb
     - cant/not cope/coping
+    - struggle/hard/difficult ... cope ?
     - black/dark cloud/dog
     - everything/life + grey/gray/bleak/dark/pointless/heavy
     - feel glum/numb + and/rubbish/mood ! $hands_or_feet/$body_part
@@ -541,7 +617,7 @@
     - cant stop crying
     - =blues
     - nothing/cant ... cheer/lift/lifts ... up/mood/spirits
-    - joy/colour/color/fun/spark/pleasure + gone/drained/out + life/everything
+    - joy/colour/color/fun/spark/pleasure ... gone/drained/out + life/everything
     - joyless/glum/morose/melancholy/downhearted/dejected/apathetic/unmotivated/weeping/blubbing/bawling ! $eye/$wound/skin
     - welling/well up + keep
     - not/nothing ... look/looking forward
@@ -550,7 +626,7 @@
     - under a cloud
     - spirits/morale + low/down
     - not enjoy/enjoying
-    - lost interest ! sex/food/eating
+    - lost/loss/losing interest ! sex/food/eating/intimacy/sexual
     - hiding/withdrawn/withdrawing + friends/everyone/away/duvet
     - in a funk/slump/rut
     - get/getting/gets me down
@@ -571,7 +647,7 @@
     - cant care less
     - not/stopped =caring/=care + anything/anyone/anymore/nothing
     - $cannot/not ... motivated/excited
-    - nothing ... excites/interests/matters/pleases
+    - nothing ... excites/interests/matters/pleases/motivates ! no matter
     - no desire/wish/drive to do
     - just/so/very/gone/become/became =blah/=flat/meh ! chest/$breast/battery/tyre ?
     - heavy hearted/heart
@@ -604,10 +680,11 @@
     - disgusted/disappointed with/in $oneself
     - lost/losing/lose ... hope/faith/heart/purpose/humour/humor
     - not/never/cant happy/cheerful/glad/content/optimistic ! with/about
-    - want/wanna/wish/miss/hard/meant/how/ever/forgotten/used ... happy/cheerful/glad/loved ! birthday/hour
+    - want/wanna/wish/miss/hard/meant/how/ever/forgotten/used ... happy/happier/cheerful/glad/=loved/smile ! birthday/hour/him/them/ones
     - happy/=happiness/=joy/smile/laugh/enjoy + again/anymore/gone/stole/stolen/sucked/robbed/lost ! birthday
     - last time/felt + happy/laughed/smiled/=joy
-    - stay/remain/keep/be/think positive/optimistic/cheerful/upbeat/=hopeful ! test/node/receptor/er/brca/hormone
+    - stay/remain/keep/be/think positive/optimistic/cheerful/upbeat/=hopeful ! test/node/receptor/er/brca/hormone !! $afraid/anxiety
+    - not feel positive/optimistic/=hopeful ?
     - cheer/cheers/cheering ... up
     - nobody/noone ... care/love/understand/listen/like/want/notice/call/visit/invite/text/check/ask ?
     - no one/body ... care/love/understand/listen/like/want/notice/call/visit/invite/text/check/ask ?
@@ -667,6 +744,61 @@
     - tear/tearing/teared up ! $eye ?
     - feel/felt trapped/stuck/burden ! $body_part ?
     - feel like a nobody
+    - depressed/depression + deep/major/worse/clinical/chronic/struggle/suffer/battle/diagnosed/cope/deal/episode/mildly
+    - severe/severely/bad/terrible/mild depressed/depression
+    - downward/downwards spiral ?
+    - spiral/spiraling/spiralling down/downward/downwards ?
+    - =i/=just/keep/kept/want/nearly break/broke/breaking down ! car/food ?
+    - breakdown/demotivated/=withdrawn/unfair/=cheated/=betrayed/inferior/optimism/hopelessly/uselessness/=blah/=enjoyment/=motivation/=vent ?
+    - every/each day + struggle/battle/slog ?
+    - life/everything + struggle/awful/mess/chore/horrible/hell/monotonous/robbed/bland/wrong ?
+    - hard/struggle ... through/thru ... day/days ?
+    - world/life + crumble/crash/shatter/torn/rocked/upside/destroyed ?
+    - life on hold/pause ?
+    - rough/dark/tough/bad patch/episode/spell/year/months ?
+    - going through ... rough/hard/tough/dark/difficult time ?
+    - new/time/lowest =low/point/ebb ! $number/count/iron/sugar/pressure ?
+    - in/into/out ... pit/hole ! $body_part/$tooth ?
+    - brought/dragged/got me down ?
+    - come/coming to terms ?
+    - brave face ?
+    - exist/existing/survive/surviving + not/than/instead live/living ?
+    - need/use/want friend/support/someone ! bra ?
+    - cant/not ... talk/turn/confide/close/connect/relate ... anyone/anybody/friends/family/others/people ?
+    - not =have anyone/anybody ?
+    - not =have ... support/friendships ?
+    - talk ... someone/somebody + understand ?
+    - friends/family/people never/hardly/stopped/rarely call/visit/text/speak/check/understand ?
+    - push/pushing/shut/shutting people/everyone/friends/family away/out ?
+    - isolate/isolating/distance/distancing $oneself ! $contagion/$low_immunity
+    - cut/cutting myself off ?
+    - detached/disconnected/isolating/distant + from friends/family/everyone/people/world ?
+    - hobbies/hobby/things/activities + no longer interest/enjoy
+    - not/no/cant ... interest/interested/enjoyment/pleasure/joy/solace/desire/passion ... anything ! eat/food/sex/sexual ?
+    - no =interests/goals/hobbies/purpose/fulfillment/fulfilment ?
+    - used to enjoy/love ?
+    - not feel like doing anything ?
+    - never/cba ... do anything ?
+    - not/nothing feel ... =emotion/=emotions/good ! not feel good ?
+    - not give a crap/damn/shit/fuck ?
+    - want/never/not/miss ... myself/=me again/anymore ?
+    - want/wanna ... feel normal ?
+    - my old self/life ?
+    - lost/losing ... identity/self ?
+    - hate/dislike ... person ive/i become/am ?
+    - hate/dislike everything about $oneself ?
+    - =tired of pretending/everything/myself/struggling ?
+    - sick of pretending/everything/myself/struggling ?
+    - im/so =lost ! weight/hair/$weight_unit/$number/appetite/taste ?
+    - im/am =struggling ?
+    - life/nothing ... never/ever ... same ?
+    - im/am =failing + kids/children/son/daughter/family/everyone/them/him/her ?
+    - im/am not ok/okay/alright ?
+    - spark/sparkle/zest gone ! sex/bedroom
+    - heart not in it/anything
+    - life passing me by
+    - =lowest ive felt/been
+    - im/me in pieces/bits ?
   sources:
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'
@@ -704,12 +836,13 @@
       - label: A new cough or breathlessness
         redFlagTopicId: cough-or-breathlessness
   keywords:
-    - =recurrence/=recurrences/relapse/=recur/=recurs/=reoccur/=reoccurrence/=reoccurance/=recurrance/=recurred/=reoccurred
-    - cancer/it/its come/coming/came/comes back + $afraid/think/will/chance
-    - cancer ... back/return/returning/spread ! keep/prevent
+    - =recurrence/=recurrences/relapse/=recur/=recurs/=reoccur/=reoccurrence/=reoccurance/=recurrance/=recurred/=reoccurred ! depression
+    - cancer/it/its come/coming/came/comes back + $afraid/think/will/chance !! hair/taste/period
+    - cancer/bc ... back/return/returning/spread ! keep/prevent/stop
+    - breast cancer ... back/return/returning/recur/again ! keep/prevent/stop/$pain/in/$number
     - $afraid + recurrence/relapse/spread/return/mets/metastasis/metastatic/metastasize/secondaries !! taste/smell/hair/period
     - $afraid + its/it back
-    - $afraid + come/coming back
+    - $afraid + come/coming back ! hair/taste/period/anxiety
     - every $pain/niggle + cancer/think/$afraid
     - $afraid + cancer again
     - it come/coming back ?
@@ -741,7 +874,8 @@
     - $afraid/haunted/thought + it/its/cancer ... returning/growing/back/spreading
     - $afraid + round two
     - treatment + over/finished/ended + unprotected/vulnerable/abandoned/$afraid
-    - $afraid + cancer/its + hiding/lurking/there/somewhere
+    - $afraid + cancer/=its + =hiding/lurking/somewhere
+    - $afraid + cancer/its still there
     - $afraid + gone for good
     - survival odds/rates/statistics/stats
     - if/whether it/itll/cancer ... come back
@@ -750,6 +884,7 @@
     - =recurrence/=reoccurrence + thoughts/think/obsess/chance/odds/risk/rate
     - $afraid + stage 4/four/iv + become/becoming/go/turn/end/be
     - $afraid/think/obsess + in other breast/side
+    - $afraid about other breast
     - $afraid + next/another/second/new cancer/tumor/tumour/primary
     - $afraid + second/third/next time !! chemo/infusion/sex
     - $afraid + show/turn/pop/crop up + again/bones/liver/lungs/somewhere/elsewhere
@@ -777,6 +912,13 @@
     - dodge/dodged a bullet
     - cancer + came/come/comes back ! hair/period/taste/energy
     - $afraid + cancer + done/finished with me
+    - $afraid/possibility + it/this/cancer ... happen/grow/strike/start again !! $complaint/$standalone_symptom
+    - another bout/round of cancer/bc
+    - cant stop checking + $breast/lumps/scar/$oneself
+    - constantly/always/keep/obsessively checking $oneself/$breast
+    - every/each ache and pain
+    - possibility/chance/idea of it/cancer returning/spreading
+    - not/cant believe/trust ... its/cancer gone
   sources:
     - 'Cancer Australia: Fear of recurrence. https://canceraustralia.gov.au/affected-cancer/cancer-types/breast-cancer/life-after-breast-cancer/feelings-after-breast-cancer/fear-recurrence'
     - 'Breast Cancer Now: Breast cancer recurrence symptoms. https://breastcancernow.org/about-breast-cancer/diagnosis/breast-cancer-recurrence/breast-cancer-recurrence-symptoms/'
@@ -813,9 +955,11 @@
     - hate/ashamed/disgusted/embarrassed/dislike ... body/look/scar/reflection/chest/appearance
     - mirror
     - cant/not ... look/looking at $oneself/scar/body/chest
-    - ugly/unattractive/disfigured/mutilated/deformed/lopsided/unfeminine/hideous/=freak ! bruise/$rash/$joint/finger/nail/out
+    - ugly/ugliest/unattractive/disfigured/=mutilated/deformed/lopsided/unfeminine/hideous/=freak ! bruise/$rash/$joint/finger/nail/out/control/=cry
     - self conscious/esteem
     - not/less/no ... woman/feminine/attractive/womanly/sexy
+    - not/never feel =beautiful/desirable
+    - not/never feel =pretty ?
     - not/cant recognise/recognize $oneself/body
     - not like ... body/look
     - =confidence ?
@@ -834,7 +978,7 @@
     - people + staring/stare
     - hate how/way ... look
     - body + betrayed/alien/stranger/ruined
-    - feel + incomplete/damaged/butchered/gross/repulsive
+    - feel/felt ... incomplete/=damaged/butchered/gross/=repulsive/=disgusting/leper/grotesque/unsightly
     - feel/felt + lopsided/unwomanly/mangled/maimed/frumpy/undesirable/frankenstein/monster
     - reflection
     - avoid/hate/dread + photos/camera/changing
@@ -844,19 +988,20 @@
     - =femininity/womanhood/=masculinity/defeminized
     - let ... husband/partner/wife/him/anyone see
     - own skin + uncomfortable/not
-    - hate/loathe/dislike ... shape/figure/silhouette/boobs/breasts
+    - comfortable/uncomfortable/happy/confident in my skin/body
+    - hate/loathe/dislike ... shape/figure/silhouette/boobs/breasts/face/implants
     - ashamed/embarrassed/disgusted/unhappy/repulsed/insecure/shy/conscious + shape/figure/body/appearance/looks/$breast/flat
     - changing/locker room
     - nothing/clothes + look/looks right/good/nice
     - my new/changed body/shape
     - not want ... =seen + without/naked/top/bald
-    - look like alien/freak/boy/man/stranger
+    - look like alien/freak/boy/man/stranger/monster/whale/frankenstein/hag/troll
     - not like what i see/saw
     - =confidence + body/=looks/appearance/hair/$surgery/$breast/scar
     - breast form/forms
     - accept/love/like/embrace/peace ... new/changed/this body/shape/chest
     - my appearance/=looks
-    - how/way i/they =look + hate/avoid/feel/loathe/embarrassed/ashamed/unhappy/because
+    - how/way i/they =look/=looked + hate/avoid/feel/loathe/embarrassed/ashamed/unhappy/because/concerned/worried/confident/upset
     - miss/grieve/mourn ... nipples/cleavage/curves
     - no =nipples
     - feel/felt sexy/attractive/=feminine/beautiful/womanly/whole + again/ever/never/want
@@ -870,11 +1015,17 @@
     - swimsuit/bikini/lingerie/cleavage/concave/uniboob ?
     - bathing suit ?
     - going/went/living/staying flat ! tyre/tire/battery/fluid ?
-    - look/looks/looking ... older/haggard
+    - look/looks/looking ... older/haggard/=aged
+    - look/looks/looking old/ancient/uneven/misshapen
     - aged me/=looks/face
     - called/mistaken ... sir/man
     - feel/felt =feminine/womanly
     - body ... not/never ... same
+    - feel good/bad/awful about my =looks/body/appearance
+    - not/never/used ... feel/be =confident ?
+    - stares/sniggers + people/strangers/comments ?
+    - i =look awful/terrible/horrible ?
+    - damaged goods
   sources:
     - 'Macmillan Cancer Support: Sex life after breast cancer treatment. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/sex-life.html'
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'

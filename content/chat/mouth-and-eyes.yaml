@@ -31,11 +31,12 @@
         redFlagTopicId: fever
   keywords:
     - $mouth + $pain/raw/burning/sting/fire/cracked/$red/cuts/shredded/$blood
-    - ulcer/mucositis/stomatitis/canker
+    - ulcer/mucositis/stomatitis/canker ! $belly/peptic/gastric/$leg/skin
     - $mouth + ulcer/thrush
-    - $mouth + white patches/coating/=spots
+    - $mouth + white/$red + patches/coating/=spots/=bumps/film/fuzzy/dots
+    - inner/inside cheek + patch/=spots/=bumps/lesion/$pain/ulcer/raw
     - $pain to eat/chew
-    - $mouth ! =mouthful/=mouthfuls ?
+    - $mouth ! =mouthful/=mouthfuls ! oral $medicine/$therapy ?
     - sting/$pain/burn + brush/toothpaste
     - $mouth + scalded/burnt/coated/furry/=sores/split/inflamed
     - =sores + cheek
@@ -89,9 +90,9 @@
       - label: I am extremely thirsty
         redFlagTopicId: extreme-thirst
   keywords:
-    - $mouth/throat + dry/dryness/parched/sticky/cotton/sandpaper/desert/sahara/claggy
+    - $mouth/throat + dry/dryness/parched/sticky/cotton/sandpaper/desert/sahara/claggy ! oral contraceptives/$medicine
     - saliva/xerostomia/cottonmouth
-    - no/not ... saliva/spit
+    - no/not/lack/less ... saliva/spit
     - tongue + stick/stuck + roof
     - thirsty
     - $mouth + glue/glued/gluey/flipflop/carpet/sawdust/dust/chalk
@@ -110,10 +111,11 @@
     - $mouth + =dries/=drying
     - $mouth/throat + dryer/drier/driest
     - cotton mouth/balls + mouth/cheeks/tongue
-    - biotene/xylimelts
+    - biotene/xylimelts/oralieve/salivary
     - spit/saliva + glue/sticky/foamy/ropey/ropy/thick
     - too dry + chew/swallow/talk/speak/lick
     - food sticks + teeth/cheeks/roof
+    - dry mouth/tongue + constant/severe/extreme/terrible/bad/night/wake/woke
   sources:
     - 'Cancer Council NSW: Dry mouth. https://www.cancercouncil.com.au/cancer-information/managing-cancer-side-effects/nutrition-and-cancer/treatment-side-effects-and-nutrition/dry-mouth/'
 
@@ -162,7 +164,7 @@
     - palate + changed/off
     - smell + $odd/off/changed/awful/disgusting/everything/things ! $wound/$urine/scar/$line/sick/$belly/sweat
     - smell/scent/odour/odor/perfume ?
-    - bland/salty/bitter/soapy/metal/cardboard/sawdust ! weather/box/cold ?
+    - bland/salty/bitter/soapy/metal/cardboard/sawdust ! weather/box/cold/life/outlook ?
     - $lack taste/smell
     - aftertaste/ageusia
     - tang/tangy + $mouth/chemical/metal
@@ -174,6 +176,8 @@
     - anosmia/parosmia/hypogeusia/phantosmia
     - nothing ... flavour/flavor
     - metal mouth
+    - aversion + coffee/tea/wine/water/chocolate/sweet/smell
+    - smell/taste or/and taste/smell
   sources:
     - 'Leeds Teaching Hospitals NHS Trust: Managing taste changes. https://leedsth.nhs.uk/patients/resources/department-of-nutrition-and-dietetics-managing-taste-changes'
 
@@ -209,8 +213,8 @@
   keywords:
     - $eye + watery/watering/streaming/dry/gritty/$itchy/$pain/running/runny/tearing/teary/sting/sand/scratchy/burning/twitching/leaking/weepy/$red
     - tears + not crying
-    - blurry/blurred
-    - $eye ! keep ?
+    - blurry/=blurred/=blurring/blurriness
+    - $eye ! keep/circles/look ?
     - $eye + running/pouring/wet/grit/sticky
     - look like ... crying + $eye
     - =tears + running/streaming + $eye/wind/reason
@@ -234,7 +238,7 @@
     - $eye + rub/dusty/dried/drier/dryness/irritation/gravel/goopy/bloodshot
     - blink/blinking + dry/dryness/constantly/time/scratchy
     - chopping/cutting/peeling onions + like
-    - something/lash/eyelash in my $eye
+    - something/lash/eyelash/grit/sand ... in my $eye
   sources:
     - 'Cancer Research UK: Your eyes and cancer drugs. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/side-effects/eyes'
 
@@ -284,16 +288,16 @@
     - food pipe + $pain
     - gullet/oesophagus/esophagus/windpipe + $pain/raw/scratchy
     - gullet/oesophagus/esophagus ?
-    - $pain/scratch/scrape/sting + going/way down ! stairs/$leg/$arm/$back/hill
+    - $pain/scratch/scrape/sting + going/way down ! $leg/$arm/$back !! stairs/steps/hill/$joint
     - throat + rough/tender/$pain/scratchy + goes/going down
-    - dysphagia/odynophagia/oesophagitis/esophagitis
+    - dysphagia/odynophagia/=oesophagitis/=esophagitis
     - gulp + $pain
     - food/mouthful + down slowly/slow
     - food pipe + raw/sunburnt/burn/$radiotherapy
     - throat + irritation/irritated/scrape/tender
     - throat/gullet/esophagus/oesophagus/swallow + irritated/sunburned/sunburnt/lumpy/lump/stuck/burn & $radiotherapy
     - throat/gullet/esophagus/oesophagus/swallow + $radiotherapy
-    - pill/tablet/something/food + stuck/stick/lodged/catch + throat
+    - pill/tablet/something/food + stuck/stick/lodged/catch/caught + throat
     - something in my throat
     - razor/glass/burn + going/way down ! stairs/$leg/$arm/$back/hill
     - food/bite/bread goes/going/travel down + feel/raw/slowly/$pain

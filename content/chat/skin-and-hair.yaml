@@ -40,12 +40,13 @@
     - thin/thinning on top
     - parting + wider/wide
     - turban/headwear/stubble/ponytail
-    - hair + curly/wispy/brush/drain/shower/back/coming
+    - hair + curly/wispy/wavy/frizzy/brush/drain/shower/back/coming/transplant/transplantation/extensions/topper
     - chemo curls
-    - clumps/=handful/=handfuls/tufts/strands/=chunks + pillow/brush/shower/plughole/drain/comb/out/falling
+    - clumps/=handful/=handfuls/tufts/=strands/=chunks + pillow/brush/shower/plughole/drain/comb/falling
+    - clumps/=handful/=handfuls/tufts/=strands/=chunks + come/came/fell/pull/drop ... out
     - scalp/head + showing/patchy/shiny/fuzz/bare
     - scarf/scarves/hat/beanie/bandana + head/cover/wear
-    - buzz/clippers/shave + hair/head/off ! $steroid
+    - =buzz/=buzzed/clippers/shave + hair/head/off ! $steroid
     - hairline/hairless/baldness/balding
     - locks/curls + losing/lost/gone
     - plughole
@@ -55,7 +56,7 @@
     - fuzz + head/scalp
     - =thin/=thinning + crown/top/patch/temples
     - =thinning/=crown ! tooth/dentist/bone ?
-    - it grow/grows back
+    - it ... grow/grows/grew back ! $afraid/cancer/tumour/tumor/nail/lump
     - hair + growth/breakage/breaking/brittle/sparse/finer/texture/straw/thinned ! facial/chin
     - rogaine/=regaine/minoxidil/nioxin/toppik/dignicap/paxman/hairpiece/microblading
     - peach fuzz
@@ -69,6 +70,9 @@
     - new growth + color/colour/dye
     - temple/temples/crown + falling/bare/sparse
     - dry hair ! blow
+    - hair loss/thinning/shedding/falling + severe/massive/extreme/drastically/significant/bad/terrible/major/noticeable/lot/cause/stop/prevent
+    - hairloss/hairfall/effluvium
+    - come/came/fall/fell out + fistful/fistfuls
   sources:
     - 'National Cancer Institute: Hair loss (alopecia) and cancer treatment. https://www.cancer.gov/node/903737/syndication'
     - 'Cancer Research UK: Side effects of tamoxifen. https://www.cancerresearchuk.org/about-cancer/cancer-in-general/treatment/cancer-drugs/drugs/tamoxifen/side-effects'
@@ -112,6 +116,7 @@
     - onycholysis/paronychia/onychomadesis/melanonychia
     - beau/beaus lines
     - nail/fingernail/toenail + bruise/protect/icing/thin/tear/break/broke/receding/band/streak/fungus/discolored/ridged
+    - nail/fingernail/toenail/cuticle + =spots/green/white/blue/thick/weird/issue/problem/change ! salon/biting
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
 
@@ -150,6 +155,8 @@
     - hand and foot syndrome
     - palmar/plantar/palmoplantar/erythrodysesthesia ! fasciitis/fascitis/fascia/wart
     - palm/sole + $pain/burning/$swollen/$hot/dry/fire
+    - =palms + =soles ! $numb
+    - $hands_or_feet + $pain/burning/thickened skin
     - $hands_or_feet + $red/peeling/cracked/cracking/raw/splitting/shiny
     - $hands_or_feet + $red/peeling/cracked/raw + $pain/burning
     - hands and feet + $red/peeling/cracked/raw
@@ -211,7 +218,7 @@
   keywords:
     - $rash
     - $rash + $itchy/$red/face/skin
-    - breaking/broken/broke out ! sweat
+    - breaking/broken/broke out ! sweat ! out =of
     - breakout/eczema
     - skin + bumpy/erupted/flared/$red
     - zits/pustules/whiteheads
@@ -219,9 +226,10 @@
     - like a teenager + skin/face
     - come/came out in ... $rash
     - dermatitis/folliculitis/rosacea/psoriasis ! $radiotherapy
-    - skin + irritation/eruption/lesion/blemish ! $radiotherapy
+    - skin + =irritation/=irritated/eruption/lesion/blemish ! $radiotherapy
     - prickly heat
-    - raised/pink/red + =marks/patch ! $radiotherapy/scar
+    - raised/pink/red/reddish + =marks/patch/dots ! $radiotherapy/scar
+    - red/reddish/pink/raised ... =spot/=mark/=areas/=bump ?
     - $rash + dry/small/little/patch
     - $rash + $body_part/torso/trunk/body
     - $rash + faint/mild/raised/new/recurring/reoccurring/weird
@@ -229,6 +237,10 @@
     - poison ivy/oak
     - patch/patches + skin + reddish/circular/round/scaly/discolored/discoloured
     - on my skin ?
+    - pizza face
+    - face + like ... pizza
+    - like ... bug/mosquito/flea/insect =bites ?
+    - rash/acne + develop/cause/gave/give/appear/bad/terrible/awful/horrible/cystic/cream/soothe ! $radiotherapy
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'
@@ -273,15 +285,16 @@
     - skin + lizard/crocodile/sandpaper/parchment/cracking
     - skin + tight/parched/ashy/thirsty/dehydrated/snake/flakes/chapped/peely ! $radiotherapy/$hands_or_feet
     - scratch/claw + $oneself/skin/$leg/$unstoppable
-    - $leg/$arm/elbow/knee/=back/face/forehead + scaly/flaky/flaking/dry/sandpaper/peely ! blow
+    - $leg/$arm/elbow/knee/=back/face/forehead + scaly/flaky/flaking/dry/sandpaper/peely/parched ! blow
     - skin + irritated + dry
     - $itchy + $leg/$arm/=back/neck/scalp/face/body/$belly ! $rash/$radiotherapy
-    - severe/terrible/intense/constant/unbearable $itchy !! $rash/$radiotherapy/$vagina/$eye/$wound/scar
+    - $itchy + severe/severely/terrible/intense/constant/unbearable/extreme/chronic/badly/crazy/mad !! $rash/$radiotherapy/$vagina/$eye/$wound/scar
     - chapped + =hands/knuckles/face ! split/cracked
     - =hands/feet/heels + dry ?
-    - xerosis/pruritis
+    - xerosis/pruritis/crepey
     - lotion/=moisturizer/=moisturiser/emollient ?
     - skin + thin/thinner/aged/wrinkled/wrinkles ?
+    - skin care ?
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
 
@@ -319,7 +332,7 @@
     - skin + $pain & $radiotherapy
     - skin & $radiotherapy
     - $radiotherapy + burn/burnt/sunburn/sunburnt/dermatitis/$red/$rash/peeling/$itchy/raw/pink
-    - $radiotherapy + cream/moisturiser/moisturizer/tan/tanned/$pain
+    - $radiotherapy + cream/moisturiser/moisturizer/tan/tanned/$pain ! energy/lasting/muscle/$joint
     - $radiotherapy + skin/area/patch + darker/darkened/brown/toasted/cooked/scorched/lobster/crispy/tender/warm
     - lobster/scorched/toasted/crispy + $radiotherapy
     - $radiotherapy + darker/darkening/flaky/flaking/tanned
@@ -337,6 +350,8 @@
     - burning/burnt/fried skin ?
     - radiodermatitis/desquamation
     - where ... treated + dark/darker/freckles/pink/$itchy/peel
+    - corn starch + $breast/$armpit/$radiotherapy
+    - skin + burnt/=burned/=burn + $breast/$armpit/$chest
   sources:
     - 'Breast Cancer Now: Side effects of radiotherapy. https://breastcancernow.org/information-support/facing-breast-cancer/going-through-breast-cancer-treatment/side-effects/side-effects-radiotherapy'
     - 'Guy’s and St Thomas’ NHS Foundation Trust: Radiotherapy for breast cancer, side effects. https://guysandstthomas.nhs.uk/health-information/radiotherapy-breast-cancer/side-effects'
