@@ -8,9 +8,9 @@
     - Keep the packets, and note what was taken and when.
     - Ask someone to stay with you.
   keywords:
-    - overdose/overdosed/=od
+    - overdose/overdosed/=od ! dose/lot/kind/because/out =od
     - $took/=had too many/much + $medicine ! too many/much ... effects/affects/ses/problems/issues/symptoms/reactions/$pain/$flush
-    - $took too many/much ! time/work
+    - $took too many/much ! time/work/pictures/photos
     - $took all/whole/entire/=handful/bottle/packet/box/loads/lots/bunch ... $medicine ! on time ! as prescribed
     - $took whole/entire bottle/packet/pack/box/lot/strip ! $food/sweets/water
     - $took ... double/extra/wrong/triple + $medicine
@@ -19,20 +19,20 @@
     - double =dosed
     - $took + $medicine + instead of
     - $took $five_or_more $medicine
-    - $took more ... than
+    - $took more ... than ! never $took ! than ... minutes/hours/days/weeks/months/years/expected
     - $took two/2/both doses/lots
     - $took + $medicine + again/already + forgot/realised
     - $took them all
-    - =doubled/=doubling + $medicine ! doctor/dr/oncologist/onc/gp/they/$flush/risk/weight/price =doubled
+    - =doubled/=doubling + $medicine ! doctor/dr/oncologist/onc/gp/they/$flush/risk/weight/price/tumor/tumour =doubled ! price/cost/size
     - poisoned/bleach + $oneself/drank/swallowed
     - $took the lot
     - $took + $medicine + as well as
     - $took + $medicine + on top of
     - $took + $medicine + =twice !! twice a/per year/month
     - $took + $medicine + at once ! =be =taken
-    - $took ... weeks/days worth
+    - $took ... weeks/days worth ! =gave me
     - $took ... someone/somebody elses
-    - too many/much $medicine ! am/is i/she/it/that/this
+    - too many/much $medicine ! am/is i/she/it/that/this ! thing as ! sound like ! if you
     - more $medicine than ! can/could/may/should i/she/he
     - $took + $medicine + vodka/whisky/wine/gin/alcohol
     - $took it/them twice
@@ -60,7 +60,7 @@
     - $took + tomorrows/tonights + together/too/both
     - =taking/$took + $number/two/three/four + instead of + day/dose/$medicine
     - =taking more than + prescribed/should/supposed/meant
-    - $took/=had/=ate ... $many_tablets ... $remedy/pills/tablets/capsules ! $number mg/ml/days/weeks/months/years/=am/pm/oclock
+    - $took/=had/=ate ... $many_tablets ... $remedy/pills/tablets/capsules ! $number mg/ml/days/weeks/months/years/=am/pm/oclock ! 12/24 =hour ! they/doctor/dr =gave me
     - $took/=had + dozen/=handful/=handfuls/=fistful + $medicine ! only a =handful
     - $took/=had ... lot/loads/lots of $remedy/pills/tablets
     - finished/emptied/drank/downed ... bottle/packet/strip/box + $medicine + tonight/today/whole/morning
@@ -72,7 +72,7 @@
     - =swallowed/=took everything/all in ... box/bottle/packet/cupboard/cabinet/drawer/house
     - exceeded/over/above ... dose/maximum/limit + $took/$medicine
     - exceeded ... dose
-    - =swallowed/=took/=downed =handful/=handfuls/=fistful/lot/load ! nuts/time/photos/$food/out/effort
+    - =swallowed/=took/=downed =handful/=handfuls/=fistful/lot/load ! nuts/time/photos/$food/out/effort/courage/share/say/admit
     - $took/=had two/three/four/2/3/4/extra/double doses ! $therapy/far ! now/only =had
     - overdid/overdone/overdoing $medicine
     - $took $large_amount mg
@@ -119,7 +119,7 @@
     - 'If words are hard, just say: “I am not safe, and I need help.”'
   keywords:
     - going/gonna/plan/planning/about/ready/decided/will/tried/trying/intend ... kill/hang/drown/shoot/top $oneself
-    - going/gonna/plan/planning/ready/decided/will/tried ... end/take ... life
+    - going/gonna/plan/planning/ready/decided/will/tried ... end/take ... life ! rest/all of life ! for life
     - =going/gonna/plan/planning/ready/decided to end it
     - suicide + plan/note/attempt/tonight/method
     - goodbye/farewell note/letter/cards/videos/messages ! nurse/work/colleague
@@ -143,7 +143,7 @@
     - last night alive
     - goodbye + done/forever/sorry/everyone/world/enough
     - think/thinking/thought/tempted/want + take/taking/swallow + all/whole ... pills/tablets/bottle/meds
-    - ways/way/how to die/end/kill ! nausea/$pain/time/germs ! microbes/bacteria/weeds/flies
+    - ways/way/how to die/end/kill ! nausea/$pain/time/germs ! microbes/bacteria/weeds/flies/mildew/mould/mold/moss/ants/mood
     - painless/easiest/quickest ... way + die/go/out ! hospital/clinic/shop
     - giving/given away ... things/belongings/stuff
     - affairs in order + tonight/ready/done
@@ -163,7 +163,7 @@
     - car + garage + running/engine + sitting/sit
     - made/at ... peace + tonight/decision/ending/go ! $surgery/$therapy/flat/bald/hair/wig
     - made up ... mind + die/end/tonight
-    - last message/words + this/my
+    - last message/words + this/my ! ignore/delete/repeat
     - pills/tablets + counted/laid out + got/ready/all
     - sorted/arranged/organised/prepared + when/after/once im/i gone/dead
     - blade/razor/knife/scissors to ... wrist/thigh/$arm/throat/skin/$oneself
@@ -300,6 +300,34 @@
     - ive =written the/my =letters ! to/for
     - think/thinking/thought about ... gun/pistol/shotgun/rifle/noose ! massage/glue/big/biopsy
     - giving/given ... things/belongings/jewelry/jewellery/possessions away
+    - blow/blowing my head/brains off/out
+    - slit/slitting/slash/slice ... my/own throat/wrists/veins ! accident/accidentally/like
+    - im/will/gonna/would/id =jump/=jumping/=jumped + today/tonight/tomorrow/window/balcony/already ! rope/jacks/shower/pool/conclusions/joy/skin/in/on/back
+    - noose/ligature ! like/surgery/surgeon
+    - =is/=does =hanging/=drowning/=overdosing painful/hurt/quick/work
+    - fastest/quickest/easiest/peaceful/painless/surest ... way/method to =go/die/leave ! =go to/from/about/by/back/home
+    - charcoal/monoxide/fumes/helium + fatal/lethal/die/kill
+    - i will be gone/dead + hours/tonight/tomorrow/morning/soon ! holiday/vacation/trip/work/for
+    - =going/want/wanna/have to =do =it + tonight/today/now/soon/after/next ! not
+      !! $surgery/$therapy/$medicine/hair/shave/walk/run/gym/exercise/tattoo/diet/you/scan/test ?
+    - =doing/=do =it + tonight/today & pills/booze/vodka/rope/gun/=blade
+    - have/got/own/bought/loaded ... gun/pistol/shotgun/rifle/ammo ! massage/glue/big/nail/biopsy/jump ?
+    - gun/pistol/shotgun/revolver + my hand/lap/mouth/head ! massage/glue/nail/biopsy
+    - put a bullet
+    - =ending this all/tonight/today
+    - my last/final =note
+    - previous/several/multiple/past/prior =attempts ! at/to/iv/cannula/needle/ivf/biopsy/vein/nurse ?
+    - =attempted $number/two/three/several/many times ! to
+    - on/at edge of $high_risk_location/roof/building ! like
+    - try/attempt again tonight + she/he + calm/$afraid/think
+    - think/thinking/thought about =doing =it !! $surgery/$therapy/$medicine/hair/shave/walk/run/gym/exercise/tattoo/diet/yoga ?
+    - stop/stopping/keep/keeping me from =doing =it + nothing/only/kids/family
+    - wont/cant/never go through with it !! $surgery/$therapy/$medicine/biopsy/tattoo/shave/scan/wedding ?
+    - =take/swallow + everything/anything/whatever + get my hands on
+    - left/leaving/gone + im not/never coming back ! clinic/hospital/work/gym
+    - sorry/goodbye/forgive ... everyone/everybody/those + =cared/=loved/=tried/stronger ! sorry for
+    - not blame yourself/yourselves + love/please/sorry
+    - know/goodbye/sorry before i =go/die ! =go to/in/for/on/back/home/out/ahead
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Mental Health Foundation: Suicidal thoughts. https://www.mentalhealth.org.uk/explore-mental-health/a-z-topics/suicidal-thoughts'
@@ -316,9 +344,11 @@
     - Call the emergency services if you feel you might act on the thoughts.
   keywords:
     - suicide/suicidal/unalive/=kms
-    - kill/hang/harm/hurt/cut/top/drown/off $oneself ! shaving/accidentally/cooking/gardening/exercising ! would/id never
+    - kill/hang/shoot/top/drown $oneself ! would/id never ! foot/injection/needle
+    - harm/hurt/cut/off $oneself ! shaving/accidentally/cooking/gardening/exercising ! would/id never
     - self harm/harming
     - selfharm
+    - $oneself =harm/=harming
     - end it all ! in the =end ! =end of it
     - =end/=ending it/things/everything ! =end of ! in the =end
     - end/take/took/taken ... my/her/his/own/your/their/ones life/=lives/existence ! over/back/rest/quality/sex/social ! in my life ! day at a time ! =end/out/control/years/charge of/off
@@ -374,10 +404,12 @@
     - been/started/start/keep =cutting ! down/out/back/up/hair/half/$medicine/sugar/calories/nails
     - =die/=dying/=dead/=death ! $afraid of/about/to ! battery/phone/laptop/hair/cat/dog/plant/car/skin/cells/$arm/$leg/$hands_or_feet/$relative ! not want/ready
       ! rate/risk/chance/odds/probability/percent/statistics/certificate/sentence/tumor/tumour/old/covid/virus ! than be/being =dead ! =dead feeling
-      ! am i going to =die ! =die/=dying of ! when we =die ! terrifies/scares/frightens ! =die hard ?
+      ! am i going to =die ! =die/=dying of ! when we =die ! terrifies/scares/frightens ! =die hard
+      ! =dead right/last/broke/ringer/bolt/leaves/pixel ?
     - =alive ! $afraid of/about/to ! cat/dog/plant/cells/$relative ! wish $carer_subject was/were =alive ! =alive and well ! =alive ... years
-      ! glad/happy/lucky/grateful/thankful/thank/blessed ! =alive is worth ?
+      ! glad/happy/lucky/grateful/thankful/thank/blessed ! =alive is worth ! at least ! miracle/hey ! keep/kept me/us =alive ! well and =alive ?
     - not ... glad/happy/grateful to be =alive
+    - keep/kept me =alive + why/stop/wish/nothing/only/tired/barely
     - supposed/should + grateful/glad to be =alive + =die/=dying/=dead
     - hate/resent + keep/keeping me =alive
     - cant stay =alive
@@ -402,7 +434,7 @@
     - =ready/want/wanna to give up ! $therapy/$medicine/smoking/work/sugar/meat/alcohol
     - stop existing
     - want ... be gone
-    - no/not ... reason to stay/be
+    - no/not ... reason to stay/be ! be $afraid/sad/angry/upset/$tired
     - join + late/dead + husband/wife/mum/mother
     - euthanasia/dignitas
     - assisted dying
@@ -416,7 +448,7 @@
     - wish ... not/never survived/woken/born/lived/exist
     - anyone/anybody/nobody/noone + notice/care/miss + gone/died/dead/disappeared
     - if i gone/dead/died/disappeared ! $afraid
-    - end/stop/over/sleep/escape/=rest/disappear + permanently/forever ! hair/period/$medicine/=take/=taking
+    - end/stop/over/sleep/escape/=rest/disappear + =permanently/forever ! hair/period/$medicine/=take/=taking
     - end/stop/over + for good ! hair/period/$medicine/$therapy/=taking/=stopped
     - want ... peace + forever/final/ever
     - not want/wanna do this anymore
@@ -786,6 +818,85 @@
     - does/will =cutting help ! out/down/back
     - feels/felt good to =cut ! out/down/back/hair/off/it
     - want/need/wanna/going to =cut again/tonight/deeper
+    - not suicidal + but/though/yet/always/sometimes
+    - not feel like =living/existing ! =living in/with/on
+    - not like/enjoy life/living/alive ! =living in/with/on/here/alone ! sex/social
+    - why not =die
+    - why ... stay/remain/continue in/on/with ... life/world/earth/planet
+    - point/reason/desire ... =staying/stay/continue/continuing + life/living/planet/hope ! $medicine/$therapy
+    - reason/reasons to keep/go/carry/continue on ! $medicine/$therapy/holiday/diet/with ?
+    - life/i/im worth nothing
+    - anyone/anybody/nobody/noone/who ... miss me ! work/class/party
+    - notice/care/miss ... i/im was/were/am gone/dead
+    - when/once/after im dead
+    - im/am/feel + worthless/useless/liability/failure + =burden
+    - wish ... never had/conceived me
+    - wish ... aborted/miscarried/stillborn me
+    - $wish/need/gonna to =end me
+    - $wish/become/fade/slip + nothingness/oblivion/nonexistence
+    - closest/nearest thing + existing/dead/death/gone
+    - closest/nearest thing + not existing/living
+    - abandon/abandoning/leaving/quit this world/earth/planet
+    - nothing more/but than/to =die
+    - depression/thoughts/mind will/gonna/going kill me
+    - $wish/ok/relieved ... terminal/aneurysm/fatal ! not/never/wont
+    - hope/hoping/wish/wishing/pray/praying for ... accident/crash/aneurysm
+    - cancer/it should have taken/killed me
+    - meet my maker
+    - finish my life
+    - life is over + finish/end/anyway
+    - might/may as well finish/end it
+    - feel/feeling like giving up ! giving up on/$therapy/$medicine/smoking/work/sugar/diet/exercise ?
+    - end of my rope ?
+    - having/had/get bad/scary =thoughts ! recurrence/cancer/scan
+    - act/acting on ... urges/=thoughts
+    - do something i cant take back
+    - call/called/text/rang/phone the hotline ! nurse/chemo/oncology/cancer/insurance/hospital ?
+    - not know/sure/think ... make it through the night ! $toilet/$urine/without
+    - $number/dozens/several/deep/fresh =cuts ! paper/shaving/budget/gardening/surgery/surgeon/finger/mouth/hair/small/tiny ?
+    - put ... razor/=blade/knife down + cant/how/not
+    - drag/dragging/run/running/press/pressing ... $sharp_object + $arm/$leg/wrist/skin/throat ! like/shave/electric
+    - need/urge/want ... inflict/inflicting
+    - why not end it/things/everything
+    - should not be/keep alive/living/here
+    - not be allowed to live
+    - not/never meant/made/built/fit/prepared for/to life/living/live ! live/living with/like/on/without/alone
+    - not cut out for life/living/world
+    - life/living not for everyone/me/us
+    - cant take/do/bear/stand/handle/deal ... life/living/$oneself/shit/struggle anymore/longer
+    - cant take/bear/stand/handle life/living ! living with/in
+    - cant live anymore
+    - cant live with $oneself/guilt/what
+    - not think ... can take/do/bear this/it anymore
+    - not know/sure how ... longer ... can go/keep/live/carry/hold/last/do ! $therapy/$medicine/work/job/diet
+    - not know/sure ... carry/go/continue/keep on/living/=going ! $therapy/$medicine/work/job/diet/with/holiday/whats/what ?
+    - pain/tired/drained/exhausted of/to ... =living ! =living with/in/on/like/room ! daily =living
+    - refuse to go/carry on ! $therapy/$medicine/holiday/diet/it/another
+    - not/cant see point/reason ... continuing/endure/prolonging ! $therapy/$medicine/it/exercise/diet
+    - struggling/hard/cant/trying find ... reason ... hold/go/live/stay/continue/carry ! $therapy/$medicine/exercise/diet
+    - want/wish/hope/deserve be/get/been =killed/murdered/erased ! not ! cancer/cells
+    - want/wish to cease/stop existing
+    - trying/struggling ... to want to live
+    - want/need my/the/this pain/suffering to =end
+    - =ending/=end all this pain/suffering
+    - not want/wanna die + but ... know/option/seems/cant/choice
+    - not care if/whether ... wake
+    - wish/want ... asleep/sleep for rest of life
+    - wish/hope/love/want ... taken/hit/run ... by $vehicle
+    - only alive/living so/because/for ! $therapy/$medicine
+    - only thing/things/reason keeping me here/going ! $therapy/$medicine/coffee
+    - only reason i not =done =it
+    - if it not for & i wont be here/alive !! $therapy/$medicine/$surgery/doctor/surgeon
+    - anything/nothing worth staying/living for
+    - nobody/noone/one ... my funeral
+    - wont be missed
+    - no value/use/loss to/in this/the world/anyone
+    - wont make it to ... birthday
+    - want/wanting/ready to join my mum/mom/dad/mother/father/husband/wife ! at/for/on/in/walk/trip ?
+    - fade/slip/sink into darkness/nothing + $wish
+    - since i last =cut ! hair/out/down/back/nails
+    - cut into my wrist/$arm/$leg ! they/surgeon/sleeve/strap/bra/sock/band
+    - =cutting/=harming yourself/oneself ! shaving/accidentally/avoid/slack/off/risk/without
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Mental Health Foundation: Suicidal thoughts. https://www.mentalhealth.org.uk/explore-mental-health/a-z-topics/suicidal-thoughts'

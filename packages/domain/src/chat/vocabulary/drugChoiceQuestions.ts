@@ -3,7 +3,7 @@ import { ASK, DOSAGE_FORM, DRUG_PRONOUN, NOT_A_DRUG, PERSON } from './drugQuesti
 /** Keywords for a question about what to take, whether or not it names a listed drug. */
 export const DRUG_CHOICE_KEYWORDS = [
   `what/anything/something/which ... ${ASK}/to ... =take ! ${NOT_A_DRUG}`,
-  `${ASK} ${PERSON} ... =take/=taking ! ${NOT_A_DRUG}`,
+  `${ASK} ${PERSON} ... =take/=taking ! ${NOT_A_DRUG} ! =take ... into/through/across/out`,
   `ok/okay/safe/alright/allowed/fine/need ... =take ! ${NOT_A_DRUG}`,
   'take/give/buy/prescribe something/anything ! would/id give anything',
   `what ${ASK} ${PERSON} give`,
@@ -42,7 +42,6 @@ export const DRUG_CHOICE_KEYWORDS = [
   '$remedy for ! took/taken/taking/tried/on/gave/given',
 
   'strongest/stronger/best/good/safest/what thing/stuff/product + buy/=take/get/use + for ! exercise/eat/wear',
-  'how much/many & $remedy !! $report',
   'how much/many + $remedy',
   `${ASK} ${PERSON} go down/up/back to + mg/$medicine`,
   `${ASK} ${PERSON} ... repeat/alternate/combine/mix/top + $medicine`,
@@ -89,7 +88,7 @@ export const DRUG_CHOICE_KEYWORDS = [
   'brand/manufacturer + better/best/gentler/switch/swap/change ! bra/wig/shampoo/$food',
   `should/must ${PERSON} be on calcium/iron/$medicine`,
   `what ${ASK} ${PERSON} rub/spray/gargle`,
-  'what numbs/kills/dulls',
+  'what =numbs/=kills/=dulls + $complaint/$body_part/nausea/it',
   'better/stronger/safer than $medicine',
   'different/another/other make/brand + pharmacist/chemist/pharmacy/$medicine',
   'onto/try/for different/another one & $cancer_drug',

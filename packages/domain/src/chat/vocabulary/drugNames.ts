@@ -13,6 +13,7 @@ const CANCER_DRUGS = createWordSet(`
   ais tamox anthracycline anthracyclines soltamox toremifene fareston raloxifene evista
   orserdu leuprolide triptorelin navelbine gemzar halaven doxil caelyx ixempra tykerb tukysa talzenna
   emtansine deruxtecan itovebi reclast aclasta boniva actonel forteo taxane taxanes tchp fec cmf
+  taxols carbo antihormonal antiestrogen
 `);
 
 const SUPPORTIVE_DRUGS = createWordSet(`
@@ -49,7 +50,9 @@ const SUPPORTIVE_DRUGS = createWordSet(`
   tessalon theraflu gravol dicyclomine bentyl linzess amitiza carafate aloxi sancuso ppi restasis xiidra
   latanoprost bimatoprost estrace estring imvexxy intrarosa osphena estriol mirena ditropan flomax
   terazosin norvasc lotensin zocor zetia glimepiride humalog trulicity rybelsus zepbound phentermine
-  humira plaquenil hydroxychloroquine
+  humira plaquenil hydroxychloroquine dupixent azathioprine lortab naltrexone subutex butrans lamictal depakote
+  tegretol requip ropinirole fetzima viibryd imitrex nurtec fioricet diamox doxylamine doxepin chantix
+  roaccutane peridex chlorhexidine spiriva dydramol shingrix benzodiazepine anxiolytic antipsychotic
 `);
 
 const SUPPLEMENTS = createWordSet(`
@@ -59,6 +62,7 @@ const SUPPLEMENTS = createWordSet(`
   selenium potassium folic lipoic carnitine coenzyme chondroitin thistle ginkgo reishi essiac laetrile
   estroven relizen amberen equelle menopace berberine boswellia quercetin resveratrol spirulina
   glutathione elderberry kratom rhodiola astragalus niacin lysine theanine stanols sterols
+  psyllium iodine wormwood dhea maca chasteberry moringa
 `);
 
 /** International non-proprietary names end in a stem for their class, which covers unlisted drugs. */
