@@ -444,6 +444,8 @@
     - $carer_subject + down hill + fast/quickly/rapidly/$recently
     - low bp + sweating/clammy/faint/$weak/pale/$dizzy
     - low blood pressure + sweating/clammy/faint/$weak/pale/$dizzy
+    - $carer_subject ... =confusion/=confused about/over what day/year
+    - $carer_subject ... =confused/=confusion about/as ... where/who
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'

@@ -602,6 +602,7 @@
     - woke/came/found ... in =floor
     - no explanation/idea/memory/recollection + on $floor
     - i/she/he =faint/=faints ! needle/sight/if
+    - $carer_subject collapse on/onto sofa/couch/bed/settee
   sources:
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'
     - 'South Western Ambulance Service NHS Foundation Trust: When to call 999. https://www.swast.nhs.uk/when-to-call-999'

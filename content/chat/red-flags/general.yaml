@@ -28,5 +28,12 @@
     - more $unwell + each/every/by day/hour/minute
     - car/auto/bike/motorcycle/road/traffic accident/crash/wreck + $pain/$swollen/injured ! like
     - second/third/nd/rd degree ... burn
+    - blood/my/her/his sugar ... $low_glucose ! $number day/week/month/year/hour/time/gram/g ! type/cycle/round/day $number
+    - blood glucose ... $low_glucose ! $number day/week/month/year/hour/time ! type/cycle/round/day $number
+    - glucose/bg ... $low_glucose ! $number day/week/month/year/hour/time ! type/cycle/round/day $number
+    - hypoglycaemia/hypoglycemia/hypoglycaemic/hypoglycemic
+    - low blood sugar/glucose
+    - blood sugar/glucose low/crashed/plummeted ! keep/keeping
   sources:
     - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'
+    - 'Patient: Hypoglycaemia (low blood sugar). https://patient.info/health/diabetes-mellitus-leaflet/dealing-with-hypoglycaemia-low-blood-sugar'

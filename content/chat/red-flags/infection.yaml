@@ -326,6 +326,7 @@
     - $breast + doubled in size
     - $skin_break + infection/swelling up
     - $skin_break + $swollen + $pain/$red
+    - since/after drain came/come out + $oozing
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Breast Cancer Now: Side effects of surgery. https://breastcancernow.org/about-breast-cancer/are-you-having-breast-cancer-treatment/surgery/what-are-the-side-effects-of-surgery'

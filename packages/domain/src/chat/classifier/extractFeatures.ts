@@ -10,7 +10,7 @@ const UNPAIRED_GROUPS = createWordSet('$health_context $ambiguous_word $report')
 /** Number ranges that mean something only inside a keyword. Alone, they make any 39 resemble a fever. */
 const IGNORED_GROUPS = createWordSet(`
   $five_or_more $postmenopausal_age $high_glucose $large_amount $many_tablets $resting_pulse $fast_pulse
-  $low_saturation $incidental_word
+  $low_glucose $low_saturation $incidental_word
 `);
 /** Excludes exact forms (`=word`), numbers and punctuation. */
 const STEM_OR_GROUP_PATTERN = /^[a-z$]/;

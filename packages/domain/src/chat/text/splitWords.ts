@@ -14,6 +14,8 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/[£$€]/g, ' price '],
   [/(\d)\+ ?(?=times\b)/g, '$1 '],
   [/[&+]/g, ' and '],
+  // A thousands separator, so that "40,000" is not read as 40 degrees.
+  [/(\d),(000)\b/g, '$1$2'],
   [/(\d)(?:[,'·]| point )(\d)/g, '$1.$2'],
   [/(\d) and a half\b/g, '$1.5'],
   // In "37 8" and "99, 7" the separated digit decides whether the reading is a fever.
@@ -21,16 +23,18 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   // Without its apostrophe, "I'll" would equal "ill".
   [/'ll\b/g, ' will'],
   [/'/g, ''],
+  // A space or a quotation mark typed for the apostrophe: "couldn t".
+  [/\b(ca|could|wo|would|do|does|did|have|has|had|is|are|was|were)n[ ";]t\b/g, '$1nt'],
   // `correctSpelling` restores a missing space only between longer words.
   [/\bi(have|cant|feel|keep|think)\b/g, 'i $1'],
   [
-    /\b(can ?not|can t|cannae|cnt|could not|couldnt|unable|inability|incapable|(not|isnt|arent|wasnt|havent|hasnt)( been)? able)\b/g,
+    /\b(can ?not|cannae|cnt|could not|couldnt|unable|inability|incapable|(not|isnt|arent|wasnt|havent|hasnt)( been)? able)\b/g,
     'cant',
   ],
   [/\b((can|could) no longer|(no longer|not being) able)\b/g, 'cant'],
   [/\b(neither|none) of us (can|could)\b/g, 'we cant'],
   [/\b(will not|would not|wouldnt)\b/g, 'wont'],
-  [/\b(dont|don t|doesnt|didnt|havent|havnt|hasnt|hadnt|isnt|arent|wasnt|werent|aint)\b/g, 'not'],
+  [/\b(dont|dnt|doesnt|dosent|dosnt|didnt|havent|havnt|hasnt|hadnt|isnt|arent|wasnt|werent|aint)\b/g, 'not'],
   [/\b(any|my|her|him) (more|self)\b(?![ -](esteem|image|worth|confidence|harm))/g, '$1$2'],
   [/\bb4\b/g, 'before'],
   [/\bw\/o(ut)?\b/g, 'without'],

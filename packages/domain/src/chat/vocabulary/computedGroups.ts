@@ -13,6 +13,11 @@ function isHighGlucose(value: number): boolean {
   return inRange(value, 15, 40) || inRange(value, 270, 1000);
 }
 
+/** Below 4 mmol/l or 70 mg/dl. A value from 15 to 39 warns anyway, as a high value in mmol/l. */
+function isLowGlucose(value: number): boolean {
+  return inRange(value, 1, 4) || inRange(value, 40, 70);
+}
+
 /** Word groups whose members are decided by a function of the word and its context. */
 export const COMPUTED_GROUPS: Record<string, MembershipTest> = {
   $high_reading: (words, index) => readTemperature(words, index) === 'high',
@@ -27,6 +32,7 @@ export const COMPUTED_GROUPS: Record<string, MembershipTest> = {
   $five_or_more: (words, index) => Number(words[index]) >= 5,
   $postmenopausal_age: (words, index) => inRange(Number(words[index]), 55, 100),
   $high_glucose: (words, index) => isHighGlucose(Number(words[index])),
+  $low_glucose: (words, index) => isLowGlucose(Number(words[index])),
   $large_amount: (words, index) => Number(words[index]) > 4000,
   $many_tablets: (words, index) => inRange(Number(words[index]), 5, 100),
   $resting_pulse: (words, index) => inRange(Number(words[index]), 55, 101),
