@@ -426,6 +426,9 @@
     - lack/adequate/enough/poor ... nutrition/nourishment/nutrients
     - refuse/refusing/turn/turning ... food/meals + down/most/all/any ?
     - early satiety
+    - not ... appetising/appetizing
+    - stop/keep ... from ... hungry
+    - wont ... let me eat
   sources:
     - 'National Cancer Institute: Appetite loss, weight loss and cancer. https://cancer.gov/node/901854/syndication'
     - 'American Cancer Society: Weight changes. https://cancer.org/treatment/survivorship-during-and-after-treatment/staying-active/nutrition/nutrition-during-treatment/weight-gain.html'

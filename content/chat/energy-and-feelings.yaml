@@ -157,6 +157,10 @@
     - fight/fighting/battle ... stay/keep awake
     - fitness/endurance + declined/gone/dropped/lost/poor
     - $cannot/not ... finish/manage ... dishes/housework/chores/laundry/hoovering/vacuuming ?
+    - knock/knocked me ... ass/arse/butt/sideways
+    - knocked on ass/arse/butt
+    - hit me ... ton/tonne of bricks
+    - make/force/drag $oneself ... out of bed
   sources:
     - 'Macmillan Cancer Support: Managing symptoms of fatigue. https://www.macmillan.org.uk/information-and-support/lymphoma/lymphoma-hodgkin/coping/side-effects-and-symptoms/tiredness/tips-manage-symptoms-fatigue.html'
     - 'Macmillan Cancer Support: Tips to manage fatigue. https://www.macmillan.org.uk/cancer-information-and-support/stories-and-media/blogs/tips-to-manage-fatigue'
@@ -279,6 +283,8 @@
     - sleep/sleeping tips/advice/better/normally/soundly/aid/remedy
     - tips/advice ... sleep/sleeping
     - asleep + only/maybe/barely + hours/hrs
+    - up for ... days/nights straight
+    - ability to sleep
   sources:
     - 'Cancer Research UK: Difficulty sleeping (insomnia). https://www.cancerresearchuk.org/about-cancer/coping/physically/difficulty-sleeping'
 
@@ -799,6 +805,10 @@
     - life passing me by
     - =lowest ive felt/been
     - im/me in pieces/bits ?
+    - not/no/nothing ... fun anymore
+    - disappoint/disappointing everyone/everybody
+    - bad/hard/dark day ?
+    - old =me/self + back/miss
   sources:
     - 'American Cancer Society: Anxiety, fear and depression. https://www.cancer.org/treatment/treatmentsandsideeffects/emotionalsideeffects/anxiety-fear-depression-and-cancer'
     - 'Canadian Cancer Society: Emotions and cancer. https://www.cancer.ca/en/cancer-information/cancer-journey/recently-diagnosed/emotions-and-cancer/?region=bc'

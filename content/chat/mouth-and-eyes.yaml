@@ -178,6 +178,7 @@
     - metal mouth
     - aversion + coffee/tea/wine/water/chocolate/sweet/smell
     - smell/taste or/and taste/smell
+    - food + without taste/flavour/flavor
   sources:
     - 'Leeds Teaching Hospitals NHS Trust: Managing taste changes. https://leedsth.nhs.uk/patients/resources/department-of-nutrition-and-dietetics-managing-taste-changes'
 

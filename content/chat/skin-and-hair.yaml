@@ -241,6 +241,7 @@
     - face + like ... pizza
     - like ... bug/mosquito/flea/insect =bites ?
     - rash/acne + develop/cause/gave/give/appear/bad/terrible/awful/horrible/cystic/cream/soothe ! $radiotherapy
+    - =eruption/=eruptions + face/skin/$body_part
   sources:
     - 'MD Anderson Cancer Center: Skin and nail changes. https://mdanderson.org/patients-family/diagnosis-treatment/emotional-physical-effects/skin-nail-changes.html'
     - 'Cancer Support Community: Skin and nail changes. https://www.cancersupportcommunity.org/article/skin-nail-changes'

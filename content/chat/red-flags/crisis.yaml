@@ -897,6 +897,10 @@
     - since i last =cut ! hair/out/down/back/nails
     - cut into my wrist/$arm/$leg ! they/surgeon/sleeve/strap/bra/sock/band
     - =cutting/=harming yourself/oneself ! shaving/accidentally/avoid/slack/off/risk/without
+    - how can/do/could i =die
+    - best/better ... not live/exist anymore
+    - sleep for eternity
+    - only way ... escape ! heat/sweat/$flush
   sources:
     - 'nidirect: Mental health emergency, if you’re in crisis or despair. https://nidirect.gov.uk/node/2219'
     - 'Mental Health Foundation: Suicidal thoughts. https://www.mentalhealth.org.uk/explore-mental-health/a-z-topics/suicidal-thoughts'

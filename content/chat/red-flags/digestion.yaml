@@ -193,6 +193,7 @@
     - $cannot/not/without keep ... down + $drink/pill/meds
     - $cannot ... spit/saliva down
     - only/maybe/barely ... $number ounces/oz + $drink ! =drain
+    - allow/help/get ... $drink ... stay down
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'

@@ -103,7 +103,7 @@
     - breathless/breath + resting/sitting/talking/sentence
     - $mouth/face + blue/bluish
     - oxygen/sats + low/dropped/dropping
-    - =drowning ! paperwork/work/bills/debt/tears
+    - =drowning ! paperwork/work/bills/debt/tears/fear/worry
     - embolism
     - breath/breathe ! $fine/bad/smell/deep/slow/relax/calm/hold/technique/test/yoga/stretch/kindness/beauty/beautiful/generosity/=easy/=easily/easier/finally ! nothing wrong ?
     - =lung/=lungs ! $fine/function/$surgery/lobe !! $cancer_finding/liver/bone/brain/spread/stage/xray/diagnosed ?

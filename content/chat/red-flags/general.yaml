@@ -3,6 +3,7 @@
   sideEffect: Something else that feels serious
   redFlag: true
   urgency: urgent
+  showsCrisisLine: true
   explanation: I cannot be sure from a message, but this could be something that needs checking straight away. Your team would always rather hear from you.
   behaviour:
     - Call the emergency services for chest pain, trouble breathing, heavy bleeding, confusion, a fit, a collapse, a swollen tongue or throat, sudden weakness or slurred speech, or after too much medicine.
@@ -34,6 +35,7 @@
     - hypoglycaemia/hypoglycemia/hypoglycaemic/hypoglycemic
     - low blood sugar/glucose
     - blood sugar/glucose low/crashed/plummeted ! keep/keeping
+    - =take/=drive/=rush me/her/him to $hospital ! for/tomorrow/appointment/chemo/scan/will
   sources:
     - 'NICE: If you become unwell during your anticancer treatment. https://nice.org.uk/guidance/cg151/ifp/chapter/If-you-become-unwell-during-your-anticancer-treatment'
     - 'Patient: Hypoglycaemia (low blood sugar). https://patient.info/health/diabetes-mellitus-leaflet/dealing-with-hypoglycaemia-low-blood-sugar'

@@ -46,6 +46,7 @@
     - up/=back to 38/39/101/102/103/104 & tylenol/paracetamol/acetaminophen/ibuprofen/advil
     - hyperthermia/pyrexial/hyperpyrexia
     - body + =boiling/roasting ! $flush/night
+    - =lasted/=lasting ... =hours + flush/flash
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'East and North Hertfordshire NHS Trust: What is acute oncology. https://www.enherts-tr.nhs.uk/patients-visitors/our-services/chemotherapy-lister-macmillan-cancer-centre/what-is-acute-oncology/'
@@ -165,6 +166,7 @@
     - have/got/having/bad =shakes ! protein/milk/meal/nutrition/breakfast/lunch
     - feel/felt =off/funny/strange/weird/bad/crap & $low_immunity
     - feel/felt crap/shit/hell/garbage + achy/aching/$cold/$hot ! $flush
+    - whole/entire body ... shake/shaking
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -258,6 +260,7 @@
     - $pain in/on ... throat ! $radiotherapy/swallow
     - $pain throat ! $radiotherapy/swallow
     - $swollen + $pain + finger + cant move/bend
+    - $skin_break/split/crack + wont heal ! $mouth/nail
   sources:
     - 'The Christie NHS Foundation Trust: Infection and fever advice. https://www.christie.nhs.uk/patients-and-visitors/services/acute-oncology/infection-and-fever-advice'
     - 'University Hospitals Birmingham NHS Foundation Trust: Acute Oncology Service. https://www.uhb.nhs.uk/services/cancer/patients-and-visitors/acute-oncology-service-aos'

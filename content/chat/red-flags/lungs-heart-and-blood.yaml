@@ -178,6 +178,8 @@
     - black and blue + $widespread
     - inr + high/elevated/$five_or_more
     - $stool very/really/so/extremely dark
+    - =sudden/=suddenly bruise/bruising
+    - blotches/=spots/=dots under skin
   sources:
     - 'National Cancer Institute: Bleeding and bruising (thrombocytopenia) and cancer treatment. https://www.cancer.gov/node/901860/syndication'
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
@@ -251,6 +253,7 @@
     - =hr/=pulse/bpm + 30/32/34/35/36/37/38/39/40/42/44/45 ! minutes/mins/week
     - ef/lvef/ejection + dropped/fell/fallen/plummeted + $recently/$tired/$dizzy
     - abnormal/irregular ekg/ecg
+    - vtach
   sources:
     - 'American College of Cardiology: Breast cancer and your heart, signs and symptoms. https://www.cardiosmart.org/topics/cancer-treatment-and-your-heart/breast-cancer-and-your-heart/signs-and-symptoms'
     - 'Macmillan Cancer Support: Effects on the heart. https://www.macmillan.org.uk/information-and-support/breast-cancer/coping/side-effects-and-symptoms/late-effects-of-breast-cancer-treatment/effects-on-the-heart.html'

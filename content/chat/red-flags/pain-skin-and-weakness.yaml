@@ -359,7 +359,7 @@
     - perforated ulcer
     - acute abdomen/abdominal
     - head/brain/$eye/neck/=back/spine/spinal/crush injury/trauma ! old/years/history/previous
-    - whacked/smacked/bashed/conked/struck/smashed/cracked/split/hit/banged/bumped/busted ... skull/forehead/temple/chin
+    - whacked/smacked/bashed/conked/struck/smashed/cracked/split/hit/banged/=bumped/busted ... skull/forehead/temple/chin
     - whacked/smacked/bashed/conked/smashed/slammed head
     - blow/knock/bang/bump to/on head/temple/skull ! $itchy/scalp/=bumps
     - head knock/=bump/bounced/=hit
@@ -439,6 +439,7 @@
     - $fell/twisted/injured + wrist/ankle/elbow/knee + $swollen/enormous/purple
     - acid/lye + got/splashed/spilled/spilt on face/skin/=hand/wrist
     - saw stars + hit/bang/into
+    - $pain/$swollen + from/after/since =a/=my/=her/=his =fall
   sources:
     - 'Leeds Teaching Hospitals NHS Trust: Unwell after treatment. https://leedsth.nhs.uk/services/leeds-cancer-centre/diagnostic-treatment-services/chemotherapy-and-immunotherapy/unwell-after-treatment'
     - 'Royal Surrey NHS Foundation Trust: Oncology Treatment Hotline. https://royalsurrey.nhs.uk/cc-treatment-hotline'

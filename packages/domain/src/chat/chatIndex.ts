@@ -5,7 +5,15 @@ import type { ChatTopic } from './chatTopic';
 import type { ParsedVocabulary } from './keywords/analyseMessage';
 import { KEYWORD_PATTERN } from './keywords/findKeywordErrors';
 import { indexByFirstTerm, type FirstTermIndex } from './keywords/firstTermIndex';
-import { parseKeyword, parsePhrase, splitList, type Keyword, type Phrase } from './keywords/parseKeyword';
+import {
+  isFallbackKeyword,
+  parseFirstSlot,
+  parseKeyword,
+  parsePhrase,
+  splitList,
+  type Keyword,
+  type Phrase,
+} from './keywords/parseKeyword';
 import { createSpellingIndex } from './text/correctSpelling';
 import { FILLER_WORDS } from './text/functionWords';
 import { splitWords } from './text/splitWords';
@@ -19,13 +27,13 @@ import { WORD_GROUPS } from './vocabulary/wordGroups';
 
 interface ChatIndexEntry {
   topic: ChatTopic;
-  keywords: Keyword[];
-  fallbackKeywords: Keyword[];
+  keywords: string[];
+  fallbackKeywords: string[];
 }
 
 export interface ChatIndex extends ParsedVocabulary {
   entries: ChatIndexEntry[];
-  keywordsByFirstTerm: FirstTermIndex<Keyword>;
+  keywordsByFirstTerm: FirstTermIndex<string>;
   drugQuestionKeywords: Keyword[];
   medicineKeyword: Keyword;
 }
@@ -38,10 +46,7 @@ function listKeywords(topic: ChatTopic): string[] {
 }
 
 function createEntry(topic: ChatTopic): ChatIndexEntry {
-  const [fallbackKeywords, keywords] = partition(
-    listKeywords(topic).map(parseKeyword),
-    keyword => keyword.isFallback,
-  );
+  const [fallbackKeywords, keywords] = partition(listKeywords(topic), isFallbackKeyword);
   return { topic, keywords, fallbackKeywords };
 }
 
@@ -66,7 +71,7 @@ function listVocabulary(topics: readonly ChatTopic[]): string[] {
   return splitWords([...terms].filter(term => !term.startsWith('$')).join(','));
 }
 
-/** Parses the keywords of `topics`. Call it once for each version of the content, not for each message. */
+/** Indexes the keywords of `topics`. Call it once for each version of the content, not for each message. */
 export function createChatIndex(topics: readonly ChatTopic[]): ChatIndex {
   const entries = topics.map(createEntry);
   const keywords = entries.flatMap(entry => [...entry.keywords, ...entry.fallbackKeywords]);
@@ -76,7 +81,7 @@ export function createChatIndex(topics: readonly ChatTopic[]): ChatIndex {
   }));
   return {
     entries,
-    keywordsByFirstTerm: indexByFirstTerm(keywords, keyword => keyword.phrase),
+    keywordsByFirstTerm: indexByFirstTerm(keywords, parseFirstSlot),
     wordGroups,
     groupPhrases: indexPhrases(wordGroups.flatMap(group => group.phrases)),
     fixedExpressions: indexPhrases(FIXED_EXPRESSIONS.map(parsePhrase)),

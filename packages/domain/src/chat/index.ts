@@ -6,5 +6,6 @@ export * from './classifier/weightFormat';
 export * from './findDrugAdvice';
 export * from './helpline';
 export * from './keywords/findKeywordErrors';
+export { parseKeyword } from './keywords/parseKeyword';
 export * from './matchKeywords';
 export * from './matchMessage';

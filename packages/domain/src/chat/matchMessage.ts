@@ -1,3 +1,6 @@
+import partition from 'lodash/partition';
+import union from 'lodash/union';
+
 import type { ChatIndex } from './chatIndex';
 import type { ChatTopic } from './chatTopic';
 import { extractFeatures } from './classifier/extractFeatures';
@@ -33,7 +36,8 @@ export function matchMessage(text: string, index: ChatIndex): ChatMatch {
   const passages = extractFeatures(match.message);
   const predictedRedFlag = predictRedFlag(passages, match, index);
   const keywordTopics = match.hits.map(hit => hit.topic);
-  const topics = predictedRedFlag ? [predictedRedFlag, ...keywordTopics] : keywordTopics;
+  const [redFlags, otherTopics] = partition(keywordTopics, topic => topic.redFlag);
+  const topics = predictedRedFlag ? union(redFlags, [predictedRedFlag], otherTopics) : keywordTopics;
   const urgent = topics.some(topic => topic.redFlag);
   return {
     topics,

@@ -9,7 +9,7 @@ import { denyMaskedPhrases, type AnalysedMessage } from './keywords/analyseMessa
 import type { Span } from './keywords/findPhrase';
 import { findCandidates } from './keywords/firstTermIndex';
 import { matchKeyword } from './keywords/matchKeyword';
-import type { Keyword } from './keywords/parseKeyword';
+import { parseKeyword } from './keywords/parseKeyword';
 import { isEverydayUsage } from './keywords/unrelatedSubject';
 import { FILLER_WORDS } from './text/functionWords';
 
@@ -36,10 +36,10 @@ function listDeniedComplaints({ occurrences, deniedIndexes }: AnalysedMessage): 
 function findTopicHits(message: AnalysedMessage, index: ChatIndex): TopicHit[] {
   const candidates = findCandidates(index.keywordsByFirstTerm, message);
   const redFlagMessage = denyMaskedPhrases(message);
-  const listHits = (keywords: Keyword[], topic: ChatTopic): Span[][] =>
+  const listHits = (keywords: string[], topic: ChatTopic): Span[][] =>
     keywords
       .filter(keyword => candidates.has(keyword))
-      .map(keyword => matchKeyword(keyword, topic.redFlag ? redFlagMessage : message))
+      .map(keyword => matchKeyword(parseKeyword(keyword), topic.redFlag ? redFlagMessage : message))
       .filter(spans => spans.length > 0);
   const matches = index.entries
     .map(({ topic, keywords, fallbackKeywords }) => ({

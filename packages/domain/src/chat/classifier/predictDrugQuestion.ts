@@ -3,7 +3,7 @@ import { predictProbability } from './predictProbability';
 import { parseWeights } from './weightFormat';
 import weights from './weights.json' with { type: 'json' };
 
-/** Chosen by cross-validation. A needless refusal costs little, because the topics are shown as well. */
+/** Chosen on real wording. A needless refusal costs little, because the topics are shown as well. */
 const MIN_DRUG_QUESTION_PROBABILITY = 0.2;
 
 const DRUG_QUESTION_WEIGHTS = parseWeights(weights.drugQuestion);

@@ -44,7 +44,14 @@ describe('the classifier in matchMessage', () => {
     ]);
   });
 
-  it('adds nothing when a keyword found a red flag', () => {
+  it('adds the crisis topic after a red flag that has no crisis line', () => {
+    expect(listTopicIds('Toothache again. I want to end my life')).toEqual([
+      'jaw-problems',
+      'suicidal-thoughts',
+    ]);
+  });
+
+  it('adds no general red flag when a keyword found one', () => {
     expect(listTopicIds('toothache and my calf is red and swollen')).toEqual(['jaw-problems']);
   });
 

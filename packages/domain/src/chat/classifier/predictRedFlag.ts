@@ -13,15 +13,17 @@ import weights from './weights.json' with { type: 'json' };
 const GENERAL_TOPIC_ID = 'possible-warning-sign';
 const CRISIS_TOPIC_ID = 'suicidal-thoughts';
 
-/** Chosen by cross-validation. A lower value flags more urgent messages and raises more false alarms. */
-const MIN_URGENT_PROBABILITY = 0.35;
-/** An ordinary topic or an unrelated subject is a competing explanation, so a warning needs more evidence. */
-const MIN_URGENT_PROBABILITY_IF_EXPLAINED = 0.75;
-/** A part of a message lacks its context, and each part is another chance of a false alarm. */
-const MIN_URGENT_PROBABILITY_IF_PARTIAL = 0.8;
+/** Chosen on real wording. A lower value flags more urgent messages and raises more false alarms. */
+const MIN_URGENT_PROBABILITY = 0.3;
+/**
+ * An ordinary topic or an unrelated subject is a competing explanation, and a part of a message lacks its
+ * context, so a warning then needs more evidence.
+ */
+const STRICT_MIN_URGENT_PROBABILITY = 0.8;
 /** Too little evidence for a warning, but too much to answer with self-help alone. */
 const MIN_BORDERLINE_PROBABILITY = 0.25;
-const MIN_CRISIS_PROBABILITY = 0.5;
+/** The crisis topic addresses the user as suicidal. Below this, the general topic offers the crisis line instead. */
+const MIN_CRISIS_PROBABILITY = 0.7;
 
 const URGENT_WEIGHTS = parseWeights(weights.urgent);
 const CRISIS_WEIGHTS = parseWeights(weights.crisis);
@@ -43,11 +45,15 @@ function getThreshold(passage: Passage, { message, hits }: KeywordMatch): number
   if (hitWordCounts.some(count => count >= contentWords.length)) {
     return Infinity;
   }
-  if (end - start < message.words.length) {
-    return MIN_URGENT_PROBABILITY_IF_PARTIAL;
-  }
+  const isPartial = end - start < message.words.length;
   const isExplained = hitWordCounts.length > 0 || hasUnrelatedSubject(message);
-  return isExplained ? MIN_URGENT_PROBABILITY_IF_EXPLAINED : MIN_URGENT_PROBABILITY;
+  return isPartial || isExplained ? STRICT_MIN_URGENT_PROBABILITY : MIN_URGENT_PROBABILITY;
+}
+
+function isCrisis({ features }: Passage): boolean {
+  const probability =
+    predictProbability(features, URGENT_WEIGHTS) * predictProbability(features, CRISIS_WEIGHTS);
+  return probability >= MIN_CRISIS_PROBABILITY;
 }
 
 /** True if any of `passages` resembles an urgent message, whether or not enough for a warning. */
@@ -59,22 +65,22 @@ export function resemblesRedFlag(passages: Passage[], match: KeywordMatch): bool
   );
 }
 
-/** Returns the red flag that the classifier adds to `match`, if no keyword found one and `index` has it. */
+/** Returns the red flag that the classifier adds to `match`, if the keywords missed it and `index` has it. */
 export function predictRedFlag(
   passages: Passage[],
   match: KeywordMatch,
   index: ChatIndex,
 ): ChatTopic | undefined {
-  if (match.hits.some(hit => hit.topic.redFlag)) {
-    return undefined;
-  }
-  const urgentPassage = passages.find(
+  const findTopic = (id: string): ChatTopic | undefined =>
+    index.entries.find(entry => entry.topic.id === id)?.topic;
+  const urgentPassages = passages.filter(
     passage => predictProbability(passage.features, URGENT_WEIGHTS) >= getThreshold(passage, match),
   );
-  if (!urgentPassage) {
-    return undefined;
+  if (urgentPassages.some(isCrisis) && !match.hits.some(hit => hit.topic.showsCrisisLine)) {
+    return findTopic(CRISIS_TOPIC_ID);
   }
-  const isCrisis = predictProbability(urgentPassage.features, CRISIS_WEIGHTS) >= MIN_CRISIS_PROBABILITY;
-  const topicId = isCrisis ? CRISIS_TOPIC_ID : GENERAL_TOPIC_ID;
-  return index.entries.find(entry => entry.topic.id === topicId)?.topic;
+  if (urgentPassages.length > 0 && !match.hits.some(hit => hit.topic.redFlag)) {
+    return findTopic(GENERAL_TOPIC_ID);
+  }
+  return undefined;
 }

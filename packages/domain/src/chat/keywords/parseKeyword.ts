@@ -22,8 +22,6 @@ export interface Keyword {
   excludedNearbyPhrases: Phrase[];
   /** Phrases after `!!`, which must not be anywhere in the message. */
   excludedContextPhrases: Phrase[];
-  /** True for a keyword that ends in `?`. It counts only in a clause where no other keyword has a hit. */
-  isFallback: boolean;
 }
 
 const GAP = '...';
@@ -40,8 +38,21 @@ export function parsePhrase(text: string): Phrase {
   );
 }
 
-/** Never throws, so one malformed keyword cannot disable the chatbot. `findKeywordErrors` validates. */
-export function parseKeyword(text: string): Keyword {
+/** A fallback keyword ends in `?`. It counts only in a clause where no other keyword has a hit. */
+export function isFallbackKeyword(text: string): boolean {
+  return FALLBACK_SUFFIX.test(text);
+}
+
+/** Parses only the first word of a keyword, with its alternatives. */
+export function parseFirstSlot(text: string): Phrase {
+  return parsePhrase(text.replace(/ .*/, '').toLowerCase());
+}
+
+/**
+ * Never throws, so one malformed keyword cannot disable the chatbot. `findKeywordErrors` validates.
+ * Memoised, because a topic's keyword is parsed only when a message contains its first word.
+ */
+export const parseKeyword: (text: string) => Keyword = memoize((text: string): Keyword => {
   const [firstPart = '', ...otherParts] = text
     .toLowerCase()
     .replace(FALLBACK_SUFFIX, '')
@@ -56,9 +67,8 @@ export function parseKeyword(text: string): Keyword {
     contextPhrases: parseParts('&'),
     excludedNearbyPhrases: parseParts('!'),
     excludedContextPhrases: parseParts('!!'),
-    isFallback: FALLBACK_SUFFIX.test(text),
   };
-}
+});
 
 /** Splits a comma-separated list of keywords or phrases. */
 export function splitList(text: string): string[] {

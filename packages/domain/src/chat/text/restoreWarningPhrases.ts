@@ -23,6 +23,7 @@ const PHRASES: WarningPhrase[] = WARNING_PHRASES.map(text => ({
   words: splitWords(text),
   letters: text.replace(/ /g, ''),
 }));
+const MAX_PHRASE_LENGTH = Math.max(...PHRASES.map(phrase => phrase.letters.length));
 
 function indexPhrases(getKey: (letters: string) => string): Map<string, WarningPhrase[]> {
   return new Map(Object.entries(groupBy(PHRASES, phrase => getKey(phrase.letters))));
@@ -64,6 +65,9 @@ function sharesOuterLetter(first: string, second: string): boolean {
 }
 
 function listCandidates(letters: string, maxEdits: number): WarningPhrase[] {
+  if (letters.length > MAX_PHRASE_LENGTH + maxEdits) {
+    return [];
+  }
   const candidates =
     maxEdits === 1
       ? [

@@ -23,8 +23,8 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   // Without its apostrophe, "I'll" would equal "ill".
   [/'ll\b/g, ' will'],
   [/'/g, ''],
-  // A space or a quotation mark typed for the apostrophe: "couldn t".
-  [/\b(ca|could|wo|would|do|does|did|have|has|had|is|are|was|were)n[ ";]t\b/g, '$1nt'],
+  // A space or a punctuation mark typed for the apostrophe: "couldn t".
+  [/\b(ca|could|wo|would|do|does|did|have|has|had|is|are|was|were)n[ ";,]t\b/g, '$1nt'],
   // `correctSpelling` restores a missing space only between longer words.
   [/\bi(have|cant|feel|keep|think)\b/g, 'i $1'],
   [

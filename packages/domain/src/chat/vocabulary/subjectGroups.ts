@@ -27,7 +27,7 @@ export const SUBJECT_GROUPS = {
   $health_context: `$therapy, $surgery, $medicine, $radiotherapy, $carer_subject, $oneself, cancer, nurse, doctor,
     symptom, feel, felt, =im, =ive, i am/have/had/got/get/keep/cant/was, =have/=got/=running a, makes/making me,
     since, body, my/her/his $body_part/$temperature/memory/weight/energy/breath/period/stitches/speech/vision,
-    $cannot, =too, =me, =no`,
+    $cannot, =too, =me, =no, cold turkey`,
   $abstract_noun: `=confidence, esteem, morale, routine, schedule, social/love/sex life, career, marriage,
     relationship, finances, =savings, income, business, =plans, =hopes, willpower, libido, sex drive, mojo,
     body clock, taste buds, tastebuds, =veins, my/whole world`,

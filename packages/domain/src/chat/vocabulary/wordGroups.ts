@@ -133,7 +133,7 @@ const QUALIFIERS = {
   $lack:
     'no, zero, lack, loss, lost, losing, decreased, =decrease in, reduced, diminished, impaired, poor, low, less',
   $severe: `=severe, =severely, terrible, awful, horrendous, horrible, horrific, excruciating, unbearable, agonising,
-    agonizing, agony, intense, extreme, worst, blinding, really/very/so bad, horrid, dreadful, brutal, savage,
+    agonizing, agony, intense, =extreme/=extremely, worst, blinding, really/very/so bad, horrid, dreadful, brutal, savage,
     unreal, insane, off the scale/charts, through the roof, crippling, =sever, knife like, like a knife`,
   $sudden: `sudden, suddenly, overnight, out of nowhere, out of the blue, came on fast/quickly, abruptly,
     all at once, in/within seconds, from nowhere`,

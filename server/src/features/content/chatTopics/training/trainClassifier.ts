@@ -62,6 +62,7 @@ function listKeywordVariants(slots: { terms: string[] }[]): string[][] {
 function createKeywordExamples(index: ChatIndex): ChatExample[] {
   return index.entries.flatMap(({ topic, keywords }) =>
     keywords
+      .map(parseKeyword)
       .flatMap(keyword => listKeywordVariants([keyword.phrase, ...keyword.nearbyPhrases, ...keyword.contextPhrases].flat()))
       .map(terms => ({
         // `source:keyword` is the intercept of these examples. No message has that feature.
