@@ -1,4 +1,4 @@
-import { extractFeatures, matchKeywords, serialiseWeights, type ChatIndex, type ChatTopic, type SerialisedWeights } from '@sorrel/domain';
+import { extractFeatures, matchKeywords, parseKeyword, serialiseWeights, type ChatIndex, type ChatTopic, type SerialisedWeights } from '@sorrel/domain';
 import sortBy from 'lodash/sortBy';
 
 import type { LabelledMessage } from '../scoring/parseLabelledMessages';
