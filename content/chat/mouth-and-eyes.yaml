@@ -304,6 +304,7 @@
     - food/bite/bread goes/going/travel down + feel/raw/slowly/$pain
     - $pain + when/to swallow
     - gullet/esophagus/oesophagus + irritated/inflamed
+    - food + lumpy/scratchy + =going down
   sources:
     - 'Guy’s and St Thomas’ NHS Foundation Trust: Radiotherapy for breast cancer, side effects. https://guysandstthomas.nhs.uk/health-information/radiotherapy-breast-cancer/side-effects'
     - 'UPMC Hillman Cancer Center: Sore mouth and throat care during cancer treatment. https://hillman.upmc.com/patients/community-support/education/miscellaneous/sore-mouth-during-cancer-treatment'

@@ -229,7 +229,7 @@
     - last/final ... on earth/planet
     - see/hug/kiss/call/hear/visit/goodnight/tuck/talk/signing + one/for last/final time ! surgeon/oncologist/doctor/nurse/hair/$breast
     - one last/final ... conversation/talk/hug/goodbye/song/dinner ! before $therapy/$surgery
-    - say/said/sent/send/texted/wrote/written/kissed ... goodbye/farewell/=byes ! hair/$breast/eyebrows/lashes/periods/ovaries/port/drain/sugar/wine/wig
+    - say/said/sent/send/texted/wrote/written/kissed ... goodbye/farewell/=byes ! ponytail/curls/hair/$breast/eyebrows/lashes/periods/ovaries/port/drain/sugar/wine/wig
       ! libido/nurses/tech/team/staff/airport/station ! how do/would ! not ready/want
     - sent/said/wrote/written good byes
     - goodbye/farewell/adios + community/friends/everybody/life/earth/guys/sisters/yall ! sex/social/old life

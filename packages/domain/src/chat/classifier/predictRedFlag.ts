@@ -14,7 +14,7 @@ const GENERAL_TOPIC_ID = 'possible-warning-sign';
 const CRISIS_TOPIC_ID = 'suicidal-thoughts';
 
 /** Chosen on real wording. A lower value flags more urgent messages and raises more false alarms. */
-const MIN_URGENT_PROBABILITY = 0.3;
+const MIN_URGENT_PROBABILITY = 0.35;
 /**
  * An ordinary topic or an unrelated subject is a competing explanation, and a part of a message lacks its
  * context, so a warning then needs more evidence.

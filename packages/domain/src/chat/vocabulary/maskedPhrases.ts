@@ -47,7 +47,9 @@ const HARMLESS_USES = splitList(`
   risk/risks/chance/chances/tendency of/for $complication/=stroke/=strokes, donate/donating =blood,
   =in the/my/your =blood, =blood and iron, yeast =infection, age/sun/liver =spots, $severe insomnia/acne/dryness/anxiety,
   $severe hair loss/thinning, $severe mood swings, in a heartbeat, =faint of heart, come/comes/coming =back =is,
-  cant speak highly, cant speak for others/everyone/everybody/anyone/anybody/you, give/giving/gave a speech, hot tub
+  cant speak highly, cant speak for others/everyone/everybody/anyone/anybody/you, give/giving/gave a speech, hot tub,
+  at the end of it all, im asking for my mum/mom/mother, what $temperature do i wash/bake/cook/iron/roast,
+  fence/shelf/shed/wall collapsed, market/prices/shares =took/=had fall/tumble, usb/charging/hdmi port
 `);
 
 /** "Is this normal?" must not satisfy the exclusion in a keyword such as `$chest ! $fine`. */
