@@ -97,6 +97,7 @@
     - keep/keeps coming back up ! acid/reflux
     - second/third/fourth bowl/bucket of $vomit/sick
     - $medicine/all/everything =comes/=come/=coming back up
+    - $vomit at/after breakfast/lunch + and lunch/dinner/tea/supper
   sources:
     - 'St George’s University Hospitals NHS Foundation Trust: Feeling sick or being sick. https://www.stgeorges.nhs.uk/aos/patients/side-effects/feeling-sick-or-being-sick/'
     - 'Gloucestershire Hospitals NHS Foundation Trust: Feeling sick (nausea) and vomiting. https://gloshospitals.nhs.uk/our-services/services-we-offer/cancer/systemic-anti-cancer-therapies-home/sact-treatment/sact-side-effects-symptom-support/sact-side-effects-feeling-sick-nausea-andor-vomiting'

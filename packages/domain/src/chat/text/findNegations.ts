@@ -35,6 +35,10 @@ const PROBLEM_PREFIX_PATTERN =
   /^((had|have|having|got|a|any|much|really|real|major|big|serious|significant|other) )*(problems?|issues?|troubles?|difficulty|difficulties|bother) with\b/;
 /** After one of these, the absence of problems may have ended: "no problems with my port, now its red". */
 const CONTRAST_WORDS = createWordSet('but except until till now today tonight');
+/** A later clause can withdraw a denial without repeating the complaint: "no fever earlier but I do now". */
+const WITHDRAWAL_PATTERN =
+  /\b((i|she|he|it|there) (do|does|have|has|am|is)( got)?( one| some)? (now|today|tonight)|now (i|she|he|it|there) (do|does|have|has|am|is)( got)?( one| some)?)( [.,;!?]| and\b|$)/;
+const MAX_WITHDRAWAL_DISTANCE = 20;
 const MAX_SCOPE_LENGTH = 12;
 const MAX_WORDS_BEFORE_OR = 5;
 
@@ -101,7 +105,10 @@ export function findNegations(words: string[]): Set<number> {
     );
     const clause = takeUntil(followingWords, next => CLAUSE_BREAKS.has(next));
     const isAnswer = word === 'no' && SUBJECT_WORDS.has(followingWords[0] ?? '');
-    if (isAnswer || COMPARISON_PATTERN.test(clause.join(' '))) {
+    const isWithdrawn = WITHDRAWAL_PATTERN.test(
+      words.slice(cueIndex, cueIndex + MAX_WITHDRAWAL_DISTANCE).join(' '),
+    );
+    if (isAnswer || isWithdrawn || COMPARISON_PATTERN.test(clause.join(' '))) {
       return;
     }
     const prefixLength = measureProblemPrefix(words.slice(cueIndex + 1));

@@ -18,6 +18,7 @@ const HOMOPHONES: [pattern: RegExp, replacement: string][] = [
   [/\b(very|too|feel|feels|feeling|im so|am so) tried\b/g, '$1 tired'],
   [/\b(not|wont) heel(ing|ed)?\b/g, '$1 heal$2'],
   [/\blose (stool|motion|poo|tooth)/g, 'loose $1'],
+  [/\bcoff(s|ing|ed)?\b/g, 'cough$1'],
   [/\bsuger/g, 'sugar'],
   [/\bloosing\b/g, 'losing'],
   [/\b(to|cant|not|will|i) loose\b/g, '$1 lose'],

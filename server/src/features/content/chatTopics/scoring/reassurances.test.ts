@@ -68,6 +68,9 @@ describe.each(HARMLESS_SENTENCES)('the harmless sentence "%s"', sentence => {
 
 describe('wording that resembles a reassurance', () => {
   it.each([
+    "I didn't have a fever this morning but I do now",
+    "the wound wasn't red yesterday, now it is",
+    'no chest pain at the clinic but she has some now',
     'neither leg will hold me up',
     'neither of us can wake her',
     'none of my drinks stay down',
