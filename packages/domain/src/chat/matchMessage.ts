@@ -1,5 +1,4 @@
 import partition from 'lodash/partition';
-import union from 'lodash/union';
 
 import type { ChatIndex } from './chatIndex';
 import type { ChatTopic } from './chatTopic';
@@ -37,7 +36,7 @@ export function matchMessage(text: string, index: ChatIndex): ChatMatch {
   const predictedRedFlag = predictRedFlag(passages, match, index);
   const keywordTopics = match.hits.map(hit => hit.topic);
   const [redFlags, otherTopics] = partition(keywordTopics, topic => topic.redFlag);
-  const topics = predictedRedFlag ? union(redFlags, [predictedRedFlag], otherTopics) : keywordTopics;
+  const topics = predictedRedFlag ? [...redFlags, predictedRedFlag, ...otherTopics] : keywordTopics;
   const urgent = topics.some(topic => topic.redFlag);
   return {
     topics,

@@ -76,7 +76,8 @@ export function predictRedFlag(
   const urgentPassages = passages.filter(
     passage => predictProbability(passage.features, URGENT_WEIGHTS) >= getThreshold(passage, match),
   );
-  if (urgentPassages.some(isCrisis) && !match.hits.some(hit => hit.topic.showsCrisisLine)) {
+  const hasCrisisHit = match.hits.some(({ topic }) => topic.showsCrisisLine || topic.id === CRISIS_TOPIC_ID);
+  if (urgentPassages.some(isCrisis) && !hasCrisisHit) {
     return findTopic(CRISIS_TOPIC_ID);
   }
   if (urgentPassages.length > 0 && !match.hits.some(hit => hit.topic.redFlag)) {

@@ -1,9 +1,9 @@
-import { ASK, DOSAGE_FORM, NOT_A_DRUG, PERSON } from './drugQuestionTerms';
+import { MODAL_VERBS, DOSAGE_FORM, NOT_A_DRUG, SUBJECT_TERMS } from './drugQuestionTerms';
 
 /** Keywords for a question about the dose or timing of a drug. */
 export const DOSE_KEYWORDS = [
   'how much/many/often + $medicine ! how many of you ! how much/many weight/hair/bone/calories ! how often =does',
-  `how much/many/often + ${PERSON}/to take ! ${NOT_A_DRUG}`,
+  `how much/many/often + ${SUBJECT_TERMS}/to take ! ${NOT_A_DRUG}`,
   'what/whats/which/right/correct/safe/max/maximum/usual/higher/lower/extra/another/double/half ... dose/dosage',
   '=dosage/=dosages/=dosing',
   '$medicine =dose for',
@@ -17,7 +17,7 @@ export const DOSE_KEYWORDS = [
   'how ... administered/injected/=prescribed/dispensed/dosed',
   'how is/are/should ... =taken',
   `how much/many/often/long + should/can/must/need + =take/=taken ! ${NOT_A_DRUG} ! it take ! it will take`,
-  `how much/many ... ${ASK} ${PERSON} be on`,
+  `how much/many ... ${MODAL_VERBS} ${SUBJECT_TERMS} be on`,
   'how many/often + injection/jab/=shot/=shots/booster',
   'how long ... keep/stay/be/remain ... on $medicine/$unknown_word',
   '$unknown_word how much/many/often',
@@ -26,14 +26,14 @@ export const DOSE_KEYWORDS = [
   'ok/okay/safe/alright/fine to crush/chew/split/halve/dissolve it/them',
   'have/=take/give/need another/again & $vomit ... $medicine',
   'too late/early/soon + $medicine',
-  `am/is ${PERSON} on too`,
+  `am/is ${SUBJECT_TERMS} on too`,
   'want/like/need to raise/up/boost/lower/cut ... $medicine',
   'ran/run/running out of $medicine',
   'how many hours/days + between/apart + $medicine',
   'bring/move ... $medicine/$therapy forward/earlier',
-  `how long/soon + before/until/till + ${PERSON} can have/=take/give`,
+  `how long/soon + before/until/till + ${SUBJECT_TERMS} can have/=take/give`,
   'cut/cutting/break/split/snap ... $medicine in half/two',
-  `${ASK} ${PERSON} leave/omit ... dose`,
+  `${MODAL_VERBS} ${SUBJECT_TERMS} leave/omit ... dose`,
   'box/label/packet/bottle says + which/but/right',
   'said/told + but ... box/label/packet/bottle says',
   '=take/=taking/=having/=use/=using it/them/mine + alternate/weekdays/weekends/instead/halved',
@@ -41,7 +41,7 @@ export const DOSE_KEYWORDS = [
   'only =take/=taking/=having/=use/=using + $medicine/lot/dose + ok/okay/thinking/can/could',
   'extra/another one + harm/ok/okay/safe ! $food/drink/walk/glass',
   '$number/two/three/four/five/six a/per day too many/much',
-  `how many/much am/is/are ${PERSON} supposed/meant/allowed`,
+  `how many/much am/is/are ${SUBJECT_TERMS} supposed/meant/allowed`,
 
   // The drug is unnamed or unlisted.
   `best/right/same/what/which time/hour ... =take ! ${NOT_A_DRUG}`,
@@ -63,12 +63,12 @@ export const DOSE_KEYWORDS = [
   'what/whats ... amount + $medicine',
   'with food or without',
   'how many/often + =drops/=sprays/=puffs/=units/=patches',
-  `how long/often ${ASK} ${PERSON} use/apply/leave + $unknown_word/${DOSAGE_FORM}`,
+  `how long/often ${MODAL_VERBS} ${SUBJECT_TERMS} use/apply/leave + $unknown_word/${DOSAGE_FORM}`,
   '$medicine + =timing/titration/=taper/=tapering/washout/duration',
   '$number mg instead',
   'how ... dilute/reconstitute/titrate',
   '=be =taken together/concurrently/with/once/twice/before/after/daily',
-  `when ${ASK} ... $treatment be =taken/=given`,
+  `when ${MODAL_VERBS} ... $treatment be =taken/=given`,
   'too much/many to =take ! take in',
   'how long/soon after + start/have/wait + $medicine ! $complaint/hair',
 ];
